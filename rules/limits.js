@@ -1,0 +1,13 @@
+export const LIMITS = {
+  jsonBytes: 64 * 1024,
+  waybillBytes: 20 * 1024 * 1024,
+  messageCharacters: 500,
+  pointsPerBatch: 50,
+  pointsWaiting: 5000,
+  worstAccuracyM: 100,
+  pointFutureMs: 2 * 60_000,
+  offerSeconds: 90,
+  historyDays: 30,
+};
+
+export const TRUCK_TYPES = ["flatbed", "wheel_lift", "heavy"];

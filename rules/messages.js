@@ -1,0 +1,17 @@
+import { LIMITS } from "./limits.js";
+
+export const CANCEL_REQUEST_PREFIX = "[CANCEL REQUEST]";
+export const SYSTEM_PREFIX = "[SYSTEM]";
+
+/** How many more characters fit, counted in code points after trimming. Negative when over. */
+export const charactersLeft = (text) => LIMITS.messageCharacters - [...text.trim()].length;
+
+export const isSendable = (text) => text.trim() !== "" && charactersLeft(text) >= 0;
+
+export const cancelRequestBody = (reason) => `${CANCEL_REQUEST_PREFIX} ${reason.trim()}`;
+
+const startsWith = (prefix) => (comment) =>
+  comment.authorType === "driver" && comment.body.startsWith(prefix);
+
+export const isCancelRequest = startsWith(CANCEL_REQUEST_PREFIX);
+export const isSystemComment = startsWith(SYSTEM_PREFIX);
