@@ -1,0 +1,50 @@
+import { mkdir, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promises";
+import path from "node:path";
+import { buildStreets } from "../streets/buildStreets.js";
+import { buildGraph } from "./buildGraph.js";
+import { findBuilder, GRAPH_FILE, mapFolder } from "./engine.js";
+
+const checkSource = async (file) => {
+  const found = await stat(file).catch(() => null);
+  if (!found?.isFile()) throw new Error("there is no such file");
+  if (!/\.(pbf|osm)$/.test(file)) throw new Error("its name must end in .osm.pbf or .osm");
+  if (found.size === 0) throw new Error("it is empty");
+};
+
+/** Each file is on disk before it replaces the old one, so a crash never leaves half a map. */
+const moveInto = async (target, folder) => {
+  await mkdir(target, { recursive: true });
+  for (const name of await readdir(folder)) {
+    const handle = await open(path.join(folder, name), "r+");
+    await handle.sync().finally(() => handle.close());
+    await rename(path.join(folder, name), path.join(target, name));
+  }
+};
+
+const buildMap = async ({ builder, file, folder, onProgress }) => {
+  await checkSource(file);
+  if (builder) await buildGraph({ builder, file, folder, onProgress });
+  onProgress("Drawing streets");
+  await buildStreets({ file, folder });
+};
+
+/**
+ * Builds the road graph and the street drawing from an OpenStreetMap extract, and replaces the
+ * ones in `dataDir` only when both are sound. `routable` is false where the engine has no build.
+ */
+export const importMap = async ({ file, dataDir, onProgress = () => {} }) => {
+  const builder = findBuilder();
+  await mkdir(dataDir, { recursive: true });
+  const folder = await mkdtemp(path.resolve(dataDir, "map-import-"));
+  try {
+    await buildMap({ builder, file: path.resolve(file), folder, onProgress }).catch((cause) => {
+      const reason = cause.message.replace(/\.$/, "");
+      throw new Error(`Cannot import ${file}: ${reason}. The map is unchanged.`, { cause });
+    });
+    await moveInto(mapFolder(dataDir), folder);
+    if (!builder) await rm(path.join(mapFolder(dataDir), GRAPH_FILE), { force: true });
+    return { routable: builder !== null };
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+};
