@@ -60,26 +60,16 @@ const stretchesOf = function* (line, width, space) {
   }
 };
 
-/** Level places for a name in the middle of a point or an area, if the area is wide enough. */
-const middlesOf = function* (line, width) {
-  const [left, right, top, bottom] = ["x", "y"].flatMap((axis) =>
-    [Math.min, Math.max].map((pick) =>
-      line.reduce((most, at) => pick(most, at[axis]), line[0][axis]),
-    ),
-  );
-  if (line.length > 1 && right - left < width * 0.9) return;
-  for (const nudge of [0, 16, -16]) {
-    const [x, y] = [(left + right) / 2, (top + bottom) / 2 + nudge];
-    yield [-1, 1].map((side) => ({ x: x + (side * width) / 2, y }));
-  }
-};
+/** Level places for the name of a point: on it, or just below or above. */
+const spotsAt = ([{ x, y }], width) =>
+  [0, 16, -16].map((nudge) => [-1, 1].map((side) => ({ x: x + (side * width) / 2, y: y + nudge })));
 
 /** Most important first, since a name that would touch an earlier one is left out. */
 const NAMES = [
-  { kind: "city", font: "700 15px", from: 0, to: 13.5, places: middlesOf },
-  { kind: "district", font: "700 11px", from: 12.5, to: 15.5, places: middlesOf, capitals: true },
+  { kind: "city", font: "700 15px", from: 0, to: 13.5, places: spotsAt },
+  { kind: "district", font: "700 11px", from: 12.5, to: 15.5, places: spotsAt, capitals: true },
   { kind: "river", font: "italic 500 12px", from: 12.5, colour: "waterName" },
-  { kind: "park", font: "500 12px", from: 13.5, colour: "parkName", places: middlesOf },
+  { kind: "parkName", font: "500 12px", from: 13.5, colour: "parkName", places: spotsAt },
   ...ROADS.toReversed().map(({ kind, namedFrom }) => ({
     kind,
     font: kind === "street" || kind === "lane" ? "400 11px" : "500 12px",
@@ -121,7 +111,6 @@ export const drawNames = (context, { featuresOf, zoom, colours, view, keepClear 
           write(context, text, a, b);
           space.take(a, b, 2);
           others.push(a);
-          if (places) break;
         }
       }
     }

@@ -64,7 +64,7 @@ export const drawStreets = (context, { featuresOf, zoom, colours }) => {
       context,
       featuresOf(kind),
       colours[`${colour}Edge`],
-      grown(width) + (zoom < 13.5 ? 1 : 1.8),
+      grown(width) + Math.min(1.8, grown(width) / 3),
     );
   }
   for (const { kind, colour, width } of roads) {

@@ -3,6 +3,7 @@ import { joinLines } from "./joinLines.js";
 import { TILE_EXTENT, TILE_ZOOMS } from "./kinds.js";
 
 const FEATURES_AT_ONCE = 10_000;
+const LARGE_PARK_DEGREES = 0.004;
 const SMALLEST_AREA_OF_A_TILE = 1 / 100;
 
 /** Grows `[west, south, east, north]` to hold the lines. */
@@ -24,6 +25,14 @@ const showsAt = (zoom, { shape, fromZoom, lines }) => {
   if (shape !== "area") return true;
   const [west, south, east, north] = boxAround(lines);
   return Math.max(east - west, north - south) > (360 / 2 ** zoom) * SMALLEST_AREA_OF_A_TILE;
+};
+
+/** A park's name, at its middle. It cannot be placed later, when tiles have cut the park up. */
+const parkNameOf = ({ name, lines }) => {
+  const [west, south, east, north] = boxAround(lines);
+  const fromZoom = Math.max(east - west, north - south) > LARGE_PARK_DEGREES ? 12 : 14;
+  const middle = [(west + east) / 2, (south + north) / 2];
+  return { kind: "parkName", shape: "point", fromZoom, name, lines: [[middle]] };
 };
 
 const GEOMETRIES = { point: "MultiPoint", line: "MultiLineString", area: "Polygon" };
@@ -79,7 +88,8 @@ export const createTileCutter = (scratch) => {
 
   return {
     add: (feature) => {
-      if (batch.push(feature) === FEATURES_AT_ONCE) cutBatch();
+      if (feature.kind === "park" && feature.name) batch.push(parkNameOf(feature));
+      if (batch.push(feature) >= FEATURES_AT_ONCE) cutBatch();
     },
     *tiles() {
       cutBatch();
