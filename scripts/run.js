@@ -1,0 +1,11 @@
+import { spawnSync } from "node:child_process";
+import { fileURLToPath } from "node:url";
+
+export const ROOT = fileURLToPath(new URL("..", import.meta.url));
+
+/** Runs a program in the checkout, and stops this one if it fails. */
+export const run = (command, args, options) => {
+  const shell = process.platform === "win32" && command !== process.execPath;
+  const { status } = spawnSync(command, args, { cwd: ROOT, stdio: "inherit", shell, ...options });
+  if (status !== 0) process.exit(status ?? 1);
+};

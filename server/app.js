@@ -1,0 +1,118 @@
+import Fastify, { LogController } from "fastify";
+import { sql } from "kysely";
+import { LIMITS } from "../rules/index.js";
+import { guardRoutes } from "./auth/guard.js";
+import authRoutes from "./auth/routes.js";
+import commentRoutes from "./comments/routes.js";
+import { createChange } from "./db/changes.js";
+import { openDatabase } from "./db/open.js";
+import fleetDispatchRoutes from "./fleet/dispatchRoutes.js";
+import fleetRoutes from "./fleet/routes.js";
+import { sweepExpired } from "./housekeeping.js";
+import { applyConventions, stampAnswer } from "./http/conventions.js";
+import { answerError } from "./http/errors.js";
+import { createOnce } from "./http/idempotency.js";
+import { registerPages, registerSecurityHeaders } from "./http/pages.js";
+import { registerReference } from "./http/reference.js";
+import { invalid } from "./http/refusal.js";
+import { registerPublic, routesFor } from "./http/route.js";
+import { boolean, record } from "./http/schemas.js";
+import { MINUTE_MS } from "./http/times.js";
+import { describeFault } from "./http/validation.js";
+import jobDispatchRoutes from "./jobs/dispatchRoutes.js";
+import jobRoutes from "./jobs/routes.js";
+import { createStepListeners } from "./jobs/stepListeners.js";
+import { createSocketServer, serveSockets } from "./live/sockets.js";
+import locationRoutes from "./locations/routes.js";
+import { openRoads } from "./routing/roads.js";
+import { existsSync } from "node:fs";
+import shareRoutes from "./share/routes.js";
+import streetRoutes from "./streets/routes.js";
+import waybillRoutes from "./waybills/routes.js";
+
+const routingRoutes = existsSync(new URL("routing/routes.js", import.meta.url))
+  ? (await import("./routing/routes.js")).default
+  : async () => {};
+export const ACCESS_SECONDS = 15 * 60;
+
+const SUBJECTS = [
+  authRoutes,
+  fleetRoutes,
+  jobRoutes,
+  locationRoutes,
+  commentRoutes,
+  waybillRoutes,
+  routingRoutes,
+  fleetDispatchRoutes,
+  jobDispatchRoutes,
+  shareRoutes,
+];
+
+const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now }) => {
+  const { log } = app;
+  const { db, lock } = await openDatabase({ dataDir, databaseUrl, log });
+  app.addHook("onClose", () => db.destroy());
+  const io = createSocketServer(app.server);
+  const change = createChange({ db, lock, io, now });
+  return {
+    db,
+    io,
+    now,
+    dataDir,
+    accessSeconds,
+    change,
+    once: createOnce(change),
+    /** A unit for queries that only read, and so need no transaction. */
+    reading: ({ companyId }) => ({ tx: db, companyId, now: now() }),
+    roads: await openRoads({ dataDir, log }),
+    jobs: createStepListeners(log),
+  };
+};
+
+/** The whole server, not yet listening. `plugins` add routes, which are public. */
+export const buildApp = async ({
+  dataDir,
+  databaseUrl,
+  accessSeconds = ACCESS_SECONDS,
+  trustProxy = false,
+  logger = false,
+  now = Date.now,
+  plugins = [],
+}) => {
+  const app = Fastify({
+    logger,
+    trustProxy,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.jsonBytes,
+    schemaErrorFormatter: describeFault,
+    frameworkErrors: (_error, request, reply) =>
+      answerError(invalid("The address is malformed"), request, stampAnswer(reply, now())),
+  });
+  const services = await createServices(app, { dataDir, databaseUrl, accessSeconds, now });
+  app.decorate("services", services);
+
+  applyConventions(app, now);
+  await registerSecurityHeaders(app);
+  guardRoutes(app, services);
+  await registerReference(app);
+  registerPages(app);
+  serveSockets(app, services);
+  for (const subject of SUBJECTS) app.register(subject, services);
+  for (const plugin of [streetRoutes, ...plugins]) {
+    registerPublic(app, (scope) => scope.register(plugin, services));
+  }
+
+  routesFor(app, "public", "Operation")(
+    "GET /health",
+    { summary: "200 when the database answers", answer: record({ ok: boolean }) },
+    async () => {
+      await sql`select 1`.execute(services.db);
+      return { ok: true };
+    },
+  );
+
+  const sweep = () => sweepExpired(services, now()).catch((error) => app.log.error(error));
+  const sweeper = setInterval(sweep, 10 * MINUTE_MS).unref();
+  app.addHook("preClose", async () => clearInterval(sweeper));
+  return app;
+};

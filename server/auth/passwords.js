@@ -1,0 +1,28 @@
+import { hash, verify } from "@node-rs/argon2";
+import pLimit from "p-limit";
+import { Refusal } from "../http/refusal.js";
+import { newSecret } from "./secrets.js";
+
+// OWASP's recommended cost. Argon2id is the library's default variant.
+const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+const MOST_WAITING = 500;
+
+// Two of libuv's four threads, which leaves the others to routing and files.
+const turns = pLimit(2);
+
+/** Runs `work`, which hashes once, when its turn comes. */
+export const inHashingTurn = (work) => {
+  if (turns.pendingCount < MOST_WAITING) return turns(work);
+  throw new Refusal(503, "busy", "Too many sign-ins at once", { "Retry-After": 5 });
+};
+
+// Keyboards differ in whether "é" is one code point or two.
+const composed = (password) => password.normalize("NFKC");
+
+export const hashPassword = (password) => inHashingTurn(() => hash(composed(password), COST));
+
+const decoyHash = await hash(newSecret(), COST);
+
+/** With no hash, for an unknown user, it takes as long and says no. */
+export const passwordMatches = (passwordHash, password) =>
+  verify(passwordHash ?? decoyHash, composed(password));

@@ -1,0 +1,117 @@
+#!/usr/bin/env node
+import { Command, InvalidArgumentError, Option } from "commander";
+import { openDatabase } from "./db/open.js";
+import { addCompany, listCompanies, rotateKey } from "./fleet/companies.js";
+import { nameKey } from "./fleet/names.js";
+import { VERSION } from "./version.js";
+
+const option = (flags, description) => {
+  const created = new Option(flags, description);
+  return created.env(`TOWING_${created.name().replaceAll("-", "_").toUpperCase()}`);
+};
+
+const wholeNumber = (least, most) => (given) => {
+  if (/^\d+$/.test(given) && Number(given) >= least && Number(given) <= most) return Number(given);
+  throw new InvalidArgumentError(`Give a whole number from ${least} to ${most}.`);
+};
+
+const port = () =>
+  option("--port <number>", "the port").argParser(wholeNumber(0, 65_535)).default(8080);
+const data = (folder = "towing-data") =>
+  option("--data <folder>", "the data folder").default(folder);
+const databaseUrl = () => option("--database-url <url>", "PostgreSQL, in place of SQLite");
+
+const printJson = (value) => console.log(JSON.stringify(value));
+
+const withDatabase = async ({ data: dataDir, databaseUrl }, work) => {
+  const { db } = await openDatabase({ dataDir, databaseUrl, log: console });
+  await work(db).finally(() => db.destroy());
+};
+
+const stopOnSignal = (server) => {
+  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => server.close());
+};
+
+const program = new Command("towing").description("The tow-truck dispatch server").version(VERSION);
+
+program
+  .command("demo")
+  .description("try the app and the desk, with a sample company in a generated town")
+  .addOption(port())
+  .addOption(new Option("--data <folder>", "the demo's own data folder").default("towing-demo"))
+  .action(async ({ port, data }) => {
+    const { startDemo } = await import("./demo/demo.js");
+    stopOnSignal(await startDemo({ port, dataDir: data }));
+  });
+
+program
+  .command("serve")
+  .description("run the server")
+  .addOption(port())
+  .addOption(option("--host <address>", "the address to listen on").default("127.0.0.1"))
+  .addOption(data())
+  .addOption(databaseUrl())
+  .addOption(
+    option("--access-seconds <number>", "how long an access token lasts (default: 900)").argParser(
+      wholeNumber(1, 86_400),
+    ),
+  )
+  .addOption(option("--trust-proxy", "take the caller's address from the proxy in front"))
+  .action(async ({ data, trustProxy, ...options }) => {
+    const { startServer } = await import("./server.js");
+    // Only the nearest hop: anything before it in X-Forwarded-For was written by the caller.
+    const hops = trustProxy ? (_address, hop) => hop === 0 : false;
+    stopOnSignal(await startServer({ ...options, dataDir: data, trustProxy: hops, logger: true }));
+  });
+
+const company = program.command("company").description("manage companies");
+
+company
+  .command("add <name>")
+  .description("add a company and show its dispatch key, once")
+  .addOption(data())
+  .addOption(databaseUrl())
+  .action((name, options) => {
+    if (!name.trim()) throw new Error("The company needs a name.");
+    return withDatabase(options, async (db) => printJson(await addCompany(db, name.trim())));
+  });
+
+company
+  .command("rotate-key <company>")
+  .description("replace the dispatch key of the company with this id or name")
+  .addOption(data())
+  .addOption(databaseUrl())
+  .action((given, options) =>
+    withDatabase(options, async (db) => {
+      const all = await listCompanies(db);
+      const matches = all.filter(
+        ({ id, name }) => id === given || nameKey(name) === nameKey(given),
+      );
+      if (matches.length === 1) return printJson(await rotateKey(db, matches[0].id));
+      const known = all.map(({ id, name }) => `\n  ${id}  ${name}`).join("") || " there are none";
+      throw new Error(`"${given}" does not name one company. Give one of these ids:${known}`);
+    }),
+  );
+
+program
+  .command("map")
+  .description("manage the road map")
+  .command("import <file>")
+  .description("build the road graph from an OpenStreetMap extract (.osm.pbf)")
+  .addOption(data())
+  .action(async (file, { data }) => {
+    const { importMap } = await import("./routing/importMap.js");
+    const { routable } = await importMap({ file, dataDir: data, onProgress: console.log });
+    console.log(
+      routable
+        ? "The map is ready. The server uses it from its next start."
+        : "The routing engine has no build for this platform, so estimates stay approximate.",
+    );
+  });
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(`towing: ${error.message}`);
+  process.exitCode = 1;
+}

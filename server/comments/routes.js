@@ -1,0 +1,42 @@
+import { routesFor } from "../http/route.js";
+import { listOf, message, record } from "../http/schemas.js";
+import { Comment, DriverComment } from "./schemas.js";
+import { commentAsDispatch, commentAsDriver, listComments } from "./thread.js";
+
+export default async (app, { change, once, reading }) => {
+  const driverRoute = routesFor(app, "driver", "Driver: jobs");
+  const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
+
+  const thread = { summary: "A job's comments, in the order received", answer: listOf(Comment) };
+  const sendThread = ({ caller, params }) => listComments(reading(caller), caller, params.id);
+  driverRoute("GET /jobs/:id/comments", thread, sendThread);
+  dispatchRoute("GET /dispatch/jobs/:id/comments", thread, sendThread);
+
+  driverRoute(
+    "POST /jobs/:id/comments",
+    {
+      summary: "Write to dispatch. A known id is answered again and stored once",
+      creates: true,
+      body: DriverComment,
+      answer: Comment,
+    },
+    ({ caller, params, body }) =>
+      change(caller.companyId, (unit) =>
+        commentAsDriver(unit, caller, { ...body, jobId: params.id }),
+      ),
+  );
+
+  dispatchRoute(
+    "POST /dispatch/jobs/:id/comments",
+    {
+      summary: "Write to the job's driver",
+      creates: true,
+      body: record({ body: message }),
+      answer: Comment,
+    },
+    (request) =>
+      once(request, (unit) =>
+        commentAsDispatch(unit, request.caller, { ...request.body, jobId: request.params.id }),
+      ),
+  );
+};

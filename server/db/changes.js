@@ -1,0 +1,33 @@
+/**
+ * Returns `change(companyId, work)`, the one way that a company's records are written.
+ *
+ * A company's changes run one at a time, across every server process, so `work` can read, decide
+ * and write with no race. It gets a unit: `{tx, companyId, now, emit, afterCommit}`. It must use
+ * `tx` and never the outer database, which would wait for it for ever on SQLite.
+ */
+export const createChange =
+  ({ db, lock, io, now }) =>
+  async (companyId, work) => {
+    const effects = [];
+    const afterCommit = (effect) => effects.push(effect);
+    const emit = (rooms, ...event) => {
+      // Socket.IO reads an empty list of rooms as everyone.
+      if (rooms.length > 0) afterCommit(() => io.to(rooms).emit(...event));
+    };
+    const result = await db.transaction().execute(async (tx) => {
+      await lock(tx, companyId);
+      return work({ tx, companyId, now: now(), emit, afterCommit });
+    });
+    for (const effect of effects) effect(io);
+    return result;
+  };
+
+/** The next number in a sequence that is counted within the rows matching `scope`. */
+export const nextSeq = async (tx, table, scope, column = "seq") => {
+  const { last } = await tx
+    .selectFrom(table)
+    .select((eb) => eb.fn.max(column).as("last"))
+    .where((eb) => eb.and(scope))
+    .executeTakeFirst();
+  return (last ?? 0) + 1;
+};

@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+import { endSessions } from "../auth/sessions.js";
+import { conflict } from "../http/refusal.js";
+import { driverRoom } from "../live/rooms.js";
+import { clearDuty } from "./duty.js";
+import { nameKey } from "./names.js";
+import { announceDriver, findDriver } from "./roster.js";
+
+export const addDriver = async (unit, { username, displayName, passwordHash }) => {
+  const { id } = await unit.tx
+    .insertInto("drivers")
+    .values({
+      id: randomUUID(),
+      companyId: unit.companyId,
+      username,
+      usernameKey: nameKey(username),
+      displayName,
+      passwordHash,
+      active: 1,
+    })
+    .onConflict((clash) => clash.column("usernameKey").doNothing())
+    .returning("id")
+    .executeTakeFirstOrThrow(() => conflict("username_taken", "That username is taken"));
+  return announceDriver(unit, id);
+};
+
+export const editDriver = async (unit, driverId, { active, displayName, passwordHash }) => {
+  const before = await findDriver(unit, driverId);
+  await unit.tx
+    .updateTable("drivers")
+    .set({ displayName, passwordHash, active: Number(active ?? before.active) })
+    .where("id", "=", driverId)
+    .execute();
+
+  // A disabled driver's sessions stay, so that the phone can be told why it is refused. They end
+  // when the account is enabled again, so that a lost phone does not come back to life with it.
+  if (passwordHash || (active && !before.active)) await endSessions(unit, { driverId });
+  if (active === false) {
+    await clearDuty(unit.tx, driverId);
+    unit.afterCommit((io) => io.in(driverRoom(driverId)).disconnectSockets(true));
+  }
+  return announceDriver(unit, driverId);
+};

@@ -1,0 +1,21 @@
+import { SESSION_IDLE_MS } from "./auth/callers.js";
+import { endSessions, sessionsWithCompany } from "./auth/sessions.js";
+import { DAY_MS } from "./http/times.js";
+
+const FIRST_ANSWER_MS = 7 * DAY_MS;
+
+/** Removes what has run out. Every server process may run it at any time. */
+export const sweepExpired = async ({ db, change }, now) => {
+  await db.deleteFrom("accessTokens").where("expiresAt", "<=", now).execute();
+  await db.deleteFrom("loginAttempts").where("endsAt", "<=", now).execute();
+  await db
+    .deleteFrom("firstAnswers")
+    .where("createdAt", "<=", now - FIRST_ANSWER_MS)
+    .execute();
+  const idle = await sessionsWithCompany(db)
+    .where("usedAt", "<=", now - SESSION_IDLE_MS)
+    .execute();
+  for (const { id, companyId } of idle) {
+    await change(companyId, (unit) => endSessions(unit, { id }));
+  }
+};

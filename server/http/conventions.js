@@ -1,0 +1,44 @@
+import { answerError } from "./errors.js";
+import { notFound } from "./refusal.js";
+import { toIso } from "./times.js";
+import { trimFields, validatorCompiler } from "./validation.js";
+
+const isEmpty = ({ headers }) =>
+  !headers["transfer-encoding"] && Number(headers["content-length"] ?? 0) === 0;
+
+/** Marks an answer as ours, with our time. Android caches whatever is not marked no-store. */
+export const stampAnswer = (reply, now) => {
+  reply.header("Towing-Time", toIso(now));
+  if (!reply.hasHeader("cache-control")) reply.header("Cache-Control", "no-store");
+  return reply;
+};
+
+/** What holds for every request and answer. */
+export const applyConventions = (app, now) => {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(notFound("address"), request, reply));
+  app.removeContentTypeParser("text/plain");
+
+  app.addHook("onRequest", (request, _reply, done) => {
+    // HTTP clients name a content type even when they send nothing.
+    if (isEmpty(request)) delete request.raw.headers["content-type"];
+    done();
+  });
+  app.addHook("preValidation", (request, _reply, done) => {
+    if (request.body === undefined && request.method !== "GET") request.body = {};
+    trimFields(request.body);
+    done();
+  });
+  app.addHook("onSend", (_request, reply, payload, done) => {
+    stampAnswer(reply, now());
+    done(null, payload);
+  });
+  app.addHook("onResponse", (request, reply, done) => {
+    // The route's pattern is logged and never the address, which may hold a share token.
+    const route = `${request.method} ${request.routeOptions.url ?? "(unknown)"}`;
+    const entry = { route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
+    request.log[reply.statusCode < 400 ? "debug" : "info"](entry, "Answered");
+    done();
+  });
+};

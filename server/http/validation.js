@@ -1,0 +1,58 @@
+import Ajv from "ajv";
+import addFormats from "ajv-formats";
+import { invalid } from "./refusal.js";
+
+const { validate: looksLikeTime } = addFormats.get("date-time");
+
+const createAjv = (options) =>
+  new Ajv({ useDefaults: true, removeAdditional: true, ...options })
+    // PostgreSQL cannot store NUL, and UTF-8 cannot hold half a surrogate pair.
+    .addFormat("text", (value) => !value.includes("\0") && value.isWellFormed())
+    .addFormat("date-time", (value) => looksLikeTime(value) && !Number.isNaN(Date.parse(value)));
+
+// Coercion would turn `lat: null` into 0, so only the parts that arrive as strings get it.
+const forJson = createAjv();
+const forStrings = createAjv({ coerceTypes: true });
+
+export const compileCheck = (schema) => forJson.compile(schema);
+
+export const validatorCompiler = ({ schema, httpPart }) =>
+  (httpPart === "body" ? forJson : forStrings).compile(schema);
+
+const COMPLAINTS = {
+  required: () => "is required",
+  minLength: () => "must not be empty",
+  enum: ({ allowedValues }) => `must be one of ${allowedValues.join(", ")}`,
+  format: ({ format }) =>
+    format === "text" ? "holds a character that is not text" : "must be an ISO 8601 time",
+};
+
+export const describeFault = ([{ instancePath, keyword, params, message }], part) => {
+  const path = [...instancePath.split("/"), params.missingProperty].filter(Boolean);
+  return invalid(`${path.join(".") || part} ${COMPLAINTS[keyword]?.(params) ?? message}`);
+};
+
+/** Trims what people type. A password is taken as it is. */
+export const trimFields = (body) => {
+  if (body?.constructor !== Object) return;
+  for (const [field, value] of Object.entries(body)) {
+    if (typeof value === "string" && field !== "password") body[field] = value.trim();
+  }
+};
+
+/** Validates what arrives outside HTTP by the same rules as a request body. */
+export const parserFor = (schema) => {
+  const check = compileCheck(schema);
+  return (body) => {
+    trimFields(body);
+    if (!check(body)) throw describeFault(check.errors, "body");
+    return body;
+  };
+};
+
+/** A PATCH with only misspelt fields would otherwise succeed and change nothing. */
+export const changesIn = ({ body, routeOptions }) => {
+  if (Object.keys(body).length > 0) return body;
+  const fields = Object.keys(routeOptions.schema.body.properties);
+  throw invalid(`body must have at least one of ${fields.join(", ")}`);
+};

@@ -1,0 +1,69 @@
+import { LIMITS } from "../../rules/index.js";
+import { findDriver } from "../fleet/roster.js";
+import { notFound } from "../http/refusal.js";
+import { DAY_MS } from "../http/times.js";
+
+const jobsOf = ({ tx, companyId }) =>
+  tx.selectFrom("jobs").selectAll("jobs").where("jobs.companyId", "=", companyId);
+
+/** Any job of the company, for dispatch. */
+export const findJob = (unit, jobId) =>
+  jobsOf(unit)
+    .where("id", "=", jobId)
+    .executeTakeFirstOrThrow(() => notFound("job"));
+
+/** A job that the caller may work on: any of the company's for dispatch, their own for a driver. */
+export const findOwnJob = async (unit, { driverId }, jobId) => {
+  const job = await findJob(unit, jobId);
+  if (driverId && job.assignedDriverId !== driverId) throw notFound("job");
+  return job;
+};
+
+export const findOffer = ({ tx }, jobId, driverId) =>
+  tx
+    .selectFrom("offers")
+    .selectAll()
+    .where((eb) => eb.and({ jobId, driverId }))
+    .executeTakeFirstOrThrow(() => notFound("job"));
+
+export const isOpen = (offer, now) => offer.state === "open" && offer.expiresAt > now;
+
+/** As `findOwnJob`, and also a job that is on offer to the driver right now. */
+export const findVisibleJob = async (unit, { driverId }, jobId) => {
+  const job = await findJob(unit, jobId);
+  if (!driverId || job.assignedDriverId === driverId) return job;
+  if (isOpen(await findOffer(unit, jobId, driverId), unit.now)) return job;
+  throw notFound("job");
+};
+
+/** The driver's active job; with none, and on duty, their open offers. */
+export const currentJobs = async (unit, driverId) => {
+  const driver = await findDriver(unit, driverId);
+  if (driver.activeJobId) return [await findJob(unit, driver.activeJobId)];
+  if (!driver.dutySessionId) return [];
+  return unit.tx
+    .selectFrom("offers")
+    .innerJoin("jobs", "jobs.id", "offers.jobId")
+    .selectAll("jobs")
+    .where((eb) => eb.and({ driverId, state: "open" }))
+    .where("expiresAt", ">", unit.now)
+    .orderBy("expiresAt")
+    .execute();
+};
+
+export const endedJobs = ({ tx, now }, driverId) =>
+  tx
+    .selectFrom("jobs")
+    .selectAll()
+    .where("assignedDriverId", "=", driverId)
+    .where("endedAt", ">=", now - LIMITS.historyDays * DAY_MS)
+    .orderBy("endedAt", "desc")
+    .execute();
+
+export const searchJobs = async (unit, { status, updatedSince, before, limit }) => {
+  let query = jobsOf(unit).orderBy("seq", "desc").limit(limit);
+  if (status) query = query.where("status", "in", status.split(","));
+  if (updatedSince) query = query.where("updatedAt", ">=", Date.parse(updatedSince));
+  if (before) query = query.where("seq", "<", (await findJob(unit, before)).seq);
+  return query.execute();
+};

@@ -1,0 +1,3 @@
+export const driverRoom = (driverId) => `driver:${driverId}`;
+export const sessionRoom = (sessionId) => `session:${sessionId}`;
+export const dispatchRoom = (companyId) => `dispatch:${companyId}`;

@@ -1,0 +1,91 @@
+import { Server } from "socket.io";
+import { LIMITS } from "../../rules/index.js";
+import { companyByKey, driverByDataToken, unauthorized } from "../auth/callers.js";
+import { SocketComment } from "../comments/schemas.js";
+import { commentAsDriver } from "../comments/thread.js";
+import { toRefusal } from "../http/errors.js";
+import { parserFor } from "../http/validation.js";
+import { dispatchRoom, driverRoom, sessionRoom } from "./rooms.js";
+
+const KEY_CHECK_MS = 1000;
+const parseComment = parserFor(SocketComment);
+
+export const createSocketServer = (httpServer) =>
+  new Server(httpServer, {
+    transports: ["websocket"],
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.jsonBytes,
+    // A phone gives up on a silent link after the two together: 12 s.
+    pingInterval: 5000,
+    pingTimeout: 7000,
+  });
+
+/** Admits drivers and dispatch to their rooms, and takes drivers' comments. */
+export const serveSockets = (app, { io, db, change, now }) => {
+  const desks = new Set();
+
+  const identify = async ({ handshake: { auth } }) => {
+    if (typeof auth.token !== "string") throw unauthorized();
+    return driverByDataToken(db, auth.token, now()).catch((error) => {
+      if (error.status === 401) return companyByKey(db, auth.token);
+      throw error;
+    });
+  };
+
+  const explain = (error) => {
+    const { status, code, message } = toRefusal(error, app.log);
+    return { status, code, message };
+  };
+
+  const dropIfRevoked = (socket) =>
+    identify(socket).catch((error) => error.status && socket.disconnect(true));
+
+  const takeComment = async (socket, payload) => {
+    const caller = await identify(socket);
+    if (!caller.driverId) throw unauthorized();
+    const comment = parseComment(payload);
+    return change(caller.companyId, (unit) => commentAsDriver(unit, caller, comment));
+  };
+
+  io.use((socket, next) =>
+    identify(socket).then(
+      (caller) => {
+        socket.data = caller;
+        next();
+      },
+      (error) => {
+        const data = explain(error);
+        next(Object.assign(new Error(data.message), { data }));
+      },
+    ),
+  );
+
+  io.on("connection", (socket) => {
+    const { companyId, driverId, sessionId } = socket.data;
+    if (driverId) socket.join([driverRoom(driverId), sessionRoom(sessionId)]);
+    else {
+      socket.join(dispatchRoom(companyId));
+      desks.add(socket);
+      socket.on("disconnect", () => desks.delete(socket));
+    }
+    // A revocation between the check and the join would have found nobody in the room.
+    dropIfRevoked(socket);
+
+    socket.on("comment", async (payload, acknowledge) => {
+      const answer = await takeComment(socket, payload).then(
+        (comment) => ({ comment }),
+        (error) => ({ error: explain(error) }),
+      );
+      if (typeof acknowledge === "function") acknowledge(answer);
+    });
+  });
+
+  // A key is rotated by the command line, which has no way to reach this process.
+  const keyCheck = setInterval(() => desks.forEach(dropIfRevoked), KEY_CHECK_MS).unref();
+
+  app.addHook("preClose", async () => {
+    clearInterval(keyCheck);
+    // Closing the transport, unlike a disconnect, tells clients to come back by themselves.
+    io.engine.close();
+  });
+};

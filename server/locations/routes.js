@@ -1,0 +1,68 @@
+import { LIMITS } from "../../rules/index.js";
+import { findDriver } from "../fleet/roster.js";
+import { invalid } from "../http/refusal.js";
+import { routesFor } from "../http/route.js";
+import { integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
+import { DAY_MS } from "../http/times.js";
+import { findJob } from "../jobs/queries.js";
+import { createIntake } from "./intake.js";
+import { LocationPoint, UploadedPoint } from "./schemas.js";
+import { driverTrack, jobTrack, presentPoint } from "./tracks.js";
+
+const batchOf = (point) =>
+  record({ points: { ...listOf(point), maxItems: LIMITS.pointsPerBatch } });
+
+const Receipt = record({
+  accepted: integer,
+  duplicates: integer,
+  rejected: listOf(
+    record({
+      id: orNull(string),
+      code: oneOf(["invalid", "inaccurate", "in_future", "wrong_driver", "wrong_job"]),
+    }),
+  ),
+});
+
+export default async (app, services) => {
+  const { reading } = services;
+  const upload = createIntake(services);
+  const dispatchRoute = routesFor(app, "dispatch", "Dispatch: locations");
+
+  routesFor(app, "driver", "Driver: shift")(
+    "POST /locations/batch",
+    {
+      summary: "Upload points. A bad one is rejected alone, and a known id is stored once",
+      body: batchOf(UploadedPoint),
+      checkedAs: batchOf({}),
+      answer: Receipt,
+    },
+    ({ caller, body }) => upload(caller, body.points),
+  );
+
+  dispatchRoute(
+    "GET /dispatch/drivers/:id/track",
+    {
+      summary: "A driver's points, oldest first; the last 24 hours by default",
+      query: record({}, { from: time, to: time }),
+      answer: listOf(LocationPoint),
+    },
+    async ({ caller, params, query }) => {
+      const unit = reading(caller);
+      await findDriver(unit, params.id);
+      const to = query.to ? Date.parse(query.to) : unit.now + LIMITS.pointFutureMs;
+      const from = query.from ? Date.parse(query.from) : Math.min(to, unit.now) - DAY_MS;
+      if (from > to) throw invalid("from must not be after to");
+      return (await driverTrack(unit.tx, params.id, from, to)).map(presentPoint);
+    },
+  );
+
+  dispatchRoute(
+    "GET /dispatch/jobs/:id/track",
+    { summary: "A job's points, oldest first", answer: listOf(LocationPoint) },
+    async ({ caller, params }) => {
+      const unit = reading(caller);
+      await findJob(unit, params.id);
+      return (await jobTrack(unit.tx, params.id)).map(presentPoint);
+    },
+  );
+};

@@ -1,0 +1,37 @@
+import { LIMITS, isRealPlace, measuredOrNull } from "../../rules/index.js";
+import { compileCheck } from "../http/validation.js";
+import { UploadedPoint } from "./schemas.js";
+
+const isWellFormed = compileCheck(UploadedPoint);
+
+const faultOf = (point, driverId, now) => {
+  if (!isWellFormed(point) || !isRealPlace(point)) return "invalid";
+  if (point.accuracyM > LIMITS.worstAccuracyM) return "inaccurate";
+  if (Date.parse(point.recordedAt) > now + LIMITS.pointFutureMs) return "in_future";
+  if (point.driverId && point.driverId !== driverId) return "wrong_driver";
+  return null;
+};
+
+const toRow = (point, driverId) => ({
+  driverId,
+  id: point.id,
+  jobId: point.jobId ?? null,
+  lat: point.lat,
+  lng: point.lng,
+  speed: measuredOrNull(point.speed),
+  heading: measuredOrNull(point.heading),
+  accuracyM: point.accuracyM,
+  recordedAt: Date.parse(point.recordedAt),
+});
+
+/** Splits an upload into rows to store and points to reject, each on its own. */
+export const screenPoints = (points, driverId, now) => {
+  const rows = [];
+  const rejected = [];
+  for (const point of points) {
+    const code = faultOf(point, driverId, now);
+    if (code) rejected.push({ id: typeof point?.id === "string" ? point.id : null, code });
+    else rows.push(toRow(point, driverId));
+  }
+  return { rows, rejected };
+};

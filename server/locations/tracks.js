@@ -1,0 +1,23 @@
+import { toIso } from "../http/times.js";
+
+export const presentPoint = (point) => ({ ...point, recordedAt: toIso(point.recordedAt) });
+
+const points = (tx) => tx.selectFrom("points").selectAll();
+
+export const jobTrack = (tx, jobId) =>
+  points(tx).where("jobId", "=", jobId).orderBy("recordedAt").execute();
+
+export const lastJobPoint = (tx, jobId) =>
+  points(tx).where("jobId", "=", jobId).orderBy("recordedAt", "desc").limit(1).executeTakeFirst();
+
+export const driverTrack = (tx, driverId, from, to) =>
+  points(tx)
+    .where("driverId", "=", driverId)
+    .where("recordedAt", ">=", from)
+    .where("recordedAt", "<=", to)
+    .orderBy("recordedAt")
+    .execute();
+
+/** The driver's point with the latest `recordedAt`. */
+export const driverPosition = (tx, driverId) =>
+  tx.selectFrom("positions").selectAll().where("driverId", "=", driverId).executeTakeFirst();

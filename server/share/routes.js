@@ -1,0 +1,65 @@
+import { readFile } from "node:fs/promises";
+import { bearerOf } from "../auth/guard.js";
+import { deriveSecret, newSecret } from "../auth/secrets.js";
+import { DIST } from "../http/pages.js";
+import { routesFor } from "../http/route.js";
+import { boolean, integer, number, orNull, record, string, time } from "../http/schemas.js";
+import { status } from "../jobs/schemas.js";
+import { addLink, findSharedJob, revokeLinks, sharedState } from "./links.js";
+
+const SharedState = record({
+  status,
+  etaSeconds: orNull(integer),
+  etaUpdatedAt: orNull(time),
+  etaApproximate: orNull(boolean),
+  position: orNull(record({ lat: number, lng: number, recordedAt: time })),
+  truck: orNull(record({ unitNumber: string, plate: string })),
+});
+
+// A repeat must get the same token, and storing the first answer would store the token itself.
+const tokenFor = (request) => {
+  const key = request.headers["idempotency-key"];
+  return key ? deriveSecret(bearerOf(request), `share ${request.params.id} ${key}`) : newSecret();
+};
+
+export default async (app, services) => {
+  const { db, change, now } = services;
+  const dispatchRoute = routesFor(app, "dispatch", "Sharing");
+  const publicRoute = routesFor(app, "public", "Sharing");
+
+  dispatchRoute(
+    "POST /dispatch/jobs/:id/share",
+    {
+      summary: "Make a link for whoever waits for the truck. It lasts until an hour after the job",
+      creates: true,
+      answer: record({ token: string, path: string }),
+    },
+    (request) =>
+      change(request.caller.companyId, (unit) =>
+        addLink(unit, request.params.id, tokenFor(request)),
+      ),
+  );
+
+  dispatchRoute(
+    "DELETE /dispatch/jobs/:id/share",
+    { summary: "Revoke all of the job's links" },
+    ({ caller, params }) => change(caller.companyId, (unit) => revokeLinks(unit, params.id)),
+  );
+
+  publicRoute(
+    "GET /share/:token",
+    { summary: "The link's page", answer: string, schema: { produces: ["text/html"] } },
+    async ({ params }, reply) => {
+      // A dead link still gets the page, which says so in words.
+      if (!(await findSharedJob(db, params.token, now()))) reply.code(404);
+      reply.type("text/html; charset=utf-8").header("X-Robots-Tag", "noindex");
+      return readFile(`${DIST}desk/share.html`);
+    },
+  );
+
+  publicRoute(
+    "GET /share/:token/state",
+    { summary: "What the link's page shows", answer: SharedState },
+    ({ params }) => sharedState(services, params.token),
+  );
+};

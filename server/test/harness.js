@@ -1,0 +1,46 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { addCompany } from "../fleet/companies.js";
+import { startServer } from "../server.js";
+import { clientFor, dispatchFor } from "./client.js";
+
+export const scratchFolder = () => mkdtemp(path.join(tmpdir(), "towing-"));
+
+/**
+ * A real server on a free port, with one company, `dispatch`. Options go to `startServer`;
+ * `prepare(dataDir)` runs first, to import a map. `travel(ms)` moves the server's clock on.
+ */
+export const startTestServer = async ({ prepare, ...options } = {}) => {
+  const dataDir = await scratchFolder();
+  await prepare?.(dataDir);
+  let travelledMs = 0;
+  const settings = { dataDir, now: () => Date.now() + travelledMs, ...options };
+  let server = await startServer({ ...settings, port: 0 });
+  const { url } = server;
+  const newCompany = async (name = "Harbour Towing") =>
+    dispatchFor(url, await addCompany(server.app.services.db, name));
+
+  return {
+    url,
+    dataDir,
+    get app() {
+      return server.app;
+    },
+    now: settings.now,
+    anyone: clientFor(url),
+    dispatch: await newCompany(),
+    newCompany,
+    travel: (ms) => {
+      travelledMs += ms;
+    },
+    stop: () => server.close(),
+    resume: async () => {
+      server = await startServer({ ...settings, port: Number(new URL(url).port) });
+    },
+    close: async () => {
+      await server.close();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+};

@@ -1,0 +1,71 @@
+import { fileTypeFromBuffer } from "file-type";
+import { LIMITS } from "../../rules/index.js";
+import { Refusal } from "../http/refusal.js";
+import { routesFor } from "../http/route.js";
+import { integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
+import { issueWaybill, listWaybills, readWaybill } from "./waybills.js";
+
+const EXTENSIONS = { "application/pdf": "pdf", "image/png": "png", "image/jpeg": "jpg" };
+const MIME_TYPES = Object.keys(EXTENSIONS);
+const FILE = { type: "string", format: "binary" };
+
+const Waybill = record({
+  id: string,
+  jobId: string,
+  version: integer,
+  issuedAt: time,
+  fileKey: string,
+  mimeType: oneOf(MIME_TYPES),
+  sizeBytes: integer,
+  localPath: { ...orNull(string), description: "Always null here; set on the phone" },
+});
+
+const uploadedFile = async ({ body: bytes, mediaType: mimeType }) => {
+  const isClaimed = MIME_TYPES.includes(mimeType) && Buffer.isBuffer(bytes);
+  if (isClaimed && (await fileTypeFromBuffer(bytes))?.mime === mimeType) return { bytes, mimeType };
+  throw new Refusal(
+    415,
+    "unsupported_type",
+    "A waybill must be a PDF, PNG or JPEG file, sent with its own Content-Type",
+  );
+};
+
+export default async (app, { once, reading }) => {
+  const driverRoute = routesFor(app, "driver", "Driver: jobs");
+  const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
+
+  dispatchRoute(
+    "POST /dispatch/jobs/:id/waybills",
+    {
+      summary: "Upload the next version of a job's waybill, of up to 20 MB",
+      creates: true,
+      bodyLimit: LIMITS.waybillBytes,
+      body: FILE,
+      schema: { consumes: MIME_TYPES },
+      checkedAs: {},
+      answer: Waybill,
+      refusals: { 415: "unsupported_type" },
+    },
+    async (request) => {
+      const file = await uploadedFile(request);
+      return once(request, (unit) => issueWaybill(unit, request.caller, request.params.id, file));
+    },
+  );
+
+  const list = { summary: "A job's waybills, newest first", answer: listOf(Waybill) };
+  const sendList = ({ caller, params }) => listWaybills(reading(caller), caller, params.id);
+  driverRoute("GET /jobs/:id/waybills", list, sendList);
+  dispatchRoute("GET /dispatch/jobs/:id/waybills", list, sendList);
+
+  const file = { summary: "A waybill's file", answer: FILE, schema: { produces: MIME_TYPES } };
+  const sendFile = async ({ caller, params }, reply) => {
+    const { version, mimeType, bytes } = await readWaybill(reading(caller), caller, params.id);
+    const name = `waybill-${version}.${EXTENSIONS[mimeType]}`;
+    reply.type(mimeType).header("Content-Disposition", `attachment; filename="${name}"`);
+    return bytes;
+  };
+  driverRoute("GET /waybills/:id/file", file, sendFile);
+  dispatchRoute("GET /dispatch/waybills/:id/file", file, sendFile);
+};

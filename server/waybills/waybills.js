@@ -1,0 +1,56 @@
+import { randomUUID } from "node:crypto";
+import { nextSeq } from "../db/changes.js";
+import { notFound } from "../http/refusal.js";
+import { toIso } from "../http/times.js";
+import { findOwnJob } from "../jobs/queries.js";
+import { driverRoom } from "../live/rooms.js";
+
+const FACTS = ["id", "jobId", "version", "issuedAt", "mimeType", "sizeBytes"];
+
+const presentWaybill = (waybill) => ({
+  ...waybill,
+  issuedAt: toIso(waybill.issuedAt),
+  fileKey: waybill.id,
+  localPath: null,
+});
+
+export const issueWaybill = async (unit, caller, jobId, { bytes, mimeType }) => {
+  const job = await findOwnJob(unit, caller, jobId);
+  const version = await nextSeq(unit.tx, "waybills", { jobId }, "version");
+  const issuedAt = unit.now;
+  const row = await unit.tx
+    .insertInto("waybills")
+    .values({
+      id: randomUUID(),
+      jobId,
+      version,
+      issuedAt,
+      mimeType,
+      sizeBytes: bytes.length,
+      bytes,
+    })
+    .returning(FACTS)
+    .executeTakeFirst();
+  const waybill = presentWaybill(row);
+  if (job.assignedDriverId) unit.emit(driverRoom(job.assignedDriverId), "waybill:issued", waybill);
+  return waybill;
+};
+
+export const listWaybills = async (unit, caller, jobId) => {
+  await findOwnJob(unit, caller, jobId);
+  const rows = await unit.tx
+    .selectFrom("waybills")
+    .select(FACTS)
+    .where("jobId", "=", jobId)
+    .orderBy("version", "desc")
+    .execute();
+  return rows.map(presentWaybill);
+};
+
+export const readWaybill = ({ tx, companyId }, { driverId }, waybillId) =>
+  tx
+    .selectFrom("waybills")
+    .innerJoin("jobs", "jobs.id", "waybills.jobId")
+    .select(["version", "mimeType", "bytes"])
+    .where((eb) => eb.and({ "waybills.id": waybillId, companyId, assignedDriverId: driverId }))
+    .executeTakeFirstOrThrow(() => notFound("waybill"));
