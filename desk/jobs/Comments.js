@@ -1,0 +1,62 @@
+import { useEffect, useRef } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import Form from "../parts/Form.js";
+import Loaded from "../parts/Loaded.js";
+import Section from "../parts/Section.js";
+import { api, useChange } from "../store/api.js";
+import { draftChanged, draftSent } from "../store/records.js";
+import { formatTime } from "../time.js";
+import MessageField from "./MessageField.js";
+
+const Thread = ({ comments, driverName, now }) => {
+  const thread = useRef(null);
+  useEffect(() => {
+    thread.current.scrollTop = thread.current.scrollHeight;
+  }, [comments]);
+
+  return (
+    <div ref={thread} className="thread stack" role="log" aria-label="Thread" tabIndex={0}>
+      {comments.length === 0 && <p className="muted">No comments yet.</p>}
+      {comments.map(({ id, authorType, body, sentAt }) => (
+        <div key={id} className={`comment from-${authorType}`}>
+          <p className="typed">{body}</p>
+          <small className="muted">
+            {authorType === "dispatch" ? "Dispatch" : driverName}, {formatTime(sentAt, now)}
+          </small>
+        </div>
+      ))}
+    </div>
+  );
+};
+
+const Comments = ({ job, now, messageRef }) => {
+  const dispatch = useDispatch();
+  const comments = api.useCommentsQuery(job.id);
+  const addComment = useChange("addComment");
+  const draft = useSelector((state) => state.drafts[job.id] ?? "");
+
+  const send = async (body, { idempotencyKey }) => {
+    await addComment({ id: job.id, body, idempotencyKey });
+    dispatch(draftSent({ jobId: job.id, text: draft }));
+  };
+
+  return (
+    <Section title="Comments">
+      <Loaded queries={[comments]}>
+        <Thread comments={comments.data} driverName={job.driver?.displayName} now={now} />
+      </Loaded>
+      <Form submitLabel="Send" onSubmit={send}>
+        <MessageField
+          ref={messageRef}
+          label="Message"
+          name="body"
+          placeholder="Write to the driver"
+          value={draft}
+          onChange={({ target }) => dispatch(draftChanged({ jobId: job.id, text: target.value }))}
+        />
+      </Form>
+    </Section>
+  );
+};
+
+export default Comments;

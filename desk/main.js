@@ -1,0 +1,8 @@
+import { createRoot } from "react-dom/client";
+import Session from "./Session.js";
+import "./styles/theme.css";
+import "./styles/controls.css";
+import "./styles/layout.css";
+import "./styles/jobs.css";
+
+createRoot(document.getElementById("desk")).render(<Session />);

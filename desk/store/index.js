@@ -1,0 +1,12 @@
+import { combineSlices, configureStore } from "@reduxjs/toolkit";
+import { api } from "./api.js";
+import { draftsSlice, jobsSlice, linkSlice, positionsSlice } from "./records.js";
+
+/** `session` is `{dispatchKey, onRefused}`. */
+export const createDeskStore = (session) =>
+  configureStore({
+    reducer: combineSlices(api, jobsSlice, positionsSlice, draftsSlice, linkSlice),
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: session } }).concat(api.middleware),
+    devTools: false,
+  });

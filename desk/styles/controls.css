@@ -1,0 +1,210 @@
+a {
+  color: var(--action);
+}
+
+ul {
+  list-style: none;
+}
+
+small,
+dt {
+  display: block;
+  font-size: 0.875rem;
+}
+
+dt {
+  color: var(--muted);
+}
+
+.error {
+  color: var(--danger);
+}
+
+.good {
+  color: var(--good);
+}
+
+.busy {
+  color: var(--action);
+}
+
+button:not(.map *),
+::file-selector-button,
+.field :is(input, select, textarea):not([type="file"]) {
+  min-height: 44px;
+  padding: 7px 10px;
+  border: 3px solid var(--edge, var(--brand));
+  border-radius: var(--radius);
+  background: var(--fill, transparent);
+  color: var(--label, var(--text));
+  font: inherit;
+}
+
+button:not(.map *),
+::file-selector-button {
+  flex: none;
+  color: var(--label, var(--action));
+  font-weight: 700;
+  cursor: pointer;
+}
+
+button:hover {
+  text-decoration: underline;
+}
+
+button:active,
+button[aria-disabled="true"] {
+  opacity: 0.6;
+}
+
+.solid {
+  --edge: var(--action);
+  --fill: var(--action);
+  --label: var(--on-action);
+}
+
+.danger {
+  --edge: var(--danger);
+  --label: var(--danger);
+}
+
+.quiet {
+  --edge: transparent;
+}
+
+.notice button {
+  --edge: #000;
+  --label: #000;
+}
+
+::file-selector-button {
+  margin-right: 10px;
+}
+
+::placeholder {
+  color: var(--muted);
+}
+
+.field {
+  display: grid;
+  gap: 2px;
+  --fill: var(--panel);
+}
+
+.field :is(input, select, textarea) {
+  width: 100%;
+  min-width: 0;
+  font: inherit;
+  resize: vertical;
+}
+
+.field label,
+legend {
+  color: var(--muted);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.field [aria-invalid] {
+  --edge: var(--danger);
+}
+
+fieldset {
+  min-width: 0;
+  border: 0;
+}
+
+.choices {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(260px, 100%), 1fr));
+  column-gap: 20px;
+  max-height: 200px;
+  overflow-y: auto;
+}
+
+.choice {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  min-height: 44px;
+  cursor: pointer;
+}
+
+.choice input {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  accent-color: var(--action);
+}
+
+.icon {
+  flex: none;
+  width: 1.15em;
+  height: 1.15em;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2.5;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.state,
+.flag {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  gap: 4px;
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+
+.flag,
+.count,
+.plate {
+  width: fit-content;
+  padding: 1px 7px;
+  border-radius: 5px;
+  background: var(--warning);
+  color: #000;
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+
+.plate {
+  background: #ccc;
+}
+
+dialog {
+  width: 440px;
+  max-width: calc(100vw - 20px);
+  max-height: calc(100dvh - 20px);
+  padding: 15px 20px 0;
+  border: 1px solid var(--rule);
+  border-radius: 10px;
+  background: var(--panel);
+  color: inherit;
+  box-shadow: 0 5px 30px #0005;
+  scroll-padding-bottom: 100px;
+}
+
+dialog.wide {
+  width: 900px;
+}
+
+dialog::backdrop {
+  background: #0009;
+}
+
+dialog h2 {
+  margin-bottom: 10px;
+  font-size: 1.25rem;
+}
+
+dialog .form-end {
+  position: sticky;
+  bottom: 0;
+  margin: 5px -20px 0;
+  padding: 10px 20px;
+  border-top: 1px solid var(--rule);
+  background: var(--panel);
+}

@@ -1,0 +1,135 @@
+.desk {
+  display: grid;
+  grid-template: auto auto minmax(0, 1fr) / minmax(0, 1fr);
+  height: 100dvh;
+}
+
+.desk > main {
+  overflow-y: auto;
+}
+
+.top nav {
+  display: flex;
+  flex: 1;
+  align-self: stretch;
+  margin-left: 10px;
+}
+
+.top nav a {
+  position: relative;
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 5px;
+  padding: 4px 12px 0;
+  border-bottom: 4px solid transparent;
+  color: var(--text);
+  font-weight: 700;
+  text-decoration: none;
+}
+
+.top nav [aria-current] {
+  border-color: var(--brand);
+  color: var(--action);
+}
+
+.sign-in {
+  align-items: center;
+  max-width: 400px;
+  margin: 12vh auto 0;
+  padding: 20px;
+}
+
+.sign-in form,
+.sign-in button {
+  width: 100%;
+}
+
+.pane {
+  min-width: 0;
+  padding: 15px;
+}
+
+.narrow {
+  max-width: 900px;
+  margin: auto;
+}
+
+.narrow h2 {
+  font-size: 1.25rem;
+}
+
+main > .pending {
+  padding: 15px;
+}
+
+.row,
+.line {
+  display: flex;
+  align-items: center;
+  gap: 5px 10px;
+}
+
+.row {
+  flex-wrap: wrap;
+}
+
+.spread,
+.line {
+  justify-content: space-between;
+}
+
+.sections {
+  display: flex;
+  flex-direction: column;
+  gap: 20px;
+  min-width: 0;
+}
+
+.rows > li {
+  padding: 10px 0;
+  border-top: 1px solid var(--rule);
+}
+
+.clipped {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.typed {
+  white-space: pre-wrap;
+}
+
+.unseen {
+  position: absolute;
+  width: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
+
+@media (width < 560px) {
+  .top {
+    gap: 0;
+    padding: 0 5px;
+  }
+
+  .top img {
+    display: none;
+  }
+
+  .top h1 {
+    position: absolute;
+    clip-path: inset(50%);
+  }
+
+  .top nav {
+    margin: 0;
+    overflow-x: auto;
+  }
+
+  .top nav a {
+    padding-inline: 7px;
+  }
+}

@@ -1,0 +1,51 @@
+.share {
+  display: flex;
+  flex-direction: column;
+  min-height: 100dvh;
+  font-size: 1.125rem;
+}
+
+#map {
+  position: relative;
+  flex: 1;
+  min-height: 220px;
+  margin-bottom: -20px;
+}
+
+#map .map {
+  position: absolute;
+  inset: 0;
+}
+
+.panel {
+  position: relative;
+  margin: auto 0;
+  padding: 20px 20px 30px;
+  text-align: center;
+}
+
+#map:not([hidden]) + .panel {
+  border-radius: 20px 20px 0 0;
+  background: var(--panel);
+  box-shadow: 0 -2px 12px #0003;
+}
+
+#headline {
+  font-size: 1.25rem;
+}
+
+#estimate {
+  margin-bottom: -10px;
+  font-size: 2rem;
+  font-weight: 700;
+}
+
+#truck {
+  padding-top: 10px;
+  border-top: 1px solid var(--rule);
+  font-weight: 700;
+}
+
+#ages {
+  font-size: 1rem;
+}
