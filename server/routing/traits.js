@@ -57,11 +57,10 @@ export const traitsOf = (outline, startedAt, latestAt) => {
   const hoursFromLatest = Math.abs(startedAt - latestAt) / HOUR_MS;
 
   for (const [road, share] of Object.entries(roads)) {
-    add("level", `${road} first`, share * first);
+    const soon = share * first;
+    add("level", `${road} first`, soon);
     add("level", `${road} middle`, share * middle);
     add("level", `${road} far`, share * far);
-    // What holds at departure says little about the road an hour later.
-    const soon = share * (first + middle / 2);
     add("truck", `${road} ${outline.truck}`, soon);
     for (const [hour, near] of around(hours)) {
       add("timeOfDay", `${road} ${day} ${hour % 24}`, soon * near);
