@@ -2,8 +2,8 @@ import L from "leaflet";
 
 const CLOSEST_FIT = 16;
 
-// Room for a pin and its pill above a place, and for a truck around it.
-const MARKER_ROOM = { top: 84, right: 36, bottom: 36, left: 36 };
+// Room for a pin and its pill above a place, and for a truck and its pill around it.
+const MARKER_ROOM = { top: 84, right: 36, bottom: 54, left: 36 };
 
 /** Decides what is in view. Once someone has moved the map, only a new `fitKey` moves it again. */
 export const createFraming = (map) => {

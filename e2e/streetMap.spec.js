@@ -1,0 +1,140 @@
+import path from "node:path";
+import { build } from "esbuild";
+import { writeTown } from "../server/demo/town.js";
+import { importMap } from "../server/routing/importMap.js";
+import { expect, test } from "./fixtures.js";
+
+const PICKUP = { kind: "pickup", lat: 39.504, lng: -98.496, label: "Market Hall", time: "4 min" };
+const TRUCK = { id: "t", lat: 39.495, lng: -98.51, heading: 350, label: "T-11" };
+const [ROUTE_BLUE, WATER, NIGHT_WATER] = ["0,137,255", "179,208,232", "18,48,74"];
+
+test.use({
+  viewport: { width: 600, height: 500 },
+  serverOptions: {
+    prepare: (dataDir) => {
+      const file = path.join(dataDir, "town.osm");
+      writeTown(file);
+      return importMap({ file, dataDir });
+    },
+  },
+});
+
+/** Opens a page that holds only the map, and returns the function that sets its props. */
+const openMap = async (page) => {
+  const contents = `
+    import { createElement as h, StrictMode } from "react";
+    import { createRoot } from "react-dom/client";
+    import StreetMap from "@tow/street-map";
+    const root = createRoot(document.querySelector("div"));
+    const onPick = (place) => (window.picked = place);
+    window.show = (props) => root.render(h(StrictMode, null, props && h(StreetMap, { ...props, onPick })));`;
+  const { outputFiles } = await build({
+    stdin: { contents, resolveDir: "." },
+    bundle: true,
+    write: false,
+  });
+  const body = `<!doctype html><body style="margin:0"><div style="height:100vh"></div>`;
+  await page.route("**/only-map", (route) => route.fulfill({ contentType: "text/html", body }));
+  await page.goto("/only-map");
+  await page.addScriptTag({ content: outputFiles[0].text });
+  return (props) => page.evaluate((given) => window.show(given), props);
+};
+
+const expectPainted = (page, colour, isPainted = true) =>
+  expect
+    .poll(() =>
+      page.evaluate((wanted) => {
+        const [red, green, blue] = wanted.split(",").map(Number);
+        return [...document.querySelectorAll("canvas")].some((canvas) => {
+          const { data } = canvas.getContext("2d").getImageData(0, 0, canvas.width, canvas.height);
+          return data.some(
+            (value, at) => value === red && data[at + 1] === green && data[at + 2] === blue,
+          );
+        });
+      }, colour),
+    )
+    .toBe(isPainted);
+
+test("frames the whole town by day and night, from our server alone, and picks a place", async ({
+  page,
+  server,
+}) => {
+  const origins = new Set();
+  page.on("request", (request) => origins.add(new URL(request.url()).origin));
+  const show = await openMap(page);
+  await show({});
+  await expectPainted(page, WATER);
+  await show({ dark: true });
+  await expectPainted(page, NIGHT_WATER);
+
+  await page.mouse.click(300, 250);
+  const { lat, lng } = await page.evaluate(() => window.picked);
+  expect(lat).toBeCloseTo(39.5, 2);
+  expect(lng).toBeCloseTo(-98.5, 2);
+  expect([...origins]).toEqual([server.url]);
+  await expect(page.getByText("OpenStreetMap")).toHaveCount(0);
+});
+
+test("offline it shows the route and markers, and the streets return with the link", async ({
+  page,
+  context,
+}) => {
+  const show = await openMap(page);
+  await context.setOffline(true);
+  await show({ stops: [PICKUP], trucks: [TRUCK], route: [TRUCK, PICKUP] });
+  await expectPainted(page, ROUTE_BLUE);
+  await expectPainted(page, WATER, false);
+  await expect(page.getByText("Market Hall")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText("T-11")).toBeInViewport({ ratio: 1 });
+
+  await context.setOffline(false);
+  await expectPainted(page, WATER);
+});
+
+test("a truck moves and turns the short way without being replaced, and labels stay text", async ({
+  page,
+}) => {
+  const show = await openMap(page);
+  const stops = [
+    { ...PICKUP, label: "<b>Mill</b> & Co" },
+    { kind: "dropoff", lat: null, lng: null },
+  ];
+  await show({ stops, trucks: [TRUCK] });
+  await expect(page.getByText("<b>Mill</b> & Co")).toBeVisible();
+  const truck = await page.locator(".street-map-truck svg").elementHandle();
+  const before = await truck.boundingBox();
+
+  await show({ stops, trucks: [{ ...TRUCK, lat: 39.499, heading: 20 }] });
+  await expect.poll(async () => (await truck.boundingBox()).y).toBeLessThan(before.y - 50);
+  expect(await truck.evaluate((svg) => svg.style.rotate)).toBe("20deg");
+  await show({ stops, trucks: [TRUCK] });
+  await expect.poll(() => truck.evaluate((svg) => svg.style.rotate)).toBe("-10deg");
+  await show(null);
+  await expect(page.locator("canvas")).toHaveCount(0);
+});
+
+test("keeps everything in view until someone moves the map, and again on a new fitKey", async ({
+  page,
+}) => {
+  const show = await openMap(page);
+  const at = (lat, fitKey) =>
+    show({ stops: [PICKUP], trucks: [{ ...TRUCK, lat }], zoomButtons: true, fitKey });
+  await at(39.495, "first");
+  await at(39.48, "first");
+  await expect(page.getByText("T-11")).toBeInViewport();
+
+  await page.getByRole("button", { name: "Zoom in" }).click({ clickCount: 2 });
+  await at(39.481, "first");
+  await expect(page.getByText("T-11")).not.toBeInViewport();
+  await at(39.481, "second");
+  await expect(page.getByText("T-11")).toBeInViewport();
+});
+
+test("credits OpenStreetMap on an imported map", async ({ page, server }) => {
+  const about = { ...(await server.anyone.get("/map/about")), fromOpenStreetMap: true };
+  await page.route("**/map/about", (route) => route.fulfill({ json: about }));
+  await (
+    await openMap(page)
+  )({});
+  await expect(page.getByRole("link", { name: "© OpenStreetMap contributors" })).toBeVisible();
+});
