@@ -14,7 +14,7 @@ const LORRY_BAN_PENALTY_SECONDS = 600;
 // The engine's default would move a stop 35 km to reach a road.
 const FARTHEST_FROM_ROAD_M = 500;
 // Routes run on libuv's four threads, which password hashing and file reads need too.
-const ROUTES_AT_ONCE = 2;
+export const ROUTES_AT_ONCE = 2;
 const MOST_WAITING = 200;
 // The phone gives up after 3 s, so a later answer would be work for nobody.
 const LONGEST_WAIT_MS = 2000;
