@@ -9,16 +9,16 @@ export const measuredOrNull = (value) => (Number.isFinite(value) && value >= 0 ?
 
 const isTrustworthy = (fix, since, now) =>
   isRealPlace(fix) &&
-  fix.accuracyM > 0 &&
+  measuredOrNull(fix.accuracyM) !== null &&
   fix.accuracyM <= LIMITS.worstAccuracyM &&
   fix.recordedAt >= since &&
   fix.recordedAt <= now + LIMITS.pointFutureMs;
 
-const tidy = (fix) => {
+const tidy = (fix, now) => {
   const speed = measuredOrNull(fix.speed);
   return {
     ...fix,
-    recordedAt: Math.round(fix.recordedAt),
+    recordedAt: Math.round(Math.min(fix.recordedAt, now)),
     speed,
     // Android reports heading 0 when stopped, which is not north.
     heading: speed === 0 ? null : measuredOrNull(fix.heading),
@@ -32,11 +32,13 @@ const tidy = (fix) => {
 export const filterFixes = (fixes, { lastKept, since, now }) => {
   const trusted = fixes
     .filter((fix) => isTrustworthy(fix, since, now))
-    .map(tidy)
+    .map((fix) => tidy(fix, now))
     .sort((a, b) => a.recordedAt - b.recordedAt);
+  // A point from the future, left by a clock that has since been set right, must not block new ones.
+  const previous = lastKept?.recordedAt <= now ? lastKept : null;
   const kept = [];
   for (const fix of trusted) {
-    const last = kept.at(-1) ?? lastKept;
+    const last = kept.at(-1) ?? previous;
     const waitedMs = last ? fix.recordedAt - last.recordedAt : Infinity;
     if (waitedMs >= POINT_EVERY_MS || (waitedMs > 0 && distanceM(last, fix) >= POINT_EVERY_M)) {
       kept.push(fix);

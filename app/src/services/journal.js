@@ -1,0 +1,115 @@
+import { NOTHING_KEPT, keptReducer, keptReplaced } from "../store/index.js";
+import { noticeRaised } from "../store/notices.js";
+import { LANES } from "../store/outbox.js";
+import { WORDS } from "../words.js";
+import { BROKEN, decode, encode, prefixOf } from "./records.js";
+import { createTurns } from "./turns.js";
+
+// Written in this order and before the outbox, so that an item never leaves storage before the
+// record of what became of it has arrived there.
+const VERDICTS = ["notices", "shift", "jobs", "threads"];
+// These can be fetched or worked out again, so failing to write one holds up nothing.
+const CACHES = Object.keys(NOTHING_KEPT).filter((name) => ![...VERDICTS, "outbox"].includes(name));
+
+const recordsOf = (kept) =>
+  new Map([
+    ...VERDICTS.map((name) => [name, kept[name]]),
+    ...LANES.flatMap((lane) =>
+      kept.outbox[lane].map((chunk) => [`${lane}/${chunk.number}`, chunk]),
+    ),
+    ...CACHES.map((name) => [name, kept[name]]),
+  ]);
+
+const keptFrom = (records) => {
+  const kept = { ...NOTHING_KEPT, outbox: Object.fromEntries(LANES.map((lane) => [lane, []])) };
+  for (const [name, data] of records) {
+    const [lane, number] = name.split("/");
+    if (data === BROKEN) continue;
+    if (number) kept.outbox[lane].push(data);
+    else kept[name] = data;
+  }
+  for (const lane of LANES) kept.outbox[lane].sort((a, b) => a.number - b.number);
+  return kept;
+};
+
+const readRecords = async (storage, prefix) => {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
+  const present = entries.filter(([, text]) => text !== null);
+  return new Map(present.map(([key, text]) => [key.slice(prefix.length), decode(text)]));
+};
+
+/**
+ * Loads a driver's data into the store, and is from then on the only thing that changes it.
+ * Rejects if storage cannot be read, having written nothing.
+ *
+ * A change is an action, a list of actions, or a function from the state to either. Changes run one
+ * at a time, so the function can check the state and act on it with no race.
+ */
+export const openJournal = async ({ storage, newId }, store, driverId) => {
+  const prefix = prefixOf(driverId);
+  const found = await readRecords(storage, prefix);
+  const written = new Map([...recordsOf(NOTHING_KEPT), ...found]);
+  const inTurn = createTurns();
+  let isClosed = false;
+
+  const writeRecord = async (name, data) => {
+    // A write that fails may still have landed.
+    written.set(name, BROKEN);
+    await storage.setItem(prefix + name, encode(data));
+    written.set(name, data);
+  };
+
+  const write = async (kept) => {
+    const records = recordsOf(kept);
+    for (const [name, data] of records) {
+      if (written.get(name) === data) continue;
+      if (CACHES.includes(name)) await writeRecord(name, data).catch(() => {});
+      else await writeRecord(name, data);
+    }
+    for (const name of [...written.keys()].filter((known) => !records.has(known))) {
+      written.set(name, BROKEN);
+      await storage.removeItem(prefix + name);
+      written.delete(name);
+    }
+  };
+
+  const apply = (change, save) =>
+    inTurn(async () => {
+      if (isClosed) return false;
+      const state = store.getState();
+      const actions = [typeof change === "function" ? change(state) : change]
+        .flat()
+        .filter(Boolean);
+      const next = actions.reduce(keptReducer, state.kept);
+      await save(next, state.kept);
+      if (next !== state.kept) store.dispatch(keptReplaced(next));
+      return actions.length > 0;
+    });
+
+  const journal = {
+    /** For what the driver confirms: rejects, and shows nothing, unless it was written. */
+    keep: (change) =>
+      apply(change, async (next, current) => {
+        await write(current);
+        await write(next).catch(async (error) => {
+          await write(current).catch(() => {});
+          throw error;
+        });
+      }),
+
+    /** For what must show even with storage full. What was not written goes with the next change. */
+    show: (change) => apply(change, (next) => write(next).catch(() => {})),
+
+    close: () =>
+      inTurn(() => {
+        isClosed = true;
+      }),
+  };
+
+  store.dispatch(keptReplaced(keptFrom(found)));
+  if ([...found].some(([name, data]) => data === BROKEN && name.includes("/"))) {
+    await journal.show(noticeRaised({ id: newId(), text: WORDS.notices.damaged }));
+  }
+  return journal;
+};

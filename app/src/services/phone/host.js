@@ -1,0 +1,10 @@
+import { Linking, Platform } from "react-native";
+
+export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+
+/** A phone runs one copy of the app, so its storage is always ours. */
+export const claimStorage = async () => {};
+
+export const openSettings = () => Linking.openSettings();
+
+export const isApple = Platform.OS === "ios";

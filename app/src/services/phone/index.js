@@ -1,0 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { connectSocket } from "../connectSocket.js";
+import { createDriverApp } from "../driverApp.js";
+import { alerts } from "./alerts";
+import { files } from "./files";
+import { serverUrl } from "./host";
+import { location } from "./location";
+import { vault } from "./vault";
+
+/** The app on this device. The screens and the location task share it, and so share one outbox. */
+export const driverApp = createDriverApp({
+  serverUrl,
+  openSocket: (token) => connectSocket(serverUrl, token),
+  storage: AsyncStorage,
+  vault,
+  files,
+  location,
+  alerts,
+  now: () => Date.now(),
+  uptime: () => performance.now(),
+  newId: randomUUID,
+  random: Math.random,
+  // The message alone: an error object could carry a request, and so a token.
+  report: (error) => console.warn(String(error)),
+});

@@ -1,0 +1,39 @@
+import * as Network from "expo-network";
+import { AppState } from "react-native";
+import { claimStorage } from "./host";
+import { driverApp } from "./index.js";
+
+const TICK_MS = 500;
+
+/** Reads what is stored; also the cure for storage that was unreadable or taken by another tab. */
+export const openApp = async () => {
+  await claimStorage(driverApp.yieldStorage);
+  await driverApp.open();
+};
+
+/** Feeds the app the phone's events while screens are mounted. Returns what stops it. */
+export const followPhone = () => {
+  const opened = openApp();
+  // Only a definite "no" counts: the system's own reachability check is often wrong.
+  const onNetwork = ({ isConnected }) => driverApp.radioChanged(isConnected !== false);
+  const onAppState = (state) =>
+    opened.then(() => {
+      if (state === "background") driverApp.wentBehind();
+      else if (state !== "inactive") driverApp.cameToFront();
+    });
+
+  opened
+    .then(Network.getNetworkStateAsync)
+    .then((state) => state.isConnected === false && onNetwork(state));
+  onAppState(AppState.currentState);
+  const listeners = [
+    Network.addNetworkStateListener(onNetwork),
+    AppState.addEventListener("change", onAppState),
+  ];
+  const timer = setInterval(driverApp.tick, TICK_MS);
+  return () => {
+    clearInterval(timer);
+    listeners.forEach((listener) => listener.remove());
+    driverApp.wentBehind();
+  };
+};

@@ -1,0 +1,35 @@
+/** Raise this when a stored shape changes, and upgrade older records in `decode`. */
+const FORMAT = 1;
+
+// iOS keeps all values of up to 1,024 characters in one file, which it rewrites whole.
+const OWN_FILE_LENGTH = 1025;
+
+export const BROKEN = Symbol("broken record");
+
+export const encode = (data) => JSON.stringify({ format: FORMAT, data }).padEnd(OWN_FILE_LENGTH);
+
+const parse = (text) => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+};
+
+/** Throws for a record from a later release, so that it is left as it is. */
+export const decode = (text) => {
+  const record = parse(text);
+  if (record?.format > FORMAT) throw new Error(`Stored in format ${record.format}`);
+  return record?.format ? record.data : BROKEN;
+};
+
+export const OWNER_KEY = "tow/owner";
+export const prefixOf = (driverId) => `tow/${driverId}/`;
+
+/** Removes what is stored for every driver but this one. */
+export const eraseOthers = async (storage, driverId) => {
+  const isOthers = (key) =>
+    key.startsWith("tow/") && key !== OWNER_KEY && !key.startsWith(prefixOf(driverId));
+  const keys = (await storage.getAllKeys()).filter(isOthers);
+  if (keys.length > 0) await storage.multiRemove(keys);
+};

@@ -1,0 +1,27 @@
+/** Returns a function that runs each piece of work after the one before it has finished. */
+export const createTurns = () => {
+  let last = Promise.resolve();
+  return (work) => {
+    const result = last.then(work);
+    last = result.catch(() => {});
+    return result;
+  };
+};
+
+/** Lets everyone who calls while `work` is running share that one run. */
+export const shareRun = (work) => {
+  let running = null;
+  return (...args) =>
+    (running ??= work(...args).finally(() => {
+      running = null;
+    }));
+};
+
+/** Waits for `promise`, but resolves to undefined once `ms` have passed. */
+export const within = (ms, promise) => {
+  let timer;
+  const deadline = new Promise((resolve) => {
+    timer = setTimeout(resolve, ms);
+  });
+  return Promise.race([promise, deadline]).finally(() => clearTimeout(timer));
+};
