@@ -22,18 +22,16 @@ import { describeFault } from "./http/validation.js";
 import jobDispatchRoutes from "./jobs/dispatchRoutes.js";
 import jobRoutes from "./jobs/routes.js";
 import { createStepListeners } from "./jobs/stepListeners.js";
+import { joinServers } from "./live/fanOut.js";
 import { createSocketServer, serveSockets } from "./live/sockets.js";
 import locationRoutes from "./locations/routes.js";
 import { openRoads } from "./routing/roads.js";
-import { existsSync } from "node:fs";
+import routingRoutes from "./routing/routes.js";
 import shareRoutes from "./share/routes.js";
 import streetRoutes from "./streets/routes.js";
 import waybillRoutes from "./waybills/routes.js";
 
-const routingRoutes = existsSync(new URL("routing/routes.js", import.meta.url))
-  ? (await import("./routing/routes.js")).default
-  : async () => {};
-export const ACCESS_SECONDS = 15 * 60;
+const ACCESS_SECONDS = 15 * 60;
 
 const SUBJECTS = [
   authRoutes,
@@ -84,6 +82,9 @@ export const buildApp = async ({
     trustProxy,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 5 * MINUTE_MS,
+    // The database stays open until the last request is answered.
+    return503OnClosing: false,
     schemaErrorFormatter: describeFault,
     frameworkErrors: (_error, request, reply) =>
       answerError(invalid("The address is malformed"), request, stampAnswer(reply, now())),
@@ -96,7 +97,8 @@ export const buildApp = async ({
   guardRoutes(app, services);
   await registerReference(app);
   registerPages(app);
-  serveSockets(app, services);
+  const catchUp = serveSockets(app, services);
+  if (databaseUrl) app.register(joinServers, { io: services.io, databaseUrl, catchUp });
   for (const subject of SUBJECTS) app.register(subject, services);
   for (const plugin of [streetRoutes, ...plugins]) {
     registerPublic(app, (scope) => scope.register(plugin, services));

@@ -1,9 +1,15 @@
 #!/usr/bin/env node
 import { Command, InvalidArgumentError, Option } from "commander";
+import { backUp } from "./db/backup.js";
 import { openDatabase } from "./db/open.js";
 import { addCompany, listCompanies, rotateKey } from "./fleet/companies.js";
 import { nameKey } from "./fleet/names.js";
 import { VERSION } from "./version.js";
+
+// Container set-ups pass a variable that is not set as an empty one.
+for (const [name, value] of Object.entries(process.env)) {
+  if (name.startsWith("TOWING_") && value === "") delete process.env[name];
+}
 
 const option = (flags, description) => {
   const created = new Option(flags, description);
@@ -13,6 +19,12 @@ const option = (flags, description) => {
 const wholeNumber = (least, most) => (given) => {
   if (/^\d+$/.test(given) && Number(given) >= least && Number(given) <= most) return Number(given);
   throw new InvalidArgumentError(`Give a whole number from ${least} to ${most}.`);
+};
+
+const onOrOff = (given) => {
+  if (/^(1|true|yes|on)$/i.test(given)) return true;
+  if (/^(0|false|no|off)$/i.test(given)) return false;
+  throw new InvalidArgumentError("Give true or false.");
 };
 
 const port = () =>
@@ -56,7 +68,12 @@ program
       wholeNumber(1, 86_400),
     ),
   )
-  .addOption(option("--trust-proxy", "take the caller's address from the proxy in front"))
+  .addOption(
+    option(
+      "--trust-proxy [true|false]",
+      "take the caller's address from the proxy in front",
+    ).argParser(onOrOff),
+  )
   .action(async ({ data, trustProxy, ...options }) => {
     const { startServer } = await import("./server.js");
     // Only the nearest hop: anything before it in X-Forwarded-For was written by the caller.
@@ -92,6 +109,17 @@ company
       throw new Error(`"${given}" does not name one company. Give one of these ids:${known}`);
     }),
   );
+
+program
+  .command("backup <file>")
+  .description("copy the SQLite database to a new file, while the server runs or not")
+  .addOption(data())
+  .addOption(databaseUrl().hideHelp())
+  .action((file, { data, databaseUrl }) => {
+    if (databaseUrl) throw new Error("This command copies SQLite. For PostgreSQL, use pg_dump.");
+    backUp(data, file);
+    console.log(`Saved ${file}`);
+  });
 
 program
   .command("map")

@@ -4,18 +4,37 @@ import pg from "pg";
 // Times are epoch milliseconds in bigint columns, which fit a Number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export const createPool = (connectionString, max, log) => {
-  const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 5000 });
-  pool.on("error", (error) => log.warn({ err: error }, "A database connection was lost"));
-  return pool;
-};
+const settingsFor = (connectionString) => ({
+  connectionString,
+  fallback_application_name: "towing",
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // A server that freezes in mid-change would otherwise hold its company's lock for ever.
+  idle_in_transaction_session_timeout: 10_000,
+});
+
+// Unheard, a connection's error would end the process. Only its message is logged, because the
+// error holds the whole client.
+const surviveLoss = (client, log) =>
+  client.on("error", (error) => log.warn(`A database connection was lost: ${error.message}`));
+
+export const createClient = (databaseUrl, log) =>
+  surviveLoss(new pg.Client(settingsFor(databaseUrl)), log);
+
+export const createPool = (databaseUrl, max, log) =>
+  new pg.Pool({ ...settingsFor(databaseUrl), max })
+    .on("connect", (client) => surviveLoss(client, log))
+    .on("error", () => {});
 
 export const postgresEngine = (databaseUrl, log) => {
-  const pool = createPool(databaseUrl, 10, log);
-  // A connection that drops while in use fails its query; unheard, it would also end the process.
-  pool.on("connect", (client) => client.on("error", () => {}));
+  if (!/^postgres(ql)?:\/\//.test(databaseUrl)) {
+    throw new Error("The database URL must look like postgres://user:password@host:5432/name");
+  }
+  const { database, host, port } = createClient(databaseUrl, log);
   return {
-    dialect: new PostgresDialect({ pool }),
+    place: `"${database}" at ${host}:${port}`,
+    dialect: new PostgresDialect({ pool: createPool(databaseUrl, 10, log) }),
     lock: (tx, key) => sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(tx),
   };
 };

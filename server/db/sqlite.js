@@ -1,7 +1,7 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
-import { CompiledQuery, SqliteDialect, SqliteDriver } from "kysely";
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
 import { LRUCache } from "lru-cache";
 
 export const sqliteFile = (dataDir) => path.join(dataDir, "towing.sqlite");
@@ -13,6 +13,13 @@ class WriteFirstDriver extends SqliteDriver {
   }
 }
 
+// SQLite can roll back a schema change, so a crash never leaves half a migration.
+class WholeMigrationsAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
 const connect = (dataDir) => {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new Database(sqliteFile(dataDir), { timeout: 5000 });
@@ -21,13 +28,21 @@ const connect = (dataDir) => {
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
   const statements = new LRUCache({ max: 500, memoMethod: (text) => database.prepare(text) });
-  return { prepare: (text) => statements.memo(text), close: () => database.close() };
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => database.close(),
+    // A full disk rolls the transaction back by itself, and Kysely looks here to find that out.
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
 };
 
 export const sqliteEngine = (dataDir) => {
-  const config = { database: connect(dataDir) };
+  const config = { database: async () => connect(dataDir) };
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new WriteFirstDriver(config);
+  dialect.createAdapter = () => new WholeMigrationsAdapter();
   // SQLite has one writer at a time, so there is nothing more to lock.
-  return { dialect, lock: async () => {} };
+  return { place: sqliteFile(dataDir), dialect, lock: async () => {} };
 };

@@ -1,6 +1,13 @@
+import { isDiskFull, isOutOfReach } from "../db/faults.js";
 import { Refusal, invalid } from "./refusal.js";
 
-const DISK_FULL_CODES = ["SQLITE_FULL", "ENOSPC", "53100"];
+const describeFailure = (error) => {
+  if (isDiskFull(error)) return new Refusal(503, "disk_full", "The server's disk is full");
+  if (isOutOfReach(error)) {
+    return new Refusal(503, "database_unavailable", "The server's database does not answer");
+  }
+  return new Refusal(500, "internal", "The server could not finish the request");
+};
 
 /** What the caller is told about any error. The details of a fault go to the log only. */
 export const toRefusal = (error, log) => {
@@ -8,10 +15,9 @@ export const toRefusal = (error, log) => {
   if (error.statusCode === 413) return new Refusal(413, "too_large", "The request is too large");
   if (error.statusCode === 415) return invalid("body must be JSON, sent as application/json");
   if (error.statusCode >= 400 && error.statusCode < 500) return invalid(error.message);
-  log.error({ err: error }, "A request failed");
-  return DISK_FULL_CODES.includes(error.code)
-    ? new Refusal(503, "disk_full", "The server's disk is full, and nothing was saved")
-    : new Refusal(500, "internal", "The server could not finish the request");
+  const failure = describeFailure(error);
+  log.error({ err: error }, failure.message);
+  return failure;
 };
 
 export const answerError = (error, request, reply) => {

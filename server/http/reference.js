@@ -16,7 +16,8 @@ export const registerReference = async (app) => {
         version: VERSION,
         description:
           "Errors are `{code, message}`. Besides those listed, a call can answer 400 `invalid`, " +
-          "401 `unauthorized`, 403 `account_disabled`, 404 `not_found` or 413 `too_large`.",
+          "401 `unauthorized`, 403 `account_disabled`, 404 `not_found`, 413 `too_large`, " +
+          "500 `internal`, or 503 `busy`, `disk_full` or `database_unavailable`.",
       },
       components: {
         securitySchemes: {

@@ -13,6 +13,7 @@ const responsesOf = (status, answer, refusals) => ({
   ...Object.fromEntries(
     Object.entries(refusals).map(([code, description]) => [code, { ...ErrorAnswer, description }]),
   ),
+  default: { ...ErrorAnswer, description: "One of the errors that any call can give" },
 });
 
 /**

@@ -34,7 +34,7 @@ export const describeFault = ([{ instancePath, keyword, params, message }], part
 
 /** Trims what people type. A password is taken as it is. */
 export const trimFields = (body) => {
-  if (body?.constructor !== Object) return;
+  if (!body || Object.getPrototypeOf(body) !== Object.prototype) return;
   for (const [field, value] of Object.entries(body)) {
     if (typeof value === "string" && field !== "password") body[field] = value.trim();
   }

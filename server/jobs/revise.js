@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { hasEnded, isSameStop, nextStop } from "../../rules/index.js";
+import { hasEnded, isRealPlace, isSameStop, nextStop } from "../../rules/index.js";
 import { dispatchRoom, driverRoom } from "../live/rooms.js";
 import { dispatchView, withoutDispatchFields } from "./views.js";
 
@@ -39,7 +39,8 @@ export const reviseJob = async (unit, job, changes = {}) => {
 /** Moves a job to `toStatus` and records the event. Its time is kept after the previous event's. */
 export const moveJob = async (unit, job, event, changes = {}) => {
   const { tx, now } = unit;
-  const { toStatus, driverId = null, lat = null, lng = null } = event;
+  const { toStatus, driverId = null } = event;
+  const { lat = null, lng = null } = isRealPlace(event) ? event : {};
   const previous = await tx
     .selectFrom("events")
     .select(["seq", "at"])

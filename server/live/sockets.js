@@ -4,6 +4,7 @@ import { companyByKey, driverByDataToken, unauthorized } from "../auth/callers.j
 import { SocketComment } from "../comments/schemas.js";
 import { commentAsDriver } from "../comments/thread.js";
 import { toRefusal } from "../http/errors.js";
+import { Refusal } from "../http/refusal.js";
 import { parserFor } from "../http/validation.js";
 import { dispatchRoom, driverRoom, sessionRoom } from "./rooms.js";
 
@@ -20,7 +21,10 @@ export const createSocketServer = (httpServer) =>
     pingTimeout: 7000,
   });
 
-/** Admits drivers and dispatch to their rooms, and takes drivers' comments. */
+/**
+ * Admits drivers and dispatch to their rooms, and takes drivers' comments.
+ * Returns `catchUp`, for when events or revocations may not have reached this process.
+ */
 export const serveSockets = (app, { io, db, change, now }) => {
   const desks = new Set();
 
@@ -38,7 +42,10 @@ export const serveSockets = (app, { io, db, change, now }) => {
   };
 
   const dropIfRevoked = (socket) =>
-    identify(socket).catch((error) => error.status && socket.disconnect(true));
+    identify(socket).catch((error) => {
+      if (!(error instanceof Refusal)) throw error;
+      socket.disconnect(true);
+    });
 
   const takeComment = async (socket, payload) => {
     const caller = await identify(socket);
@@ -69,10 +76,11 @@ export const serveSockets = (app, { io, db, change, now }) => {
       socket.on("disconnect", () => desks.delete(socket));
     }
     // A revocation between the check and the join would have found nobody in the room.
-    dropIfRevoked(socket);
+    dropIfRevoked(socket).catch(() => socket.conn.close());
 
-    socket.on("comment", async (payload, acknowledge) => {
-      const answer = await takeComment(socket, payload).then(
+    socket.on("comment", async (...given) => {
+      const acknowledge = given.at(-1);
+      const answer = await takeComment(socket, given[0]).then(
         (comment) => ({ comment }),
         (error) => ({ error: explain(error) }),
       );
@@ -81,11 +89,19 @@ export const serveSockets = (app, { io, db, change, now }) => {
   });
 
   // A key is rotated by the command line, which has no way to reach this process.
-  const keyCheck = setInterval(() => desks.forEach(dropIfRevoked), KEY_CHECK_MS).unref();
+  const checkKeys = () => Promise.allSettled([...desks].map(dropIfRevoked));
+  const keyCheck = setInterval(checkKeys, KEY_CHECK_MS).unref();
 
   app.addHook("preClose", async () => {
     clearInterval(keyCheck);
     // Closing the transport, unlike a disconnect, tells clients to come back by themselves.
     io.engine.close();
   });
+
+  return async () => {
+    for (const socket of [...io.sockets.sockets.values()]) {
+      await dropIfRevoked(socket);
+      socket.emit("resync");
+    }
+  };
 };

@@ -9,6 +9,8 @@ import { createIntake } from "./intake.js";
 import { LocationPoint, UploadedPoint } from "./schemas.js";
 import { driverTrack, jobTrack, presentPoint } from "./tracks.js";
 
+const LONGEST_TRACK = 50_000;
+
 const batchOf = (point) =>
   record({ points: { ...listOf(point), maxItems: LIMITS.pointsPerBatch } });
 
@@ -42,7 +44,7 @@ export default async (app, services) => {
   dispatchRoute(
     "GET /dispatch/drivers/:id/track",
     {
-      summary: "A driver's points, oldest first; the last 24 hours by default",
+      summary: `Up to ${LONGEST_TRACK} of a driver's points, oldest first; by default the last day's`,
       query: record({}, { from: time, to: time }),
       answer: listOf(LocationPoint),
     },
@@ -52,7 +54,9 @@ export default async (app, services) => {
       const to = query.to ? Date.parse(query.to) : unit.now + LIMITS.pointFutureMs;
       const from = query.from ? Date.parse(query.from) : Math.min(to, unit.now) - DAY_MS;
       if (from > to) throw invalid("from must not be after to");
-      return (await driverTrack(unit.tx, params.id, from, to)).map(presentPoint);
+      const track = await driverTrack(unit.tx, params.id, from, to, LONGEST_TRACK + 1);
+      if (track.length <= LONGEST_TRACK) return track.map(presentPoint);
+      throw invalid(`from and to span more than ${LONGEST_TRACK} points; ask for a shorter time`);
     },
   );
 

@@ -101,3 +101,17 @@ export const dispatchFor = (url, company) => {
 
   return { ...company, ...client, addDriver, addTruck, offer, driverOnDuty, driverOnJob };
 };
+
+export const pointAt = (ms, fields) => ({
+  id: randomUUID(),
+  lat: TRIP.pickupLat,
+  lng: TRIP.pickupLng,
+  speed: 8.5,
+  heading: 90,
+  accuracyM: 12,
+  recordedAt: new Date(ms).toISOString(),
+  ...fields,
+});
+
+export const PDF = Buffer.from("%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\n%%EOF\n");
+export const AS_PDF = { "content-type": "application/pdf" };

@@ -1,21 +1,20 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { addCompany } from "../fleet/companies.js";
 import { startServer } from "../server.js";
 import { clientFor, dispatchFor } from "./client.js";
+import { scratchStore } from "./stores.js";
 
-export const scratchFolder = () => mkdtemp(path.join(tmpdir(), "towing-"));
+export { scratchFolder } from "./stores.js";
 
 /**
  * A real server on a free port, with one company, `dispatch`. Options go to `startServer`;
  * `prepare(dataDir)` runs first, to import a map. `travel(ms)` moves the server's clock on.
  */
 export const startTestServer = async ({ prepare, ...options } = {}) => {
-  const dataDir = await scratchFolder();
+  const store = await scratchStore();
+  const { dataDir, databaseUrl } = store;
   await prepare?.(dataDir);
   let travelledMs = 0;
-  const settings = { dataDir, now: () => Date.now() + travelledMs, ...options };
+  const settings = { dataDir, databaseUrl, now: () => Date.now() + travelledMs, ...options };
   let server = await startServer({ ...settings, port: 0 });
   const { url } = server;
   const newCompany = async (name = "Harbour Towing") =>
@@ -24,6 +23,7 @@ export const startTestServer = async ({ prepare, ...options } = {}) => {
   return {
     url,
     dataDir,
+    store,
     get app() {
       return server.app;
     },
@@ -40,7 +40,7 @@ export const startTestServer = async ({ prepare, ...options } = {}) => {
     },
     close: async () => {
       await server.close();
-      await rm(dataDir, { recursive: true, force: true });
+      await store.remove();
     },
   };
 };

@@ -3,9 +3,11 @@ import { PostgresAdapter, sql } from "kysely";
 // Only types that mean the same on both databases: times are epoch milliseconds, flags 0 or 1.
 const TYPES = { text: "text", int: "integer", time: "bigint", real: "double precision" };
 
+const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
 /** A column is a type, or `>table` for a reference to its id; a final `?` allows null. */
 const createTable = (db, name, primaryKey, columns) => {
-  const bytes = db.getExecutor().adapter instanceof PostgresAdapter ? "bytea" : "blob";
+  const bytes = isPostgres(db) ? "bytea" : "blob";
   let table = db.schema.createTable(name);
   for (const [column, shape] of Object.entries(columns)) {
     const [, isReference, type, isOptional] = shape.match(/^(>?)(\w+)(\??)$/);
@@ -184,6 +186,11 @@ const createIndexes = async (db) => {
   for (const statement of indexes) await statement.execute();
 };
 
+// Events too large for NOTIFY pass between servers through this table.
+const createAttachments = (db) =>
+  sql`create table socket_io_attachments
+    (id bigserial unique, created_at timestamptz default now(), payload bytea)`.execute(db);
+
 export const up = async (db) => {
   await createFleet(db);
   await createAccess(db);
@@ -191,4 +198,5 @@ export const up = async (db) => {
   await createJobPapers(db);
   await createLocations(db);
   await createIndexes(db);
+  if (isPostgres(db)) await createAttachments(db);
 };
