@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useSelector } from "react-redux";
 import DriversView from "./fleet/DriversView.js";
 import TrucksView from "./fleet/TrucksView.js";
@@ -20,6 +20,11 @@ const Desk = ({ onSignOut }) => {
   const isCutOff = useSelector((state) => state.link.isCutOff);
   const current = VIEWS.find(({ id }) => id === place.view) ?? VIEWS[0];
   const waiting = board.jobs.filter((job) => job.concerns.length > 0).length;
+
+  const main = useRef(null);
+  useEffect(() => {
+    main.current.scrollTop = 0;
+  }, [place.view, place.jobId]);
 
   useEffect(() => {
     document.title = waiting ? `(${waiting}) Dispatch desk` : "Dispatch desk";
@@ -50,7 +55,7 @@ const Desk = ({ onSignOut }) => {
       <div role="status">
         {isCutOff && <Notice>No connection. What you see may be old. Reconnecting…</Notice>}
       </div>
-      <main>
+      <main ref={main}>
         <Loaded queries={queries}>
           <current.View board={board} jobId={place.jobId} />
         </Loaded>

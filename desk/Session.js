@@ -35,12 +35,12 @@ const Session = () => {
   }, [key]);
 
   useEffect(() => {
-    const onAddressChange = () => {
+    const onHashChange = () => {
       const given = takeKeyFromAddress();
       if (given) setSession({ key: given });
     };
-    window.addEventListener("hashchange", onAddressChange);
-    return () => window.removeEventListener("hashchange", onAddressChange);
+    window.addEventListener("hashchange", onHashChange);
+    return () => window.removeEventListener("hashchange", onHashChange);
   }, []);
 
   if (!key) return <SignIn refused={refused} onSignIn={(typed) => setSession({ key: typed })} />;

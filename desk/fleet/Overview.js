@@ -21,7 +21,10 @@ const Overview = ({ board: { drivers, now } }) => {
   const trucks = working
     .filter((driver) => driver.position)
     .map((driver) =>
-      markerOf(driver, `${driver.displayName}, ${formatAge(driver.position.recordedAt, now)}`),
+      markerOf(
+        driver,
+        `${driver.truck?.unitNumber ?? driver.displayName}, ${formatAge(driver.position.recordedAt, now)}`,
+      ),
     );
 
   return (

@@ -4,15 +4,24 @@ import Form from "../parts/Form.js";
 import Loaded from "../parts/Loaded.js";
 import Section from "../parts/Section.js";
 import { api, useChange } from "../store/api.js";
-import { draftChanged, draftSent } from "../store/records.js";
+import { draftChanged, draftSent, threadSeen } from "../store/records.js";
 import { formatTime } from "../time.js";
 import MessageField from "./MessageField.js";
 
-const Thread = ({ comments, driverName, now }) => {
+const Thread = ({ job, comments, now }) => {
+  const dispatch = useDispatch();
   const thread = useRef(null);
   useEffect(() => {
     thread.current.scrollTop = thread.current.scrollHeight;
   }, [comments]);
+
+  useEffect(() => {
+    if (!job.hasUnread) return undefined;
+    const onView = (entries) => entries.at(-1).isIntersecting && dispatch(threadSeen(job.id));
+    const observer = new IntersectionObserver(onView, { threshold: 0.9 });
+    observer.observe(thread.current);
+    return () => observer.disconnect();
+  }, [dispatch, job.id, job.hasUnread]);
 
   return (
     <div ref={thread} className="thread stack" role="log" aria-label="Thread" tabIndex={0}>
@@ -21,7 +30,8 @@ const Thread = ({ comments, driverName, now }) => {
         <div key={id} className={`comment from-${authorType}`}>
           <p className="typed">{body}</p>
           <small className="muted">
-            {authorType === "dispatch" ? "Dispatch" : driverName}, {formatTime(sentAt, now)}
+            {authorType === "dispatch" ? "Dispatch" : job.driver?.displayName},{" "}
+            {formatTime(sentAt, now)}
           </small>
         </div>
       ))}
@@ -43,7 +53,7 @@ const Comments = ({ job, now, messageRef }) => {
   return (
     <Section title="Comments">
       <Loaded queries={[comments]}>
-        <Thread comments={comments.data} driverName={job.driver?.displayName} now={now} />
+        <Thread job={job} comments={comments.data} now={now} />
       </Loaded>
       <Form submitLabel="Send" onSubmit={send}>
         <MessageField

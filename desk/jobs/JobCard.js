@@ -8,7 +8,8 @@ import { offerCountdown } from "./figures.js";
 const figureOf = (job, now) => {
   if (job.endedAt) return formatTime(job.endedAt, now);
   if (job.etaSeconds !== null) return formatEstimate(job.etaSeconds, job.etaApproximate);
-  return offerCountdown(job, now);
+  const countdown = offerCountdown(job, now);
+  return countdown && `${countdown} left`;
 };
 
 const JobCard = ({ job, now, isCurrent }) => (
@@ -28,6 +29,7 @@ const JobCard = ({ job, now, isCurrent }) => (
           {title}
         </span>
       ))}
+      {job.hasUnread && job.concerns.length === 0 && <span className="flag news">New comment</span>}
     </a>
   </li>
 );

@@ -11,7 +11,7 @@ const MessageField = (props) => {
       as="textarea"
       rows={2}
       hint={left <= COUNT_FROM && `${left} left`}
-      error={left < 0 && `${-left} too many characters`}
+      error={left < 0 && `${-left} over the limit`}
       {...props}
     />
   );

@@ -22,11 +22,11 @@ const Version = ({ job, waybill: { id, version, issuedAt, mimeType }, isNewest, 
     save(await fetchWaybill({ id }), `${job.reference} waybill ${version}.${EXTENSIONS[mimeType]}`);
   return (
     <li>
-      <Form className="row spread" submitLabel="Download" look="quiet" onSubmit={download}>
+      <Form className="line" submitLabel="Download" look="quiet" onSubmit={download}>
         <p>
           <strong>Version {version}</strong>{" "}
           <small className="muted">
-            {isNewest ? "Current" : "Replaced"}, issued {formatTime(issuedAt, now)}
+            {isNewest ? "Current" : "Replaced"}, {formatTime(issuedAt, now)}
           </small>
         </p>
       </Form>

@@ -14,6 +14,7 @@ const LINK_FORMS = [
 
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const ANGLE = `([-+]?)(${NUMBER})(?: ?°(?: ?(${NUMBER}) ?'(?: ?(${NUMBER}) ?")?)?)?`;
+const DECIMAL_COMMA = /(\d+),(\d+)/g;
 const SIDE = "([NSEW])";
 const PAIR_FORMS = [
   `^()${ANGLE}()(?: ?[,;/] ?| )()${ANGLE}()$`,
@@ -35,11 +36,12 @@ const tidy = (text) => {
     .replace(/[′’´]/g, "'")
     .replace(/[″”]|''/g, '"')
     .replace(/^[([]|[)\]]$/g, "")
-    .replace(/^LAT(?:ITUDE?)?\s*[:=]?(.*?)(?:LNG|LON(?:G|GITUDE?)?)\s*[:=]?/s, "$1 ")
+    .replace(/^LAT(?:ITUDE?)?\s*[:=]?(.*?)(?:LNG|LONGITUDE?|LONG?)\s*[:=]?/s, "$1 ")
     .replace(/\s+/g, " ")
     .trim();
-  // With no decimal point anywhere, a comma between digits is a decimal comma.
-  return plain.includes(".") ? plain : plain.replace(/(\d+),(\d+)/g, "$1.$2");
+  if (plain.includes(".")) return plain;
+  // Two commas between digits are decimal commas. One alone could mean either, so it is refused.
+  return plain.match(DECIMAL_COMMA)?.length === 1 ? "" : plain.replace(DECIMAL_COMMA, "$1.$2");
 };
 
 const angleOf = ([before, sign, degrees, minutes = 0, seconds = 0, after]) => {

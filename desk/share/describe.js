@@ -35,7 +35,8 @@ const describeEstimate = (state, now) => {
   if (state.etaSeconds === null) return { detail: "There is no arrival estimate yet." };
   return {
     estimate: formatEstimate(state.etaSeconds, state.etaApproximate),
-    detail: `${DESTINATIONS[stop.target]}, estimated ${formatAge(state.etaUpdatedAt, now)}`,
+    detail: DESTINATIONS[stop.target],
+    estimateAge: `Estimate made ${formatAge(state.etaUpdatedAt, now)}`,
   };
 };
 
@@ -52,7 +53,7 @@ export const describe = ({ state, isGone, isOffline, now }) => {
     headline: HEADLINES[status],
     ...describeEstimate(state, now),
     truck: truck && isActive(status) && `Truck ${truck.unitNumber}, plate ${truck.plate}`,
-    ages: isActive(status) && whereabouts,
+    positionAge: isActive(status) && whereabouts,
     warning: isOffline ? OFFLINE : isSilent && SILENT,
   };
 };

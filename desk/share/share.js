@@ -5,7 +5,7 @@ import "../styles/theme.css";
 import "../styles/share.css";
 
 const POLL_MS = 5000;
-const LINES = ["warning", "headline", "estimate", "detail", "truck", "ages"];
+const LINES = ["warning", "headline", "estimate", "detail", "truck", "estimateAge", "positionAge"];
 const STATE_PATH = `${window.location.pathname.replace(/\/$/, "")}/state`;
 
 const map = document.getElementById("map");

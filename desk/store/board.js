@@ -12,7 +12,7 @@ const dutyOf = (driver, job) => {
 };
 
 /** The records joined up as the desk shows them at `now`: jobs newest first, the rest by name. */
-export const buildBoard = ({ jobs, drivers, trucks, positions, now }) => {
+export const buildBoard = ({ jobs, drivers, trucks, positions, unread, now }) => {
   const trucksById = byId(trucks);
   const activeJobs = new Map(
     jobs.filter((job) => isActive(job.status)).map((job) => [job.assignedDriverId, job]),
@@ -44,6 +44,7 @@ export const buildBoard = ({ jobs, drivers, trucks, positions, now }) => {
       ...job,
       driver: driversById.get(job.assignedDriverId),
       truck: trucksById.get(job.truckId),
+      hasUnread: Boolean(unread[job.id]),
       offers: job.offers.map((offer) => joinOffer(job, offer)),
     };
     return { ...joined, concerns: concernsOf(joined, now) };

@@ -2,7 +2,7 @@ import { hasEnded, isActive } from "@tow/rules";
 import { io } from "socket.io-client";
 import { currentPlace, openJob } from "../place.js";
 import { api, TAGS } from "./api.js";
-import { driverMoved, jobsReceived, linkChanged } from "./records.js";
+import { commentArrived, driverMoved, jobsReceived, linkChanged } from "./records.js";
 
 const RETRY_MS = 5000;
 
@@ -35,6 +35,11 @@ export const followServer = ({ dispatch, getState }, dispatchKey) => {
     }
   };
 
+  const onComment = (comment) => {
+    dispatch(commentArrived(comment));
+    refetch({ type: "Comments", id: comment.jobId });
+  };
+
   const onCutOff = () => {
     dispatch(linkChanged({ isCutOff: true }));
     // The server itself turned the socket away: a call finds out whether the key still works.
@@ -50,7 +55,7 @@ export const followServer = ({ dispatch, getState }, dispatchKey) => {
   socket.on("resync", () => refetch(...TAGS));
   socket.on("job:updated", onJob);
   socket.on("job:cancelled", onJob);
-  socket.on("comment", ({ jobId }) => refetch({ type: "Comments", id: jobId }));
+  socket.on("comment", onComment);
   socket.on("driver:updated", () => refetch("Fleet"));
   socket.on("driver:moved", onMove);
 

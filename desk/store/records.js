@@ -40,6 +40,20 @@ export const draftsSlice = createSlice({
   },
 });
 
+/** The jobs whose thread has a driver's comment that has not been on this screen. */
+export const unreadSlice = createSlice({
+  name: "unread",
+  initialState: {},
+  reducers: {
+    commentArrived: (unread, { payload: { jobId, authorType } }) => {
+      unread[jobId] = authorType === "driver";
+    },
+    threadSeen: (unread, { payload: jobId }) => {
+      delete unread[jobId];
+    },
+  },
+});
+
 export const linkSlice = createSlice({
   name: "link",
   initialState: { isCutOff: false },
@@ -49,4 +63,5 @@ export const linkSlice = createSlice({
 export const { jobsReceived } = jobsSlice.actions;
 export const { driverMoved } = positionsSlice.actions;
 export const { draftChanged, draftSent } = draftsSlice.actions;
+export const { commentArrived, threadSeen } = unreadSlice.actions;
 export const { linkChanged } = linkSlice.actions;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 import { serverNow } from "../clock.js";
 import { api } from "./api.js";
 import { buildBoard } from "./board.js";
@@ -19,7 +19,9 @@ export const useBoard = () => {
     jobs: Object.values(useSelector((state) => state.jobs)),
     drivers: drivers.data ?? [],
     trucks: trucks.data ?? [],
-    positions: useSelector((state) => state.positions),
+    // Read on the tick, since a large fleet reports many positions a second.
+    positions: useStore().getState().positions,
+    unread: useSelector((state) => state.unread),
     now: serverNow(),
   });
   return { board, queries: [sync, drivers, trucks] };

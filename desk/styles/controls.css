@@ -98,6 +98,10 @@ button[aria-disabled="true"] {
   resize: vertical;
 }
 
+.field :focus-visible {
+  outline-offset: -3px;
+}
+
 .field label,
 legend {
   color: var(--muted);
@@ -168,6 +172,11 @@ fieldset {
   color: #000;
   font-size: 0.875rem;
   font-weight: 700;
+}
+
+.flag.news {
+  background: var(--action);
+  color: var(--on-action);
 }
 
 .plate {

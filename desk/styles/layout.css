@@ -91,6 +91,10 @@ main > .pending {
   border-top: 1px solid var(--rule);
 }
 
+.rows > li > :first-child {
+  flex: 1 1 200px;
+}
+
 .clipped {
   overflow: hidden;
   text-overflow: ellipsis;
@@ -130,6 +134,6 @@ main > .pending {
   }
 
   .top nav a {
-    padding-inline: 7px;
+    padding-inline: 6px;
   }
 }

@@ -46,6 +46,6 @@
   font-weight: 700;
 }
 
-#ages {
+.ages {
   font-size: 1rem;
 }

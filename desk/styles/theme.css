@@ -42,7 +42,10 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    1rem/1.35 system-ui,
+    1rem/1.35 -apple-system,
+    BlinkMacSystemFont,
+    "Segoe UI",
+    Roboto,
     sans-serif;
   font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;

@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+import AxeBuilder from "@axe-core/playwright";
+import { expect, test as base } from "./fixtures.js";
+
+export const MARKUP = `<img src=x onerror="throw 1"><b>bold</b>`;
+
+const deskOn = (page, dispatch) => {
+  const button = (name, within = page) => within.getByRole("button", { name, exact: true });
+  const dialog = page.getByRole("dialog");
+  const region = (name) => page.getByRole("region", { name });
+  return {
+    button,
+    dialog,
+    region,
+    job: page.getByRole("article"),
+    card: (list, job) => region(list).getByRole("link", { name: job.reference }),
+    row: (text) => page.getByRole("listitem").filter({ hasText: text }),
+    /** Resolves once the socket is connected, so that what follows arrives live. */
+    open: async (job) => {
+      const connected = page
+        .waitForEvent("websocket")
+        .then((socket) =>
+          socket.waitForEvent("framereceived", ({ payload }) => payload.startsWith("40")),
+        );
+      await page.goto(`/desk/#key=${dispatch.dispatchKey}${job ? `&job=${job.id}` : ""}`);
+      await connected;
+      await expect(page.getByText("New job", { exact: true })).toBeAttached();
+    },
+    fill: async (fields) => {
+      for (const [label, text] of Object.entries(fields)) {
+        await dialog.getByLabel(label, { exact: true }).fill(text);
+      }
+    },
+    submit: async (name) => {
+      await button(name, dialog).click();
+      await expect(dialog).toHaveCount(0);
+    },
+  };
+};
+
+/** These tests move the server's clock, so the option gives them one of their own. */
+export const test = base.extend({
+  serverOptions: [{ accessSeconds: 7 * 86_400 }, { scope: "worker" }],
+  viewport: { width: 800, height: 650 },
+  desk: ({ page, dispatch }, provide) => provide(deskOn(page, dispatch)),
+  /** What a driver's phone sends, stamped with the server's time. */
+  phone: ({ server }, provide) => {
+    const stamp = (agoMs = 0) => new Date(server.now() - agoMs).toISOString();
+    return provide({
+      stamp,
+      say: (driver, job, body) =>
+        driver.post(`/jobs/${job.id}/comments`, { id: randomUUID(), body, sentAt: stamp() }),
+      locate: (driver, job, agoMs) => {
+        const fix = { lat: 19.44, lng: -99.14, accuracyM: 5, recordedAt: stamp(agoMs) };
+        return driver.post("/locations/batch", {
+          points: [{ id: randomUUID(), jobId: job?.id, ...fix }],
+        });
+      },
+    });
+  },
+});
+
+/** No accessibility fault by day or night, and nothing wider than the screen. */
+export const expectAccessible = async (page) => {
+  for (const colorScheme of ["light", "dark"]) {
+    await page.emulateMedia({ colorScheme });
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+  }
+  const overflowing = await page
+    .locator("html, main, .pane, dialog")
+    .evaluateAll((boxes) => boxes.filter((box) => box.scrollWidth > box.clientWidth).length);
+  expect(overflowing).toBe(0);
+};
+
+export { expect };

@@ -1,0 +1,128 @@
+import { rotateKey } from "../server/fleet/companies.js";
+import { expect, expectAccessible, MARKUP, test } from "./deskFixtures.js";
+
+test("a wrong key is refused and kept, and the right one signs in until sign-out", async ({
+  page,
+  desk,
+  dispatch,
+}) => {
+  const key = page.getByLabel("Dispatch key");
+  await page.goto("/desk/");
+  for (const wrong of ["not-the-key", "clé 🔑"]) {
+    await key.fill(wrong);
+    await desk.button("Sign in").click();
+    await expect(page.getByRole("alert")).toContainText("refused");
+    await expect(key).toHaveValue(wrong);
+  }
+  await expectAccessible(page);
+
+  await key.fill(` ${dispatch.dispatchKey} `);
+  await desk.button("Sign in").click();
+  await expect(desk.button("New job")).toBeVisible();
+  await page.reload();
+  await desk.button("Sign out").click();
+  await page.reload();
+  await expect(key).toBeVisible();
+});
+
+test("a key in the address is wiped, and a replaced key ends the session", async ({
+  page,
+  desk,
+  dispatch,
+  server,
+}) => {
+  await desk.open();
+  expect(page.url()).toBe(`${server.url}/desk/`);
+
+  await rotateKey(server.app.services.db, dispatch.id);
+  await expect(page.getByRole("alert")).toContainText("refused");
+  await expect(page.getByLabel("Dispatch key")).toBeVisible();
+});
+
+test("another company's key leaves nothing of the first on screen", async ({
+  page,
+  desk,
+  dispatch,
+  server,
+}) => {
+  const { job } = await dispatch.driverOnJob();
+  await desk.open(job);
+  await expect(desk.job).toContainText(job.reference);
+
+  await page.goto(`/desk/#key=${(await server.newCompany()).dispatchKey}&job=${job.id}`);
+  await expect(page.getByRole("alert")).toBeVisible();
+  await expect(page.getByText(job.reference)).toHaveCount(0);
+});
+
+test("the desk says when it is cut off, and catches up on what it missed", async ({
+  page,
+  context,
+  desk,
+  dispatch,
+}) => {
+  const { driver, job } = await dispatch.driverOnJob();
+  await desk.open(job);
+  await context.setOffline(true);
+  await expect(page.getByText("No connection")).toBeVisible();
+  await page.getByLabel("Message").fill("Are you there?");
+  await desk.button("Send").click();
+  await expect(desk.region("Comments").getByRole("alert")).toContainText("No answer");
+
+  await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Sorted itself out" });
+  const next = await dispatch.offer(driver);
+  await context.setOffline(false);
+  await expect(desk.card("Ended", job)).toContainText("Cancelled");
+  await expect(desk.card("In progress", next)).toBeVisible();
+  await expect(page.getByText("No connection")).toBeHidden();
+  await expect(page.getByLabel("Message")).toHaveValue("Are you there?");
+});
+
+test("countdowns and ages follow the server's clock", async ({
+  page,
+  desk,
+  dispatch,
+  server,
+  phone,
+}) => {
+  const driver = await dispatch.driverOnDuty();
+  await phone.locate(driver, null, 125_000);
+  const job = await dispatch.offer(driver);
+  await page.clock.setSystemTime(server.now() + 600_000);
+  await desk.open();
+  await expect(desk.card("In progress", job)).toContainText(/1:\d\d left/);
+  await expect(desk.region("On duty")).toContainText("Position 2 min ago");
+});
+
+for (const width of [360, 800]) {
+  test(`at ${width} px, markup shows as text and every view is accessible`, async ({
+    page,
+    desk,
+    dispatch,
+    phone,
+  }) => {
+    const driver = await dispatch.driverOnDuty({ displayName: MARKUP }, { unitNumber: "<b>7</b>" });
+    const job = await dispatch.offer(driver, { pickupAddress: MARKUP, notes: "x".repeat(300) });
+    await driver.post(`/jobs/${job.id}/accept`);
+    await phone.locate(driver, job);
+    await phone.say(driver, job, `[CANCEL REQUEST] ${MARKUP}`);
+    await page.setViewportSize({ width, height: 650 });
+    const check = async (holder, text) => {
+      await expect(holder).toContainText(text);
+      await expect(page.locator('img[src="x"], b:text-matches("^(bold|7)$")')).toHaveCount(0);
+      await expectAccessible(page);
+    };
+
+    await desk.open(job);
+    await expect(desk.region("Trip")).toContainText(MARKUP);
+    await check(page.getByRole("log"), MARKUP);
+    await page.getByRole("link", { name: /^Jobs/ }).click();
+    await check(page.getByLabel("Drivers on duty"), "<b>7</b>");
+    await desk.button("New job").click();
+    await check(desk.dialog, MARKUP);
+    await desk.submit("Close");
+    for (const view of ["Drivers", "Trucks"]) {
+      await page.getByRole("link", { name: view }).click();
+      await check(desk.region(view), MARKUP);
+    }
+  });
+}
