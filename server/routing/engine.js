@@ -1,4 +1,5 @@
-import { existsSync, openSync, readFileSync } from "node:fs";
+import { spawnSync } from "node:child_process";
+import { openSync, readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 
@@ -19,11 +20,11 @@ export const engineConfig = (paths) => ({
   mjolnir: { ...DEFAULTS.mjolnir, ...paths },
 });
 
-/** The graph builder's path, or null where the engine has no build for this platform. */
+/** The graph builder's path, or null where the engine has no build that runs on this platform. */
 export const findBuilder = () => {
   const folder = path.dirname(createRequire(import.meta.url).resolve(PACKAGE));
   const builder = path.join(folder, process.platform, process.arch, "valhalla_build_tiles");
-  return existsSync(builder) ? builder : null;
+  return spawnSync(builder, ["--version"]).status === 0 ? builder : null;
 };
 
 /** Some point on a road that trucks may use, looked for from the corners of the graph's tiles. */

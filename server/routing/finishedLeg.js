@@ -6,6 +6,7 @@ import { truckForJob } from "./trucks.js";
 const LEG_STARTS = { on_scene: "en_route", delivered: "in_transit" };
 const AT_THE_STOP_M = 500;
 const STANDING_M = 100;
+const MOST_POINTS = 20_000;
 // Longer than any traffic light on the way; at the stop, longer than parking takes.
 const BREAK_MS = 5 * MINUTE_MS;
 const LATE_TAP_MS = 2 * MINUTE_MS;
@@ -39,7 +40,13 @@ export const finishedLeg = async (db, job) => {
   if (!isRealPlace(start) || (isRealPlace(end) && distanceM(end, stop) > AT_THE_STOP_M))
     return null;
 
-  const driven = await driverTrack(db, job.assignedDriverId, start.recordedAt, end.recordedAt);
+  const driven = await driverTrack(
+    db,
+    job.assignedDriverId,
+    start.recordedAt,
+    end.recordedAt,
+    MOST_POINTS,
+  );
   return {
     companyId: job.companyId,
     from: start,

@@ -1,8 +1,21 @@
 import { mkdir, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
+import { DAY_MS } from "../http/times.js";
 import { buildStreets } from "../streets/buildStreets.js";
 import { buildGraph } from "./buildGraph.js";
 import { findBuilder, GRAPH_FILE, mapFolder } from "./engine.js";
+
+const WORK_PREFIX = "map-import-";
+
+/** An interrupted import leaves its work behind. A recent folder may belong to one still running. */
+const removeAbandoned = async (dataDir) => {
+  for (const name of await readdir(dataDir)) {
+    const folder = path.join(dataDir, name);
+    if (name.startsWith(WORK_PREFIX) && (await stat(folder)).mtimeMs < Date.now() - DAY_MS) {
+      await rm(folder, { recursive: true, force: true });
+    }
+  }
+};
 
 const checkSource = async (file) => {
   const found = await stat(file).catch(() => null);
@@ -34,8 +47,9 @@ const buildMap = async ({ builder, file, folder, onProgress }) => {
  */
 export const importMap = async ({ file, dataDir, onProgress = () => {} }) => {
   const builder = findBuilder();
-  await mkdir(dataDir, { recursive: true });
-  const folder = await mkdtemp(path.resolve(dataDir, "map-import-"));
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  await removeAbandoned(dataDir);
+  const folder = await mkdtemp(path.resolve(dataDir, WORK_PREFIX));
   try {
     await buildMap({ builder, file: path.resolve(file), folder, onProgress }).catch((cause) => {
       const reason = cause.message.replace(/\.$/, "");

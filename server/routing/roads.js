@@ -13,6 +13,8 @@ const TRUCKS = {
 const LORRY_BAN_PENALTY_SECONDS = 600;
 // The engine's default would move a stop 35 km to reach a road.
 const FARTHEST_FROM_ROAD_M = 500;
+// The nearest road to a truck's position may be the opposite carriageway, or a bridge above it.
+const ANY_ROAD_IN_GPS_ERROR = { radius: 15, rank_candidates: false };
 // Routes run on libuv's four threads, which password hashing and file reads need too.
 export const ROUTES_AT_ONCE = 2;
 const MOST_WAITING = 200;
@@ -27,7 +29,12 @@ const unavailable = (message) => new Refusal(503, "routing_unavailable", message
 const busy = () => unavailable("Too many routes are waiting; try again shortly");
 
 const toRequest = (stops, truckType) => ({
-  locations: stops.map(({ lat, lng }) => ({ lat, lon: lng, search_cutoff: FARTHEST_FROM_ROAD_M })),
+  locations: stops.map(({ lat, lng }, index) => ({
+    lat,
+    lon: lng,
+    search_cutoff: FARTHEST_FROM_ROAD_M,
+    ...(index === 0 && ANY_ROAD_IN_GPS_ERROR),
+  })),
   costing: "truck",
   costing_options: {
     truck: {

@@ -123,7 +123,7 @@ describe("estimates that learn from finished jobs", NEEDS_ENGINE, () => {
 
   it("leaves out the lunch and the late tap of a driver who does both every time", async () => {
     const shift = await newShift();
-    const half = 0.75 * (await engineMs(YARD, PICKUP));
+    const half = Math.round(0.75 * (await engineMs(YARD, PICKUP)));
     const dawdle = async ({ tap, report }) => {
       await tap("en_route", YARD);
       const day = [half, 35 * MINUTE_MS, half];

@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
-import { readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { mkdir, readdir, readFile, rm, utimes, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { after, before, describe, it } from "node:test";
 import { scratchFolder } from "../../test/harness.js";
+import { STREETS_FILE } from "../../streets/kinds.js";
 import { GRAPH_FILE, mapFolder } from "../engine.js";
 import { importMap } from "../importMap.js";
 import { openRoads } from "../roads.js";
@@ -75,11 +76,30 @@ describe("importing a map", NEEDS_ENGINE, () => {
     assert.ok((await restarted.route(NEW_TRIP)).distanceM > 900);
   });
 
+  it("clears away an import interrupted long ago, and not one that may be running", async () => {
+    const [old, recent] = ["map-import-old", "map-import-recent"];
+    for (const name of [old, recent]) await mkdir(path.join(dataDir, name));
+    await utimes(path.join(dataDir, old), 0, 0);
+    await assert.rejects(importMap({ file: "missing.osm", dataDir }));
+    const left = (await readdir(dataDir)).filter((name) => name.startsWith("map-import-"));
+    assert.deepEqual(left, [recent]);
+  });
+
   it("is asked for again when the graph is damaged", async () => {
     const graph = path.join(mapFolder(dataDir), GRAPH_FILE);
     await rm(graph);
     await writeFile(graph, "not a graph");
     await assert.rejects((await open()).route(NEW_TRIP), { code: "routing_unavailable" });
     assert.match(warnings.pop(), /import it again/);
+  });
+
+  it("draws the streets, and routes nothing, where the engine has no build", async (t) => {
+    const { arch } = process;
+    t.after(() => Object.defineProperty(process, "arch", { value: arch }));
+    Object.defineProperty(process, "arch", { value: "riscv64" });
+    assert.deepEqual(await importWays(dataDir), { routable: false });
+    assert.deepEqual(await readdir(mapFolder(dataDir)), [STREETS_FILE]);
+    await assert.rejects((await open()).route(OLD_TRIP), { code: "routing_unavailable" });
+    assert.match(warnings.pop(), /no build for this platform/);
   });
 });

@@ -2,7 +2,14 @@ import assert from "node:assert/strict";
 import { after, before, describe, it } from "node:test";
 import { distanceM, STEPS } from "../../../rules/index.js";
 import { startTestServer } from "../../test/harness.js";
-import { CLOSED_TO_LORRIES, corner, importWays, ISLAND, ACROSS_LOW_BRIDGE } from "./smallMap.js";
+import {
+  BETWEEN_CARRIAGEWAYS,
+  CLOSED_TO_LORRIES,
+  corner,
+  importWays,
+  ISLAND,
+  ACROSS_LOW_BRIDGE,
+} from "./smallMap.js";
 import { askEta, assertNear, NEEDS_ENGINE, stopsAt, uploadTrack } from "./support.js";
 
 const [YARD, PICKUP, GARAGE] = [corner(1, 1), corner(5, 2), corner(2, 7)];
@@ -37,6 +44,11 @@ describe("with a map", NEEDS_ENGINE, () => {
       const along = await askEta(driver, corner(0, 2), corner(0, 3));
       const against = await askEta(driver, corner(0, 3), corner(0, 2));
       assertNear(against.body.distanceM, 3 * along.body.distanceM, 0.02);
+    });
+
+    it("does not put a truck on the wrong carriageway for a few metres of GPS error", async () => {
+      const { body } = await askEta(driver, BETWEEN_CARRIAGEWAYS, corner(9, 5));
+      assertNear(body.distanceM, 2 * BLOCK_M, 0.02);
     });
 
     it("sends only the low truck under the low bridge", async () => {

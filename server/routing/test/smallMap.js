@@ -18,6 +18,8 @@ export const NEAR_EXIT = corner(84, 9);
 export const FAR_EXIT = corner(409, 9);
 export const ACROSS_LOW_BRIDGE = [corner(6, 0), corner(9, 0)];
 export const CLOSED_TO_LORRIES = corner(-2, 5);
+/** On a divided road, a little nearer to the side that leads out of town. */
+export const BETWEEN_CARRIAGEWAYS = corner(11, 5.015);
 export const ISLAND = corner(4, -10);
 
 const street = (line, tags) => ({ line, tags: { highway: "residential", maxspeed: 30, ...tags } });
@@ -31,6 +33,8 @@ export const townWays = () => [
   street(across([7, 8], 0), { maxheight: 3 }),
   street(across([7, 8], 9)),
   street([corner(0, 5), corner(-1, 5), CLOSED_TO_LORRIES], { hgv: "no" }),
+  street([corner(9, 5), corner(10, 5), corner(12, 5), corner(15, 5)], { oneway: "yes" }),
+  street([corner(15, 5), corner(15, 5.04), corner(10, 5.04), corner(9, 5)], { oneway: "yes" }),
   street([ISLAND, corner(5, -10)]),
   {
     line: Array.from({ length: 81 }, (_, index) => corner(9 + index * 5, 9)),
