@@ -43,7 +43,8 @@ export const WORDS = {
 
   halted: {
     unreadable: {
-      text: "What is saved on this phone could not be read. Nothing was erased. If trying again does not help, update the app.",
+      text: "What is saved on this phone could not be read",
+      hint: "Nothing was erased. If trying again does not help, update the app.",
       action: "Try again",
     },
     elsewhere: { text: "The app is open in another tab.", action: "Use it here" },
@@ -110,7 +111,7 @@ export const WORDS = {
       otherPhone: "Your duty was not started on this phone.",
       noFix: "The phone has no position.",
     },
-    cannotGoOnDuty: "You cannot go on duty.",
+    cannotGoOnDuty: "You cannot go on duty",
     cures: { offDuty: "Go on duty", otherPhone: "Track here", noFix: "Restart tracking" },
     serviceTitle: "On duty",
     serviceBody: "Dispatch can see your location.",
@@ -134,6 +135,8 @@ export const WORDS = {
   home: {
     onDuty: "On duty",
     offDuty: "Off duty",
+    seen: "Dispatch can see your location",
+    unseen: "Your location is not shared",
     empty: "No jobs right now",
     waitHint: "New offers appear here.",
     dutyHint: "Go on duty to get offers.",
@@ -154,8 +157,8 @@ export const WORDS = {
     declineTitle: "Decline this job?",
     reason: "Reason (optional)",
     reasons: ["Too far", "Wrong truck", "On a break"],
-    declined: "Offer declined",
     closed: {
+      declined: "Offer declined",
       expired: "Offer expired",
       taken: "Job taken",
       cancelled: "Dispatch cancelled this job",
@@ -185,7 +188,7 @@ export const WORDS = {
     noWaybill: "No waybill received",
     unread: (number) => `${number} unread`,
     cancelRequest: "Cancel request",
-    cancelText: "Only dispatch can cancel a job. Tell them why.",
+    cancelTitle: "Ask dispatch to cancel",
     cancelReason: "Reason",
     cancelReasons: ["Client not present", "Vehicle cannot be towed", "Truck broke down"],
     needsReason: "Choose or type a reason",
@@ -199,7 +202,8 @@ export const WORDS = {
     subtitle: ({ reference }) => `Dispatch · ${reference}`,
     message: "Message",
     send: "Send",
-    empty: "No comments yet. Write to dispatch below.",
+    empty: "No comments yet",
+    emptyHint: "Write to dispatch below.",
     dispatch: "Dispatch",
     states: { pending: "Sending", sent: "Sent", failed: "Failed" },
   },
@@ -215,6 +219,7 @@ export const WORDS = {
     failed: "Download failed",
     emptyHint: "It appears here when dispatch sends it.",
     cannotShow: "This file could not be shown.",
+    askAgain: "Ask dispatch to send it again.",
     openElsewhere: "Open in another app",
   },
 

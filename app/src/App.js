@@ -1,0 +1,26 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import ToastHost from "./components/views/ToastHost.js";
+import Navigator from "./navigation/Navigator.js";
+import { driverApp } from "./services/phone/index.js";
+import { followPhone } from "./services/phone/lifecycle.js";
+
+const App = () => {
+  useEffect(() => followPhone(), []);
+  return (
+    <Provider store={driverApp.store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <Navigator />
+          <ToastHost />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+};
+
+export default App;

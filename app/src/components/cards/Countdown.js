@@ -1,0 +1,39 @@
+import { View } from "react-native";
+import { BORDER, RADIUS, SPACE, themed } from "../../theme.js";
+import Label from "./Label.js";
+import Line from "./Line.js";
+
+const NEARLY_OVER = 0.2;
+
+/** A heading and the time left on one line, over a draining bar. */
+const Countdown = ({ heading, countdown: { text, share } }) => {
+  const styles = useStyles();
+  const isUrgent = share < NEARLY_OVER;
+  return (
+    <View style={styles.countdown}>
+      <Line isSpread>
+        <Label type="strong">{heading}</Label>
+        <Label type="figure" color={isUrgent ? "danger" : "action"}>
+          {text}
+        </Label>
+      </Line>
+      <View style={styles.track}>
+        <View style={[styles.left, isUrgent && styles.urgent, { width: `${share * 100}%` }]} />
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  countdown: { gap: SPACE.xs },
+  track: {
+    height: BORDER.bar,
+    borderRadius: RADIUS.round,
+    overflow: "hidden",
+    backgroundColor: colors.bubble,
+  },
+  left: { flex: 1, backgroundColor: colors.brand },
+  urgent: { backgroundColor: colors.danger },
+}));
+
+export default Countdown;

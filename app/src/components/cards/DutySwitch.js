@@ -1,0 +1,67 @@
+import { View } from "react-native";
+import { BORDER, ICON, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
+import { WORDS } from "../../words.js";
+import Glyph from "./Glyph.js";
+import Label from "./Label.js";
+import Tappable from "./Tappable.js";
+
+/** The whole row is the switch: the platform's own is too small for a glove. */
+const DutySwitch = ({ onDuty, onPress }) => {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role="switch"
+      label={WORDS.home.onDuty}
+      aria-checked={onDuty}
+      style={styles.row}
+      onPress={onPress}
+    >
+      <View style={styles.words}>
+        <Label type="strong">{onDuty ? WORDS.home.onDuty : WORDS.home.offDuty}</Label>
+        <Label type="caption" color="muted">
+          {onDuty ? WORDS.home.seen : WORDS.home.unseen}
+        </Label>
+      </View>
+      <View style={[styles.track, onDuty && styles.on]}>
+        <View style={styles.thumb}>
+          <Glyph
+            name={onDuty ? "check" : "close"}
+            size={ICON.small}
+            color={onDuty ? "good" : "muted"}
+          />
+        </View>
+      </View>
+    </Tappable>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  row: {
+    minHeight: TARGET.main,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: BORDER.rule,
+    borderColor: colors.rule,
+  },
+  words: { flex: 1 },
+  track: {
+    width: TARGET.main,
+    padding: BORDER.card,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.muted,
+  },
+  on: { alignItems: "flex-end", backgroundColor: colors.good },
+  thumb: {
+    width: ICON.large,
+    height: ICON.large,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.page,
+  },
+}));
+
+export default DutySwitch;

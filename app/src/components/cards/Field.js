@@ -1,0 +1,52 @@
+import { TextInput, View } from "react-native";
+import { BORDER, RADIUS, SPACE, TARGET, TYPE, themed, useColors } from "../../theme.js";
+import Label from "./Label.js";
+import Remark from "./Remark.js";
+
+/** A labelled field with its error under it. `children` sit inside its right edge. */
+const Field = ({ label, isLabelInside, error, children, ...input }) => {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.field}>
+      {!isLabelInside && (
+        <Label aria-hidden type="secondary" color="muted">
+          {label}
+        </Label>
+      )}
+      <View style={[styles.box, error && styles.wrong]}>
+        <TextInput
+          aria-label={label}
+          placeholder={isLabelInside ? label : undefined}
+          placeholderTextColor={colors.muted}
+          style={styles.input}
+          {...input}
+        />
+        {children}
+      </View>
+      <Remark isError text={error} />
+    </View>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  field: { gap: SPACE.xs },
+  box: {
+    minHeight: TARGET.button,
+    flexDirection: "row",
+    borderWidth: BORDER.control,
+    borderColor: colors.brand,
+    borderRadius: RADIUS.control,
+  },
+  wrong: { borderColor: colors.danger },
+  input: {
+    ...TYPE.body,
+    flex: 1,
+    minWidth: 0,
+    maxHeight: 2 * TARGET.button,
+    padding: SPACE.s,
+    color: colors.text,
+  },
+}));
+
+export default Field;

@@ -1,0 +1,16 @@
+import { StyleSheet } from "react-native";
+import { ICON } from "../../theme.js";
+import Glyph from "./Glyph.js";
+import Tappable from "./Tappable.js";
+
+const IconButton = ({ icon, color, style, onPress, ...props }) => (
+  <Tappable style={[styles.centred, style]} onPress={() => onPress()} {...props}>
+    <Glyph name={icon} size={ICON.large} color={color} />
+  </Tappable>
+);
+
+const styles = StyleSheet.create({
+  centred: { alignItems: "center", justifyContent: "center" },
+});
+
+export default IconButton;

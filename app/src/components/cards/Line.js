@@ -1,0 +1,20 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../theme.js";
+
+/** Things side by side, which wrap when text is large. `isSpread` pushes them to both edges. */
+const Line = ({ isSpread, style, ...props }) => (
+  <View style={[styles.line, isSpread && styles.spread, style]} {...props} />
+);
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.s,
+    rowGap: SPACE.xs,
+  },
+  spread: { justifyContent: "space-between" },
+});
+
+export default Line;

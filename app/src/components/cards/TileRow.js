@@ -1,0 +1,46 @@
+import { View } from "react-native";
+import { BORDER, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
+import Glyph from "./Glyph.js";
+import Label from "./Label.js";
+import Tappable from "./Tappable.js";
+
+/** A ruled row: an outlined icon tile, a bold line, whatever else, and a chevron. */
+const TileRow = ({ icon, color = "brand", title, children, ...tappable }) => {
+  const styles = useStyles();
+  return (
+    <Tappable style={styles.row} {...tappable}>
+      <View style={styles.tile}>
+        <Glyph name={icon} color={color} />
+      </View>
+      <View style={styles.words}>
+        <Label type="strong">{title}</Label>
+        {children}
+      </View>
+      <Glyph name="chevron-right" />
+    </Tappable>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  row: {
+    minHeight: TARGET.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderBottomWidth: BORDER.rule,
+    borderColor: colors.rule,
+  },
+  tile: {
+    width: TARGET.least,
+    height: TARGET.least,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: BORDER.tile,
+    borderColor: colors.brand,
+    borderRadius: RADIUS.control,
+  },
+  words: { flex: 1, gap: BORDER.tile },
+}));
+
+export default TileRow;

@@ -1,0 +1,27 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { useSelector } from "react-redux";
+import { driverApp } from "../../services/phone/index.js";
+import { isDone } from "../../services/verdicts.js";
+
+/** Calls a loader of sync's when the screen shows, when the link changes, and every `everyMs`. */
+export const useReload = (loader, everyMs) => {
+  const [hasFailed, setHasFailed] = useState(false);
+  const isOffline = useSelector((state) => state.live.isReachable === false);
+
+  const load = useCallback(async () => {
+    const outcome = await driverApp.sync()?.[loader]();
+    if (outcome) setHasFailed(!isDone(outcome));
+  }, [loader]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isOffline) return undefined;
+      load();
+      const timer = everyMs && setInterval(load, everyMs);
+      return () => clearInterval(timer);
+    }, [load, everyMs, isOffline]),
+  );
+
+  return { hasFailed: hasFailed || isOffline, reload: load };
+};

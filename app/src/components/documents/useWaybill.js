@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useSelector } from "react-redux";
+import { driverApp } from "../../services/phone/index.js";
+import { selectWaybills } from "../../store/selectors.js";
+
+const openFile = async (waybill) => {
+  const sync = driverApp.sync();
+  // The system may have removed the file since it was saved.
+  return (
+    (await sync.openFile(waybill)) ?? ((await sync.download(waybill)) && sync.openFile(waybill))
+  );
+};
+
+export const useWaybill = (job, waybillId) => {
+  const navigation = useNavigation();
+  const stored = useSelector((state) =>
+    selectWaybills(state, job.id).find(({ id }) => id === waybillId),
+  );
+  const [waybill] = useState(stored);
+  const [view, setView] = useState({});
+  const fail = (openElsewhere = null) => setView({ hasFailed: true, openElsewhere });
+
+  useEffect(() => {
+    openFile(waybill).then(
+      (file) => (file ? setView({ file }) : fail()),
+      () => fail(),
+    );
+  }, [waybill]);
+
+  return { state: { waybill, ...view }, actions: { fail, back: navigation.goBack } };
+};

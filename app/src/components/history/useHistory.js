@@ -1,0 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+import { useSelector } from "react-redux";
+import { useBanners } from "../common/useBanners.js";
+import { useNow } from "../common/useNow.js";
+import { useReload } from "../common/useReload.js";
+
+export const useHistory = () => {
+  const navigation = useNavigation();
+  const jobs = useSelector((state) => state.kept.history);
+  const { hasFailed, reload } = useReload("loadHistory");
+  const banners = useBanners(useNow(10_000));
+  return {
+    state: { jobs, hasFailed, banners },
+    actions: {
+      reload,
+      open: (job) => navigation.navigate("JobSummary", { job }),
+      back: navigation.goBack,
+    },
+  };
+};

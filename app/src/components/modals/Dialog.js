@@ -1,0 +1,47 @@
+import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SPACE, TARGET, themed } from "../../theme.js";
+import Label from "../cards/Label.js";
+
+/**
+ * A dialog on a scrim that ignores taps. It keeps clear of the page's pinned button, so the second
+ * half of a double tap can never land on one of its own.
+ */
+const Dialog = ({ title, buttons, onClose, children }) => {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const clearance = { marginTop: top + SPACE.m, marginBottom: bottom + TARGET.main + SPACE.xl };
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.dialog, clearance]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stack}>
+            <Label role="heading" type="title" color="action">
+              {title}
+            </Label>
+            {children}
+          </ScrollView>
+          <View style={styles.stack}>{buttons}</View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  scrim: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: colors.scrim },
+  dialog: {
+    width: "90%",
+    maxWidth: 440,
+    flexShrink: 1,
+    gap: SPACE.m,
+    padding: SPACE.l,
+    paddingBottom: SPACE.s,
+    borderRadius: RADIUS.dialog,
+    backgroundColor: colors.panel,
+    boxShadow: colors.shadow,
+  },
+  stack: { gap: SPACE.s },
+}));
+
+export default Dialog;

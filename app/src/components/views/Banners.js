@@ -1,0 +1,6 @@
+import Banner from "../cards/Banner.js";
+
+const Banners = ({ banners }) =>
+  banners.map(({ id, ...banner }) => <Banner key={id} {...banner} />);
+
+export default Banners;

@@ -1,0 +1,53 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BORDER, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
+import { WORDS } from "../../words.js";
+import Chip from "../cards/Chip.js";
+import Label from "../cards/Label.js";
+import Line from "../cards/Line.js";
+import TruckArt from "../cards/TruckArt.js";
+
+/** Home's blue top: who is driving what. */
+const ShiftHead = ({ driver, truck }) => {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.head, { marginTop: top }]}>
+      <View style={styles.ring}>
+        <TruckArt kind={truck.type} size={TARGET.main * 0.65} color="onAction" behind="action" />
+      </View>
+      <View style={styles.words}>
+        <Label role="heading" type="strong" color="onAction" numberOfLines={2}>
+          {driver.displayName}
+        </Label>
+        <Line>
+          <Label color="onAction">{WORDS.unit(truck)}</Label>
+          <Chip isPlate text={truck.plate} />
+        </Line>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  head: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    backgroundColor: colors.action,
+  },
+  ring: {
+    width: TARGET.main,
+    height: TARGET.main,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: BORDER.control,
+    borderColor: colors.onAction,
+    borderRadius: RADIUS.round,
+  },
+  words: { flex: 1, gap: SPACE.xs },
+}));
+
+export default ShiftHead;

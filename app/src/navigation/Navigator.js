@@ -1,0 +1,83 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { useSelector } from "react-redux";
+import ActiveJobScreen from "../screens/ActiveJobScreen.js";
+import CommentsScreen from "../screens/CommentsScreen.js";
+import DocumentsScreen from "../screens/DocumentsScreen.js";
+import HistoryScreen from "../screens/HistoryScreen.js";
+import HomeScreen from "../screens/HomeScreen.js";
+import JobOfferScreen from "../screens/JobOfferScreen.js";
+import JobSummaryScreen from "../screens/JobSummaryScreen.js";
+import LocationPermissionScreen from "../screens/LocationPermissionScreen.js";
+import SettingsScreen from "../screens/SettingsScreen.js";
+import SignInScreen from "../screens/SignInScreen.js";
+import StartingScreen from "../screens/StartingScreen.js";
+import TruckSelectScreen from "../screens/TruckSelectScreen.js";
+import WaybillScreen from "../screens/WaybillScreen.js";
+import { selectActiveJob } from "../store/selectors.js";
+import { useColors } from "../theme.js";
+import { useGate } from "./useGate.js";
+
+const Stack = createStackNavigator();
+
+// A screen stays mounted for a moment after its job or its session has gone.
+const onlyWith = (select, prop) => (Screen) => {
+  const Guarded = (props) => {
+    const value = useSelector(select);
+    return value ? <Screen {...props} {...{ [prop]: value }} /> : null;
+  };
+  return Guarded;
+};
+const withJob = onlyWith(selectActiveJob, "job");
+const withDriver = onlyWith((state) => state.session.driver, "driver");
+
+const ACCOUNT = {
+  Settings: withDriver(SettingsScreen),
+  History: HistoryScreen,
+  JobSummary: JobSummaryScreen,
+};
+
+const STAGES = {
+  starting: { Starting: StartingScreen },
+  signIn: { SignIn: SignInScreen },
+  permission: { LocationPermission: LocationPermissionScreen },
+  trucks: { TruckSelect: TruckSelectScreen, ...ACCOUNT },
+  shift: {
+    Home: withDriver(HomeScreen),
+    JobOffer: JobOfferScreen,
+    LocationPermission: LocationPermissionScreen,
+    ...ACCOUNT,
+  },
+};
+
+const JOB = {
+  ActiveJob: withJob(ActiveJobScreen),
+  Comments: withJob(CommentsScreen),
+  Documents: withJob(DocumentsScreen),
+  Waybill: withJob(WaybillScreen),
+};
+
+const routesOf = (screens, navigationKey) =>
+  Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} navigationKey={navigationKey} />
+  ));
+
+const Navigator = () => {
+  const { stage, jobId } = useGate();
+  const { page, isNight } = useColors();
+  const theme = {
+    ...DefaultTheme,
+    dark: isNight,
+    colors: { ...DefaultTheme.colors, background: page },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        {routesOf(STAGES[stage], stage)}
+        {stage === "shift" && jobId && routesOf(JOB, jobId)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default Navigator;

@@ -1,0 +1,53 @@
+import { Fragment } from "react";
+import Button from "../components/cards/Button.js";
+import Label from "../components/cards/Label.js";
+import Remark from "../components/cards/Remark.js";
+import TileRow from "../components/cards/TileRow.js";
+import { useDocuments } from "../components/documents/useDocuments.js";
+import Banners from "../components/views/Banners.js";
+import Header from "../components/views/Header.js";
+import Page from "../components/views/Page.js";
+import Placeholder from "../components/views/Placeholder.js";
+import { dayAndTime } from "../times.js";
+import { WORDS } from "../words.js";
+
+const words = WORDS.documents;
+
+const PROGRESS = {
+  saved: { icon: "check-circle", color: "good", text: words.saved },
+  running: { icon: "downloading", text: words.downloading },
+  failed: { isError: true, text: words.failed },
+  absent: { icon: "download", text: words.notSaved },
+};
+
+const DocumentsScreen = ({ job }) => {
+  const { state, actions } = useDocuments(job);
+  return (
+    <Page head={<Header title={words.title} onBack={actions.back} />}>
+      <Banners banners={state.banners} />
+      {state.rows.length === 0 && (
+        <Placeholder icon="description" text={WORDS.job.noWaybill} hint={words.emptyHint} />
+      )}
+      {state.rows.map(({ waybill, isReplaced, progress }) => (
+        <Fragment key={waybill.id}>
+          <TileRow
+            icon="description"
+            title={words.version(waybill)}
+            onPress={() => actions.open(waybill)}
+          >
+            <Label type="secondary" color="muted">
+              {words.issued(dayAndTime(waybill.issuedAt))}
+            </Label>
+            {isReplaced && <Remark icon="history" text={words.replaced} />}
+            <Remark {...PROGRESS[progress]} />
+          </TileRow>
+          {progress === "failed" && (
+            <Button label={WORDS.retry} look="outline" onPress={() => actions.retry(waybill)} />
+          )}
+        </Fragment>
+      ))}
+    </Page>
+  );
+};
+
+export default DocumentsScreen;

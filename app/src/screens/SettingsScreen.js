@@ -1,0 +1,95 @@
+import { View } from "react-native";
+import Button from "../components/cards/Button.js";
+import Facts from "../components/cards/Facts.js";
+import Label from "../components/cards/Label.js";
+import TileRow from "../components/cards/TileRow.js";
+import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
+import SignOutDialog from "../components/modals/Question/SignOutDialog.js";
+import { useSettings } from "../components/settings/useSettings.js";
+import Header from "../components/views/Header.js";
+import Page from "../components/views/Page.js";
+import { BORDER, ICON, RADIUS, themed } from "../theme.js";
+import { WORDS } from "../words.js";
+
+const words = WORDS.settings;
+
+const initialsOf = (name) =>
+  name
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(([first]) => first)
+    .join("")
+    .toUpperCase();
+
+const SettingsScreen = ({ driver }) => {
+  const styles = useStyles();
+  const { state, actions } = useSettings();
+  const { truck, dialog } = state;
+
+  const foot = (
+    <>
+      <Button label={words.signOut} icon="logout" look="plain" onPress={actions.askSignOut} />
+      <Label type="caption" color="muted" center>
+        {words.version(state.version)}
+      </Label>
+    </>
+  );
+
+  return (
+    <Page head={<Header title={words.title} onBack={actions.back} />} foot={foot}>
+      <View style={styles.ring}>
+        <Label aria-hidden type="figure" color="action" maxFontSizeMultiplier={1.3}>
+          {initialsOf(driver.displayName)}
+        </Label>
+      </View>
+      <View>
+        <Facts
+          facts={[
+            [words.name, `${driver.displayName} (${driver.username})`],
+            [words.truck, truck ? `${WORDS.unit(truck)} · ${truck.plate}` : words.noTruck],
+          ]}
+        />
+        {truck && (
+          <TileRow
+            icon={state.isBusy ? "hourglass-top" : "link-off"}
+            title={words.detach}
+            onPress={actions.detach}
+          />
+        )}
+      </View>
+      {dialog?.name === "blocked" && (
+        <QuestionDialog
+          title={words.detachBlockedTitle}
+          text={words.detachBlocked}
+          closeLabel={words.ok}
+          onClose={actions.closeDialog}
+        />
+      )}
+      {dialog?.name === "signOut" && (
+        <SignOutDialog
+          hasTruck={Boolean(truck)}
+          hasJob={state.hasJob}
+          unsent={state.unsent}
+          error={dialog.error}
+          onSignOut={actions.signOut}
+          onClose={actions.closeDialog}
+        />
+      )}
+    </Page>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  ring: {
+    width: ICON.ring,
+    height: ICON.ring,
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: BORDER.card,
+    borderColor: colors.brand,
+    borderRadius: RADIUS.round,
+  },
+}));
+
+export default SettingsScreen;
