@@ -37,7 +37,7 @@ export const isEstimateDue = ({ job, position, last, now }) => {
   if (!stop || !position) return false;
   if (!last || !isSameStop(last.stop, stop)) return true;
   if (distanceM(last.from, position) > ESTIMATE_AFTER_M) return true;
-  return isUnderWay(job.status) && now - last.computedAt >= ESTIMATE_AFTER_MS;
+  return isUnderWay(job.status) && Math.abs(now - last.computedAt) >= ESTIMATE_AFTER_MS;
 };
 
 /** Reads like "12 min", "1 h 5 min" or "12 min approx.". */

@@ -30,12 +30,13 @@ const tidy = (fix, now) => {
  * Returns the fixes to record, oldest first, and the newest one that can be trusted.
  */
 export const filterFixes = (fixes, { lastKept, since, now }) => {
+  // A time from the future, left by a clock that has since been set right, must not block new fixes.
+  const earliest = since <= now ? since : now - POINT_EVERY_MS;
+  const previous = lastKept?.recordedAt <= now ? lastKept : null;
   const trusted = fixes
-    .filter((fix) => isTrustworthy(fix, since, now))
+    .filter((fix) => isTrustworthy(fix, earliest, now))
     .map((fix) => tidy(fix, now))
     .sort((a, b) => a.recordedAt - b.recordedAt);
-  // A point from the future, left by a clock that has since been set right, must not block new ones.
-  const previous = lastKept?.recordedAt <= now ? lastKept : null;
   const kept = [];
   for (const fix of trusted) {
     const last = kept.at(-1) ?? previous;

@@ -2,12 +2,19 @@ const TRUSTED_ROUND_TRIP_MS = 2000;
 const JITTER_MS = 250;
 const JUMP_MS = 2000;
 
-/** The server's time, as the phone's clock plus an offset. `uptime` never jumps, but stops in sleep. */
+/**
+ * The server's time, as the phone's clock plus an offset. `uptime` never jumps, but stops in sleep.
+ *
+ * After a launch or a jump forwards, the offset is in doubt until the server next answers. What is
+ * timed meanwhile keeps the id of that doubt, so that it can be put right before it is sent.
+ */
 export const createClock = ({ now, uptime }) => {
+  const corrections = new Map();
   let offsetMs = 0;
   let isMeasured = false;
   let bootTime = now() - uptime();
   let hasJumped = false;
+  let doubt = now().toString(36);
 
   const followJumps = () => {
     const jumpMs = now() - uptime() - bootTime;
@@ -16,6 +23,7 @@ export const createClock = ({ now, uptime }) => {
     hasJumped = true;
     // Forwards may only be sleep, but backwards is always the clock being set.
     if (jumpMs < 0) offsetMs -= Math.round(jumpMs);
+    else doubt = now().toString(36);
   };
 
   const offset = () => {
@@ -23,12 +31,33 @@ export const createClock = ({ now, uptime }) => {
     return offsetMs;
   };
 
+  const measure = (measuredMs, tripMs) => {
+    const errorMs = measuredMs - offset();
+    if (Math.abs(errorMs) > Math.max(JITTER_MS, tripMs / 2)) {
+      offsetMs = measuredMs;
+      if (doubt) corrections.set(doubt, errorMs);
+    }
+    isMeasured = true;
+    doubt = undefined;
+  };
+
   return {
     now: () => now() + offset(),
     offset,
-    restore: (storedMs) => {
-      if (!isMeasured) offsetMs = storedMs;
+
+    /** It cannot be earlier than the last sync, whatever a flat battery did to the clock. */
+    restore: (stored) => {
+      if (!isMeasured) offsetMs = Math.max(stored.offsetMs, (stored.syncedAt ?? -Infinity) - now());
     },
+
+    doubt: () => {
+      followJumps();
+      return doubt;
+    },
+
+    /** A time that was read during `doubt`, put right if the server has since shown it wrong. */
+    toTrueIso: (time, during) =>
+      new Date(new Date(time).getTime() + (corrections.get(during) ?? 0)).toISOString(),
 
     /** Whether the phone's clock has jumped since this was last asked. */
     takeJump: () => {
@@ -44,9 +73,7 @@ export const createClock = ({ now, uptime }) => {
       return (serverTime) => {
         const tripMs = Math.max(now() - wall, uptime() - steady);
         if (tripMs >= TRUSTED_ROUND_TRIP_MS) return;
-        const measured = Math.round(serverTime + tripMs / 2 - now());
-        if (Math.abs(measured - offset()) > Math.max(JITTER_MS, tripMs / 2)) offsetMs = measured;
-        isMeasured = true;
+        measure(Math.round(serverTime + tripMs / 2 - now()), tripMs);
       };
     },
   };

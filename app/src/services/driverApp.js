@@ -75,7 +75,7 @@ export const createDriverApp = (phone) => {
       await open();
       await onFixes(fixes);
       if (!store.getState().device.isInFront) await tracking.apply();
-      await within(BACKGROUND_BUDGET_MS, sync()?.settle());
+      await within(phone, BACKGROUND_BUDGET_MS, sync()?.settle());
     },
   };
 };

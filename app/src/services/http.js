@@ -10,6 +10,9 @@ export const createHttp = ({ serverUrl, adapter }, clock) => {
     timeout: TIMEOUT_MS,
     validateStatus: null,
     adapter,
+    // An answer that was cut off must fail, and not pass as a string.
+    responseType: "json",
+    transitional: { silentJSONParsing: false },
   });
 
   return async (line, { token, ...options } = {}) => {
@@ -21,6 +24,7 @@ export const createHttp = ({ serverUrl, adapter }, clock) => {
     const serverTime = Date.parse(response?.headers["towing-time"]);
     if (Number.isNaN(serverTime)) return NO_ANSWER;
     finishRoundTrip(serverTime);
+    if (response.data === "" && [200, 201].includes(response.status)) return NO_ANSWER;
     return outcomeOf(response.status, response.data);
   };
 };

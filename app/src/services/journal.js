@@ -2,7 +2,7 @@ import { NOTHING_KEPT, keptReducer, keptReplaced } from "../store/index.js";
 import { noticeRaised } from "../store/notices.js";
 import { LANES } from "../store/outbox.js";
 import { WORDS } from "../words.js";
-import { BROKEN, decode, encode, prefixOf } from "./records.js";
+import { BROKEN, decode, encode, isReadable, prefixOf } from "./records.js";
 import { createTurns } from "./turns.js";
 
 // Written in this order and before the outbox, so that an item never leaves storage before the
@@ -54,9 +54,11 @@ export const openJournal = async ({ storage, newId }, store, driverId) => {
   let isClosed = false;
 
   const writeRecord = async (name, data) => {
+    const text = encode(data);
     // A write that fails may still have landed.
     written.set(name, BROKEN);
-    await storage.setItem(prefix + name, encode(data));
+    // Only copies of the server's records can grow too large, and those are fetched again.
+    if (isReadable(text)) await storage.setItem(prefix + name, text);
     written.set(name, data);
   };
 
@@ -76,7 +78,6 @@ export const openJournal = async ({ storage, newId }, store, driverId) => {
 
   const apply = (change, save) =>
     inTurn(async () => {
-      if (isClosed) return false;
       const state = store.getState();
       const actions = [typeof change === "function" ? change(state) : change]
         .flat()
@@ -89,22 +90,25 @@ export const openJournal = async ({ storage, newId }, store, driverId) => {
 
   const journal = {
     /** For what the driver confirms: rejects, and shows nothing, unless it was written. */
-    keep: (change) =>
-      apply(change, async (next, current) => {
+    keep: async (change) => {
+      if (isClosed) throw new Error("The journal is closed");
+      return apply(change, async (next, current) => {
         await write(current);
         await write(next).catch(async (error) => {
           await write(current).catch(() => {});
           throw error;
         });
-      }),
+      });
+    },
 
     /** For what must show even with storage full. What was not written goes with the next change. */
-    show: (change) => apply(change, (next) => write(next).catch(() => {})),
+    show: async (change) => !isClosed && apply(change, (next) => write(next).catch(() => {})),
 
-    close: () =>
-      inTurn(() => {
-        isClosed = true;
-      }),
+    /** Resolves once the changes that are under way have ended. */
+    close: () => {
+      isClosed = true;
+      return inTurn(() => {});
+    },
   };
 
   store.dispatch(keptReplaced(keptFrom(found)));

@@ -3,10 +3,15 @@ const FORMAT = 1;
 
 // iOS keeps all values of up to 1,024 characters in one file, which it rewrites whole.
 const OWN_FILE_LENGTH = 1025;
+// Android writes a value of over 2 MB, and then fails every read that includes it.
+const READABLE_BYTES = 1_900_000;
 
 export const BROKEN = Symbol("broken record");
 
 export const encode = (data) => JSON.stringify({ format: FORMAT, data }).padEnd(OWN_FILE_LENGTH);
+
+export const isReadable = (text) =>
+  text.length * 3 < READABLE_BYTES || new TextEncoder().encode(text).length < READABLE_BYTES;
 
 const parse = (text) => {
   try {

@@ -66,7 +66,7 @@ export const createSessions = ({ phone, store, clock, send }) => {
     owner = stored.owner;
     if (owner) journal = await openJournal(phone, store, owner.driver.id);
     else store.dispatch(keptReplaced(NOTHING_KEPT));
-    clock.restore(store.getState().kept.clock.offsetMs);
+    clock.restore(store.getState().kept.clock);
     if (stored.tokens) run(stored.tokens);
     store.dispatch(
       stored.tokens && !owner.leaving ? signedIn(owner.driver) : signedOut(owner?.reason),
@@ -114,7 +114,7 @@ export const createSessions = ({ phone, store, clock, send }) => {
 
     /** Resolves to why it failed, or to null. */
     signIn: shareRun(async (username, password) => {
-      if (sync) await within(FAREWELL_MS, sync.catchUp());
+      if (sync) await within(phone, FAREWELL_MS, sync.catchUp());
       const data = { username: username.trim(), password };
       const outcome = await send("POST /auth/login", { data, timeout: LOGIN_TIMEOUT_MS });
       if (!isDone(outcome)) return faultOf(outcome);

@@ -18,10 +18,10 @@ export const shareRun = (work) => {
 };
 
 /** Waits for `promise`, but resolves to undefined once `ms` have passed. */
-export const within = (ms, promise) => {
+export const within = ({ timers = globalThis }, ms, promise) => {
   let timer;
   const deadline = new Promise((resolve) => {
-    timer = setTimeout(resolve, ms);
+    timer = timers.setTimeout(resolve, ms);
   });
-  return Promise.race([promise, deadline]).finally(() => clearTimeout(timer));
+  return Promise.race([promise, deadline]).finally(() => timers.clearTimeout(timer));
 };

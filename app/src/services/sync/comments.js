@@ -4,7 +4,7 @@ import { queued, settled } from "../../store/outbox.js";
 import { selectWaitingComments } from "../../store/selectors.js";
 import { threadRead } from "../../store/threads.js";
 import { WORDS } from "../../words.js";
-import { isDone, isFinal } from "../verdicts.js";
+import { NO_ANSWER, isDone, isFinal } from "../verdicts.js";
 import { learnComments } from "./news.js";
 
 // Long enough for the driver to see Failed and tap Retry.
@@ -27,15 +27,19 @@ export const createComments = (link, socket) => {
     );
   };
 
+  const deliver = async ({ doubt, ...stored }, signal) => {
+    if (!(await link.checkTimeOf({ doubt }, signal))) return NO_ANSWER;
+    const comment = { ...stored, sentAt: clock.toTrueIso(stored.sentAt, doubt) };
+    return state().live.sending[comment.id] === "socket"
+      ? socket.sendComment(comment)
+      : call(`POST /jobs/${comment.jobId}/comments`, { data: comment, signal });
+  };
+
   const sendOldest = async (signal) => {
     const [comment] = waiting();
     const { id, jobId } = comment;
     if (!state().live.sending[id]) dispatch(commentsSending({ ids: waitingIds(), road: "http" }));
-    const outcome =
-      state().live.sending[id] === "socket"
-        ? await socket.sendComment(comment)
-        : await call(`POST /jobs/${jobId}/comments`, { data: comment, signal });
-
+    const outcome = await deliver(comment, signal);
     if (!isFinal(outcome)) {
       failedAt = clock.now();
       dispatch(commentsStopped(waitingIds()));
@@ -68,7 +72,8 @@ export const createComments = (link, socket) => {
 
   /** Rejects if the comment cannot be stored. One with an `id` that already waits is left alone. */
   const send = async (jobId, text, id = phone.newId()) => {
-    const comment = { id, jobId, body: text.trim(), sentAt: new Date(clock.now()).toISOString() };
+    const sentAt = new Date(clock.now()).toISOString();
+    const comment = { id, jobId, body: text.trim(), sentAt, doubt: clock.doubt() };
     const isLive = socket.isOpen();
     if (isLive) dispatch(commentsSending({ ids: [id], road: "socket" }));
     else failedAt = clock.now();

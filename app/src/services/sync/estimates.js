@@ -16,14 +16,14 @@ const RETRY_ROAD_MS = 30_000;
 
 /** Estimates the time to the next stop of the active job or of each offer, and tells dispatch. */
 export const createEstimates = (link) => {
-  const { errands, clock, state, call, request, show } = link;
+  const { phone, errands, clock, state, call, request, show } = link;
 
   const isRoadWorthRetrying = (last, now) => {
     const { isReachable, reachableSince } = state().live;
     if (!last?.mayRetry || !isReachable) return false;
     return (
       (last.wasOffline && reachableSince >= last.computedAt) ||
-      now - last.computedAt >= RETRY_ROAD_MS
+      Math.abs(now - last.computedAt) >= RETRY_ROAD_MS
     );
   };
 
@@ -41,10 +41,8 @@ export const createEstimates = (link) => {
   const askRoad = async (from, to) => {
     const data = { fromLat: from.lat, fromLng: from.lng, toLat: to.lat, toLng: to.lng };
     // The deadline covers a token refresh too, which the request's own timeout does not.
-    return (
-      (await within(ROUTING_MS, request("POST /route/eta", { data, timeout: ROUTING_MS }))) ??
-      NO_ANSWER
-    );
+    const asked = request("POST /route/eta", { data, timeout: ROUTING_MS });
+    return (await within(phone, ROUTING_MS, asked)) ?? NO_ANSWER;
   };
 
   const estimate = async (job) => {

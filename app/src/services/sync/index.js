@@ -27,6 +27,7 @@ export const startSync = (session) => {
     !isClosed && (typeof change === "function" ? change(state) : change);
   const request = authorize({ ...session, isOver, onRefused: session.onEnded });
   const errands = createErrands(phone, isOver);
+  const calls = { made: 0, lastAnswered: 0 };
 
   const link = {
     ...session,
@@ -34,17 +35,26 @@ export const startSync = (session) => {
     isOver,
     state: store.getState,
     dispatch: (action) => isClosed || store.dispatch(action),
-    keep: (change) => journal.keep(whileOpen(change)),
+    // A tap is kept even if the session ends under it: the journal is still that driver's.
+    keep: journal.keep,
     show: (change) => journal.show(whileOpen(change)),
     /** A call whose silence says nothing about the link, because it has a deadline of its own. */
     request,
     call: async (line, options) => {
+      const number = (calls.made += 1);
       const outcome = await request(line, options);
-      if (outcome.isAnswered) link.dispatch(serverAnswered(clock.now()));
-      else if (!options?.signal?.aborted) link.dispatch(serverSilent());
       if (outcome.verdict !== "later") lastSyncAt = clock.now();
+      if (outcome.isAnswered) {
+        calls.lastAnswered = Math.max(calls.lastAnswered, number);
+        link.dispatch(serverAnswered(clock.now()));
+      } else if (number > calls.lastAnswered && !options?.signal?.aborted) {
+        link.dispatch(serverSilent());
+      }
       return outcome;
     },
+    /** Asks the time before sending what was timed in doubt. Resolves to false with no answer. */
+    checkTimeOf: async ({ doubt }, signal) =>
+      !doubt || doubt !== clock.doubt() || (await link.call("GET /health", { signal })).isAnswered,
   };
 
   store.dispatch(liveReset());

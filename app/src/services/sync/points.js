@@ -31,6 +31,7 @@ export const createPoints = (link, comments) => {
     heading: rounded(fix.heading, 0),
     accuracyM: rounded(fix.accuracyM, 1),
     recordedAt: fix.recordedAt,
+    doubt: clock.doubt(),
   });
 
   /** `fixes` carry the phone's own time, as `timestamp`. */
@@ -52,14 +53,15 @@ export const createPoints = (link, comments) => {
 
   const sendOldest = async (signal) => {
     const batch = selectPoints(state()).slice(0, LIMITS.pointsPerBatch);
-    const points = batch.map((point) => ({
+    const last = batch.at(-1);
+    if (!(await link.checkTimeOf(last, signal))) return false;
+    const points = batch.map(({ doubt, ...point }) => ({
       ...point,
-      recordedAt: new Date(point.recordedAt).toISOString(),
+      recordedAt: clock.toTrueIso(point.recordedAt, doubt),
     }));
     const outcome = await call("POST /locations/batch", { data: { points }, signal });
     if (!isFinal(outcome)) return false;
     const isWhole = isDone(outcome) && outcome.data.rejected.length === 0;
-    const last = batch.at(-1);
     return show(({ kept }) => [
       // One notice a spell of duty, however many batches are affected.
       !isWhole &&

@@ -1,4 +1,4 @@
-import { LIMITS, isActive } from "@tow/rules";
+import { LIMITS, hasEnded, isActive } from "@tow/rules";
 import { jobsForgotten } from "../../store/jobs.js";
 import { historyFetched } from "../../store/latest.js";
 import { selectSteps, selectWaitingComments } from "../../store/selectors.js";
@@ -20,6 +20,7 @@ const summaryOf = ({ events, notes, ...job }) => ({
 export const createRefetch = (link, isSocketOpen) => {
   const { phone, errands, clock, state, call, show } = link;
   let isWanted = true;
+  let isDown = false;
   let fetchedAt = 0;
 
   const want = () => {
@@ -47,13 +48,15 @@ export const createRefetch = (link, isSocketOpen) => {
   };
 
   const fetchAll = async (signal) => {
-    const { kept: before, live } = state();
+    const before = state().kept;
     const [me, list] = await Promise.all([
       call("GET /me", { signal }),
       call("GET /jobs", { signal }),
     ]);
-    if (!isDone(me) || !isDone(list)) return false;
-    if (live.isReachable === false) errands.hurry(errands.allBut(errand));
+    const wasDown = isDown;
+    isDown = !isDone(me) || !isDone(list);
+    if (isDown) return false;
+    if (wasDown) errands.hurry(errands.allBut(errand));
 
     const isListed = ({ id }) => list.data.some((job) => job.id === id);
     const missing = Object.values(before.jobs).filter((job) => !isListed(job));
@@ -97,7 +100,9 @@ export const createRefetch = (link, isSocketOpen) => {
     const isSpent = (job) =>
       job.status === "offered"
         ? Date.parse(job.offerExpiresAt) <= clock.now()
-        : Date.parse(job.endedAt) + ENDED_KEPT_MS <= clock.now() &&
+        : // From when the server heard of the end, or a late answer could bring the job back.
+          hasEnded(job.status) &&
+          Date.parse(job.updatedAt) + ENDED_KEPT_MS <= clock.now() &&
           !waiting.some(({ jobId }) => jobId === job.id);
     return Object.values(current.kept.jobs)
       .filter(isSpent)

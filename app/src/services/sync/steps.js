@@ -22,8 +22,9 @@ export const createSteps = (link, refetch) => {
 
   const sendOldest = async (signal) => {
     const [step] = selectSteps(state());
-    const { id, jobId, toStatus, at, lat, lng } = step;
-    const data = { clientEventId: id, toStatus, at, lat, lng };
+    if (!(await link.checkTimeOf(step, signal))) return false;
+    const { id, jobId, toStatus, at, doubt, lat, lng } = step;
+    const data = { clientEventId: id, toStatus, at: clock.toTrueIso(at, doubt), lat, lng };
     const outcome = await call(`POST /jobs/${jobId}/status`, { data, signal });
     if (!isFinal(outcome)) return false;
     const removal = settled({ lane: "steps", id });
@@ -43,13 +44,14 @@ export const createSteps = (link, refetch) => {
 
   /** Resolves to false if `toStatus` is no longer the next step, and rejects if it cannot be stored. */
   const advance = (jobId, toStatus) => {
-    const now = clock.now();
+    const [now, doubt] = [clock.now(), clock.doubt()];
     return keep((current) => {
       const job = selectJob(current, jobId);
       if (!job || nextStatus(job.status) !== toStatus) return null;
       const { lat = null, lng = null } = selectPosition(current, now) ?? {};
       const at = new Date(now).toISOString();
-      const step = { id: phone.newId(), jobId, reference: job.reference, toStatus, at, lat, lng };
+      const { reference } = job;
+      const step = { id: phone.newId(), jobId, reference, toStatus, at, doubt, lat, lng };
       return queued({ lane: "steps", items: [step] });
     });
   };

@@ -66,5 +66,12 @@ export const createWaybills = (link) => {
     },
   });
 
-  return { download, openFile: ({ localPath }) => files.open(localPath) };
+  /** Resolves to null if the file has gone, and then it no longer counts as saved. */
+  const openFile = async (waybill) => {
+    const file = await files.open(fileNameOf(waybill));
+    if (!file && waybill.localPath) await show(waybillFiled({ ...waybill, localPath: null }));
+    return file;
+  };
+
+  return { download, openFile };
 };

@@ -1,0 +1,109 @@
+import { randomUUID } from "node:crypto";
+import { hash } from "@node-rs/argon2";
+import { sql } from "kysely";
+import { buildApp } from "../../../server/app.js";
+import { addCompany } from "../../../server/fleet/companies.js";
+import { PASSWORD, TRIP } from "../../../server/test/client.js";
+import { scratchStore } from "../../../server/test/stores.js";
+
+const CHEAPEST_HASH = { memoryCost: 8, timeCost: 1 };
+
+/** The real server on SQLite, called in this process and living on the timeline's clock. */
+export const openLocalServer = async (timeline, { prepare, ...options } = {}) => {
+  const { dataDir, remove } = await scratchStore(null);
+  await prepare?.(dataDir);
+
+  const boot = async () => {
+    const app = await buildApp({ dataDir, now: timeline.now, ...options });
+    await app.ready();
+    // No power is cut here, and waiting for the disk would be most of the run.
+    await sql`pragma synchronous = off`.execute(app.services.db);
+    return app;
+  };
+  let app = await boot();
+  const { dispatchKey } = await addCompany(app.services.db, "Harbour Towing");
+
+  const callAs = (token) => async (line, payload, headers) => {
+    const [method, url] = line.split(" ");
+    const authorization = `Bearer ${token}`;
+    const answer = await app.inject({
+      method,
+      url,
+      payload,
+      headers: { authorization, ...headers },
+    });
+    if (answer.statusCode >= 300) throw new Error(`${line}: ${answer.statusCode} ${answer.body}`);
+    return answer.body && answer.json();
+  };
+  const dispatch = callAs(dispatchKey);
+
+  // Drivers are copies of one account with a cheap hash: a real one takes as long as a whole shift.
+  await dispatch("POST /dispatch/drivers", {
+    username: "a.b",
+    password: PASSWORD,
+    displayName: "A",
+  });
+  const account = {
+    ...(await app.services.db.selectFrom("drivers").selectAll().executeTakeFirst()),
+    passwordHash: await hash(PASSWORD, CHEAPEST_HASH),
+  };
+  let count = 0;
+
+  const server = {
+    app: () => app,
+    dispatch,
+    callAs,
+    isDown: false,
+    connections: new Set(),
+
+    addDriver: async (displayName = "Ana López") => {
+      const username = `driver.${(count += 1)}`;
+      const driver = { id: randomUUID(), username, usernameKey: username, displayName };
+      await app.services.db
+        .insertInto("drivers")
+        .values({ ...account, ...driver })
+        .execute();
+      return driver;
+    },
+    addTruck: () =>
+      dispatch("POST /dispatch/trucks", {
+        unitNumber: `T-${(count += 1)}`,
+        plate: "TOW-4821",
+        type: "flatbed",
+      }),
+    offer: (driver, fields) =>
+      dispatch("POST /dispatch/jobs", {
+        reference: `J-${(count += 1)}`,
+        ...TRIP,
+        offerTo: [driver].flat().map(({ id }) => id),
+        ...fields,
+      }),
+    job: ({ id }) => dispatch(`GET /dispatch/jobs/${id}`),
+    comments: ({ id }) => dispatch(`GET /dispatch/jobs/${id}/comments`),
+    track: ({ id }) => {
+      const from = new Date(timeline.now() - 7 * 86_400_000).toISOString();
+      return dispatch(`GET /dispatch/drivers/${id}/track?from=${from}`);
+    },
+    driver: async ({ id }) => (await dispatch("GET /dispatch/drivers")).find((it) => it.id === id),
+    cancel: ({ id }, reason = "Customer left") =>
+      dispatch(`POST /dispatch/jobs/${id}/cancel`, { reason }),
+
+    expireTokens: () => app.services.db.deleteFrom("accessTokens").execute(),
+
+    /** Sockets close, and a proxy answers in the server's place. */
+    goDown: (downMs) => {
+      server.isDown = true;
+      server.connections.forEach((connection) => connection.close());
+      timeline.after(downMs, () => void (server.isDown = false));
+    },
+
+    /** Nothing but the database survives. */
+    restart: async (downMs) => {
+      server.goDown(downMs);
+      await app.close();
+      app = await boot();
+    },
+    close: () => app.close().finally(remove),
+  };
+  return server;
+};

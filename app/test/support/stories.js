@@ -1,0 +1,42 @@
+import assert from "node:assert/strict";
+import { after, afterEach } from "node:test";
+import { selectNotices } from "../../src/store/selectors.js";
+import { openWorld } from "./world.js";
+
+/** One world for a file's tests. A test fails if the app reported an error during it. */
+export const sharedWorld = async (options) => {
+  const world = await openWorld(options);
+  afterEach(() => assert.deepEqual(world.reset(), []));
+  after(() => world.server.close());
+
+  /** The driver's own steps, as dispatch has them. */
+  const stepsOf = async (job) => (await world.server.job(job)).events.slice(1);
+  const statusesOf = async (job) => (await stepsOf(job)).map((event) => event.toStatus);
+
+  /** Runs `story(interrupt)` again and again; `interrupt(phone, work)` kills one await later each time. */
+  const atEveryAwait = async (story) => {
+    let awaits = 0;
+    for (let wasKilled = true; wasKilled; awaits += 1) {
+      await story(async (phone, work) => {
+        phone.killAfter(awaits);
+        const result = await phone.finish(work());
+        await world.moment();
+        wasKilled = !phone.isRunning();
+        phone.kill();
+        return result;
+      });
+      assert.deepEqual(world.reset(), []);
+    }
+    assert.ok(awaits > 2, "the app was never killed");
+  };
+
+  return { ...world, stepsOf, statusesOf, atEveryAwait };
+};
+
+export const noticesOn = (phone) => selectNotices(phone.state()).map((notice) => notice.text);
+
+/** The phone knows the server's time to within half a round trip. */
+export const assertTime = (actual, expectedMs) => {
+  const errorMs = new Date(actual) - expectedMs;
+  assert.ok(Math.abs(errorMs) <= 300, `${actual} is off by ${errorMs} ms`);
+};
