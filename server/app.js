@@ -9,10 +9,10 @@ import { openDatabase } from "./db/open.js";
 import fleetDispatchRoutes from "./fleet/dispatchRoutes.js";
 import fleetRoutes from "./fleet/routes.js";
 import { sweepExpired } from "./housekeeping.js";
-import { applyConventions, stampAnswer } from "./http/conventions.js";
+import { applyConventions, createStamp } from "./http/conventions.js";
 import { answerError } from "./http/errors.js";
 import { createOnce } from "./http/idempotency.js";
-import { registerPages, registerSecurityHeaders } from "./http/pages.js";
+import { registerPages } from "./http/pages.js";
 import { registerReference } from "./http/reference.js";
 import { invalid } from "./http/refusal.js";
 import { registerPublic, routesFor } from "./http/route.js";
@@ -77,6 +77,7 @@ export const buildApp = async ({
   now = Date.now,
   plugins = [],
 }) => {
+  const stamp = createStamp(now);
   const app = Fastify({
     logger,
     trustProxy,
@@ -87,13 +88,12 @@ export const buildApp = async ({
     return503OnClosing: false,
     schemaErrorFormatter: describeFault,
     frameworkErrors: (_error, request, reply) =>
-      answerError(invalid("The address is malformed"), request, stampAnswer(reply, now())),
+      answerError(invalid("The address is malformed"), request, stamp(reply)),
   });
   const services = await createServices(app, { dataDir, databaseUrl, accessSeconds, now });
   app.decorate("services", services);
 
-  applyConventions(app, now);
-  await registerSecurityHeaders(app);
+  applyConventions(app, stamp);
   guardRoutes(app, services);
   await registerReference(app);
   registerPages(app);

@@ -74,11 +74,17 @@ program
       "take the caller's address from the proxy in front",
     ).argParser(onOrOff),
   )
-  .action(async ({ data, trustProxy, ...options }) => {
+  .addOption(
+    option("--log-level <level>", "debug adds every call that succeeded")
+      .choices(["debug", "info", "warn", "error"])
+      .default("info"),
+  )
+  .action(async ({ data, trustProxy, logLevel, ...options }) => {
     const { startServer } = await import("./server.js");
     // Only the nearest hop: anything before it in X-Forwarded-For was written by the caller.
     const hops = trustProxy ? (_address, hop) => hop === 0 : false;
-    stopOnSignal(await startServer({ ...options, dataDir: data, trustProxy: hops, logger: true }));
+    const logger = { level: logLevel };
+    stopOnSignal(await startServer({ ...options, dataDir: data, trustProxy: hops, logger }));
   });
 
 const company = program.command("company").description("manage companies");

@@ -1,4 +1,5 @@
 import { answerError } from "./errors.js";
+import { securityHeaders } from "./pages.js";
 import { notFound } from "./refusal.js";
 import { toIso } from "./times.js";
 import { trimFields, validatorCompiler } from "./validation.js";
@@ -6,15 +7,18 @@ import { trimFields, validatorCompiler } from "./validation.js";
 const isEmpty = ({ headers }) =>
   !headers["transfer-encoding"] && Number(headers["content-length"] ?? 0) === 0;
 
-/** Marks an answer as ours, with our time. Android caches whatever is not marked no-store. */
-export const stampAnswer = (reply, now) => {
-  reply.header("Towing-Time", toIso(now));
-  if (!reply.hasHeader("cache-control")) reply.header("Cache-Control", "no-store");
-  return reply;
+/** Returns `stamp(reply)`, which marks an answer as ours, with our time. */
+export const createStamp = (now) => {
+  const headers = securityHeaders();
+  return (reply) => {
+    // Android caches whatever is not marked no-store.
+    if (!reply.hasHeader("cache-control")) reply.header("Cache-Control", "no-store");
+    return reply.headers(headers).header("Towing-Time", toIso(now()));
+  };
 };
 
 /** What holds for every request and answer. */
-export const applyConventions = (app, now) => {
+export const applyConventions = (app, stamp) => {
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound("address"), request, reply));
@@ -31,7 +35,7 @@ export const applyConventions = (app, now) => {
     done();
   });
   app.addHook("onSend", (_request, reply, payload, done) => {
-    stampAnswer(reply, now());
+    stamp(reply);
     done(null, payload);
   });
   app.addHook("onResponse", (request, reply, done) => {

@@ -1,6 +1,5 @@
 import { existsSync, readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
-import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 import { registerPublic } from "./route.js";
 
@@ -12,23 +11,25 @@ const viewerHashes = () => {
   return existsSync(file) ? JSON.parse(readFileSync(file, "utf8")) : [];
 };
 
-export const registerSecurityHeaders = (app) =>
-  app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'", "blob:", ...viewerHashes()],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", "data:", "blob:"],
-        fontSrc: ["'self'", "data:"],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'self'"],
-      },
-    },
-  });
+/** Sent with every answer. A middleware would miss those that the router refuses. */
+export const securityHeaders = () => ({
+  "Content-Security-Policy": [
+    "default-src 'self'",
+    ["script-src 'self' 'wasm-unsafe-eval' blob:", ...viewerHashes()].join(" "),
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' data: blob:",
+    "font-src 'self' data:",
+    "object-src 'none'",
+    "base-uri 'none'",
+    "form-action 'self'",
+    "frame-ancestors 'self'",
+  ].join("; "),
+  "Cross-Origin-Opener-Policy": "same-origin",
+  "Cross-Origin-Resource-Policy": "same-origin",
+  "Referrer-Policy": "no-referrer",
+  "Strict-Transport-Security": "max-age=31536000",
+  "X-Content-Type-Options": "nosniff",
+});
 
 /** The driver app's web build and the dispatch desk. */
 export const registerPages = (app) => {

@@ -1,14 +1,38 @@
 import swagger from "@fastify/swagger";
 import swaggerUi from "@fastify/swagger-ui";
 import { registerPublic } from "./route.js";
+import { record, string } from "./schemas.js";
 import { VERSION } from "../version.js";
 
 const bearer = (description) => ({ type: "http", scheme: "bearer", description });
+
+const refusal = (description) => ({
+  description,
+  content: { "application/json": { schema: record({ code: string, message: string }) } },
+});
+
+const addRefusals = ({ schema, url, route }) => {
+  const refusals = { ...route.config?.refusals, default: "An error that any call can give" };
+  const response = { ...schema?.response };
+  for (const [status, codes] of Object.entries(refusals)) response[status] = refusal(codes);
+  return { schema: { ...schema, response }, url };
+};
+
+// The plugin marks every body as required, and a POST with no required field can do without.
+const allowNoBody = ({ openapiObject }) => {
+  for (const { post } of Object.values(openapiObject.paths)) {
+    const fields = post?.requestBody?.content["application/json"]?.schema;
+    if (fields && !fields.required) post.requestBody.required = false;
+  }
+  return openapiObject;
+};
 
 /** The OpenAPI reference at /docs. Register it before the routes that it describes. */
 export const registerReference = async (app) => {
   await app.register(swagger, {
     hideUntagged: true,
+    transform: addRefusals,
+    transformObject: allowNoBody,
     openapi: {
       openapi: "3.0.3",
       info: {

@@ -1,4 +1,4 @@
-import { ErrorAnswer, id, record, text } from "./schemas.js";
+import { id, record, text } from "./schemas.js";
 import { validatorCompiler } from "./validation.js";
 
 const IDEMPOTENCY = { type: "object", properties: { "idempotency-key": text(200) } };
@@ -8,14 +8,6 @@ const paramsOf = (url) => {
   return names.length > 0 && { params: record(Object.fromEntries(names)) };
 };
 
-const responsesOf = (status, answer, refusals) => ({
-  [status]: { description: "Done", ...(answer ?? { type: "null" }) },
-  ...Object.fromEntries(
-    Object.entries(refusals).map(([code, description]) => [code, { ...ErrorAnswer, description }]),
-  ),
-  default: { ...ErrorAnswer, description: "One of the errors that any call can give" },
-});
-
 /**
  * Declares routes for one kind of caller: "driver", "dispatch" or "public".
  * One description both validates a request and documents it. A handler that checks part of the
@@ -23,22 +15,13 @@ const responsesOf = (status, answer, refusals) => ({
  */
 export const routesFor = (app, access, tag) => (line, description, handler) => {
   const [method, url] = line.split(" ");
-  const {
-    summary,
-    body,
-    checkedAs,
-    query,
-    answer,
-    refusals = {},
-    creates,
-    schema,
-    ...options
-  } = description;
+  const { summary, body, checkedAs, query, answer, refusals, creates, schema, ...options } =
+    description;
   const status = creates ? 201 : answer ? 200 : 204;
   app.route({
     method,
     url,
-    config: { access },
+    config: { access, refusals },
     schema: {
       summary,
       tags: [tag],
@@ -47,7 +30,7 @@ export const routesFor = (app, access, tag) => (line, description, handler) => {
       ...(body && { body }),
       ...(query && { querystring: query }),
       ...(creates && access === "dispatch" && { headers: IDEMPOTENCY }),
-      response: responsesOf(status, answer, refusals),
+      response: { [status]: { description: "Done", ...(answer ?? { type: "null" }) } },
       ...schema,
     },
     validatorCompiler: (part) =>
@@ -55,7 +38,7 @@ export const routesFor = (app, access, tag) => (line, description, handler) => {
         checkedAs && part.httpPart === "body" ? { ...part, schema: checkedAs } : part,
       ),
     ...options,
-    handler: async (request, reply) => (await handler(request, reply.code(status))) ?? reply.send(),
+    handler: (request, reply) => handler(request, reply.code(status)),
   });
 };
 

@@ -25,8 +25,7 @@ export const listOf = (items) => ({ type: "array", items });
 export const record = (required, optional = {}) => ({
   type: "object",
   additionalProperties: false,
-  required: Object.keys(required),
+  // OpenAPI 3.0 forbids an empty list here.
+  ...(Object.keys(required).length > 0 && { required: Object.keys(required) }),
   properties: { ...required, ...optional },
 });
-
-export const ErrorAnswer = record({ code: string, message: string });

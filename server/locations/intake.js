@@ -15,6 +15,7 @@ const POSITION_FIELDS = [
 ];
 
 const keyOf = (point) => `${point.driverId} ${point.id}`;
+const byKey = (a, b) => (keyOf(a) > keyOf(b)) - (keyOf(a) < keyOf(b));
 
 const driversOfJobs = async (tx, rows) => {
   const jobIds = [...new Set(rows.map((row) => row.jobId).filter(Boolean))];
@@ -44,7 +45,7 @@ const movePositions = (tx, rows) => {
     Object.fromEntries(POSITION_FIELDS.map((field) => [field, eb.ref(`excluded.${field}`)]));
   return tx
     .insertInto("positions")
-    .values([...newest.values()])
+    .values([...newest.values()].sort(byKey))
     .onConflict((clash) =>
       clash
         .column("driverId")
@@ -59,7 +60,8 @@ const storeTogether = async (tx, uploads) => {
   const allRows = uploads.flatMap((upload) => upload.rows);
   const jobDrivers = await driversOfJobs(tx, allRows);
   const isOwn = (row) => !row.jobId || jobDrivers.get(row.jobId) === row.driverId;
-  const own = allRows.filter(isOwn);
+  // Servers that write the same rows in different orders would deadlock on PostgreSQL.
+  const own = allRows.filter(isOwn).sort(byKey);
   const inserted = new Set(own.length > 0 ? (await insertPoints(tx, own)).map(keyOf) : []);
 
   const stored = [];

@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import fastifyStatic from "@fastify/static";
 import { bearerOf } from "../auth/guard.js";
 import { deriveSecret, newSecret } from "../auth/secrets.js";
 import { DIST } from "../http/pages.js";
@@ -26,6 +26,7 @@ export default async (app, services) => {
   const { db, change, now } = services;
   const dispatchRoute = routesFor(app, "dispatch", "Sharing");
   const publicRoute = routesFor(app, "public", "Sharing");
+  app.register(fastifyStatic, { root: `${DIST}desk`, serve: false, suppressWarning: true });
 
   dispatchRoute(
     "POST /dispatch/jobs/:id/share",
@@ -52,8 +53,8 @@ export default async (app, services) => {
     async ({ params }, reply) => {
       // A dead link still gets the page, which says so in words.
       if (!(await findSharedJob(db, params.token, now()))) reply.code(404);
-      reply.type("text/html; charset=utf-8").header("X-Robots-Tag", "noindex");
-      return readFile(`${DIST}desk/share.html`);
+      const uncached = { cacheControl: false, etag: false, lastModified: false };
+      return reply.header("X-Robots-Tag", "noindex").sendFile("share.html", uncached);
     },
   );
 

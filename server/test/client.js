@@ -1,4 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import http from "node:http";
+import { json } from "node:stream/consumers";
 
 export const PASSWORD = "correct horse battery";
 
@@ -115,3 +118,17 @@ export const pointAt = (ms, fields) => ({
 
 export const PDF = Buffer.from("%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\n%%EOF\n");
 export const AS_PDF = { "content-type": "application/pdf" };
+
+/** Starts a POST of `length` bytes and sends none. `request.end(bytes)` finishes it. */
+export const announceBody = (address, token, length, headers) => {
+  const request = http.request(address, {
+    method: "POST",
+    headers: { authorization: `Bearer ${token}`, "content-length": length, ...headers },
+  });
+  request.flushHeaders();
+  const answer = once(request, "response").then(async ([response]) => ({
+    status: response.statusCode,
+    body: await json(response),
+  }));
+  return { request, answer };
+};

@@ -20,21 +20,28 @@ const Waybill = record({
   localPath: { ...orNull(string), description: "Always null here; set on the phone" },
 });
 
-const uploadedFile = async ({ body: bytes, mediaType: mimeType }) => {
-  const isClaimed = MIME_TYPES.includes(mimeType) && Buffer.isBuffer(bytes);
-  if (isClaimed && (await fileTypeFromBuffer(bytes))?.mime === mimeType) return { bytes, mimeType };
-  throw new Refusal(
+const unsupportedType = () =>
+  new Refusal(
     415,
     "unsupported_type",
     "A waybill must be a PDF, PNG or JPEG file, sent with its own Content-Type",
   );
+
+const refuseOtherTypes = async ({ mediaType }) => {
+  if (!MIME_TYPES.includes(mediaType)) throw unsupportedType();
+};
+
+const uploadedFile = async ({ body: bytes, mediaType: mimeType }) => {
+  if ((await fileTypeFromBuffer(bytes))?.mime !== mimeType) throw unsupportedType();
+  return { bytes, mimeType };
 };
 
 export default async (app, { once, reading }) => {
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
+  app.addContentTypeParser(MIME_TYPES, { parseAs: "buffer" }, (_request, body, done) =>
+    done(null, body),
+  );
 
   dispatchRoute(
     "POST /dispatch/jobs/:id/waybills",
@@ -42,6 +49,7 @@ export default async (app, { once, reading }) => {
       summary: "Upload the next version of a job's waybill, of up to 20 MB",
       creates: true,
       bodyLimit: LIMITS.waybillBytes,
+      onRequest: refuseOtherTypes,
       body: FILE,
       schema: { consumes: MIME_TYPES },
       checkedAs: {},

@@ -1,9 +1,8 @@
 import { execFile, execFileSync } from "node:child_process";
-import { once } from "node:events";
 import { chownSync, existsSync, readdirSync, rmSync } from "node:fs";
-import { createServer } from "node:net";
 import path from "node:path";
 import { promisify } from "node:util";
+import { freePort } from "../command.js";
 import { scratchFolder } from "../stores.js";
 
 const DEBIAN = "/usr/lib/postgresql";
@@ -15,14 +14,6 @@ export const findPostgres = () => {
   return [...folders, ...process.env.PATH.split(path.delimiter)].find((folder) =>
     ["initdb", "pg_ctl"].every((program) => existsSync(path.join(folder, program))),
   );
-};
-
-export const freePort = async () => {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
-  await once(probe.close(), "close");
-  return port;
 };
 
 // PostgreSQL refuses to run as root.

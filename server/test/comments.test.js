@@ -1,0 +1,106 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+  advance,
+  expectFields,
+  expectInvalid,
+  expectOutcome,
+  pluck,
+  sharedServer,
+} from "./checks.js";
+import { listen } from "./socket.js";
+
+const { url, dispatch } = await sharedServer();
+
+const onJob = async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  const [phone, desk] = [await listen(url, driver), await listen(url, dispatch)];
+  const say = (fields) => phone.socket.emitWithAck("comment", { jobId: job.id, ...fields });
+  return { driver, job, phone, desk, say, path: `/jobs/${job.id}/comments` };
+};
+
+test("comments go both ways live, and are listed in the order received", async () => {
+  const { driver, job, phone, desk, say, path } = await onJob();
+  const { body: question } = await expectOutcome(
+    dispatch.send("POST", `/dispatch${path}`, { body: "Is the client there?" }),
+    "201",
+  );
+  const sentAt = "2020-01-01T10:00:00.000Z";
+  const { comment } = await say({ id: "c1", body: " <b>Client</b> not present\n", sentAt });
+  expectFields(question, { authorType: "dispatch", jobId: job.id });
+  expectFields(comment, {
+    id: "c1",
+    authorType: "driver",
+    authorId: driver.id,
+    body: "<b>Client</b> not present",
+    sentAt,
+    state: "sent",
+  });
+  for (const socket of [phone, desk]) {
+    assert.deepEqual(
+      [await socket.next("comment"), await socket.next("comment")],
+      [question, comment],
+    );
+  }
+  assert.deepEqual(await driver.get(path), [question, comment]);
+  assert.deepEqual(await dispatch.get(`/dispatch${path}`), [question, comment]);
+});
+
+test("a known id is acknowledged again and stored once, by either road", async () => {
+  for (const { driver, say, desk, path } of [await onJob(), await onJob()]) {
+    const sent = { id: "same", body: "Here" };
+    const { comment } = await say(sent);
+    assert.equal(comment.authorId, driver.id);
+    await desk.rest();
+    assert.deepEqual(await say({ ...sent, body: "Changed" }), { comment });
+    assert.deepEqual(await driver.post(path, sent), comment);
+    assert.deepEqual(await driver.get(path), [comment]);
+    assert.deepEqual(await desk.rest(), []);
+  }
+});
+
+test("a comment is taken for an ended job, and is never dated after now", async () => {
+  const { driver, job, say } = await onJob();
+  await advance(driver, job, "completed");
+  const { comment } = await say({ id: "c1", body: "Keys left", sentAt: "2999-01-01T00:00:00Z" });
+  assert.equal(comment.sentAt, comment.receivedAt);
+});
+
+test("a comment or reason is 1 to 500 code points after trimming", async () => {
+  const { driver, job, say, path } = await onJob();
+  const longest = "🚚".repeat(500);
+  assert.equal((await say({ id: "c1", body: `  ${longest} ` })).comment.body, longest);
+  for (const text of [`${longest}x`, " \n ", "a\0b"]) {
+    const { error } = await say({ id: "c2", body: text, constructor: 1 });
+    expectFields(error, { status: 400, code: "invalid" });
+    await expectInvalid(driver.send("POST", path, { id: "c2", body: text }), "body");
+    await expectInvalid(dispatch.send("POST", `/dispatch${path}`, { body: text }), "body");
+    const cancel = dispatch.send("POST", `/dispatch/jobs/${job.id}/cancel`, { reason: text });
+    await expectInvalid(cancel, "reason");
+  }
+  const decline = driver.send("POST", `/jobs/${job.id}/decline`, { reason: `${longest}x` });
+  await expectInvalid(decline, "reason");
+  assert.deepEqual(pluck(await driver.get(path), "id"), ["c1"]);
+});
+
+test("the socket refuses another driver's job, dispatch as an author, and an empty call", async () => {
+  const [mine, theirs] = [await onJob(), await onJob()];
+  const comment = { id: "c1", jobId: theirs.job.id, body: "Hello" };
+  expectFields((await mine.say(comment)).error, { status: 404, code: "not_found" });
+  assert.equal((await mine.desk.socket.emitWithAck("comment", comment)).error.status, 401);
+  mine.phone.socket.emit("comment");
+  assert.equal((await mine.phone.socket.emitWithAck("comment")).error.status, 400);
+  assert.deepEqual(await theirs.driver.get(theirs.path), []);
+});
+
+test("a cancel request or system comment waits on the job until dispatch answers", async () => {
+  const { job, say, path } = await onJob();
+  const waiting = async () => (await dispatch.get(`/dispatch/jobs/${job.id}`)).unanswered;
+  for (const body of ["[CANCEL REQUEST] Flat tyre", "[SYSTEM] Location is off"]) {
+    const { comment } = await say({ id: body, body });
+    await say({ id: `after ${body}`, body: "Anyone?" });
+    assert.deepEqual(await waiting(), comment);
+    await dispatch.post(`/dispatch${path}`, { body: "[SYSTEM] Carry on" });
+    assert.equal(await waiting(), null);
+  }
+});

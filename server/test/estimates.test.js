@@ -1,0 +1,60 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { toIso } from "../http/times.js";
+import { advance, expectFields, expectOutcome, sharedServer } from "./checks.js";
+import { listen } from "./socket.js";
+
+const { url, dispatch } = await sharedServer();
+const NONE = { etaSeconds: null, etaApproximate: null, etaUpdatedAt: null };
+
+const onJob = async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  return { driver, job, report: (estimate) => driver.post(`/jobs/${job.id}/eta`, estimate) };
+};
+
+test("an estimate is rounded, stored on the job and sent to dispatch", async () => {
+  const { report } = await onJob();
+  const desk = await listen(url, dispatch);
+  const stored = { etaSeconds: 721, etaApproximate: true };
+  expectFields(await report({ etaSeconds: 720.6, approximate: true }), stored);
+  expectFields(await desk.next("job:updated"), stored);
+  expectFields(await report({ etaSeconds: 0 }), { etaSeconds: 0, etaApproximate: false });
+});
+
+test("an older estimate, or one for another stop, changes nothing", async () => {
+  const { report } = await onJob();
+  const computedAt = toIso(Date.now() - 1000);
+  const job = await report({ etaSeconds: 600, computedAt, target: "pickup" });
+  assert.equal(job.etaUpdatedAt, computedAt);
+  assert.deepEqual(await report({ etaSeconds: 1, computedAt: toIso(Date.now() - 60_000) }), job);
+  assert.deepEqual(await report({ etaSeconds: 1, target: "dropoff" }), job);
+});
+
+test("an estimate dated next year does not shut out later ones", async () => {
+  const { report } = await onJob();
+  const job = await report({ etaSeconds: 600, computedAt: "2999-01-01T00:00:00Z" });
+  assert.equal(job.etaUpdatedAt, job.updatedAt);
+  assert.equal((await report({ etaSeconds: 500 })).etaSeconds, 500);
+});
+
+test("an estimate is cleared when the next stop changes or moves, and only then", async () => {
+  const { driver, job, report } = await onJob();
+  const edit = (changes) => dispatch.patch(`/dispatch/jobs/${job.id}`, changes);
+  await report({ etaSeconds: 600 });
+  const enRoute = await advance(driver, job, "en_route");
+  expectFields(await edit({ dropLat: 19.5, notes: "Gate 2" }), { etaSeconds: 600 });
+  expectFields(await edit({ pickupLat: 19.5 }), NONE);
+  await report({ etaSeconds: 600 });
+  const onScene = await advance(driver, enRoute, "on_scene");
+  expectFields(onScene, NONE);
+  expectFields(await report({ etaSeconds: 600 }), NONE);
+  await advance(driver, onScene, "loaded");
+  expectFields(await report({ etaSeconds: 900, target: "dropoff" }), { etaSeconds: 900 });
+});
+
+test("with no map, routing is unavailable and a job's road is empty", async () => {
+  const { driver, job } = await onJob();
+  const trip = { fromLat: 19.43, fromLng: -99.13, toLat: 19.45, toLng: -99.11 };
+  await expectOutcome(driver.send("POST", "/route/eta", trip), "503 routing_unavailable");
+  assert.deepEqual(await driver.get(`/jobs/${job.id}/route`), { points: [], track: [] });
+});

@@ -1,0 +1,87 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { advance, expectFields, expectOutcome, pluck, sharedServer } from "./checks.js";
+import { signIn } from "./client.js";
+import { listen } from "./socket.js";
+
+const { url, dispatch, newCompany } = await sharedServer();
+
+const newDriver = async () => signIn(url, await dispatch.addDriver());
+const act = (driver, action, truck) => driver.send("POST", `/trucks/${truck.id}/${action}`);
+const release = (truck) => dispatch.send("POST", `/dispatch/trucks/${truck.id}/release`);
+
+test("usernames are unique across companies, ignoring case and outer spaces", async () => {
+  const account = { username: "luis", password: "x", displayName: "Luis" };
+  await expectOutcome(dispatch.send("POST", "/dispatch/drivers", account), "201");
+  const again = { ...account, username: " LUIS " };
+  const other = await newCompany();
+  await expectOutcome(other.send("POST", "/dispatch/drivers", again), "409 username_taken");
+});
+
+test("unit numbers are unique within a company, and listed as people sort them", async () => {
+  const [company, other] = [await newCompany(), await newCompany()];
+  const ten = await company.addTruck({ unitNumber: "T-10" });
+  await company.addTruck({ unitNumber: "T-2" });
+  await other.addTruck({ unitNumber: "T-2" });
+  await assert.rejects(company.addTruck({ unitNumber: " t-2" }), /409.*unit_taken/);
+  const rename = (changes) => company.send("PATCH", `/dispatch/trucks/${ten.id}`, changes);
+  await expectOutcome(rename({ unitNumber: "T-2" }), "409 unit_taken");
+  const changes = { unitNumber: "T-10", plate: "NEW-1", type: "heavy" };
+  assert.deepEqual((await rename(changes)).body, { ...ten, ...changes });
+  assert.deepEqual(pluck(await company.get("/dispatch/trucks"), "unitNumber"), ["T-2", "T-10"]);
+});
+
+test("a driver takes one free truck, and may repeat that", async () => {
+  const [ana, luis] = [await newDriver(), await newDriver()];
+  const [truck, spare] = [await dispatch.addTruck(), await dispatch.addTruck()];
+  expectFields(truck, { companyId: dispatch.id, attachedDriverId: null, attachedAt: null });
+  expectFields(await ana.get("/me"), { truck: null, onDuty: false });
+
+  const { body: held } = await expectOutcome(act(ana, "attach", truck), "200");
+  assert.equal(held.attachedDriverId, ana.id);
+  assert.deepEqual((await act(ana, "attach", truck)).body, held);
+  assert.deepEqual((await ana.get("/me")).truck, held);
+  assert.deepEqual(
+    (await luis.get("/trucks")).find(({ id }) => id === truck.id),
+    held,
+  );
+  await expectOutcome(act(luis, "attach", truck), "409 truck_taken");
+  await expectOutcome(act(luis, "detach", truck), "409 truck_taken");
+  await expectOutcome(act(ana, "attach", spare), "409 already_attached");
+});
+
+test("duty needs a truck, ends with it, and dispatch follows each change", async () => {
+  const [driver, truck] = [await newDriver(), await dispatch.addTruck()];
+  const desk = await listen(url, dispatch);
+  const setDuty = (onDuty) => driver.send("PUT", "/me/duty", { onDuty });
+  await expectOutcome(setDuty(true), "409 no_truck");
+  await expectOutcome(setDuty(false), "200");
+  await act(driver, "attach", truck);
+  assert.deepEqual((await setDuty(true)).body, await driver.get("/me"));
+  const listed = (await dispatch.get("/dispatch/drivers")).find(({ id }) => id === driver.id);
+  expectFields(listed, { onDuty: true, truckId: truck.id, activeJobId: null, position: null });
+  assert.deepEqual(await desk.next("driver:updated", ({ onDuty }) => onDuty), listed);
+
+  await desk.rest();
+  assert.deepEqual((await act(driver, "detach", truck)).body, truck);
+  await expectOutcome(act(driver, "detach", truck), "200");
+  expectFields(await driver.get("/me"), { truck: null, onDuty: false });
+  expectFields(await desk.next("driver:updated"), { truckId: null, onDuty: false });
+});
+
+test("a truck on a job can be neither detached nor released", async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  await expectOutcome(act(driver, "detach", driver.truck), "409 job_active");
+  await expectOutcome(release(driver.truck), "409 job_active");
+  await advance(driver, job, "completed");
+  await expectOutcome(act(driver, "detach", driver.truck), "200");
+});
+
+test("dispatch frees a forgotten truck, and its driver is told to refetch", async () => {
+  const driver = await dispatch.driverOnDuty();
+  const phone = await listen(url, driver);
+  expectFields((await release(driver.truck)).body, { attachedDriverId: null, attachedAt: null });
+  await phone.next("resync");
+  expectFields(await driver.get("/me"), { truck: null, onDuty: false });
+  await expectOutcome(release(driver.truck), "200");
+});

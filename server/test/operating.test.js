@@ -1,0 +1,83 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { test } from "node:test";
+import { sql } from "kysely";
+import { expectOutcome } from "./checks.js";
+import { AS_PDF, PDF, announceBody, clientFor, dispatchFor } from "./client.js";
+import { addCompanyTo, serve } from "./command.js";
+import { startTestServer } from "./harness.js";
+import { listen, openSocket } from "./socket.js";
+import { scratchStore } from "./stores.js";
+
+const serveOneJob = async (t, env) => {
+  const store = await scratchStore();
+  const server = await serve(store.args, env);
+  t.after(() => server.stop("SIGKILL").then(store.remove));
+  const dispatch = dispatchFor(server.url, await addCompanyTo(store));
+  return { server, dispatch, ...(await dispatch.driverOnJob()) };
+};
+
+const beginUpload = async ({ server, dispatch, job }) => {
+  const address = `${server.url}/dispatch/jobs/${job.id}/waybills`;
+  const headers = { ...AS_PDF, expect: "100-continue" };
+  const upload = announceBody(address, dispatch.dispatchKey, PDF.length, headers);
+  await once(upload.request, "continue");
+  return upload;
+};
+
+test("SIGTERM answers what is under way, lets sockets come back, and exits with 0", async (t) => {
+  const scene = await serveOneJob(t);
+  const phone = await listen(scene.server.url, scene.driver);
+  const [upload, stalled] = [await beginUpload(scene), await beginUpload(scene)];
+  const ended = scene.server.stop("SIGTERM");
+  // After any other reason, Socket.IO's client would not reconnect by itself.
+  assert.equal(await phone.next("disconnect"), "transport close");
+  upload.request.end(PDF);
+  await expectOutcome(upload.answer, "201");
+  await assert.rejects(stalled.answer, { code: "ECONNRESET" });
+  const { code, stdout, stderr } = await ended;
+  assert.deepEqual([code, stderr], [0, ""]);
+  assert.match(stdout, /"msg":"Stopped"\}\n$/);
+});
+
+test("the log is JSON, and at its fullest holds no password, token, key or link", async (t) => {
+  const { server, dispatch, driver, job } = await serveOneJob(t, { TOWING_LOG_LEVEL: "debug" });
+  const anyone = clientFor(server.url);
+  const link = await dispatch.post(`/dispatch/jobs/${job.id}/share`);
+  for (const tail of ["", "/state", "/other", "%zz", "x".repeat(200)]) {
+    await anyone.send("GET", `${link.path}${tail}`);
+  }
+  await anyone.post("/auth/refresh", { refreshToken: driver.refreshToken });
+  await anyone.send("POST", "/auth/login", { username: driver.password, password: "a wrong one" });
+  const cutShort = Buffer.from(`{"password": "${driver.password}`);
+  await anyone.send("POST", "/auth/login", cutShort, { "content-type": "application/json" });
+  await openSocket(server.url, driver.dataToken);
+  await assert.rejects(openSocket(server.url, driver.accessToken));
+
+  const { stdout, stderr } = await server.stop();
+  const entries = stdout.trim().split("\n").map(JSON.parse);
+  assert.ok(entries.some(({ route }) => route === "GET /share/:token/state"));
+  assert.ok(entries.some(({ route, status }) => route === "POST /auth/login" && status === 401));
+  const { password, accessToken, refreshToken, dataToken } = driver;
+  const secrets = [password, accessToken, refreshToken, dataToken, dispatch.dispatchKey];
+  for (const secret of [...secrets, link.token, "a wrong one"]) {
+    assert.ok(!(stdout + stderr).includes(secret), secret);
+  }
+});
+
+test("a full disk is named, saves nothing by halves, and is over when there is room", async (t) => {
+  const server = await startTestServer({ databaseUrl: undefined });
+  t.after(server.close);
+  const { driver, job } = await server.dispatch.driverOnJob();
+  const allowPages = (count) =>
+    sql`pragma max_page_count = ${sql.lit(count)}`.execute(server.app.services.db);
+  const path = `/jobs/${job.id}/waybills`;
+  const upload = () =>
+    server.dispatch.send("POST", `/dispatch${path}`, Buffer.concat([PDF], 100_000), AS_PDF);
+
+  await allowPages(1);
+  await expectOutcome(upload(), "503 disk_full");
+  assert.deepEqual(await driver.get(path), []);
+  await allowPages(1_000_000);
+  assert.equal((await upload()).body.version, 1);
+});

@@ -1,0 +1,107 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { STEPS } from "../../rules/index.js";
+import { MINUTE_MS, toIso } from "../http/times.js";
+import { advance, expectFields, expectOutcome, pluck, sharedServer } from "./checks.js";
+import { listen } from "./socket.js";
+
+const server = await sharedServer({ accessSeconds: 86_400 });
+const { url, dispatch } = server;
+
+const onJob = async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  const report = (toStatus, fields) =>
+    driver.send("POST", `/jobs/${job.id}/status`, { clientEventId: toStatus, toStatus, ...fields });
+  const path = `/dispatch/jobs/${job.id}`;
+  return { driver, job, report, path };
+};
+
+test("a job goes through every step, and the driver and dispatch hear each", async () => {
+  const { driver, job, path } = await onJob();
+  const [phone, desk] = [await listen(url, driver), await listen(url, dispatch)];
+  let { revision } = job;
+  for (const status of STEPS.slice(1)) {
+    const moved = await driver.step(job.id, status, { lat: 19.4326081, lng: -99.1332081 });
+    assert.ok(moved.revision > revision);
+    revision = moved.revision;
+    assert.deepEqual(await phone.next("job:updated"), moved);
+    expectFields(await desk.next("job:updated"), { status, revision });
+  }
+  const { events } = await dispatch.get(path);
+  assert.deepEqual(pluck(events, "toStatus"), STEPS);
+  assert.deepEqual(pluck(events, "fromStatus"), ["offered", ...STEPS.slice(0, -1)]);
+  expectFields(events[1], { jobId: job.id, lat: 19.4326081, lng: -99.1332081 });
+  expectFields(await desk.next("driver:updated"), { activeJobId: null, onDuty: true });
+  assert.deepEqual(await driver.get("/jobs"), []);
+});
+
+test("a driver cannot skip, go back, cancel or go on after completed", async () => {
+  const { driver, job, report } = await onJob();
+  const onScene = await advance(driver, job, "on_scene");
+  for (const status of ["in_transit", "on_scene", "en_route", "offered", "cancelled"]) {
+    await expectOutcome(report(status), "409 wrong_step");
+  }
+  assert.deepEqual(await driver.get(`/jobs/${job.id}`), onScene);
+  await advance(driver, onScene, "completed");
+  await expectOutcome(report("completed"), "409 wrong_step");
+});
+
+test("a step whose answer was lost is stored once, whatever has happened since", async () => {
+  const { driver, job, report, path } = await onJob();
+  await advance(driver, job, "on_scene");
+  const { body: loaded } = await report("loaded");
+  assert.deepEqual((await report("loaded")).body, loaded);
+  await expectOutcome(report("in_transit"), "200");
+  const cancelled = await dispatch.post(`${path}/cancel`, { reason: "Paid elsewhere" });
+  const { body } = await expectOutcome(report("loaded"), "200");
+  expectFields(body, { status: "cancelled", revision: cancelled.revision });
+  assert.deepEqual(pluck(body.events, "toStatus"), [...STEPS.slice(0, 5), "cancelled"]);
+  assert.deepEqual(await dispatch.get(`${path}/comments`), []);
+});
+
+test("two drivers may use the same clientEventId", async () => {
+  for (const { report } of [await onJob(), await onJob()]) {
+    assert.equal((await report("en_route")).body.status, "en_route");
+  }
+});
+
+test("a step confirmed offline keeps its time, with its arrival beside it", async () => {
+  const { report, path } = await onJob();
+  const tappedAt = server.now();
+  server.travel(40 * MINUTE_MS);
+  await report("en_route", { at: toIso(tappedAt), lat: null, lng: null });
+  const [, event] = (await dispatch.get(path)).events;
+  expectFields(event, { at: toIso(tappedAt), lat: null, lng: null });
+  assert.equal(Math.round((Date.parse(event.receivedAt) - tappedAt) / MINUTE_MS), 40);
+});
+
+test("a step's time is kept between the previous event's and now", async () => {
+  const { report } = await onJob();
+  await report("en_route", { at: "2001-01-01T00:00:00+02:00" });
+  const { body } = await report("on_scene", { at: "2999-01-01T00:00:00Z" });
+  const [accepted, early, late] = body.events;
+  assert.equal(early.at, accepted.at);
+  assert.equal(late.at, late.receivedAt);
+});
+
+test("a step at 0,0, or with half a position, is stored with none", async () => {
+  const { report } = await onJob();
+  await report("en_route", { lat: 0, lng: 0 });
+  const { body } = await report("on_scene", { lat: 19.4, lng: null });
+  for (const event of body.events) expectFields(event, { lat: null, lng: null });
+});
+
+test("steps queued behind a cancellation are refused, and one comment says how far they got", async () => {
+  const { driver, report, path } = await onJob();
+  await dispatch.post(`${path}/cancel`, { reason: "Car started" });
+  for (const status of ["en_route", "on_scene", "loaded", "loaded", "en_route"]) {
+    await expectOutcome(report(status), "409 job_cancelled");
+  }
+  const [comment, ...others] = await dispatch.get(`${path}/comments`);
+  assert.deepEqual(others, []);
+  expectFields(comment, { authorType: "driver", authorId: driver.id });
+  assert.match(comment.body, /^\[SYSTEM\] .*Loaded$/);
+  const job = await dispatch.get(path);
+  expectFields(job, { status: "cancelled", unanswered: comment });
+  assert.deepEqual(pluck(job.events, "toStatus"), ["accepted", "cancelled"]);
+});
