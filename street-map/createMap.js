@@ -67,7 +67,7 @@ export const createMap = (element, onAbout) => {
       const { passed, ahead } = splitRoute(shown.route, trucks.length === 1 ? trucks[0] : null);
       const behind = [shown.track, passed].map((line) => line.map(pixelOf));
       drawJourney(context, { behind, ahead: ahead.map(pixelOf), colours });
-      markers.keepPillsInView();
+      markers.arrange();
     },
   };
 

@@ -67,7 +67,7 @@ const spotsAt = ([{ x, y }], width) =>
 /** Most important first, since a name that would touch an earlier one is left out. */
 const NAMES = [
   { kind: "city", font: "700 15px", from: 0, to: 13.5, places: spotsAt },
-  { kind: "district", font: "700 11px", from: 12.5, to: 15.5, places: spotsAt, capitals: true },
+  { kind: "district", font: "700 11px", from: 12.3, to: 15.5, places: spotsAt, capitals: true },
   { kind: "river", font: "italic 500 12px", from: 12.5, colour: "waterName" },
   { kind: "parkName", font: "500 12px", from: 13.5, colour: "parkName", places: spotsAt },
   ...ROADS.toReversed().map(({ kind, namedFrom }) => ({

@@ -44,7 +44,7 @@ export const coloursFor = (dark) => (dark ? NIGHT : DAY);
 /** Lowest first. `width` is in pixels at zoom 15, and a name is written from zoom `namedFrom`. */
 export const ROADS = [
   { kind: "lane", colour: "street", width: 2, from: 15, namedFrom: 17 },
-  { kind: "street", colour: "street", width: 4.2, from: 12, namedFrom: 14.4 },
+  { kind: "street", colour: "street", width: 4.2, from: 11.75, namedFrom: 14.4 },
   { kind: "road", colour: "avenue", width: 5.6, from: 10, namedFrom: 13.5 },
   { kind: "avenue", colour: "avenue", width: 7.5, from: 0, namedFrom: 12 },
   { kind: "highway", colour: "highway", width: 8.5, from: 0, namedFrom: 11 },
@@ -68,17 +68,17 @@ export const STYLES = `
 
 .street-map-stop { --pin: ${BRAND}; --pill: var(--pickup); }
 .street-map-stop.is-dropoff { --pin: #FF005E; --pill: var(--dropoff); }
-.street-map-stop::before, .street-map-stop::after { content: ""; position: absolute; box-sizing: border-box; }
+.street-map-stop::before, .street-map-stop::after { content: ""; position: absolute; box-sizing: border-box; zoom: var(--scale); }
 .street-map-stop::before { left: -2px; bottom: -1px; width: 4px; height: 24px; border-radius: 2px; background: var(--pin); box-shadow: 0 0 0 1.5px #fff, 0 2px 4px 1px #0006; }
 .street-map-stop::after { left: -14px; bottom: 16px; width: 28px; height: 28px; border: 8px solid var(--pin); border-radius: 50%; background: #fff; box-shadow: 0 1px 4px #0005; }
 
-.street-map-pill { position: absolute; left: 0; bottom: 49px; translate: calc(var(--shift, 0px) - 50%); display: flex; overflow: hidden;
+.street-map-pill { position: absolute; left: 0; bottom: calc(49px * var(--scale, 1)); translate: calc(var(--shift, 0px) - 50%); display: flex; overflow: hidden;
   border-radius: 20px; white-space: nowrap; background: var(--panel); color: var(--text); box-shadow: 0 2px 6px #0004; }
-.street-map-pill > span { padding: 4px 10px; max-width: 150px; overflow: hidden; text-overflow: ellipsis; }
+.street-map-pill > span { padding: calc(15px * var(--scale, 1) - 11px) 10px; max-width: 150px; overflow: hidden; text-overflow: ellipsis; }
 .street-map-stop .street-map-pill > :last-child { background: var(--pill); color: var(--label); }
-.street-map-truck .street-map-pill { bottom: auto; top: 27px; }
+.street-map-truck .street-map-pill { bottom: auto; top: calc(27px * var(--scale, 1)); }
 .street-map-truck .street-map-pill > span { padding: 1px 9px; }
-.street-map-truck svg { position: absolute; left: -25px; top: -25px; max-width: none; transition: rotate 0.5s; filter: drop-shadow(0 0 2px #0008); }
+.street-map-truck svg { position: absolute; left: -25px; top: -25px; max-width: none; scale: var(--scale); transition: rotate 0.5s; filter: drop-shadow(0 0 2px #0008); }
 
 .street-map-zoom { position: absolute; top: 10px; right: 10px; display: grid; gap: 1px; overflow: hidden; border-radius: 7px; background: #8886; box-shadow: 0 2px 6px #0004; }
 .street-map .street-map-zoom button { all: unset; width: 48px; height: 48px; text-align: center; font: 500 26px/1 ${FONT}; background: var(--panel); color: var(--pickup); cursor: pointer; }

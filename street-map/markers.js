@@ -5,6 +5,10 @@ const GLIDE_MS = 900;
 const LONGEST_GLIDE_M = 1000;
 const TURNS_AFTER_M = 8;
 const EDGE_PX = 6;
+const SHORT_MAP_PX = 320;
+
+/** In a short map, markers at full size would hide the route between them. */
+export const markerScale = (map) => (map.getSize().y < SHORT_MAP_PX ? 0.8 : 1);
 
 const addMarker = (map, at, className, { html = "", zIndexOffset = 0 }) => {
   const icon = L.divIcon({
@@ -110,15 +114,23 @@ export const createMarkers = (map, onTruckMove) => {
     (truck, index) => truck.id ?? index,
   );
 
-  /** How far the pill of a marker near the map's side must slide to be read whole. */
+  /** How far a pill must slide to be read whole: away from a close stop, and off the map's side. */
   const shiftOf = (marker) => {
-    const { x } = map.latLngToContainerPoint(marker.getLatLng());
+    const pointOf = (each) => map.latLngToContainerPoint(each.getLatLng());
+    const { x, y } = pointOf(marker);
     const half = pillOf(marker).offsetWidth / 2;
-    const wanted = Math.max(half + EDGE_PX, Math.min(x, map.getSize().x - half - EDGE_PX)) - x;
-    return Math.max(-half, Math.min(wanted, half));
+    const neighbour = stops
+      .markers()
+      .filter((other) => other !== marker && stops.markers().includes(marker))
+      .map(pointOf)
+      .find((other) => Math.abs(other.x - x) < half * 2 && Math.abs(other.y - y) < 75);
+    const middle = neighbour ? x + Math.sign(x - neighbour.x) * Math.max(0, half - 16) : x;
+    const inView = Math.max(half + EDGE_PX, Math.min(middle, map.getSize().x - half - EDGE_PX));
+    return Math.max(-half, Math.min(inView - x, half));
   };
 
-  const keepPillsInView = () => {
+  const arrange = () => {
+    map.getContainer().style.setProperty("--scale", markerScale(map));
     const all = [...stops.markers(), ...trucks.markers()];
     all.map(shiftOf).forEach((px, at) => pillOf(all[at]).style.setProperty("--shift", `${px}px`));
   };
@@ -128,7 +140,7 @@ export const createMarkers = (map, onTruckMove) => {
       stops.show(shown.stops);
       trucks.show(shown.trucks);
     },
-    keepPillsInView,
+    arrange,
     truckPositions: () => trucks.markers().map((marker) => marker.getLatLng()),
     stopPills: () =>
       stops.markers().map((marker) => ({

@@ -1,6 +1,8 @@
 const RETRY_MS = 4000;
 const TIMEOUT_MS = 15_000;
-const TILES_KEPT = 96;
+// More than a view can need, so that no tile in view is dropped and asked for again.
+const TILES_KEPT = 128;
+const MOST_TILES_ACROSS = 8;
 
 /** Streets from our own server. Asking never waits: `onArrival` says when to ask again. */
 export const createTileSource = (onArrival) => {
@@ -72,13 +74,15 @@ export const createTileSource = (onArrival) => {
   const tilesFor = (box, zoom) => {
     const zooms = about()?.zooms ?? [];
     if (zooms.length === 0) return [];
-    const best = zooms.findLast((z) => z + 0.5 <= zoom) ?? zooms[0];
+    const side = Math.max(box.max.x - box.min.x, box.max.y - box.min.y);
+    const suits = (z) => z <= zoom + 0.25 && side * 2 ** z <= MOST_TILES_ACROSS;
+    const best = zooms.findLast(suits) ?? zooms[0];
     const isHere = (tile) => tile.features;
     const wanted = tilesAt(best, box, get);
     if (wanted.every(isHere)) return wanted;
     const standIns = zooms
       .filter((z) => z !== best && z <= best + 2)
-      .flatMap((z) => tilesAt(z, box, kept));
+      .flatMap((z) => tilesAt(z, box, (url) => answers.get(url)));
     return [...standIns, ...wanted].filter(isHere);
   };
 
