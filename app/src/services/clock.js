@@ -14,7 +14,8 @@ export const createClock = ({ now, uptime }) => {
   let isMeasured = false;
   let bootTime = now() - uptime();
   let hasJumped = false;
-  let doubt = now().toString(36);
+  const newDoubt = (jumpMs) => ({ id: now().toString(36), jumpMs });
+  let doubts = [newDoubt(Infinity)];
 
   const followJumps = () => {
     const jumpMs = now() - uptime() - bootTime;
@@ -23,7 +24,7 @@ export const createClock = ({ now, uptime }) => {
     hasJumped = true;
     // Forwards may only be sleep, but backwards is always the clock being set.
     if (jumpMs < 0) offsetMs -= Math.round(jumpMs);
-    else doubt = now().toString(36);
+    else doubts.push(newDoubt(jumpMs));
   };
 
   const offset = () => {
@@ -35,10 +36,12 @@ export const createClock = ({ now, uptime }) => {
     const errorMs = measuredMs - offset();
     if (Math.abs(errorMs) > Math.max(JITTER_MS, tripMs / 2)) {
       offsetMs = measuredMs;
-      if (doubt) corrections.set(doubt, errorMs);
+      // The error dates from the last jump that was large enough to cause it. The rest were sleep.
+      const cause = doubts.findLastIndex(({ jumpMs }) => jumpMs > Math.abs(errorMs) - JUMP_MS);
+      if (cause !== -1) doubts.slice(cause).forEach(({ id }) => corrections.set(id, errorMs));
     }
     isMeasured = true;
-    doubt = undefined;
+    doubts = [];
   };
 
   return {
@@ -52,10 +55,11 @@ export const createClock = ({ now, uptime }) => {
 
     doubt: () => {
       followJumps();
-      return doubt;
+      return doubts.at(-1)?.id;
     },
+    isInDoubt: (id) => doubts.some((doubt) => doubt.id === id),
 
-    /** A time that was read during `doubt`, put right if the server has since shown it wrong. */
+    /** A time that was read `during` a doubt, put right if the server has since shown it wrong. */
     toTrueIso: (time, during) =>
       new Date(new Date(time).getTime() + (corrections.get(during) ?? 0)).toISOString(),
 

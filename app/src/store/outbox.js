@@ -4,6 +4,8 @@ import { LIMITS } from "@tow/rules";
 export const LANES = ["steps", "comments", "points"];
 
 const CHUNK_SIZE = 50;
+// iOS rewrites its list of keys when one comes or goes. This puts the going beside a small write.
+const OVERHANG = 2;
 const CAPS = { steps: Infinity, comments: Infinity, points: LIMITS.pointsWaiting };
 
 const sizeOf = (chunks) => chunks.reduce((total, chunk) => total + chunk.items.length, 0);
@@ -28,7 +30,7 @@ export const outbox = createSlice({
           chunks[chunks.length - 1] = { ...last, items: [...last.items, item] };
         else chunks.push({ number: (last?.number ?? 0) + 1, items: [item] });
       }
-      while (sizeOf(chunks.slice(1)) >= CAPS[lane]) chunks.shift();
+      while (sizeOf(chunks.slice(1)) >= CAPS[lane] + OVERHANG) chunks.shift();
       state[lane] = chunks;
     },
     /** The server has ruled on everything up to and including `id`. */

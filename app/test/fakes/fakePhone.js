@@ -29,6 +29,7 @@ export const createFakePhone = ({
   let clockErrorMs = 0;
   let sleptMs = 0;
   let asleepSince = null;
+  let wakesAt = 0;
   let awaitsLeft = Infinity;
 
   const state = () => phone.app.store.getState();
@@ -96,7 +97,7 @@ export const createFakePhone = ({
     const tick = () => {
       if (running !== run) return;
       if (isInFront() && asleepSince === null) phone.app.tick();
-      timeline.after(tickMs, tick);
+      timeline.after(Math.max(tickMs, wakesAt - timeline.now()), tick);
     };
     timeline.after(tickMs, tick);
     return phone.app;
@@ -135,7 +136,7 @@ export const createFakePhone = ({
     setClockError: (ms) => void (clockErrorMs = ms),
 
     sleep: async (ms) => {
-      asleepSince = timeline.now();
+      [asleepSince, wakesAt] = [timeline.now(), timeline.now() + ms];
       await timeline.pass(ms);
       sleptMs += ms;
       asleepSince = null;

@@ -57,6 +57,12 @@ export const createFaults = ({ world, phone, dice, ledger, count }) => {
   const kill = () => phone.killAfter(dice.below(dice.pick([4, 12, 60])));
   const goBehind = () => phone.isRunning() && phone.app.wentBehind();
 
+  const sleep = () => {
+    count("sleeps");
+    goBehind();
+    return phone.sleep(delay());
+  };
+
   const failWrites = () => {
     let writesLeft = 1 + dice.below(6);
     storage.writeFault = () => {
@@ -87,7 +93,7 @@ export const createFaults = ({ world, phone, dice, ledger, count }) => {
   };
 
   const LINKS = [patchyLink, patchyLink, oneBadLink, noSignal, goodLink, goodLink];
-  const OTHERS = [kill, kill, kill, goBehind, expireTokens, stopServer, cancel];
+  const OTHERS = [kill, kill, kill, goBehind, sleep, expireTokens, stopServer, cancel];
   const strikes = [...LINKS, ...OTHERS, ...(dice.chance(0.3) ? [failWrites, failWrites] : [])];
 
   return {

@@ -56,7 +56,7 @@ export const createLedger = (phone) => {
     /** `work` resolves to true once the app shows it as taken. After a kill, it may go either way. */
     attempt: async (lane, entry, work) => {
       ledger[lane].push(entry);
-      entry.wasShown = (await phone.finish(work.catch(() => false))) === true;
+      if (await phone.finish(work.catch(() => false))) entry.wasShown = true;
     },
 
     agreesWith: (jobs) =>

@@ -59,8 +59,12 @@ export const simulateShift = async (world, seed, { count = () => {}, createApp }
   /** Each fix is far enough from the last to be kept, and its latitude names it. */
   const drive = async () => {
     const fix = fixAt(phone, (northM += 60));
-    ledger.points.push({ lat: Number(fix.lat.toFixed(6)), at: world.now() });
-    await phone.finish(phone.deliver([fix]));
+    const point = { lat: Number(fix.lat.toFixed(6)), at: world.now() };
+    await ledger.attempt(
+      "points",
+      point,
+      phone.deliver([fix]).then(() => true),
+    );
   };
 
   const work = async () => {

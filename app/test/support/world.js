@@ -20,6 +20,16 @@ export const fixAt = (phone, northM = 0, fields) => ({
   ...fields,
 });
 
+/** The phone sleeps, and then hands over `count` fixes 15 s apart. Resolves to those fixes. */
+export const queuePoints = async (phone, count) => {
+  await phone.sleep(count * 15_000);
+  const fixes = Array.from({ length: count }, (_, index) =>
+    fixAt(phone, index, { timestamp: phone.now() - (count - 1 - index) * 15_000 }),
+  );
+  await phone.sync().recordFixes(fixes);
+  return fixes;
+};
+
 export const shownStatus = (phone, job) => selectJob(phone.state(), job.id)?.status;
 export const unsent = (phone) => selectUnsent(phone.state());
 

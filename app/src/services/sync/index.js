@@ -54,7 +54,7 @@ export const startSync = (session) => {
     },
     /** Asks the time before sending what was timed in doubt. Resolves to false with no answer. */
     checkTimeOf: async ({ doubt }, signal) =>
-      !doubt || doubt !== clock.doubt() || (await link.call("GET /health", { signal })).isAnswered,
+      !clock.isInDoubt(doubt) || (await link.call("GET /health", { signal })).isAnswered,
   };
 
   store.dispatch(liveReset());

@@ -74,12 +74,15 @@ export const createRefetch = (link, isSocketOpen) => {
     ]);
 
     const isHeld = (job) => isActive(job.status);
+    const held = list.data.filter(isHeld);
+    // The car may still be on the truck, and dispatch may have said where to leave it.
+    const cancelled = missing.filter((job) => job.status === "cancelled" && held.length === 0);
     const fetched = await Promise.all([
       // Being absent from a list never ends a held job: only the job's own higher revision does.
       ...missing
         .filter(isHeld)
         .map(async ({ id }) => (await fetchJob(link, id, signal)) && fetchPapers(id, signal)),
-      ...list.data.filter(isHeld).map(({ id }) => fetchPapers(id, signal)),
+      ...[...held, ...cancelled.slice(-1)].map(({ id }) => fetchPapers(id, signal)),
     ]);
     return fetched.every(Boolean) && state().kept.shift.isKnown;
   };

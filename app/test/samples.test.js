@@ -1,0 +1,70 @@
+import assert from "node:assert/strict";
+import { readFileSync, readdirSync } from "node:fs";
+import { test } from "node:test";
+import { PASSWORD, PDF } from "../../server/test/client.js";
+import * as select from "../src/store/selectors.js";
+import { NO_SIGNAL } from "./support/link.js";
+import { noticesOn, sharedWorld } from "./support/stories.js";
+import { unsent } from "./support/world.js";
+
+const world = await sharedWorld();
+const { server } = world;
+const FOLDER = new URL("samples/", import.meta.url);
+
+/** Brings the server to where the sample's was, and gives a phone the sample with this server's ids. */
+const restore = async ({ savedAt, ids, storage, files }) => {
+  const driver = await server.addDriver();
+  const credentials = { username: driver.username, password: PASSWORD };
+  const { driver: _, ...tokens } = await server.callAs()("POST /auth/login", credentials);
+  const call = server.callAs(tokens.accessToken);
+  await call(`POST /trucks/${(await server.addTruck()).id}/attach`);
+  await call("PUT /me/duty", { onDuty: true });
+  const job = await call(`POST /jobs/${(await server.offer(driver)).id}/accept`);
+  await call(`POST /jobs/${job.id}/status`, { clientEventId: "first", toStatus: "en_route" });
+  await world.pass(Math.max(0, savedAt - world.now()));
+
+  const phone = world.newPhone();
+  const adopt = (text) => text.replaceAll(ids.driver, driver.id).replaceAll(ids.job, job.id);
+  for (const [key, text] of Object.entries(storage)) phone.storage.put(adopt(key), adopt(text));
+  for (const name of files) phone.files.saved.set(name, PDF);
+  phone.vault.text = JSON.stringify({ ...tokens, driverId: driver.id });
+  return { driver, phone, job };
+};
+
+for (const name of readdirSync(FOLDER).filter((file) => file.endsWith(".json"))) {
+  test(`the storage in ${name} opens whole, and what waits in it reaches dispatch`, async () => {
+    const { driver, phone, job } = await restore(JSON.parse(readFileSync(new URL(name, FOLDER))));
+    phone.link.weather = NO_SIGNAL;
+    await phone.launch();
+    await world.moment();
+
+    const state = phone.state();
+    const shown = select.selectActiveJob(state);
+    assert.equal(state.session.driver.displayName, "Ana López");
+    assert.deepEqual([shown.id, shown.status], [job.id, "loaded"]);
+    assert.deepEqual(unsent(phone), { steps: 2, comments: 1, points: 3, total: 6 });
+    assert.deepEqual(
+      select.selectThread(state, job.id).map(({ body, state: progress }) => `${body}: ${progress}`),
+      ["Use the north gate: sent", "Keys are with the guard: failed"],
+    );
+    assert.match(noticesOn(phone).join("\n"), /^Dispatch cancelled job [^\n]*$/);
+    assert.deepEqual(await phone.sync().openFile(select.selectWaybills(state, job.id)[0]), PDF);
+    assert.equal(select.selectEstimate(state, shown).stop.target, "dropoff");
+    assert.deepEqual([state.kept.history.length, state.kept.trucks.length], [1, 1]);
+    assert.deepEqual([state.kept.shift.truck.plate, phone.location.isRunning], ["TOW-4821", true]);
+
+    await world.regainSignal(phone);
+    await world.until(() => unsent(phone).total === 0);
+    const steps = (await world.stepsOf(job)).slice(1).map(({ toStatus, at }) => [toStatus, at]);
+    assert.deepEqual(
+      steps,
+      shown.waiting.map(({ toStatus, at }) => [toStatus, at]),
+    );
+    assert.deepEqual(
+      steps.map(([toStatus]) => toStatus),
+      ["on_scene", "loaded"],
+    );
+    assert.equal((await server.comments(job))[0].body, "Keys are with the guard");
+    assert.equal((await server.track(driver)).length, 3);
+  });
+}

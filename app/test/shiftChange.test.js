@@ -1,0 +1,163 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { AS_PDF, PASSWORD, PDF } from "../../server/test/client.js";
+import { answered, slow } from "./support/link.js";
+import { sharedWorld } from "./support/stories.js";
+import { MINUTE, loseSignal, unsent } from "./support/world.js";
+
+const world = await sharedWorld();
+const { server } = world;
+
+const signOut = (phone, detach = false) => phone.finish(phone.app.signOut({ detach }));
+const whoIsIn = (phone) => phone.state().session.driver?.id ?? null;
+const holds = (phone, { id }) => [...phone.storage.values].flat().join().includes(id);
+
+/** Ana has finished a job with no signal: one step, one comment and one point wait. */
+const withUnsentWork = async () => {
+  const scene = await world.onJob({ status: "delivered" });
+  const { phone, job } = scene;
+  await server.dispatch(`POST /dispatch/jobs/${job.id}/waybills`, PDF, AS_PDF);
+  await world.moment();
+  loseSignal(phone);
+  await world.locate(phone);
+  await phone.sync().sendComment(job.id, "Keys are with the guard");
+  await world.advance(phone, job, "completed");
+  return scene;
+};
+
+/** The same, but her session has ended, so it can only be sent if she signs in again. */
+const withStrandedWork = async () => {
+  const scene = await withUnsentWork();
+  await server.dispatch(`PATCH /dispatch/drivers/${scene.driver.id}`, { active: false });
+  await world.regainSignal(scene.phone);
+  return { ...scene, luis: await server.addDriver("Luis Vega") };
+};
+
+const assertArrived = async ({ driver, job }) => {
+  assert.equal((await server.job(job)).status, "completed");
+  assert.equal((await server.comments(job)).length, 1);
+  assert.equal((await server.track(driver)).length, 1);
+};
+
+test("signing out ends duty, tracking and the session, and can free the truck", async () => {
+  for (const detach of [false, true]) {
+    const { driver, phone, truck } = await world.onDuty();
+    const { accessToken } = phone.vault.tokens();
+    await signOut(phone, detach);
+    await world.moment();
+    const { onDuty, truckId } = await server.driver(driver);
+    assert.deepEqual([onDuty, truckId], [false, detach ? null : truck.id]);
+    assert.deepEqual([phone.vault.text, phone.location.isRunning], [null, false]);
+    await assert.rejects(server.callAs(accessToken)("GET /me"), /401/);
+  }
+});
+
+test("signing out with no signal leaves at once, and sends everything later, after a restart", async () => {
+  const scene = await withUnsentWork();
+  const { driver, phone } = scene;
+  await signOut(phone, true);
+  assert.deepEqual([whoIsIn(phone), phone.location.isRunning], [null, false]);
+  await world.pass(30 * MINUTE);
+  await phone.launch();
+  assert.equal(whoIsIn(phone), null);
+  await world.regainSignal(phone);
+  await assertArrived(scene);
+  assert.deepEqual([(await server.driver(driver)).truckId, phone.vault.text], [null, null]);
+});
+
+test("the next driver's sign-in first sends the last one's work, and then clears it all", async () => {
+  const scene = await withUnsentWork();
+  const { driver, phone, job } = scene;
+  await signOut(phone);
+  assert.equal(phone.files.saved.size, 1);
+  phone.link.mend();
+  const luis = await server.addDriver("Luis Vega");
+  await world.signIn(phone, luis);
+  await world.moment();
+  await assertArrived(scene);
+  assert.equal(whoIsIn(phone), luis.id);
+  assert.deepEqual([holds(phone, driver), holds(phone, job)], [false, false]);
+  assert.deepEqual([phone.files.saved.size, phone.state().kept.jobs], [0, {}]);
+});
+
+test("work that would be erased is named first, and the next driver can back out", async () => {
+  const scene = await withStrandedWork();
+  const { driver, phone, luis } = scene;
+  await world.signIn(phone, luis);
+  assert.deepEqual(phone.state().session.handover, {
+    name: "Ana López",
+    unsent: { steps: 1, comments: 1, points: 1, total: 3 },
+  });
+  assert.deepEqual([whoIsIn(phone), phone.vault.text], [null, null]);
+  await phone.finish(phone.app.abandonHandover());
+
+  await server.dispatch(`PATCH /dispatch/drivers/${driver.id}`, { active: true });
+  await world.signIn(phone, driver);
+  await world.pass(11_000);
+  await assertArrived(scene);
+});
+
+test("a server that will not take the work does not keep the next driver out", async () => {
+  const { phone } = await withUnsentWork();
+  await signOut(phone);
+  phone.link.mend();
+  phone.link.when(/status/, answered(503));
+  const luis = await server.addDriver();
+  await world.signIn(phone, luis);
+  assert.equal(phone.state().session.handover.unsent.steps, 1);
+  await phone.finish(phone.app.confirmHandover());
+  assert.deepEqual([whoIsIn(phone), unsent(phone).total], [luis.id, 0]);
+});
+
+test("killed at any await of a handover, one driver's work is never sent as another's", () =>
+  world.atEveryAwait(async (interrupt) => {
+    const { driver, phone, job, luis } = await withStrandedWork();
+    await world.signIn(phone, luis);
+    phone.link.requests.length = 0;
+    await interrupt(phone, phone.app.confirmHandover);
+    await phone.launch();
+    await world.pass(15_000);
+    assert.deepEqual(phone.link.sent(/status|comments|locations/), []);
+    assert.notEqual(whoIsIn(phone), driver.id);
+    // Her work is all there or all gone, and gone once he is in.
+    assert.equal(unsent(phone).total, holds(phone, job) ? 3 : 0);
+    if (whoIsIn(phone)) assert.equal(holds(phone, driver), false);
+  }));
+
+test("killed at any await of signing out, nothing is lost", () =>
+  world.atEveryAwait(async (interrupt) => {
+    const scene = await withUnsentWork();
+    const { phone } = scene;
+    phone.link.mend();
+    await interrupt(phone, () => phone.app.signOut({ detach: true }).then(phone.sync().catchUp));
+    await phone.launch();
+    await world.pass(11_000);
+    await assertArrived(scene);
+  }));
+
+const LATE_ANSWERS = {
+  "job list": [/GET \/jobs$/, {}],
+  refresh: [/refresh/, {}],
+  "refusal of the refresh": [/refresh/, answered(401, { code: "unauthorized" })],
+  403: [/GET \/me/, answered(403, { code: "account_disabled" })],
+};
+for (const [name, [pattern, fate]] of Object.entries(LATE_ANSWERS)) {
+  test(`a late ${name} from an ended session changes nothing`, async () => {
+    const { driver, phone, job } = await world.onJob();
+    if (pattern.test("refresh")) await server.expireTokens();
+    phone.link.when(pattern, { ...fate, ...slow(20, 9000) }, 1);
+    const late = Promise.all([phone.sync().loadHistory(), phone.sync().reconnect()]);
+    await world.moment();
+    // The old session is cut short here, while its answer is on the way.
+    await phone.finish(phone.app.yieldStorage());
+    phone.vault.text = null;
+    await phone.finish(phone.app.open());
+    const luis = await server.addDriver();
+    await phone.finish(phone.app.signIn(luis.username, PASSWORD));
+    const tokens = phone.vault.text;
+    await phone.finish(late);
+    await world.pass(15_000);
+    assert.deepEqual([whoIsIn(phone), phone.vault.text], [luis.id, tokens]);
+    assert.deepEqual([holds(phone, driver), holds(phone, job)], [false, false]);
+  });
+}

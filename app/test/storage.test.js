@@ -1,0 +1,149 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { LIMITS } from "@tow/rules";
+import { selectThread } from "../src/store/selectors.js";
+import { answered } from "./support/link.js";
+import { noticesOn, sharedWorld } from "./support/stories.js";
+import { MINUTE, loseSignal, shownStatus, unsent } from "./support/world.js";
+
+const world = await sharedWorld();
+const { server } = world;
+
+const keyOf = (phone, part) => [...phone.storage.values.keys()].find((key) => key.includes(part));
+
+const withStepWaiting = async () => {
+  const scene = await world.onJob();
+  loseSignal(scene.phone);
+  await world.advanceTo(scene.phone, scene.job, "en_route");
+  return scene;
+};
+
+for (const fault of ["refused", "unconfirmed"]) {
+  test(`a write that is ${fault} is reported, and its step or comment is neither shown nor sent`, async () => {
+    const { phone, job } = await world.onJob();
+    phone.storage.writeFault = () => fault;
+    await assert.rejects(phone.sync().advance(job.id, "en_route"));
+    await assert.rejects(phone.sync().sendComment(job.id, "Hello"));
+    assert.deepEqual(
+      [shownStatus(phone, job), selectThread(phone.state(), job.id)],
+      ["accepted", []],
+    );
+
+    phone.storage.writeFault = () => null;
+    await world.pass(MINUTE);
+    await phone.launch();
+    await world.pass(MINUTE);
+    assert.deepEqual([await world.statusesOf(job), await server.comments(job)], [[], []]);
+    await world.advanceTo(phone, job, "en_route");
+    assert.deepEqual(await world.statusesOf(job), ["en_route"]);
+  });
+}
+
+test("with storage failing, what waits is still sent and a cancellation still shows", async () => {
+  const { driver, phone, job } = await withStepWaiting();
+  phone.storage.writeFault = () => "refused";
+  await world.locate(phone);
+  await world.regainSignal(phone);
+  await server.cancel(job);
+  await world.moment();
+  assert.equal(noticesOn(phone).length, 1);
+  assert.equal((await server.track(driver)).length, 1);
+
+  await phone.launch();
+  await world.moment();
+  assert.deepEqual(await world.statusesOf(job), ["en_route", "cancelled"]);
+});
+
+test("a copy that cannot be written does not hold up a step", async () => {
+  const { phone, job } = await world.onJob();
+  phone.storage.writeFault = (key) => (/history|route|trucks/.test(key) ? "refused" : null);
+  await phone.finish(phone.sync().loadHistory());
+  assert.equal(await world.advance(phone, job, "en_route"), true);
+});
+
+test("a failed read writes nothing, and the queue is there when reading works again", async () => {
+  const { phone, job } = await withStepWaiting();
+  phone.kill();
+  phone.link.mend();
+  const before = [...phone.storage.values];
+  phone.storage.isUnreadable = true;
+  await world.locate(phone);
+  await phone.launch();
+  await world.pass(MINUTE);
+  assert.equal(phone.state().session.phase, "unreadable");
+  assert.deepEqual([[...phone.storage.values], phone.location.isRunning], [before, true]);
+
+  phone.storage.isUnreadable = false;
+  await phone.finish(phone.app.cameToFront());
+  await world.moment();
+  assert.deepEqual(await world.statusesOf(job), ["en_route"]);
+});
+
+test("storage from a later release is left as it is", async () => {
+  const { phone } = await withStepWaiting();
+  phone.kill();
+  phone.storage.put(keyOf(phone, "steps"), JSON.stringify({ format: 999, data: "new shape" }));
+  const before = [...phone.storage.values];
+  await phone.launch();
+  assert.deepEqual(
+    [phone.state().session.phase, [...phone.storage.values]],
+    ["unreadable", before],
+  );
+});
+
+test("a damaged part of the outbox is told once, and the rest is sent", async () => {
+  const { phone, job } = await withStepWaiting();
+  await world.locate(phone);
+  phone.kill();
+  for (const part of ["points", "/jobs"]) phone.storage.put(keyOf(phone, part), '{"format":1,"da');
+  await phone.launch();
+  await phone.launch();
+  await world.regainSignal(phone);
+  assert.match(noticesOn(phone).join("\n"), /^Some updates .* were damaged[^\n]*$/);
+  assert.deepEqual(
+    [await world.statusesOf(job), shownStatus(phone, job)],
+    [["en_route"], "en_route"],
+  );
+});
+
+test("a copy too large for Android to read back never locks the app out", async () => {
+  const { phone, job } = await withStepWaiting();
+  const long = { ...job, notes: "故".repeat(500), pickupAddress: "東".repeat(600) };
+  phone.link.when(/history/, answered(200, Array(600).fill(long)));
+  await phone.finish(phone.sync().loadHistory());
+  assert.equal(phone.state().kept.history.length, 600);
+  await phone.launch();
+  assert.deepEqual([phone.state().session.phase, unsent(phone).steps], ["signedIn", 1]);
+});
+
+test("the tab that gave up the storage writes nothing more", async () => {
+  const { phone, job } = await withStepWaiting();
+  const { advance } = phone.sync();
+  await phone.finish(phone.app.yieldStorage());
+  const before = phone.storage.bytesWritten;
+  await assert.rejects(advance(job.id, "on_scene"));
+  await world.regainSignal(phone);
+  assert.equal(phone.storage.bytesWritten, before);
+});
+
+test("what the phone keeps does not grow from one day's work to the next", async () => {
+  const { driver, phone } = await world.onDuty();
+  const sizes = [];
+  for (let day = 0; day < 6; day += 1) {
+    const [declined, job] = [await server.offer(driver), await server.offer(driver)];
+    await world.moment();
+    await phone.finish(phone.sync().decline(declined.id));
+    await phone.finish(phone.sync().accept(job.id));
+    await world.locate(phone, day * 100);
+    await phone.sync().sendComment(job.id, "x".repeat(LIMITS.messageCharacters));
+    await world.advanceTo(phone, job, "completed");
+    phone.kill();
+    await world.pass(24 * 60 * MINUTE);
+    await phone.launch();
+    await world.moment();
+    sizes.push(phone.storage.size());
+  }
+  assert.equal(new Set(sizes).size, 1, `${sizes}`);
+  const { jobs, threads, estimates, waybills } = phone.state().kept;
+  assert.deepEqual({ ...jobs, ...threads, ...estimates, ...waybills }, {});
+});

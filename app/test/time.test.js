@@ -1,0 +1,138 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { selectOffers } from "../src/store/selectors.js";
+import { slow } from "./support/link.js";
+import { assertTime, noticesOn, sharedWorld } from "./support/stories.js";
+import { MINUTE, loseSignal } from "./support/world.js";
+
+const world = await sharedWorld();
+const { server } = world;
+
+const withClockError = (ms) => {
+  const phone = world.newPhone();
+  phone.setClockError(ms);
+  return { phone };
+};
+
+/** Takes a step, a comment and a point now. Returns the check that dispatch has them, timed so. */
+const act = async ({ driver, phone, job }, toStatus = "en_route") => {
+  const actedAt = world.now();
+  await Promise.all([
+    phone.sync().advance(job.id, toStatus),
+    phone.sync().sendComment(job.id, "Hi"),
+  ]);
+  await world.locate(phone, actedAt % 1000);
+  return async () => {
+    await world.pass(11_000);
+    assertTime((await world.stepsOf(job)).at(-1).at, actedAt);
+    assertTime((await server.comments(job)).at(-1).sentAt, actedAt);
+    assertTime((await server.track(driver)).at(-1).recordedAt, actedAt);
+    assert.deepEqual(noticesOn(phone), []);
+  };
+};
+
+test("field case 6: a clock 10 minutes fast, then 10 slow; countdown, steps and points are true", async () => {
+  const scene = await world.onDuty(withClockError(10 * MINUTE));
+  const { driver, phone } = scene;
+  for (const errorMs of [10 * MINUTE, -10 * MINUTE, 10 * MINUTE]) {
+    phone.setClockError(errorMs);
+    await world.pass(20_000);
+    const job = await server.offer(driver);
+    await world.pass(50);
+    const [offer] = selectOffers(phone.state());
+    assert.equal(Math.round((Date.parse(offer.offerExpiresAt) - phone.app.now()) / 1000), 90);
+    await phone.finish(phone.sync().accept(job.id));
+    await world.pass(5000);
+    const check = await act({ ...scene, job });
+    await check();
+    await world.advanceTo(phone, job, "completed");
+  }
+});
+
+const WITH_NO_SIGNAL = {
+  "the app restarts": (phone) => phone.launch(),
+  "the phone sleeps for an hour": (phone) => phone.sleep(60 * MINUTE),
+  "the clock is set back": (phone) => phone.setClockError(-30 * MINUTE),
+  "the clock is set forward": (phone) => phone.setClockError(30 * MINUTE),
+  "the clock is set back, and the app restarts": async (phone) => {
+    phone.setClockError(-30 * MINUTE);
+    await world.moment();
+    await phone.launch();
+  },
+  "the clock is set forward while the app is closed": (phone) => {
+    phone.kill();
+    phone.setClockError(30 * MINUTE);
+    return phone.launch();
+  },
+  "a flat battery resets the clock to 1970": async (phone) => {
+    phone.kill();
+    await world.pass(20 * MINUTE);
+    phone.setClockError(-world.now());
+    await phone.launch();
+  },
+};
+for (const [name, happen] of Object.entries(WITH_NO_SIGNAL)) {
+  test(`times are true when, with no signal, ${name}`, async () => {
+    const scene = await world.onJob(withClockError(10 * MINUTE));
+    const { phone } = scene;
+    loseSignal(phone);
+    await happen(phone);
+    await world.pass(MINUTE);
+    const check = await act(scene);
+    for (let nap = 0; nap < 3; nap += 1) {
+      await phone.sleep(2 * MINUTE);
+      await world.moment();
+    }
+    await world.regainSignal(phone);
+    await check();
+  });
+}
+
+test("times are true when the network sets the clock right just as the signal returns", async () => {
+  for (const errorMs of [10 * MINUTE, -10 * MINUTE]) {
+    const scene = await world.onJob(withClockError(errorMs));
+    loseSignal(scene.phone);
+    await scene.phone.launch();
+    const check = await act(scene);
+    await world.pass(20 * MINUTE);
+    scene.phone.setClockError(0);
+    await world.regainSignal(scene.phone);
+    await check();
+  }
+});
+
+test("what was timed before the clock was set forward is not moved with what came after", async () => {
+  const { phone, job } = await world.onJob();
+  loseSignal(phone);
+  await phone.launch();
+  const tappedAt = [];
+  for (const step of ["en_route", "on_scene"]) {
+    await world.pass(5 * MINUTE);
+    tappedAt.push(world.now());
+    await world.advance(phone, job, step);
+    phone.setClockError(3 * MINUTE);
+  }
+  await world.pass(10 * MINUTE);
+  await world.regainSignal(phone);
+  assert.deepEqual(await world.statusesOf(job), ["en_route", "on_scene"]);
+  (await world.stepsOf(job)).forEach(({ at }, index) => assertTime(at, tappedAt[index]));
+});
+
+test("a slow, lopsided round trip does not move the clock", async () => {
+  const { phone } = await world.signedIn();
+  for (const fate of [slow(8000, 20), slow(20, 8000), slow(1800, 20)]) {
+    phone.link.weather = fate;
+    await phone.finish(phone.sync().loadTrucks());
+    assert.equal(phone.app.now(), world.now());
+  }
+});
+
+test("duty that began while the clock was ahead still records once it is put right", async () => {
+  const { driver, phone } = await world.onDuty();
+  loseSignal(phone);
+  phone.setClockError(60 * MINUTE);
+  await phone.finish(phone.sync().setDuty(true));
+  await world.regainSignal(phone);
+  await world.locate(phone);
+  assert.equal((await server.track(driver)).length, 1);
+});

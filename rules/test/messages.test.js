@@ -1,0 +1,29 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+  cancelRequestBody,
+  charactersLeft,
+  isCancelRequest,
+  isSendable,
+  isSystemComment,
+} from "../index.js";
+
+test("a message has 1 to 500 code points after trimming", () => {
+  assert.ok(["a", ` ${"a".repeat(500)}\n`, "🚧".repeat(500)].every(isSendable));
+  assert.ok(!["", " \n\t\u00a0", "a".repeat(501), "🚧".repeat(501)].some(isSendable));
+  assert.deepEqual([" 🚧 ", "a".repeat(503)].map(charactersLeft), [499, -3]);
+});
+
+test("a cancel request's prefix counts towards the 500", () => {
+  assert.equal(cancelRequestBody("  Flat tyre "), "[CANCEL REQUEST] Flat tyre");
+  assert.equal(charactersLeft(cancelRequestBody("a".repeat(483))), 0);
+});
+
+test("only a driver's comment that starts with its prefix is a request or a system comment", () => {
+  const kindsOf = (authorType, body) =>
+    [isCancelRequest, isSystemComment].map((is) => is({ authorType, body }));
+  assert.deepEqual(kindsOf("driver", "[CANCEL REQUEST] Flat tyre"), [true, false]);
+  assert.deepEqual(kindsOf("driver", "[SYSTEM] Location is off"), [false, true]);
+  assert.deepEqual(kindsOf("driver", "About my [CANCEL REQUEST]"), [false, false]);
+  assert.deepEqual(kindsOf("dispatch", "[CANCEL REQUEST] refused"), [false, false]);
+});
