@@ -8,7 +8,6 @@ import Stepper from "../components/cards/Stepper.js";
 import Stops from "../components/cards/Stops.js";
 import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
 import ReasonDialog from "../components/modals/Reason/ReasonDialog.js";
-import Banners from "../components/views/Banners.js";
 import { CancelRow, JobShortcuts } from "../components/views/JobActions.js";
 import MapHead from "../components/views/MapHead.js";
 import Page from "../components/views/Page.js";
@@ -26,17 +25,17 @@ const ActiveJobScreen = ({ job }) => {
       head={<MapHead title={job.reference} map={state.map} onBack={actions.back} />}
       foot={<Button isMain label={words.advance(advance.next)} onPress={advance.ask} />}
       contentStyle={styles.panel}
+      banners={state.banners}
     >
-      <Banners banners={state.banners} />
       <Estimate estimate={state.estimate} />
       <Stepper steps={state.steps} />
+      {lacksWaybill && <Banner text={words.noWaybill} />}
       <JobShortcuts
         unread={state.unread}
         onNavigate={actions.navigate}
         onComments={() => actions.open("Comments")}
         onDocuments={() => actions.open("Documents")}
       />
-      {lacksWaybill && <Banner text={words.noWaybill} />}
       <Stops job={job} />
       <Facts
         facts={[

@@ -1,4 +1,3 @@
-import { useRef } from "react";
 import { View } from "react-native";
 import Bubble from "../components/cards/Bubble.js";
 import Counter from "../components/cards/Counter.js";
@@ -16,8 +15,6 @@ const words = WORDS.comments;
 const CommentsScreen = ({ job }) => {
   const styles = useStyles();
   const { state, actions } = useComments(job);
-  const list = useRef(null);
-  const showNewest = () => list.current?.scrollToEnd({ animated: false });
 
   const composer = (
     <>
@@ -50,7 +47,7 @@ const CommentsScreen = ({ job }) => {
       head={<Header title={words.title} subtitle={words.subtitle(job)} onBack={actions.back} />}
       foot={composer}
       contentStyle={styles.thread}
-      scrollProps={{ ref: list, onContentSizeChange: showNewest, onLayout: showNewest }}
+      staysAtEnd
     >
       {state.thread.length === 0 && (
         <Placeholder icon="chat" text={words.empty} hint={words.emptyHint} />

@@ -4,7 +4,6 @@ import Label from "../components/cards/Label.js";
 import Remark from "../components/cards/Remark.js";
 import TileRow from "../components/cards/TileRow.js";
 import { useDocuments } from "../components/documents/useDocuments.js";
-import Banners from "../components/views/Banners.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";
@@ -23,8 +22,7 @@ const PROGRESS = {
 const DocumentsScreen = ({ job }) => {
   const { state, actions } = useDocuments(job);
   return (
-    <Page head={<Header title={words.title} onBack={actions.back} />}>
-      <Banners banners={state.banners} />
+    <Page head={<Header title={words.title} onBack={actions.back} />} banners={state.banners}>
       {state.rows.length === 0 && (
         <Placeholder icon="description" text={WORDS.job.noWaybill} hint={words.emptyHint} />
       )}

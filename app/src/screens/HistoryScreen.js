@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet, View } from "react-native";
 import Label from "../components/cards/Label.js";
+import Line from "../components/cards/Line.js";
 import TileRow from "../components/cards/TileRow.js";
 import { useHistory } from "../components/history/useHistory.js";
 import Banners from "../components/views/Banners.js";
@@ -23,12 +24,14 @@ const HistoryScreen = () => {
       <Label type="secondary" numberOfLines={1}>
         {job.dropAddress}
       </Label>
-      <Label type="secondary" color="muted">
+      <Line>
         <Label type="bold" color={MARKS[job.status].color}>
           {WORDS.status[job.status]}
         </Label>
-        {` · ${dayAndTime(job.endedAt)}`}
-      </Label>
+        <Label type="secondary" color="muted">
+          {dayAndTime(job.endedAt)}
+        </Label>
+      </Line>
     </TileRow>
   );
 

@@ -10,7 +10,6 @@ import Line from "../components/cards/Line.js";
 import Stops from "../components/cards/Stops.js";
 import { useHome } from "../components/home/useHome.js";
 import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
-import Banners from "../components/views/Banners.js";
 import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";
 import ShiftHead from "../components/views/ShiftHead.js";
@@ -48,8 +47,7 @@ const HomeScreen = ({ driver }) => {
   );
 
   return (
-    <Page head={head} foot={foot}>
-      <Banners banners={state.banners} />
+    <Page head={head} foot={foot} banners={state.banners}>
       {job && (
         <Card label={words.activeJob(job)} onPress={() => actions.open("ActiveJob")}>
           <Line isSpread>

@@ -5,7 +5,6 @@ import Facts from "../components/cards/Facts.js";
 import Stops from "../components/cards/Stops.js";
 import { useJobOffer } from "../components/jobOffer/useJobOffer.js";
 import ReasonDialog from "../components/modals/Reason/ReasonDialog.js";
-import Banners from "../components/views/Banners.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";
@@ -45,8 +44,7 @@ const JobOfferScreen = ({ route }) => {
   );
 
   return (
-    <Page head={head} foot={foot}>
-      <Banners banners={state.banners} />
+    <Page head={head} foot={foot} banners={state.banners}>
       <Countdown heading={words.answerIn} countdown={state.countdown} />
       <Stops job={job} />
       <Facts

@@ -49,8 +49,8 @@ const useStyles = themed((colors) => ({
   top: {
     padding: SPACE.xl,
     paddingBottom: ICON.ring,
-    borderBottomLeftRadius: ICON.ring,
-    borderBottomRightRadius: ICON.ring,
+    borderBottomLeftRadius: TARGET.least,
+    borderBottomRightRadius: TARGET.least,
     backgroundColor: colors.action,
   },
   card: {

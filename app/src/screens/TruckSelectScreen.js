@@ -1,7 +1,6 @@
 import IconButton from "../components/cards/IconButton.js";
 import TruckCard from "../components/cards/TruckCard.js";
 import { useTruckSelect } from "../components/truckSelect/useTruckSelect.js";
-import Banners from "../components/views/Banners.js";
 import Header from "../components/views/Header.js";
 import ListState from "../components/views/ListState.js";
 import Page from "../components/views/Page.js";
@@ -13,8 +12,7 @@ const TruckSelectScreen = () => {
     <IconButton label={WORDS.settings.title} icon="settings" onPress={actions.openSettings} />
   );
   return (
-    <Page head={<Header title={WORDS.trucks.title} right={settings} />}>
-      <Banners banners={state.banners} />
+    <Page head={<Header title={WORDS.trucks.title} right={settings} />} banners={state.banners}>
       <ListState
         items={state.trucks}
         hasFailed={state.hasFailed}

@@ -9,7 +9,8 @@ const words = WORDS.documents;
 
 const WaybillScreen = ({ job, route }) => {
   const { state, actions } = useWaybill(job, route.params.waybillId);
-  const { waybill, file, hasFailed, openElsewhere } = state;
+  const { waybill, file, hasFailed } = state;
+  const { openElsewhere } = actions;
   return (
     <Page isFixed head={<Header title={words.version(waybill)} onBack={actions.back} />}>
       {file ? (

@@ -28,5 +28,11 @@ export const useWaybill = (job, waybillId) => {
     );
   }, [waybill]);
 
-  return { state: { waybill, ...view }, actions: { fail, back: navigation.goBack } };
+  const { file, hasFailed } = view;
+  const openElsewhere = view.openElsewhere && (() => view.openElsewhere().catch(() => fail()));
+
+  return {
+    state: { waybill, file, hasFailed },
+    actions: { fail, openElsewhere, back: navigation.goBack },
+  };
 };

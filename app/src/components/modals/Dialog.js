@@ -5,12 +5,15 @@ import Label from "../cards/Label.js";
 
 /**
  * A dialog on a scrim that ignores taps. It keeps clear of the page's pinned button, so the second
- * half of a double tap can never land on one of its own.
+ * half of a double tap can never confirm, unless it `hasField` and needs that room for the keyboard.
  */
-const Dialog = ({ title, buttons, onClose, children }) => {
+const Dialog = ({ title, buttons, hasField, onClose, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const clearance = { marginTop: top + SPACE.m, marginBottom: bottom + TARGET.main + SPACE.xl };
+  const clearance = {
+    marginTop: top + SPACE.m,
+    marginBottom: bottom + (hasField ? SPACE.m : TARGET.main + SPACE.xl),
+  };
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -8,7 +8,7 @@ import Header from "./Header.js";
 
 // The panel needs this much for the estimate, the stepper and the buttons; the map gets the rest.
 const PANEL_HEIGHT = 470;
-const LEAST_MAP_HEIGHT = 170;
+const LEAST_MAP_HEIGHT = 220;
 
 /** Active Job's top: the map with Back floating on it, or a plain header where there is no map. */
 const MapHead = ({ title, map, onBack }) => {

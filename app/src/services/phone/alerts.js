@@ -1,4 +1,10 @@
-import * as Notifications from "expo-notifications";
+import {
+  AndroidImportance,
+  dismissNotificationAsync,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from "expo-notifications";
 import { WORDS } from "../../words.js";
 
 const CHANNEL = "dispatch";
@@ -6,17 +12,17 @@ const CHANNEL = "dispatch";
 export const alerts = {
   requestAccess: async () => {
     // Android shows no prompt until a channel exists, and takes the sound from the channel.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
+    await setNotificationChannelAsync(CHANNEL, {
       name: WORDS.alerts.channel,
-      importance: Notifications.AndroidImportance.MAX,
+      importance: AndroidImportance.MAX,
     });
-    await Notifications.requestPermissionsAsync();
+    await requestPermissionsAsync();
   },
   show: ({ id, title, body }) =>
-    Notifications.scheduleNotificationAsync({
+    scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true },
       trigger: { channelId: CHANNEL },
     }),
-  dismiss: (id) => Notifications.dismissNotificationAsync(id),
+  dismiss: (id) => dismissNotificationAsync(id),
 };

@@ -1,34 +1,31 @@
 import * as Location from "expo-location";
+import { createTurns } from "../turns.js";
 import { readAccess, requestAccess, toFix } from "./locationAccess.js";
 
-const FRESH = { accuracy: Location.Accuracy.High, enableHighAccuracy: true, maximumAge: 0 };
-const ASK_EVERY_MS = 5000;
+const FRESH = { enableHighAccuracy: true, maximumAge: 0 };
+const RENEW_EVERY_MS = 4000;
 
+const inTurn = createTurns();
 let watch = null;
-let asking = null;
+let renewal = null;
 
-const stop = async () => {
-  clearInterval(asking);
+const endWatch = () => {
+  clearTimeout(renewal);
   watch?.remove();
   watch = null;
 };
 
-/** Browsers have no background task: the page watches while it is open. */
-export const location = {
-  readAccess,
-  requestAccess,
-  stop,
-  start: async (onFixes) => {
-    await stop();
-    // A browser vouches that the fix is current, but dates it from when the position last changed.
+const start = (onFixes) =>
+  inTurn(async () => {
+    endWatch();
+    // A browser vouches that the fix is current, but may date it from when the position last changed.
     const deliver = (reading) => onFixes([{ ...toFix(reading), timestamp: Date.now() }]);
-    const ask = () =>
-      Location.getCurrentPositionAsync({ ...FRESH, timeout: ASK_EVERY_MS }).then(deliver, () => {});
     watch = await Location.watchPositionAsync(FRESH, deliver);
-    // A watch is silent while the truck is parked.
-    asking = setInterval(ask, ASK_EVERY_MS);
-    ask();
-  },
-};
+    // A watch is silent while the truck is parked, but a new one always reports once.
+    renewal = setTimeout(start, RENEW_EVERY_MS, onFixes);
+  });
+
+/** Browsers have no background task: the page watches while it is open. */
+export const location = { readAccess, requestAccess, start, stop: () => inTurn(endWatch) };
 
 export const defineLocationTask = () => {};

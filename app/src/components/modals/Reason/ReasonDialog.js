@@ -28,7 +28,7 @@ const ReasonDialog = ({ form, title, presets, fieldLabel, submitLabel }) => {
     </>
   );
   return (
-    <Dialog title={title} buttons={buttons} onClose={form.close}>
+    <Dialog hasField title={title} buttons={buttons} onClose={form.close}>
       <View role="radiogroup">
         {presets.map((preset) => (
           <Tappable

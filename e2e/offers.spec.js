@@ -1,0 +1,94 @@
+import { expect, test } from "./phone.js";
+
+test("an offer that another driver takes leaves Home, and answers Job taken when open", async ({
+  phone,
+  dispatch,
+}) => {
+  const [driver, ...rivals] = [
+    await phone.startShift(dispatch),
+    await dispatch.driverOnDuty(),
+    await dispatch.driverOnDuty(),
+  ];
+  const [first, second] = [
+    await dispatch.offer([driver, ...rivals]),
+    await dispatch.offer([driver, ...rivals]),
+  ];
+  await expect(phone.button(`Offer ${first.reference}`)).toBeVisible();
+  await rivals[0].post(`/jobs/${first.id}/accept`);
+  await expect(phone.button(`Offer ${first.reference}`)).toBeHidden();
+
+  await phone.openOffer(second);
+  await rivals[1].post(`/jobs/${second.id}/accept`);
+  await expect(phone.text("Job taken")).toBeVisible();
+  await phone.tap("Accept");
+  await expect(phone.text("No jobs right now")).toBeVisible();
+  await expect(phone.text("Job taken")).toBeVisible();
+});
+
+test("a decline reaches dispatch with its reason, which survives a lost signal", async ({
+  phone,
+  dispatch,
+}) => {
+  const job = await dispatch.offer(await phone.startShift(dispatch));
+  await phone.openOffer(job);
+  await phone.tap("Decline");
+  await phone.page.getByRole("radio", { name: "Too far" }).click();
+  await phone.loseSignal();
+  await phone.choose("Decline");
+  await expect(phone.dialog).toContainText("The server did not answer");
+  await phone.regainSignal();
+  await phone.choose("Decline");
+  await expect(phone.text("No jobs right now")).toBeVisible();
+  expect((await dispatch.get(`/dispatch/jobs/${job.id}`)).offers).toMatchObject([
+    { state: "declined", reason: "Too far" },
+  ]);
+});
+
+test("Accept is never queued, and an accept whose answer is lost still opens the job", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const job = await dispatch.offer(await phone.startShift(dispatch));
+  await phone.openOffer(job);
+  await phone.loseSignal();
+  await phone.tap("Accept");
+  await expect(phone.text(/^The server did not answer/)).toBeVisible();
+  await phone.regainSignal();
+  await expect(phone.text("Offline")).toBeHidden();
+  expect((await dispatch.get(`/dispatch/jobs/${job.id}`)).status).toBe("offered");
+
+  await page.route("**/accept", (route) => route.fetch().then(() => route.abort()));
+  await phone.tap("Accept");
+  await expect(phone.button("Advance to En route")).toBeVisible();
+});
+
+test("offers are hidden during a job, and appear when it ends", async ({ phone, dispatch }) => {
+  const { driver, job } = await phone.startJob(dispatch);
+  const next = await dispatch.offer(driver);
+  await phone.tap("Back");
+  await expect(phone.button(new RegExp(job.reference))).toBeVisible();
+  await expect(phone.button(`Offer ${next.reference}`)).toBeHidden();
+  await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "The car started" });
+  await expect(phone.button(`Offer ${next.reference}`)).toBeVisible();
+});
+
+for (const minutes of [10, -10]) {
+  test(`field case 6: with the phone's clock ${minutes} minutes out, times are the server's`, async ({
+    phone,
+    dispatch,
+    page,
+  }) => {
+    await page.clock.setSystemTime(Date.now() + minutes * 60_000);
+    const job = await dispatch.offer(await phone.startShift(dispatch));
+    await expect(phone.button(`Offer ${job.reference}`)).toContainText(/1:(30|2\d)/);
+    await phone.openOffer(job);
+    await phone.tap("Accept");
+    await page.waitForTimeout(3000);
+    const tappedAt = Date.now();
+    await phone.advance("En route");
+    await expect(phone.text("Dispatch has it")).toBeVisible();
+    const { events } = await dispatch.get(`/dispatch/jobs/${job.id}`);
+    expect(Date.parse(events[1].at)).toBeGreaterThan(tappedAt - 1000);
+  });
+}

@@ -1,0 +1,105 @@
+import { expect, test } from "./phone.js";
+
+test("a truck taken meanwhile gets a clear message, and turns grey", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const { truck, ...rival } = await dispatch.driverOnDuty();
+  await rival.post(`/trucks/${truck.id}/detach`);
+  await phone.signIn(await dispatch.addDriver());
+  await page.route("**/attach", async (route) => {
+    await rival.post(`/trucks/${truck.id}/attach`);
+    await route.continue();
+  });
+  await phone.tap(new RegExp(truck.unitNumber));
+  await expect(phone.text(/^Another driver just took that truck/)).toBeVisible();
+  await expect(phone.button(new RegExp(truck.unitNumber))).toBeDisabled();
+});
+
+test("trucks that cannot be loaded say so, and come back by themselves", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const truck = await dispatch.addTruck();
+  await page.route("**/trucks", (route) => route.abort());
+  await phone.signIn(await dispatch.addDriver());
+  await expect(phone.text("The trucks could not be loaded.")).toBeVisible();
+  await phone.tap("Retry");
+  await page.unroute("**/trucks");
+  await expect(phone.button(new RegExp(truck.unitNumber))).toBeEnabled();
+});
+
+test("with location denied the driver can browse, but not go on duty", async ({
+  phone,
+  dispatch,
+  context,
+}) => {
+  await context.clearPermissions();
+  await context.grantPermissions(["notifications"]);
+  const truck = await dispatch.addTruck();
+  await phone.signIn(await dispatch.addDriver());
+  await expect(phone.text(/Dispatch can see it/)).toBeVisible();
+  await phone.tap("Allow location");
+  await phone.tap(new RegExp(truck.unitNumber));
+  await phone.duty.click();
+  await expect(phone.text("Allow location to go on duty.")).toBeVisible();
+  await expect(phone.duty).not.toBeChecked();
+  await phone.tap("Open settings");
+  await expect(phone.text(/this site's settings/)).toBeVisible();
+});
+
+test("losing location during a job warns for as long as it lasts, and tells dispatch once", async ({
+  phone,
+  dispatch,
+  context,
+  page,
+}) => {
+  const { job } = await phone.startJob(dispatch);
+  const fetchComments = () => dispatch.get(`/dispatch/jobs/${job.id}/comments`);
+  await context.clearPermissions();
+  await expect(phone.text("Not tracking")).toBeVisible();
+  await expect.poll(fetchComments).toMatchObject([{ body: expect.stringMatching(/^\[SYSTEM\]/) }]);
+  await page.reload();
+  await expect(phone.text("Not tracking")).toBeVisible();
+  await context.grantPermissions(["geolocation"]);
+  await expect(phone.text("Not tracking")).toBeHidden();
+  expect(await fetchComments()).toHaveLength(1);
+});
+
+test("going off duty during a job asks first, and the cure is one tap", async ({
+  phone,
+  dispatch,
+}) => {
+  const { job } = await phone.startJob(dispatch);
+  const expectDuty = (onDuty) =>
+    expect.poll(() => dispatch.get("/dispatch/drivers")).toMatchObject([{ onDuty }]);
+  await phone.tap("Back");
+  await phone.duty.click();
+  await phone.choose("Stay on duty");
+  await expect(phone.duty).toBeChecked();
+  await phone.duty.click();
+  await phone.choose("Go off duty");
+  await expectDuty(false);
+  await phone.tap(new RegExp(job.reference));
+  await expect(phone.text("Not tracking")).toBeVisible();
+  await phone.tap("Go on duty");
+  await expectDuty(true);
+});
+
+test("detaching, or a release by dispatch, leads back to Truck Select", async ({
+  phone,
+  dispatch,
+}) => {
+  const { truck } = await phone.startShift(dispatch);
+  await phone.tap("Settings");
+  await expect(phone.text(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
+  await phone.tap("Detach truck");
+  await phone.tap(new RegExp(truck.unitNumber));
+  await expect(phone.duty).not.toBeChecked();
+  await dispatch.post(`/dispatch/trucks/${truck.id}/release`);
+  await expect(phone.text("Choose a truck")).toBeVisible();
+  await phone.tap("Settings");
+  await expect(phone.button("Sign out")).toBeVisible();
+});

@@ -1,0 +1,161 @@
+import { STATUS_NAMES, STEPS } from "../rules/index.js";
+import { signIn } from "../server/test/client.js";
+import { expect, expectAtDispatch, test } from "./phone.js";
+
+test("a whole job offline, reloaded between steps, arrives in order with its tap times", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const { job, fetchJob } = await phone.startJob(dispatch);
+  await phone.installed();
+  await phone.loseSignal();
+  const taps = [];
+  for (const status of STEPS.slice(1)) {
+    await page.reload();
+    await phone.tap(`Advance to ${STATUS_NAMES[status]}`);
+    await page.waitForTimeout(1000);
+    const before = Date.now();
+    await phone.tap("Confirm");
+    await expect(phone.dialog).toBeHidden();
+    taps.push({ before, after: Date.now() });
+  }
+  await expect(phone.text(`Job ${job.reference} completed`)).toBeVisible();
+  await page.reload();
+  await expect(phone.text("No jobs right now")).toBeVisible();
+  await expect(phone.text(/6 updates waiting/)).toBeVisible();
+
+  const reconnectedAt = Date.now();
+  await phone.regainSignal();
+  await expectAtDispatch(fetchJob, { status: "completed" });
+  const [, ...events] = (await fetchJob()).events;
+  expect(events.map((event) => event.toStatus)).toEqual(STEPS.slice(1));
+  // The phone knows the server's clock only to within half a round trip.
+  const slackMs = 1000;
+  events.forEach(({ at, receivedAt }, index) => {
+    expect(Date.parse(at)).toBeGreaterThan(taps[index].before - slackMs);
+    expect(Date.parse(at)).toBeLessThan(taps[index].after + slackMs);
+    expect(Date.parse(receivedAt)).toBeGreaterThanOrEqual(reconnectedAt);
+  });
+});
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+]) {
+  test(`a double tap neither confirms nor skips a step, ${viewport.width} wide`, async ({
+    phone,
+    dispatch,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    const { fetchJob } = await phone.startJob(dispatch);
+    for (const status of ["En route", "On scene", "Loaded", "In transit", "Delivered"]) {
+      const advance = await phone.button(`Advance to ${status}`).boundingBox();
+      await phone.button(`Advance to ${status}`).dblclick({ delay: 30 });
+      const dialogBottom = await phone.button("Not yet").boundingBox();
+      expect(dialogBottom.y + dialogBottom.height).toBeLessThan(advance.y);
+      await phone.button("Confirm").dblclick({ delay: 30 });
+      await expect(phone.dialog).toBeHidden();
+    }
+    await expect(phone.button("Advance to Completed")).toBeVisible();
+    await expectAtDispatch(fetchJob, { status: "delivered" });
+  });
+}
+
+test("the confirmation closes when a second phone takes the step", async ({
+  phone,
+  dispatch,
+  server,
+}) => {
+  const { driver, job } = await phone.startJob(dispatch);
+  await phone.tap("Advance to En route");
+  await expect(phone.dialog).toBeVisible();
+  await (await signIn(server.url, driver)).step(job.id, "en_route");
+  await expect(phone.dialog).toBeHidden();
+  await expect(phone.button("Advance to On scene")).toBeVisible();
+});
+
+test("a job cancelled while offline is told once, with the reason, through a restart", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const { job, fetchJob } = await phone.startJob(dispatch);
+  await phone.loseSignal();
+  await phone.advance("En route", "On scene", "Loaded");
+  await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "The car started" });
+  await phone.regainSignal();
+  const notice = phone.text(`Dispatch cancelled job ${job.reference}: The car started`);
+  await expect(notice).toHaveCount(1);
+  await expectAtDispatch(fetchJob, { unanswered: { body: expect.stringContaining("Loaded") } });
+
+  await page.reload();
+  await expect(notice).toHaveCount(1);
+  await phone.tap("Dismiss");
+  await expect(notice).toBeHidden();
+  await page.reload();
+  await phone.tap("History");
+  await expect(notice).toBeHidden();
+  await phone.tap(new RegExp(job.reference));
+  await expect(phone.text("The car started")).toBeVisible();
+});
+
+test("a step that cannot be stored is reported, and is not shown as taken", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const { fetchJob } = await phone.startJob(dispatch);
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    window.freeSpace = () => (Storage.prototype.setItem = setItem);
+    Storage.prototype.setItem = () => {
+      throw new DOMException("Full", "QuotaExceededError");
+    };
+  });
+  await phone.tap("Advance to En route");
+  await phone.tap("Confirm");
+  await expect(phone.dialog).toContainText("Not saved");
+  expect((await fetchJob()).status).toBe("accepted");
+  await page.evaluate(() => void window.freeSpace());
+  await phone.tap("Confirm");
+  await expectAtDispatch(fetchJob, { status: "en_route" });
+});
+
+test("field case 7: a Wi-Fi sign-in page counts as offline, though the radio is on", async ({
+  phone,
+  dispatch,
+  page,
+  context,
+}) => {
+  const { fetchJob } = await phone.startJob(dispatch);
+  await phone.installed();
+  await context.route("**/*", (route) =>
+    route.request().serviceWorker() || !route.request().url().includes("/app/")
+      ? route.fulfill({ contentType: "text/html", body: "<h1>Hotel Wi-Fi</h1>" })
+      : route.continue(),
+  );
+  await page.reload();
+  await phone.advance("En route");
+  await expect(phone.text(/1 update waiting/)).toBeVisible();
+  await context.unrouteAll();
+  await expect.poll(fetchJob, { timeout: 30_000 }).toMatchObject({ status: "en_route" });
+});
+
+test("the app comes back by itself after the server restarts", async ({
+  phone,
+  dispatch,
+  server,
+}) => {
+  const { job, fetchJob } = await phone.startJob(dispatch);
+  await server.stop();
+  await expect(phone.text("Offline")).toBeVisible();
+  await phone.advance("En route");
+  await server.resume();
+  await expect(phone.text("Dispatch has it")).toBeVisible({ timeout: 30_000 });
+  await dispatch.patch(`/dispatch/jobs/${job.id}`, { dropAddress: "The police pound" });
+  await expect(phone.text(`Dispatch changed the drop-off of job ${job.reference}.`)).toBeVisible();
+  await expect(phone.text("The police pound")).toBeVisible();
+  expect((await fetchJob()).status).toBe("en_route");
+});
