@@ -16,5 +16,8 @@ export default [
       "import/no-named-as-default": "off",
     },
   },
-  { files: ["app/**/*.jest.js", "app/jest.setup.js"], languageOptions: { globals: globals.jest } },
+  {
+    files: ["app/**/*.jest.js", "app/jest.setup.js", "app/test/native/*.js"],
+    languageOptions: { globals: globals.jest },
+  },
 ];

@@ -1,0 +1,59 @@
+import "./mockModules.js";
+import { device, runLocationTask } from "./device.js";
+import { startDispatch } from "./dispatch.js";
+
+let dispatch;
+
+/** A new runtime that loads the entry file and, as on a locked phone, mounts nothing. */
+const coldStart = () => {
+  jest.resetModules();
+  require("../../index.js");
+  return require("../../src/services/phone/index.js").driverApp;
+};
+
+beforeAll(async () => {
+  dispatch = await startDispatch();
+  Object.assign(device.permission, { foreground: true, background: true });
+  const app = coldStart();
+  await app.open();
+  await app.signIn(dispatch.driver.username, dispatch.driver.password);
+  await app.sync().attach(dispatch.truck.id);
+  await app.sync().setDuty(true);
+  await app.tick();
+  Object.assign(device, { isLocked: true, updates: { taskName: "tow-location" } });
+});
+
+afterAll(() => dispatch.stop());
+
+test("run cold and twice at once, it stores each point once and sounds an offer once", async () => {
+  const job = await dispatch.offer(dispatch.driver);
+  coldStart();
+  const now = Date.now();
+  const [first, second] = [
+    { lat: 19.4, lng: -99.1, timestamp: now - 1 },
+    { lat: 19.401, lng: -99.1, timestamp: now },
+  ];
+  const vague = { lat: 19.5, lng: -99.1, accuracy: 101 };
+  await Promise.all([runLocationTask(second, first), runLocationTask(second, vague)]);
+
+  expect(await dispatch.get(`/dispatch/drivers/${dispatch.driver.id}/track`)).toMatchObject([
+    { lat: 19.4, heading: null },
+    { lat: 19.401, heading: null },
+  ]);
+  expect([...device.notifications.values()]).toMatchObject([
+    { identifier: job.id, content: { sound: true }, trigger: { channelId: "dispatch" } },
+  ]);
+
+  await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "The car started" });
+  coldStart();
+  await runLocationTask();
+  expect(device.notifications.size).toBe(0);
+});
+
+test("after a reinstall, the tokens that the keychain kept are gone and the task stops itself", async () => {
+  expect([device.keychain.size, device.updates?.taskName]).toEqual([1, "tow-location"]);
+  device.storage.clear();
+  coldStart();
+  await runLocationTask({ lat: 19.41, lng: -99.1 });
+  expect([device.keychain.size, device.updates]).toEqual([0, null]);
+});

@@ -1,0 +1,25 @@
+// A real server for the Jest tests, which cannot load it themselves. It ends with its parent.
+import { startTestServer } from "../../../server/test/harness.js";
+
+const server = await startTestServer();
+const { dispatch } = server;
+
+const ASKS = {
+  scene: async () => ({
+    url: server.url,
+    driver: await dispatch.addDriver(),
+    truck: await dispatch.addTruck(),
+  }),
+  offer: dispatch.offer,
+  get: dispatch.get,
+  post: dispatch.post,
+  waybill: (jobId) =>
+    dispatch.post(`/dispatch/jobs/${jobId}/waybills`, Buffer.from("%PDF-1.4\n%%EOF"), {
+      "content-type": "application/pdf",
+    }),
+};
+
+process.on("message", async ({ id, name, args }) =>
+  process.send({ id, answer: await ASKS[name](...args) }),
+);
+process.on("disconnect", server.close);
