@@ -49,7 +49,6 @@ const exportApp = (version) => {
 const version = fingerprint();
 if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, "utf8") !== version) {
   console.error("Building the app and the desk for browsers.");
-  await (await import("../app/viewer/build.js")).default();
   await (await import("../desk/build.js")).default();
   exportApp(version);
   fs.copyFileSync(`${ROOT}app/generated/viewer-hashes.json`, `${DIST}/viewer-hashes.json`);

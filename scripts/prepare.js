@@ -1,4 +1,5 @@
-// npm runs this before it packs the product, and also after every install in a checkout.
+// Installs and builds whatever is missing or stale. npm also runs it before it packs the product,
+// and after every install in a checkout, including the one that this starts.
 if (!process.env.TOWING_INSTALLING) {
   await import("./install.js");
   await import("./buildWeb.js");

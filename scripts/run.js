@@ -1,7 +1,10 @@
 import { spawnSync } from "node:child_process";
+import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
+
+export const binOf = createRequire(import.meta.url).resolve;
 
 /** Runs a program in the checkout, and stops this one if it fails. */
 export const run = (command, args, options) => {
