@@ -39,6 +39,16 @@ for (const fault of ["refused", "unconfirmed"]) {
   });
 }
 
+test("a write that landed but failed is taken back, so a kill right after it sends nothing", async () => {
+  const { phone, job } = await world.onJob();
+  phone.storage.writeFault = () => "unconfirmed";
+  await assert.rejects(phone.sync().advance(job.id, "en_route"));
+  phone.kill();
+  phone.storage.writeFault = () => null;
+  await phone.launch();
+  assert.deepEqual([shownStatus(phone, job), unsent(phone).steps], ["accepted", 0]);
+});
+
 test("with storage failing, what waits is still sent and a cancellation still shows", async () => {
   const { driver, phone, job } = await withStepWaiting();
   phone.storage.writeFault = () => "refused";

@@ -118,6 +118,16 @@ test("what was timed before the clock was set forward is not moved with what cam
   (await world.stepsOf(job)).forEach(({ at }, index) => assertTime(at, tappedAt[index]));
 });
 
+test("a clock that was reset never reads earlier than the last sync", async () => {
+  const { phone } = await world.signedIn();
+  const { syncedAt } = phone.state().kept.clock;
+  loseSignal(phone);
+  phone.kill();
+  phone.setClockError(-world.now());
+  await phone.launch();
+  assertTime(phone.app.now(), syncedAt);
+});
+
 test("a slow, lopsided round trip does not move the clock", async () => {
   const { phone } = await world.signedIn();
   for (const fate of [slow(8000, 20), slow(20, 8000), slow(1800, 20)]) {
