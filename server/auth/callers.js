@@ -1,3 +1,4 @@
+import { prepared } from "../db/prepared.js";
 import { Refusal } from "../http/refusal.js";
 import { DAY_MS } from "../http/times.js";
 import { hashSecret } from "./secrets.js";
@@ -8,40 +9,43 @@ export const unauthorized = () => new Refusal(401, "unauthorized", "Sign in agai
 export const accountDisabled = () =>
   new Refusal(403, "account_disabled", "Account disabled, contact dispatch");
 
-export const liveSessions = (db, now) =>
-  db
-    .selectFrom("sessions")
-    .innerJoin("drivers", "drivers.id", "sessions.driverId")
-    .select(["sessions.id as sessionId", "driverId", "companyId", "active"])
-    .where("usedAt", ">", now - SESSION_IDLE_MS);
-
-const admit = (caller) => {
+const admit = ([caller]) => {
   if (!caller) throw unauthorized();
   if (caller.active === 0) throw accountDisabled();
   return caller;
 };
 
-const driverBy = (column) => async (db, token, now) =>
-  admit(await liveSessions(db, now).where(column, "=", hashSecret(token)).executeTakeFirst());
+const driverWhere = (narrow) => {
+  const find = prepared((db, [given]) =>
+    narrow(
+      db
+        .selectFrom("sessions")
+        .innerJoin("drivers", "drivers.id", "sessions.driverId")
+        .select(["sessions.id as sessionId", "driverId", "companyId", "active"])
+        .where("usedAt", ">", given.idleBefore),
+      given,
+    ),
+  );
+  return async (db, token, now) =>
+    admit(await find(db, [{ hash: hashSecret(token), now, idleBefore: now - SESSION_IDLE_MS }]));
+};
+
+const findCompany = prepared((db, [{ hash }]) =>
+  db.selectFrom("companies").select("id as companyId").where("keyHash", "=", hash),
+);
 
 // Each resolves to the caller, `{companyId, driverId?, sessionId?}`, or refuses.
-export const driverByRefreshToken = driverBy("refreshHash");
-export const driverByDataToken = driverBy("dataHash");
-
-export const driverByAccessToken = async (db, token, now) =>
-  admit(
-    await liveSessions(db, now)
-      .innerJoin("accessTokens", "accessTokens.sessionId", "sessions.id")
-      .where("hash", "=", hashSecret(token))
-      .where("expiresAt", ">", now)
-      .executeTakeFirst(),
-  );
-
+export const driverByRefreshToken = driverWhere((query, { hash }) =>
+  query.where("refreshHash", "=", hash),
+);
+export const driverByDataToken = driverWhere((query, { hash }) =>
+  query.where("dataHash", "=", hash),
+);
+export const driverByAccessToken = driverWhere((query, { hash, now }) =>
+  query
+    .innerJoin("accessTokens", "accessTokens.sessionId", "sessions.id")
+    .where("hash", "=", hash)
+    .where("expiresAt", ">", now),
+);
 export const companyByKey = async (db, key) =>
-  admit(
-    await db
-      .selectFrom("companies")
-      .select(["id as companyId", "keyHash"])
-      .where("keyHash", "=", hashSecret(key))
-      .executeTakeFirst(),
-  );
+  admit(await findCompany(db, [{ hash: hashSecret(key) }]));

@@ -1,6 +1,6 @@
 import { notFound } from "../http/refusal.js";
 import { dispatchRoom } from "../live/rooms.js";
-import { presentPoint } from "../locations/tracks.js";
+import { latestPoints, presentPoint } from "../locations/tracks.js";
 import { sortedBy } from "./names.js";
 
 export const presentDriver = ({ id, username, displayName, companyId, active }) => ({
@@ -40,12 +40,7 @@ export const listDrivers = async ({ tx, companyId }, driverId) => {
       ? query.where("drivers.id", "=", driverId)
       : query.where("drivers.companyId", "=", companyId);
   const drivers = await chosen(driversAtWork(tx)).execute();
-  const points = await chosen(
-    tx
-      .selectFrom("drivers")
-      .innerJoin("positions", "driverId", "drivers.id")
-      .selectAll("positions"),
-  ).execute();
+  const points = await chosen(latestPoints(tx)).execute();
   const positions = new Map(points.map((point) => [point.driverId, presentPoint(point)]));
   return sortedBy("displayName", drivers).map((driver) => ({
     ...presentDriver(driver),

@@ -1,4 +1,5 @@
-import { LIMITS } from "../../rules/index.js";
+import { sql } from "kysely";
+import { LIMITS, hasEnded } from "../../rules/index.js";
 import { findDriver } from "../fleet/roster.js";
 import { notFound } from "../http/refusal.js";
 import { DAY_MS } from "../http/times.js";
@@ -61,9 +62,14 @@ export const endedJobs = ({ tx, now }, driverId) =>
     .execute();
 
 export const searchJobs = async (unit, { status, updatedSince, before, limit }) => {
-  let query = jobsOf(unit).orderBy("seq", "desc").limit(limit);
-  if (status) query = query.where("status", "in", status.split(","));
+  const statuses = status?.split(",");
+  // Open or recent jobs are few. "+ 0" has them found by their own index and then sorted, where
+  // the database would walk through every job there has ever been, in order.
+  const areFew = updatedSince || statuses?.every((wanted) => !hasEnded(wanted));
+  const seq = areFew ? sql`seq + 0` : "seq";
+  let query = jobsOf(unit).orderBy(seq, "desc").limit(limit);
+  if (statuses) query = query.where("status", "in", statuses);
   if (updatedSince) query = query.where("updatedAt", ">=", Date.parse(updatedSince));
-  if (before) query = query.where("seq", "<", (await findJob(unit, before)).seq);
+  if (before) query = query.where(seq, "<", (await findJob(unit, before)).seq);
   return query.execute();
 };

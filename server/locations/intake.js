@@ -1,83 +1,56 @@
+import { prepared } from "../db/prepared.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { screenPoints } from "./screening.js";
-import { presentPoint } from "./tracks.js";
+import { latestPoints, presentPoint } from "./tracks.js";
 
-const MOST_UPLOADS_A_COMMIT = 40;
-const POSITION_FIELDS = [
-  "id",
-  "jobId",
-  "lat",
-  "lng",
-  "speed",
-  "heading",
-  "accuracyM",
-  "recordedAt",
-];
+// A commit holds up everything else, offers included, so it is kept short.
+const MOST_POINTS_A_COMMIT = 1000;
 
 const keyOf = (point) => `${point.driverId} ${point.id}`;
-const byKey = (a, b) => (keyOf(a) > keyOf(b)) - (keyOf(a) < keyOf(b));
+const compare = (a, b) => (a > b) - (a < b);
+const byKey = (a, b) => compare(a.driverId, b.driverId) || compare(a.id, b.id);
 
-const driversOfJobs = async (tx, rows) => {
-  const jobIds = [...new Set(rows.map((row) => row.jobId).filter(Boolean))];
-  if (jobIds.length === 0) return new Map();
-  const jobs = await tx
-    .selectFrom("jobs")
-    .select(["id", "assignedDriverId"])
-    .where("id", "in", jobIds)
-    .execute();
-  return new Map(jobs.map((job) => [job.id, job.assignedDriverId]));
-};
+const distinctIds = (rows, field) =>
+  [...new Set(rows.map((row) => row[field]).filter(Boolean))].map((id) => ({ id }));
+const idsOf = (rows) => rows.map(({ id }) => id);
 
-const insertPoints = (tx, rows) =>
-  tx
+const findJobs = prepared((db, jobs) =>
+  db.selectFrom("jobs").select(["id", "assignedDriverId"]).where("id", "in", idsOf(jobs)),
+);
+
+const findPositions = prepared((db, drivers) =>
+  latestPoints(db).select("companyId").where("drivers.id", "in", idsOf(drivers)),
+);
+
+const insertPoints = prepared((db, rows) =>
+  db
     .insertInto("points")
     .values(rows)
     .onConflict((clash) => clash.doNothing())
-    .returning(["driverId", "id"])
-    .execute();
-
-const movePositions = (tx, rows) => {
-  const newest = new Map();
-  for (const row of rows) {
-    if (!(newest.get(row.driverId)?.recordedAt > row.recordedAt)) newest.set(row.driverId, row);
-  }
-  const fromExcluded = (eb) =>
-    Object.fromEntries(POSITION_FIELDS.map((field) => [field, eb.ref(`excluded.${field}`)]));
-  return tx
-    .insertInto("positions")
-    .values([...newest.values()].sort(byKey))
-    .onConflict((clash) =>
-      clash
-        .column("driverId")
-        .doUpdateSet(fromExcluded)
-        .whereRef("excluded.recordedAt", ">=", "positions.recordedAt"),
-    )
-    .returningAll()
-    .execute();
-};
+    .returning(["driverId", "id"]),
+);
 
 const storeTogether = async (tx, uploads) => {
   const allRows = uploads.flatMap((upload) => upload.rows);
-  const jobDrivers = await driversOfJobs(tx, allRows);
+  const jobs = await findJobs(tx, distinctIds(allRows, "jobId"));
+  const jobDrivers = new Map(jobs.map((job) => [job.id, job.assignedDriverId]));
   const isOwn = (row) => !row.jobId || jobDrivers.get(row.jobId) === row.driverId;
   // Servers that write the same rows in different orders would deadlock on PostgreSQL.
-  const own = allRows.filter(isOwn).sort(byKey);
-  const inserted = new Set(own.length > 0 ? (await insertPoints(tx, own)).map(keyOf) : []);
+  const inserted = await insertPoints(tx, allRows.filter(isOwn).sort(byKey));
+  const fresh = new Set(inserted.map(keyOf));
+  const positions = await findPositions(tx, distinctIds(inserted, "driverId"));
+  const moved = positions.filter((point) => fresh.has(keyOf(point)));
 
-  const stored = [];
   const answers = uploads.map(({ rows, rejected }) => {
     const answer = { accepted: 0, duplicates: 0, rejected };
     for (const row of rows) {
       if (!isOwn(row)) rejected.push({ id: row.id, code: "wrong_job" });
-      else if (!inserted.delete(keyOf(row))) answer.duplicates += 1;
-      else {
-        answer.accepted += 1;
-        stored.push(row);
-      }
+      else if (fresh.delete(keyOf(row))) answer.accepted += 1;
+      else answer.duplicates += 1;
     }
     return answer;
   });
-  return { answers, moved: stored.length > 0 ? await movePositions(tx, stored) : [] };
+  return { answers, moved };
 };
 
 /**
@@ -91,24 +64,24 @@ export const createIntake = ({ db, io, now }) => {
   const commit = async (uploads) => {
     const { answers, moved } = await db.transaction().execute((tx) => storeTogether(tx, uploads));
     uploads.forEach((upload, index) => upload.resolve(answers[index]));
-    for (const point of moved) {
-      const { driverId } = point;
-      const { caller } = uploads.find((upload) => upload.caller.driverId === driverId);
-      const position = presentPoint(point);
-      io.to(dispatchRoom(caller.companyId)).emit("driver:moved", { driverId, position });
+    for (const { companyId, ...point } of moved) {
+      const news = { driverId: point.driverId, position: presentPoint(point) };
+      io.to(dispatchRoom(companyId)).emit("driver:moved", news);
     }
   };
 
   const drain = async () => {
-    const uploads = waiting.splice(0, MOST_UPLOADS_A_COMMIT);
+    let points = 0;
+    const cut = waiting.findIndex(({ rows }) => (points += rows.length) > MOST_POINTS_A_COMMIT);
+    const uploads = waiting.splice(0, cut < 0 ? waiting.length : cut);
     await commit(uploads).catch((error) => uploads.forEach((upload) => upload.reject(error)));
     isDraining = waiting.length > 0;
     if (isDraining) setImmediate(drain);
   };
 
-  return (caller, points) =>
+  return ({ driverId }, points) =>
     new Promise((resolve, reject) => {
-      waiting.push({ caller, resolve, reject, ...screenPoints(points, caller.driverId, now()) });
+      waiting.push({ resolve, reject, ...screenPoints(points, driverId, now()) });
       if (!isDraining) setImmediate(drain);
       isDraining = true;
     });

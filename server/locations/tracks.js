@@ -19,6 +19,23 @@ export const driverTrack = (tx, driverId, from, to, limit) =>
     .limit(limit)
     .execute();
 
-/** The driver's point with the latest `recordedAt`. */
+/** Drivers' positions: for each who has any, the point with the latest `recordedAt`. */
+export const latestPoints = (tx) =>
+  tx
+    .selectFrom("drivers")
+    .innerJoin("points", (join) =>
+      join
+        .onRef("points.driverId", "=", "drivers.id")
+        .on("points.id", "=", (eb) =>
+          eb
+            .selectFrom("points as latest")
+            .select("latest.id")
+            .whereRef("latest.driverId", "=", "drivers.id")
+            .orderBy("latest.recordedAt", "desc")
+            .limit(eb.lit(1)),
+        ),
+    )
+    .selectAll("points");
+
 export const driverPosition = (tx, driverId) =>
-  tx.selectFrom("positions").selectAll().where("driverId", "=", driverId).executeTakeFirst();
+  latestPoints(tx).where("drivers.id", "=", driverId).executeTakeFirst();

@@ -138,8 +138,8 @@ const createJobPapers = async (db) => {
   await createTable(db, "shareLinks", ["hash"], { hash: "text", jobId: ">jobs", revoked: "int" });
 };
 
-const createLocations = async (db) => {
-  const point = {
+const createPoints = (db) =>
+  createTable(db, "points", ["driverId", "id"], {
     driverId: "text",
     id: "text",
     jobId: "text?",
@@ -149,10 +149,7 @@ const createLocations = async (db) => {
     heading: "real?",
     accuracyM: "real",
     recordedAt: "time",
-  };
-  await createTable(db, "points", ["driverId", "id"], point);
-  await createTable(db, "positions", ["driverId"], point);
-};
+  });
 
 const createIndexes = async (db) => {
   const index = (name, table, columns) => db.schema.createIndex(name).on(table).columns(columns);
@@ -196,7 +193,7 @@ export const up = async (db) => {
   await createAccess(db);
   await createJobs(db);
   await createJobPapers(db);
-  await createLocations(db);
+  await createPoints(db);
   await createIndexes(db);
   if (isPostgres(db)) await createAttachments(db);
 };

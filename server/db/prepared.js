@@ -1,0 +1,35 @@
+const MOST_ROWS = 50;
+
+class Slot {
+  constructor(index, field) {
+    Object.assign(this, { index, field });
+  }
+}
+
+const slotsFor = (row, index) =>
+  Object.fromEntries(Object.keys(row).map((field) => [field, new Slot(index, field)]));
+
+/**
+ * For the queries behind every request and every point, where building one costs more than running
+ * it. `build(db, rows)` gets stand-ins for the values, once for each number of rows, and so must not
+ * look at them. Returns `run(db, rows)`, which takes rows 50 at a time and resolves to all results.
+ */
+export const prepared = (build) => {
+  const queries = new Map();
+  const runOnce = async (db, rows) => {
+    const key = `${db.getExecutor().adapter.constructor.name} ${rows.length}`;
+    if (!queries.has(key)) queries.set(key, build(db, rows.map(slotsFor)).compile());
+    const query = queries.get(key);
+    const parameters = query.parameters.map((value) =>
+      value instanceof Slot ? rows[value.index][value.field] : value,
+    );
+    return (await db.executeQuery({ ...query, parameters })).rows;
+  };
+  return async (db, rows) => {
+    const results = [];
+    for (let from = 0; from < rows.length; from += MOST_ROWS) {
+      results.push(...(await runOnce(db, rows.slice(from, from + MOST_ROWS))));
+    }
+    return results;
+  };
+};
