@@ -92,3 +92,15 @@ for (const minutes of [10, -10]) {
     expect(Date.parse(events[1].at)).toBeGreaterThan(tappedAt - 1000);
   });
 }
+
+test("an offer that arrives while the driver is on another screen is announced", async ({
+  phone,
+  dispatch,
+}) => {
+  const driver = await phone.startShift(dispatch);
+  await phone.tap("History");
+  const job = await dispatch.offer(driver);
+  await expect(phone.text(`New offer ${job.reference}`)).toBeVisible();
+  await phone.tap("Back");
+  await expect(phone.button(`Offer ${job.reference}`)).toBeVisible();
+});

@@ -46,6 +46,7 @@ test("the native projects ask for background location, and for nothing that the 
     "ACCESS_BACKGROUND_LOCATION",
     "FOREGROUND_SERVICE",
     "FOREGROUND_SERVICE_LOCATION",
+    "VIBRATE",
   ]) {
     assert.ok(asked.includes(name), name);
   }

@@ -4,7 +4,12 @@ import { TYPE, useColors } from "../../theme.js";
 /** All text. `type` names a style of the theme, and `color` one of its colours. */
 const Label = ({ type = "body", color = "text", center, style, ...props }) => {
   const colors = useColors();
-  const own = { color: colors[color], flexShrink: 1, textAlign: center ? "center" : undefined };
+  const own = {
+    color: colors[color],
+    flexShrink: 1,
+    maxWidth: "100%",
+    textAlign: center ? "center" : undefined,
+  };
   return <Text style={[TYPE[type], own, style]} {...props} />;
 };
 

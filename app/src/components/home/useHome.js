@@ -9,6 +9,7 @@ import { selectEstimateText } from "../common/estimateText.js";
 import { showToast } from "../common/messages.js";
 import { useBanners } from "../common/useBanners.js";
 import { useNow } from "../common/useNow.js";
+import { useOfferCue } from "./useOfferCue.js";
 
 export const useHome = () => {
   const navigation = useNavigation();
@@ -21,6 +22,7 @@ export const useHome = () => {
   const estimate = useSelector((state) => job && selectEstimateText(state, job, now), shallowEqual);
   const banners = useBanners(now, { withTracking: true });
   const [isLeaving, setIsLeaving] = useState(false);
+  useOfferCue(offers);
 
   // However a job became ours (an accept, a launch, a lost answer), the driver lands on it.
   const jobId = job?.id;
