@@ -83,7 +83,8 @@ program
     const { startServer } = await import("./server.js");
     // Only the nearest hop: anything before it in X-Forwarded-For was written by the caller.
     const hops = trustProxy ? (_address, hop) => hop === 0 : false;
-    const logger = { level: logLevel };
+    // The logger's own stream would hang the server once its file's disk was full.
+    const logger = { level: logLevel, stream: process.stdout.on("error", () => {}) };
     stopOnSignal(await startServer({ ...options, dataDir: data, trustProxy: hops, logger }));
   });
 

@@ -104,3 +104,10 @@ test("a cancel request or system comment waits on the job until dispatch answers
     assert.equal(await waiting(), null);
   }
 });
+
+test("a socket message over 64 KB closes the socket and stores nothing", async () => {
+  const { driver, job, phone, path } = await onJob();
+  phone.socket.emit("comment", { id: "c1", jobId: job.id, body: "Here".padEnd(65 * 1024) });
+  await phone.next("disconnect");
+  assert.deepEqual(await driver.get(path), []);
+});

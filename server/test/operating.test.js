@@ -1,12 +1,14 @@
 import assert from "node:assert/strict";
+import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { openSync } from "node:fs";
 import { test } from "node:test";
 import { sql } from "kysely";
 import { expectOutcome } from "./checks.js";
 import { AS_PDF, PDF, announceBody, clientFor, dispatchFor } from "./client.js";
-import { addCompanyTo, serve } from "./command.js";
+import { CLI, addCompanyTo, freePort, serve } from "./command.js";
 import { startTestServer } from "./harness.js";
-import { listen, openSocket } from "./socket.js";
+import { eventually, listen, openSocket } from "./socket.js";
 import { scratchStore } from "./stores.js";
 
 const serveOneJob = async (t, env) => {
@@ -63,6 +65,19 @@ test("the log is JSON, and at its fullest holds no password, token, key or link"
   for (const secret of [...secrets, link.token, "a wrong one"]) {
     assert.ok(!(stdout + stderr).includes(secret), secret);
   }
+});
+
+test("a log that cannot be written does not stop the server", async (t) => {
+  const [store, port] = [await scratchStore(), await freePort()];
+  const child = spawn(process.execPath, [CLI, "serve", "--port", port, ...store.args], {
+    env: {},
+    stdio: ["ignore", openSync(CLI, "r"), "inherit"],
+  });
+  t.after(() => child.kill("SIGKILL") && once(child, "exit").then(store.remove));
+  const send = (path) => clientFor(`http://127.0.0.1:${port}`).send("GET", path);
+  await eventually(() => send("/health").catch(() => null));
+  await expectOutcome(send("/me"), "401 unauthorized");
+  await expectOutcome(send("/health"), "200");
 });
 
 test("a full disk is named, saves nothing by halves, and is over when there is room", async (t) => {

@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { inHashingTurn } from "../auth/passwords.js";
 import { MINUTE_MS } from "../http/times.js";
 import { expectFields, expectOutcome, sharedServer, tally, times } from "./checks.js";
 import { PASSWORD, signIn } from "./client.js";
+import { eventually } from "./socket.js";
 
 const server = await sharedServer();
 const { dispatch, anyone, url } = server;
@@ -82,4 +84,13 @@ test("signing in forgets earlier failures, and never counts as one", async () =>
   await expectOutcome(logIn(username, PASSWORD), "200");
   assert.deepEqual(await tally(times(12, () => logIn(username, PASSWORD))), { 200: 12 });
   assert.deepEqual(await guess(username, 9), { "401 invalid_credentials": 9 });
+});
+
+test("past 500 waiting sign-ins, one more is refused at once and costs no attempt", async () => {
+  const { username } = await dispatch.addDriver();
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  for (let n = 0; n < 502; n++) inHashingTurn(() => held);
+  assert.deepEqual(await guess(username, 11).finally(release), { "503 busy": 11 });
+  await eventually(async () => (await logIn(username, PASSWORD)).status === 200);
 });
