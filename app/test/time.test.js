@@ -130,7 +130,7 @@ test("a clock that was reset never reads earlier than the last sync", async () =
 
 test("a slow, lopsided round trip does not move the clock", async () => {
   const { phone } = await world.signedIn();
-  for (const fate of [slow(8000, 20), slow(20, 8000), slow(1800, 20)]) {
+  for (const fate of [slow(8000, 20), slow(20, 8000), slow(1800, 20), slow(0, 1457)]) {
     phone.link.weather = fate;
     await phone.finish(phone.sync().loadTrucks());
     assert.equal(phone.app.now(), world.now());

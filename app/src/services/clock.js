@@ -34,7 +34,8 @@ export const createClock = ({ now, uptime }) => {
 
   const measure = (measuredMs, tripMs) => {
     const errorMs = measuredMs - offset();
-    if (Math.abs(errorMs) > Math.max(JITTER_MS, tripMs / 2)) {
+    // A lopsided trip alone can explain half its length.
+    if (Math.abs(errorMs) > tripMs / 2 + JITTER_MS) {
       offsetMs = measuredMs;
       // The error dates from the last jump that was large enough to cause it. The rest were sleep.
       const cause = doubts.findLastIndex(({ jumpMs }) => jumpMs > Math.abs(errorMs) - JUMP_MS);

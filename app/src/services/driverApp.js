@@ -72,8 +72,10 @@ export const createDriverApp = (phone) => {
 
     /** One run of the location task. The runtime may be destroyed as soon as it resolves. */
     runInBackground: async (fixes) => {
-      await open();
+      await sessions.open();
+      // The fixes go in first, so that an estimate that has fallen due starts from the newest.
       await onFixes(fixes);
+      await tracking.readAccess();
       if (!store.getState().device.isInFront) await tracking.apply();
       await within(phone, BACKGROUND_BUDGET_MS, sync()?.settle());
     },

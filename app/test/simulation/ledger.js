@@ -6,6 +6,7 @@ const rankOf = (status) => STATUSES.indexOf(status);
 /** What the driver did and saw, kept apart from the app: the truth that a shift is checked against. */
 export const createLedger = (phone) => {
   const furthest = new Map();
+  const held = new Set();
 
   // What the phone heard while its storage was failing may be forgotten when it is killed. A step
   // that the driver confirmed may not.
@@ -25,7 +26,10 @@ export const createLedger = (phone) => {
       }
       furthest.delete(jobId);
     }
-    for (const [jobId, status] of shown) furthest.set(jobId, status);
+    for (const [jobId, status] of shown) {
+      furthest.set(jobId, status);
+      if (status !== "offered") held.add(jobId);
+    }
     for (const { id, text } of selectNotices(state)) ledger.notices.set(id, text);
     const newest = selectPoints(state).at(-1);
     const point = ledger.points.find(({ lat }) => lat === newest?.lat);
@@ -60,9 +64,12 @@ export const createLedger = (phone) => {
     },
 
     agreesWith: (jobs) =>
-      jobs.every(
-        (job) => !job.assignedDriverId || selectJob(phone.state(), job.id)?.status === job.status,
-      ),
+      jobs.every(({ id, status, assignedDriverId }) => {
+        const shown = selectJob(phone.state(), id)?.status ?? "offered";
+        // An accept whose answer was lost, and then a cancellation: the driver never had the job.
+        const wasNeverShown = status === "cancelled" && shown === "offered" && !held.has(id);
+        return !assignedDriverId || shown === status || wasNeverShown;
+      }),
   };
   return ledger;
 };
