@@ -1,3 +1,4 @@
+import { prepared } from "../db/prepared.js";
 import { Refusal } from "../http/refusal.js";
 import { MINUTE_MS } from "../http/times.js";
 import { hashSecret } from "./secrets.js";
@@ -10,6 +11,15 @@ const tooMany = (endsAt, now) =>
     "Retry-After": Math.ceil((endsAt - now) / 1000),
   });
 
+const findSpent = prepared((db, [{ key, now }]) =>
+  db
+    .selectFrom("loginAttempts")
+    .select("endsAt")
+    .where("key", "=", key)
+    .where("count", ">=", MOST_FAILURES)
+    .where("endsAt", ">", now),
+);
+
 /** The guesses for one username from one address. */
 export const attemptsFor = (db, usernameKey, address) => {
   // Hashed, because people type their password into the username field.
@@ -19,10 +29,7 @@ export const attemptsFor = (db, usernameKey, address) => {
   return {
     /** A cheap look, so that a throttled guesser never joins the hashing queue. */
     refuseIfSpent: async (now) => {
-      const spent = await mine(db.selectFrom("loginAttempts").select("endsAt"))
-        .where("count", ">=", MOST_FAILURES)
-        .where("endsAt", ">", now)
-        .executeTakeFirst();
+      const [spent] = await findSpent(db, [{ key, now }]);
       if (spent) throw tooMany(spent.endsAt, now);
     },
 

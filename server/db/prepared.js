@@ -1,4 +1,4 @@
-const MOST_ROWS = 50;
+export const ROWS_A_STATEMENT = 50;
 
 class Slot {
   constructor(index, field) {
@@ -27,8 +27,8 @@ export const prepared = (build) => {
   };
   return async (db, rows) => {
     const results = [];
-    for (let from = 0; from < rows.length; from += MOST_ROWS) {
-      results.push(...(await runOnce(db, rows.slice(from, from + MOST_ROWS))));
+    for (let from = 0; from < rows.length; from += ROWS_A_STATEMENT) {
+      results.push(...(await runOnce(db, rows.slice(from, from + ROWS_A_STATEMENT))));
     }
     return results;
   };

@@ -1,5 +1,6 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
 import { LRUCache } from "lru-cache";
@@ -20,10 +21,20 @@ class WholeMigrationsAdapter extends SqliteAdapter {
   }
 }
 
-const connect = (dataDir) => {
+// Of two processes that open a new file together, SQLite refuses one without making it wait.
+const turnOnWal = async (database, triesLeft = 5) => {
+  try {
+    database.pragma("journal_mode = WAL");
+  } catch (error) {
+    if (error.code !== "SQLITE_BUSY" || triesLeft === 0) throw error;
+    await sleep(20).then(() => turnOnWal(database, triesLeft - 1));
+  }
+};
+
+const connect = async (dataDir) => {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new Database(sqliteFile(dataDir), { timeout: 5000 });
-  database.pragma("journal_mode = WAL");
+  await turnOnWal(database);
   // In WAL mode the default does not sync, and an acknowledged step must survive a power cut.
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
@@ -39,7 +50,7 @@ const connect = (dataDir) => {
 };
 
 export const sqliteEngine = (dataDir) => {
-  const config = { database: async () => connect(dataDir) };
+  const config = { database: () => connect(dataDir) };
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new WriteFirstDriver(config);
   dialect.createAdapter = () => new WholeMigrationsAdapter();

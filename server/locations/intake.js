@@ -1,10 +1,11 @@
-import { prepared } from "../db/prepared.js";
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { ROWS_A_STATEMENT, prepared } from "../db/prepared.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { screenPoints } from "./screening.js";
 import { latestPoints, presentPoint } from "./tracks.js";
 
 // A commit holds up everything else, offers included, so it is kept short.
-const MOST_POINTS_A_COMMIT = 1000;
+const MOST_UPLOADS_A_COMMIT = 25;
 
 const keyOf = (point) => `${point.driverId} ${point.id}`;
 const compare = (a, b) => (a > b) - (a < b);
@@ -62,7 +63,9 @@ export const createIntake = ({ db, io, now }) => {
   let isDraining = false;
 
   const commit = async (uploads) => {
-    const { answers, moved } = await db.transaction().execute((tx) => storeTogether(tx, uploads));
+    const store = (tx) => storeTogether(tx, uploads);
+    const isOneInsert = uploads.flatMap(({ rows }) => rows).length <= ROWS_A_STATEMENT;
+    const { answers, moved } = await (isOneInsert ? store(db) : db.transaction().execute(store));
     uploads.forEach((upload, index) => upload.resolve(answers[index]));
     for (const { companyId, ...point } of moved) {
       const news = { driverId: point.driverId, position: presentPoint(point) };
@@ -71,18 +74,23 @@ export const createIntake = ({ db, io, now }) => {
   };
 
   const drain = async () => {
-    let points = 0;
-    const cut = waiting.findIndex(({ rows }) => (points += rows.length) > MOST_POINTS_A_COMMIT);
-    const uploads = waiting.splice(0, cut < 0 ? waiting.length : cut);
-    await commit(uploads).catch((error) => uploads.forEach((upload) => upload.reject(error)));
-    isDraining = waiting.length > 0;
-    if (isDraining) setImmediate(drain);
+    isDraining = true;
+    while (waiting.length > 0) {
+      // Each turn of the event loop that brings another upload saves a sync.
+      let gathered;
+      do {
+        gathered = waiting.length;
+        await nextTurn();
+      } while (waiting.length > gathered && waiting.length < MOST_UPLOADS_A_COMMIT);
+      const uploads = waiting.splice(0, MOST_UPLOADS_A_COMMIT);
+      await commit(uploads).catch((error) => uploads.forEach((upload) => upload.reject(error)));
+    }
+    isDraining = false;
   };
 
   return ({ driverId }, points) =>
     new Promise((resolve, reject) => {
       waiting.push({ resolve, reject, ...screenPoints(points, driverId, now()) });
-      if (!isDraining) setImmediate(drain);
-      isDraining = true;
+      if (!isDraining) drain();
     });
 };
