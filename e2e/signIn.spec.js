@@ -150,6 +150,16 @@ test("a second tab takes over, so two never write one outbox", async ({
   await expect(second.getByText("The app is open in another tab.")).toBeVisible();
 });
 
+test("over plain HTTP the app says which address it needs", async ({ phone, page, baseURL }) => {
+  const plain = "http://towing.test";
+  await page.route(`${plain}/**`, async (route) => {
+    const response = await route.fetch({ url: route.request().url().replace(plain, baseURL) });
+    await route.fulfill({ response });
+  });
+  await page.goto(`${plain}/app/`);
+  await expect(phone.text("Open the app at its https:// address.")).toBeVisible();
+});
+
 const shortLived = test.extend({
   serverOptions: [{ prepare: importTown, accessSeconds: 2 }, { scope: "worker" }],
 });

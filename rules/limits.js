@@ -9,5 +9,3 @@ export const LIMITS = {
   offerSeconds: 90,
   historyDays: 30,
 };
-
-export const TRUCK_TYPES = ["flatbed", "wheel_lift", "heavy"];

@@ -1,3 +1,4 @@
+import { formatCountdown } from "@tow/rules";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 
@@ -10,9 +11,8 @@ export const recentTime = (time, now) =>
 export const countdownOf = (job, now) => {
   const expiresAt = Date.parse(job.offerExpiresAt);
   const leftMs = Math.max(0, expiresAt - now);
-  const seconds = Math.round(leftMs / 1000);
   return {
-    text: `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`,
+    text: formatCountdown(leftMs),
     share: Math.min(1, leftMs / Math.max(1, expiresAt - Date.parse(job.updatedAt))),
     isOver: leftMs === 0,
   };

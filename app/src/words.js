@@ -1,4 +1,4 @@
-import { STATUS_NAMES } from "@tow/rules";
+import { STATUS_NAMES, TRUCK_TYPE_NAMES } from "@tow/rules";
 
 const count = (number, thing) =>
   `${number.toLocaleString("en")} ${thing}${number === 1 ? "" : "s"}`;
@@ -30,7 +30,7 @@ export const WORDS = {
   noAnswer: NO_ANSWER,
   notSaved: NOT_SAVED,
   status: STATUS_NAMES,
-  truckTypes: { flatbed: "Flatbed", wheel_lift: "Wheel-lift", heavy: "Heavy" },
+  truckTypes: TRUCK_TYPE_NAMES,
   unit: ({ unitNumber }) => `Unit ${unitNumber}`,
   pickup: "Pickup",
   dropoff: "Drop-off",
@@ -47,6 +47,7 @@ export const WORDS = {
       hint: "Nothing was erased. If trying again does not help, update the app.",
       action: "Try again",
     },
+    insecure: { text: "Open the app at its https:// address." },
     elsewhere: { text: "The app is open in another tab.", action: "Use it here" },
   },
 

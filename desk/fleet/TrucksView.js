@@ -1,11 +1,10 @@
-import { TRUCK_TYPES } from "@tow/rules";
+import { TRUCK_TYPES, TRUCK_TYPE_NAMES } from "@tow/rules";
 import DialogButton from "../parts/DialogButton.js";
 import Field from "../parts/Field.js";
 import FormDialog from "../parts/FormDialog.js";
 import Section from "../parts/Section.js";
 import { useChange } from "../store/api.js";
 import { formatTime } from "../time.js";
-import { TRUCK_TYPE_NAMES } from "./words.js";
 
 /** Edits `truck`, or adds one. */
 const TruckDialog = ({ truck, onClose }) => {

@@ -1,6 +1,5 @@
+import { TRUCK_TYPE_NAMES } from "@tow/rules";
 import { formatAge } from "../time.js";
-
-export const TRUCK_TYPE_NAMES = { flatbed: "Flatbed", wheel_lift: "Wheel-lift", heavy: "Heavy" };
 
 export const describeTruck = (truck) => `${truck.unitNumber}, ${TRUCK_TYPE_NAMES[truck.type]}`;
 

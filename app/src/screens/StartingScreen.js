@@ -12,7 +12,7 @@ const StartingScreen = () => {
       <Placeholder
         text={halt?.text}
         hint={halt?.hint}
-        action={halt && { label: halt.action, onPress: actions.open }}
+        action={halt?.action && { label: halt.action, onPress: actions.open }}
       />
     </Page>
   );

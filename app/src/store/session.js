@@ -2,7 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 
 export const session = createSlice({
   name: "session",
-  /** `phase` is loading, unreadable, elsewhere (another browser tab), signedOut or signedIn. */
+  /** `phase` is loading, signedOut, signedIn, or why the app has halted: see `WORDS.halted`. */
   initialState: { phase: "loading", driver: null, reason: null, handover: null },
   reducers: {
     halted: (_state, { payload: phase }) => ({ phase, driver: null, reason: null, handover: null }),

@@ -2,6 +2,8 @@ import { Linking, Platform } from "react-native";
 
 export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 
+export const isSecure = true;
+
 /** A phone runs one copy of the app, so its storage is always ours. */
 export const claimStorage = async () => {};
 

@@ -3,6 +3,9 @@ import { WORDS } from "../../words.js";
 
 export const serverUrl = window.location.origin;
 
+/** Over plain HTTP a browser gives a page no location, locks or offline cache. */
+export const isSecure = window.isSecureContext;
+
 // The worker keeps the app's own files, so that it reopens with no network.
 navigator.serviceWorker?.register("/app/sw.js").catch(() => {});
 

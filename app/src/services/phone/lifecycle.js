@@ -1,6 +1,7 @@
 import * as Network from "expo-network";
 import { AppState } from "react-native";
-import { claimStorage } from "./host";
+import { halted } from "../../store/session.js";
+import { claimStorage, isSecure } from "./host";
 import { driverApp } from "./index.js";
 
 const TICK_MS = 500;
@@ -13,6 +14,10 @@ export const openApp = async () => {
 
 /** Feeds the app the phone's events while screens are mounted. Returns what stops it. */
 export const followPhone = () => {
+  if (!isSecure) {
+    driverApp.store.dispatch(halted("insecure"));
+    return undefined;
+  }
   const opened = openApp();
   // Only a definite "no" counts: the system's own reachability check is often wrong.
   const onNetwork = ({ isConnected }) => driverApp.radioChanged(isConnected !== false);
