@@ -6,7 +6,12 @@ import { ROOT, run } from "./run.js";
 const STAMP = `${ROOT}node_modules/.installed`;
 const wanted = `${process.versions.modules} ${hash("sha256", readFileSync(`${ROOT}package-lock.json`))}`;
 
-if (!existsSync(STAMP) || readFileSync(STAMP, "utf8") !== wanted) {
+// The user's own `npm ci` or `npm install` comes here last, through the prepare script.
+const isJustInstalled =
+  ["ci", "install"].includes(process.env.npm_command) && existsSync(`${ROOT}node_modules/esbuild`);
+
+if (isJustInstalled) writeFileSync(STAMP, wanted);
+else if (!existsSync(STAMP) || readFileSync(STAMP, "utf8") !== wanted) {
   console.error("Installing dependencies. The first time takes a few minutes.");
   // Under `npm install -g` from git, these settings would send this install to the global folder.
   const env = { ...process.env };
