@@ -32,7 +32,7 @@ const exportApp = (version) => {
   const folder = `${DIST}/app.new`;
   run(process.execPath, ["scripts/expo.js", "export", "-p", "web", "--output-dir", folder], {
     env,
-    stdio: ["ignore", 2, 2],
+    stdio: "pipe",
   });
   const files = filesIn(folder)
     .map((file) => path.relative(folder, file).replaceAll(path.sep, "/"))
@@ -48,7 +48,7 @@ const exportApp = (version) => {
 
 const version = fingerprint();
 if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, "utf8") !== version) {
-  console.error("Building the app and the desk for browsers.");
+  console.error("Building the app and the desk for browsers. The first time takes a minute.");
   await (await import("../desk/build.js")).default();
   exportApp(version);
   fs.copyFileSync(`${ROOT}app/generated/viewer-hashes.json`, `${DIST}/viewer-hashes.json`);
