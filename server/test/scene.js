@@ -3,8 +3,8 @@ import { AS_PDF, PDF, TRIP, clientFor, pointAt } from "./client.js";
 /** Every call in the served OpenAPI document, as `{method, path, line, access, operation}`. */
 export const documentedCalls = async (url) => {
   const { paths } = await clientFor(url).get("/docs/json");
-  return Object.entries(paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([verb, operation]) => ({
+  return Object.entries(paths).flatMap(([path, byVerb]) =>
+    Object.entries(byVerb).map(([verb, operation]) => ({
       method: verb.toUpperCase(),
       path,
       line: `${verb.toUpperCase()} ${path}`,
