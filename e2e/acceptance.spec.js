@@ -1,7 +1,7 @@
 import { distanceM } from "../rules/index.js";
 import { textPdf } from "./documents.js";
 import { expect, expectAtDispatch, test } from "./phone.js";
-import { YARD } from "./town.js";
+import { PICKUP, YARD } from "./town.js";
 
 const statusesOf = (job) => job.events.map((event) => event.toStatus);
 
@@ -119,8 +119,8 @@ for (const [name, block] of Object.entries(BLOCKS)) {
     await phone.advance("En route");
     await expect(phone.text(/^\d+ min$/)).toBeVisible();
     await block(phone);
-    // 1.5 km from the pickup in a straight line, which takes 135 s at 40 km/h.
-    await phone.moveTo({ lat: YARD.lat, lng: (await fetchJob()).pickupLng });
+    // 1,334 m south of the pickup, which takes 120 s at 40 km/h.
+    await phone.moveTo({ lat: PICKUP.lat - 0.012, lng: PICKUP.lng });
     await expect(phone.text("2 min approx.")).toBeVisible();
     if (name === "offline") {
       await phone.regainSignal();
