@@ -51,5 +51,11 @@ export const registerReference = async (app) => {
       },
     },
   });
-  registerPublic(app, (scope) => scope.register(swaggerUi, { routePrefix: "/docs" }));
+  registerPublic(app, (scope) =>
+    scope.register(swaggerUi, {
+      routePrefix: "/docs",
+      uiConfig: { layout: "BaseLayout" },
+      theme: { title: "Towing API" },
+    }),
+  );
 };
