@@ -8,7 +8,7 @@ const [[pickup], [dropoff]] = [breakdowns, garages];
 export const YARD = yard;
 export const PICKUP = pickup;
 
-export const TOWN_TRIP = {
+const TOWN_TRIP = {
   pickupLat: pickup.lat,
   pickupLng: pickup.lng,
   pickupAddress: `${pickup.name}, ${pickup.address}`,

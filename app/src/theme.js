@@ -35,7 +35,6 @@ const ALWAYS = {
   chip: "#CCCCCC",
   onChip: "#000000",
   white: "#FFFFFF",
-  black: "#000000",
   scrim: "rgba(0, 0, 0, 0.65)",
   shadow: "0 2px 10px rgba(0, 0, 0, 0.3)",
 };

@@ -12,7 +12,7 @@ const BREAK_MS = 5 * MINUTE_MS;
 const LATE_TAP_MS = 2 * MINUTE_MS;
 
 /** The seconds that a track spent standing: breaks on the way, and waiting at its end. */
-export const secondsStood = (track) => {
+const secondsStood = (track) => {
   let stoodMs = 0;
   for (let first = 0, last = 0; first < track.length; first = ++last) {
     while (last + 1 < track.length && distanceM(track[first], track[last + 1]) <= STANDING_M)
