@@ -15,7 +15,7 @@ const viewerHashes = () => {
 export const securityHeaders = () => ({
   "Content-Security-Policy": [
     "default-src 'self'",
-    ["script-src 'self' 'wasm-unsafe-eval' blob:", ...viewerHashes()].join(" "),
+    ["script-src 'self' 'wasm-unsafe-eval'", ...viewerHashes()].join(" "),
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' data: blob:",
     "font-src 'self' data:",
