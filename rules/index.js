@@ -6,3 +6,4 @@ export * from "./messages.js";
 export * from "./offers.js";
 export * from "./status.js";
 export * from "./trucks.js";
+export * from "./waybills.js";

@@ -1,4 +1,4 @@
-import { LIMITS } from "@tow/rules";
+import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
 import Field from "../parts/Field.js";
 import Form from "../parts/Form.js";
 import Loaded from "../parts/Loaded.js";
@@ -6,7 +6,6 @@ import Section from "../parts/Section.js";
 import { api, useChange } from "../store/api.js";
 import { formatTime } from "../time.js";
 
-const EXTENSIONS = { "application/pdf": "pdf", "image/png": "png", "image/jpeg": "jpg" };
 const ACCEPTED = `PDF, PNG or JPEG, up to ${LIMITS.waybillBytes / 1024 ** 2} MB.`;
 const KEEP_DOWNLOAD_MS = 60_000;
 
@@ -19,7 +18,10 @@ const save = (file, name) => {
 const Version = ({ job, waybill: { id, version, issuedAt, mimeType }, isNewest, now }) => {
   const fetchWaybill = useChange("fetchWaybill");
   const download = async () =>
-    save(await fetchWaybill({ id }), `${job.reference} waybill ${version}.${EXTENSIONS[mimeType]}`);
+    save(
+      await fetchWaybill({ id }),
+      `${job.reference} waybill ${version}.${WAYBILL_EXTENSIONS[mimeType]}`,
+    );
   return (
     <li>
       <Form className="line" submitLabel="Download" look="quiet" onSubmit={download}>
@@ -39,7 +41,7 @@ const Waybills = ({ job, now }) => {
   const addWaybill = useChange("addWaybill");
 
   const upload = async ({ file }, { idempotencyKey, form }) => {
-    if (!(file.type in EXTENSIONS) || file.size === 0 || file.size > LIMITS.waybillBytes) {
+    if (!(file.type in WAYBILL_EXTENSIONS) || file.size === 0 || file.size > LIMITS.waybillBytes) {
       throw new Error(`That file cannot be a waybill. Choose a ${ACCEPTED}`);
     }
     await addWaybill({ id: job.id, body: file, idempotencyKey });
@@ -61,7 +63,7 @@ const Waybills = ({ job, now }) => {
           label="Waybill file"
           name="file"
           type="file"
-          accept={Object.keys(EXTENSIONS).join()}
+          accept={Object.keys(WAYBILL_EXTENSIONS).join()}
           hint={ACCEPTED}
         />
       </Form>

@@ -1,12 +1,11 @@
 import { fileTypeFromBuffer } from "file-type";
-import { LIMITS } from "../../rules/index.js";
+import { LIMITS, WAYBILL_EXTENSIONS } from "../../rules/index.js";
 import { Refusal } from "../http/refusal.js";
 import { routesFor } from "../http/route.js";
 import { integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
 import { issueWaybill, listWaybills, readWaybill } from "./waybills.js";
 
-const EXTENSIONS = { "application/pdf": "pdf", "image/png": "png", "image/jpeg": "jpg" };
-const MIME_TYPES = Object.keys(EXTENSIONS);
+const MIME_TYPES = Object.keys(WAYBILL_EXTENSIONS);
 const FILE = { type: "string", format: "binary" };
 
 const Waybill = record({
@@ -70,7 +69,7 @@ export default async (app, { once, reading }) => {
   const file = { summary: "A waybill's file", answer: FILE, schema: { produces: MIME_TYPES } };
   const sendFile = async ({ caller, params }, reply) => {
     const { version, mimeType, bytes } = await readWaybill(reading(caller), caller, params.id);
-    const name = `waybill-${version}.${EXTENSIONS[mimeType]}`;
+    const name = `waybill-${version}.${WAYBILL_EXTENSIONS[mimeType]}`;
     reply.type(mimeType).header("Content-Disposition", `attachment; filename="${name}"`);
     return bytes;
   };

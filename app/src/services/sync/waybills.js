@@ -1,12 +1,12 @@
+import { WAYBILL_EXTENSIONS } from "@tow/rules";
 import { downloadChanged } from "../../store/live.js";
 import { selectActiveJob, selectWaybills } from "../../store/selectors.js";
 import { waybillFiled } from "../../store/waybills.js";
 import { isDone } from "../verdicts.js";
 
 const DOWNLOAD_MS = 180_000;
-const EXTENSIONS = { "application/pdf": "pdf", "image/png": "png", "image/jpeg": "jpg" };
 
-const fileNameOf = ({ id, mimeType }) => `${id}.${EXTENSIONS[mimeType]}`;
+const fileNameOf = ({ id, mimeType }) => `${id}.${WAYBILL_EXTENSIONS[mimeType]}`;
 
 /** Keeps the newest waybill on the phone, for a roadside check with no signal. */
 export const createWaybills = (link) => {
