@@ -38,6 +38,9 @@ export const selectJob = (state, jobId) => selectJobs(state).find((job) => job.i
 
 export const selectActiveJob = (state) => selectJobs(state).findLast((job) => isActive(job.status));
 
+/** Only once our server has failed to answer: not having asked yet is not being offline. */
+export const selectIsOffline = ({ live }) => live.isReachable === false;
+
 export const selectOnDuty = ({ kept: { shift } }) => shift.dutyWanted ?? shift.onDuty;
 
 export const selectOffers = createSelector(

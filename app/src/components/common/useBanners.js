@@ -4,6 +4,7 @@ import { openSettings } from "../../services/phone/host";
 import { driverApp } from "../../services/phone/index.js";
 import {
   selectActiveJob,
+  selectIsOffline,
   selectNotices,
   selectOnDuty,
   selectTrackingFault,
@@ -15,7 +16,7 @@ import { WORDS } from "../../words.js";
 const CURED_BY_A_TAP = WORDS.location.cures;
 
 const useOfflineBanner = (now) => {
-  const isOffline = useSelector((state) => state.live.isReachable === false);
+  const isOffline = useSelector(selectIsOffline);
   const syncedAt = useSelector((state) => state.kept.clock.syncedAt);
   const { steps, comments, points } = useSelector(selectUnsent);
   if (!isOffline) return null;

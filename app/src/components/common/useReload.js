@@ -3,11 +3,12 @@ import { useCallback, useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
 import { isDone } from "../../services/verdicts.js";
+import { selectIsOffline } from "../../store/selectors.js";
 
 /** Calls a loader of sync's when the screen shows, when the link changes, and every `everyMs`. */
 export const useReload = (loader, everyMs) => {
   const [hasFailed, setHasFailed] = useState(false);
-  const isOffline = useSelector((state) => state.live.isReachable === false);
+  const isOffline = useSelector(selectIsOffline);
 
   const load = useCallback(async () => {
     const outcome = await driverApp.sync()?.[loader]();

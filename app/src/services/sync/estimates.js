@@ -3,6 +3,7 @@ import { estimateMade, estimateSent } from "../../store/estimates.js";
 import {
   selectActiveJob,
   selectEstimate,
+  selectIsOffline,
   selectJob,
   selectOffers,
   selectPosition,
@@ -49,7 +50,7 @@ export const createEstimates = (link) => {
     const computedAt = clock.now();
     const { lat, lng } = selectPosition(state(), computedAt);
     const [from, stop] = [{ lat, lng }, nextStop(job)];
-    const wasOffline = state().live.isReachable === false;
+    const wasOffline = selectIsOffline(state());
     const road = wasOffline ? NO_ANSWER : await askRoad(from, stop);
     const made = {
       stop,

@@ -1,7 +1,7 @@
 import { LIMITS, hasEnded, isActive } from "@tow/rules";
 import { jobsForgotten } from "../../store/jobs.js";
 import { historyFetched } from "../../store/latest.js";
-import { selectSteps, selectWaitingComments } from "../../store/selectors.js";
+import { selectIsOffline, selectSteps, selectWaitingComments } from "../../store/selectors.js";
 import { shiftFetched } from "../../store/shift.js";
 import { isDone, isFinal } from "../verdicts.js";
 import { fetchJob, learnComments, learnJob, learnWaybills } from "./news.js";
@@ -29,7 +29,7 @@ export const createRefetch = (link, isSocketOpen) => {
   };
 
   const pollMs = () => {
-    if (state().live.isReachable === false) return POLL_MS.silent;
+    if (selectIsOffline(state())) return POLL_MS.silent;
     // Behind other apps, a socket that looks open may have been dead for minutes.
     return state().device.isInFront && isSocketOpen() ? POLL_MS.withSocket : POLL_MS.withoutSocket;
   };
