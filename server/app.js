@@ -4,14 +4,14 @@ import { LIMITS } from "../rules/index.js";
 import { guardRoutes } from "./auth/guard.js";
 import authRoutes from "./auth/routes.js";
 import commentRoutes from "./comments/routes.js";
-import { createChange } from "./db/changes.js";
+import { createCompanyTx } from "./db/companyTx.js";
 import { openDatabase } from "./db/open.js";
 import fleetDispatchRoutes from "./fleet/dispatchRoutes.js";
 import fleetRoutes from "./fleet/routes.js";
 import { sweepExpired } from "./housekeeping.js";
 import { applyConventions, createStamp } from "./http/conventions.js";
 import { answerError } from "./http/errors.js";
-import { createOnce } from "./http/idempotency.js";
+import { createIdempotent } from "./http/idempotency.js";
 import { registerPages } from "./http/pages.js";
 import { registerReference } from "./http/reference.js";
 import { invalid } from "./http/refusal.js";
@@ -51,17 +51,17 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
   const { db, lock } = await openDatabase({ dataDir, databaseUrl, log });
   app.addHook("onClose", () => db.destroy());
   const io = createSocketServer(app.server);
-  const change = createChange({ db, lock, io, now });
+  const inCompanyTx = createCompanyTx({ db, lock, io, now });
   return {
     db,
     io,
     now,
     dataDir,
     accessSeconds,
-    change,
-    once: createOnce(change),
-    /** A unit for queries that only read, and so need no transaction. */
-    reading: ({ companyId }) => ({ tx: db, companyId, now: now() }),
+    inCompanyTx,
+    idempotent: createIdempotent(inCompanyTx),
+    /** The context for queries that only read, and so need no transaction. */
+    readCtx: ({ companyId }) => ({ tx: db, companyId, now: now() }),
     roads: await openRoads({ dataDir, log }),
     jobs: createStepListeners(log),
   };

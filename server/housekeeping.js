@@ -5,7 +5,7 @@ import { DAY_MS } from "./http/times.js";
 const FIRST_ANSWER_MS = 7 * DAY_MS;
 
 /** Removes what has run out. Every server process may run it at any time. */
-export const sweepExpired = async ({ db, change }, now) => {
+export const sweepExpired = async ({ db, inCompanyTx }, now) => {
   await db.deleteFrom("accessTokens").where("expiresAt", "<=", now).execute();
   await db.deleteFrom("loginAttempts").where("endsAt", "<=", now).execute();
   await db
@@ -16,6 +16,6 @@ export const sweepExpired = async ({ db, change }, now) => {
     .where("usedAt", "<=", now - SESSION_IDLE_MS)
     .execute();
   for (const { id, companyId } of idle) {
-    await change(companyId, (unit) => endSessions(unit, { id }));
+    await inCompanyTx(companyId, (ctx) => endSessions(ctx, { id }));
   }
 };

@@ -9,7 +9,7 @@ import { attemptsFor } from "./throttle.js";
 const wrongCredentials = () =>
   new Refusal(401, "invalid_credentials", "Invalid username or password");
 
-export const logIn = async ({ db, change, now, accessSeconds }, credentials, address) => {
+export const logIn = async ({ db, inCompanyTx, now, accessSeconds }, credentials, address) => {
   const usernameKey = nameKey(credentials.username);
   const attempts = attemptsFor(db, usernameKey, address);
   await attempts.refuseIfSpent(now());
@@ -28,12 +28,12 @@ export const logIn = async ({ db, change, now, accessSeconds }, credentials, add
     return driver;
   });
 
-  return change(verified.companyId, async (unit) => {
+  return inCompanyTx(verified.companyId, async (ctx) => {
     // Dispatch may have changed the account while the password was being checked.
-    const driver = await findDriver(unit, verified.id);
+    const driver = await findDriver(ctx, verified.id);
     if (driver.passwordHash !== verified.passwordHash) throw wrongCredentials();
     if (!driver.active) throw accountDisabled();
-    const session = await openSession(unit, driver.id, accessSeconds);
+    const session = await openSession(ctx, driver.id, accessSeconds);
     return { ...session, driver: presentDriver(driver) };
   });
 };

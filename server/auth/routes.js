@@ -9,7 +9,7 @@ const tokens = { accessToken: string, refreshToken: string, dataToken: string, e
 const RefreshToken = record({ refreshToken: text(200) });
 
 export default async (app, services) => {
-  const { db, change, now, accessSeconds } = services;
+  const { db, inCompanyTx, now, accessSeconds } = services;
   const route = routesFor(app, "public", "Sessions");
 
   route(
@@ -32,7 +32,7 @@ export default async (app, services) => {
     },
     async ({ body: { refreshToken } }) => {
       const { companyId } = await driverByRefreshToken(db, refreshToken, now());
-      return change(companyId, (unit) => refreshSession(unit, refreshToken, accessSeconds));
+      return inCompanyTx(companyId, (ctx) => refreshSession(ctx, refreshToken, accessSeconds));
     },
   );
 

@@ -18,34 +18,34 @@ const issueTokens = async ({ tx, now }, sessionId, refreshToken, accessSeconds) 
   return { accessToken, refreshToken, dataToken, expiresAt: toIso(expiresAt) };
 };
 
-export const openSession = async (unit, driverId, accessSeconds) => {
+export const openSession = async (ctx, driverId, accessSeconds) => {
   const id = randomUUID();
   const refreshToken = newSecret();
-  await unit.tx
+  await ctx.tx
     .insertInto("sessions")
     .values({
       id,
       driverId,
       refreshHash: hashSecret(refreshToken),
       dataHash: hashSecret(dataTokenOf(refreshToken)),
-      usedAt: unit.now,
+      usedAt: ctx.now,
       onDuty: 0,
     })
     .execute();
-  return issueTokens(unit, id, refreshToken, accessSeconds);
+  return issueTokens(ctx, id, refreshToken, accessSeconds);
 };
 
 /** The refresh token never rotates, so an answer that is lost on the way costs nothing. */
-export const refreshSession = async (unit, refreshToken, accessSeconds) => {
-  const { tx, now } = unit;
+export const refreshSession = async (ctx, refreshToken, accessSeconds) => {
+  const { tx, now } = ctx;
   const { sessionId } = await driverByRefreshToken(tx, refreshToken, now);
   await tx.updateTable("sessions").set({ usedAt: now }).where("id", "=", sessionId).execute();
-  return issueTokens(unit, sessionId, refreshToken, accessSeconds);
+  return issueTokens(ctx, sessionId, refreshToken, accessSeconds);
 };
 
 /** Ends the sessions that match `scope`, with their tokens, their sockets and their duty. */
-export const endSessions = async (unit, scope) => {
-  const { tx } = unit;
+export const endSessions = async (ctx, scope) => {
+  const { tx } = ctx;
   const matching = (query) => query.where((eb) => eb.and(scope));
   await tx
     .deleteFrom("accessTokens")
@@ -53,8 +53,8 @@ export const endSessions = async (unit, scope) => {
     .execute();
   const ended = await matching(tx.deleteFrom("sessions")).returningAll().execute();
   for (const session of ended) {
-    unit.afterCommit((io) => io.in(sessionRoom(session.id)).disconnectSockets(true));
-    if (session.onDuty) await announceDriver(unit, session.driverId);
+    ctx.afterCommit((io) => io.in(sessionRoom(session.id)).disconnectSockets(true));
+    if (session.onDuty) await announceDriver(ctx, session.driverId);
   }
 };
 
@@ -64,9 +64,9 @@ export const sessionsWithCompany = (db) =>
     .innerJoin("drivers", "drivers.id", "sessions.driverId")
     .select(["sessions.id", "companyId"]);
 
-export const logOut = async ({ db, change }, refreshToken) => {
+export const logOut = async ({ db, inCompanyTx }, refreshToken) => {
   const session = await sessionsWithCompany(db)
     .where("refreshHash", "=", hashSecret(refreshToken))
     .executeTakeFirst();
-  if (session) await change(session.companyId, (unit) => endSessions(unit, { id: session.id }));
+  if (session) await inCompanyTx(session.companyId, (ctx) => endSessions(ctx, { id: session.id }));
 };

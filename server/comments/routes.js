@@ -3,12 +3,12 @@ import { listOf, message, record } from "../http/schemas.js";
 import { Comment, DriverComment } from "./schemas.js";
 import { commentAsDispatch, commentAsDriver, listComments } from "./thread.js";
 
-export default async (app, { change, once, reading }) => {
+export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
 
   const thread = { summary: "A job's comments, in the order received", answer: listOf(Comment) };
-  const sendThread = ({ caller, params }) => listComments(reading(caller), caller, params.id);
+  const sendThread = ({ caller, params }) => listComments(readCtx(caller), caller, params.id);
   driverRoute("GET /jobs/:id/comments", thread, sendThread);
   dispatchRoute("GET /dispatch/jobs/:id/comments", thread, sendThread);
 
@@ -21,8 +21,8 @@ export default async (app, { change, once, reading }) => {
       answer: Comment,
     },
     ({ caller, params, body }) =>
-      change(caller.companyId, (unit) =>
-        commentAsDriver(unit, caller, { ...body, jobId: params.id }),
+      inCompanyTx(caller.companyId, (ctx) =>
+        commentAsDriver(ctx, caller, { ...body, jobId: params.id }),
       ),
   );
 
@@ -35,8 +35,8 @@ export default async (app, { change, once, reading }) => {
       answer: Comment,
     },
     (request) =>
-      once(request, (unit) =>
-        commentAsDispatch(unit, request.caller, { ...request.body, jobId: request.params.id }),
+      idempotent(request, (ctx) =>
+        commentAsDispatch(ctx, request.caller, { ...request.body, jobId: request.params.id }),
       ),
   );
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { isCancelRequest, isSystemComment } from "../../rules/index.js";
-import { nextSeq } from "../db/changes.js";
+import { nextSeq } from "../db/companyTx.js";
 import { reportedTime } from "../http/times.js";
 import { findOwnJob } from "../jobs/queries.js";
 import { reviseJob } from "../jobs/revise.js";
@@ -14,9 +14,9 @@ export const findComment = ({ tx }, { authorId, id }) =>
     .where((eb) => eb.and({ authorId, id }))
     .executeTakeFirst();
 
-export const listComments = async (unit, caller, jobId) => {
-  await findOwnJob(unit, caller, jobId);
-  const rows = await unit.tx
+export const listComments = async (ctx, caller, jobId) => {
+  await findOwnJob(ctx, caller, jobId);
+  const rows = await ctx.tx
     .selectFrom("comments")
     .selectAll()
     .where("jobId", "=", jobId)
@@ -31,34 +31,34 @@ const unansweredAfter = (job, comment) => {
 };
 
 /** Puts a comment at the end of the job's thread, in place of any with the same id. */
-export const putComment = async (unit, job, fields) => {
-  const seq = await nextSeq(unit.tx, "comments", { jobId: job.id });
-  const row = { ...fields, jobId: job.id, seq, receivedAt: unit.now };
-  await unit.tx
+export const putComment = async (ctx, job, fields) => {
+  const seq = await nextSeq(ctx.tx, "comments", { jobId: job.id });
+  const row = { ...fields, jobId: job.id, seq, receivedAt: ctx.now };
+  await ctx.tx
     .insertInto("comments")
     .values(row)
     .onConflict((clash) => clash.columns(["authorId", "id"]).doUpdateSet(row))
     .execute();
   const comment = presentComment(row);
-  unit.emit([dispatchRoom(unit.companyId), driverRoom(job.assignedDriverId)], "comment", comment);
-  await reviseJob(unit, job, { unansweredSeq: unansweredAfter(job, row) });
+  ctx.emit([dispatchRoom(ctx.companyId), driverRoom(job.assignedDriverId)], "comment", comment);
+  await reviseJob(ctx, job, { unansweredSeq: unansweredAfter(job, row) });
   return comment;
 };
 
-export const commentAsDriver = async (unit, caller, { id, jobId, body, sentAt }) => {
-  const job = await findOwnJob(unit, caller, jobId);
+export const commentAsDriver = async (ctx, caller, { id, jobId, body, sentAt }) => {
+  const job = await findOwnJob(ctx, caller, jobId);
   const key = { authorId: caller.driverId, id };
-  const known = await findComment(unit, key);
+  const known = await findComment(ctx, key);
   if (known) return presentComment(known);
-  const fields = { ...key, authorType: "driver", body, sentAt: reportedTime(sentAt, unit.now) };
-  return putComment(unit, job, fields);
+  const fields = { ...key, authorType: "driver", body, sentAt: reportedTime(sentAt, ctx.now) };
+  return putComment(ctx, job, fields);
 };
 
-export const commentAsDispatch = async (unit, caller, { jobId, body }) =>
-  putComment(unit, await findOwnJob(unit, caller, jobId), {
+export const commentAsDispatch = async (ctx, caller, { jobId, body }) =>
+  putComment(ctx, await findOwnJob(ctx, caller, jobId), {
     id: randomUUID(),
     authorType: "dispatch",
-    authorId: unit.companyId,
+    authorId: ctx.companyId,
     body,
-    sentAt: unit.now,
+    sentAt: ctx.now,
   });

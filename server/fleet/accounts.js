@@ -6,12 +6,12 @@ import { clearDuty } from "./duty.js";
 import { nameKey } from "./names.js";
 import { announceDriver, findDriver } from "./roster.js";
 
-export const addDriver = async (unit, { username, displayName, passwordHash }) => {
-  const { id } = await unit.tx
+export const addDriver = async (ctx, { username, displayName, passwordHash }) => {
+  const { id } = await ctx.tx
     .insertInto("drivers")
     .values({
       id: randomUUID(),
-      companyId: unit.companyId,
+      companyId: ctx.companyId,
       username,
       usernameKey: nameKey(username),
       displayName,
@@ -21,12 +21,12 @@ export const addDriver = async (unit, { username, displayName, passwordHash }) =
     .onConflict((clash) => clash.column("usernameKey").doNothing())
     .returning("id")
     .executeTakeFirstOrThrow(() => conflict("username_taken", "That username is taken"));
-  return announceDriver(unit, id);
+  return announceDriver(ctx, id);
 };
 
-export const editDriver = async (unit, driverId, { active, displayName, passwordHash }) => {
-  const before = await findDriver(unit, driverId);
-  await unit.tx
+export const editDriver = async (ctx, driverId, { active, displayName, passwordHash }) => {
+  const before = await findDriver(ctx, driverId);
+  await ctx.tx
     .updateTable("drivers")
     .set({ displayName, passwordHash, active: Number(active ?? before.active) })
     .where("id", "=", driverId)
@@ -34,10 +34,10 @@ export const editDriver = async (unit, driverId, { active, displayName, password
 
   // A disabled driver's sessions stay, so that the phone can be told why it is refused. They end
   // when the account is enabled again, so that a lost phone does not come back to life with it.
-  if (passwordHash || (active && !before.active)) await endSessions(unit, { driverId });
+  if (passwordHash || (active && !before.active)) await endSessions(ctx, { driverId });
   if (active === false) {
-    await clearDuty(unit.tx, driverId);
-    unit.afterCommit((io) => io.in(driverRoom(driverId)).disconnectSockets(true));
+    await clearDuty(ctx.tx, driverId);
+    ctx.afterCommit((io) => io.in(driverRoom(driverId)).disconnectSockets(true));
   }
-  return announceDriver(unit, driverId);
+  return announceDriver(ctx, driverId);
 };

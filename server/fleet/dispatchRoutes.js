@@ -13,7 +13,7 @@ const withHash = async ({ password, ...fields }) => ({
   passwordHash: password && (await hashPassword(password)),
 });
 
-export default async (app, { change, once, reading }) => {
+export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   const route = routesFor(app, "dispatch", "Dispatch: fleet");
 
   route(
@@ -27,7 +27,7 @@ export default async (app, { change, once, reading }) => {
     },
     async (request) => {
       const fields = await withHash(request.body);
-      return once(request, (unit) => addDriver(unit, fields));
+      return idempotent(request, (ctx) => addDriver(ctx, fields));
     },
   );
 
@@ -40,8 +40,8 @@ export default async (app, { change, once, reading }) => {
     },
     async (request) => {
       const changes = await withHash(changesIn(request));
-      return change(request.caller.companyId, (unit) =>
-        editDriver(unit, request.params.id, changes),
+      return inCompanyTx(request.caller.companyId, (ctx) =>
+        editDriver(ctx, request.params.id, changes),
       );
     },
   );
@@ -49,7 +49,7 @@ export default async (app, { change, once, reading }) => {
   route(
     "GET /dispatch/drivers",
     { summary: "Drivers, with their duty, truck, job and position", answer: listOf(ListedDriver) },
-    ({ caller }) => listDrivers(reading(caller)),
+    ({ caller }) => listDrivers(readCtx(caller)),
   );
 
   route(
@@ -61,11 +61,11 @@ export default async (app, { change, once, reading }) => {
       answer: Truck,
       refusals: { 409: "unit_taken" },
     },
-    (request) => once(request, (unit) => addTruck(unit, request.body)),
+    (request) => idempotent(request, (ctx) => addTruck(ctx, request.body)),
   );
 
   route("GET /dispatch/trucks", { summary: "Trucks", answer: listOf(Truck) }, ({ caller }) =>
-    listTrucks(reading(caller)),
+    listTrucks(readCtx(caller)),
   );
 
   route(
@@ -77,8 +77,8 @@ export default async (app, { change, once, reading }) => {
       refusals: { 409: "unit_taken" },
     },
     (request) =>
-      change(request.caller.companyId, (unit) =>
-        editTruck(unit, request.params.id, changesIn(request)),
+      inCompanyTx(request.caller.companyId, (ctx) =>
+        editTruck(ctx, request.params.id, changesIn(request)),
       ),
   );
 
@@ -89,6 +89,6 @@ export default async (app, { change, once, reading }) => {
       answer: Truck,
       refusals: { 409: "job_active" },
     },
-    ({ caller, params }) => change(caller.companyId, (unit) => freeTruck(unit, caller, params.id)),
+    ({ caller, params }) => inCompanyTx(caller.companyId, (ctx) => freeTruck(ctx, caller, params.id)),
   );
 };

@@ -9,24 +9,24 @@ export const clearDuty = (tx, driverId) =>
   tx.updateTable("sessions").set({ onDuty: 0 }).where("driverId", "=", driverId).execute();
 
 /** Tells dispatch, and each of the driver's phones except the one that made the change. */
-export const announceShift = async (unit, { driverId, sessionId }) => {
-  await announceDriver(unit, driverId);
-  unit.afterCommit((io) =>
+export const announceShift = async (ctx, { driverId, sessionId }) => {
+  await announceDriver(ctx, driverId);
+  ctx.afterCommit((io) =>
     io.to(driverRoom(driverId)).except(sessionRoom(sessionId)).emit("resync"),
   );
 };
 
-export const setDuty = async (unit, caller, onDuty) => {
-  const driver = await findDriver(unit, caller.driverId);
+export const setDuty = async (ctx, caller, onDuty) => {
+  const driver = await findDriver(ctx, caller.driverId);
   if (onDuty && !driver.truckId) throw noTruck();
-  await clearDuty(unit.tx, driver.id);
+  await clearDuty(ctx.tx, driver.id);
   if (onDuty && driver.active) {
-    await unit.tx
+    await ctx.tx
       .updateTable("sessions")
       .set({ onDuty: 1 })
       .where("id", "=", caller.sessionId)
       .returning("id")
       .executeTakeFirstOrThrow(unauthorized);
   }
-  await announceShift(unit, caller);
+  await announceShift(ctx, caller);
 };

@@ -51,8 +51,8 @@ export const listDrivers = async ({ tx, companyId }, driverId) => {
   }));
 };
 
-export const announceDriver = async (unit, driverId) => {
-  const [driver] = await listDrivers(unit, driverId);
-  unit.emit(dispatchRoom(unit.companyId), "driver:updated", driver);
+export const announceDriver = async (ctx, driverId) => {
+  const [driver] = await listDrivers(ctx, driverId);
+  ctx.emit(dispatchRoom(ctx.companyId), "driver:updated", driver);
   return driver;
 };

@@ -5,22 +5,22 @@ import { findDriver, presentDriver } from "./roster.js";
 import { Me, Truck } from "./schemas.js";
 import { attachTruck, findTruck, freeTruck, listTrucks } from "./trucks.js";
 
-const describeMe = async (unit, { driverId }) => {
-  const driver = await findDriver(unit, driverId);
+const describeMe = async (ctx, { driverId }) => {
+  const driver = await findDriver(ctx, driverId);
   return {
     driver: presentDriver(driver),
-    truck: driver.truckId && (await findTruck(unit, driver.truckId)),
+    truck: driver.truckId && (await findTruck(ctx, driver.truckId)),
     onDuty: driver.dutySessionId !== null,
   };
 };
 
-export default async (app, { change, reading }) => {
+export default async (app, { inCompanyTx, readCtx }) => {
   const route = routesFor(app, "driver", "Driver: shift");
 
   route(
     "GET /me",
     { summary: "The driver, their truck and their duty", answer: Me },
-    ({ caller }) => describeMe(reading(caller), caller),
+    ({ caller }) => describeMe(readCtx(caller), caller),
   );
 
   route(
@@ -32,21 +32,21 @@ export default async (app, { change, reading }) => {
       refusals: { 409: "no_truck" },
     },
     ({ caller, body }) =>
-      change(caller.companyId, async (unit) => {
-        await setDuty(unit, caller, body.onDuty);
-        return describeMe(unit, caller);
+      inCompanyTx(caller.companyId, async (ctx) => {
+        await setDuty(ctx, caller, body.onDuty);
+        return describeMe(ctx, caller);
       }),
   );
 
   route("GET /trucks", { summary: "The company's trucks", answer: listOf(Truck) }, ({ caller }) =>
-    listTrucks(reading(caller)),
+    listTrucks(readCtx(caller)),
   );
 
   route(
     "POST /trucks/:id/attach",
     { summary: "Take a truck", answer: Truck, refusals: { 409: "truck_taken, already_attached" } },
     ({ caller, params }) =>
-      change(caller.companyId, (unit) => attachTruck(unit, caller, params.id)),
+      inCompanyTx(caller.companyId, (ctx) => attachTruck(ctx, caller, params.id)),
   );
 
   route(
@@ -56,6 +56,6 @@ export default async (app, { change, reading }) => {
       answer: Truck,
       refusals: { 409: "job_active, truck_taken" },
     },
-    ({ caller, params }) => change(caller.companyId, (unit) => freeTruck(unit, caller, params.id)),
+    ({ caller, params }) => inCompanyTx(caller.companyId, (ctx) => freeTruck(ctx, caller, params.id)),
   );
 };

@@ -12,67 +12,67 @@ const truckTaken = () => conflict("truck_taken", "Another driver has this truck"
 const trucksOf = ({ tx, companyId }) =>
   tx.selectFrom("trucks").selectAll().where("companyId", "=", companyId);
 
-export const listTrucks = async (unit) =>
-  sortedBy("unitNumber", await trucksOf(unit).execute()).map(presentTruck);
+export const listTrucks = async (ctx) =>
+  sortedBy("unitNumber", await trucksOf(ctx).execute()).map(presentTruck);
 
-export const findTruck = async (unit, truckId) =>
+export const findTruck = async (ctx, truckId) =>
   presentTruck(
-    await trucksOf(unit)
+    await trucksOf(ctx)
       .where("id", "=", truckId)
       .executeTakeFirstOrThrow(() => notFound("truck")),
   );
 
-const updateTruck = async (unit, truckId, changes) => {
-  await unit.tx.updateTable("trucks").set(changes).where("id", "=", truckId).execute();
-  return findTruck(unit, truckId);
+const updateTruck = async (ctx, truckId, changes) => {
+  await ctx.tx.updateTable("trucks").set(changes).where("id", "=", truckId).execute();
+  return findTruck(ctx, truckId);
 };
 
-const freeUnitKey = async (unit, unitNumber, truckId) => {
+const freeUnitKey = async (ctx, unitNumber, truckId) => {
   const unitKey = nameKey(unitNumber);
-  const holder = await trucksOf(unit).where("unitKey", "=", unitKey).executeTakeFirst();
+  const holder = await trucksOf(ctx).where("unitKey", "=", unitKey).executeTakeFirst();
   if (holder && holder.id !== truckId) throw conflict("unit_taken", "That unit number is taken");
   return unitKey;
 };
 
-export const addTruck = async (unit, fields) => {
+export const addTruck = async (ctx, fields) => {
   const id = randomUUID();
-  const unitKey = await freeUnitKey(unit, fields.unitNumber, id);
-  await unit.tx
+  const unitKey = await freeUnitKey(ctx, fields.unitNumber, id);
+  await ctx.tx
     .insertInto("trucks")
-    .values({ ...fields, id, companyId: unit.companyId, unitKey })
+    .values({ ...fields, id, companyId: ctx.companyId, unitKey })
     .execute();
-  return findTruck(unit, id);
+  return findTruck(ctx, id);
 };
 
-export const editTruck = async (unit, truckId, changes) => {
-  const truck = await findTruck(unit, truckId);
-  const unitKey = await freeUnitKey(unit, changes.unitNumber ?? truck.unitNumber, truckId);
-  if (truck.attachedDriverId) unit.emit(driverRoom(truck.attachedDriverId), "resync");
-  return updateTruck(unit, truckId, { ...changes, unitKey });
+export const editTruck = async (ctx, truckId, changes) => {
+  const truck = await findTruck(ctx, truckId);
+  const unitKey = await freeUnitKey(ctx, changes.unitNumber ?? truck.unitNumber, truckId);
+  if (truck.attachedDriverId) ctx.emit(driverRoom(truck.attachedDriverId), "resync");
+  return updateTruck(ctx, truckId, { ...changes, unitKey });
 };
 
-export const attachTruck = async (unit, caller, truckId) => {
-  const truck = await findTruck(unit, truckId);
+export const attachTruck = async (ctx, caller, truckId) => {
+  const truck = await findTruck(ctx, truckId);
   if (truck.attachedDriverId === caller.driverId) return truck;
   if (truck.attachedDriverId) throw truckTaken();
-  const driver = await findDriver(unit, caller.driverId);
+  const driver = await findDriver(ctx, caller.driverId);
   if (driver.truckId) throw conflict("already_attached", "Detach your truck first");
-  const changes = { attachedDriverId: driver.id, attachedAt: unit.now };
-  const attached = await updateTruck(unit, truckId, changes);
-  await announceShift(unit, caller);
+  const changes = { attachedDriverId: driver.id, attachedAt: ctx.now };
+  const attached = await updateTruck(ctx, truckId, changes);
+  await announceShift(ctx, caller);
   return attached;
 };
 
 /** Frees a truck, for its own driver or for dispatch. The driver goes off duty. */
-export const freeTruck = async (unit, caller, truckId) => {
-  const truck = await findTruck(unit, truckId);
+export const freeTruck = async (ctx, caller, truckId) => {
+  const truck = await findTruck(ctx, truckId);
   const driverId = truck.attachedDriverId;
   if (!driverId) return truck;
   if (caller.driverId && caller.driverId !== driverId) throw truckTaken();
-  const { activeJobId } = await findDriver(unit, driverId);
+  const { activeJobId } = await findDriver(ctx, driverId);
   if (activeJobId) throw conflict("job_active", "The truck is on a job");
-  const freed = await updateTruck(unit, truckId, { attachedDriverId: null, attachedAt: null });
-  await clearDuty(unit.tx, driverId);
-  await announceShift(unit, { driverId, sessionId: caller.sessionId });
+  const freed = await updateTruck(ctx, truckId, { attachedDriverId: null, attachedAt: null });
+  await clearDuty(ctx.tx, driverId);
+  await announceShift(ctx, { driverId, sessionId: caller.sessionId });
   return freed;
 };

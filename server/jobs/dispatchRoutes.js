@@ -24,7 +24,7 @@ const Search = record(
   },
 );
 
-export default async (app, { change, once, reading }) => {
+export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   const route = routesFor(app, "dispatch", "Dispatch: jobs");
 
   route(
@@ -38,15 +38,15 @@ export default async (app, { change, once, reading }) => {
       ),
       answer: DispatchJob,
     },
-    (request) => once(request, (unit) => createJob(unit, request.body)),
+    (request) => idempotent(request, (ctx) => createJob(ctx, request.body)),
   );
 
   route(
     "GET /dispatch/jobs",
     { summary: "Jobs, newest first", query: Search, answer: listOf(DispatchJob) },
     async ({ caller, query }) => {
-      const unit = reading(caller);
-      return dispatchViews(unit, await searchJobs(unit, query));
+      const ctx = readCtx(caller);
+      return dispatchViews(ctx, await searchJobs(ctx, query));
     },
   );
 
@@ -54,8 +54,8 @@ export default async (app, { change, once, reading }) => {
     "GET /dispatch/jobs/:id",
     { summary: "One job", answer: DispatchJob },
     async ({ caller, params }) => {
-      const unit = reading(caller);
-      return dispatchView(unit, await findJob(unit, params.id));
+      const ctx = readCtx(caller);
+      return dispatchView(ctx, await findJob(ctx, params.id));
     },
   );
 
@@ -68,8 +68,8 @@ export default async (app, { change, once, reading }) => {
       refusals: { 409: "job_ended" },
     },
     (request) =>
-      change(request.caller.companyId, (unit) =>
-        editJob(unit, request.params.id, changesIn(request)),
+      inCompanyTx(request.caller.companyId, (ctx) =>
+        editJob(ctx, request.params.id, changesIn(request)),
       ),
   );
 
@@ -81,7 +81,7 @@ export default async (app, { change, once, reading }) => {
       answer: DispatchJob,
       refusals: { 409: "job_taken, job_cancelled" },
     },
-    (request) => once(request, (unit) => offerAgain(unit, request.params.id, request.body)),
+    (request) => idempotent(request, (ctx) => offerAgain(ctx, request.params.id, request.body)),
   );
 
   route(
@@ -93,6 +93,6 @@ export default async (app, { change, once, reading }) => {
       refusals: { 409: "job_ended" },
     },
     ({ caller, params, body }) =>
-      change(caller.companyId, (unit) => cancelJob(unit, params.id, body.reason)),
+      inCompanyTx(caller.companyId, (ctx) => cancelJob(ctx, params.id, body.reason)),
   );
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { hasEnded } from "../../rules/index.js";
-import { nextSeq } from "../db/changes.js";
+import { nextSeq } from "../db/companyTx.js";
 import { announceDriver } from "../fleet/roster.js";
 import { conflict } from "../http/refusal.js";
 import { closeOffers, expiryOf, openOffers, tellOffered } from "./offers.js";
@@ -10,8 +10,8 @@ import { dispatchView } from "./views.js";
 
 const jobEnded = () => conflict("job_ended", "This job has ended");
 
-export const createJob = async (unit, { offerTo, offerSeconds, notes, ...fields }) => {
-  const { tx, companyId, now } = unit;
+export const createJob = async (ctx, { offerTo, offerSeconds, notes, ...fields }) => {
+  const { tx, companyId, now } = ctx;
   const job = await tx
     .insertInto("jobs")
     .values({
@@ -28,23 +28,23 @@ export const createJob = async (unit, { offerTo, offerSeconds, notes, ...fields 
     })
     .returningAll()
     .executeTakeFirst();
-  await openOffers(unit, job.id, offerTo, job.offerExpiresAt);
-  return tellOffered(unit, await announceJob(unit, job), "job:offered");
+  await openOffers(ctx, job.id, offerTo, job.offerExpiresAt);
+  return tellOffered(ctx, await announceJob(ctx, job), "job:offered");
 };
 
-export const editJob = async (unit, jobId, changes) => {
-  const job = await findJob(unit, jobId);
+export const editJob = async (ctx, jobId, changes) => {
+  const job = await findJob(ctx, jobId);
   if (hasEnded(job.status)) throw jobEnded();
-  return tellOffered(unit, await reviseJob(unit, job, changes), "job:updated");
+  return tellOffered(ctx, await reviseJob(ctx, job, changes), "job:updated");
 };
 
-export const cancelJob = async (unit, jobId, cancelReason) => {
-  const job = await findJob(unit, jobId);
-  if (job.status === "cancelled") return dispatchView(unit, job);
+export const cancelJob = async (ctx, jobId, cancelReason) => {
+  const job = await findJob(ctx, jobId);
+  if (job.status === "cancelled") return dispatchView(ctx, job);
   if (job.status === "completed") throw jobEnded();
-  await closeOffers(unit, jobId, "cancelled");
+  await closeOffers(ctx, jobId, "cancelled");
   const changes = { cancelReason, unansweredSeq: null };
-  const cancelled = await moveJob(unit, job, { toStatus: "cancelled" }, changes);
-  if (job.assignedDriverId) await announceDriver(unit, job.assignedDriverId);
+  const cancelled = await moveJob(ctx, job, { toStatus: "cancelled" }, changes);
+  if (job.assignedDriverId) await announceDriver(ctx, job.assignedDriverId);
   return cancelled;
 };

@@ -38,60 +38,60 @@ export const openOffers = async ({ tx, companyId }, jobId, offerTo, expiresAt) =
 };
 
 /** Closes the job's open offers, except to `kept`, and tells those drivers why. */
-export const closeOffers = async (unit, jobId, reason, kept = []) => {
-  const closed = await unit.tx
+export const closeOffers = async (ctx, jobId, reason, kept = []) => {
+  const closed = await ctx.tx
     .updateTable("offers")
     .set({ state: "closed" })
     .where((eb) => eb.and({ jobId, state: "open" }))
-    .where("expiresAt", ">", unit.now)
+    .where("expiresAt", ">", ctx.now)
     .$if(kept.length > 0, (query) => query.where("driverId", "not in", kept))
     .returning("driverId")
     .execute();
   const rooms = closed.map(({ driverId }) => driverRoom(driverId));
-  unit.emit(rooms, "offer:closed", { jobId, reason });
+  ctx.emit(rooms, "offer:closed", { jobId, reason });
 };
 
 /** Sends a job, as dispatch sees it, to the drivers who could accept it now. */
-export const tellOffered = (unit, job, event) => {
+export const tellOffered = (ctx, job, event) => {
   const reachable = job.offers.filter((offer) => offer.state === "open" && offer.available);
   const rooms = reachable.map(({ driverId }) => driverRoom(driverId));
-  unit.emit(rooms, event, withoutDispatchFields(job));
+  ctx.emit(rooms, event, withoutDispatchFields(job));
   return job;
 };
 
-export const offerAgain = async (unit, jobId, { offerTo, offerSeconds }) => {
-  const job = await findJob(unit, jobId);
+export const offerAgain = async (ctx, jobId, { offerTo, offerSeconds }) => {
+  const job = await findJob(ctx, jobId);
   if (job.status === "cancelled") throw jobCancelled();
   if (job.status !== "offered") throw jobTaken();
-  const offerExpiresAt = expiryOf(unit.now, offerSeconds);
-  await openOffers(unit, jobId, offerTo, offerExpiresAt);
-  await closeOffers(unit, jobId, "withdrawn", offerTo);
-  return tellOffered(unit, await reviseJob(unit, job, { offerExpiresAt }), "job:offered");
+  const offerExpiresAt = expiryOf(ctx.now, offerSeconds);
+  await openOffers(ctx, jobId, offerTo, offerExpiresAt);
+  await closeOffers(ctx, jobId, "withdrawn", offerTo);
+  return tellOffered(ctx, await reviseJob(ctx, job, { offerExpiresAt }), "job:offered");
 };
 
-export const acceptOffer = async (unit, driverId, jobId) => {
-  const offer = await findOffer(unit, jobId, driverId);
-  const job = await findJob(unit, jobId);
+export const acceptOffer = async (ctx, driverId, jobId) => {
+  const offer = await findOffer(ctx, jobId, driverId);
+  const job = await findJob(ctx, jobId);
   if (job.status === "cancelled") throw jobCancelled();
-  if (job.assignedDriverId === driverId) return driverView(unit, job);
+  if (job.assignedDriverId === driverId) return driverView(ctx, job);
   if (job.assignedDriverId) throw jobTaken();
-  if (!isOpen(offer, unit.now)) throw new Refusal(410, "offer_expired", "Offer expired");
-  const { activeJobId, truckId } = await findDriver(unit, driverId);
+  if (!isOpen(offer, ctx.now)) throw new Refusal(410, "offer_expired", "Offer expired");
+  const { activeJobId, truckId } = await findDriver(ctx, driverId);
   if (activeJobId) throw conflict("job_active", "Finish your current job first");
   if (!truckId) throw noTruck();
 
-  await setOffer(unit, offer, { state: "accepted" });
-  await closeOffers(unit, jobId, "taken");
+  await setOffer(ctx, offer, { state: "accepted" });
+  await closeOffers(ctx, jobId, "taken");
   const event = { toStatus: "accepted", driverId };
-  const accepted = await moveJob(unit, job, event, { assignedDriverId: driverId, truckId });
-  await announceDriver(unit, driverId);
+  const accepted = await moveJob(ctx, job, event, { assignedDriverId: driverId, truckId });
+  await announceDriver(ctx, driverId);
   return accepted;
 };
 
 /** Declining an offer that is no longer open changes nothing. */
-export const declineOffer = async (unit, driverId, jobId, reason) => {
-  const offer = await findOffer(unit, jobId, driverId);
-  if (!isOpen(offer, unit.now)) return;
-  await setOffer(unit, offer, { state: "declined", reason: reason || null });
-  await reviseJob(unit, await findJob(unit, jobId));
+export const declineOffer = async (ctx, driverId, jobId, reason) => {
+  const offer = await findOffer(ctx, jobId, driverId);
+  if (!isOpen(offer, ctx.now)) return;
+  await setOffer(ctx, offer, { state: "declined", reason: reason || null });
+  await reviseJob(ctx, await findJob(ctx, jobId));
 };

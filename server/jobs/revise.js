@@ -6,39 +6,39 @@ import { dispatchView, withoutDispatchFields } from "./views.js";
 const NO_ESTIMATE = { etaSeconds: null, etaApproximate: null, etaUpdatedAt: null };
 
 /** Tells dispatch and the job's driver, and returns the job as dispatch sees it. */
-export const announceJob = async (unit, job, event = "job:updated") => {
-  const view = await dispatchView(unit, job);
-  unit.emit(dispatchRoom(unit.companyId), event, view);
+export const announceJob = async (ctx, job, event = "job:updated") => {
+  const view = await dispatchView(ctx, job);
+  ctx.emit(dispatchRoom(ctx.companyId), event, view);
   if (job.assignedDriverId) {
-    unit.emit(driverRoom(job.assignedDriverId), event, withoutDispatchFields(view));
+    ctx.emit(driverRoom(job.assignedDriverId), event, withoutDispatchFields(view));
   }
   return view;
 };
 
 /** The one way that a job changes: its revision grows, and an estimate never outlives its stop. */
-export const reviseJob = async (unit, job, changes = {}) => {
+export const reviseJob = async (ctx, job, changes = {}) => {
   const keepsStop = isSameStop(nextStop(job), nextStop({ ...job, ...changes }));
-  const revised = await unit.tx
+  const revised = await ctx.tx
     .updateTable("jobs")
     .set({
       ...changes,
       ...(keepsStop ? {} : NO_ESTIMATE),
       revision: job.revision + 1,
-      updatedAt: unit.now,
+      updatedAt: ctx.now,
     })
     .where("id", "=", job.id)
     .returningAll()
     .executeTakeFirst();
   return announceJob(
-    unit,
+    ctx,
     revised,
     changes.status === "cancelled" ? "job:cancelled" : "job:updated",
   );
 };
 
 /** Moves a job to `toStatus` and records the event. Its time is kept after the previous event's. */
-export const moveJob = async (unit, job, event, changes = {}) => {
-  const { tx, now } = unit;
+export const moveJob = async (ctx, job, event, changes = {}) => {
+  const { tx, now } = ctx;
   const { toStatus, driverId = null } = event;
   const { lat = null, lng = null } = isRealPlace(event) ? event : {};
   const previous = await tx
@@ -67,5 +67,5 @@ export const moveJob = async (unit, job, event, changes = {}) => {
     })
     .execute();
   const endedAt = hasEnded(toStatus) ? at : null;
-  return reviseJob(unit, job, { ...changes, status: toStatus, endedAt });
+  return reviseJob(ctx, job, { ...changes, status: toStatus, endedAt });
 };

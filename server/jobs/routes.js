@@ -32,7 +32,7 @@ const Estimate = record(
   },
 );
 
-export default async (app, { change, reading, jobs }) => {
+export default async (app, { inCompanyTx, readCtx, jobs }) => {
   const route = routesFor(app, "driver", "Driver: jobs");
 
   route(
@@ -43,15 +43,15 @@ export default async (app, { change, reading, jobs }) => {
       answer: listOf(Job),
     },
     async ({ caller, query }) => {
-      const unit = reading(caller);
+      const ctx = readCtx(caller);
       const find = query.scope === "history" ? endedJobs : currentJobs;
-      return driverViews(unit, await find(unit, caller.driverId));
+      return driverViews(ctx, await find(ctx, caller.driverId));
     },
   );
 
   route("GET /jobs/:id", { summary: "One job", answer: Job }, async ({ caller, params }) => {
-    const unit = reading(caller);
-    return driverView(unit, await findVisibleJob(unit, caller, params.id));
+    const ctx = readCtx(caller);
+    return driverView(ctx, await findVisibleJob(ctx, caller, params.id));
   });
 
   route(
@@ -62,7 +62,7 @@ export default async (app, { change, reading, jobs }) => {
       refusals: { 409: "job_cancelled, job_taken, job_active, no_truck", 410: "offer_expired" },
     },
     ({ caller, params }) =>
-      change(caller.companyId, (unit) => acceptOffer(unit, caller.driverId, params.id)),
+      inCompanyTx(caller.companyId, (ctx) => acceptOffer(ctx, caller.driverId, params.id)),
   );
 
   route(
@@ -72,8 +72,8 @@ export default async (app, { change, reading, jobs }) => {
       body: record({}, { reason: orNull(text(LIMITS.messageCharacters, 0)) }),
     },
     ({ caller, params, body }) =>
-      change(caller.companyId, (unit) =>
-        declineOffer(unit, caller.driverId, params.id, body.reason),
+      inCompanyTx(caller.companyId, (ctx) =>
+        declineOffer(ctx, caller.driverId, params.id, body.reason),
       ),
   );
 
@@ -86,8 +86,8 @@ export default async (app, { change, reading, jobs }) => {
       refusals: { 409: "wrong_step, job_cancelled" },
     },
     async ({ caller, params, body }) => {
-      const { job, isNew, refusal } = await change(caller.companyId, (unit) =>
-        takeStep(unit, caller, params.id, body),
+      const { job, isNew, refusal } = await inCompanyTx(caller.companyId, (ctx) =>
+        takeStep(ctx, caller, params.id, body),
       );
       if (refusal) throw refusal;
       if (isNew) jobs.stepTaken(job);
@@ -103,6 +103,6 @@ export default async (app, { change, reading, jobs }) => {
       answer: Job,
     },
     ({ caller, params, body }) =>
-      change(caller.companyId, (unit) => storeEstimate(unit, caller, params.id, body)),
+      inCompanyTx(caller.companyId, (ctx) => storeEstimate(ctx, caller, params.id, body)),
   );
 };

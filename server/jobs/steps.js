@@ -19,50 +19,50 @@ const lateReport = (step) =>
   `${SYSTEM_PREFIX} Before hearing of the cancellation, the driver reported: ${STATUS_NAMES[step]}`;
 
 /** The car may be on the truck, so dispatch gets one comment with the furthest step reported. */
-const reportLateStep = async (unit, job, { toStatus, at }) => {
+const reportLateStep = async (ctx, job, { toStatus, at }) => {
   if (!STEPS.includes(toStatus)) return;
   const key = { authorId: job.assignedDriverId, id: `after-cancellation-${job.id}` };
-  const earlier = await findComment(unit, key);
+  const earlier = await findComment(ctx, key);
   const reported = STEPS.find((step) => earlier?.body === lateReport(step));
   if (hasReached(reported, toStatus)) return;
   const comment = { ...key, authorType: "driver", body: lateReport(toStatus), sentAt: at };
-  await putComment(unit, job, comment);
+  await putComment(ctx, job, comment);
 };
 
 /**
  * Resolves to `{job, isNew}`, or to `{refusal}` for a cancelled job: that one is not thrown,
  * because its comment to dispatch must still commit.
  */
-export const takeStep = async (unit, caller, jobId, step) => {
+export const takeStep = async (ctx, caller, jobId, step) => {
   const { driverId } = caller;
-  const job = await findOwnJob(unit, caller, jobId);
-  const known = await unit.tx
+  const job = await findOwnJob(ctx, caller, jobId);
+  const known = await ctx.tx
     .selectFrom("events")
     .select("id")
     .where((eb) => eb.and({ driverId, clientEventId: step.clientEventId }))
     .executeTakeFirst();
-  if (known) return { job: await driverView(unit, job), isNew: false };
+  if (known) return { job: await driverView(ctx, job), isNew: false };
 
-  const event = { ...step, driverId, at: reportedTime(step.at, unit.now) };
+  const event = { ...step, driverId, at: reportedTime(step.at, ctx.now) };
   if (job.status === "cancelled") {
-    await reportLateStep(unit, job, event);
+    await reportLateStep(ctx, job, event);
     return { refusal: jobCancelled() };
   }
   if (step.toStatus !== nextStatus(job.status)) {
     throw conflict("wrong_step", `The job is ${STATUS_NAMES[job.status].toLowerCase()}`);
   }
-  const moved = await moveJob(unit, job, event);
-  if (moved.status === "completed") await announceDriver(unit, driverId);
+  const moved = await moveJob(ctx, job, event);
+  if (moved.status === "completed") await announceDriver(ctx, driverId);
   return { job: moved, isNew: true };
 };
 
-export const storeEstimate = async (unit, caller, jobId, estimate) => {
-  const job = await findOwnJob(unit, caller, jobId);
+export const storeEstimate = async (ctx, caller, jobId, estimate) => {
+  const job = await findOwnJob(ctx, caller, jobId);
   const stop = nextStop(job);
-  const etaUpdatedAt = reportedTime(estimate.computedAt, unit.now);
+  const etaUpdatedAt = reportedTime(estimate.computedAt, ctx.now);
   const isForStop = stop && (estimate.target ?? stop.target) === stop.target;
-  if (!isForStop || etaUpdatedAt < job.etaUpdatedAt) return driverView(unit, job);
-  return reviseJob(unit, job, {
+  if (!isForStop || etaUpdatedAt < job.etaUpdatedAt) return driverView(ctx, job);
+  return reviseJob(ctx, job, {
     etaSeconds: Math.round(estimate.etaSeconds),
     etaApproximate: Number(estimate.approximate),
     etaUpdatedAt,

@@ -64,23 +64,23 @@ const unansweredComments = async (tx, jobs) => {
 };
 
 /** Job rows as dispatch sees them. */
-export const dispatchViews = async (unit, jobs) => {
+export const dispatchViews = async (ctx, jobs) => {
   if (jobs.length === 0) return [];
-  const rows = await driversAtWork(unit.tx)
+  const rows = await driversAtWork(ctx.tx)
     .innerJoin("offers", "offers.driverId", "drivers.id")
     .select(["offers.jobId", "offers.state", "offers.reason", "offers.expiresAt"])
     .where("offers.jobId", "in", idsOf(jobs))
     .orderBy("drivers.usernameKey")
     .execute();
   const offers = groupByJob(jobs, rows);
-  const unanswered = await unansweredComments(unit.tx, jobs);
-  return (await driverViews(unit, jobs)).map((job) => ({
+  const unanswered = await unansweredComments(ctx.tx, jobs);
+  return (await driverViews(ctx, jobs)).map((job) => ({
     ...job,
-    offers: offers.get(job.id).map((offer) => presentOffer(offer, unit.now)),
+    offers: offers.get(job.id).map((offer) => presentOffer(offer, ctx.now)),
     unanswered: unanswered.get(job.id) ?? null,
   }));
 };
 
-export const driverView = async (unit, job) => (await driverViews(unit, [job]))[0];
-export const dispatchView = async (unit, job) => (await dispatchViews(unit, [job]))[0];
+export const driverView = async (ctx, job) => (await driverViews(ctx, [job]))[0];
+export const dispatchView = async (ctx, job) => (await dispatchViews(ctx, [job]))[0];
 export const withoutDispatchFields = ({ offers, unanswered, ...job }) => job;

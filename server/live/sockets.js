@@ -25,7 +25,7 @@ export const createSocketServer = (httpServer) =>
  * Admits drivers and dispatch to their rooms, and takes drivers' comments.
  * Returns `catchUp`, for when events or revocations may not have reached this process.
  */
-export const serveSockets = (app, { io, db, change, now }) => {
+export const serveSockets = (app, { io, db, inCompanyTx, now }) => {
   const desks = new Set();
 
   const identify = async ({ handshake: { auth } }) => {
@@ -51,7 +51,7 @@ export const serveSockets = (app, { io, db, change, now }) => {
     const caller = await identify(socket);
     if (!caller.driverId) throw unauthorized();
     const comment = parseComment(payload);
-    return change(caller.companyId, (unit) => commentAsDriver(unit, caller, comment));
+    return inCompanyTx(caller.companyId, (ctx) => commentAsDriver(ctx, caller, comment));
   };
 
   io.use((socket, next) =>

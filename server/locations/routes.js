@@ -26,7 +26,7 @@ const Receipt = record({
 });
 
 export default async (app, services) => {
-  const { reading } = services;
+  const { readCtx } = services;
   const upload = createIntake(services);
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: locations");
 
@@ -49,12 +49,12 @@ export default async (app, services) => {
       answer: listOf(LocationPoint),
     },
     async ({ caller, params, query }) => {
-      const unit = reading(caller);
-      await findDriver(unit, params.id);
-      const to = query.to ? Date.parse(query.to) : unit.now + LIMITS.pointFutureMs;
-      const from = query.from ? Date.parse(query.from) : Math.min(to, unit.now) - DAY_MS;
+      const ctx = readCtx(caller);
+      await findDriver(ctx, params.id);
+      const to = query.to ? Date.parse(query.to) : ctx.now + LIMITS.pointFutureMs;
+      const from = query.from ? Date.parse(query.from) : Math.min(to, ctx.now) - DAY_MS;
       if (from > to) throw invalid("from must not be after to");
-      const track = await driverTrack(unit.tx, params.id, from, to, LONGEST_TRACK + 1);
+      const track = await driverTrack(ctx.tx, params.id, from, to, LONGEST_TRACK + 1);
       if (track.length <= LONGEST_TRACK) return track.map(presentPoint);
       throw invalid(`from and to span more than ${LONGEST_TRACK} points; ask for a shorter time`);
     },
@@ -64,9 +64,9 @@ export default async (app, services) => {
     "GET /dispatch/jobs/:id/track",
     { summary: "A job's points, oldest first", answer: listOf(LocationPoint) },
     async ({ caller, params }) => {
-      const unit = reading(caller);
-      await findJob(unit, params.id);
-      return (await jobTrack(unit.tx, params.id)).map(presentPoint);
+      const ctx = readCtx(caller);
+      await findJob(ctx, params.id);
+      return (await jobTrack(ctx.tx, params.id)).map(presentPoint);
     },
   );
 };

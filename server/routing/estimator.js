@@ -9,7 +9,7 @@ const FASTEST_SHARE = 1 / 3;
 const EFFECTS_CACHED = 500_000;
 
 /** Road times, corrected by what each company's own finished legs have taught. */
-export const createEstimator = ({ db, change, roads, now }) => {
+export const createEstimator = ({ db, inCompanyTx, roads, now }) => {
   // Keyed by the last leg, so a leg stored by any server process counts from the next estimate.
   const lessons = new LRUCache({
     maxSize: EFFECTS_CACHED,
@@ -40,7 +40,7 @@ export const createEstimator = ({ db, change, roads, now }) => {
       const drivenSeconds = (endedAt - startedAt) / 1000 - stoodSeconds;
       if (route.distanceM < SHORTEST_LEG_M || drivenSeconds < route.seconds * FASTEST_SHARE) return;
       const leg = { startedAt, endedAt, drivenSeconds, estimatedSeconds: seconds, outline };
-      await change(trip.companyId, (unit) => addLeg(unit, leg));
+      await inCompanyTx(trip.companyId, (ctx) => addLeg(ctx, leg));
     },
   };
 };

@@ -1,4 +1,4 @@
-import { nextSeq } from "../db/changes.js";
+import { nextSeq } from "../db/companyTx.js";
 import { median } from "./median.js";
 
 const LEGS_KEPT = 1000;

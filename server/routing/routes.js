@@ -30,7 +30,7 @@ const learnFromSteps = (app, { db, jobs }, estimator) => {
 };
 
 export default async (app, services) => {
-  const { db, reading } = services;
+  const { db, readCtx } = services;
   const estimator = createEstimator(services);
   const driverRoute = routesFor(app, "driver", "Driver: estimates");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: estimates");
@@ -54,7 +54,7 @@ export default async (app, services) => {
   );
 
   const showRoute = async ({ caller, params }) =>
-    jobRoute(services, await findVisibleJob(reading(caller), caller, params.id), caller.driverId);
+    jobRoute(services, await findVisibleJob(readCtx(caller), caller, params.id), caller.driverId);
   driverRoute("GET /jobs/:id/route", JOB_ROUTE, showRoute);
   dispatchRoute("GET /dispatch/jobs/:id/route", JOB_ROUTE, showRoute);
 

@@ -8,9 +8,9 @@ import { findJob } from "../jobs/queries.js";
 import { driverView } from "../jobs/views.js";
 import { lastJobPoint, presentPoint } from "../locations/tracks.js";
 
-export const addLink = async (unit, jobId, token) => {
-  await findJob(unit, jobId);
-  await unit.tx
+export const addLink = async (ctx, jobId, token) => {
+  await findJob(ctx, jobId);
+  await ctx.tx
     .insertInto("shareLinks")
     .values({ hash: hashSecret(token), jobId, revoked: 0 })
     .onConflict((clash) => clash.doNothing())
@@ -18,9 +18,9 @@ export const addLink = async (unit, jobId, token) => {
   return { token, path: `/share/${token}` };
 };
 
-export const revokeLinks = async (unit, jobId) => {
-  await findJob(unit, jobId);
-  await unit.tx.updateTable("shareLinks").set({ revoked: 1 }).where("jobId", "=", jobId).execute();
+export const revokeLinks = async (ctx, jobId) => {
+  await findJob(ctx, jobId);
+  await ctx.tx.updateTable("shareLinks").set({ revoked: 1 }).where("jobId", "=", jobId).execute();
 };
 
 export const findSharedJob = (db, token, now) =>
@@ -32,21 +32,21 @@ export const findSharedJob = (db, token, now) =>
     .where((eb) => eb("endedAt", "is", null).or("endedAt", ">", now - HOUR_MS))
     .executeTakeFirst();
 
-const sharedPosition = async (unit, job) => {
+const sharedPosition = async (ctx, job) => {
   if (!isActive(job.status)) return null;
-  const { dutySessionId } = await findDriver(unit, job.assignedDriverId);
-  const point = dutySessionId && (await lastJobPoint(unit.tx, job.id));
+  const { dutySessionId } = await findDriver(ctx, job.assignedDriverId);
+  const point = dutySessionId && (await lastJobPoint(ctx.tx, job.id));
   return point ? presentPoint(point) : null;
 };
 
 /** The route's answer schema keeps all but the shared fields out. */
-export const sharedState = async ({ db, reading, now }, token) => {
+export const sharedState = async ({ db, readCtx, now }, token) => {
   const job = await findSharedJob(db, token, now());
   if (!job) throw notFound("link");
-  const unit = reading(job);
+  const ctx = readCtx(job);
   return {
-    ...(await driverView(unit, job)),
-    position: await sharedPosition(unit, job),
-    truck: job.truckId && (await findTruck(unit, job.truckId)),
+    ...(await driverView(ctx, job)),
+    position: await sharedPosition(ctx, job),
+    truck: job.truckId && (await findTruck(ctx, job.truckId)),
   };
 };

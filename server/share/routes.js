@@ -23,7 +23,7 @@ const tokenFor = (request) => {
 };
 
 export default async (app, services) => {
-  const { db, change, now } = services;
+  const { db, inCompanyTx, now } = services;
   const dispatchRoute = routesFor(app, "dispatch", "Sharing");
   const publicRoute = routesFor(app, "public", "Sharing");
   app.register(fastifyStatic, { root: `${DIST}desk`, serve: false, suppressWarning: true });
@@ -36,15 +36,15 @@ export default async (app, services) => {
       answer: record({ token: string, path: string }),
     },
     (request) =>
-      change(request.caller.companyId, (unit) =>
-        addLink(unit, request.params.id, tokenFor(request)),
+      inCompanyTx(request.caller.companyId, (ctx) =>
+        addLink(ctx, request.params.id, tokenFor(request)),
       ),
   );
 
   dispatchRoute(
     "DELETE /dispatch/jobs/:id/share",
     { summary: "Revoke all of the job's links" },
-    ({ caller, params }) => change(caller.companyId, (unit) => revokeLinks(unit, params.id)),
+    ({ caller, params }) => inCompanyTx(caller.companyId, (ctx) => revokeLinks(ctx, params.id)),
   );
 
   publicRoute(

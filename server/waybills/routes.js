@@ -35,7 +35,7 @@ const uploadedFile = async ({ body: bytes, mediaType: mimeType }) => {
   return { bytes, mimeType };
 };
 
-export default async (app, { once, reading }) => {
+export default async (app, { idempotent, readCtx }) => {
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
   app.addContentTypeParser(MIME_TYPES, { parseAs: "buffer" }, (_request, body, done) =>
@@ -57,18 +57,18 @@ export default async (app, { once, reading }) => {
     },
     async (request) => {
       const file = await uploadedFile(request);
-      return once(request, (unit) => issueWaybill(unit, request.caller, request.params.id, file));
+      return idempotent(request, (ctx) => issueWaybill(ctx, request.caller, request.params.id, file));
     },
   );
 
   const list = { summary: "A job's waybills, newest first", answer: listOf(Waybill) };
-  const sendList = ({ caller, params }) => listWaybills(reading(caller), caller, params.id);
+  const sendList = ({ caller, params }) => listWaybills(readCtx(caller), caller, params.id);
   driverRoute("GET /jobs/:id/waybills", list, sendList);
   dispatchRoute("GET /dispatch/jobs/:id/waybills", list, sendList);
 
   const file = { summary: "A waybill's file", answer: FILE, schema: { produces: MIME_TYPES } };
   const sendFile = async ({ caller, params }, reply) => {
-    const { version, mimeType, bytes } = await readWaybill(reading(caller), caller, params.id);
+    const { version, mimeType, bytes } = await readWaybill(readCtx(caller), caller, params.id);
     const name = `waybill-${version}.${WAYBILL_EXTENSIONS[mimeType]}`;
     reply.type(mimeType).header("Content-Disposition", `attachment; filename="${name}"`);
     return bytes;

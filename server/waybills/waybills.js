@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { nextSeq } from "../db/changes.js";
+import { nextSeq } from "../db/companyTx.js";
 import { notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
 import { findOwnJob } from "../jobs/queries.js";
@@ -14,11 +14,11 @@ const presentWaybill = (waybill) => ({
   localPath: null,
 });
 
-export const issueWaybill = async (unit, caller, jobId, { bytes, mimeType }) => {
-  const job = await findOwnJob(unit, caller, jobId);
-  const version = await nextSeq(unit.tx, "waybills", { jobId }, "version");
-  const issuedAt = unit.now;
-  const row = await unit.tx
+export const issueWaybill = async (ctx, caller, jobId, { bytes, mimeType }) => {
+  const job = await findOwnJob(ctx, caller, jobId);
+  const version = await nextSeq(ctx.tx, "waybills", { jobId }, "version");
+  const issuedAt = ctx.now;
+  const row = await ctx.tx
     .insertInto("waybills")
     .values({
       id: randomUUID(),
@@ -32,13 +32,13 @@ export const issueWaybill = async (unit, caller, jobId, { bytes, mimeType }) => 
     .returning(FACTS)
     .executeTakeFirst();
   const waybill = presentWaybill(row);
-  if (job.assignedDriverId) unit.emit(driverRoom(job.assignedDriverId), "waybill:issued", waybill);
+  if (job.assignedDriverId) ctx.emit(driverRoom(job.assignedDriverId), "waybill:issued", waybill);
   return waybill;
 };
 
-export const listWaybills = async (unit, caller, jobId) => {
-  await findOwnJob(unit, caller, jobId);
-  const rows = await unit.tx
+export const listWaybills = async (ctx, caller, jobId) => {
+  await findOwnJob(ctx, caller, jobId);
+  const rows = await ctx.tx
     .selectFrom("waybills")
     .select(FACTS)
     .where("jobId", "=", jobId)

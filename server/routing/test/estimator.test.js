@@ -142,12 +142,12 @@ describe("estimates that learn from finished jobs", NEEDS_ENGINE, () => {
   it("keeps a company's last thousand legs", async () => {
     const shift = await newShift();
     await shift.repeat(1, () => shift.drive(2));
-    const { db, change } = server.app.services;
+    const { db, inCompanyTx } = server.app.services;
     const legs = db.selectFrom("legs").where("companyId", "=", shift.company.id);
     const leg = await legs.selectAll().executeTakeFirst();
-    await change(shift.company.id, async (unit) => {
+    await inCompanyTx(shift.company.id, async (ctx) => {
       const copy = { ...leg, outline: JSON.parse(leg.outline) };
-      for (let count = 0; count < 1004; count++) await addLeg(unit, copy);
+      for (let count = 0; count < 1004; count++) await addLeg(ctx, copy);
     });
     const kept = await legs.select("seq").orderBy("seq").execute();
     assert.deepEqual([kept.length, kept[0].seq], [1000, 6]);

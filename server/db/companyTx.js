@@ -1,11 +1,11 @@
 /**
- * Returns `change(companyId, work)`, the one way that a company's records are written.
+ * Returns `inCompanyTx(companyId, work)`, the one way that a company's records are written.
  *
  * A company's changes run one at a time, across every server process, so `work` can read, decide
- * and write with no race. It gets a unit: `{tx, companyId, now, emit, afterCommit}`. It must use
+ * and write with no race. It gets a context: `{tx, companyId, now, emit, afterCommit}`. It must use
  * `tx` and never the outer database, which would wait for it for ever on SQLite.
  */
-export const createChange =
+export const createCompanyTx =
   ({ db, lock, io, now }) =>
   async (companyId, work) => {
     const effects = [];
