@@ -1,4 +1,4 @@
-import { distanceM } from "../rules/index.js";
+import { distanceM } from "@tow/rules";
 import { textPdf } from "./documents.js";
 import { expect, expectAtDispatch, test } from "./phone.js";
 import { PICKUP, YARD } from "./town.js";

@@ -2,9 +2,9 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { rm } from "node:fs/promises";
 import AxeBuilder from "@axe-core/playwright";
-import { distanceM, pickupOf, STEPS } from "../rules/index.js";
-import { clientFor } from "../server/test/client.js";
-import { scratchFolder } from "../server/test/harness.js";
+import { distanceM, pickupOf, STEPS } from "@tow/rules";
+import { clientFor } from "../testing/client.js";
+import { scratchFolder } from "../testing/server.js";
 import { test as base, expect } from "./fixtures.js";
 
 const COMMAND = process.env.TOWING_COMMAND || "node server/cli.js";

@@ -1,4 +1,4 @@
-import { rotateKey } from "../server/fleet/companies.js";
+import { rotateKey } from "../server/auth/companyKeys.js";
 import { expect, expectAccessible, MARKUP, test } from "./deskFixtures.js";
 
 test("a wrong key is refused and kept, and the right one signs in until sign-out", async ({

@@ -1,5 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-import { startTestServer } from "../server/test/harness.js";
+import { startTestServer } from "../testing/server.js";
 
 /** `server` is a real one, shared by a worker's tests; `dispatch` is a company of the test's own. */
 export const test = base.extend({

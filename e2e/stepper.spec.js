@@ -1,5 +1,5 @@
-import { STATUS_NAMES, STEPS } from "../rules/index.js";
-import { signIn } from "../server/test/client.js";
+import { STATUS_NAMES, STEPS } from "@tow/rules";
+import { signIn } from "../testing/client.js";
 import { expect, expectAtDispatch, test } from "./phone.js";
 
 test("a whole job offline, reloaded between steps, arrives in order with its tap times", async ({

@@ -1,6 +1,6 @@
 import path from "node:path";
 import { build } from "esbuild";
-import { writeTown } from "../server/demo/town.js";
+import { writeTown } from "../demo/town.js";
 import { importMap } from "../server/routing/importMap.js";
 import { expect, test } from "./fixtures.js";
 

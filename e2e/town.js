@@ -1,5 +1,5 @@
 import path from "node:path";
-import { samplePlaces, writeTown } from "../server/demo/town.js";
+import { samplePlaces, writeTown } from "../demo/town.js";
 import { importMap } from "../server/routing/importMap.js";
 
 const { yard, breakdowns, garages } = samplePlaces();

@@ -1,9 +1,10 @@
 import Fastify, { LogController } from "fastify";
 import { sql } from "kysely";
-import { LIMITS } from "../rules/index.js";
+import { LIMITS } from "@tow/rules";
+import accountRoutes from "./auth/accountRoutes.js";
 import { guardRoutes } from "./auth/guard.js";
 import authRoutes from "./auth/routes.js";
-import commentRoutes from "./comments/routes.js";
+import commentRoutes from "./jobs/comments/routes.js";
 import { createCompanyTx } from "./db/companyTx.js";
 import { openDatabase } from "./db/open.js";
 import fleetDispatchRoutes from "./fleet/dispatchRoutes.js";
@@ -23,11 +24,12 @@ import jobDispatchRoutes from "./jobs/dispatchRoutes.js";
 import jobRoutes from "./jobs/routes.js";
 import { createStepListeners } from "./jobs/stepListeners.js";
 import { joinServers } from "./live/fanOut.js";
-import { createSocketServer, serveSockets } from "./live/sockets.js";
+import { createSocketServer } from "./live/socketServer.js";
 import locationRoutes from "./locations/routes.js";
 import { openRoads } from "./routing/roads.js";
 import routingRoutes from "./routing/routes.js";
 import shareRoutes from "./share/routes.js";
+import { serveSockets } from "./sockets/serveSockets.js";
 import streetRoutes from "./streets/routes.js";
 import waybillRoutes from "./waybills/routes.js";
 
@@ -41,6 +43,7 @@ const SUBJECTS = [
   commentRoutes,
   waybillRoutes,
   routingRoutes,
+  accountRoutes,
   fleetDispatchRoutes,
   jobDispatchRoutes,
   shareRoutes,

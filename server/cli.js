@@ -2,7 +2,7 @@
 import { Command, InvalidArgumentError, Option } from "commander";
 import { backUp } from "./db/backup.js";
 import { openDatabase } from "./db/open.js";
-import { addCompany, listCompanies, rotateKey } from "./fleet/companies.js";
+import { addCompany, listCompanies, rotateKey } from "./auth/companyKeys.js";
 import { nameKey } from "./fleet/names.js";
 import { VERSION } from "./version.js";
 
@@ -52,7 +52,7 @@ program
   .addOption(port())
   .addOption(new Option("--data <folder>", "the demo's own data folder").default("towing-demo"))
   .action(async ({ port, data }) => {
-    const { startDemo } = await import("./demo/demo.js");
+    const { startDemo } = await import("../demo/demo.js");
     stopOnSignal(await startDemo({ port, dataDir: data }));
   });
 

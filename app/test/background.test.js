@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { AS_PDF, PDF } from "../../server/test/client.js";
+import { AS_PDF, PDF } from "../../testing/client.js";
 import { NO_SIGNAL, REQUEST_LOST } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
 import { fixAt, loseSignal, queuePoints, unsent } from "./support/world.js";

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { dropoffOf, pickupOf, straightLineSeconds } from "@tow/rules";
-import { corner, importWays } from "../../server/routing/test/smallMap.js";
-import { NEEDS_ENGINE, stopsAt } from "../../server/routing/test/support.js";
+import { corner, importWays } from "../../testing/smallMap.js";
+import { NEEDS_ENGINE, stopsAt } from "../../testing/routing.js";
 import { selectEstimate, selectJob, selectRoute } from "../src/store/selectors.js";
 import { REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readFileSync, readdirSync } from "node:fs";
 import { test } from "node:test";
-import { PASSWORD, PDF } from "../../server/test/client.js";
+import { PASSWORD, PDF } from "../../testing/client.js";
 import * as select from "../src/store/selectors.js";
 import { NO_SIGNAL } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";

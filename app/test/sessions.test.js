@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PASSWORD } from "../../server/test/client.js";
+import { PASSWORD } from "../../testing/client.js";
 import { selectActiveJob } from "../src/store/selectors.js";
 import { ANSWER_LOST, NO_SIGNAL, PORTAL, REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { AS_PDF, PASSWORD, PDF } from "../../server/test/client.js";
+import { AS_PDF, PASSWORD, PDF } from "../../testing/client.js";
 import { answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, unsent } from "./support/world.js";

@@ -1,18 +1,23 @@
 import { prepared } from "../db/prepared.js";
-import { Refusal } from "../http/refusal.js";
+import { Refusal, unauthorized } from "../http/refusal.js";
 import { DAY_MS } from "../http/times.js";
 import { hashSecret } from "./secrets.js";
 
 export const SESSION_IDLE_MS = 30 * DAY_MS;
 
-export const unauthorized = () => new Refusal(401, "unauthorized", "Sign in again");
 export const accountDisabled = () =>
   new Refusal(403, "account_disabled", "Account disabled, contact dispatch");
 
-const admit = ([caller]) => {
-  if (!caller) throw unauthorized();
-  if (caller.active === 0) throw accountDisabled();
-  return caller;
+const asDriver = ([row]) => {
+  if (!row) throw unauthorized();
+  if (row.active === 0) throw accountDisabled();
+  const { companyId, driverId, sessionId } = row;
+  return { kind: "driver", companyId, driverId, sessionId };
+};
+
+const asDispatch = ([row]) => {
+  if (!row) throw unauthorized();
+  return { kind: "dispatch", companyId: row.companyId };
 };
 
 const driverWhere = (narrow) => {
@@ -27,14 +32,14 @@ const driverWhere = (narrow) => {
     ),
   );
   return async (db, token, now) =>
-    admit(await find(db, [{ hash: hashSecret(token), now, idleBefore: now - SESSION_IDLE_MS }]));
+    asDriver(await find(db, [{ hash: hashSecret(token), now, idleBefore: now - SESSION_IDLE_MS }]));
 };
 
 const findCompany = prepared((db, [{ hash }]) =>
   db.selectFrom("companies").select("id as companyId").where("keyHash", "=", hash),
 );
 
-// Each resolves to the caller, `{companyId, driverId?, sessionId?}`, or refuses.
+// Each resolves to the caller, or refuses. Rights follow from the caller's `kind` alone.
 export const driverByRefreshToken = driverWhere((query, { hash }) =>
   query.where("refreshHash", "=", hash),
 );
@@ -48,4 +53,4 @@ export const driverByAccessToken = driverWhere((query, { hash, now }) =>
     .where("expiresAt", ">", now),
 );
 export const companyByKey = async (db, key) =>
-  admit(await findCompany(db, [{ hash: hashSecret(key) }]));
+  asDispatch(await findCompany(db, [{ hash: hashSecret(key) }]));

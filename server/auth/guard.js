@@ -1,4 +1,5 @@
-import { companyByKey, driverByAccessToken, unauthorized } from "./callers.js";
+import { unauthorized } from "../http/refusal.js";
+import { companyByKey, driverByAccessToken } from "./callers.js";
 
 const IDENTIFIERS = { driver: driverByAccessToken, dispatch: companyByKey };
 

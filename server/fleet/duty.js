@@ -1,5 +1,4 @@
-import { unauthorized } from "../auth/callers.js";
-import { conflict } from "../http/refusal.js";
+import { conflict, unauthorized } from "../http/refusal.js";
 import { driverRoom, sessionRoom } from "../live/rooms.js";
 import { announceDriver, findDriver } from "./roster.js";
 

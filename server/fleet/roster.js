@@ -1,7 +1,7 @@
 import { notFound } from "../http/refusal.js";
 import { dispatchRoom } from "../live/rooms.js";
-import { latestPoints, presentPoint } from "../locations/tracks.js";
 import { sortedBy } from "./names.js";
+import { latestPoints, presentPoint } from "./positions.js";
 
 export const presentDriver = ({ id, username, displayName, companyId, active }) => ({
   id,

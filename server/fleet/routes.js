@@ -56,6 +56,7 @@ export default async (app, { inCompanyTx, readCtx }) => {
       answer: Truck,
       refusals: { 409: "job_active, truck_taken" },
     },
-    ({ caller, params }) => inCompanyTx(caller.companyId, (ctx) => freeTruck(ctx, caller, params.id)),
+    ({ caller, params }) =>
+      inCompanyTx(caller.companyId, (ctx) => freeTruck(ctx, caller, params.id)),
   );
 };

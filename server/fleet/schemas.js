@@ -1,11 +1,22 @@
-import { TRUCK_TYPES } from "../../rules/index.js";
-import { boolean, oneOf, orNull, record, string, text, time } from "../http/schemas.js";
-import { LocationPoint } from "../locations/schemas.js";
+import { TRUCK_TYPES } from "@tow/rules";
+import { boolean, number, oneOf, orNull, record, string, text, time } from "../http/schemas.js";
 
 export const username = text(100);
 export const password = text(200);
 export const displayName = text(100);
 export const truckFields = { unitNumber: text(40), plate: text(40), type: oneOf(TRUCK_TYPES) };
+
+export const LocationPoint = record({
+  id: string,
+  driverId: string,
+  jobId: orNull(string),
+  lat: number,
+  lng: number,
+  speed: orNull(number),
+  heading: orNull(number),
+  accuracyM: number,
+  recordedAt: time,
+});
 
 const driverFields = {
   id: string,

@@ -68,7 +68,7 @@ export const freeTruck = async (ctx, caller, truckId) => {
   const truck = await findTruck(ctx, truckId);
   const driverId = truck.attachedDriverId;
   if (!driverId) return truck;
-  if (caller.driverId && caller.driverId !== driverId) throw truckTaken();
+  if (caller.kind !== "dispatch" && caller.driverId !== driverId) throw truckTaken();
   const { activeJobId } = await findDriver(ctx, driverId);
   if (activeJobId) throw conflict("job_active", "The truck is on a job");
   const freed = await updateTruck(ctx, truckId, { attachedDriverId: null, attachedAt: null });

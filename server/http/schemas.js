@@ -1,4 +1,4 @@
-import { LIMITS } from "../../rules/index.js";
+import { LIMITS } from "@tow/rules";
 
 export const string = { type: "string" };
 export const number = { type: "number" };

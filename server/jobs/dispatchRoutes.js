@@ -1,4 +1,4 @@
-import { STATUSES } from "../../rules/index.js";
+import { STATUSES } from "@tow/rules";
 import { routesFor } from "../http/route.js";
 import { id, listOf, message, orNull, record, text, time } from "../http/schemas.js";
 import { changesIn } from "../http/validation.js";

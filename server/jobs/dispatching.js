@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { hasEnded } from "../../rules/index.js";
+import { hasEnded } from "@tow/rules";
 import { nextSeq } from "../db/companyTx.js";
 import { announceDriver } from "../fleet/roster.js";
 import { conflict } from "../http/refusal.js";

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { LIMITS, hasEnded } from "../../rules/index.js";
+import { LIMITS, hasEnded } from "@tow/rules";
 import { findDriver } from "../fleet/roster.js";
 import { notFound } from "../http/refusal.js";
 import { DAY_MS } from "../http/times.js";
@@ -14,9 +14,9 @@ export const findJob = (ctx, jobId) =>
     .executeTakeFirstOrThrow(() => notFound("job"));
 
 /** A job that the caller may work on: any of the company's for dispatch, their own for a driver. */
-export const findOwnJob = async (ctx, { driverId }, jobId) => {
+export const findOwnJob = async (ctx, { kind, driverId }, jobId) => {
   const job = await findJob(ctx, jobId);
-  if (driverId && job.assignedDriverId !== driverId) throw notFound("job");
+  if (kind !== "dispatch" && job.assignedDriverId !== driverId) throw notFound("job");
   return job;
 };
 
@@ -30,9 +30,9 @@ export const findOffer = ({ tx }, jobId, driverId) =>
 export const isOpen = (offer, now) => offer.state === "open" && offer.expiresAt > now;
 
 /** As `findOwnJob`, and also a job that is on offer to the driver right now. */
-export const findVisibleJob = async (ctx, { driverId }, jobId) => {
+export const findVisibleJob = async (ctx, { kind, driverId }, jobId) => {
   const job = await findJob(ctx, jobId);
-  if (!driverId || job.assignedDriverId === driverId) return job;
+  if (kind === "dispatch" || job.assignedDriverId === driverId) return job;
   if (isOpen(await findOffer(ctx, jobId, driverId), ctx.now)) return job;
   throw notFound("job");
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { hasEnded, isRealPlace, isSameStop, nextStop } from "../../rules/index.js";
+import { hasEnded, isRealPlace, isSameStop, nextStop } from "@tow/rules";
 import { dispatchRoom, driverRoom } from "../live/rooms.js";
 import { dispatchView, withoutDispatchFields } from "./views.js";
 

@@ -1,4 +1,4 @@
-import { LIMITS } from "../../rules/index.js";
+import { LIMITS } from "@tow/rules";
 import { routesFor } from "../http/route.js";
 import {
   boolean,

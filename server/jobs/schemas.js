@@ -1,5 +1,5 @@
-import { LIMITS, STATUSES } from "../../rules/index.js";
-import { Comment } from "../comments/schemas.js";
+import { LIMITS, STATUSES } from "@tow/rules";
+import { Comment } from "./comments/schemas.js";
 import {
   boolean,
   id,

@@ -1,12 +1,5 @@
-import {
-  STATUS_NAMES,
-  SYSTEM_PREFIX,
-  STEPS,
-  hasReached,
-  nextStatus,
-  nextStop,
-} from "../../rules/index.js";
-import { findComment, putComment } from "../comments/thread.js";
+import { STATUS_NAMES, SYSTEM_PREFIX, STEPS, hasReached, nextStatus, nextStop } from "@tow/rules";
+import { findComment, putComment } from "./comments/thread.js";
 import { announceDriver } from "../fleet/roster.js";
 import { conflict } from "../http/refusal.js";
 import { reportedTime } from "../http/times.js";

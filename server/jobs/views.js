@@ -1,4 +1,4 @@
-import { presentComment } from "../comments/schemas.js";
+import { presentComment } from "./comments/schemas.js";
 import { driversAtWork, isAvailable } from "../fleet/roster.js";
 import { toIso } from "../http/times.js";
 

@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { ROWS_A_STATEMENT, prepared } from "../db/prepared.js";
+import { latestPoints, presentPoint } from "../fleet/positions.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { screenPoints } from "./screening.js";
-import { latestPoints, presentPoint } from "./tracks.js";
 
 // A commit holds up everything else, offers included, so it is kept short.
 const MOST_UPLOADS_A_COMMIT = 25;

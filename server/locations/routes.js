@@ -1,13 +1,15 @@
-import { LIMITS } from "../../rules/index.js";
+import { LIMITS } from "@tow/rules";
+import { presentPoint } from "../fleet/positions.js";
 import { findDriver } from "../fleet/roster.js";
+import { LocationPoint } from "../fleet/schemas.js";
 import { invalid } from "../http/refusal.js";
 import { routesFor } from "../http/route.js";
 import { integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
 import { DAY_MS } from "../http/times.js";
 import { findJob } from "../jobs/queries.js";
 import { createIntake } from "./intake.js";
-import { LocationPoint, UploadedPoint } from "./schemas.js";
-import { driverTrack, jobTrack, presentPoint } from "./tracks.js";
+import { UploadedPoint } from "./schemas.js";
+import { driverTrack, jobTrack } from "./tracks.js";
 
 const LONGEST_TRACK = 50_000;
 

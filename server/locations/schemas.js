@@ -1,16 +1,4 @@
-import { id, latitude, longitude, number, orNull, record, string, time } from "../http/schemas.js";
-
-export const LocationPoint = record({
-  id: string,
-  driverId: string,
-  jobId: orNull(string),
-  lat: number,
-  lng: number,
-  speed: orNull(number),
-  heading: orNull(number),
-  accuracyM: number,
-  recordedAt: time,
-});
+import { id, latitude, longitude, number, orNull, record, time } from "../http/schemas.js";
 
 export const UploadedPoint = record(
   { id, lat: latitude, lng: longitude, accuracyM: { ...number, minimum: 0 }, recordedAt: time },

@@ -1,4 +1,4 @@
-import { LIMITS, isRealPlace, measuredOrNull } from "../../rules/index.js";
+import { LIMITS, isRealPlace, measuredOrNull } from "@tow/rules";
 import { compileCheck } from "../http/validation.js";
 import { UploadedPoint } from "./schemas.js";
 

@@ -13,8 +13,6 @@ const DEFAULTS = JSON.parse(readFileSync(new URL("valhalla.json", import.meta.ur
 // Once an Actor is garbage-collected, the next one can answer from its graph.
 const everyActor = [];
 
-export const mapFolder = (dataDir) => path.join(dataDir, "map");
-
 export const engineConfig = (paths) => ({
   ...DEFAULTS,
   mjolnir: { ...DEFAULTS.mjolnir, ...paths },

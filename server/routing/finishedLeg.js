@@ -1,4 +1,4 @@
-import { distanceM, isRealPlace, nextStop } from "../../rules/index.js";
+import { distanceM, isRealPlace, nextStop } from "@tow/rules";
 import { MINUTE_MS } from "../http/times.js";
 import { driverTrack } from "../locations/tracks.js";
 import { truckForJob } from "./trucks.js";

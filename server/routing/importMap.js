@@ -2,8 +2,9 @@ import { mkdir, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promise
 import path from "node:path";
 import { DAY_MS } from "../http/times.js";
 import { buildStreets } from "../streets/buildStreets.js";
+import { mapFolder } from "../streets/mapFolder.js";
 import { buildGraph } from "./buildGraph.js";
-import { findBuilder, GRAPH_FILE, mapFolder } from "./engine.js";
+import { findBuilder, GRAPH_FILE } from "./engine.js";
 
 const WORK_PREFIX = "map-import-";
 

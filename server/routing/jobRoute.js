@@ -1,6 +1,7 @@
-import { dropoffOf, hasReached, pickupOf } from "../../rules/index.js";
+import { dropoffOf, hasReached, pickupOf } from "@tow/rules";
+import { driverPosition } from "../fleet/positions.js";
 import { Refusal } from "../http/refusal.js";
-import { driverPosition, jobTrack } from "../locations/tracks.js";
+import { jobTrack } from "../locations/tracks.js";
 import { truckOfDriver } from "./trucks.js";
 
 /** Turns "no route" and "routing is unavailable" into `value`, and lets real faults through. */

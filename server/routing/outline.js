@@ -1,4 +1,4 @@
-import { distanceM } from "../../rules/index.js";
+import { distanceM } from "@tow/rules";
 
 const SAMPLES = 24;
 const SQUARE_DEGREES = 0.004;

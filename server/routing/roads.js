@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import { Refusal } from "../http/refusal.js";
-import { findBuilder, mapFolder, openEngine } from "./engine.js";
+import { mapFolder } from "../streets/mapFolder.js";
+import { findBuilder, openEngine } from "./engine.js";
 
 /** Metres and tonnes of a typical loaded truck of each type. */
 const TRUCKS = {

@@ -1,4 +1,4 @@
-import { hasReached } from "../../rules/index.js";
+import { hasReached } from "@tow/rules";
 
 const describe = ({ type, status }) => ({ type, isLoaded: hasReached(status, "loaded") });
 

@@ -1,12 +1,13 @@
-import { isActive } from "../../rules/index.js";
+import { isActive } from "@tow/rules";
 import { hashSecret } from "../auth/secrets.js";
+import { presentPoint } from "../fleet/positions.js";
 import { findDriver } from "../fleet/roster.js";
 import { findTruck } from "../fleet/trucks.js";
 import { notFound } from "../http/refusal.js";
 import { HOUR_MS } from "../http/times.js";
 import { findJob } from "../jobs/queries.js";
 import { driverView } from "../jobs/views.js";
-import { lastJobPoint, presentPoint } from "../locations/tracks.js";
+import { lastJobPoint } from "../locations/tracks.js";
 
 export const addLink = async (ctx, jobId, token) => {
   await findJob(ctx, jobId);

@@ -3,7 +3,7 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { gunzip, gzipSync } from "node:zlib";
 import Database from "better-sqlite3";
-import { mapFolder } from "../routing/engine.js";
+import { mapFolder } from "./mapFolder.js";
 import { STREETS_FILE } from "./kinds.js";
 
 const EMPTY_TILE = gzipSync("[]");

@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { copyFileSync, readFileSync, statSync } from "node:fs";
 import { test } from "node:test";
-import { STEPS } from "../../rules/index.js";
+import { STEPS } from "@tow/rules";
 import { sqliteFile } from "../db/sqlite.js";
-import { AS_PDF, PDF, clientFor, signIn } from "./client.js";
-import { towing } from "./command.js";
-import { startTestServer } from "./harness.js";
+import { AS_PDF, PDF, clientFor, signIn } from "../../testing/client.js";
+import { towing } from "../../testing/command.js";
+import { startTestServer } from "../../testing/server.js";
 import { keepWorking } from "./shifts.js";
 
 test("a backup of a busy server restores whole, and is never written over", async (t) => {

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { sharedServer } from "./checks.js";
-import { pointAt } from "./client.js";
+import { pointAt } from "../../testing/client.js";
 import { documentedCalls, setScene } from "./scene.js";
-import { openSocket } from "./socket.js";
+import { openSocket } from "../../testing/socket.js";
 
 const SEED = Number(process.env.SEED ?? 20_270_106);
 const RUNS = Number(process.env.RUNS ?? 25);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after } from "node:test";
-import { STEPS } from "../../rules/index.js";
-import { startTestServer } from "./harness.js";
+import { STEPS } from "@tow/rules";
+import { startTestServer } from "../../testing/server.js";
 
 /** A server that a file's tests share, each with a company of its own. */
 export const sharedServer = async (options) => {

@@ -3,10 +3,10 @@ import { readdirSync } from "node:fs";
 import { after, test } from "node:test";
 import { openDatabase } from "../db/open.js";
 import { expectOutcome, pluck, times } from "./checks.js";
-import { clientFor, dispatchFor } from "./client.js";
-import { addCompanyTo, freePort, serve, towing } from "./command.js";
-import { listen, openSocket } from "./socket.js";
-import { scratchStore } from "./stores.js";
+import { clientFor, dispatchFor } from "../../testing/client.js";
+import { addCompanyTo, freePort, serve, towing } from "../../testing/command.js";
+import { listen, openSocket } from "../../testing/socket.js";
+import { scratchStore } from "../../testing/stores.js";
 
 const store = await scratchStore();
 const server = await serve([], {

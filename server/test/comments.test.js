@@ -8,7 +8,7 @@ import {
   pluck,
   sharedServer,
 } from "./checks.js";
-import { listen } from "./socket.js";
+import { listen } from "../../testing/socket.js";
 
 const { url, dispatch } = await sharedServer();
 

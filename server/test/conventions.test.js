@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { LIMITS } from "../../rules/index.js";
+import { LIMITS } from "@tow/rules";
 import { expectInvalid, expectOutcome, sharedServer } from "./checks.js";
-import { TRIP, announceBody } from "./client.js";
+import { TRIP, announceBody } from "../../testing/client.js";
 
 const broken = async (app) =>
   app.get("/broken", async () => {

@@ -3,10 +3,10 @@ import { test } from "node:test";
 import { sql } from "kysely";
 import { openDatabase } from "../db/open.js";
 import { times } from "./checks.js";
-import { dispatchFor } from "./client.js";
-import { addCompanyTo, serve } from "./command.js";
+import { dispatchFor } from "../../testing/client.js";
+import { addCompanyTo, serve } from "../../testing/command.js";
 import { keepWorking } from "./shifts.js";
-import { scratchStore } from "./stores.js";
+import { scratchStore } from "../../testing/stores.js";
 
 test("killing the server in mid-write, twenty times, loses no acknowledged step", async (t) => {
   const store = await scratchStore();

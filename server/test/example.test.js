@@ -5,8 +5,8 @@ import { test } from "node:test";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import { advance, expectFields, sharedServer } from "./checks.js";
-import { PDF } from "./client.js";
-import { eventually, listen } from "./socket.js";
+import { PDF } from "../../testing/client.js";
+import { eventually, listen } from "../../testing/socket.js";
 
 const EXAMPLE = fileURLToPath(new URL("../../examples/dispatchOneJob.js", import.meta.url));
 

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { advance, expectFields, expectOutcome, pluck, sharedServer } from "./checks.js";
-import { signIn } from "./client.js";
-import { listen } from "./socket.js";
+import { signIn } from "../../testing/client.js";
+import { listen } from "../../testing/socket.js";
 
 const { url, dispatch, newCompany } = await sharedServer();
 

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { expectOutcome, sharedServer } from "./checks.js";
-import { AS_PDF, PDF, TRIP } from "./client.js";
-import { listen } from "./socket.js";
+import { AS_PDF, PDF, TRIP } from "../../testing/client.js";
+import { listen } from "../../testing/socket.js";
 
 const server = await sharedServer();
 const { url, dispatch } = server;

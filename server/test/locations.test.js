@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS, HOUR_MS, toIso } from "../http/times.js";
 import { advance, expectFields, expectInvalid, pluck, sharedServer, times } from "./checks.js";
-import { pointAt } from "./client.js";
-import { listen } from "./socket.js";
+import { pointAt } from "../../testing/client.js";
+import { listen } from "../../testing/socket.js";
 
 const { app, url, dispatch, newCompany } = await sharedServer();
 

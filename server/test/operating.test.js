@@ -5,11 +5,11 @@ import { openSync } from "node:fs";
 import { test } from "node:test";
 import { sql } from "kysely";
 import { expectOutcome } from "./checks.js";
-import { AS_PDF, PDF, announceBody, clientFor, dispatchFor } from "./client.js";
-import { CLI, addCompanyTo, freePort, serve } from "./command.js";
-import { startTestServer } from "./harness.js";
-import { eventually, listen, openSocket } from "./socket.js";
-import { scratchStore } from "./stores.js";
+import { AS_PDF, PDF, announceBody, clientFor, dispatchFor } from "../../testing/client.js";
+import { CLI, addCompanyTo, freePort, serve } from "../../testing/command.js";
+import { startTestServer } from "../../testing/server.js";
+import { eventually, listen, openSocket } from "../../testing/socket.js";
+import { scratchStore } from "../../testing/stores.js";
 
 const serveOneJob = async (t, env) => {
   const store = await scratchStore();

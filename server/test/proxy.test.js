@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { outcomeOf, times } from "./checks.js";
-import { clientFor } from "./client.js";
-import { serve, towing } from "./command.js";
-import { scratchStore } from "./stores.js";
+import { clientFor } from "../../testing/client.js";
+import { serve, towing } from "../../testing/command.js";
+import { scratchStore } from "../../testing/stores.js";
 
 const store = await scratchStore();
 after(store.remove);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { before, test } from "node:test";
 import { outcomeOf, pluck, tally, times } from "./checks.js";
-import { clientFor, pointAt, signIn } from "./client.js";
+import { clientFor, pointAt, signIn } from "../../testing/client.js";
 
 /** Declares the races, with each one's calls spread over the servers at `urls`. */
 export const testRaces = (dispatch, urls) => {

@@ -4,9 +4,9 @@ import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import { sqliteFile } from "../db/sqlite.js";
 import { advance } from "./checks.js";
-import { PDF, clientFor, signIn } from "./client.js";
-import { startTestServer } from "./harness.js";
-import { openSocket } from "./socket.js";
+import { PDF, clientFor, signIn } from "../../testing/client.js";
+import { startTestServer } from "../../testing/server.js";
+import { openSocket } from "../../testing/socket.js";
 
 const FOLDER = new URL("samples/", import.meta.url);
 const read = (name) => readFileSync(new URL(name, FOLDER));

@@ -1,4 +1,4 @@
-import { AS_PDF, PDF, TRIP, clientFor, pointAt } from "./client.js";
+import { AS_PDF, PDF, TRIP, clientFor, pointAt } from "../../testing/client.js";
 
 /** Every call in the served OpenAPI document, as `{method, path, line, access, operation}`. */
 export const documentedCalls = async (url) => {

@@ -3,8 +3,8 @@ import { test } from "node:test";
 import { sweepExpired } from "../housekeeping.js";
 import { DAY_MS, MINUTE_MS } from "../http/times.js";
 import { expectFields, expectOutcome, sharedServer, times } from "./checks.js";
-import { clientFor, signIn } from "./client.js";
-import { listen, openSocket } from "./socket.js";
+import { clientFor, signIn } from "../../testing/client.js";
+import { listen, openSocket } from "../../testing/socket.js";
 
 const server = await sharedServer();
 const { dispatch, anyone, url } = server;

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MINUTE_MS } from "../http/times.js";
 import { advance, expectFields, expectOutcome, sharedServer } from "./checks.js";
-import { pointAt } from "./client.js";
+import { pointAt } from "../../testing/client.js";
 
 const server = await sharedServer();
 const { dispatch, anyone } = server;

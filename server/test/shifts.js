@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { STEPS } from "../../rules/index.js";
+import { STEPS } from "@tow/rules";
 import { pluck } from "./checks.js";
-import { TRIP, clientFor } from "./client.js";
-import { eventually } from "./socket.js";
+import { TRIP, clientFor } from "../../testing/client.js";
+import { eventually } from "../../testing/socket.js";
 
 /**
  * Keeps drivers working job after job as phones do: a call that gets no answer, or a 5xx, is sent

@@ -3,8 +3,8 @@ import { test } from "node:test";
 import { inHashingTurn } from "../auth/passwords.js";
 import { MINUTE_MS } from "../http/times.js";
 import { expectFields, expectOutcome, sharedServer, tally, times } from "./checks.js";
-import { PASSWORD, signIn } from "./client.js";
-import { eventually } from "./socket.js";
+import { PASSWORD, signIn } from "../../testing/client.js";
+import { eventually } from "../../testing/socket.js";
 
 const server = await sharedServer();
 const { dispatch, anyone, url } = server;

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { LIMITS } from "../../rules/index.js";
+import { LIMITS } from "@tow/rules";
 import { expectFields, expectOutcome, pluck, sharedServer, times } from "./checks.js";
-import { AS_PDF, PDF, announceBody } from "./client.js";
-import { listen } from "./socket.js";
+import { AS_PDF, PDF, announceBody } from "../../testing/client.js";
+import { listen } from "../../testing/socket.js";
 
 const { url, dispatch } = await sharedServer();
 

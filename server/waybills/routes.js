@@ -1,5 +1,5 @@
 import { fileTypeFromBuffer } from "file-type";
-import { LIMITS, WAYBILL_EXTENSIONS } from "../../rules/index.js";
+import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
 import { Refusal } from "../http/refusal.js";
 import { routesFor } from "../http/route.js";
 import { integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
@@ -57,7 +57,9 @@ export default async (app, { idempotent, readCtx }) => {
     },
     async (request) => {
       const file = await uploadedFile(request);
-      return idempotent(request, (ctx) => issueWaybill(ctx, request.caller, request.params.id, file));
+      return idempotent(request, (ctx) =>
+        issueWaybill(ctx, request.caller, request.params.id, file),
+      );
     },
   );
 

@@ -47,10 +47,11 @@ export const listWaybills = async (ctx, caller, jobId) => {
   return rows.map(presentWaybill);
 };
 
-export const readWaybill = ({ tx, companyId }, { driverId }, waybillId) =>
+export const readWaybill = ({ tx, companyId }, { kind, driverId }, waybillId) =>
   tx
     .selectFrom("waybills")
     .innerJoin("jobs", "jobs.id", "waybills.jobId")
     .select(["version", "mimeType", "bytes"])
-    .where((eb) => eb.and({ "waybills.id": waybillId, companyId, assignedDriverId: driverId }))
+    .where((eb) => eb.and({ "waybills.id": waybillId, companyId }))
+    .$if(kind !== "dispatch", (query) => query.where("assignedDriverId", "=", driverId))
     .executeTakeFirstOrThrow(() => notFound("waybill"));

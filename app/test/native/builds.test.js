@@ -5,7 +5,7 @@ import path from "node:path";
 import { test } from "node:test";
 import { promisify } from "node:util";
 import { ROOT } from "../../../scripts/run.js";
-import { scratchFolder } from "../../../server/test/harness.js";
+import { scratchFolder } from "../../../testing/server.js";
 
 const SERVER = "https://dispatch.example.com";
 

@@ -1,5 +1,5 @@
 // A real server for the Jest tests, which cannot load it themselves. It ends with its parent.
-import { startTestServer } from "../../../server/test/harness.js";
+import { startTestServer } from "../../../testing/server.js";
 
 const server = await startTestServer();
 const { dispatch } = server;

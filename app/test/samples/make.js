@@ -2,7 +2,7 @@
 // Make one whenever the stored format changes, and keep the old ones: a test opens them all.
 // Usage: node app/test/samples/make.js NAME
 import { writeFileSync } from "node:fs";
-import { AS_PDF, PDF } from "../../../server/test/client.js";
+import { AS_PDF, PDF } from "../../../testing/client.js";
 import { loseSignal, openWorld, queuePoints } from "../support/world.js";
 
 const [name] = process.argv.slice(2);

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import { hash } from "@node-rs/argon2";
 import { sql } from "kysely";
 import { buildApp } from "../../../server/app.js";
-import { addCompany } from "../../../server/fleet/companies.js";
-import { PASSWORD, TRIP } from "../../../server/test/client.js";
-import { scratchStore } from "../../../server/test/stores.js";
+import { addCompany } from "../../../server/auth/companyKeys.js";
+import { PASSWORD, TRIP } from "../../../testing/client.js";
+import { scratchStore } from "../../../testing/stores.js";
 
 const CHEAPEST_HASH = { memoryCost: 8, timeCost: 1 };
 

@@ -1,5 +1,5 @@
 import { STEPS } from "@tow/rules";
-import { PASSWORD, TRIP } from "../../../server/test/client.js";
+import { PASSWORD, TRIP } from "../../../testing/client.js";
 import { selectJob, selectUnsent } from "../../src/store/selectors.js";
 import { createFakePhone } from "../fakes/fakePhone.js";
 import { createTimeline } from "../fakes/timeline.js";

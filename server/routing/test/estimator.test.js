@@ -2,11 +2,17 @@ import assert from "node:assert/strict";
 import { after, before, describe, it } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { MINUTE_MS } from "../../http/times.js";
-import { startTestServer } from "../../test/harness.js";
+import { startTestServer } from "../../../testing/server.js";
 import { createEstimator } from "../estimator.js";
 import { addLeg } from "../legs.js";
-import { corner, FAR_EXIT, importWays, NEAR_EXIT } from "./smallMap.js";
-import { askEta, assertNear, NEEDS_ENGINE, stopsAt, uploadTrack } from "./support.js";
+import { corner, FAR_EXIT, importWays, NEAR_EXIT } from "../../../testing/smallMap.js";
+import {
+  askEta,
+  assertNear,
+  NEEDS_ENGINE,
+  stopsAt,
+  uploadTrack,
+} from "../../../testing/routing.js";
 
 const [YARD, CAFE, PICKUP, GARAGE] = [corner(1, 1), corner(3, 1), corner(6, 4), corner(2, 8)];
 

@@ -2,13 +2,14 @@ import assert from "node:assert/strict";
 import { mkdir, readdir, readFile, rm, utimes, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { after, before, describe, it } from "node:test";
-import { scratchFolder } from "../../test/harness.js";
+import { scratchFolder } from "../../../testing/server.js";
 import { STREETS_FILE } from "../../streets/kinds.js";
-import { GRAPH_FILE, mapFolder } from "../engine.js";
+import { mapFolder } from "../../streets/mapFolder.js";
+import { GRAPH_FILE } from "../engine.js";
 import { importMap } from "../importMap.js";
 import { openRoads } from "../roads.js";
-import { corner, importWays, toOsmXml, townWays } from "./smallMap.js";
-import { NEEDS_ENGINE } from "./support.js";
+import { corner, importWays, toOsmXml, townWays } from "../../../testing/smallMap.js";
+import { NEEDS_ENGINE } from "../../../testing/routing.js";
 
 const OLD_TRIP = { stops: [corner(1, 1), corner(6, 6)] };
 const NEW_TRIP = { stops: [corner(1000, 1), corner(1003, 1)] };

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { DAY_MS, HOUR_MS } from "../../http/times.js";
 import { expectedSeconds, learn } from "../learn.js";
 import { outlineOf } from "../outline.js";
-import { assertNear } from "./support.js";
+import { assertNear } from "../../../testing/routing.js";
 
 const MONDAY = Date.parse("2026-03-02T00:00:00Z");
 const SEED = 5;

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, describe, it } from "node:test";
-import { distanceM, STEPS } from "../../../rules/index.js";
-import { startTestServer } from "../../test/harness.js";
+import { distanceM, STEPS } from "@tow/rules";
+import { startTestServer } from "../../../testing/server.js";
 import {
   BETWEEN_CARRIAGEWAYS,
   CLOSED_TO_LORRIES,
@@ -9,8 +9,14 @@ import {
   importWays,
   ISLAND,
   ACROSS_LOW_BRIDGE,
-} from "./smallMap.js";
-import { askEta, assertNear, NEEDS_ENGINE, stopsAt, uploadTrack } from "./support.js";
+} from "../../../testing/smallMap.js";
+import {
+  askEta,
+  assertNear,
+  NEEDS_ENGINE,
+  stopsAt,
+  uploadTrack,
+} from "../../../testing/routing.js";
 
 const [YARD, PICKUP, GARAGE] = [corner(1, 1), corner(5, 2), corner(2, 7)];
 const BLOCK_M = 331;

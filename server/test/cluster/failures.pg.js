@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { expectFields, expectOutcome, times } from "../checks.js";
-import { clientFor, dispatchFor } from "../client.js";
+import { clientFor, dispatchFor } from "../../../testing/client.js";
 import { keepWorking } from "../shifts.js";
-import { eventually, listen } from "../socket.js";
-import { queryPostgres } from "../stores.js";
+import { eventually, listen } from "../../../testing/socket.js";
+import { queryPostgres } from "../../../testing/stores.js";
 import { startPair } from "./pair.js";
-import { startCluster } from "./postgres.js";
+import { startCluster } from "../../../testing/postgres.js";
 
 // These tests stop PostgreSQL, so they have one of their own.
 const cluster = await startCluster();

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { expectFields, expectOutcome, tally, times } from "../checks.js";
-import { clientFor, pointAt } from "../client.js";
-import { eventually, listen } from "../socket.js";
+import { clientFor, pointAt } from "../../../testing/client.js";
+import { eventually, listen } from "../../../testing/socket.js";
 import { startPair } from "./pair.js";
 
 const { a, b, dispatch, onB, close } = await startPair();

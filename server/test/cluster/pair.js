@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { clientFor, dispatchFor } from "../client.js";
-import { addCompanyTo, serve } from "../command.js";
-import { scratchStore } from "../stores.js";
+import { clientFor, dispatchFor } from "../../../testing/client.js";
+import { addCompanyTo, serve } from "../../../testing/command.js";
+import { scratchStore } from "../../../testing/stores.js";
 
 /**
  * Two server processes, `a` and `b`, started together on an empty database. `dispatch` calls `a`.

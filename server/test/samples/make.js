@@ -4,15 +4,15 @@ import assert from "node:assert/strict";
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
-import { STEPS } from "../../../rules/index.js";
+import { STEPS } from "@tow/rules";
 import { backUp } from "../../db/backup.js";
-import { samplePlaces, writeTown } from "../../demo/town.js";
+import { samplePlaces, writeTown } from "../../../demo/town.js";
 import { MINUTE_MS } from "../../http/times.js";
 import { importMap } from "../../routing/importMap.js";
 import { VERSION } from "../../version.js";
-import { AS_PDF, PDF, pointAt } from "../client.js";
-import { startTestServer } from "../harness.js";
-import { eventually } from "../socket.js";
+import { AS_PDF, PDF, pointAt } from "../../../testing/client.js";
+import { startTestServer } from "../../../testing/server.js";
+import { eventually } from "../../../testing/socket.js";
 
 const prepare = (dataDir) => {
   const file = path.join(dataDir, "town.osm");

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { findBuilder } from "../engine.js";
+import { findBuilder } from "../server/routing/engine.js";
 
 export const NEEDS_ENGINE = { skip: !findBuilder() && "the routing engine has no build here" };
 

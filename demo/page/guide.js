@@ -1,4 +1,4 @@
-import { isActive, STATUS_NAMES } from "../../../rules/index.js";
+import { isActive, STATUS_NAMES } from "../../rules/index.js";
 
 const duringJob = ({ job, isDriving, screen }) => {
   if (screen.has("Confirm")) return "Tap *Confirm*. The desk follows at once.";

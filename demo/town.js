@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import { GENERATED_MAP } from "../streets/kinds.js";
+import { GENERATED_MAP } from "../server/streets/kinds.js";
 import { DISTRICTS, PARKS, RING, RIVER, RIVERSIDE, WATERS } from "./town/plan.js";
 import { layRoads } from "./town/roads.js";
 import { gap } from "./town/shapes.js";

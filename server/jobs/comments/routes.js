@@ -1,5 +1,5 @@
-import { routesFor } from "../http/route.js";
-import { listOf, message, record } from "../http/schemas.js";
+import { routesFor } from "../../http/route.js";
+import { listOf, message, record } from "../../http/schemas.js";
 import { Comment, DriverComment } from "./schemas.js";
 import { commentAsDispatch, commentAsDriver, listComments } from "./thread.js";
 

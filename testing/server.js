@@ -1,5 +1,5 @@
-import { addCompany } from "../fleet/companies.js";
-import { startServer } from "../server.js";
+import { addCompany } from "../server/auth/companyKeys.js";
+import { startServer } from "../server/server.js";
 import { clientFor, dispatchFor } from "./client.js";
 import { scratchStore } from "./stores.js";
 

@@ -1,12 +1,12 @@
 import { randomInt } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
-import { companyByKey } from "../auth/callers.js";
-import { hashPassword, passwordMatches } from "../auth/passwords.js";
-import { addDriver, editDriver } from "../fleet/accounts.js";
-import { addCompany, listCompanies, rotateKey } from "../fleet/companies.js";
-import { driversAtWork } from "../fleet/roster.js";
-import { addTruck, attachTruck, listTrucks } from "../fleet/trucks.js";
+import { companyByKey } from "../server/auth/callers.js";
+import { hashPassword, passwordMatches } from "../server/auth/passwords.js";
+import { addDriver, editDriver } from "../server/auth/accounts.js";
+import { addCompany, listCompanies, rotateKey } from "../server/auth/companyKeys.js";
+import { driversAtWork } from "../server/fleet/roster.js";
+import { addTruck, attachTruck, listTrucks } from "../server/fleet/trucks.js";
 
 const COMPANY = "Alderford Towing";
 

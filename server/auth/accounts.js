@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { endSessions } from "../auth/sessions.js";
+import { endSessions } from "./sessions.js";
 import { conflict } from "../http/refusal.js";
 import { driverRoom } from "../live/rooms.js";
-import { clearDuty } from "./duty.js";
-import { nameKey } from "./names.js";
-import { announceDriver, findDriver } from "./roster.js";
+import { clearDuty } from "../fleet/duty.js";
+import { nameKey } from "../fleet/names.js";
+import { announceDriver, findDriver } from "../fleet/roster.js";
 
 export const addDriver = async (ctx, { username, displayName, passwordHash }) => {
   const { id } = await ctx.tx

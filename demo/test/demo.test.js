@@ -3,9 +3,9 @@ import fs from "node:fs";
 import http from "node:http";
 import path from "node:path";
 import { after, before, test } from "node:test";
-import { distanceM } from "../../../rules/index.js";
-import { clientFor, signIn } from "../../test/client.js";
-import { scratchFolder } from "../../test/harness.js";
+import { distanceM } from "@tow/rules";
+import { clientFor, signIn } from "../../testing/client.js";
+import { scratchFolder } from "../../testing/server.js";
 import { startDemo } from "../demo.js";
 import { sampleJob } from "../page/sampleJob.js";
 

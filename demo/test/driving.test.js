@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { distanceM, dropoffOf, pickupOf } from "../../../rules/index.js";
+import { distanceM, dropoffOf, pickupOf } from "@tow/rules";
 import { createTruck } from "../page/driving.js";
 
 const START = { lat: 39.5, lng: -98.5 };

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
-import { scratchFolder } from "../../test/harness.js";
+import { scratchFolder } from "../../testing/server.js";
 import { writeTown } from "../town.js";
 import { layRoads } from "../town/roads.js";
 

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { isCancelRequest, isSystemComment } from "../../rules/index.js";
-import { nextSeq } from "../db/companyTx.js";
-import { reportedTime } from "../http/times.js";
-import { findOwnJob } from "../jobs/queries.js";
-import { reviseJob } from "../jobs/revise.js";
-import { dispatchRoom, driverRoom } from "../live/rooms.js";
+import { isCancelRequest, isSystemComment } from "@tow/rules";
+import { nextSeq } from "../../db/companyTx.js";
+import { reportedTime } from "../../http/times.js";
+import { findOwnJob } from "../queries.js";
+import { reviseJob } from "../revise.js";
+import { dispatchRoom, driverRoom } from "../../live/rooms.js";
 import { presentComment } from "./schemas.js";
 
 export const findComment = ({ tx }, { authorId, id }) =>

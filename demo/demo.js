@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
-import { importMap } from "../routing/importMap.js";
-import { startServer } from "../server.js";
+import { importMap } from "../server/routing/importMap.js";
+import { startServer } from "../server/server.js";
 import { claimFolder, ensureCompany } from "./company.js";
 import { demoRoutes } from "./routes.js";
 import { samplePlaces, writeTown } from "./town.js";

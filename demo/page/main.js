@@ -1,4 +1,4 @@
-import { hasReached } from "../../../rules/index.js";
+import { hasReached } from "../../rules/index.js";
 import { createTruck } from "./driving.js";
 import { nextMove } from "./guide.js";
 import { createMemory, Phone, readScreen } from "./phone.js";

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { hashSecret, newSecret } from "../auth/secrets.js";
+import { hashSecret, newSecret } from "./secrets.js";
 
 export const addCompany = async (db, name) => {
   const id = randomUUID();

@@ -1,4 +1,4 @@
-import { distanceM } from "../../../rules/index.js";
+import { distanceM } from "../../rules/index.js";
 
 const SHORTEST_LEG_M = 1500;
 

@@ -1,5 +1,5 @@
-import { id, message, oneOf, record, string, time } from "../http/schemas.js";
-import { toIso } from "../http/times.js";
+import { id, message, oneOf, record, string, time } from "../../http/schemas.js";
+import { toIso } from "../../http/times.js";
 
 export const Comment = record({
   id: string,

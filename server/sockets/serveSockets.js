@@ -1,25 +1,13 @@
-import { Server } from "socket.io";
-import { LIMITS } from "../../rules/index.js";
-import { companyByKey, driverByDataToken, unauthorized } from "../auth/callers.js";
-import { SocketComment } from "../comments/schemas.js";
-import { commentAsDriver } from "../comments/thread.js";
+import { companyByKey, driverByDataToken } from "../auth/callers.js";
+import { SocketComment } from "../jobs/comments/schemas.js";
+import { commentAsDriver } from "../jobs/comments/thread.js";
 import { toRefusal } from "../http/errors.js";
-import { Refusal } from "../http/refusal.js";
+import { Refusal, unauthorized } from "../http/refusal.js";
 import { parserFor } from "../http/validation.js";
-import { dispatchRoom, driverRoom, sessionRoom } from "./rooms.js";
+import { dispatchRoom, driverRoom, sessionRoom } from "../live/rooms.js";
 
 const KEY_CHECK_MS = 1000;
 const parseComment = parserFor(SocketComment);
-
-export const createSocketServer = (httpServer) =>
-  new Server(httpServer, {
-    transports: ["websocket"],
-    serveClient: false,
-    maxHttpBufferSize: LIMITS.jsonBytes,
-    // A phone gives up on a silent link after the two together: 12 s.
-    pingInterval: 5000,
-    pingTimeout: 7000,
-  });
 
 /**
  * Admits drivers and dispatch to their rooms, and takes drivers' comments.
@@ -49,7 +37,7 @@ export const serveSockets = (app, { io, db, inCompanyTx, now }) => {
 
   const takeComment = async (socket, payload) => {
     const caller = await identify(socket);
-    if (!caller.driverId) throw unauthorized();
+    if (caller.kind !== "driver") throw unauthorized();
     const comment = parseComment(payload);
     return inCompanyTx(caller.companyId, (ctx) => commentAsDriver(ctx, caller, comment));
   };
@@ -68,9 +56,9 @@ export const serveSockets = (app, { io, db, inCompanyTx, now }) => {
   );
 
   io.on("connection", (socket) => {
-    const { companyId, driverId, sessionId } = socket.data;
-    if (driverId) socket.join([driverRoom(driverId), sessionRoom(sessionId)]);
-    else {
+    const { kind, companyId, driverId, sessionId } = socket.data;
+    if (kind === "driver") socket.join([driverRoom(driverId), sessionRoom(sessionId)]);
+    if (kind === "dispatch") {
       socket.join(dispatchRoom(companyId));
       desks.add(socket);
       socket.on("disconnect", () => desks.delete(socket));

@@ -1,9 +1,9 @@
 import fs from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
-import { DIST } from "../http/pages.js";
-import { Refusal } from "../http/refusal.js";
-import { id, latitude, longitude, record } from "../http/schemas.js";
+import { DIST } from "../server/http/pages.js";
+import { Refusal } from "../server/http/refusal.js";
+import { id, latitude, longitude, record } from "../server/http/schemas.js";
 
 const LOOPBACK_NAMES = ["127.0.0.1", "localhost", "[::1]"];
 const Place = record({ lat: latitude, lng: longitude });
@@ -23,7 +23,7 @@ export const demoRoutes = async (app, { roads, jobs }, setup) => {
 
   await app.register(fastifyStatic, { root: folder("page"), prefix: "/demo/" });
   await app.register(fastifyStatic, {
-    root: folder("../../rules"),
+    root: folder("../rules"),
     prefix: "/rules/",
     decorateReply: false,
   });

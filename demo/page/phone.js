@@ -1,4 +1,4 @@
-import { STATUS_NAMES, STEPS } from "../../../rules/index.js";
+import { STATUS_NAMES, STEPS } from "../../rules/index.js";
 
 /** What outlasts a reload of the page. `name` keeps one demo folder's apart from another's. */
 export const createMemory = (name, initial) => {

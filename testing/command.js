@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { createServer } from "node:net";
 import { fileURLToPath } from "node:url";
 
-export const CLI = fileURLToPath(new URL("../cli.js", import.meta.url));
+export const CLI = fileURLToPath(new URL("../server/cli.js", import.meta.url));
 
 export const freePort = async () => {
   const probe = createServer().listen(0, "127.0.0.1");

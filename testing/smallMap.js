@@ -1,6 +1,6 @@
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
-import { importMap } from "../importMap.js";
+import { importMap } from "../server/routing/importMap.js";
 
 const BLOCK_DEGREES = 0.003;
 const ROWS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];

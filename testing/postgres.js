@@ -2,8 +2,8 @@ import { execFile, execFileSync } from "node:child_process";
 import { chownSync, existsSync, readdirSync, rmSync } from "node:fs";
 import path from "node:path";
 import { promisify } from "node:util";
-import { freePort } from "../command.js";
-import { scratchFolder } from "../stores.js";
+import { freePort } from "./command.js";
+import { scratchFolder } from "./stores.js";
 
 const DEBIAN = "/usr/lib/postgresql";
 
