@@ -8,4 +8,8 @@ export const LIMITS = {
   pointFutureMs: 2 * 60_000,
   offerSeconds: 90,
   historyDays: 30,
+  silentAfterMs: 5 * 60_000,
+  wrongPlaceM: 500,
+  shortestPassword: 8,
+  longestPassword: 128,
 };

@@ -14,6 +14,12 @@ test("a message has 1 to 500 code points after trimming", () => {
   assert.deepEqual([" 🚧 ", "a".repeat(503)].map(charactersLeft), [499, -3]);
 });
 
+test("a message of nothing but invisible characters is empty", () => {
+  const invisible = ["\u200b", "\u200d\ufeff", "\u3164", "\u2800 \u00ad", "\u202e\ufe0f", "\u0007"];
+  assert.deepEqual(invisible.filter(isSendable), []);
+  assert.ok(["\u200b.", "👩\u200d🔧"].every(isSendable));
+});
+
 test("a cancel request's prefix counts towards the 500", () => {
   assert.equal(cancelRequestBody("  Flat tyre "), "[CANCEL REQUEST] Flat tyre");
   assert.equal(charactersLeft(cancelRequestBody("a".repeat(483))), 0);

@@ -1,4 +1,8 @@
-import { AS_PDF, PDF, TRIP, clientFor, pointAt } from "../../testing/client.js";
+import { AS_PDF, PDF, clientFor, pointAt } from "../../testing/client.js";
+import estimates from "./bodies/estimates.js";
+import fleet from "./bodies/fleet.js";
+import jobs from "./bodies/jobs.js";
+import uploads from "./bodies/uploads.js";
 
 /** Every call in the served OpenAPI document, as `{method, path, line, access, operation}`. */
 export const documentedCalls = async (url) => {
@@ -14,28 +18,8 @@ export const documentedCalls = async (url) => {
   );
 };
 
-const bodiesFor = (driver, job) => ({
-  "POST /auth/login": { username: driver.username, password: driver.password },
-  "POST /auth/refresh": { refreshToken: driver.refreshToken },
-  "POST /auth/logout": { refreshToken: "ended long ago" },
-  "PUT /me/duty": { onDuty: true },
-  "POST /jobs/{id}/decline": { reason: "Too far" },
-  "POST /jobs/{id}/status": { clientEventId: "e1", toStatus: "en_route", lat: 19.4, lng: -99.1 },
-  "POST /jobs/{id}/eta": { etaSeconds: 600, approximate: true },
-  "POST /jobs/{id}/comments": { id: "c1", body: "[CANCEL REQUEST] Flat tyre" },
-  "POST /route/eta": { fromLat: 19.43, fromLng: -99.13, toLat: 19.45, toLng: -99.11 },
-  "POST /locations/batch": { points: [pointAt(Date.now(), { jobId: job.id })] },
-  "POST /dispatch/drivers": { username: `${driver.username}2`, password: "x", displayName: "L" },
-  "PATCH /dispatch/drivers/{id}": { displayName: "Ana L." },
-  "POST /dispatch/trucks": { unitNumber: "T-2", plate: "TOW-2", type: "heavy" },
-  "PATCH /dispatch/trucks/{id}": { plate: "TOW-3" },
-  "POST /dispatch/jobs": { ...TRIP, reference: "J-2", offerTo: [driver.id] },
-  "PATCH /dispatch/jobs/{id}": { notes: "Gate 2" },
-  "POST /dispatch/jobs/{id}/offer": { offerTo: [driver.id] },
-  "POST /dispatch/jobs/{id}/cancel": { reason: "Car started" },
-  "POST /dispatch/jobs/{id}/comments": { body: "Thank you" },
-  "POST /dispatch/jobs/{id}/waybills": PDF,
-});
+const bodiesFor = (scene) =>
+  Object.assign(...[fleet, jobs, uploads, estimates].map((bodies) => bodies(scene)));
 
 /**
  * A company with a driver on a job, a point, a comment, a waybill and a link. `requestFor(call)`
@@ -58,7 +42,7 @@ export const setScene = async ({ url, newCompany }) => {
   };
   const tokens = { driver: driver.accessToken, dispatch: dispatch.dispatchKey };
   const requestFor = ({ method, path, line, access }) => {
-    const body = bodiesFor(driver, job)[line];
+    const body = bodiesFor({ driver, job })[line];
     const address = path.replace(/(\w+)\/\{\w+\}/, (_, kind) => `${kind}/${ids[kind]}`);
     return { method, address, token: tokens[access], body, headers: body === PDF ? AS_PDF : {} };
   };

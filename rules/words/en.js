@@ -1,0 +1,28 @@
+const status = {
+  offered: "Offered",
+  accepted: "Accepted",
+  en_route: "En route",
+  on_scene: "On scene",
+  loaded: "Loaded",
+  in_transit: "In transit",
+  delivered: "Delivered",
+  completed: "Completed",
+  cancelled: "Cancelled",
+};
+
+export default {
+  locale: "en",
+  languageName: "English",
+  status,
+  truckType: { flatbed: "Flatbed", wheel_lift: "Wheel-lift", heavy: "Heavy" },
+  stop: { pickup: "Pickup", dropoff: "Drop-off" },
+  approximately: (time) => `${time} approx.`,
+  systemComments: {
+    tracking_lost: ({ cause }) =>
+      cause === "servicesOff"
+        ? "Location was switched off on the driver's phone, so the truck is not tracked."
+        : "Background location was turned off on the driver's phone, so the truck may not be tracked.",
+    late_steps: ({ toStatus, after }) =>
+      `Before hearing of the ${after === "handover" ? "hand-over" : "cancellation"}, the driver reported: ${status[toStatus]}`,
+  },
+};

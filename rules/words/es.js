@@ -1,0 +1,28 @@
+const status = {
+  offered: "Ofrecido",
+  accepted: "Aceptado",
+  en_route: "En camino",
+  on_scene: "En el lugar",
+  loaded: "Cargado",
+  in_transit: "En traslado",
+  delivered: "Entregado",
+  completed: "Terminado",
+  cancelled: "Cancelado",
+};
+
+export default {
+  locale: "es-MX",
+  languageName: "Español",
+  status,
+  truckType: { flatbed: "Plataforma", wheel_lift: "De arrastre", heavy: "Pesada" },
+  stop: { pickup: "Origen", dropoff: "Destino" },
+  approximately: (time) => `${time} aprox.`,
+  systemComments: {
+    tracking_lost: ({ cause }) =>
+      cause === "servicesOff"
+        ? "Se apagó la ubicación en el teléfono del operador, así que la grúa no se está rastreando."
+        : "Se quitó la ubicación en segundo plano en el teléfono del operador; puede que la grúa no se esté rastreando.",
+    late_steps: ({ toStatus, after }) =>
+      `Antes de enterarse de la ${after === "handover" ? "reasignación" : "cancelación"}, el operador reportó: ${status[toStatus]}`,
+  },
+};

@@ -1,0 +1,3 @@
+export default () => ({
+  "POST /route/eta": { fromLat: 19.43, fromLng: -99.13, toLat: 19.45, toLng: -99.11 },
+});
