@@ -3,9 +3,9 @@ import { useSelector } from "react-redux";
 import DriversView from "./fleet/DriversView.js";
 import TrucksView from "./fleet/TrucksView.js";
 import JobsView from "./jobs/JobsView.js";
-import Loaded from "./parts/Loaded.js";
-import Notice from "./parts/Notice.js";
-import { usePlace, viewLink } from "./place.js";
+import Loaded from "./ui/Loaded.js";
+import Notice from "./ui/Notice.js";
+import { useHashRoute, viewLink } from "./hashRoute.js";
 import { useBoard } from "./store/useBoard.js";
 
 const VIEWS = [
@@ -15,16 +15,16 @@ const VIEWS = [
 ];
 
 const Desk = ({ onSignOut }) => {
-  const place = usePlace();
+  const route = useHashRoute();
   const { board, queries } = useBoard();
   const isCutOff = useSelector((state) => state.link.isCutOff);
-  const current = VIEWS.find(({ id }) => id === place.view) ?? VIEWS[0];
-  const waiting = board.jobs.filter((job) => job.concerns.length > 0).length;
+  const current = VIEWS.find(({ id }) => id === route.view) ?? VIEWS[0];
+  const waiting = board.jobs.filter((job) => job.flags.length > 0).length;
 
   const main = useRef(null);
   useEffect(() => {
     main.current.scrollTop = 0;
-  }, [place.view, place.jobId]);
+  }, [route.view, route.jobId]);
 
   useEffect(() => {
     document.title = waiting ? `(${waiting}) Dispatch desk` : "Dispatch desk";
@@ -57,7 +57,7 @@ const Desk = ({ onSignOut }) => {
       </div>
       <main ref={main}>
         <Loaded queries={queries}>
-          <current.View board={board} jobId={place.jobId} />
+          <current.View board={board} jobId={route.jobId} />
         </Loaded>
       </main>
     </div>

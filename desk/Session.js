@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 import { Provider } from "react-redux";
 import Desk from "./Desk.js";
 import SignIn from "./SignIn.js";
-import { takeKeyFromAddress } from "./place.js";
+import { takeKeyFromAddress } from "./hashRoute.js";
 import { createDeskStore } from "./store/index.js";
 import { followServer } from "./store/live.js";
 

@@ -1,5 +1,5 @@
-import Field from "./parts/Field.js";
-import Form from "./parts/Form.js";
+import Field from "./ui/Field.js";
+import Form from "./ui/Form.js";
 import { callDispatch, KEY_REFUSED } from "./store/http.js";
 
 const SignIn = ({ refused, onSignIn }) => {

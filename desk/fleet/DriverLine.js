@@ -1,5 +1,5 @@
-import State from "../parts/State.js";
-import { jobLink } from "../place.js";
+import State from "../ui/State.js";
+import { jobLink } from "../hashRoute.js";
 import { describePosition, describeTruck } from "./words.js";
 
 const DriverLine = ({ driver, now, children }) => {

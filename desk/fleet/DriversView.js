@@ -1,7 +1,7 @@
-import DialogButton from "../parts/DialogButton.js";
-import Field from "../parts/Field.js";
-import FormDialog from "../parts/FormDialog.js";
-import Section from "../parts/Section.js";
+import DialogButton from "../ui/DialogButton.js";
+import Field from "../ui/Field.js";
+import FormDialog from "../ui/FormDialog.js";
+import Section from "../ui/Section.js";
 import { useChange } from "../store/api.js";
 import DriverLine from "./DriverLine.js";
 

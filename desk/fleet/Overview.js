@@ -1,6 +1,6 @@
-import Loaded from "../parts/Loaded.js";
-import MapBox from "../parts/MapBox.js";
-import Section from "../parts/Section.js";
+import Loaded from "../ui/Loaded.js";
+import MapBox from "../ui/MapBox.js";
+import Section from "../ui/Section.js";
 import { api } from "../store/api.js";
 import { formatAge, formatSpan } from "../time.js";
 import DriverLine from "./DriverLine.js";

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import Form from "../parts/Form.js";
-import Loaded from "../parts/Loaded.js";
-import Section from "../parts/Section.js";
+import Form from "../ui/Form.js";
+import Loaded from "../ui/Loaded.js";
+import Section from "../ui/Section.js";
 import { api, useChange } from "../store/api.js";
 import { draftChanged, draftSent, threadSeen } from "../store/records.js";
 import { formatTime } from "../time.js";

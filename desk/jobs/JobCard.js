@@ -1,7 +1,7 @@
 import { formatEstimate } from "@tow/rules";
-import Icon from "../parts/Icon.js";
-import State from "../parts/State.js";
-import { jobLink } from "../place.js";
+import Icon from "../ui/Icon.js";
+import State from "../ui/State.js";
+import { jobLink } from "../hashRoute.js";
 import { formatTime } from "../time.js";
 import { offerCountdown } from "./figures.js";
 
@@ -23,13 +23,13 @@ const JobCard = ({ job, now, isCurrent }) => (
         <span className="clipped">{job.driver?.displayName ?? job.pickupAddress}</span>
         <span className="figure">{figureOf(job, now)}</span>
       </span>
-      {job.concerns.map(({ title }) => (
+      {job.flags.map(({ title }) => (
         <span key={title} className="flag">
           <Icon name="alert" />
           {title}
         </span>
       ))}
-      {job.hasUnread && job.concerns.length === 0 && <span className="flag news">New comment</span>}
+      {job.hasUnread && job.flags.length === 0 && <span className="flag news">New comment</span>}
     </a>
   </li>
 );

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import Field from "../parts/Field.js";
-import FormDialog from "../parts/FormDialog.js";
-import { openJob } from "../place.js";
+import Field from "../ui/Field.js";
+import FormDialog from "../ui/FormDialog.js";
+import { openJob } from "../hashRoute.js";
 import { useChange } from "../store/api.js";
 import MessageField from "./MessageField.js";
 import OfferFields, { readOffer } from "./OfferFields.js";

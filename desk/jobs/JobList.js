@@ -1,15 +1,15 @@
 import { hasEnded } from "@tow/rules";
-import DialogButton from "../parts/DialogButton.js";
-import Loaded from "../parts/Loaded.js";
-import Section from "../parts/Section.js";
+import DialogButton from "../ui/DialogButton.js";
+import Loaded from "../ui/Loaded.js";
+import Section from "../ui/Section.js";
 import { api } from "../store/api.js";
 import JobCard from "./JobCard.js";
 import { NewJobDialog } from "./JobDialogs.js";
 
 const JobList = ({ board, jobId }) => {
   const pages = api.useEndedJobsInfiniteQuery();
-  const urgent = board.jobs.filter((job) => job.concerns.length > 0);
-  const calm = board.jobs.filter((job) => job.concerns.length === 0);
+  const urgent = board.jobs.filter((job) => job.flags.length > 0);
+  const calm = board.jobs.filter((job) => job.flags.length === 0);
   const open = calm.filter((job) => !hasEnded(job.status));
   // The desk may know older jobs than the last page, but not all that lie between.
   const listedFrom = pages.hasNextPage ? pages.data.pages.at(-1).at(-1).createdAt : "";

@@ -1,6 +1,6 @@
 import { dropoffOf, isActive, pickupOf } from "@tow/rules";
 import { markerOf } from "../fleet/words.js";
-import MapBox from "../parts/MapBox.js";
+import MapBox from "../ui/MapBox.js";
 import { api } from "../store/api.js";
 
 const JobMap = ({ job }) => {

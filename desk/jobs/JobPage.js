@@ -1,8 +1,8 @@
 import { hasEnded } from "@tow/rules";
 import { useRef } from "react";
-import DialogButton from "../parts/DialogButton.js";
-import Notice from "../parts/Notice.js";
-import State from "../parts/State.js";
+import DialogButton from "../ui/DialogButton.js";
+import Notice from "../ui/Notice.js";
+import State from "../ui/State.js";
 import Comments from "./Comments.js";
 import { CancelDialog, EditJobDialog, OfferAgainDialog } from "./JobDialogs.js";
 import JobMap from "./JobMap.js";
@@ -29,7 +29,7 @@ const JobPage = ({ job, board: { drivers, now } }) => {
         <div className="row">
           <DialogButton
             dialog={OfferAgainDialog}
-            look={job.concerns.length > 0 ? "solid" : undefined}
+            look={job.flags.length > 0 ? "solid" : undefined}
             hidden={job.status !== "offered"}
             job={job}
             drivers={drivers}
@@ -44,7 +44,7 @@ const JobPage = ({ job, board: { drivers, now } }) => {
           </DialogButton>
         </div>
       </header>
-      {job.concerns.map(({ title, detail, needsReply }) => (
+      {job.flags.map(({ title, detail, needsReply }) => (
         <Notice key={title} action={needsReply && reply}>
           <strong>{title}.</strong> {detail}
         </Notice>

@@ -1,6 +1,6 @@
 import Overview from "../fleet/Overview.js";
-import Loaded from "../parts/Loaded.js";
-import { viewLink } from "../place.js";
+import Loaded from "../ui/Loaded.js";
+import { viewLink } from "../hashRoute.js";
 import { api } from "../store/api.js";
 import JobList from "./JobList.js";
 import JobPage from "./JobPage.js";

@@ -1,5 +1,5 @@
 import { charactersLeft } from "@tow/rules";
-import Field from "../parts/Field.js";
+import Field from "../ui/Field.js";
 
 const COUNT_FROM = 50;
 

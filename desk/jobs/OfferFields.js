@@ -1,7 +1,7 @@
 import { LIMITS } from "@tow/rules";
 import { useState } from "react";
-import Field from "../parts/Field.js";
-import State from "../parts/State.js";
+import Field from "../ui/Field.js";
+import State from "../ui/State.js";
 
 /** The offer, from the values of a form that holds `OfferFields`. */
 export const readOffer = ({ offerTo, offerSeconds }) => {

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import Field from "../parts/Field.js";
-import Form from "../parts/Form.js";
-import Section from "../parts/Section.js";
+import Field from "../ui/Field.js";
+import Form from "../ui/Form.js";
+import Section from "../ui/Section.js";
 import { useChange } from "../store/api.js";
 
 const PURPOSE = "Shows the truck and its estimate to whoever has the link, while the job lasts.";

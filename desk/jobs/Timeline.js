@@ -1,5 +1,5 @@
 import { STATUS_NAMES } from "@tow/rules";
-import Section from "../parts/Section.js";
+import Section from "../ui/Section.js";
 import { formatSpan, formatTime, msSince } from "../time.js";
 
 const LATE_MS = 60_000;

@@ -1,4 +1,4 @@
-import Section from "../parts/Section.js";
+import Section from "../ui/Section.js";
 
 const Trip = ({ job }) => {
   const facts = [

@@ -1,7 +1,7 @@
 import { dropoffOf, pickupOf } from "@tow/rules";
 import { useState } from "react";
-import Field from "../parts/Field.js";
-import MapBox from "../parts/MapBox.js";
+import Field from "../ui/Field.js";
+import MapBox from "../ui/MapBox.js";
 import { formatCoordinates, parseCoordinates } from "./coordinates.js";
 
 const STOPS = [

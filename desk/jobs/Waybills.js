@@ -1,8 +1,8 @@
 import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
-import Field from "../parts/Field.js";
-import Form from "../parts/Form.js";
-import Loaded from "../parts/Loaded.js";
-import Section from "../parts/Section.js";
+import Field from "../ui/Field.js";
+import Form from "../ui/Form.js";
+import Loaded from "../ui/Loaded.js";
+import Section from "../ui/Section.js";
 import { api, useChange } from "../store/api.js";
 import { formatTime } from "../time.js";
 

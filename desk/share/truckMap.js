@@ -1,5 +1,5 @@
 import { createRoot } from "react-dom/client";
-import MapBox from "../parts/MapBox.js";
+import MapBox from "../ui/MapBox.js";
 
 const UNDER_PANEL = { bottom: 20 };
 

@@ -1,5 +1,5 @@
 import { isActive } from "@tow/rules";
-import { concernsOf } from "./concerns.js";
+import { attentionOf } from "./attention.js";
 import { laterPosition } from "./records.js";
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
@@ -47,7 +47,7 @@ export const buildBoard = ({ jobs, drivers, trucks, positions, unread, now }) =>
       hasUnread: Boolean(unread[job.id]),
       offers: job.offers.map((offer) => joinOffer(job, offer)),
     };
-    return { ...joined, concerns: concernsOf(joined, now) };
+    return { ...joined, flags: attentionOf(joined, now) };
   };
 
   return {

@@ -1,6 +1,6 @@
 import { hasEnded, isActive } from "@tow/rules";
 import { io } from "socket.io-client";
-import { currentPlace, openJob } from "../place.js";
+import { currentRoute, openJob } from "../hashRoute.js";
 import { api, TAGS } from "./api.js";
 import { commentArrived, driverMoved, jobsReceived, linkChanged } from "./records.js";
 
@@ -8,7 +8,7 @@ const RETRY_MS = 5000;
 
 /** Whether a new job may take the right-hand pane without interrupting anything. */
 const isIdle = (jobs) => {
-  const { view, jobId } = currentPlace();
+  const { view, jobId } = currentRoute();
   const isBusy = document.querySelector("dialog, textarea:not(:placeholder-shown)");
   const hasTwoPanes = document.querySelector(".job-list")?.offsetWidth < window.innerWidth / 2;
   return view === "jobs" && hasTwoPanes && !isBusy && (!jobId || hasEnded(jobs[jobId]?.status));
@@ -29,7 +29,7 @@ export const followServer = ({ dispatch, getState }, dispatchKey) => {
 
   const onMove = (move) => {
     dispatch(driverMoved(move));
-    const job = getState().jobs[currentPlace().jobId];
+    const job = getState().jobs[currentRoute().jobId];
     if (job?.assignedDriverId === move.driverId && isActive(job.status)) {
       refetch({ type: "Route", id: job.id });
     }

@@ -1,7 +1,7 @@
 import { CANCEL_REQUEST_PREFIX, isActive, isCancelRequest, SYSTEM_PREFIX } from "@tow/rules";
 import { formatSpan, msSince, SILENT_AFTER_MS } from "../time.js";
 
-const offerConcern = ({ status, offers }) => {
+const offerFlag = ({ status, offers }) => {
   if (status !== "offered") return null;
   const inState = (state) => offers.filter((offer) => offer.state === state);
   const [open, declined] = [inState("open"), inState("declined")];
@@ -16,7 +16,7 @@ const offerConcern = ({ status, offers }) => {
   return { title: "Unanswered", detail: "The offer ran out." };
 };
 
-const commentConcern = ({ unanswered }) => {
+const commentFlag = ({ unanswered }) => {
   if (!unanswered) return null;
   const [title, prefix] = isCancelRequest(unanswered)
     ? ["Cancel request", CANCEL_REQUEST_PREFIX]
@@ -24,7 +24,7 @@ const commentConcern = ({ unanswered }) => {
   return { title, detail: unanswered.body.slice(prefix.length).trim(), needsReply: true };
 };
 
-const silenceConcern = ({ status, driver, events }, now) => {
+const silenceFlag = ({ status, driver, events }, now) => {
   if (!isActive(status) || !driver) return null;
   // Silence from before the job was accepted does not count.
   const signs = [events[0].at, driver.position?.recordedAt].filter(Boolean);
@@ -34,5 +34,5 @@ const silenceConcern = ({ status, driver, events }, now) => {
 };
 
 /** Why a job of the board needs a dispatcher, as `{title, detail, needsReply}`; empty if not. */
-export const concernsOf = (job, now) =>
-  [commentConcern(job), offerConcern(job), silenceConcern(job, now)].filter(Boolean);
+export const attentionOf = (job, now) =>
+  [commentFlag(job), offerFlag(job), silenceFlag(job, now)].filter(Boolean);

@@ -8,13 +8,13 @@ const subscribe = (onChange) => {
   return () => window.removeEventListener("hashchange", onChange);
 };
 
-const placeOf = (hash) => {
+const routeOf = (hash) => {
   const values = new URLSearchParams(hash);
   return { view: values.get("view") ?? "jobs", jobId: values.get("job") };
 };
 
-export const currentPlace = () => placeOf(readHash());
-export const usePlace = () => placeOf(useSyncExternalStore(subscribe, readHash));
+export const currentRoute = () => routeOf(readHash());
+export const useHashRoute = () => routeOf(useSyncExternalStore(subscribe, readHash));
 
 export const viewLink = (view) => `#view=${view}`;
 export const jobLink = (job) => `#job=${job.id}`;
