@@ -74,7 +74,7 @@ test("offers are hidden during a job, and appear when it ends", async ({ phone, 
 });
 
 for (const minutes of [10, -10]) {
-  test(`field case 6: with the phone's clock ${minutes} minutes out, times are the server's`, async ({
+  test(`with the phone's clock ${minutes} minutes out, times are the server's`, async ({
     phone,
     dispatch,
     page,

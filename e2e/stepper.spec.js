@@ -123,7 +123,7 @@ test("a step that cannot be stored is reported, and is not shown as taken", asyn
   await expectAtDispatch(fetchJob, { status: "en_route" });
 });
 
-test("field case 7: a Wi-Fi sign-in page counts as offline, though the radio is on", async ({
+test("a Wi-Fi sign-in page counts as offline, though the radio is on", async ({
   phone,
   dispatch,
   page,

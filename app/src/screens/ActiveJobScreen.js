@@ -1,13 +1,13 @@
 import { StyleSheet } from "react-native";
 import { useActiveJob } from "../components/activeJob/useActiveJob.js";
-import Banner from "../components/cards/Banner.js";
-import Button from "../components/cards/Button.js";
 import Estimate from "../components/cards/Estimate.js";
 import Facts from "../components/cards/Facts.js";
 import Stepper from "../components/cards/Stepper.js";
 import Stops from "../components/cards/Stops.js";
 import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
 import ReasonDialog from "../components/modals/Reason/ReasonDialog.js";
+import Banner from "../components/ui/Banner.js";
+import Button from "../components/ui/Button.js";
 import { CancelRow, JobShortcuts } from "../components/views/JobActions.js";
 import MapHead from "../components/views/MapHead.js";
 import Page from "../components/views/Page.js";

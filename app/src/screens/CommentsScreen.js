@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import Bubble from "../components/cards/Bubble.js";
-import Counter from "../components/cards/Counter.js";
-import Field from "../components/cards/Field.js";
-import IconButton from "../components/cards/IconButton.js";
 import { useComments } from "../components/comments/useComments.js";
+import CharacterCounter from "../components/ui/CharacterCounter.js";
+import Field from "../components/ui/Field.js";
+import IconButton from "../components/ui/IconButton.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";
@@ -18,7 +18,7 @@ const CommentsScreen = ({ job }) => {
 
   const composer = (
     <>
-      <Counter left={state.left} />
+      <CharacterCounter left={state.left} />
       <View style={styles.composer}>
         <View style={styles.field}>
           <Field

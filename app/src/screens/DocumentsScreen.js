@@ -1,9 +1,9 @@
 import { Fragment } from "react";
-import Button from "../components/cards/Button.js";
-import Label from "../components/cards/Label.js";
-import Remark from "../components/cards/Remark.js";
-import TileRow from "../components/cards/TileRow.js";
 import { useDocuments } from "../components/documents/useDocuments.js";
+import AppText from "../components/ui/AppText.js";
+import Button from "../components/ui/Button.js";
+import StatusText from "../components/ui/StatusText.js";
+import TileRow from "../components/ui/TileRow.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";
@@ -33,11 +33,11 @@ const DocumentsScreen = ({ job }) => {
             title={words.version(waybill)}
             onPress={() => actions.open(waybill)}
           >
-            <Label type="secondary" color="muted">
+            <AppText type="secondary" color="muted">
               {words.issued(dayAndTime(waybill.issuedAt))}
-            </Label>
-            {isReplaced && <Remark icon="history" text={words.replaced} />}
-            <Remark {...PROGRESS[progress]} />
+            </AppText>
+            {isReplaced && <StatusText icon="history" text={words.replaced} />}
+            <StatusText {...PROGRESS[progress]} />
           </TileRow>
           {progress === "failed" && (
             <Button label={WORDS.retry} look="outline" onPress={() => actions.retry(waybill)} />

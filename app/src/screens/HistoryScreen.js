@@ -1,8 +1,8 @@
 import { FlatList, StyleSheet, View } from "react-native";
-import Label from "../components/cards/Label.js";
-import Line from "../components/cards/Line.js";
-import TileRow from "../components/cards/TileRow.js";
 import { useHistory } from "../components/history/useHistory.js";
+import AppText from "../components/ui/AppText.js";
+import Row from "../components/ui/Row.js";
+import TileRow from "../components/ui/TileRow.js";
 import Banners from "../components/views/Banners.js";
 import Header from "../components/views/Header.js";
 import ListState from "../components/views/ListState.js";
@@ -21,17 +21,17 @@ const HistoryScreen = () => {
 
   const renderJob = ({ item: job }) => (
     <TileRow {...MARKS[job.status]} title={job.reference} onPress={() => actions.open(job)}>
-      <Label type="secondary" numberOfLines={1}>
+      <AppText type="secondary" numberOfLines={1}>
         {job.dropAddress}
-      </Label>
-      <Line>
-        <Label type="bold" color={MARKS[job.status].color}>
+      </AppText>
+      <Row>
+        <AppText type="bold" color={MARKS[job.status].color}>
           {WORDS.status[job.status]}
-        </Label>
-        <Label type="secondary" color="muted">
+        </AppText>
+        <AppText type="secondary" color="muted">
           {dayAndTime(job.endedAt)}
-        </Label>
-      </Line>
+        </AppText>
+      </Row>
     </TileRow>
   );
 

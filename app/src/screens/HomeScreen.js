@@ -1,15 +1,15 @@
 import { StyleSheet } from "react-native";
-import Button from "../components/cards/Button.js";
-import Card from "../components/cards/Card.js";
-import Chip from "../components/cards/Chip.js";
 import Countdown from "../components/cards/Countdown.js";
 import DutySwitch from "../components/cards/DutySwitch.js";
 import Estimate from "../components/cards/Estimate.js";
-import Label from "../components/cards/Label.js";
-import Line from "../components/cards/Line.js";
 import Stops from "../components/cards/Stops.js";
 import { useHome } from "../components/home/useHome.js";
 import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
+import AppText from "../components/ui/AppText.js";
+import Button from "../components/ui/Button.js";
+import Card from "../components/ui/Card.js";
+import Chip from "../components/ui/Chip.js";
+import Row from "../components/ui/Row.js";
 import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";
 import ShiftHead from "../components/views/ShiftHead.js";
@@ -28,7 +28,7 @@ const HomeScreen = ({ driver }) => {
     </>
   );
   const foot = (
-    <Line>
+    <Row>
       <Button
         label={WORDS.history.title}
         icon="history"
@@ -43,17 +43,17 @@ const HomeScreen = ({ driver }) => {
         style={styles.half}
         onPress={() => actions.open("Settings")}
       />
-    </Line>
+    </Row>
   );
 
   return (
     <Page head={head} foot={foot} banners={state.banners}>
       {job && (
         <Card label={words.activeJob(job)} onPress={() => actions.open("ActiveJob")}>
-          <Line isSpread>
-            <Label type="strong">{job.reference}</Label>
+          <Row isSpread>
+            <AppText type="strong">{job.reference}</AppText>
             <Chip type="bold" text={WORDS.status[job.status]} />
-          </Line>
+          </Row>
           <Estimate estimate={state.estimate} />
           <Stops job={job} />
         </Card>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import Button from "../components/cards/Button.js";
 import Countdown from "../components/cards/Countdown.js";
 import Facts from "../components/cards/Facts.js";
 import Stops from "../components/cards/Stops.js";
 import { useJobOffer } from "../components/jobOffer/useJobOffer.js";
 import ReasonDialog from "../components/modals/Reason/ReasonDialog.js";
+import Button from "../components/ui/Button.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";

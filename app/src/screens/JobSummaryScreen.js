@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import Facts from "../components/cards/Facts.js";
-import Label from "../components/cards/Label.js";
-import Line from "../components/cards/Line.js";
 import Stops from "../components/cards/Stops.js";
+import AppText from "../components/ui/AppText.js";
+import Row from "../components/ui/Row.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
 import { ICON, RADIUS, SPACE, TARGET, themed } from "../theme.js";
@@ -18,9 +18,9 @@ const JobSummaryScreen = ({ navigation, route }) => {
       contentStyle={styles.content}
     >
       <View style={styles.top}>
-        <Label type="figure" color="onAction" center>
+        <AppText type="figure" color="onAction" center>
           {job.reference}
-        </Label>
+        </AppText>
       </View>
       <View style={styles.card}>
         <Stops job={job} />
@@ -32,12 +32,12 @@ const JobSummaryScreen = ({ navigation, route }) => {
           ]}
         />
         {job.events.map(({ toStatus, at }) => (
-          <Line isSpread key={toStatus}>
-            <Label type="bold">{WORDS.status[toStatus]}</Label>
-            <Label type="secondary" color="muted">
+          <Row isSpread key={toStatus}>
+            <AppText type="bold">{WORDS.status[toStatus]}</AppText>
+            <AppText type="secondary" color="muted">
               {dayAndTime(at)}
-            </Label>
-          </Line>
+            </AppText>
+          </Row>
         ))}
       </View>
     </Page>

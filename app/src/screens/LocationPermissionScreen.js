@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import Button from "../components/cards/Button.js";
-import Glyph from "../components/cards/Glyph.js";
-import Label from "../components/cards/Label.js";
 import { useLocationPermission } from "../components/locationPermission/useLocationPermission.js";
+import AppText from "../components/ui/AppText.js";
+import Button from "../components/ui/Button.js";
+import Icon from "../components/ui/Icon.js";
 import Page from "../components/views/Page.js";
 import { ICON, RADIUS, SPACE, TARGET, themed } from "../theme.js";
 import { WORDS } from "../words.js";
@@ -22,19 +22,19 @@ const LocationPermissionScreen = () => {
 
   return (
     <Page foot={foot} contentStyle={styles.content}>
-      <Glyph name="share-location" size={TARGET.row} />
-      <Label role="heading" type="headline" color="action">
+      <Icon name="share-location" size={TARGET.row} />
+      <AppText role="heading" type="headline" color="action">
         {words.headline}
-      </Label>
-      <Label>{words.why}</Label>
+      </AppText>
+      <AppText>{words.why}</AppText>
       {words.steps.map((step, index) => (
         <View key={step} style={styles.step}>
           <View style={styles.disc}>
-            <Label type="bold" color="page" maxFontSizeMultiplier={1.3}>
+            <AppText type="bold" color="page" maxFontSizeMultiplier={1.3}>
               {index + 1}
-            </Label>
+            </AppText>
           </View>
-          <Label type="bold">{step}</Label>
+          <AppText type="bold">{step}</AppText>
         </View>
       ))}
     </Page>

@@ -1,11 +1,11 @@
 import { View } from "react-native";
-import Button from "../components/cards/Button.js";
 import Facts from "../components/cards/Facts.js";
-import Label from "../components/cards/Label.js";
-import TileRow from "../components/cards/TileRow.js";
 import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
 import SignOutDialog from "../components/modals/Question/SignOutDialog.js";
 import { useSettings } from "../components/settings/useSettings.js";
+import AppText from "../components/ui/AppText.js";
+import Button from "../components/ui/Button.js";
+import TileRow from "../components/ui/TileRow.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
 import { BORDER, ICON, RADIUS, themed } from "../theme.js";
@@ -29,18 +29,18 @@ const SettingsScreen = ({ driver }) => {
   const foot = (
     <>
       <Button label={words.signOut} icon="logout" look="plain" onPress={actions.askSignOut} />
-      <Label type="caption" color="muted" center>
+      <AppText type="caption" color="muted" center>
         {words.version(state.version)}
-      </Label>
+      </AppText>
     </>
   );
 
   return (
     <Page head={<Header title={words.title} onBack={actions.back} />} foot={foot}>
       <View style={styles.ring}>
-        <Label aria-hidden type="figure" color="action" maxFontSizeMultiplier={1.3}>
+        <AppText aria-hidden type="figure" color="action" maxFontSizeMultiplier={1.3}>
           {initialsOf(driver.displayName)}
-        </Label>
+        </AppText>
       </View>
       <View>
         <Facts

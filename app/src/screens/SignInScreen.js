@@ -1,13 +1,13 @@
 import { useRef } from "react";
 import { View, useWindowDimensions } from "react-native";
-import Button from "../components/cards/Button.js";
-import Field from "../components/cards/Field.js";
-import IconButton from "../components/cards/IconButton.js";
-import Label from "../components/cards/Label.js";
-import Remark from "../components/cards/Remark.js";
 import TruckArt from "../components/cards/TruckArt.js";
 import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
 import { useSignIn } from "../components/signIn/useSignIn.js";
+import AppText from "../components/ui/AppText.js";
+import Button from "../components/ui/Button.js";
+import Field from "../components/ui/Field.js";
+import IconButton from "../components/ui/IconButton.js";
+import StatusText from "../components/ui/StatusText.js";
 import Page from "../components/views/Page.js";
 import { BORDER, ICON, SPACE, themed } from "../theme.js";
 import { WORDS } from "../words.js";
@@ -23,7 +23,7 @@ const SignInScreen = () => {
 
   const foot = (
     <>
-      <Remark
+      <StatusText
         isError
         text={state.hasRadio ? state.error : words.offline}
         icon={state.hasRadio ? undefined : "cloud-off"}
@@ -41,15 +41,15 @@ const SignInScreen = () => {
     <Page foot={foot} contentStyle={styles.content}>
       <View style={styles.brand}>
         <TruckArt kind="front" size={Math.min(ICON.hero, height / 8)} />
-        <Label role="heading" type="headline" color="action" center>
+        <AppText role="heading" type="headline" color="action" center>
           {WORDS.appName}
-        </Label>
+        </AppText>
       </View>
       <View style={styles.caption}>
         <View style={styles.rule} />
-        <Label type="secondary" color="muted" center>
+        <AppText type="secondary" color="muted" center>
           {words.caption}
-        </Label>
+        </AppText>
         <View style={styles.rule} />
       </View>
       <Field
@@ -81,7 +81,7 @@ const SignInScreen = () => {
           onPress={actions.togglePassword}
         />
       </Field>
-      <Remark
+      <StatusText
         icon={state.keptNote ? "cloud-upload" : "info-outline"}
         text={state.keptNote ?? words.issued}
       />

@@ -1,6 +1,6 @@
-import IconButton from "../components/cards/IconButton.js";
 import TruckCard from "../components/cards/TruckCard.js";
 import { useTruckSelect } from "../components/truckSelect/useTruckSelect.js";
+import IconButton from "../components/ui/IconButton.js";
 import Header from "../components/views/Header.js";
 import ListState from "../components/views/ListState.js";
 import Page from "../components/views/Page.js";

@@ -2,10 +2,10 @@ import { View } from "react-native";
 import { RADIUS, SPACE, TARGET, themed } from "../../theme.js";
 import { clockTime } from "../../times.js";
 import { WORDS } from "../../words.js";
-import Button from "./Button.js";
-import Label from "./Label.js";
-import Line from "./Line.js";
-import Remark from "./Remark.js";
+import AppText from "../ui/AppText.js";
+import Button from "../ui/Button.js";
+import Row from "../ui/Row.js";
+import StatusText from "../ui/StatusText.js";
 
 const ICONS = { pending: "schedule", sent: "done", failed: "error-outline" };
 
@@ -16,21 +16,21 @@ const Bubble = ({ comment: { authorType, body, sentAt, state }, onRetry }) => {
   return (
     <View style={[styles.message, isOwn && styles.ownMessage]}>
       <View style={[styles.bubble, isOwn && styles.ownBubble]}>
-        <Label selectable color={isOwn ? "onAction" : "text"}>
+        <AppText selectable color={isOwn ? "onAction" : "text"}>
           {body}
-        </Label>
+        </AppText>
       </View>
-      <Line>
-        <Label type="caption" color="muted">
+      <Row>
+        <AppText type="caption" color="muted">
           {isOwn ? clockTime(sentAt) : `${WORDS.comments.dispatch} · ${clockTime(sentAt)}`}
-        </Label>
+        </AppText>
         {isOwn && (
-          <Remark icon={ICONS[state]} isError={hasFailed} text={WORDS.comments.states[state]} />
+          <StatusText icon={ICONS[state]} isError={hasFailed} text={WORDS.comments.states[state]} />
         )}
         {hasFailed && (
           <Button label={WORDS.retry} look="outline" style={styles.retry} onPress={onRetry} />
         )}
-      </Line>
+      </Row>
     </View>
   );
 };

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { BORDER, RADIUS, SPACE, themed } from "../../theme.js";
-import Label from "./Label.js";
-import Line from "./Line.js";
+import AppText from "../ui/AppText.js";
+import Row from "../ui/Row.js";
 
 const NEARLY_OVER = 0.2;
 
@@ -11,12 +11,12 @@ const Countdown = ({ heading, countdown: { text, share } }) => {
   const isUrgent = share < NEARLY_OVER;
   return (
     <View style={styles.countdown}>
-      <Line isSpread>
-        <Label type="strong">{heading}</Label>
-        <Label type="figure" color={isUrgent ? "danger" : "action"}>
+      <Row isSpread>
+        <AppText type="strong">{heading}</AppText>
+        <AppText type="figure" color={isUrgent ? "danger" : "action"}>
           {text}
-        </Label>
-      </Line>
+        </AppText>
+      </Row>
       <View style={styles.track}>
         <View style={[styles.left, isUrgent && styles.urgent, { width: `${share * 100}%` }]} />
       </View>

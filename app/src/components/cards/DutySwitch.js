@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import { BORDER, ICON, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import Glyph from "./Glyph.js";
-import Label from "./Label.js";
-import Tappable from "./Tappable.js";
+import AppText from "../ui/AppText.js";
+import Icon from "../ui/Icon.js";
+import Tappable from "../ui/Tappable.js";
 
 /** The whole row is the switch: the platform's own is too small for a glove. */
 const DutySwitch = ({ onDuty, onPress }) => {
@@ -17,14 +17,14 @@ const DutySwitch = ({ onDuty, onPress }) => {
       onPress={onPress}
     >
       <View style={styles.words}>
-        <Label type="strong">{onDuty ? WORDS.home.onDuty : WORDS.home.offDuty}</Label>
-        <Label type="caption" color="muted">
+        <AppText type="strong">{onDuty ? WORDS.home.onDuty : WORDS.home.offDuty}</AppText>
+        <AppText type="caption" color="muted">
           {onDuty ? WORDS.home.seen : WORDS.home.unseen}
-        </Label>
+        </AppText>
       </View>
       <View style={[styles.track, onDuty && styles.on]}>
         <View style={styles.thumb}>
-          <Glyph
+          <Icon
             name={onDuty ? "check" : "close"}
             size={ICON.small}
             color={onDuty ? "good" : "muted"}

@@ -1,19 +1,19 @@
 import { StyleSheet } from "react-native";
-import Label from "./Label.js";
-import Line from "./Line.js";
-import Remark from "./Remark.js";
+import AppText from "../ui/AppText.js";
+import Row from "../ui/Row.js";
+import StatusText from "../ui/StatusText.js";
 
 /** The time to the next stop and the arrival time, or why there is none. */
 const Estimate = ({ estimate }) => {
   if (!estimate) return null;
-  if (estimate.why) return <Remark icon="schedule" text={estimate.why} />;
+  if (estimate.why) return <StatusText icon="schedule" text={estimate.why} />;
   return (
-    <Line isSpread style={styles.baseline}>
-      <Label type="figure">{estimate.time}</Label>
-      <Label type="secondary" color="muted">
+    <Row isSpread style={styles.baseline}>
+      <AppText type="figure">{estimate.time}</AppText>
+      <AppText type="secondary" color="muted">
         {estimate.arrival}
-      </Label>
-    </Line>
+      </AppText>
+    </Row>
   );
 };
 

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { BORDER, SPACE, themed } from "../../theme.js";
-import Chip from "./Chip.js";
-import Label from "./Label.js";
+import AppText from "../ui/AppText.js";
+import Chip from "../ui/Chip.js";
 
 /** `facts` are `[name, value]` pairs. One with no value is left out. */
 const Facts = ({ facts }) => {
@@ -13,7 +13,7 @@ const Facts = ({ facts }) => {
         .map(([name, value]) => (
           <View key={name} style={styles.fact}>
             <Chip text={name} />
-            <Label style={styles.value}>{value}</Label>
+            <AppText style={styles.value}>{value}</AppText>
           </View>
         ))}
     </View>

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import { BORDER, ICON, RADIUS, SPACE, themed } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import Glyph from "./Glyph.js";
-import Label from "./Label.js";
-import Line from "./Line.js";
-import Remark from "./Remark.js";
+import AppText from "../ui/AppText.js";
+import Icon from "../ui/Icon.js";
+import Row from "../ui/Row.js";
+import StatusText from "../ui/StatusText.js";
 
 const MARKS = {
   reached: { icon: "check", ink: "onAction" },
@@ -19,11 +19,11 @@ const Step = ({ step: { status, time, state }, isFirst }) => {
     <View accessible role="listitem" aria-label={label} style={styles.step}>
       {!isFirst && <View style={[styles.link, mark && styles.linkTaken]} />}
       <View style={[styles.disc, styles[state]]}>
-        {mark && <Glyph name={mark.icon} size={ICON.small} color={mark.ink} />}
+        {mark && <Icon name={mark.icon} size={ICON.small} color={mark.ink} />}
       </View>
-      <Label type="caption" color="muted" maxFontSizeMultiplier={1.1} numberOfLines={1}>
+      <AppText type="caption" color="muted" maxFontSizeMultiplier={1.1} numberOfLines={1}>
         {time}
-      </Label>
+      </AppText>
     </View>
   );
 };
@@ -35,16 +35,16 @@ const Stepper = ({ steps }) => {
   const hasReached = current.state === "reached";
   return (
     <View style={styles.stepper}>
-      <Line isSpread aria-live="polite">
-        <Label role="heading" type="strong" color="action">
+      <Row isSpread aria-live="polite">
+        <AppText role="heading" type="strong" color="action">
           {WORDS.status[current.status]}
-        </Label>
-        <Remark
+        </AppText>
+        <StatusText
           icon={hasReached ? "cloud-done" : "schedule"}
           color={hasReached ? "good" : "text"}
           text={WORDS.job[current.state]}
         />
-      </Line>
+      </Row>
       <View role="list" style={styles.steps}>
         {steps.map((step, index) => (
           <Step key={step.status} step={step} isFirst={index === 0} />

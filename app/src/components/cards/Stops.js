@@ -1,22 +1,22 @@
 import { View } from "react-native";
 import { BORDER, ICON, SPACE, themed } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import Glyph from "./Glyph.js";
-import Label from "./Label.js";
+import AppText from "../ui/AppText.js";
+import Icon from "../ui/Icon.js";
 
 const Stop = ({ name, address, icon, color, hasConnector }) => {
   const styles = useStyles();
   return (
     <View style={styles.stop}>
       <View style={styles.rail}>
-        <Glyph name={icon} color={color} />
+        <Icon name={icon} color={color} />
         {hasConnector && <View style={styles.connector} />}
       </View>
       <View style={[styles.words, hasConnector && styles.above]}>
-        <Label type="caption" color="muted">
+        <AppText type="caption" color="muted">
           {name}
-        </Label>
-        <Label>{address}</Label>
+        </AppText>
+        <AppText>{address}</AppText>
       </View>
     </View>
   );

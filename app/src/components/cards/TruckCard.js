@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { SPACE, TARGET } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import Card from "./Card.js";
-import Chip from "./Chip.js";
-import Glyph from "./Glyph.js";
-import Label from "./Label.js";
-import Line from "./Line.js";
+import AppText from "../ui/AppText.js";
+import Card from "../ui/Card.js";
+import Chip from "../ui/Chip.js";
+import Icon from "../ui/Icon.js";
+import Row from "../ui/Row.js";
 import TruckArt from "./TruckArt.js";
 
 const TruckCard = ({ truck, isHeld, isBusy, onPress }) => {
@@ -26,25 +26,25 @@ const TruckCard = ({ truck, isHeld, isBusy, onPress }) => {
         behind={isHeld ? "ground" : "page"}
       />
       <View style={styles.words}>
-        <Label type="strong" color={isHeld ? "muted" : "text"}>
+        <AppText type="strong" color={isHeld ? "muted" : "text"}>
           {WORDS.unit(truck)}
-        </Label>
-        <Line>
-          <Label type="secondary" color="muted">
+        </AppText>
+        <Row>
+          <AppText type="secondary" color="muted">
             {type}
-          </Label>
+          </AppText>
           <Chip isPlate text={truck.plate} />
-        </Line>
+        </Row>
       </View>
       <View style={styles.availability}>
         {isBusy ? (
           <ActivityIndicator aria-hidden />
         ) : (
-          <Glyph name={isHeld ? "lock" : "check-circle"} color={ink} />
+          <Icon name={isHeld ? "lock" : "check-circle"} color={ink} />
         )}
-        <Label type="tag" color={ink}>
+        <AppText type="tag" color={ink}>
           {availability}
-        </Label>
+        </AppText>
       </View>
     </Card>
   );

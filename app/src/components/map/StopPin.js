@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { BORDER, RADIUS, SPACE, themed, useColors } from "../../theme.js";
-import Label from "../cards/Label.js";
+import AppText from "../ui/AppText.js";
 
 /** A disc on a stem, under a pill that names the stop. */
 const StopPin = ({ stop: { kind, label } }) => {
@@ -11,9 +11,9 @@ const StopPin = ({ stop: { kind, label } }) => {
   return (
     <View style={styles.pin}>
       <View style={[styles.pill, { backgroundColor: pill }]}>
-        <Label type="tag" color="onAction">
+        <AppText type="tag" color="onAction">
           {label}
-        </Label>
+        </AppText>
       </View>
       <View style={[styles.disc, { borderColor: pin }]} />
       <View style={[styles.stem, { backgroundColor: pin }]} />

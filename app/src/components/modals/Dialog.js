@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TARGET, themed } from "../../theme.js";
-import Label from "../cards/Label.js";
+import AppText from "../ui/AppText.js";
 
 /**
  * A dialog on a scrim that ignores taps. It keeps clear of the page's pinned button, so the second
@@ -19,9 +19,9 @@ const Dialog = ({ title, buttons, hasField, onClose, children }) => {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.dialog, clearance]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stack}>
-            <Label role="heading" type="title" color="action">
+            <AppText role="heading" type="title" color="action">
               {title}
-            </Label>
+            </AppText>
             {children}
           </ScrollView>
           <View style={styles.stack}>{buttons}</View>

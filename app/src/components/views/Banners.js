@@ -1,4 +1,4 @@
-import Banner from "../cards/Banner.js";
+import Banner from "../ui/Banner.js";
 
 const Banners = ({ banners }) =>
   banners.map(({ id, ...banner }) => <Banner key={id} {...banner} />);

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, TARGET } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import IconButton from "../cards/IconButton.js";
-import Label from "../cards/Label.js";
+import AppText from "../ui/AppText.js";
+import IconButton from "../ui/IconButton.js";
 
 const Header = ({ title, subtitle, color = "action", onBack, right }) => {
   const { top } = useSafeAreaInsets();
@@ -15,13 +15,13 @@ const Header = ({ title, subtitle, color = "action", onBack, right }) => {
         )}
       </View>
       <View style={styles.words}>
-        <Label role="heading" type="title" color={color} center>
+        <AppText role="heading" type="title" color={color} center>
           {title}
-        </Label>
+        </AppText>
         {subtitle && (
-          <Label type="secondary" color="muted" center numberOfLines={1}>
+          <AppText type="secondary" color="muted" center numberOfLines={1}>
             {subtitle}
-          </Label>
+          </AppText>
         )}
       </View>
       <View style={styles.side}>{right}</View>

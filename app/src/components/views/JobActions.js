@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import { BORDER, SPACE, TARGET, themed } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import Glyph from "../cards/Glyph.js";
-import Label from "../cards/Label.js";
-import RoundButton from "../cards/RoundButton.js";
-import Tappable from "../cards/Tappable.js";
+import AppText from "../ui/AppText.js";
+import Icon from "../ui/Icon.js";
+import RoundButton from "../ui/RoundButton.js";
+import Tappable from "../ui/Tappable.js";
 
 export const JobShortcuts = ({ unread, onNavigate, onComments, onDocuments }) => (
   <View style={useStyles().shortcuts}>
@@ -18,8 +18,8 @@ export const JobShortcuts = ({ unread, onNavigate, onComments, onDocuments }) =>
 
 export const CancelRow = ({ onPress }) => (
   <Tappable style={useStyles().cancel} onPress={onPress}>
-    <Glyph name="highlight-off" color="danger" />
-    <Label color="danger">{WORDS.job.cancelRequest}</Label>
+    <Icon name="highlight-off" color="danger" />
+    <AppText color="danger">{WORDS.job.cancelRequest}</AppText>
   </Tappable>
 );
 

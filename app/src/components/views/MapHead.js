@@ -2,8 +2,8 @@ import { View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, themed } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import IconButton from "../cards/IconButton.js";
 import JobMap, { canShowMap } from "../map/JobMap";
+import IconButton from "../ui/IconButton.js";
 import Header from "./Header.js";
 
 // The panel needs this much for the estimate, the stepper and the buttons; the map gets the rest.

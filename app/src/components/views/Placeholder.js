@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { ICON, SPACE, useColors } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import Button from "../cards/Button.js";
-import Glyph from "../cards/Glyph.js";
-import Label from "../cards/Label.js";
 import TruckArt from "../cards/TruckArt.js";
+import AppText from "../ui/AppText.js";
+import Button from "../ui/Button.js";
+import Icon from "../ui/Icon.js";
 
 /** A screen's empty or failed state; with no `text`, its loading state. */
 const Placeholder = ({ icon, text, hint, action }) => {
@@ -22,17 +22,17 @@ const Placeholder = ({ icon, text, hint, action }) => {
   return (
     <View style={styles.middle}>
       {icon ? (
-        <Glyph name={icon} size={ICON.ring} color="rule" />
+        <Icon name={icon} size={ICON.ring} color="rule" />
       ) : (
         <TruckArt kind="flatbed" size={ICON.hero} color="rule" />
       )}
-      <Label type="strong" center>
+      <AppText type="strong" center>
         {text}
-      </Label>
+      </AppText>
       {hint && (
-        <Label type="secondary" color="muted" center>
+        <AppText type="secondary" color="muted" center>
           {hint}
-        </Label>
+        </AppText>
       )}
       {action && <Button look="outline" style={styles.action} {...action} />}
     </View>

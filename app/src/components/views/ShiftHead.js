@@ -2,10 +2,10 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BORDER, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import Chip from "../cards/Chip.js";
-import Label from "../cards/Label.js";
-import Line from "../cards/Line.js";
 import TruckArt from "../cards/TruckArt.js";
+import AppText from "../ui/AppText.js";
+import Chip from "../ui/Chip.js";
+import Row from "../ui/Row.js";
 
 /** Home's blue top: who is driving what. */
 const ShiftHead = ({ driver, truck }) => {
@@ -17,13 +17,13 @@ const ShiftHead = ({ driver, truck }) => {
         <TruckArt kind={truck.type} size={TARGET.main * 0.65} color="onAction" behind="action" />
       </View>
       <View style={styles.words}>
-        <Label role="heading" type="strong" color="onAction" numberOfLines={2}>
+        <AppText role="heading" type="strong" color="onAction" numberOfLines={2}>
           {driver.displayName}
-        </Label>
-        <Line>
-          <Label color="onAction">{WORDS.unit(truck)}</Label>
+        </AppText>
+        <Row>
+          <AppText color="onAction">{WORDS.unit(truck)}</AppText>
           <Chip isPlate text={truck.plate} />
-        </Line>
+        </Row>
       </View>
     </View>
   );

@@ -2,15 +2,15 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { RADIUS, SPACE, themed } from "../../theme.js";
-import Label from "../cards/Label.js";
+import AppText from "../ui/AppText.js";
 
 const ToastBody = ({ text }) => {
   const styles = useStyles();
   return (
     <View role="alert" style={styles.toast}>
-      <Label type="strong" color="page" center>
+      <AppText type="strong" color="page" center>
         {text}
-      </Label>
+      </AppText>
     </View>
   );
 };

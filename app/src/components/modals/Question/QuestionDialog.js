@@ -1,7 +1,7 @@
-import Banner from "../../cards/Banner.js";
-import Button from "../../cards/Button.js";
-import Label from "../../cards/Label.js";
-import Remark from "../../cards/Remark.js";
+import AppText from "../../ui/AppText.js";
+import Banner from "../../ui/Banner.js";
+import Button from "../../ui/Button.js";
+import StatusText from "../../ui/StatusText.js";
 import Dialog from "../Dialog.js";
 
 /** One sentence, `choices` (props for a Button each), and a text-only way out. */
@@ -18,9 +18,9 @@ const QuestionDialog = ({ title, text, warning, error, choices = [], closeLabel,
       </>
     }
   >
-    <Label>{text}</Label>
+    <AppText>{text}</AppText>
     {warning && <Banner text={warning} />}
-    <Remark isError text={error} />
+    <StatusText isError text={error} />
   </Dialog>
 );
 

@@ -1,13 +1,13 @@
 import { View } from "react-native";
 import { BORDER, SPACE, themed } from "../../../theme.js";
 import { WORDS } from "../../../words.js";
-import Button from "../../cards/Button.js";
-import Counter from "../../cards/Counter.js";
-import Field from "../../cards/Field.js";
-import Glyph from "../../cards/Glyph.js";
-import Label from "../../cards/Label.js";
-import Remark from "../../cards/Remark.js";
-import Tappable from "../../cards/Tappable.js";
+import AppText from "../../ui/AppText.js";
+import Button from "../../ui/Button.js";
+import CharacterCounter from "../../ui/CharacterCounter.js";
+import Field from "../../ui/Field.js";
+import Icon from "../../ui/Icon.js";
+import StatusText from "../../ui/StatusText.js";
+import Tappable from "../../ui/Tappable.js";
 import Dialog from "../Dialog.js";
 
 /** Preset reasons, since gloves type badly, over a field for any other. `form` is from `useReason`. */
@@ -16,8 +16,8 @@ const ReasonDialog = ({ form, title, presets, fieldLabel, submitLabel }) => {
   if (!form.isOpen) return null;
   const buttons = (
     <>
-      <Counter left={form.left} />
-      <Remark isError text={form.error} />
+      <CharacterCounter left={form.left} />
+      <StatusText isError text={form.error} />
       <Button
         label={submitLabel}
         isBusy={form.isBusy}
@@ -38,10 +38,10 @@ const ReasonDialog = ({ form, title, presets, fieldLabel, submitLabel }) => {
             style={styles.preset}
             onPress={() => form.type(preset)}
           >
-            <Glyph
+            <Icon
               name={form.reason === preset ? "radio-button-checked" : "radio-button-unchecked"}
             />
-            <Label type="bold">{preset}</Label>
+            <AppText type="bold">{preset}</AppText>
           </Tappable>
         ))}
       </View>

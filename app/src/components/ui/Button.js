@@ -1,7 +1,7 @@
 import { ActivityIndicator } from "react-native";
 import { BORDER, RADIUS, SPACE, TARGET, themed, useColors } from "../../theme.js";
-import Glyph from "./Glyph.js";
-import Label from "./Label.js";
+import AppText from "./AppText.js";
+import Icon from "./Icon.js";
 import Tappable from "./Tappable.js";
 
 const INK = { solid: "onAction", danger: "onAction", outline: "action", plain: "action" };
@@ -29,11 +29,11 @@ const Button = ({ label, icon, look = "solid", isMain, isBusy, disabled, style, 
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Glyph name={icon} color={ink} />
+        icon && <Icon name={icon} color={ink} />
       )}
-      <Label type="strong" color={ink} center>
+      <AppText type="strong" color={ink} center>
         {label}
-      </Label>
+      </AppText>
     </Tappable>
   );
 };

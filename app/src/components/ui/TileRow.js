@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { BORDER, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
-import Glyph from "./Glyph.js";
-import Label from "./Label.js";
+import AppText from "./AppText.js";
+import Icon from "./Icon.js";
 import Tappable from "./Tappable.js";
 
 /** A ruled row: an outlined icon tile, a bold line, whatever else, and a chevron. */
@@ -10,13 +10,13 @@ const TileRow = ({ icon, color = "brand", title, children, ...tappable }) => {
   return (
     <Tappable style={styles.row} {...tappable}>
       <View style={styles.tile}>
-        <Glyph name={icon} color={color} />
+        <Icon name={icon} color={color} />
       </View>
       <View style={styles.words}>
-        <Label type="strong">{title}</Label>
+        <AppText type="strong">{title}</AppText>
         {children}
       </View>
-      <Glyph name="chevron-right" />
+      <Icon name="chevron-right" />
     </Tappable>
   );
 };

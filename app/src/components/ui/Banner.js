@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import { BORDER, RADIUS, SPACE, themed } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import Glyph from "./Glyph.js";
+import AppText from "./AppText.js";
+import Icon from "./Icon.js";
 import IconButton from "./IconButton.js";
-import Label from "./Label.js";
 import Tappable from "./Tappable.js";
 
 /** Amber, or grey when its `tone` is quiet. `action` is `{label, onPress}`. */
@@ -13,17 +13,17 @@ const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }
   return (
     <View role={tone === "quiet" ? "status" : "alert"} style={[styles.banner, styles[tone]]}>
       <View style={styles.line}>
-        <Glyph name={icon} color={ink} />
+        <Icon name={icon} color={ink} />
         <View style={styles.words}>
           {title && (
-            <Label type="bold" color={ink}>
+            <AppText type="bold" color={ink}>
               {title}
-            </Label>
+            </AppText>
           )}
           {text && (
-            <Label type="secondary" color={ink}>
+            <AppText type="secondary" color={ink}>
               {text}
-            </Label>
+            </AppText>
           )}
         </View>
         {onDismiss && (
@@ -32,9 +32,9 @@ const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }
       </View>
       {action && (
         <Tappable style={styles.action} onPress={() => action.onPress()}>
-          <Label type="strong" color={ink} center>
+          <AppText type="strong" color={ink} center>
             {action.label}
-          </Label>
+          </AppText>
         </Tappable>
       )}
     </View>

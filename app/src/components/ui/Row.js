@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../theme.js";
 
 /** Things side by side, which wrap when text is large. `isSpread` pushes them to both edges. */
-const Line = ({ isSpread, style, ...props }) => (
+const Row = ({ isSpread, style, ...props }) => (
   <View style={[styles.line, isSpread && styles.spread, style]} {...props} />
 );
 
@@ -17,4 +17,4 @@ const styles = StyleSheet.create({
   spread: { justifyContent: "space-between" },
 });
 
-export default Line;
+export default Row;

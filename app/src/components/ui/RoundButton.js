@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { RADIUS, SPACE, TARGET, themed } from "../../theme.js";
 import { WORDS } from "../../words.js";
-import Glyph from "./Glyph.js";
-import Label from "./Label.js";
+import AppText from "./AppText.js";
+import Icon from "./Icon.js";
 import Tappable from "./Tappable.js";
 
 const RoundButton = ({ label, icon, unread = 0, onPress }) => {
@@ -11,18 +11,18 @@ const RoundButton = ({ label, icon, unread = 0, onPress }) => {
   return (
     <Tappable label={label} accessibilityHint={hint} style={styles.button} onPress={onPress}>
       <View style={styles.disc}>
-        <Glyph name={icon} color="onAction" />
+        <Icon name={icon} color="onAction" />
         {unread > 0 && (
           <View style={styles.badge}>
-            <Label type="tag" color="onWarning">
+            <AppText type="tag" color="onWarning">
               {unread}
-            </Label>
+            </AppText>
           </View>
         )}
       </View>
-      <Label type="secondary" center>
+      <AppText type="secondary" center>
         {label}
-      </Label>
+      </AppText>
     </Tappable>
   );
 };

@@ -2,7 +2,7 @@ import { Text } from "react-native";
 import { TYPE, useColors } from "../../theme.js";
 
 /** All text. `type` names a style of the theme, and `color` one of its colours. */
-const Label = ({ type = "body", color = "text", center, style, ...props }) => {
+const AppText = ({ type = "body", color = "text", center, style, ...props }) => {
   const colors = useColors();
   const own = {
     color: colors[color],
@@ -13,4 +13,4 @@ const Label = ({ type = "body", color = "text", center, style, ...props }) => {
   return <Text style={[TYPE[type], own, style]} {...props} />;
 };
 
-export default Label;
+export default AppText;

@@ -1,7 +1,7 @@
 import { TextInput, View } from "react-native";
 import { BORDER, RADIUS, SPACE, TARGET, TYPE, themed, useColors } from "../../theme.js";
-import Label from "./Label.js";
-import Remark from "./Remark.js";
+import AppText from "./AppText.js";
+import StatusText from "./StatusText.js";
 
 /** A labelled field with its error under it. `children` sit inside its right edge. */
 const Field = ({ label, isLabelInside, error, children, ...input }) => {
@@ -10,9 +10,9 @@ const Field = ({ label, isLabelInside, error, children, ...input }) => {
   return (
     <View style={styles.field}>
       {!isLabelInside && (
-        <Label aria-hidden type="secondary" color="muted">
+        <AppText aria-hidden type="secondary" color="muted">
           {label}
-        </Label>
+        </AppText>
       )}
       <View style={[styles.box, error && styles.wrong]}>
         <TextInput
@@ -24,7 +24,7 @@ const Field = ({ label, isLabelInside, error, children, ...input }) => {
         />
         {children}
       </View>
-      <Remark isError text={error} />
+      <StatusText isError text={error} />
     </View>
   );
 };

@@ -1,12 +1,14 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { WaybillViewer } from "./WaybillViewer";
+import { WaybillViewer } from "../../src/components/viewer/WaybillViewer";
 
 const PAGE = "file:///cache/viewer.html";
 const PDF = "application/pdf";
 const mockPosted = [];
 
-jest.mock("./viewerPage.js", () => ({ locateViewerPage: async () => "file:///cache/viewer.html" }));
+jest.mock("../../src/components/viewer/viewerPage.js", () => ({
+  locateViewerPage: async () => "file:///cache/viewer.html",
+}));
 jest.mock("react-native-webview", () => {
   const { useImperativeHandle } = require("react");
   const { View } = require("react-native");

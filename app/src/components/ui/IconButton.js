@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
 import { ICON } from "../../theme.js";
-import Glyph from "./Glyph.js";
+import Icon from "./Icon.js";
 import Tappable from "./Tappable.js";
 
 const IconButton = ({ icon, color, style, onPress, ...props }) => (
   <Tappable style={[styles.centred, style]} onPress={() => onPress()} {...props}>
-    <Glyph name={icon} size={ICON.large} color={color} />
+    <Icon name={icon} size={ICON.large} color={color} />
   </Tappable>
 );
 

@@ -1,15 +1,15 @@
 import { View } from "react-native";
 import { RADIUS, SPACE, themed } from "../../theme.js";
-import Label from "./Label.js";
+import AppText from "./AppText.js";
 
 /** Solid blue, or grey for a number plate. */
 const Chip = ({ text, isPlate, type = "tag" }) => {
   const styles = useStyles();
   return (
     <View style={[styles.chip, isPlate && styles.plate]}>
-      <Label type={type} color={isPlate ? "onChip" : "onAction"}>
+      <AppText type={type} color={isPlate ? "onChip" : "onAction"}>
         {text}
-      </Label>
+      </AppText>
     </View>
   );
 };

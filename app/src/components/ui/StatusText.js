@@ -1,16 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { ICON, SPACE } from "../../theme.js";
-import Glyph from "./Glyph.js";
-import Label from "./Label.js";
+import AppText from "./AppText.js";
+import Icon from "./Icon.js";
 
 /** A state in one line: a word and an icon as well as a colour. With no text, nothing. */
-const Remark = ({ text, isError, icon = "error-outline", color = isError ? "danger" : "muted" }) =>
+const StatusText = ({
+  text,
+  isError,
+  icon = "error-outline",
+  color = isError ? "danger" : "muted",
+}) =>
   text ? (
     <View role={isError ? "alert" : undefined} style={styles.line}>
-      <Glyph name={icon} size={ICON.small} color={color} />
-      <Label type="secondary" color={color}>
+      <Icon name={icon} size={ICON.small} color={color} />
+      <AppText type="secondary" color={color}>
         {text}
-      </Label>
+      </AppText>
     </View>
   ) : null;
 
@@ -18,4 +23,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, flexShrink: 1 },
 });
 
-export default Remark;
+export default StatusText;
