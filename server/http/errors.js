@@ -21,6 +21,6 @@ export const toRefusal = (error, log) => {
 };
 
 export const answerError = (error, request, reply) => {
-  const { status, code, message, headers } = toRefusal(error, request.log);
-  return reply.code(status).headers(headers).type("application/json").send({ code, message });
+  const { status, headers, body } = toRefusal(error, request.log);
+  return reply.code(status).headers(headers).type("application/json").send(body);
 };

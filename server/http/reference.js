@@ -1,14 +1,26 @@
 import swagger from "@fastify/swagger";
 import swaggerUi from "@fastify/swagger-ui";
 import { registerPublic } from "./route.js";
-import { record, string } from "./schemas.js";
+import { number, record, string } from "./schemas.js";
 import { VERSION } from "../version.js";
 
 const bearer = (description) => ({ type: "http", scheme: "bearer", description });
 
+const RefusalBody = {
+  ...record(
+    { code: string, message: string },
+    {
+      field: { ...string, description: "The field at fault, as a dotted path" },
+      reason: { ...string, description: "What is wrong with it, such as `too_long`" },
+      limit: { ...number, description: "The limit that it passed" },
+    },
+  ),
+  additionalProperties: true,
+};
+
 const refusal = (description) => ({
   description,
-  content: { "application/json": { schema: record({ code: string, message: string }) } },
+  content: { "application/json": { schema: RefusalBody } },
 });
 
 const addRefusals = ({ schema, url, route }) => {

@@ -19,9 +19,21 @@ export const compileCheck = (schema) => forJson.compile(schema);
 export const validatorCompiler = ({ schema, httpPart }) =>
   (httpPart === "body" ? forJson : forStrings).compile(schema);
 
+const REASONS = {
+  required: "required",
+  minLength: "too_short",
+  minItems: "too_short",
+  maxLength: "too_long",
+  maxItems: "too_long",
+  minimum: "out_of_range",
+  maximum: "out_of_range",
+  exclusiveMinimum: "out_of_range",
+  exclusiveMaximum: "out_of_range",
+  enum: "not_allowed",
+};
+
 const COMPLAINTS = {
   required: () => "is required",
-  minLength: () => "must not be empty",
   enum: ({ allowedValues }) => `must be one of ${allowedValues.join(", ")}`,
   format: ({ format }) =>
     format === "text" ? "holds a character that is not text" : "must be an ISO 8601 time",
@@ -29,7 +41,13 @@ const COMPLAINTS = {
 
 export const describeFault = ([{ instancePath, keyword, params, message }], part) => {
   const path = [...instancePath.split("/"), params.missingProperty].filter(Boolean);
-  return invalid(`${path.join(".") || part} ${COMPLAINTS[keyword]?.(params) ?? message}`);
+  const field = path.join(".") || part;
+  const { limit } = params;
+  const reason = REASONS[keyword] ?? "bad_format";
+  if (reason === "too_short" && limit === 1) {
+    return invalid(`${field} must not be empty`, { field, reason: "empty" });
+  }
+  return invalid(`${field} ${COMPLAINTS[keyword]?.(params) ?? message}`, { field, reason, limit });
 };
 
 /** Trims what people type. A password is taken as it is. */
@@ -54,5 +72,8 @@ export const parserFor = (schema) => {
 export const changesIn = ({ body, routeOptions }) => {
   if (Object.keys(body).length > 0) return body;
   const fields = Object.keys(routeOptions.schema.body.properties);
-  throw invalid(`body must have at least one of ${fields.join(", ")}`);
+  throw invalid(`body must have at least one of ${fields.join(", ")}`, {
+    field: "body",
+    reason: "empty",
+  });
 };

@@ -23,6 +23,10 @@ const findPositions = prepared((db, drivers) =>
   latestPoints(db).select("companyId").where("drivers.id", "in", idsOf(drivers)),
 );
 
+const findDrivers = prepared((db, drivers) =>
+  db.selectFrom("drivers").select(["id", "syncVersion"]).where("id", "in", idsOf(drivers)),
+);
+
 const insertPoints = prepared((db, rows) =>
   db
     .insertInto("points")
@@ -42,8 +46,11 @@ const storeTogether = async (tx, uploads) => {
   const positions = await findPositions(tx, distinctIds(inserted, "driverId"));
   const moved = positions.filter((point) => fresh.has(keyOf(point)));
 
-  const answers = uploads.map(({ rows, rejected }) => {
-    const answer = { accepted: 0, duplicates: 0, rejected };
+  const drivers = await findDrivers(tx, distinctIds(uploads, "driverId"));
+  const versions = new Map(drivers.map(({ id, syncVersion }) => [id, syncVersion]));
+
+  const answers = uploads.map(({ driverId, rows, rejected }) => {
+    const answer = { accepted: 0, duplicates: 0, rejected, syncVersion: versions.get(driverId) };
     for (const row of rows) {
       if (!isOwn(row)) rejected.push({ id: row.id, code: "wrong_job" });
       else if (fresh.delete(keyOf(row))) answer.accepted += 1;
@@ -90,7 +97,7 @@ export const createIntake = ({ db, io, now }) => {
 
   return ({ driverId }, points) =>
     new Promise((resolve, reject) => {
-      waiting.push({ resolve, reject, ...screenPoints(points, driverId, now()) });
+      waiting.push({ driverId, resolve, reject, ...screenPoints(points, driverId, now()) });
       if (!isDraining) drain();
     });
 };

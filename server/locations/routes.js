@@ -19,6 +19,7 @@ const batchOf = (point) =>
 const Receipt = record({
   accepted: integer,
   duplicates: integer,
+  syncVersion: { ...integer, description: "Changes when the phone has something new to fetch" },
   rejected: listOf(
     record({
       id: orNull(string),
@@ -55,10 +56,15 @@ export default async (app, services) => {
       await findDriver(ctx, params.id);
       const to = query.to ? Date.parse(query.to) : ctx.now + LIMITS.pointFutureMs;
       const from = query.from ? Date.parse(query.from) : Math.min(to, ctx.now) - DAY_MS;
-      if (from > to) throw invalid("from must not be after to");
+      if (from > to)
+        throw invalid("from must not be after to", { field: "from", reason: "out_of_range" });
       const track = await driverTrack(ctx.tx, params.id, from, to, LONGEST_TRACK + 1);
       if (track.length <= LONGEST_TRACK) return track.map(presentPoint);
-      throw invalid(`from and to span more than ${LONGEST_TRACK} points; ask for a shorter time`);
+      throw invalid(`from and to span more than ${LONGEST_TRACK} points; ask for a shorter time`, {
+        field: "from",
+        reason: "too_long",
+        limit: LONGEST_TRACK,
+      });
     },
   );
 

@@ -25,8 +25,8 @@ export const serveSockets = (app, { io, db, inCompanyTx, now }) => {
   };
 
   const explain = (error) => {
-    const { status, code, message } = toRefusal(error, app.log);
-    return { status, code, message };
+    const { status, body } = toRefusal(error, app.log);
+    return { status, ...body };
   };
 
   const dropIfRevoked = (socket) =>

@@ -13,6 +13,7 @@ const Waybill = record({
   jobId: string,
   version: integer,
   issuedAt: time,
+  savedAt: { ...orNull(time), description: "When the driver's phone first held the file" },
   fileKey: string,
   mimeType: oneOf(MIME_TYPES),
   sizeBytes: integer,

@@ -3,13 +3,19 @@ import { nextSeq } from "../db/companyTx.js";
 import { notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
 import { findOwnJob } from "../jobs/queries.js";
-import { driverRoom } from "../live/rooms.js";
+import { dispatchRoom } from "../live/rooms.js";
+import { tellDrivers } from "../live/tellDrivers.js";
 
-const FACTS = ["id", "jobId", "version", "issuedAt", "mimeType", "sizeBytes"];
+const FACTS = ["id", "jobId", "version", "issuedAt", "savedAt", "mimeType", "sizeBytes"];
 
 const presentWaybill = (waybill) => ({
-  ...waybill,
+  id: waybill.id,
+  jobId: waybill.jobId,
+  version: waybill.version,
   issuedAt: toIso(waybill.issuedAt),
+  savedAt: toIso(waybill.savedAt),
+  mimeType: waybill.mimeType,
+  sizeBytes: waybill.sizeBytes,
   fileKey: waybill.id,
   localPath: null,
 });
@@ -32,7 +38,9 @@ export const issueWaybill = async (ctx, caller, jobId, { bytes, mimeType }) => {
     .returning(FACTS)
     .executeTakeFirst();
   const waybill = presentWaybill(row);
-  if (job.assignedDriverId) ctx.emit(driverRoom(job.assignedDriverId), "waybill:issued", waybill);
+  ctx.emit(dispatchRoom(ctx.companyId), "waybill:issued", waybill);
+  if (job.assignedDriverId)
+    await tellDrivers(ctx, [job.assignedDriverId], "waybill:issued", waybill);
   return waybill;
 };
 
