@@ -2,8 +2,14 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { shapeOf } from "../../testing/catalogues.js";
-import { LANGUAGES, SHARED_WORDS, STATUSES, TRUCK_TYPES } from "../index.js";
-import { createTimeFormat, pickLanguage } from "../index.js";
+import {
+  LANGUAGES,
+  SHARED_WORDS,
+  STATUSES,
+  TRUCK_TYPES,
+  createTimeFormat,
+  pickLanguage,
+} from "../index.js";
 
 const { en, es } = SHARED_WORDS;
 
