@@ -1,6 +1,7 @@
 import fs from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import { paletteCss } from "@tow/rules";
 import { build } from "esbuild";
 
 const here = path.dirname(fileURLToPath(import.meta.url));
@@ -43,6 +44,7 @@ const buildDesk = async () => {
     target: "es2020",
     jsx: "automatic",
     loader: { ".js": "jsx", ".png": "file" },
+    banner: { css: paletteCss() },
     logLevel: "error",
   });
   const outputs = Object.entries(metafile.outputs);

@@ -73,8 +73,8 @@ button[aria-disabled="true"] {
 }
 
 .notice button {
-  --edge: #000;
-  --label: #000;
+  --edge: var(--on-warning);
+  --label: var(--on-warning);
 }
 
 ::file-selector-button {
@@ -169,7 +169,7 @@ fieldset {
   padding: 1px 7px;
   border-radius: 5px;
   background: var(--warning);
-  color: #000;
+  color: var(--on-warning);
   font-size: 0.875rem;
   font-weight: 700;
 }
@@ -180,7 +180,8 @@ fieldset {
 }
 
 .plate {
-  background: #ccc;
+  background: var(--chip);
+  color: var(--on-chip);
 }
 
 dialog {
@@ -192,7 +193,7 @@ dialog {
   border-radius: 10px;
   background: var(--panel);
   color: inherit;
-  box-shadow: 0 5px 30px #0005;
+  box-shadow: var(--shadow);
   scroll-padding-bottom: 100px;
 }
 
@@ -201,7 +202,7 @@ dialog.wide {
 }
 
 dialog::backdrop {
-  background: #0009;
+  background: var(--scrim);
 }
 
 dialog h2 {

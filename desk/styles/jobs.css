@@ -10,9 +10,9 @@
   grid-template-columns: minmax(0, 1fr);
   gap: 3px;
   padding: 8px 10px;
-  border: 4px solid var(--band);
+  border: 4px solid var(--ground);
   border-radius: var(--radius);
-  background: var(--band);
+  background: var(--ground);
   color: inherit;
   text-decoration: none;
 }
@@ -122,7 +122,7 @@
   padding: 7px 12px;
   border: 1px solid var(--rule);
   border-radius: 15px;
-  background: var(--band);
+  background: var(--ground);
 }
 
 .from-dispatch {

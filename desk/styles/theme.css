@@ -1,33 +1,7 @@
+/* The colours come from the rules' palette, which the build puts first. */
 :root {
   color-scheme: light dark;
-  --brand: #0089ff;
-  --action: #006dcb;
-  --on-action: #fff;
-  --danger: #d00;
-  --good: #1b7a3a;
-  --warning: #ffc400;
-  --text: #000;
-  --muted: #595959;
-  --page: #fff;
-  --panel: #fff;
-  --band: #f0f0f0;
-  --rule: #ccc;
   --radius: 7px;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --action: #0089ff;
-    --on-action: #000;
-    --danger: #ff6b6b;
-    --good: #4cc777;
-    --text: #f0f0f0;
-    --muted: #b7b7b7;
-    --page: #121212;
-    --panel: #1e1e1e;
-    --band: #1e1e1e;
-    --rule: #444;
-  }
 }
 
 * {
@@ -101,7 +75,7 @@ h1 {
   gap: 10px;
   padding: 8px 15px;
   background: var(--warning);
-  color: #000;
+  color: var(--on-warning);
 }
 
 /* Isolated, so that the map's own layers stay under the rest of the page. */
