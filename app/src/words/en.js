@@ -1,0 +1,356 @@
+import { SHARED_WORDS } from "@tow/rules";
+import { grammarOf } from "./grammar.js";
+
+const { locale, status, stop } = SHARED_WORDS.en;
+const { count, listed } = grammarOf({ locale, and: "and" });
+
+const unsentWork = ({ steps, comments, detach, points }) =>
+  listed(
+    steps > 0 && count(steps, "status update"),
+    comments > 0 && count(comments, "comment"),
+    detach && "the truck's detach",
+    points > 0 && count(points, "location point"),
+  );
+
+const DETAILS = {
+  pickup: "pickup",
+  dropoff: "drop-off",
+  vehicle: "vehicle",
+  notes: "notes",
+  reference: "reference",
+  contact: "customer's contact",
+};
+const CAUSES = {
+  not_found: "the job is no longer yours",
+  wrong_step: "the job is at another step",
+  job_cancelled: "the job was cancelled",
+  job_ended: "the job had ended",
+};
+const because = (cause) => CAUSES[cause] ?? "the server refused it";
+
+const NO_ANSWER = "The server did not answer. Try again.";
+const NOT_SAVED = "Not saved: the phone's storage is full. Free some space and try again.";
+
+export default {
+  back: "Back",
+  retry: "Retry",
+  dismiss: "Dismiss",
+  loading: "Loading",
+  notNow: "Not now",
+  ok: "OK",
+  noAnswer: NO_ANSWER,
+  refused: "The server refused that. Tell dispatch if it happens again.",
+  notSaved: NOT_SAVED,
+  cannotOpen: "No app on this phone could open it.",
+  unit: ({ unitNumber }) => `Unit ${unitNumber}`,
+  vehicle: "Vehicle",
+  reference: "Reference",
+  notes: "Notes",
+  callDispatch: "Call dispatch",
+  privacyPolicy: "Privacy policy",
+  charactersLeft: (left) => (left < 0 ? `${count(-left, "character")} too many` : `${left} left`),
+
+  /** What the phone's system shows for the app. */
+  phone: {
+    appName: "Towing Driver",
+    locationPermission:
+      "While you are on duty, your location is used for job routing and arrival times, even when the app is closed, and dispatch can see it.",
+    trackingTitle: "On duty",
+    trackingBody: "Your location is recorded for dispatch.",
+    offersChannel: "Job offers",
+    dispatchChannel: "Messages from dispatch",
+  },
+
+  alerts: {
+    offer: ({ reference }) => `New offer ${reference}`,
+    dispatch: "Dispatch",
+    comment: ({ reference }) => `Dispatch, about job ${reference}`,
+    reopenTitle: "Tracking has stopped",
+    reopenBody: "You are still on duty. Open the app, so that dispatch can see you again.",
+  },
+
+  halted: {
+    unreadable: {
+      text: "What is saved on this phone could not be read",
+      hint: "Nothing was erased. If trying again does not help, update the app.",
+      action: "Try again",
+    },
+    insecure: { text: "Open the app at its https:// address." },
+    elsewhere: { text: "The app is open in another tab.", action: "Use it here" },
+  },
+
+  /** By the server's error code. */
+  refusals: {
+    truck_taken: "Another driver just took that truck. Pick another.",
+    already_attached: "You already have a truck.",
+    job_active: "Finish your current job first.",
+    no_truck: "Take a truck first.",
+    not_found: "Dispatch has removed that.",
+  },
+
+  signIn: {
+    caption: "Driver access",
+    username: "Username",
+    password: "Password",
+    show: "Show password",
+    hide: "Hide password",
+    submit: "Sign in",
+    offline: "No connection",
+    issued: "Dispatch gives you your username and password.",
+    faults: {
+      no_username: "Enter your username",
+      no_password: "Enter your password",
+      invalid_credentials: "Invalid username or password",
+      account_disabled: "Account disabled, contact dispatch",
+      too_many_attempts: "Too many attempts. Wait 15 minutes, then try again.",
+      no_answer: NO_ANSWER,
+      not_saved: NOT_SAVED,
+      expired: "Your session has ended. Sign in again.",
+      disabled: "Account disabled, contact dispatch",
+    },
+    kept: (unsent) => `Saved on this phone, and not sent yet: ${unsentWork(unsent)}.`,
+    handoverTitle: "Unsent work",
+    handover: ({ name, unsent }) =>
+      `${name} has ${unsentWork(unsent)} on this phone that dispatch has not received. If you continue, that is erased. To send it, ${name} must sign in here first.`,
+    erase: "Erase and continue",
+    backOut: "Go back",
+  },
+
+  location: {
+    headline: "Share your location on duty",
+    why: "On duty, this app records your location in the background, even when the app is closed, for job routing and arrival times. Dispatch can see it, and can give a customer a link that shows your truck until their job ends. Off duty, nothing is recorded.",
+    steps: [
+      "Allow precise location while using the app",
+      "Then allow it all the time, so it works with the screen off",
+    ],
+    allow: "Allow location",
+    continue: "Continue",
+    neededForDuty: "Allow location to go on duty.",
+    notTracking: "Not tracking",
+    faults: {
+      undetermined: "Location is not allowed yet.",
+      denied: "Location permission is off.",
+      foregroundOnly: "Background location is off. Allow it all the time.",
+      approximate: "Precise location is off.",
+      servicesOff: "The phone's location is switched off.",
+      offDuty: "You are off duty.",
+      otherPhone: "Your duty was not started on this phone.",
+      noFix: "The phone has no position.",
+    },
+    cannotGoOnDuty: "You cannot go on duty",
+    cures: { offDuty: "Go on duty", otherPhone: "Track here", noFix: "Restart tracking" },
+  },
+
+  warnings: {
+    openSettings: "Open settings",
+    browserSettings: "Allow it in this site's settings, beside the address bar.",
+    notifications: {
+      title: "Notifications are off",
+      text: "Offers will not sound while the phone is locked.",
+      action: "Allow notifications",
+    },
+    battery: {
+      title: "Battery use is restricted",
+      text: "The phone may stop tracking and miss offers. Choose Unrestricted for this app.",
+      action: "Battery settings",
+    },
+    more: (number) => `${count(number, "more notice")}`,
+    fewer: "Show only the newest",
+    read: "Read",
+    open: "Open",
+  },
+
+  offline: {
+    title: "Offline",
+    lastSync: (time) => (time ? `Last sync ${time}` : "Not synced yet"),
+    waiting: (number) => `${count(number, "update")} waiting`,
+    points: (number) => `${count(number, "location point")} saved`,
+    stillSending: "Saved on this phone, and not at dispatch yet. Sending goes on by itself.",
+  },
+
+  trucks: {
+    title: "Choose a truck",
+    free: "Free",
+    held: "In use",
+    empty: "No trucks yet. Ask dispatch to add one.",
+    failed: "The trucks could not be loaded.",
+  },
+
+  home: {
+    onDuty: "On duty",
+    offDuty: "Off duty",
+    sharing: {
+      seen: "Dispatch can see your location",
+      offDuty: "Your location is not shared",
+      offline: "No signal: dispatch cannot see you now",
+      starting: "Getting your location to dispatch",
+      leaving: "Dispatch has not been told yet",
+      otherPhone: "This phone is not sharing your location",
+      untracked: "Dispatch cannot see your location",
+    },
+    empty: "No jobs right now",
+    waitHint: "New offers appear here.",
+    dutyHint: "Go on duty to get offers.",
+    busyHint: "Dispatch has you on your last job until these arrive.",
+    offer: ({ reference }) => `Offer ${reference}`,
+    activeJob: (job) => `Job ${job.reference}, ${status[job.status]}`,
+    leaveTitle: "Go off duty?",
+    leaveText: "You have a job in progress. Dispatch will stop seeing your truck.",
+    leave: "Go off duty",
+    stay: "Stay on duty",
+  },
+
+  offer: {
+    title: "Job offer",
+    timeToPickup: "Time to pickup",
+    towLength: "Tow",
+    straightLine: "In a straight line",
+    accept: "Accept",
+    decline: "Decline",
+    declineTitle: "Decline this job?",
+    reason: "Reason (optional)",
+    reasons: ["Too far", "Wrong truck", "On a break"],
+    alreadyYours: "You had already accepted, so the job is yours.",
+    closed: {
+      declined: "Offer declined",
+      expired: "Offer expired",
+      taken: "Job taken",
+      cancelled: "Dispatch cancelled this job",
+      withdrawn: "Dispatch withdrew this offer",
+    },
+  },
+
+  eta: {
+    noPosition: "No position, so no estimate",
+    working: "Estimating…",
+    arrival: (kind, time) => `${stop[kind]} at ${time}`,
+  },
+
+  job: {
+    advance: (step) => `Advance to ${status[step]}`,
+    confirmTitle: (step) => `${status[step]}?`,
+    confirmText: ({ reference }, step) =>
+      `This marks job ${reference} as ${status[step].toLowerCase()}, and cannot be undone.`,
+    farFromStop: (kind, distance) =>
+      `You are ${distance} from the ${DETAILS[kind]}. Dispatch will see that.`,
+    confirm: "Confirm",
+    notYet: "Not yet",
+    completed: ({ reference }) => `Job ${reference} completed`,
+    waiting: "Waiting to send",
+    reached: "Dispatch has it",
+    byDispatch: "Recorded by dispatch",
+    navigate: "Navigate",
+    callCustomer: "Call customer",
+    customer: "Customer",
+    map: "Map of the job",
+    noWaybill: "No waybill received",
+    unread: (number) => `${number} unread`,
+    cancelRequest: "Cancel request",
+    cancelTitle: "Ask dispatch to cancel",
+    cancelReason: "Reason",
+    cancelReasons: ["Client not present", "Vehicle cannot be towed", "Truck broke down"],
+    needsReason: "Choose or type a reason",
+    sendRequest: "Send request",
+    cancelWaiting: "Cancellation requested. Waiting for dispatch.",
+    cancelUnsent: "Cancellation request not sent yet. It goes when the signal is back.",
+  },
+
+  comments: {
+    title: "Comments",
+    subtitle: ({ reference }) => `Dispatch · ${reference}`,
+    message: "Message",
+    send: "Send",
+    replies: ["Got it", "Running late", "Call me"],
+    empty: "No comments yet",
+    emptyHint: "Write to dispatch below.",
+    newBelow: "New comment below",
+    dispatch: "Dispatch",
+    automatic: "Automatic",
+    states: { pending: "Sending", sent: "Sent", failed: "Failed" },
+  },
+
+  documents: {
+    title: "Documents",
+    version: ({ version }) => `Version ${version}`,
+    issued: (time) => `Issued ${time}`,
+    replaced: "Replaced",
+    replacedBy: ({ version }) => `This waybill was replaced by version ${version}.`,
+    openNewest: "Open the new one",
+    saved: "Available offline",
+    downloading: "Downloading",
+    notSaved: "Tap to download",
+    failed: "Download failed",
+    emptyHint: "It appears here when dispatch sends it.",
+    cannotShow: "This file could not be shown.",
+    textMissing: "Some text is missing here, because the file does not include its font.",
+    askAgain: "Ask dispatch to send it again.",
+    openElsewhere: "Open in another app",
+  },
+
+  /** Sent to the viewer's page, so these are plain strings. */
+  viewer: {
+    title: "Waybill",
+    page: "Page {number} of {count}",
+    opening: "Opening…",
+    zoomIn: "Zoom in",
+    zoomOut: "Zoom out",
+  },
+
+  history: {
+    title: "History",
+    empty: "No jobs in the last 30 days",
+    failed: "Your history could not be loaded.",
+    handedOver: "Handed over",
+    cancelReason: "Why it was cancelled",
+    handOverReason: "Why it was handed over",
+    threadFailed: "The comments could not be loaded.",
+  },
+
+  settings: {
+    title: "Settings",
+    name: "Name",
+    truck: "Truck",
+    noTruck: "None",
+    detach: "Detach truck",
+    detachBlockedTitle: "Truck in use",
+    detachBlocked:
+      "You cannot detach the truck while a job is active. Complete the job, or ask dispatch to cancel it.",
+    signOut: "Sign out",
+    signOutTitle: "Sign out?",
+    signOutText: "You go off duty and tracking stops.",
+    signOutOnJob: "You have a job in progress. It stays yours, but tracking stops.",
+    signOutUnsent: (unsent) => `${unsentWork(unsent)} will still be sent when there is signal.`,
+    signOutAndDetach: "Detach and sign out",
+    stay: "Stay signed in",
+    version: (version) => `Version ${version}`,
+  },
+
+  /** By the stored notice's code. */
+  notices: {
+    cancelled: ({ reference, reason }) => `Dispatch cancelled job ${reference}: ${reason}`,
+    handedOver: ({ reference, reason }) =>
+      `Dispatch handed job ${reference} over to another truck: ${reason}`,
+    changed: ({ reference, detail, value }) =>
+      value
+        ? `Dispatch changed the ${DETAILS[detail]} of job ${reference}: ${value}`
+        : `Dispatch removed the ${DETAILS[detail]} of job ${reference}.`,
+    comment: ({ reference, body }) => `Dispatch, about job ${reference}: ${body}`,
+    waybill: ({ reference, version }) =>
+      version > 1
+        ? `Version ${version} replaces the waybill of job ${reference}.`
+        : `Dispatch sent the waybill of job ${reference}.`,
+    truckReleased: () => "Dispatch released your truck, so you are off duty. Choose a truck.",
+    dutyEnded: () => "Dispatch ended your duty.",
+    stepTakenElsewhere: ({ reference, toStatus }) =>
+      `Job ${reference} was already marked ${status[toStatus]} from another phone. That time counts.`,
+    stepRefused: ({ reference, toStatus, cause }) =>
+      `${status[toStatus]} was not recorded for job ${reference}: ${because(cause)}. Tell dispatch.`,
+    commentRefused: ({ body, cause }) =>
+      `This comment was not delivered (${because(cause)}): ${body}`,
+    pointsRejected: () =>
+      "The server rejected some location points, so the route has gaps. Check the phone's date and time.",
+    dutyRefused: () => "You could not go on duty, because you no longer have a truck.",
+    damaged: () =>
+      "Some updates saved on this phone were damaged and could not be sent. Check your job's status.",
+  },
+};

@@ -1,0 +1,356 @@
+import { SHARED_WORDS } from "@tow/rules";
+import { grammarOf } from "./grammar.js";
+
+const { locale, status, stop } = SHARED_WORDS.es;
+const { count, listed } = grammarOf({ locale, and: "y" });
+
+const unsentWork = ({ steps, comments, detach, points }) =>
+  listed(
+    steps > 0 && count(steps, "cambio de estado", "cambios de estado"),
+    comments > 0 && count(comments, "mensaje"),
+    detach && "el aviso de que se dejó la grúa",
+    points > 0 && count(points, "punto de ubicación", "puntos de ubicación"),
+  );
+
+const DETAILS = {
+  pickup: "el origen",
+  dropoff: "el destino",
+  vehicle: "el vehículo",
+  notes: "las notas",
+  reference: "el folio",
+  contact: "el contacto",
+};
+const CAUSES = {
+  not_found: "el servicio ya no es tuyo",
+  wrong_step: "el servicio va en otro paso",
+  job_cancelled: "el servicio se canceló",
+  job_ended: "el servicio ya había terminado",
+};
+const because = (cause) => CAUSES[cause] ?? "el servidor lo rechazó";
+
+const NO_ANSWER = "El servidor no respondió. Intenta de nuevo.";
+const NOT_SAVED = "No se guardó: el teléfono no tiene espacio. Libera espacio e intenta de nuevo.";
+
+export default {
+  back: "Regresar",
+  retry: "Reintentar",
+  dismiss: "Cerrar aviso",
+  loading: "Cargando",
+  notNow: "Ahora no",
+  ok: "Entendido",
+  noAnswer: NO_ANSWER,
+  refused: "El servidor lo rechazó. Avisa a cabina si vuelve a pasar.",
+  notSaved: NOT_SAVED,
+  cannotOpen: "Ninguna app de este teléfono pudo abrirlo.",
+  unit: ({ unitNumber }) => `Unidad ${unitNumber}`,
+  vehicle: "Vehículo",
+  reference: "Folio",
+  notes: "Notas",
+  callDispatch: "Llamar a cabina",
+  privacyPolicy: "Aviso de privacidad",
+  charactersLeft: (left) =>
+    left < 0 ? `${count(-left, "carácter", "caracteres")} de más` : `Espacio para ${left} más`,
+
+  phone: {
+    appName: "Operador de Grúa",
+    locationPermission:
+      "Mientras estás en servicio, tu ubicación se usa para calcular rutas y tiempos de llegada, incluso con la app cerrada, y cabina puede verla.",
+    trackingTitle: "En servicio",
+    trackingBody: "Tu ubicación se registra para cabina.",
+    offersChannel: "Ofertas de servicio",
+    dispatchChannel: "Mensajes de cabina",
+  },
+
+  alerts: {
+    offer: ({ reference }) => `Nueva oferta ${reference}`,
+    dispatch: "Cabina",
+    comment: ({ reference }) => `Cabina, sobre el servicio ${reference}`,
+    reopenTitle: "El rastreo se detuvo",
+    reopenBody: "Sigues en servicio. Abre la app para que cabina te vuelva a ver.",
+  },
+
+  halted: {
+    unreadable: {
+      text: "No se pudo leer lo que está guardado en este teléfono",
+      hint: "No se borró nada. Si vuelve a fallar, actualiza la app.",
+      action: "Intentar de nuevo",
+    },
+    insecure: { text: "Abre la app en su dirección https://." },
+    elsewhere: { text: "La app está abierta en otra pestaña.", action: "Usarla aquí" },
+  },
+
+  refusals: {
+    truck_taken: "Otro operador acaba de tomar esa grúa. Elige otra.",
+    already_attached: "Ya tienes una grúa.",
+    job_active: "Primero termina tu servicio actual.",
+    no_truck: "Primero toma una grúa.",
+    not_found: "Cabina ya lo quitó.",
+  },
+
+  signIn: {
+    caption: "Acceso de operadores",
+    username: "Usuario",
+    password: "Contraseña",
+    show: "Mostrar contraseña",
+    hide: "Ocultar contraseña",
+    submit: "Iniciar sesión",
+    offline: "Sin conexión",
+    issued: "Cabina te da tu usuario y tu contraseña.",
+    faults: {
+      no_username: "Escribe tu usuario",
+      no_password: "Escribe tu contraseña",
+      invalid_credentials: "Usuario o contraseña incorrectos",
+      account_disabled: "Cuenta desactivada, habla con cabina",
+      too_many_attempts: "Demasiados intentos. Espera 15 minutos e intenta de nuevo.",
+      no_answer: NO_ANSWER,
+      not_saved: NOT_SAVED,
+      expired: "Tu sesión terminó. Inicia sesión otra vez.",
+      disabled: "Cuenta desactivada, habla con cabina",
+    },
+    kept: (unsent) => `Guardado en este teléfono y todavía sin enviar: ${unsentWork(unsent)}.`,
+    handoverTitle: "Trabajo sin enviar",
+    handover: ({ name, unsent }) =>
+      `${name} tiene en este teléfono ${unsentWork(unsent)} que cabina no ha recibido. Si continúas, eso se borra. Para enviarlo, ${name} debe iniciar sesión aquí primero.`,
+    erase: "Borrar y continuar",
+    backOut: "Regresar",
+  },
+
+  location: {
+    headline: "Comparte tu ubicación en servicio",
+    why: "En servicio, esta app registra tu ubicación en segundo plano, incluso con la app cerrada, para calcular rutas y tiempos de llegada. Cabina puede verla y darle al cliente un enlace que muestra tu grúa hasta que termine su servicio. Fuera de servicio no se registra nada.",
+    steps: [
+      "Permite la ubicación precisa mientras usas la app",
+      "Luego permítela todo el tiempo, para que funcione con la pantalla apagada",
+    ],
+    allow: "Permitir ubicación",
+    continue: "Continuar",
+    neededForDuty: "Permite la ubicación para entrar en servicio.",
+    notTracking: "Sin rastreo",
+    faults: {
+      undetermined: "Todavía no has permitido la ubicación.",
+      denied: "El permiso de ubicación está apagado.",
+      foregroundOnly: "La ubicación en segundo plano está apagada. Permítela todo el tiempo.",
+      approximate: "La ubicación precisa está apagada.",
+      servicesOff: "La ubicación del teléfono está apagada.",
+      offDuty: "Estás fuera de servicio.",
+      otherPhone: "No entraste en servicio desde este teléfono.",
+      noFix: "El teléfono no encuentra su posición.",
+    },
+    cannotGoOnDuty: "No puedes entrar en servicio",
+    cures: {
+      offDuty: "Entrar en servicio",
+      otherPhone: "Rastrear aquí",
+      noFix: "Reiniciar el rastreo",
+    },
+  },
+
+  warnings: {
+    openSettings: "Abrir ajustes",
+    browserSettings: "Permítelo en los ajustes de este sitio, junto a la barra de direcciones.",
+    notifications: {
+      title: "Los avisos están apagados",
+      text: "Las ofertas no van a sonar con el teléfono bloqueado.",
+      action: "Permitir avisos",
+    },
+    battery: {
+      title: "La batería está restringida",
+      text: "El teléfono puede cortar el rastreo y perder ofertas. Elige «Sin límites» o «No optimizar» para esta app.",
+      action: "Ajustes de batería",
+    },
+    more: (number) => `${count(number, "aviso")} más`,
+    fewer: "Ver solo el último",
+    read: "Leer",
+    open: "Abrir",
+  },
+
+  offline: {
+    title: "Sin conexión",
+    lastSync: (time) => (time ? `Última conexión ${time}` : "Todavía no se ha conectado"),
+    waiting: (number) => `${count(number, "cambio")} por enviar`,
+    points: (number) => count(number, "punto guardado", "puntos guardados"),
+    stillSending: "Todo está guardado aquí, pero no ha llegado a cabina. El envío sigue solo.",
+  },
+
+  trucks: {
+    title: "Elige una grúa",
+    free: "Libre",
+    held: "En uso",
+    empty: "Todavía no hay grúas. Pide a cabina que agregue una.",
+    failed: "No se pudieron cargar las grúas.",
+  },
+
+  home: {
+    onDuty: "En servicio",
+    offDuty: "Fuera de servicio",
+    sharing: {
+      seen: "Cabina puede ver tu ubicación",
+      offDuty: "Tu ubicación no se comparte",
+      offline: "Sin señal: cabina no te ve ahora",
+      starting: "Enviando tu ubicación a cabina",
+      leaving: "Cabina todavía no lo sabe",
+      otherPhone: "Este teléfono no comparte tu ubicación",
+      untracked: "Cabina no puede ver tu ubicación",
+    },
+    empty: "No hay servicios por ahora",
+    waitHint: "Aquí aparecen las ofertas nuevas.",
+    dutyHint: "Entra en servicio para recibir ofertas.",
+    busyHint: "Para cabina sigues en tu último servicio hasta que lleguen.",
+    offer: ({ reference }) => `Oferta ${reference}`,
+    activeJob: (job) => `Servicio ${job.reference}, ${status[job.status]}`,
+    leaveTitle: "¿Salir de servicio?",
+    leaveText: "Tienes un servicio en curso. Cabina dejará de ver tu grúa.",
+    leave: "Salir de servicio",
+    stay: "Seguir en servicio",
+  },
+
+  offer: {
+    title: "Oferta de servicio",
+    timeToPickup: "Al origen",
+    towLength: "Traslado",
+    straightLine: "En línea recta",
+    accept: "Aceptar",
+    decline: "Rechazar",
+    declineTitle: "¿Rechazar el servicio?",
+    reason: "Motivo (opcional)",
+    reasons: ["Está muy lejos", "Necesita otra grúa", "Estoy en descanso"],
+    alreadyYours: "Ya lo habías aceptado, así que el servicio es tuyo.",
+    closed: {
+      declined: "Oferta rechazada",
+      expired: "La oferta venció",
+      taken: "Otro operador lo tomó",
+      cancelled: "Cabina canceló este servicio",
+      withdrawn: "Cabina retiró esta oferta",
+    },
+  },
+
+  eta: {
+    noPosition: "Sin posición no hay tiempo estimado",
+    working: "Calculando…",
+    arrival: (kind, time) => `${stop[kind]}: ${time}`,
+  },
+
+  job: {
+    advance: (step) => `Avanzar a ${status[step]}`,
+    confirmTitle: (step) => `¿${status[step]}?`,
+    confirmText: ({ reference }, step) =>
+      `El servicio ${reference} quedará como «${status[step]}». No se puede deshacer.`,
+    farFromStop: (kind, distance) =>
+      `Estás a ${distance} del ${stop[kind].toLowerCase()}. Cabina lo va a ver.`,
+    confirm: "Confirmar",
+    notYet: "Todavía no",
+    completed: ({ reference }) => `Servicio ${reference} terminado`,
+    waiting: "Por enviar",
+    reached: "Cabina ya lo tiene",
+    byDispatch: "Lo registró cabina",
+    navigate: "Navegar",
+    callCustomer: "Llamar al cliente",
+    customer: "Cliente",
+    map: "Mapa del servicio",
+    noWaybill: "No ha llegado la carta porte",
+    unread: (number) => `${number} sin leer`,
+    cancelRequest: "Pedir cancelación",
+    cancelTitle: "Pide a cabina que cancele",
+    cancelReason: "Motivo",
+    cancelReasons: ["El cliente no está", "No se puede remolcar", "La grúa se descompuso"],
+    needsReason: "Elige o escribe un motivo",
+    sendRequest: "Enviar solicitud",
+    cancelWaiting: "Pediste la cancelación. Falta que cabina responda.",
+    cancelUnsent: "Tu solicitud de cancelación no ha salido. Se enviará cuando vuelva la señal.",
+  },
+
+  comments: {
+    title: "Mensajes",
+    subtitle: ({ reference }) => `Cabina · ${reference}`,
+    message: "Mensaje",
+    send: "Enviar",
+    replies: ["Enterado", "Voy tarde", "Llámame"],
+    empty: "Todavía no hay mensajes",
+    emptyHint: "Escribe a cabina aquí abajo.",
+    newBelow: "Mensaje nuevo abajo",
+    dispatch: "Cabina",
+    automatic: "Automático",
+    states: { pending: "Enviando", sent: "Enviado", failed: "No se envió" },
+  },
+
+  documents: {
+    title: "Documentos",
+    version: ({ version }) => `Versión ${version}`,
+    issued: (time) => `Emitida: ${time}`,
+    replaced: "Reemplazada",
+    replacedBy: ({ version }) => `La versión ${version} reemplazó esta carta porte.`,
+    openNewest: "Abrir la nueva",
+    saved: "Disponible sin conexión",
+    downloading: "Descargando",
+    notSaved: "Toca para descargar",
+    failed: "Falló la descarga",
+    emptyHint: "Aparece aquí cuando cabina la envía.",
+    cannotShow: "No se pudo mostrar este archivo.",
+    textMissing: "Aquí falta texto, porque el archivo no incluye su tipo de letra.",
+    askAgain: "Pide a cabina que lo envíe otra vez.",
+    openElsewhere: "Abrir en otra app",
+  },
+
+  viewer: {
+    title: "Carta porte",
+    page: "Página {number} de {count}",
+    opening: "Abriendo…",
+    zoomIn: "Acercar",
+    zoomOut: "Alejar",
+  },
+
+  history: {
+    title: "Historial",
+    empty: "No hay servicios en los últimos 30 días",
+    failed: "No se pudo cargar tu historial.",
+    handedOver: "Reasignado",
+    cancelReason: "Por qué se canceló",
+    handOverReason: "Por qué se reasignó",
+    threadFailed: "No se pudieron cargar los mensajes.",
+  },
+
+  settings: {
+    title: "Ajustes",
+    name: "Nombre",
+    truck: "Grúa",
+    noTruck: "Ninguna",
+    detach: "Dejar la grúa",
+    detachBlockedTitle: "Grúa en uso",
+    detachBlocked:
+      "No puedes dejar la grúa con un servicio en curso. Termínalo, o pide a cabina que lo cancele.",
+    signOut: "Cerrar sesión",
+    signOutTitle: "¿Cerrar sesión?",
+    signOutText: "Sales de servicio y se detiene el rastreo.",
+    signOutOnJob: "Tienes un servicio en curso. Sigue siendo tuyo, pero se detiene el rastreo.",
+    signOutUnsent: (unsent) => `Se enviará cuando haya señal: ${unsentWork(unsent)}.`,
+    signOutAndDetach: "Dejar la grúa y salir",
+    stay: "Seguir aquí",
+    version: (version) => `Versión ${version}`,
+  },
+
+  notices: {
+    cancelled: ({ reference, reason }) => `Cabina canceló el servicio ${reference}: ${reason}`,
+    handedOver: ({ reference, reason }) =>
+      `Cabina pasó el servicio ${reference} a otra grúa: ${reason}`,
+    changed: ({ reference, detail, value }) =>
+      value
+        ? `Cabina cambió ${DETAILS[detail]} del servicio ${reference}: ${value}`
+        : `Cabina quitó ${DETAILS[detail]} del servicio ${reference}.`,
+    comment: ({ reference, body }) => `Cabina, sobre el servicio ${reference}: ${body}`,
+    waybill: ({ reference, version }) =>
+      version > 1
+        ? `La versión ${version} reemplaza la carta porte del servicio ${reference}.`
+        : `Cabina envió la carta porte del servicio ${reference}.`,
+    truckReleased: () => "Cabina liberó tu grúa, así que estás fuera de servicio. Elige una grúa.",
+    dutyEnded: () => "Cabina te puso fuera de servicio.",
+    stepTakenElsewhere: ({ reference, toStatus }) =>
+      `El servicio ${reference} ya se había marcado «${status[toStatus]}» desde otro teléfono. Cuenta esa hora.`,
+    stepRefused: ({ reference, toStatus, cause }) =>
+      `No se registró «${status[toStatus]}» en el servicio ${reference}: ${because(cause)}. Avisa a cabina.`,
+    commentRefused: ({ body, cause }) => `Este mensaje no se entregó (${because(cause)}): ${body}`,
+    pointsRejected: () =>
+      "El servidor rechazó algunos puntos de ubicación, así que la ruta tiene huecos. Revisa la fecha y la hora del teléfono.",
+    dutyRefused: () => "No pudiste entrar en servicio, porque ya no tienes grúa.",
+    damaged: () =>
+      "Algunos cambios guardados en este teléfono se dañaron y no se enviaron. Revisa el estado de tu servicio.",
+  },
+};

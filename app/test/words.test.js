@@ -1,0 +1,36 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { LANGUAGES } from "@tow/rules";
+import { shapeOf } from "../../testing/catalogues.js";
+import { CATALOGUES, wordsFor } from "../src/words/index.js";
+
+test("every language has every word", () => {
+  for (const language of LANGUAGES) {
+    assert.deepEqual(shapeOf(CATALOGUES[language]), shapeOf(CATALOGUES.en), language);
+  }
+});
+
+test("a notice is worded from its code, and one stored as a sentence still shows", () => {
+  const changed = { code: "changed", reference: "M1", detail: "dropoff", value: "Mason 35" };
+  assert.equal(
+    wordsFor("es").notice(changed),
+    "Cabina cambió el destino del servicio M1: Mason 35",
+  );
+  assert.equal(
+    wordsFor("en").notice({ ...changed, detail: "notes", value: "" }),
+    "Dispatch removed the notes of job M1.",
+  );
+  assert.equal(wordsFor("es").notice({ text: "As it was stored" }), "As it was stored");
+});
+
+test("unsent work is counted and listed in each language's grammar", () => {
+  const unsent = { steps: 1, comments: 0, detach: true, points: 1200 };
+  assert.match(
+    wordsFor("en").signIn.kept(unsent),
+    /: 1 status update, the truck's detach and 1,200 location points\.$/,
+  );
+  assert.match(
+    wordsFor("es").signIn.kept({ steps: 2, comments: 1, points: 0 }),
+    /: 2 cambios de estado y 1 mensaje\.$/,
+  );
+});
