@@ -1,8 +1,6 @@
-import path from "node:path";
 import { build } from "esbuild";
-import { writeTown } from "../demo/town.js";
-import { importMap } from "../server/routing/importMap.js";
 import { expect, test } from "./fixtures.js";
+import { importTown } from "./town.js";
 
 const PICKUP = { kind: "pickup", lat: 39.504, lng: -98.496, label: "Market Hall", time: "4 min" };
 const TRUCK = { id: "t", lat: 39.495, lng: -98.51, heading: 350, label: "T-11" };
@@ -10,13 +8,7 @@ const [ROUTE_BLUE, WATER, NIGHT_WATER] = ["0,137,255", "179,208,232", "18,48,74"
 
 test.use({
   viewport: { width: 600, height: 500 },
-  serverOptions: {
-    prepare: (dataDir) => {
-      const file = path.join(dataDir, "town.osm");
-      writeTown(file);
-      return importMap({ file, dataDir });
-    },
-  },
+  serverOptions: { prepare: importTown },
 });
 
 /** Opens a page that holds only the map, and returns the function that sets its props. */
@@ -27,7 +19,8 @@ const openMap = async (page) => {
     import StreetMap from "@tow/street-map";
     const root = createRoot(document.querySelector("div"));
     const onPick = (place) => (window.picked = place);
-    window.show = (props) => root.render(h(StrictMode, null, props && h(StreetMap, { ...props, onPick })));`;
+    const fetchJson = window.takeTurn;
+    window.show = (props) => root.render(h(StrictMode, null, props && h(StreetMap, { onPick, fetchJson, ...props })));`;
   const { outputFiles } = await build({
     stdin: { contents, resolveDir: "." },
     bundle: true,
@@ -137,4 +130,55 @@ test("credits OpenStreetMap on an imported map", async ({ page, server }) => {
     await openMap(page)
   )({});
   await expect(page.getByRole("link", { name: "© OpenStreetMap contributors" })).toBeVisible();
+});
+
+test("a blank map says why, in its language, and nothing can be picked on it", async ({ page }) => {
+  await page.route("**/map/about", (route) => route.fulfill({ json: { bounds: null } }));
+  const show = await openMap(page);
+  const stops = [{ ...PICKUP, label: undefined }];
+  await show({ language: "es", blankNote: "No hay mapa", zoomButtons: true, stops });
+  await expect(page.getByText("No hay mapa")).toBeVisible();
+  await expect(page.getByText("Origen")).toBeVisible();
+  await page.mouse.click(100, 100);
+  await page.getByRole("button", { name: "Acercar" }).click();
+  expect(await page.evaluate(() => window.picked)).toBeUndefined();
+});
+
+test("a fleet is drawn as a few counted groups, which part into trucks that say their state", async ({
+  page,
+}) => {
+  const show = await openMap(page);
+  const parked = Array.from({ length: 1000 }, (_, id) => ({ id, lat: 39.51, lng: -98.48 }));
+  const trucks = [
+    ...parked,
+    { ...TRUCK, id: "a", label: "T-1", state: "free" },
+    { ...TRUCK, id: "b", label: "T-2", state: "silent", lat: TRUCK.lat + 0.005 },
+  ];
+  await show({ trucks, onPick: null });
+  await expect(page.getByRole("img", { name: "1000 trucks, 0 free" })).toBeAttached();
+  expect(await page.locator(".leaflet-marker-pane *").count()).toBeLessThan(10);
+
+  await page.getByRole("img", { name: "2 trucks, 1 free" }).getByText("2").click();
+  await expect(page.locator(".street-map-truck")).toHaveText([/T-\d/, /T-\d/]);
+  await expect(page.locator(".street-map-truck", { hasText: "T-1" })).toContainText("Free");
+  await expect(page.locator(".street-map-truck", { hasText: "T-2" })).toContainText("No signal");
+});
+
+test("given a turn on the link, it loads one tile at a time, and goes on after a failure", async ({
+  page,
+  server,
+}) => {
+  let [underWay, most, calls] = [0, 0, 0];
+  await page.exposeFunction("takeTurn", async (path) => {
+    if (!path.includes("tiles")) return server.anyone.get(path);
+    if ((calls += 1) === 1) throw new Error("A step needed the link");
+    most = Math.max(most, (underWay += 1));
+    return server.anyone.get(path).finally(() => (underWay -= 1));
+  });
+  const direct = [];
+  page.on("request", (request) => request.url().includes("/map/") && direct.push(request.url()));
+  const show = await openMap(page);
+  await show({});
+  await expectPainted(page, WATER);
+  expect([most, direct]).toEqual([1, []]);
 });

@@ -1,14 +1,15 @@
 import L from "leaflet";
 import { drawNames } from "./drawNames.js";
-import { drawJourney, drawStreets, featuresInView } from "./drawStreets.js";
+import { drawRoute, drawStreets, drawTrack, featuresInView } from "./drawStreets.js";
 import { createFraming } from "./framing.js";
-import { splitRoute } from "./journey.js";
+import { splitRoute } from "./splitRoute.js";
 import { coloursFor } from "./look.js";
-import { createMarkers } from "./markers.js";
+import { createMarkers } from "./markers/index.js";
 import { createSheet } from "./sheet.js";
 import { createTileSource } from "./tileSource.js";
 
 const REPAINT_WHILE_DRAGGING_MS = 250;
+const NOTHING = { stops: [], trucks: [], route: [], track: [] };
 
 /** What names keep away from at a stop: its pin and its pill, as lines. */
 const stopOutline = ({ x, y }, { width, shift }) => {
@@ -25,7 +26,7 @@ const stopOutline = ({ x, y }, { width, shift }) => {
 };
 
 /** The map itself, free of React: `show` takes the component's props. */
-export const createMap = (element, onAbout) => {
+export const createMap = (element, { fetchJson, onAbout }) => {
   const map = L.map(element, {
     attributionControl: false,
     zoomControl: false,
@@ -37,8 +38,8 @@ export const createMap = (element, onAbout) => {
     minZoom: 4,
     maxZoom: 18,
   }).setView([0, 0], 4);
-  const [streetSheet, nameSheet, journeySheet] = [map, map, map].map(createSheet);
-  let shown = { stops: [], trucks: [], route: [], track: [] };
+  const [streetSheet, nameSheet, routeSheet] = [map, map, map].map(createSheet);
+  let shown = NOTHING;
   let featuresOf = () => [];
   let frame;
   let isRemoved = false;
@@ -54,21 +55,24 @@ export const createMap = (element, onAbout) => {
     },
     names: (colours) => {
       const { context, zoom, view, pixelOf } = nameSheet.begin();
+      const track = shown.track.map(pixelOf);
+      // Drawn here because a track is long, and the route's sheet is painted at every move.
+      drawTrack(context, track, colours);
       const keepClear = [
         shown.route.map(pixelOf),
-        shown.track.map(pixelOf),
+        track,
         ...markers.stopPills().map((pill) => stopOutline(pixelOf(pill.at), pill)),
       ];
       drawNames(context, { featuresOf, zoom, colours, view, keepClear });
     },
-    journey: (colours) => {
-      const { context, pixelOf } = journeySheet.begin();
-      const trucks = markers.truckPositions();
-      const { passed, ahead } = splitRoute(shown.route, trucks.length === 1 ? trucks[0] : null);
-      const behind = [shown.track, passed].map((line) => line.map(pixelOf));
-      drawJourney(context, { behind, ahead: ahead.map(pixelOf), colours });
-      markers.arrange();
+    route: (colours) => {
+      const { context, pixelOf } = routeSheet.begin();
+      const truck = shown.trucks.length === 1 && markers.truckPosition();
+      const { passed, ahead } = splitRoute(shown.route, truck);
+      drawTrack(context, passed.map(pixelOf), colours);
+      drawRoute(context, ahead.map(pixelOf), colours);
     },
+    pills: () => markers.arrange(),
   };
 
   const paintStale = () => {
@@ -82,14 +86,16 @@ export const createMap = (element, onAbout) => {
     frame ??= requestAnimationFrame(paintStale);
   };
 
-  const source = createTileSource(() => {
+  const followTrucks = () => repaint(shown.route.length > 0 ? ["route", "pills"] : ["pills"]);
+
+  const onArrival = () => {
     onAbout(source.about());
     framing.setWholeMap(source.about()?.bounds);
     repaint();
-  });
-  const markers = createMarkers(map, () => repaint(["journey"]));
+  };
+  const source = createTileSource({ fetchJson, onArrival });
+  const markers = createMarkers(map, followTrucks);
   const framing = createFraming(map);
-  source.about();
 
   let movedAt = 0;
   let isMoving = false;
@@ -101,6 +107,7 @@ export const createMap = (element, onAbout) => {
   });
   map.on("moveend", () => {
     isMoving = false;
+    markers.show(shown);
     repaint();
   });
   map.on("click", ({ latlng }) =>
@@ -115,14 +122,16 @@ export const createMap = (element, onAbout) => {
   return {
     show: (next) => {
       if (isRemoved) return;
-      const differs = (key) => JSON.stringify(next[key]) !== JSON.stringify(shown[key]);
-      const movesNames = ["route", "track", "stops"].some(differs);
+      const differs = (key) =>
+        next[key] !== shown[key] && JSON.stringify(next[key]) !== JSON.stringify(shown[key]);
+      const movesNames = ["route", "track", "stops", "language"].some(differs);
       // Names are placed on the streets' pixels, so in a moving view both are painted.
       if (differs("dark") || (movesNames && isMoving)) repaint();
-      else repaint(movesNames ? ["names", "journey"] : ["journey"]);
+      else if (movesNames) repaint(["names", "route"]);
       shown = next;
-      markers.show(shown);
       framing.show(shown);
+      markers.show(shown);
+      followTrucks();
     },
     zoomBy: (levels) => {
       framing.release();
@@ -130,7 +139,8 @@ export const createMap = (element, onAbout) => {
     },
     remove: () => {
       isRemoved = true;
-      markers.show({ stops: [], trucks: [] });
+      shown = NOTHING;
+      markers.show(shown);
       cancelAnimationFrame(frame);
       sizeWatcher.disconnect();
       source.stop();

@@ -1,4 +1,4 @@
-import { BRAND, ROADS } from "./look.js";
+import { ROADS } from "./look.js";
 
 const OVERHANG_PX = 20;
 
@@ -72,9 +72,12 @@ export const drawStreets = (context, { featuresOf, zoom, colours }) => {
   }
 };
 
-export const drawJourney = (context, { behind, ahead, colours }) => {
-  stroke(context, [{ lines: behind }], colours.halo, 7);
-  stroke(context, [{ lines: behind }], colours.track, 4.5);
-  stroke(context, [{ lines: [ahead] }], colours.routeEdge, 10);
-  stroke(context, [{ lines: [ahead] }], BRAND, 7);
+export const drawTrack = (context, line, colours) => {
+  stroke(context, [{ lines: [line] }], colours.halo, 7);
+  stroke(context, [{ lines: [line] }], colours.track, 4.5);
+};
+
+export const drawRoute = (context, line, colours) => {
+  stroke(context, [{ lines: [line] }], colours.routeEdge, 10);
+  stroke(context, [{ lines: [line] }], colours.route, 7);
 };

@@ -1,5 +1,5 @@
 import L from "leaflet";
-import { markerScale } from "./markers.js";
+import { markerScale } from "./markers/index.js";
 
 const CLOSEST_FIT = 16;
 const FARTHEST_FIT = 4;
@@ -16,9 +16,15 @@ const cornersOf = (line) => {
   return line.length > 0 ? [bounds.getNorthWest(), bounds.getSouthEast()] : [];
 };
 
+/** A fleet is framed by its corners, so that fitting costs the same however many trucks it has. */
+const truckThings = (trucks) => {
+  const room = trucks.some(({ label, state }) => label || state) ? NAMED_TRUCK_ROOM : TRUCK_ROOM;
+  return (trucks.length > 1 ? cornersOf(trucks) : trucks).map((place) => ({ place, room }));
+};
+
 const thingsIn = ({ stops, trucks, route, track }) => [
   ...stops.map((place) => ({ place, room: STOP_ROOM })),
-  ...trucks.map((place) => ({ place, room: place.label ? NAMED_TRUCK_ROOM : TRUCK_ROOM })),
+  ...truckThings(trucks),
   ...cornersOf([...route, ...track]).map((place) => ({ place, room: LINE_ROOM })),
 ];
 

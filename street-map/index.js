@@ -1,69 +1,87 @@
-import { createElement as h, useCallback, useEffect, useState } from "react";
+import { createElement as h, useCallback, useEffect, useMemo, useState } from "react";
 import { createMap } from "./createMap.js";
-import { STYLES } from "./look.js";
+import { STYLES } from "./styles.js";
+import { MAP_WORDS } from "./words/index.js";
 
 // No JSX here: the file is read as it is by two bundlers with different rules for it.
 
-const onGlobe = (places) =>
-  (places ?? []).filter((place) => Number.isFinite(place?.lat) && Number.isFinite(place.lng));
+const useOnGlobe = (places) =>
+  useMemo(
+    () => (places ?? []).filter((at) => Number.isFinite(at?.lat) && Number.isFinite(at.lng)),
+    [places],
+  );
 
 /**
  * A street map that fills its parent, drawn from our own server's tiles.
  *
- * - `stops`: `{kind: "pickup" | "dropoff", lat, lng, label, time?}`
- * - `trucks`: `{id, lat, lng, heading?, label?}`
+ * - `stops`: `{kind: "pickup" | "dropoff", lat, lng, label?, time?}`
+ * - `trucks`: `{id, lat, lng, heading?, label?, state?: "free" | "busy" | "silent", isPinned?}`.
+ *   Those that would pile up are drawn as one, unless they are pinned
  * - `route`, the road ahead, and `track`, the way driven: `{lat, lng}`
  * - `padding`: `{top, right, bottom, left}`, the pixels that something else covers
  * - `fitKey`: when it changes, the view is fitted to everything shown, or to the whole map
+ * - `onPick({lat, lng})`: a click, which counts only where a map has been imported
+ * - `blankNote`: what to say when none has
+ * - `fetchJson(path)`: loads tiles in place of `fetch`. It must not change between renders
  */
-const StreetMap = ({ label = "Map", zoomButtons, onPick, ...props }) => {
+const StreetMap = ({ label, language = "en", zoomButtons, blankNote, fetchJson, ...props }) => {
   const [map, setMap] = useState(null);
   const [about, setAbout] = useState(null);
+  const words = MAP_WORDS[language];
+  const shown = {
+    language,
+    dark: Boolean(props.dark),
+    stops: useOnGlobe(props.stops),
+    trucks: useOnGlobe(props.trucks),
+    route: useOnGlobe(props.route),
+    track: useOnGlobe(props.track),
+    padding: props.padding ?? {},
+    fitKey: props.fitKey,
+    onPick: about?.bounds ? props.onPick : undefined,
+  };
 
-  const attach = useCallback((element) => {
-    const created = createMap(element, setAbout);
-    setMap(created);
-    return created.remove;
-  }, []);
+  const attach = useCallback(
+    (element) => {
+      const created = createMap(element, { fetchJson, onAbout: setAbout });
+      setMap(created);
+      return created.remove;
+    },
+    [fetchJson],
+  );
 
-  useEffect(() => {
-    map?.show({
-      dark: Boolean(props.dark),
-      stops: onGlobe(props.stops),
-      trucks: onGlobe(props.trucks),
-      route: onGlobe(props.route),
-      track: onGlobe(props.track),
-      padding: props.padding ?? {},
-      fitKey: props.fitKey,
-      onPick,
-    });
-  });
+  useEffect(() => map?.show(shown));
 
   const zoomButton = (name, sign, levels) =>
     h("button", { type: "button", "aria-label": name, onClick: () => map?.zoomBy(levels) }, sign);
 
   const credit = {
     className: "street-map-credit",
-    style: { bottom: props.padding?.bottom ?? 0 },
+    style: { bottom: shown.padding.bottom ?? 0 },
     href: "https://www.openstreetmap.org/copyright",
     target: "_blank",
     rel: "noreferrer",
   };
 
-  const className = ["street-map", props.dark && "is-dark", onPick && "is-picking"];
+  const className = ["street-map", shown.dark && "is-dark", shown.onPick && "is-picking"];
   return h(
     "div",
     { className: className.filter(Boolean).join(" ") },
     h("style", { href: "street-map", precedence: "default" }, STYLES),
-    h("div", { ref: attach, role: "group", "aria-roledescription": "map", "aria-label": label }),
+    h("div", {
+      ref: attach,
+      role: "group",
+      "aria-roledescription": words.map,
+      "aria-label": label,
+    }),
     zoomButtons &&
       h(
         "div",
         { className: "street-map-zoom" },
-        zoomButton("Zoom in", "+", 1),
-        zoomButton("Zoom out", "−", -1),
+        zoomButton(words.zoomIn, "+", 1),
+        zoomButton(words.zoomOut, "−", -1),
       ),
-    about?.fromOpenStreetMap && h("a", credit, "© OpenStreetMap contributors"),
+    blankNote && about?.bounds === null && h("p", { className: "street-map-note" }, blankNote),
+    about?.fromOpenStreetMap && h("a", credit, words.credit),
   );
 };
 

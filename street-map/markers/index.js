@@ -1,0 +1,87 @@
+import { createCluster } from "./cluster.js";
+import { clusterTrucks } from "./clusterTrucks.js";
+import { pillOf } from "./pill.js";
+import { createStop } from "./stop.js";
+import { createTruck } from "./truck.js";
+
+const EDGE_PX = 6;
+const SHORT_MAP_PX = 320;
+const BEYOND_VIEW = 0.25;
+
+/** In a short map, markers at full size would hide the route between them. */
+export const markerScale = (map) => (map.getSize().y < SHORT_MAP_PX ? 0.8 : 1);
+
+/** Keeps one marker for each key, so that a change moves it and never replaces it. */
+const createGroup = (create, keyOf = ({ id }) => id) => {
+  const members = new Map();
+  const show = (items, options) => {
+    const byKey = new Map(items.map((item, index) => [keyOf(item, index), item]));
+    for (const [key, member] of members) {
+      if (byKey.has(key)) continue;
+      member.remove();
+      members.delete(key);
+    }
+    for (const [key, item] of byKey) {
+      if (!members.has(key)) members.set(key, create(item));
+      members.get(key).update(item, options);
+    }
+  };
+  return { show, markers: () => [...members.values()].map(({ marker }) => marker) };
+};
+
+export const createMarkers = (map, onTruckGlide) => {
+  const stops = createGroup(
+    (stop) => createStop(map, stop),
+    (stop, index) => `${stop.kind} ${index}`,
+  );
+  const trucks = createGroup((truck) => createTruck(map, truck, onTruckGlide));
+  const clusters = createGroup((cluster) => createCluster(map, cluster));
+
+  const showTrucks = (all, language) => {
+    const box = map.getBounds().pad(BEYOND_VIEW).toBBoxString().split(",").map(Number);
+    const isFleet = all.length > 1;
+    const drawn = isFleet ? clusterTrucks(all, box, map.getZoom()) : { alone: all, clusters: [] };
+    // A fleet that glided would have the browser draw every frame, all day.
+    const isAnimated = !isFleet && !matchMedia("(prefers-reduced-motion)").matches;
+    map.getContainer().classList.toggle("is-animated", isAnimated);
+    trucks.show(drawn.alone, { language, isAnimated });
+    clusters.show(drawn.clusters, { language });
+  };
+
+  /** How far a pill must slide to be read whole: away from a close stop, and off the map's side. */
+  const shiftOf = (marker) => {
+    const pointOf = (each) => map.latLngToContainerPoint(each.getLatLng());
+    const { x, y } = pointOf(marker);
+    const half = pillOf(marker).offsetWidth / 2;
+    const neighbour = stops
+      .markers()
+      .filter((other) => other !== marker && stops.markers().includes(marker))
+      .map(pointOf)
+      .find((other) => Math.abs(other.x - x) < half * 2 && Math.abs(other.y - y) < 75);
+    const middle = neighbour ? x + Math.sign(x - neighbour.x) * Math.max(0, half - 16) : x;
+    const inView = Math.max(half + EDGE_PX, Math.min(middle, map.getSize().x - half - EDGE_PX));
+    return Math.max(-half, Math.min(inView - x, half));
+  };
+
+  const arrange = () => {
+    map.getContainer().style.setProperty("--scale", markerScale(map));
+    const all = [stops, trucks, clusters].flatMap((group) => group.markers());
+    all.map(shiftOf).forEach((px, at) => pillOf(all[at]).style.setProperty("--shift", `${px}px`));
+  };
+
+  return {
+    /** Call it again when the view has changed, since what piles up depends on the zoom. */
+    show: (shown) => {
+      stops.show(shown.stops, shown);
+      showTrucks(shown.trucks, shown.language);
+    },
+    arrange,
+    truckPosition: () => trucks.markers()[0]?.getLatLng(),
+    stopPills: () =>
+      stops.markers().map((marker) => ({
+        at: marker.getLatLng(),
+        width: pillOf(marker).offsetWidth,
+        shift: shiftOf(marker),
+      })),
+  };
+};
