@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 import { expectedSeconds, learn } from "./learn.js";
-import { addLeg, lastLegSeq, legsUpTo } from "./legs.js";
+import { addLeg, lastLegSeq, legsUpTo, recentAccuracy } from "./legs.js";
 import { outlineOf } from "./outline.js";
 
 const SHORTEST_LEG_M = 200;
@@ -27,11 +27,23 @@ export const createEstimator = ({ db, inCompanyTx, roads, now }) => {
     return { route, outline, seconds: expectedSeconds(lesson, outline, startedAt) };
   };
 
+  const ignored = [];
+
   return {
+    /** Jobs for which `matches(job)` holds, such as simulated ones, teach nothing. */
+    ignoreJobs: (matches) => void ignored.push(matches),
+    ignores: (job) => ignored.some((matches) => matches(job)),
+    accuracy: (companyId) => recentAccuracy(db, companyId),
+
     /** A trip is `{companyId, from, to, truck?}`, and its truck `{type, isLoaded}`. */
     estimate: async (trip) => {
       const { route, seconds } = await forecast(trip, now());
-      return { etaSeconds: seconds, distanceM: route.distanceM };
+      return {
+        etaSeconds: seconds,
+        lowSeconds: null,
+        highSeconds: null,
+        distanceM: route.distanceM,
+      };
     },
 
     /** Learns from a finished trip, and scores the estimate that was on offer when it began. */

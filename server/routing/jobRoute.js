@@ -1,14 +1,22 @@
+import simplify from "simplify-js";
 import { dropoffOf, hasReached, pickupOf } from "@tow/rules";
 import { driverPosition } from "../fleet/positions.js";
-import { Refusal } from "../http/refusal.js";
 import { jobTrack } from "../locations/tracks.js";
+import { unroutedAs } from "./refusals.js";
 import { truckOfDriver } from "./trucks.js";
 
-/** Turns "no route" and "routing is unavailable" into `value`, and lets real faults through. */
-export const unroutedAs = (value) => (error) => {
-  if (error instanceof Refusal) return value;
-  throw error;
-};
+// About 2 m: no map shows the difference, and a phone fetches the line again every 500 m.
+const TOLERANCE_DEGREES = 0.00002;
+
+const thin = (points) =>
+  simplify(
+    points.map(({ lat, lng }) => ({ x: lng, y: lat })),
+    TOLERANCE_DEGREES,
+    true,
+  ).map(({ x, y }) => ({
+    lat: Number(y.toFixed(5)),
+    lng: Number(x.toFixed(5)),
+  }));
 
 const stopsAhead = (job, position) => {
   const isPickupAhead = !position || !hasReached(job.status, "on_scene");
@@ -21,11 +29,11 @@ const roadAhead = async ({ db, roads }, job, driverId) => {
   const truck = driverId && (await truckOfDriver(db, driverId));
   return roads
     .route({ stops: stopsAhead(job, position), truckType: truck?.type, withPoints: true })
-    .then(({ points }) => points, unroutedAs([]));
+    .then(({ points }) => thin(points), unroutedAs([]));
 };
 
 /** The road still ahead of a job's driver, or of one who is offered it, and the way driven. */
-export const jobRoute = async (services, job, viewerId) => ({
-  points: await roadAhead(services, job, job.assignedDriverId ?? viewerId),
-  track: await jobTrack(services.db, job.id),
+export const jobRoute = async (services, job, caller, { withTrack }) => ({
+  points: await roadAhead(services, job, job.assignedDriverId ?? caller.driverId),
+  ...(withTrack && { track: await jobTrack(services.db, job.id) }),
 });

@@ -1,23 +1,33 @@
 import { routesFor } from "../http/route.js";
-import { integer, latitude, listOf, longitude, number, orNull, record } from "../http/schemas.js";
+import { listOf } from "../http/schemas.js";
 import { findVisibleJob } from "../jobs/queries.js";
 import { createEstimator } from "./estimator.js";
 import { finishedLeg } from "./finishedLeg.js";
-import { jobRoute, unroutedAs } from "./jobRoute.js";
-import { recentAccuracy } from "./legs.js";
+import { jobRoute } from "./jobRoute.js";
+import { nearestTrucks } from "./nearest.js";
+import { unroutedAs } from "./refusals.js";
+import {
+  Accuracy,
+  Estimate,
+  JobRoute,
+  NearestQuery,
+  NearTruck,
+  RouteQuery,
+  Trip,
+} from "./schemas.js";
 import { truckOfDriver } from "./trucks.js";
 
-const Line = listOf(record({ lat: number, lng: number }));
-
 const JOB_ROUTE = {
-  summary: "The road still ahead (empty when routing fails), and the way driven",
-  answer: record({ points: Line, track: Line }),
+  summary:
+    "The road still ahead (empty when routing fails) and, unless track=false, the way driven",
+  query: RouteQuery,
+  answer: JobRoute,
 };
 
 const learnFromSteps = (app, { db, jobs }, estimator) => {
   const learning = new Set();
   const learnFrom = async (job) => {
-    const leg = await finishedLeg(db, job);
+    const leg = !estimator.ignores(job) && (await finishedLeg(db, job));
     if (leg) await estimator.learnFrom(leg).catch(unroutedAs(null));
   };
   jobs.onStep((job) => {
@@ -31,7 +41,7 @@ const learnFromSteps = (app, { db, jobs }, estimator) => {
 
 export default async (app, services) => {
   const { db, readCtx } = services;
-  const estimator = createEstimator(services);
+  const estimator = services.estimator ?? createEstimator(services);
   const driverRoute = routesFor(app, "driver", "Driver: estimates");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: estimates");
   learnFromSteps(app, services, estimator);
@@ -40,21 +50,24 @@ export default async (app, services) => {
     "POST /route/eta",
     {
       summary: "The time by road for the driver's truck, corrected by the company's finished legs",
-      body: record({ fromLat: latitude, fromLng: longitude, toLat: latitude, toLng: longitude }),
-      answer: record({ etaSeconds: integer, distanceM: integer }),
+      body: Trip,
+      answer: Estimate,
       refusals: { 422: "no_route", 503: "routing_unavailable" },
     },
     async ({ caller, body }) =>
       estimator.estimate({
         companyId: caller.companyId,
-        from: { lat: body.fromLat, lng: body.fromLng },
+        from: { lat: body.fromLat, lng: body.fromLng, heading: body.heading, speed: body.speed },
+        underWay: body.underWay,
         to: { lat: body.toLat, lng: body.toLng },
         truck: await truckOfDriver(db, caller.driverId),
       }),
   );
 
-  const showRoute = async ({ caller, params }) =>
-    jobRoute(services, await findVisibleJob(readCtx(caller), caller, params.id), caller.driverId);
+  const showRoute = async ({ caller, params, query }) => {
+    const job = await findVisibleJob(readCtx(caller), caller, params.id);
+    return jobRoute(services, job, caller, { withTrack: query.track });
+  };
   driverRoute("GET /jobs/:id/route", JOB_ROUTE, showRoute);
   dispatchRoute("GET /dispatch/jobs/:id/route", JOB_ROUTE, showRoute);
 
@@ -62,12 +75,19 @@ export default async (app, services) => {
     "GET /dispatch/estimates/accuracy",
     {
       summary: "How far off the last 100 legs' estimates were, each as it stood when its leg began",
-      answer: record({
-        legs: integer,
-        medianErrorPercent: orNull(integer),
-        medianErrorSeconds: orNull(integer),
-      }),
+      answer: Accuracy,
     },
-    ({ caller }) => recentAccuracy(db, caller.companyId),
+    ({ caller }) => estimator.accuracy(caller.companyId),
+  );
+
+  dispatchRoute(
+    "GET /dispatch/nearest",
+    {
+      summary: "Free drivers on duty who reported in the last 5 minutes, soonest at a place first",
+      query: NearestQuery,
+      answer: listOf(NearTruck),
+    },
+    ({ caller, query: { lat, lng, type, limit } }) =>
+      nearestTrucks(readCtx(caller), estimator, { to: { lat, lng }, type, limit }),
   );
 };

@@ -43,7 +43,8 @@ describe("with a map", NEEDS_ENGINE, () => {
     });
 
     it("is zero at the stop", async () => {
-      assert.deepEqual((await askEta(driver, YARD, YARD)).body, { etaSeconds: 0, distanceM: 0 });
+      const { body } = await askEta(driver, YARD, YARD);
+      assert.deepEqual([body.etaSeconds, body.distanceM], [0, 0]);
     });
 
     it("obeys one-way streets", async () => {

@@ -1,0 +1,54 @@
+import { distanceM, isSilent, straightLineSeconds } from "@tow/rules";
+import { latestPoints } from "../fleet/positions.js";
+import { driversAtWork, isAvailable } from "../fleet/roster.js";
+import { toIso } from "../http/times.js";
+import { unroutedAs } from "./refusals.js";
+
+// Trucks routed beyond those asked for, since the nearest as the crow flies may be across a river.
+const SPARE_TRUCKS = 5;
+
+const freeTrucks = async ({ tx, companyId, now }, type) => {
+  const ofCompany = (query) => query.where("drivers.companyId", "=", companyId);
+  const drivers = await ofCompany(driversAtWork(tx))
+    .select(["trucks.unitNumber", "trucks.plate", "trucks.type"])
+    .execute();
+  const points = await ofCompany(latestPoints(tx)).execute();
+  const positions = new Map(points.map((point) => [point.driverId, point]));
+  return drivers
+    .filter((driver) => isAvailable(driver) && driver.truckId && (!type || driver.type === type))
+    .map(({ id, truckId, unitNumber, plate, type: truckType }) => ({
+      driverId: id,
+      truck: { id: truckId, unitNumber, plate, type: truckType },
+      position: positions.get(id),
+    }))
+    .filter(({ position }) => !isSilent(position, now));
+};
+
+const fallback = (from, to) => ({
+  etaSeconds: straightLineSeconds(from, to),
+  lowSeconds: null,
+  highSeconds: null,
+  distanceM: Math.round(distanceM(from, to)),
+  approximate: true,
+});
+
+/** The free trucks that would reach `to` soonest, each timed as its own type. */
+export const nearestTrucks = async (ctx, estimator, { to, type, limit }) => {
+  const time = async ({ driverId, truck, position }) => {
+    const trip = { companyId: ctx.companyId, from: position, to, truck };
+    const road = await estimator.estimate(trip).catch(unroutedAs(null));
+    return {
+      ...(road ? { ...road, approximate: false } : fallback(position, to)),
+      driverId,
+      truck,
+      lat: position.lat,
+      lng: position.lng,
+      positionAt: toIso(position.recordedAt),
+    };
+  };
+  const shortlist = (await freeTrucks(ctx, type))
+    .sort((a, b) => distanceM(a.position, to) - distanceM(b.position, to))
+    .slice(0, limit + SPARE_TRUCKS);
+  const timed = await Promise.all(shortlist.map(time));
+  return timed.sort((a, b) => a.etaSeconds - b.etaSeconds).slice(0, limit);
+};
