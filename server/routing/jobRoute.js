@@ -18,6 +18,12 @@ const thin = (points) =>
     lng: Number(x.toFixed(5)),
   }));
 
+/** Thinned from stop to stop, so that the line still touches each. */
+const thinRoute = ({ points, stopIndexes }) =>
+  stopIndexes.flatMap((last, leg) =>
+    thin(points.slice(stopIndexes[leg - 1] ?? 0, last + 1)).slice(leg === 0 ? 0 : 1),
+  );
+
 const stopsAhead = (job, position) => {
   const isPickupAhead = !position || !hasReached(job.status, "on_scene");
   return [position, isPickupAhead && pickupOf(job), dropoffOf(job)].filter(Boolean);
@@ -29,7 +35,7 @@ const roadAhead = async ({ db, roads }, job, driverId) => {
   const truck = driverId && (await truckOfDriver(db, driverId));
   return roads
     .route({ stops: stopsAhead(job, position), truckType: truck?.type, withPoints: true })
-    .then(({ points }) => thin(points), unroutedAs([]));
+    .then(thinRoute, unroutedAs([]));
 };
 
 /** The road still ahead of a job's driver, or of one who is offered it, and the way driven. */

@@ -59,11 +59,17 @@ const secondsOnHighways = (legs) => {
   return seconds;
 };
 
+const stopIndexesOf = (legs) => {
+  let index = 0;
+  return legs.map(({ annotation }) => (index += annotation?.duration?.length ?? 0));
+};
+
 const toRoute = ({ routes: [{ duration, distance, geometry, legs }] }, withPoints) => ({
   seconds: duration,
   distanceM: Math.round(distance),
   ...(withPoints && {
     points: geometry.coordinates.map(([lng, lat]) => ({ lat, lng })),
+    stopIndexes: stopIndexesOf(legs),
     highwaySeconds: secondsOnHighways(legs),
   }),
 });
