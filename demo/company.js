@@ -6,7 +6,8 @@ import { hashPassword, passwordMatches } from "../server/auth/passwords.js";
 import { addDriver, editDriver } from "../server/auth/accounts.js";
 import { addCompany, listCompanies, rotateKey } from "../server/auth/companyKeys.js";
 import { driversAtWork } from "../server/fleet/roster.js";
-import { addTruck, attachTruck, listTrucks } from "../server/fleet/trucks.js";
+import { attachTruck } from "../server/fleet/attachments.js";
+import { addTruck, listTrucks } from "../server/fleet/trucks.js";
 
 const COMPANY = "Alderford Towing";
 

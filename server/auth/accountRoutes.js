@@ -1,15 +1,26 @@
-import { ListedDriver, displayName, password, username } from "../fleet/schemas.js";
+import { LIMITS, passwordFault } from "@tow/rules";
+import { ListedDriver, displayName, phone, username, withPhoneOrNull } from "../fleet/schemas.js";
+import { invalid } from "../http/refusal.js";
 import { routesFor } from "../http/route.js";
-import { boolean, record } from "../http/schemas.js";
+import { boolean, record, text } from "../http/schemas.js";
 import { changesIn } from "../http/validation.js";
 import { addDriver, editDriver } from "./accounts.js";
 import { hashPassword } from "./passwords.js";
 
+const password = {
+  ...text(LIMITS.longestPassword, LIMITS.shortestPassword),
+  description: "With no space at either end",
+};
+
 // Hashing is slow, so it happens before the transaction opens.
-const withHash = async ({ password, ...fields }) => ({
-  ...fields,
-  passwordHash: password && (await hashPassword(password)),
-});
+const accountIn = async ({ password, ...fields }) => {
+  // The schema has checked the length.
+  const reason = password && passwordFault(password);
+  if (reason) {
+    throw invalid("password must not start or end with a space", { field: "password", reason });
+  }
+  return { ...withPhoneOrNull(fields), passwordHash: password && (await hashPassword(password)) };
+};
 
 export default async (app, { inCompanyTx, idempotent }) => {
   const route = routesFor(app, "dispatch", "Dispatch: fleet");
@@ -19,12 +30,12 @@ export default async (app, { inCompanyTx, idempotent }) => {
     {
       summary: "Issue a driver's credentials",
       creates: true,
-      body: record({ username, password, displayName }),
+      body: record({ username, password, displayName }, { phone }),
       answer: ListedDriver,
       refusals: { 409: "username_taken" },
     },
     async (request) => {
-      const fields = await withHash(request.body);
+      const fields = await accountIn(request.body);
       return idempotent(request, (ctx) => addDriver(ctx, fields));
     },
   );
@@ -33,11 +44,11 @@ export default async (app, { inCompanyTx, idempotent }) => {
     "PATCH /dispatch/drivers/:id",
     {
       summary: "Rename, disable or enable a driver, or set a new password",
-      body: record({}, { active: boolean, password, displayName }),
+      body: record({}, { active: boolean, password, displayName, phone }),
       answer: ListedDriver,
     },
     async (request) => {
-      const changes = await withHash(changesIn(request));
+      const changes = await accountIn(changesIn(request));
       return inCompanyTx(request.caller.companyId, (ctx) =>
         editDriver(ctx, request.params.id, changes),
       );

@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 import { endSessions } from "./sessions.js";
 import { conflict } from "../http/refusal.js";
 import { driverRoom } from "../live/rooms.js";
-import { clearDuty } from "../fleet/duty.js";
+import { announceShift, clearDuty } from "../fleet/duty.js";
 import { nameKey } from "../fleet/names.js";
 import { announceDriver, findDriver } from "../fleet/roster.js";
 
-export const addDriver = async (ctx, { username, displayName, passwordHash }) => {
+export const addDriver = async (ctx, { username, displayName, phone, passwordHash }) => {
   const { id } = await ctx.tx
     .insertInto("drivers")
     .values({
@@ -15,20 +15,23 @@ export const addDriver = async (ctx, { username, displayName, passwordHash }) =>
       username,
       usernameKey: nameKey(username),
       displayName,
+      phone,
       passwordHash,
       active: 1,
     })
     .onConflict((clash) => clash.column("usernameKey").doNothing())
     .returning("id")
-    .executeTakeFirstOrThrow(() => conflict("username_taken", "That username is taken"));
+    .executeTakeFirstOrThrow(() =>
+      conflict("username_taken", "That username is taken", { field: "username" }),
+    );
   return announceDriver(ctx, id);
 };
 
-export const editDriver = async (ctx, driverId, { active, displayName, passwordHash }) => {
+export const editDriver = async (ctx, driverId, { active, displayName, phone, passwordHash }) => {
   const before = await findDriver(ctx, driverId);
   await ctx.tx
     .updateTable("drivers")
-    .set({ displayName, passwordHash, active: Number(active ?? before.active) })
+    .set({ displayName, phone, passwordHash, active: Number(active ?? before.active) })
     .where("id", "=", driverId)
     .execute();
 
@@ -39,5 +42,5 @@ export const editDriver = async (ctx, driverId, { active, displayName, passwordH
     await clearDuty(ctx.tx, driverId);
     ctx.afterCommit((io) => io.in(driverRoom(driverId)).disconnectSockets(true));
   }
-  return announceDriver(ctx, driverId);
+  return announceShift(ctx, { driverId });
 };

@@ -1,7 +1,8 @@
-import { findDriver, presentDriver } from "../fleet/roster.js";
 import { nameKey } from "../fleet/names.js";
+import { findDriver, presentDriver } from "../fleet/roster.js";
 import { Refusal } from "../http/refusal.js";
 import { accountDisabled } from "./callers.js";
+import { isKnownDevice, rememberDevice } from "./devices.js";
 import { inHashingTurn, passwordMatches } from "./passwords.js";
 import { openSession } from "./sessions.js";
 import { attemptsFor } from "./throttle.js";
@@ -9,31 +10,46 @@ import { attemptsFor } from "./throttle.js";
 const wrongCredentials = () =>
   new Refusal(401, "invalid_credentials", "Invalid username or password");
 
-export const logIn = async ({ db, inCompanyTx, now, accessSeconds }, credentials, address) => {
-  const usernameKey = nameKey(credentials.username);
-  const attempts = attemptsFor(db, usernameKey, address);
+/** Text copied from a message comes with spaces, line ends and direction marks around it. */
+const withoutPadding = (pasted) => pasted.replace(/^[\s\p{Cf}]+|[\s\p{Cf}]+$/gu, "");
+
+// As typed comes first: a password issued by an earlier release may itself end in a space.
+const isRightPassword = async (passwordHash, typed) => {
+  for (const password of new Set([typed, withoutPadding(typed)])) {
+    if (await passwordMatches(passwordHash, password)) return true;
+  }
+  return false;
+};
+
+export const logIn = async (services, { username, password, deviceKey }, address) => {
+  const { db, inCompanyTx, now, accessSeconds } = services;
+  const usernameKey = nameKey(withoutPadding(username));
+  // An unknown username costs the same queries and the same hashing as a known one.
+  const {
+    id = "",
+    companyId,
+    passwordHash,
+  } = (await db
+    .selectFrom("drivers")
+    .select(["id", "companyId", "passwordHash"])
+    .where("usernameKey", "=", usernameKey)
+    .executeTakeFirst()) ?? {};
+  const knownDevice = deviceKey && (await isKnownDevice(db, id, deviceKey)) && deviceKey;
+  const attempts = attemptsFor(db, { usernameKey, passwordHash, address, knownDevice });
   await attempts.refuseIfSpent(now());
 
-  const verified = await inHashingTurn(async () => {
+  await inHashingTurn(async () => {
     await attempts.spend(now());
-    const driver = await db
-      .selectFrom("drivers")
-      .select(["id", "companyId", "passwordHash"])
-      .where("usernameKey", "=", usernameKey)
-      .executeTakeFirst();
-    if (!(await passwordMatches(driver?.passwordHash, credentials.password))) {
-      throw wrongCredentials();
-    }
+    if (!(await isRightPassword(passwordHash, password))) throw wrongCredentials();
     await attempts.forgive();
-    return driver;
   });
 
-  return inCompanyTx(verified.companyId, async (ctx) => {
+  return inCompanyTx(companyId, async (ctx) => {
     // Dispatch may have changed the account while the password was being checked.
-    const driver = await findDriver(ctx, verified.id);
-    if (driver.passwordHash !== verified.passwordHash) throw wrongCredentials();
+    const driver = await findDriver(ctx, id);
+    if (driver.passwordHash !== passwordHash) throw wrongCredentials();
     if (!driver.active) throw accountDisabled();
-    const session = await openSession(ctx, driver.id, accessSeconds);
-    return { ...session, driver: presentDriver(driver) };
+    if (deviceKey) await rememberDevice(ctx, id, deviceKey);
+    return { ...(await openSession(ctx, id, accessSeconds)), driver: presentDriver(driver) };
   });
 };

@@ -13,7 +13,7 @@ const turns = pLimit(2);
 /** Runs `work`, which hashes once, when its turn comes. */
 export const inHashingTurn = (work) => {
   if (turns.pendingCount < MOST_WAITING) return turns(work);
-  throw new Refusal(503, "busy", "Too many sign-ins at once", { "Retry-After": 5 });
+  throw new Refusal(503, "busy", "Too many sign-ins at once", { headers: { "Retry-After": 5 } });
 };
 
 // Keyboards differ in whether "é" is one code point or two.

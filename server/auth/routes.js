@@ -1,4 +1,4 @@
-import { Driver, password, username } from "../fleet/schemas.js";
+import { Driver, username } from "../fleet/schemas.js";
 import { routesFor } from "../http/route.js";
 import { record, string, text, time } from "../http/schemas.js";
 import { driverByRefreshToken } from "./callers.js";
@@ -6,6 +6,16 @@ import { logIn } from "./login.js";
 import { logOut, refreshSession } from "./sessions.js";
 
 const tokens = { accessToken: string, refreshToken: string, dataToken: string, expiresAt: time };
+const Credentials = record(
+  // Longer than a new password may be, because earlier releases issued up to 200 characters.
+  { username, password: text(256) },
+  {
+    deviceKey: {
+      ...text(200, 32),
+      description: "A random secret that the phone keeps, so that strangers cannot lock it out",
+    },
+  },
+);
 const RefreshToken = record({ refreshToken: text(200) });
 
 export default async (app, services) => {
@@ -16,7 +26,7 @@ export default async (app, services) => {
     "POST /auth/login",
     {
       summary: "Sign in with the credentials that dispatch issued",
-      body: record({ username, password }),
+      body: Credentials,
       answer: record({ ...tokens, driver: Driver }),
       refusals: { 401: "invalid_credentials", 403: "account_disabled", 429: "too_many_attempts" },
     },

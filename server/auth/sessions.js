@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { announceDriver } from "../fleet/roster.js";
+import { announceShift } from "../fleet/duty.js";
 import { toIso } from "../http/times.js";
 import { sessionRoom } from "../live/rooms.js";
 import { driverByRefreshToken } from "./callers.js";
 import { deriveSecret, hashSecret, newSecret } from "./secrets.js";
+
+const MOST_SESSIONS = 20;
+const MOST_ACCESS_TOKENS = 20;
 
 const dataTokenOf = (refreshToken) => deriveSecret(refreshToken, "data");
 
@@ -18,7 +21,28 @@ const issueTokens = async ({ tx, now }, sessionId, refreshToken, accessSeconds) 
   return { accessToken, refreshToken, dataToken, expiresAt: toIso(expiresAt) };
 };
 
+/** The sessions longest unused go, and never the one on duty. */
+const makeRoomForSession = async (ctx, driverId) => {
+  const sessions = await ctx.tx
+    .selectFrom("sessions")
+    .select("id")
+    .where("driverId", "=", driverId)
+    .orderBy("onDuty", "desc")
+    .orderBy("usedAt", "desc")
+    .execute();
+  for (const { id } of sessions.slice(MOST_SESSIONS - 1)) await endSessions(ctx, { id });
+};
+
+const makeRoomForAccessToken = (tx, sessionId) => {
+  const its = (query) => query.where("sessionId", "=", sessionId);
+  const latest = its(tx.selectFrom("accessTokens").select("hash"))
+    .orderBy("expiresAt", "desc")
+    .limit(MOST_ACCESS_TOKENS - 1);
+  return its(tx.deleteFrom("accessTokens")).where("hash", "not in", latest).execute();
+};
+
 export const openSession = async (ctx, driverId, accessSeconds) => {
+  await makeRoomForSession(ctx, driverId);
   const id = randomUUID();
   const refreshToken = newSecret();
   await ctx.tx
@@ -40,6 +64,7 @@ export const refreshSession = async (ctx, refreshToken, accessSeconds) => {
   const { tx, now } = ctx;
   const { sessionId } = await driverByRefreshToken(tx, refreshToken, now);
   await tx.updateTable("sessions").set({ usedAt: now }).where("id", "=", sessionId).execute();
+  await makeRoomForAccessToken(tx, sessionId);
   return issueTokens(ctx, sessionId, refreshToken, accessSeconds);
 };
 
@@ -54,7 +79,7 @@ export const endSessions = async (ctx, scope) => {
   const ended = await matching(tx.deleteFrom("sessions")).returningAll().execute();
   for (const session of ended) {
     ctx.afterCommit((io) => io.in(sessionRoom(session.id)).disconnectSockets(true));
-    if (session.onDuty) await announceDriver(ctx, session.driverId);
+    if (session.onDuty) await announceShift(ctx, { driverId: session.driverId });
   }
 };
 

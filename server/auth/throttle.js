@@ -1,39 +1,34 @@
+import ipaddr from "ipaddr.js";
 import { prepared } from "../db/prepared.js";
 import { Refusal } from "../http/refusal.js";
 import { MINUTE_MS } from "../http/times.js";
 import { hashSecret } from "./secrets.js";
 
-const MOST_FAILURES = 10;
+const MOST_FAILURES = { account: 10, address: 100 };
 const WINDOW_MS = 15 * MINUTE_MS;
 
 const tooMany = (endsAt, now) =>
   new Refusal(429, "too_many_attempts", "Too many attempts, try again later", {
-    "Retry-After": Math.ceil((endsAt - now) / 1000),
+    headers: { "Retry-After": Math.ceil((endsAt - now) / 1000) },
   });
 
-const findSpent = prepared((db, [{ key, now }]) =>
+const findCount = prepared((db, [{ key, now }]) =>
   db
     .selectFrom("loginAttempts")
-    .select("endsAt")
+    .select(["count", "endsAt"])
     .where("key", "=", key)
-    .where("count", ">=", MOST_FAILURES)
     .where("endsAt", ">", now),
 );
 
-/** The guesses for one username from one address. */
-export const attemptsFor = (db, usernameKey, address) => {
+const counterFor = (db, most, names) => {
   // Hashed, because people type their password into the username field.
-  const key = hashSecret(JSON.stringify([usernameKey, address]));
+  const key = hashSecret(JSON.stringify(names));
   const mine = (query) => query.where("key", "=", key);
-
   return {
-    /** A cheap look, so that a throttled guesser never joins the hashing queue. */
     refuseIfSpent: async (now) => {
-      const [spent] = await findSpent(db, [{ key, now }]);
-      if (spent) throw tooMany(spent.endsAt, now);
+      const [found] = await findCount(db, [{ key, now }]);
+      if (found?.count >= most) throw tooMany(found.endsAt, now);
     },
-
-    /** Counts a guess before it is checked, so that guesses sent together cannot exceed the limit. */
     spend: async (now) => {
       await mine(db.deleteFrom("loginAttempts")).where("endsAt", "<=", now).execute();
       const { count, endsAt } = await db
@@ -46,9 +41,50 @@ export const attemptsFor = (db, usernameKey, address) => {
         )
         .returning(["count", "endsAt"])
         .executeTakeFirst();
-      if (count > MOST_FAILURES) throw tooMany(endsAt, now);
+      if (count > most) throw tooMany(endsAt, now);
+    },
+    refund: () =>
+      mine(db.updateTable("loginAttempts"))
+        .set((eb) => ({ count: eb("count", "-", 1) }))
+        .execute(),
+    reset: () => mine(db.deleteFrom("loginAttempts")).execute(),
+  };
+};
+
+/** One IPv6 subscriber has a whole /64 to guess from. */
+const networkOf = (address) => {
+  if (!ipaddr.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed.kind() === "ipv6" ? parsed.parts.slice(0, 4).join(":") : parsed.toString();
+};
+
+/**
+ * The guesses left to one sign-in. A phone on which the driver has signed in before, `knownDevice`,
+ * has a count of its own that no stranger can spend. A new password starts the account's afresh.
+ */
+export const attemptsFor = (db, { usernameKey, passwordHash, address, knownDevice }) => {
+  const network = networkOf(address);
+  const source = knownDevice ? { knownDevice } : { network };
+  const account = counterFor(db, MOST_FAILURES.account, [usernameKey, passwordHash, source]);
+  const shared = knownDevice ? null : counterFor(db, MOST_FAILURES.address, [source]);
+
+  return {
+    /** A cheap look, so that a throttled guesser never joins the hashing queue. */
+    refuseIfSpent: async (now) => {
+      await shared?.refuseIfSpent(now);
+      await account.refuseIfSpent(now);
     },
 
-    forgive: () => mine(db.deleteFrom("loginAttempts")).execute(),
+    /** Counts a guess before it is checked, so that guesses sent together cannot exceed a limit. */
+    spend: async (now) => {
+      await account.spend(now);
+      await shared?.spend(now);
+    },
+
+    /** The address keeps its earlier failures, or one good account would pay for endless guesses. */
+    forgive: async () => {
+      await account.reset();
+      await shared?.refund();
+    },
   };
 };

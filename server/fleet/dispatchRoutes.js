@@ -1,17 +1,43 @@
 import { routesFor } from "../http/route.js";
-import { listOf, record } from "../http/schemas.js";
+import { boolean, listOf, record, text } from "../http/schemas.js";
 import { changesIn } from "../http/validation.js";
+import { releaseTruck } from "./attachments.js";
+import { editCompany, findCompany } from "./company.js";
+import { endDuty } from "./duty.js";
 import { listDrivers } from "./roster.js";
-import { ListedDriver, Truck, truckFields } from "./schemas.js";
-import { addTruck, editTruck, freeTruck, listTrucks } from "./trucks.js";
+import { Company, ListedDriver, Truck, phone, truckFields, withPhoneOrNull } from "./schemas.js";
+import { addTruck, editTruck, listTrucks } from "./trucks.js";
 
 export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   const route = routesFor(app, "dispatch", "Dispatch: fleet");
+
+  route("GET /dispatch/company", { summary: "The company", answer: Company }, ({ caller }) =>
+    findCompany(readCtx(caller)),
+  );
+
+  route(
+    "PATCH /dispatch/company",
+    {
+      summary: "Set the name and the number that drivers and customers see",
+      body: record({}, { name: text(100), phone }),
+      answer: Company,
+    },
+    (request) =>
+      inCompanyTx(request.caller.companyId, (ctx) =>
+        editCompany(ctx, withPhoneOrNull(changesIn(request))),
+      ),
+  );
 
   route(
     "GET /dispatch/drivers",
     { summary: "Drivers, with their duty, truck, job and position", answer: listOf(ListedDriver) },
     ({ caller }) => listDrivers(readCtx(caller)),
+  );
+
+  route(
+    "POST /dispatch/drivers/:id/end-duty",
+    { summary: "Take a driver who forgot off duty; they keep their truck", answer: ListedDriver },
+    ({ caller, params }) => inCompanyTx(caller.companyId, (ctx) => endDuty(ctx, params.id)),
   );
 
   route(
@@ -33,10 +59,10 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   route(
     "PATCH /dispatch/trucks/:id",
     {
-      summary: "Edit a truck",
-      body: record({}, truckFields),
+      summary: "Edit a truck, or take it out of service",
+      body: record({}, { ...truckFields, active: boolean }),
       answer: Truck,
-      refusals: { 409: "unit_taken" },
+      refusals: { 409: "unit_taken, truck_taken" },
     },
     (request) =>
       inCompanyTx(request.caller.companyId, (ctx) =>
@@ -51,7 +77,6 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
       answer: Truck,
       refusals: { 409: "job_active" },
     },
-    ({ caller, params }) =>
-      inCompanyTx(caller.companyId, (ctx) => freeTruck(ctx, caller, params.id)),
+    ({ caller, params }) => inCompanyTx(caller.companyId, (ctx) => releaseTruck(ctx, params.id)),
   );
 };

@@ -1,4 +1,5 @@
 import { notFound } from "../http/refusal.js";
+import { toIso } from "../http/times.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { sortedBy } from "./names.js";
 import { latestPoints, presentPoint } from "./positions.js";
@@ -23,7 +24,12 @@ export const driversAtWork = (tx) =>
       join.onRef("jobs.assignedDriverId", "=", "drivers.id").on("jobs.endedAt", "is", null),
     )
     .selectAll("drivers")
-    .select(["sessions.id as dutySessionId", "trucks.id as truckId", "jobs.id as activeJobId"]);
+    .select([
+      "sessions.id as dutySessionId",
+      "onDutySince",
+      "trucks.id as truckId",
+      "jobs.id as activeJobId",
+    ]);
 
 export const isAvailable = (driver) => driver.dutySessionId !== null && driver.activeJobId === null;
 
@@ -44,7 +50,9 @@ export const listDrivers = async ({ tx, companyId }, driverId) => {
   const positions = new Map(points.map((point) => [point.driverId, presentPoint(point)]));
   return sortedBy("displayName", drivers).map((driver) => ({
     ...presentDriver(driver),
+    phone: driver.phone,
     onDuty: driver.dutySessionId !== null,
+    onDutySince: toIso(driver.onDutySince),
     truckId: driver.truckId,
     activeJobId: driver.activeJobId,
     position: positions.get(driver.id) ?? null,

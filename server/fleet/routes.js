@@ -1,16 +1,28 @@
 import { routesFor } from "../http/route.js";
-import { boolean, listOf, record } from "../http/schemas.js";
+import { boolean, listOf, record, time } from "../http/schemas.js";
+import { reportedTime, toIso } from "../http/times.js";
+import { attachTruck, detachTruck } from "./attachments.js";
+import { findCompany } from "./company.js";
 import { setDuty } from "./duty.js";
 import { findDriver, presentDriver } from "./roster.js";
 import { Me, Truck } from "./schemas.js";
-import { attachTruck, findTruck, freeTruck, listTrucks } from "./trucks.js";
+import { findTruck, listTrucks } from "./trucks.js";
 
-const describeMe = async (ctx, { driverId }) => {
+const chosenAt = {
+  ...time,
+  description: "When the driver tapped. A shift changed since on another phone is left alone",
+};
+
+const describeMe = async (ctx, { driverId, sessionId }) => {
   const driver = await findDriver(ctx, driverId);
   return {
     driver: presentDriver(driver),
+    company: await findCompany(ctx),
     truck: driver.truckId && (await findTruck(ctx, driver.truckId)),
+    truckReleasedAt: toIso(driver.truckReleasedAt),
     onDuty: driver.dutySessionId !== null,
+    isDutyHere: driver.dutySessionId === sessionId,
+    syncVersion: driver.syncVersion,
   };
 };
 
@@ -19,7 +31,7 @@ export default async (app, { inCompanyTx, readCtx }) => {
 
   route(
     "GET /me",
-    { summary: "The driver, their truck and their duty", answer: Me },
+    { summary: "The driver, their company, their truck and their duty", answer: Me },
     ({ caller }) => describeMe(readCtx(caller), caller),
   );
 
@@ -27,19 +39,21 @@ export default async (app, { inCompanyTx, readCtx }) => {
     "PUT /me/duty",
     {
       summary: "Go on or off duty. Duty ends with the session that last turned it on",
-      body: record({ onDuty: boolean }),
+      body: record({ onDuty: boolean }, { chosenAt }),
       answer: Me,
       refusals: { 409: "no_truck" },
     },
     ({ caller, body }) =>
       inCompanyTx(caller.companyId, async (ctx) => {
-        await setDuty(ctx, caller, body.onDuty);
+        await setDuty(ctx, caller, body.onDuty, reportedTime(body.chosenAt, ctx.now));
         return describeMe(ctx, caller);
       }),
   );
 
-  route("GET /trucks", { summary: "The company's trucks", answer: listOf(Truck) }, ({ caller }) =>
-    listTrucks(readCtx(caller)),
+  route(
+    "GET /trucks",
+    { summary: "The company's trucks that are in service", answer: listOf(Truck) },
+    async ({ caller }) => (await listTrucks(readCtx(caller))).filter((truck) => truck.active),
   );
 
   route(
@@ -53,10 +67,13 @@ export default async (app, { inCompanyTx, readCtx }) => {
     "POST /trucks/:id/detach",
     {
       summary: "Give the truck back and go off duty",
+      body: record({}, { chosenAt }),
       answer: Truck,
       refusals: { 409: "job_active, truck_taken" },
     },
-    ({ caller, params }) =>
-      inCompanyTx(caller.companyId, (ctx) => freeTruck(ctx, caller, params.id)),
+    ({ caller, params, body }) =>
+      inCompanyTx(caller.companyId, (ctx) =>
+        detachTruck(ctx, caller, params.id, reportedTime(body.chosenAt, ctx.now)),
+      ),
   );
 };

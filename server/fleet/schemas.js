@@ -1,9 +1,23 @@
 import { TRUCK_TYPES } from "@tow/rules";
-import { boolean, number, oneOf, orNull, record, string, text, time } from "../http/schemas.js";
+import {
+  boolean,
+  integer,
+  number,
+  oneOf,
+  orNull,
+  record,
+  string,
+  text,
+  time,
+} from "../http/schemas.js";
 
 export const username = text(100);
-export const password = text(200);
 export const displayName = text(100);
+export const phone = orNull({ ...text(40, 0), pattern: "^$|\\d" });
+/** A form clears a number by sending it empty. */
+export const withPhoneOrNull = (fields) =>
+  fields.phone === "" ? { ...fields, phone: null } : fields;
+
 export const truckFields = { unitNumber: text(40), plate: text(40), type: oneOf(TRUCK_TYPES) };
 
 export const LocationPoint = record({
@@ -30,7 +44,9 @@ export const Driver = record(driverFields);
 
 export const ListedDriver = record({
   ...driverFields,
+  phone: orNull(string),
   onDuty: boolean,
+  onDutySince: orNull(time),
   truckId: orNull(string),
   activeJobId: orNull(string),
   position: orNull(LocationPoint),
@@ -40,8 +56,21 @@ export const Truck = record({
   id: string,
   companyId: string,
   ...truckFields,
+  active: { ...boolean, description: "False while it is out of service" },
   attachedDriverId: orNull(string),
   attachedAt: orNull(time),
 });
 
-export const Me = record({ driver: Driver, truck: orNull(Truck), onDuty: boolean });
+export const Company = record({ id: string, name: string, phone: orNull(string) });
+
+export const CompanyContact = record({ name: string, phone: orNull(string) });
+
+export const Me = record({
+  driver: Driver,
+  company: CompanyContact,
+  truck: orNull(Truck),
+  truckReleasedAt: { ...orNull(time), description: "Set from a release until the next attach" },
+  onDuty: boolean,
+  isDutyHere: { ...boolean, description: "Whether this session holds the duty" },
+  syncVersion: { ...integer, description: "Changes whenever a refetch would bring news" },
+});

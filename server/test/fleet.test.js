@@ -11,7 +11,7 @@ const act = (driver, action, truck) => driver.send("POST", `/trucks/${truck.id}/
 const release = (truck) => dispatch.send("POST", `/dispatch/trucks/${truck.id}/release`);
 
 test("usernames are unique across companies, ignoring case and outer spaces", async () => {
-  const account = { username: "luis", password: "x", displayName: "Luis" };
+  const account = { username: "luis", password: "a new password", displayName: "Luis" };
   await expectOutcome(dispatch.send("POST", "/dispatch/drivers", account), "201");
   const again = { ...account, username: " LUIS " };
   const other = await newCompany();
@@ -84,4 +84,72 @@ test("dispatch frees a forgotten truck, and its driver is told to refetch", asyn
   await phone.next("resync");
   expectFields(await driver.get("/me"), { truck: null, onDuty: false });
   await expectOutcome(release(driver.truck), "200");
+});
+
+test("the driver can tell that dispatch released the truck, until they take one again", async () => {
+  const driver = await dispatch.driverOnDuty();
+  await release(driver.truck);
+  assert.ok(Date.parse((await driver.get("/me")).truckReleasedAt) > 0);
+  await act(driver, "attach", driver.truck);
+  await act(driver, "detach", driver.truck);
+  expectFields(await driver.get("/me"), { truck: null, truckReleasedAt: null });
+});
+
+test("dispatch ends a forgotten duty, and the driver keeps the truck", async () => {
+  const driver = await dispatch.driverOnDuty();
+  const phone = await listen(url, driver);
+  const { syncVersion } = await driver.get("/me");
+  const ended = await dispatch.post(`/dispatch/drivers/${driver.id}/end-duty`);
+  expectFields(ended, { onDuty: false, onDutySince: null, truckId: driver.truck.id });
+  await phone.next("resync");
+  assert.notEqual((await driver.get("/me")).syncVersion, syncVersion);
+  expectFields(await driver.put("/me/duty", { onDuty: true }), { onDuty: true, isDutyHere: true });
+});
+
+test("a truck out of service is hidden from drivers, and one that is held stays in service", async () => {
+  const company = await newCompany();
+  const driver = await company.driverOnDuty();
+  const { truck } = driver;
+  const edit = (changes) => company.send("PATCH", `/dispatch/trucks/${truck.id}`, changes);
+  await expectOutcome(edit({ active: false }), "409 truck_taken");
+  await act(driver, "detach", truck);
+  await edit({ active: false });
+  expectFields((await edit({ plate: "NEW-1" })).body, { active: false });
+  assert.deepEqual(await driver.get("/trucks"), []);
+  assert.deepEqual(pluck(await company.get("/dispatch/trucks"), "active"), [false]);
+  await expectOutcome(act(driver, "attach", truck), "404 not_found");
+  await edit({ active: true });
+  await expectOutcome(act(driver, "attach", truck), "200");
+});
+
+test("dispatch hears of every change to a truck", async () => {
+  const [driver, desk] = [await newDriver(), await listen(url, dispatch)];
+  const truck = await dispatch.addTruck();
+  assert.deepEqual(await desk.next("truck:updated"), truck);
+  for (const change of [
+    () => dispatch.send("PATCH", `/dispatch/trucks/${truck.id}`, { plate: "NEW-1" }),
+    () => act(driver, "attach", truck),
+    () => act(driver, "detach", truck),
+    () => act(driver, "attach", truck),
+    () => release(truck),
+  ]) {
+    const { body } = await change();
+    assert.deepEqual(await desk.next("truck:updated"), body);
+  }
+});
+
+test("the company's number reaches its drivers and its other desks, and can be cleared", async () => {
+  const company = await newCompany("Grúas del Valle");
+  const driver = await company.driverOnDuty({ phone: " 55 1234 5678 " });
+  const [phone, desk] = [await listen(url, driver), await listen(url, company)];
+  const edit = (changes) => company.send("PATCH", "/dispatch/company", changes);
+  const contact = { name: "Grúas del Valle", phone: "+52 (55) 555-0100" };
+  assert.deepEqual((await edit({ phone: contact.phone })).body, { id: company.id, ...contact });
+  expectFields(await desk.next("company:updated"), contact);
+  await phone.next("resync");
+  assert.deepEqual((await driver.get("/me")).company, contact);
+  expectFields((await edit({ phone: "ask Luis" })).body, { field: "phone", reason: "bad_format" });
+  await edit({ phone: " " });
+  expectFields(await company.get("/dispatch/company"), { phone: null });
+  assert.deepEqual(pluck(await company.get("/dispatch/drivers"), "phone"), ["55 1234 5678"]);
 });

@@ -65,7 +65,7 @@ test("logout ends that session, its socket and its duty, and keeps the truck", a
   await phone.next("disconnect");
   await expectRefusedEverywhere(driver, "401 unauthorized");
   expectFields(await desk.next("driver:updated"), { id: driver.id, onDuty: false });
-  assert.deepEqual(await other.rest(), []);
+  assert.deepEqual(await other.rest(), ["resync"]);
   expectFields(await otherPhone.get("/me"), { truck: driver.truck, onDuty: false });
 });
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { inHashingTurn } from "../auth/passwords.js";
+import { hashPassword, inHashingTurn } from "../auth/passwords.js";
 import { MINUTE_MS } from "../http/times.js";
 import { expectFields, expectOutcome, sharedServer, tally, times } from "./checks.js";
 import { PASSWORD, signIn } from "../../testing/client.js";
@@ -33,11 +33,41 @@ test("a username ignores case and outer spaces, and accents match however they a
   expectFields(await signIn(url, typed), { id, username: "ana.lópez" });
 });
 
-test("a password keeps its case and its spaces", async () => {
-  const { username } = await dispatch.addDriver({ password: " Tow " });
-  await expectOutcome(logIn(username, "Tow"), "401 invalid_credentials");
-  await expectOutcome(logIn(username, " tow "), "401 invalid_credentials");
-  await expectOutcome(logIn(username, " Tow "), "200");
+test("a password keeps its case and its inner spaces, and may be pasted with padding", async () => {
+  const { username } = await dispatch.addDriver({ password: "Tow truck" });
+  for (const typed of ["tow truck", "Towtruck", "Tow  truck"]) {
+    await expectOutcome(logIn(username, typed), "401 invalid_credentials");
+  }
+  for (const pasted of ["Tow truck ", " Tow truck\r\n", "\u200eTow truck\u00a0\u200b"]) {
+    await expectOutcome(logIn(`\u200e${username} `, pasted), "200");
+  }
+});
+
+test("a new password has 8 to 128 characters and no outer spaces, and a refused one changes nothing", async () => {
+  const { id, username } = await dispatch.addDriver();
+  const reasons = { a: "too_short", "abc ": "too_short", "password ": "outer_spaces" };
+  for (const [password, reason] of [...Object.entries(reasons), ["a".repeat(129), "too_long"]]) {
+    const account = { username: "never", displayName: "N", password };
+    for (const call of [
+      dispatch.send("POST", "/dispatch/drivers", account),
+      dispatch.send("PATCH", `/dispatch/drivers/${id}`, { password }),
+    ]) {
+      expectFields((await expectOutcome(call, "400 invalid")).body, { field: "password", reason });
+    }
+  }
+  await expectOutcome(logIn(username, PASSWORD), "200");
+});
+
+test("passwords that an earlier release issued still work", async () => {
+  const { id, username } = await dispatch.addDriver();
+  for (const password of ["a", " abc ", "a".repeat(200)]) {
+    await server.app.services.db
+      .updateTable("drivers")
+      .set({ passwordHash: await hashPassword(password) })
+      .where("id", "=", id)
+      .execute();
+    await expectOutcome(logIn(username, password), "200");
+  }
 });
 
 test("an unknown user and a wrong password get the same answer", async () => {
@@ -55,37 +85,6 @@ test("only the right password learns that an account is disabled", async () => {
   await expectOutcome(logIn(username, PASSWORD), "403 account_disabled");
 });
 
-test("ten failures close a username to that address until Retry-After, through a restart", async () => {
-  const [{ username }, colleague] = [await dispatch.addDriver(), await dispatch.addDriver()];
-  assert.deepEqual(await guess(username, 10), { "401 invalid_credentials": 10 });
-  await server.stop();
-  await server.resume();
-  const refused = await logIn(` ${username.toUpperCase()}`, PASSWORD);
-  await expectOutcome(refused, "429 too_many_attempts");
-  await expectOutcome(logIn(colleague.username, PASSWORD), "200");
-
-  const waitSeconds = Number(refused.headers.get("retry-after"));
-  server.travel((waitSeconds - 60) * 1000);
-  await expectOutcome(logIn(username, PASSWORD), "429 too_many_attempts");
-  server.travel(60_000);
-  await expectOutcome(logIn(username, PASSWORD), "200");
-});
-
-test("guesses sent together get ten tries, for an unknown user too", async () => {
-  for (const username of [(await dispatch.addDriver()).username, "ghost"]) {
-    const expected = { "401 invalid_credentials": 10, "429 too_many_attempts": 15 };
-    assert.deepEqual(await guess(username, 25), expected);
-  }
-});
-
-test("signing in forgets earlier failures, and never counts as one", async () => {
-  const { username } = await dispatch.addDriver();
-  await guess(username, 9);
-  await expectOutcome(logIn(username, PASSWORD), "200");
-  assert.deepEqual(await tally(times(12, () => logIn(username, PASSWORD))), { 200: 12 });
-  assert.deepEqual(await guess(username, 9), { "401 invalid_credentials": 9 });
-});
-
 test("past 500 waiting sign-ins, one more is refused at once and costs no attempt", async () => {
   const { username } = await dispatch.addDriver();
   let release;
@@ -93,4 +92,22 @@ test("past 500 waiting sign-ins, one more is refused at once and costs no attemp
   for (let n = 0; n < 502; n++) inHashingTurn(() => held);
   assert.deepEqual(await guess(username, 11).finally(release), { "503 busy": 11 });
   await eventually(async () => (await logIn(username, PASSWORD)).status === 200);
+});
+
+test("a driver has at most 20 sessions: the longest unused ends, and never the one on duty", async () => {
+  const onDuty = await dispatch.driverOnDuty();
+  const others = [];
+  for (let n = 0; n < 20; n += 1) others.push(await signIn(url, onDuty));
+  const statuses = await Promise.all(
+    [onDuty, ...others].map(async (session) => (await session.send("GET", "/me")).status),
+  );
+  assert.deepEqual(statuses, [200, 401, ...times(19, () => 200)]);
+});
+
+test("a session has at most 20 access tokens, its newest", async () => {
+  const { refreshToken, ...first } = await signIn(url, await dispatch.addDriver());
+  for (let n = 0; n < 19; n += 1) await anyone.post("/auth/refresh", { refreshToken });
+  await expectOutcome(first.send("GET", "/me"), "200");
+  await anyone.post("/auth/refresh", { refreshToken });
+  await expectOutcome(first.send("GET", "/me"), "401 unauthorized");
 });

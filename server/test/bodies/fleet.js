@@ -9,6 +9,8 @@ export default ({ driver }) => ({
     displayName: "L",
   },
   "PATCH /dispatch/drivers/{id}": { displayName: "Ana L." },
+  "POST /trucks/{id}/detach": { chosenAt: new Date().toISOString() },
+  "PATCH /dispatch/company": { phone: "555 0100" },
   "POST /dispatch/trucks": { unitNumber: "T-2", plate: "TOW-2", type: "heavy" },
   "PATCH /dispatch/trucks/{id}": { plate: "TOW-3" },
 });
