@@ -21,7 +21,7 @@ const BEHIND = {
 };
 
 for (const [how, hear] of Object.entries(BEHIND)) {
-  test(`field case 15: an offer heard ${how} sounds once, and its alert ends with it`, async () => {
+  test(`an offer heard ${how} sounds once, and its alert ends with it`, async () => {
     const { driver, phone } = await world.onDuty();
     phone.app.wentBehind();
     const [first, second] = [await server.offer(driver), await server.offer(driver)];
@@ -41,7 +41,7 @@ for (const [how, hear] of Object.entries(BEHIND)) {
     assert.equal(phone.alerts.showing.size, 0);
   });
 
-  test(`field case 15: a new drop-off, a comment and a cancellation heard ${how} each sound`, async () => {
+  test(`a new drop-off, a comment and a cancellation heard ${how} each sound`, async () => {
     const { phone, job } = await world.onJob();
     phone.app.wentBehind();
     const comment = () =>

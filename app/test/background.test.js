@@ -12,7 +12,7 @@ test("run cold and twice at once, the task does everything once, with no socket"
   const { driver, phone, job } = await world.onJob();
   loseSignal(phone);
   await world.advance(phone, job, "en_route");
-  await phone.sync().sendComment(job.id, "On my way");
+  await phone.app.sendComment(job.id, "On my way");
   phone.kill();
   await world.pass(60_000);
   await server.expireTokens();

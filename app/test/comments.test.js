@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { cancelRequestBody } from "@tow/rules";
-import { selectCancelRequest, selectThread, selectUnread } from "../src/store/selectors.js";
+import { selectCancelRequest, selectThread, selectUnread } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, answered, slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
 import { loseSignal, unsent } from "./support/world.js";
@@ -15,7 +15,7 @@ const reply = (job, body) => server.dispatch(`POST /dispatch/jobs/${job.id}/comm
 
 test("a comment goes by the socket, trimmed, and turns from pending to sent", async () => {
   const { phone, job } = await world.onJob();
-  await phone.sync().sendComment(job.id, "  <b>Gate</b> is locked 🚧\n");
+  await phone.app.sendComment(job.id, "  <b>Gate</b> is locked 🚧\n");
   assert.deepEqual(statesOf(phone, job), ["pending"]);
   await world.moment();
   assert.deepEqual(statesOf(phone, job), ["sent"]);
@@ -26,15 +26,15 @@ test("a comment goes by the socket, trimmed, and turns from pending to sent", as
 test("offline it shows failed, and Retry sends it once the signal is back", async () => {
   const { phone, job } = await world.onJob();
   loseSignal(phone);
-  await phone.sync().sendComment(job.id, "Client not present");
+  await phone.app.sendComment(job.id, "Client not present");
   assert.deepEqual(statesOf(phone, job), ["failed"]);
-  phone.sync().retryComments();
+  phone.app.retryComments();
   await world.moment();
   await world.regainSignal(phone);
   await world.pass(5000);
   assert.deepEqual(statesOf(phone, job), ["failed"]);
-  phone.sync().retryComments();
-  phone.sync().retryComments();
+  phone.app.retryComments();
+  phone.app.retryComments();
   await world.moment();
   assert.deepEqual([statesOf(phone, job), await received(job)], [["sent"], ["Client not present"]]);
 });
@@ -42,7 +42,7 @@ test("offline it shows failed, and Retry sends it once the signal is back", asyn
 test("left alone, failed comments survive a restart and go in order 10 s after the link is back", async () => {
   const { phone, job } = await world.onJob();
   loseSignal(phone);
-  for (const body of ["One", "Two", "Two"]) await phone.sync().sendComment(job.id, body);
+  for (const body of ["One", "Two", "Two"]) await phone.app.sendComment(job.id, body);
   await phone.launch();
   await world.pass(30_000);
   await world.regainSignal(phone);
@@ -55,9 +55,9 @@ test("left alone, failed comments survive a restart and go in order 10 s after t
 test("a new comment takes those that failed along, ahead of it", async () => {
   const { phone, job } = await world.onJob();
   loseSignal(phone);
-  await phone.sync().sendComment(job.id, "First");
+  await phone.app.sendComment(job.id, "First");
   await world.regainSignal(phone);
-  await phone.sync().sendComment(job.id, "Second");
+  await phone.app.sendComment(job.id, "Second");
   await world.moment();
   assert.deepEqual(await received(job), ["First", "Second"]);
 });
@@ -65,12 +65,12 @@ test("a new comment takes those that failed along, ahead of it", async () => {
 test("with no ack in 10 s it shows failed, and arrives once all the same", async () => {
   const { phone, job } = await world.onJob();
   phone.link.when(/SOCKET/, slow(15_000, 20), 1);
-  await phone.sync().sendComment(job.id, "Hello");
+  await phone.app.sendComment(job.id, "Hello");
   await world.pass(9900);
   assert.deepEqual(statesOf(phone, job), ["pending"]);
   await world.pass(200);
   assert.deepEqual(statesOf(phone, job), ["failed"]);
-  phone.sync().retryComments();
+  phone.app.retryComments();
   await world.pass(30_000);
   assert.deepEqual([statesOf(phone, job), await received(job)], [["sent"], ["Hello"]]);
 });
@@ -78,15 +78,15 @@ test("with no ack in 10 s it shows failed, and arrives once all the same", async
 test("a comment whose ack is lost is stored once and shown once", async () => {
   const { phone, job } = await world.onJob();
   phone.link.when(/SOCKET/, ANSWER_LOST, 2);
-  await phone.sync().sendComment(job.id, "Hello");
+  await phone.app.sendComment(job.id, "Hello");
   await world.until(() => unsent(phone).total === 0);
   assert.deepEqual([statesOf(phone, job), await received(job)], [["sent"], ["Hello"]]);
 });
 
 test("a refused comment is quoted back to the driver, and the next one goes", async () => {
   const { phone, job } = await world.onJob();
-  await phone.sync().sendComment(job.id, "x".repeat(501));
-  await phone.sync().sendComment(job.id, "Short");
+  await phone.app.sendComment(job.id, "x".repeat(501));
+  await phone.app.sendComment(job.id, "Short");
   await world.moment();
   assert.deepEqual(await received(job), ["Short"]);
   assert.match(noticesOn(phone).join(), /not delivered .*x{501}/);
@@ -95,12 +95,12 @@ test("a refused comment is quoted back to the driver, and the next one goes", as
 test("a comment that cannot be sent holds up no step", async () => {
   const { phone, job } = await world.onJob();
   loseSignal(phone);
-  await phone.sync().sendComment(job.id, "Hello");
+  await phone.app.sendComment(job.id, "Hello");
   await world.advance(phone, job, "en_route");
   phone.link.when(/POST .*comments/, answered(503));
   phone.link.weather = {};
   phone.app.radioChanged(true);
-  phone.sync().retryComments();
+  phone.app.retryComments();
   await world.moment();
   assert.deepEqual([await world.statusesOf(job), unsent(phone).comments], [["en_route"], 1]);
 });
@@ -111,7 +111,7 @@ test("dispatch's comments arrive live, and count as unread until read, through a
   await reply(job, "Call the client");
   await world.pass(100);
   assert.deepEqual(unread(), ["Call the client"]);
-  await phone.sync().markRead(job.id);
+  await phone.app.markRead(job.id);
   phone.kill();
   await reply(job, "Never mind");
   await phone.launch();
@@ -121,7 +121,7 @@ test("dispatch's comments arrive live, and count as unread until read, through a
 
 test("a cancel request waits for dispatch until dispatch answers", async () => {
   const { phone, job } = await world.onJob();
-  await phone.sync().sendComment(job.id, cancelRequestBody(" Truck broke down "));
+  await phone.app.sendComment(job.id, cancelRequestBody(" Truck broke down "));
   await world.moment();
   assert.equal(selectCancelRequest(phone.state(), job.id).state, "sent");
   assert.deepEqual(await received(job), ["[CANCEL REQUEST] Truck broke down"]);

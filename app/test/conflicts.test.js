@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { selectActiveJob, selectNotices, selectOffers } from "../src/store/selectors.js";
+import { selectActiveJob, selectNotices, selectOffers } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, NO_SIGNAL, answered, slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, shownStatus, unsent } from "./support/world.js";
@@ -34,7 +34,7 @@ test("a job cancelled meanwhile discards its steps, and is told once, through re
   await phone.launch();
   const told = `Dispatch cancelled job ${job.reference}: Police took the car`;
   assert.deepEqual(noticesOn(phone), [told]);
-  await phone.sync().dismissNotice(selectNotices(phone.state())[0].id);
+  await phone.app.dismissNotice(selectNotices(phone.state())[0].id);
   await phone.launch();
   await world.pass(MINUTE);
   assert.deepEqual(noticesOn(phone), []);
@@ -72,7 +72,7 @@ test("a refetch and socket events from before a step do not move the screen back
   const { phone, job } = await world.onJob();
   const seen = watchStatus(phone, job);
   phone.link.when(/GET \/jobs$|SOCKET/, slow(20, 5000));
-  phone.sync().reconnect();
+  phone.app.radioChanged(true);
   await world.moment();
   await world.advanceTo(phone, job, "on_scene");
   await world.pass(MINUTE);
@@ -97,7 +97,7 @@ test("a job finished offline the day before does not come back during its replay
 test("a held job that is missing from the list is asked for, and not dropped", async () => {
   const { phone, job } = await world.onJob();
   phone.link.when(/GET \/jobs$/, answered(200, []));
-  phone.sync().reconnect();
+  phone.app.radioChanged(true);
   await world.moment();
   assert.ok(phone.link.sent(new RegExp(`GET /jobs/${job.id}$`)).length > 0);
   assert.equal(selectActiveJob(phone.state()).id, job.id);
@@ -108,10 +108,10 @@ test("an offer arrives live, and leaves when another driver takes it", async () 
   const job = await server.offer([ana.driver, luis.driver]);
   await world.pass(100);
   assert.equal(selectOffers(ana.phone.state())[0].id, job.id);
-  await luis.phone.finish(luis.phone.sync().accept(job.id));
+  await luis.phone.finish(luis.phone.app.accept(job.id));
   await world.pass(100);
   assert.deepEqual(selectOffers(ana.phone.state()), []);
-  assert.equal((await ana.phone.finish(ana.phone.sync().accept(job.id))).code, "job_taken");
+  assert.equal((await ana.phone.finish(ana.phone.app.accept(job.id))).code, "job_taken");
 });
 
 test("an expired offer leaves, with no signal too, and accepting it says so", async () => {
@@ -122,14 +122,14 @@ test("an expired offer leaves, with no signal too, and accepting it says so", as
   await world.pass(90_000);
   assert.deepEqual(selectOffers(phone.state()), []);
   await world.regainSignal(phone);
-  assert.equal((await phone.finish(phone.sync().accept(job.id))).code, "offer_expired");
+  assert.equal((await phone.finish(phone.app.accept(job.id))).code, "offer_expired");
 });
 
 test("a declined offer stays away until dispatch offers it again", async () => {
   const { driver, phone } = await world.onDuty();
   const job = await server.offer(driver);
   await world.moment();
-  await phone.finish(phone.sync().decline(job.id, "Too far"));
+  await phone.finish(phone.app.decline(job.id, "Too far"));
   await world.regainSignal(phone);
   assert.deepEqual(selectOffers(phone.state()), []);
   assert.equal((await server.job(job)).offers[0].reason, "Too far");
@@ -142,13 +142,13 @@ test("accept is never queued, and one whose answer is lost still opens the job",
   const { driver, phone } = await world.onDuty();
   const job = await server.offer(driver);
   loseSignal(phone);
-  assert.equal((await phone.finish(phone.sync().accept(job.id))).isAnswered, false);
+  assert.equal((await phone.finish(phone.app.accept(job.id))).isAnswered, false);
   await world.regainSignal(phone);
   assert.equal((await server.job(job)).status, "offered");
 
   phone.link.when(/SOCKET/, NO_SIGNAL);
   phone.link.when(/accept/, ANSWER_LOST);
-  await phone.finish(phone.sync().accept(job.id));
+  await phone.finish(phone.app.accept(job.id));
   await world.moment();
   assert.equal(shownStatus(phone, job), "accepted");
 });
@@ -158,6 +158,6 @@ test("detaching first sends the steps of a job that was finished offline", async
   loseSignal(phone);
   await world.advanceTo(phone, job, "completed");
   phone.link.mend();
-  assert.equal((await phone.finish(phone.sync().detach(truck.id))).verdict, "done");
-  assert.equal(phone.state().kept.shift.truck, null);
+  assert.equal((await phone.finish(phone.app.detach(truck.id))).kind, "success");
+  assert.equal(phone.state().persisted.shift.truck, null);
 });

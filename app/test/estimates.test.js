@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { dropoffOf, pickupOf, straightLineSeconds } from "@tow/rules";
 import { corner, importWays } from "../../testing/smallMap.js";
 import { NEEDS_ENGINE, stopsAt } from "../../testing/routing.js";
-import { selectEstimate, selectJob, selectRoute } from "../src/store/selectors.js";
+import { selectEstimate, selectJob, selectRoute } from "../src/store/selectors/index.js";
 import { REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
 import { MINUTE, fixAt, loseSignal } from "./support/world.js";
@@ -22,7 +22,7 @@ const atDispatch = async (job) => {
   return [etaSeconds, etaApproximate];
 };
 const straight = (phone, to) => [straightLineSeconds(fixAt(phone), to), true];
-const move = (phone, northM) => phone.sync().recordFixes([fixAt(phone, northM)]);
+const move = (phone, northM) => phone.app.recordFixes([fixAt(phone, northM)]);
 
 test(
   "an offer and a job get the road's time, and the route stays offline",
@@ -34,7 +34,7 @@ test(
     await world.moment();
     const [etaSeconds, approximate] = shown(phone, job);
     assert.ok(!approximate && etaSeconds > 2 * straightLineSeconds(corner(1, 1), corner(9, 1)));
-    await phone.finish(phone.sync().accept(job.id));
+    await phone.finish(phone.app.accept(job.id));
     await world.moment();
     assert.deepEqual(await atDispatch(job), [etaSeconds, false]);
     loseSignal(phone);

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { LIMITS } from "@tow/rules";
-import { verdictOf } from "../src/services/verdicts.js";
-import { itemsOf, outbox, queued, settled } from "../src/store/outbox.js";
+import { kindOf } from "../src/services/api/outcomes.js";
+import { itemsOf, outbox, queued, settled } from "../src/store/persisted/outbox.js";
 
 const move = fc.record({ isQueueing: fc.boolean(), count: fc.oneof(fc.nat(60), fc.nat(3000)) });
 
@@ -34,13 +34,13 @@ for (const [lane, cap] of [
 
 test("what each status means for a queued item", () => {
   const VERDICTS = {
-    done: [200, 201, 204],
+    success: [200, 201, 204],
     later: [302, 408, 429, 500, 502, 503],
     unauthorized: [401],
     refused: [400, 403, 404, 409, 410, 413, 422],
   };
   for (const [verdict, statuses] of Object.entries(VERDICTS)) {
-    for (const status of statuses) assert.equal(verdictOf(status), verdict, `${status}`);
+    for (const status of statuses) assert.equal(kindOf(status), verdict, `${status}`);
   }
-  assert.equal(verdictOf(403, "account_disabled"), "disabled");
+  assert.equal(kindOf(403, "account_disabled"), "disabled");
 });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { LIMITS, distanceM } from "@tow/rules";
-import { selectEstimate, selectJob, selectPoints } from "../src/store/selectors.js";
+import { selectEstimate, selectJob, selectPoints } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, answered } from "./support/link.js";
 import { assertTime, noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, fixAt, loseSignal, queuePoints, unsent } from "./support/world.js";
@@ -27,7 +27,7 @@ test("2 km driven offline arrive as a continuous route of the job, a point every
   assert.deepEqual(gaps, Array(38).fill(52));
 });
 
-test("field case 9: a batch of three is stored and its answer is lost; three rows", async () => {
+test("a batch of three is stored and its answer is lost; three rows", async () => {
   const { driver, phone } = await world.onDuty();
   phone.link.when(BATCH, ANSWER_LOST, 1);
   await queuePoints(phone, 3);
@@ -35,7 +35,7 @@ test("field case 9: a batch of three is stored and its answer is lost; three row
   assert.deepEqual([batchSizes(phone), (await server.track(driver)).length], [[3, 3], 3]);
 });
 
-test("field case 10: point 7 of 50 is invalid, with a step queued; 49 stored and the step sent", async () => {
+test("point 7 of 50 is invalid, with a step queued; 49 stored and the step sent", async () => {
   const { driver, phone, job } = await world.onJob();
   loseSignal(phone);
   await queuePoints(phone, 50);
@@ -51,7 +51,7 @@ test("field case 10: point 7 of 50 is invalid, with a step queued; 49 stored and
   assert.match(noticesOn(phone).join("\n"), /^The server rejected some location points[^\n]*$/);
 });
 
-test("field case 10: a 429 is retried", async () => {
+test("a 429 is retried", async () => {
   const { driver, phone } = await world.onDuty();
   phone.link.when(BATCH, answered(429), 2);
   await queuePoints(phone, 50);
@@ -59,7 +59,7 @@ test("field case 10: a 429 is retried", async () => {
   assert.deepEqual([(await server.track(driver)).length, noticesOn(phone)], [50, []]);
 });
 
-test("field case 11: a fix at 0,0 is dropped, and never used for an estimate or a step", async () => {
+test("a fix at 0,0 is dropped, and never used for an estimate or a step", async () => {
   const { driver, phone, job } = await world.onJob();
   const first = fixAt(phone);
   await phone.finish(phone.deliver([first]));
@@ -75,7 +75,7 @@ test("field case 11: a fix at 0,0 is dropped, and never used for an estimate or 
   );
 });
 
-test("field case 12: speed and heading are -1, or null; the point is kept with both unknown", async () => {
+test("speed and heading are -1, or null; the point is kept with both unknown", async () => {
   const { driver, phone } = await world.onDuty();
   await world.locate(phone, 0, { speed: -1, heading: -1 });
   await world.locate(phone, 100, { speed: null, heading: null });
@@ -86,7 +86,7 @@ test("field case 12: speed and heading are -1, or null; the point is kept with b
   );
 });
 
-test("field case 13: the first fix on duty is 3 hours old and 20 km away; ignored", async () => {
+test("the first fix on duty is 3 hours old and 20 km away; ignored", async () => {
   const { driver, phone, job } = await world.onJob();
   await world.locate(phone, 20_000, { timestamp: phone.now() - 180 * MINUTE });
   await world.advanceTo(phone, job, "en_route");
@@ -94,7 +94,7 @@ test("field case 13: the first fix on duty is 3 hours old and 20 km away; ignore
   assert.equal((await server.job(job)).etaSeconds, null);
 });
 
-test("field case 16: one point is dated next year; dispatch's marker follows the normal ones", async () => {
+test("one point is dated next year; dispatch's marker follows the normal ones", async () => {
   const { driver, phone } = await world.onDuty();
   await world.locate(phone, 9000, { timestamp: phone.now() + 365 * 24 * 60 * MINUTE });
   for (const northM of [0, 100, 200]) {
@@ -138,6 +138,6 @@ test("queueing a point rewrites one chunk of the outbox, however many wait", asy
   await world.pass(15_000);
   const written = [];
   phone.storage.onWrite = (text) => written.push(JSON.parse(text).data.items.length);
-  await phone.sync().recordFixes([fixAt(phone)]);
+  await phone.app.recordFixes([fixAt(phone)]);
   assert.deepEqual(written, [26]);
 });

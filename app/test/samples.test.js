@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { readFileSync, readdirSync } from "node:fs";
 import { test } from "node:test";
 import { PASSWORD, PDF } from "../../testing/client.js";
-import * as select from "../src/store/selectors.js";
+import * as select from "../src/store/selectors/index.js";
 import { NO_SIGNAL } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
 import { unsent } from "./support/world.js";
@@ -27,7 +27,7 @@ const restore = async ({ savedAt, ids, storage, files }) => {
   const adopt = (text) => text.replaceAll(ids.driver, driver.id).replaceAll(ids.job, job.id);
   for (const [key, text] of Object.entries(storage)) phone.storage.put(adopt(key), adopt(text));
   for (const name of files) phone.files.saved.set(name, PDF);
-  phone.vault.text = JSON.stringify({ ...tokens, driverId: driver.id });
+  phone.tokenStore.text = JSON.stringify({ ...tokens, driverId: driver.id });
   return { driver, phone, job };
 };
 
@@ -48,10 +48,13 @@ for (const name of readdirSync(FOLDER).filter((file) => file.endsWith(".json")))
       ["Use the north gate: sent", "Keys are with the guard: failed"],
     );
     assert.match(noticesOn(phone).join("\n"), /^Dispatch cancelled job [^\n]*$/);
-    assert.deepEqual(await phone.sync().openFile(select.selectWaybills(state, job.id)[0]), PDF);
+    assert.deepEqual(await phone.app.openWaybill(select.selectWaybills(state, job.id)[0]), PDF);
     assert.equal(select.selectEstimate(state, shown).stop.target, "dropoff");
-    assert.deepEqual([state.kept.history.length, state.kept.trucks.length], [1, 1]);
-    assert.deepEqual([state.kept.shift.truck.plate, phone.location.isRunning], ["TOW-4821", true]);
+    assert.deepEqual([state.persisted.history.length, state.persisted.trucks.length], [1, 1]);
+    assert.deepEqual(
+      [state.persisted.shift.truck.plate, phone.location.isRunning],
+      ["TOW-4821", true],
+    );
 
     await world.regainSignal(phone);
     await world.until(() => unsent(phone).total === 0);

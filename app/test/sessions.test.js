@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PASSWORD } from "../../testing/client.js";
-import { selectActiveJob } from "../src/store/selectors.js";
+import { selectActiveJob } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, NO_SIGNAL, PORTAL, REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
 import { MINUTE, fixAt, loseSignal, shownStatus, unsent } from "./support/world.js";
@@ -19,7 +19,7 @@ const UNANSWERED = {
   "meets a portal": PORTAL,
 };
 for (const [name, fate] of Object.entries(UNANSWERED)) {
-  test(`field case 1: after a 401 the refresh ${name}; still signed in and tracking`, async () => {
+  test(`after a 401 the refresh ${name}; still signed in and tracking`, async () => {
     const { phone, job } = await world.onJob();
     await server.expireTokens();
     phone.link.when(REFRESH, fate);
@@ -32,21 +32,21 @@ for (const [name, fate] of Object.entries(UNANSWERED)) {
   });
 }
 
-test("field case 2: five calls get 401 together, one from the background task; one refresh", async () => {
+test("five calls get 401 together, one from the background task; one refresh", async () => {
   const { driver, phone } = await world.onDuty();
   await server.expireTokens();
   // This one's 401 arrives after the refresh has finished.
   phone.link.when(/GET \/trucks/, slow(20, 500), 1);
-  const { loadTrucks, loadHistory } = phone.sync();
+  const { loadTrucks, loadHistory } = phone.app;
   const calls = [loadTrucks(), loadTrucks(), loadHistory(), loadHistory()];
   await world.locate(phone);
-  const verdicts = (await phone.finish(Promise.all(calls))).map(({ verdict }) => verdict);
-  assert.deepEqual(verdicts, ["done", "done", "done", "done"]);
+  const verdicts = (await phone.finish(Promise.all(calls))).map(({ kind }) => kind);
+  assert.deepEqual(verdicts, ["success", "success", "success", "success"]);
   assert.equal((await server.track(driver)).length, 1);
   assert.equal(phone.link.sent(REFRESH).length, 1);
 });
 
-test("field case 3: the answer to a refresh is lost; the next one works", async () => {
+test("the answer to a refresh is lost; the next one works", async () => {
   const { phone, job } = await world.onJob();
   await server.expireTokens();
   phone.link.when(REFRESH, ANSWER_LOST, 1);
@@ -55,13 +55,13 @@ test("field case 3: the answer to a refresh is lost; the next one works", async 
   assert.deepEqual([...sessionOf(phone), phone.link.sent(REFRESH).length], ["signedIn", null, 2]);
 });
 
-test("field case 3: the phone dies at any await of a refresh; nobody is signed out", () =>
+test("the phone dies at any await of a refresh; nobody is signed out", () =>
   world.atEveryAwait(async (interrupt) => {
     const { phone } = await world.signedIn();
     await server.expireTokens();
-    await interrupt(phone, phone.sync().loadTrucks);
+    await interrupt(phone, phone.app.loadTrucks);
     await phone.launch();
-    assert.equal((await phone.finish(phone.sync().loadTrucks())).verdict, "done");
+    assert.equal((await phone.finish(phone.app.loadTrucks())).kind, "success");
   }));
 
 test("a restart with no signal opens onto the job, still signed in", async () => {
@@ -73,14 +73,14 @@ test("a restart with no signal opens onto the job, still signed in", async () =>
   await phone.launch();
   assert.equal(world.now(), launchedAt);
   assert.deepEqual([sessionOf(phone)[0], shownStatus(phone, job)], ["signedIn", "loaded"]);
-  assert.equal(phone.state().kept.shift.truck.id, truck.id);
+  assert.equal(phone.state().persisted.shift.truck.id, truck.id);
 });
 
 test("a sign-in on a new phone finds the truck and the job, and does not start tracking", async () => {
   const { driver, job } = await world.onJob();
   const { phone } = await world.signedIn({ driver });
   assert.equal(selectActiveJob(phone.state()).id, job.id);
-  assert.deepEqual([phone.state().kept.shift.onDuty, phone.location.isRunning], [true, false]);
+  assert.deepEqual([phone.state().persisted.shift.onDuty, phone.location.isRunning], [true, false]);
 });
 
 const ENDINGS = {
@@ -94,7 +94,7 @@ for (const [reason, [change, repair]] of Object.entries(ENDINGS)) {
     await world.advance(phone, job, "en_route");
     await editAccount(driver, change);
     await world.regainSignal(phone);
-    assert.deepEqual([phone.vault.text, phone.location.isRunning], [null, false]);
+    assert.deepEqual([phone.tokenStore.text, phone.location.isRunning], [null, false]);
     await phone.launch();
     assert.deepEqual([...sessionOf(phone), unsent(phone).steps], ["signedOut", reason, 1]);
 
@@ -114,7 +114,7 @@ test("disabling a driver reaches an idle phone at once", async () => {
 
 test("a tap that lands as the session ends is still kept", async () => {
   const { driver, phone, job } = await world.onJob();
-  const { advance, sendComment } = phone.sync();
+  const { advance, sendComment } = phone.app;
   await editAccount(driver, { active: false });
   await world.moment();
   assert.equal(await advance(job.id, "en_route"), true);
@@ -153,12 +153,12 @@ test("no token or password reaches plain storage, the store, an address or a rep
   phone.storage.onWrite = (text) => seen.push(text);
   phone.onStart = ({ store }) => store.subscribe(() => seen.push(JSON.stringify(store.getState())));
   const { job } = await world.onJob({ phone });
-  const { accessToken: first } = phone.vault.tokens();
+  const { accessToken: first } = phone.tokenStore.tokens();
   await server.expireTokens();
   await phone.finish(phone.deliver([fixAt(phone)]));
   phone.link.weather = NO_SIGNAL;
   await world.advanceTo(phone, job, "loaded");
-  const { accessToken, refreshToken, dataToken } = phone.vault.tokens();
+  const { accessToken, refreshToken, dataToken } = phone.tokenStore.tokens();
   assert.notEqual(accessToken, first);
   await phone.finish(phone.app.signOut({ detach: false }));
   await world.regainSignal(phone);

@@ -20,7 +20,7 @@ const withUnsentWork = async () => {
   await world.moment();
   loseSignal(phone);
   await world.locate(phone);
-  await phone.sync().sendComment(job.id, "Keys are with the guard");
+  await phone.app.sendComment(job.id, "Keys are with the guard");
   await world.advance(phone, job, "completed");
   return scene;
 };
@@ -42,12 +42,12 @@ const assertArrived = async ({ driver, job }) => {
 test("signing out ends duty, tracking and the session, and can free the truck", async () => {
   for (const detach of [false, true]) {
     const { driver, phone, truck } = await world.onDuty();
-    const { accessToken } = phone.vault.tokens();
+    const { accessToken } = phone.tokenStore.tokens();
     await signOut(phone, detach);
     await world.moment();
     const { onDuty, truckId } = await server.driver(driver);
     assert.deepEqual([onDuty, truckId], [false, detach ? null : truck.id]);
-    assert.deepEqual([phone.vault.text, phone.location.isRunning], [null, false]);
+    assert.deepEqual([phone.tokenStore.text, phone.location.isRunning], [null, false]);
     await assert.rejects(server.callAs(accessToken)("GET /me"), /401/);
   }
 });
@@ -62,7 +62,7 @@ test("signing out with no signal leaves at once, and sends everything later, aft
   assert.equal(whoIsIn(phone), null);
   await world.regainSignal(phone);
   await assertArrived(scene);
-  assert.deepEqual([(await server.driver(driver)).truckId, phone.vault.text], [null, null]);
+  assert.deepEqual([(await server.driver(driver)).truckId, phone.tokenStore.text], [null, null]);
 });
 
 test("the next driver's sign-in first sends the last one's work, and then clears it all", async () => {
@@ -77,7 +77,7 @@ test("the next driver's sign-in first sends the last one's work, and then clears
   await assertArrived(scene);
   assert.equal(whoIsIn(phone), luis.id);
   assert.deepEqual([holds(phone, driver), holds(phone, job)], [false, false]);
-  assert.deepEqual([phone.files.saved.size, phone.state().kept.jobs], [0, {}]);
+  assert.deepEqual([phone.files.saved.size, phone.state().persisted.jobs], [0, {}]);
 });
 
 test("work that would be erased is named first, and the next driver can back out", async () => {
@@ -88,7 +88,7 @@ test("work that would be erased is named first, and the next driver can back out
     name: "Ana López",
     unsent: { steps: 1, comments: 1, points: 1, total: 3 },
   });
-  assert.deepEqual([whoIsIn(phone), phone.vault.text], [null, null]);
+  assert.deepEqual([whoIsIn(phone), phone.tokenStore.text], [null, null]);
   await phone.finish(phone.app.abandonHandover());
 
   await server.dispatch(`PATCH /dispatch/drivers/${driver.id}`, { active: true });
@@ -129,7 +129,7 @@ test("killed at any await of signing out, nothing is lost", () =>
     const scene = await withUnsentWork();
     const { phone } = scene;
     phone.link.mend();
-    await interrupt(phone, () => phone.app.signOut({ detach: true }).then(phone.sync().catchUp));
+    await interrupt(phone, () => phone.app.signOut({ detach: true }).then(phone.app.tick));
     await phone.launch();
     await world.pass(11_000);
     await assertArrived(scene);
@@ -146,18 +146,18 @@ for (const [name, [pattern, fate]] of Object.entries(LATE_ANSWERS)) {
     const { driver, phone, job } = await world.onJob();
     if (pattern.test("refresh")) await server.expireTokens();
     phone.link.when(pattern, { ...fate, ...slow(20, 9000) }, 1);
-    const late = Promise.all([phone.sync().loadHistory(), phone.sync().reconnect()]);
+    const late = Promise.all([phone.app.loadHistory(), phone.app.radioChanged(true)]);
     await world.moment();
     // The old session is cut short here, while its answer is on the way.
     await phone.finish(phone.app.yieldStorage());
-    phone.vault.text = null;
+    phone.tokenStore.text = null;
     await phone.finish(phone.app.open());
     const luis = await server.addDriver();
     await phone.finish(phone.app.signIn(luis.username, PASSWORD));
-    const tokens = phone.vault.text;
+    const tokens = phone.tokenStore.text;
     await phone.finish(late);
     await world.pass(15_000);
-    assert.deepEqual([whoIsIn(phone), phone.vault.text], [luis.id, tokens]);
+    assert.deepEqual([whoIsIn(phone), phone.tokenStore.text], [luis.id, tokens]);
     assert.deepEqual([holds(phone, driver), holds(phone, job)], [false, false]);
   });
 }

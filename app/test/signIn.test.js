@@ -25,7 +25,7 @@ test("signing in keeps the tokens in the vault, and opens the socket with the da
   assert.equal(phase(), "signedOut");
   assert.equal(await signIn(), null);
   assert.deepEqual(phone.state().session.driver, FAKE_DRIVER);
-  assert.deepEqual(phone.vault.tokens(), { ...FAKE_SESSION, driverId: FAKE_DRIVER.id });
+  assert.deepEqual(phone.tokenStore.tokens(), { ...FAKE_SESSION, driverId: FAKE_DRIVER.id });
   assert.equal(sockets.at(-1).token, FAKE_SESSION.dataToken);
 });
 
@@ -39,7 +39,10 @@ for (const [failure, fault] of FAULTS) {
     const { login, phone, signIn, phase } = await openApp();
     login.failure = failure;
     assert.equal(await signIn(), fault);
-    assert.deepEqual([phase(), phone.vault.text, phone.storage.size()], ["signedOut", null, 0]);
+    assert.deepEqual(
+      [phase(), phone.tokenStore.text, phone.storage.size()],
+      ["signedOut", null, 0],
+    );
   });
 }
 
@@ -53,7 +56,10 @@ test("a double tap sends once, with the username trimmed and the password as typ
 test("a sign-in that cannot be stored says so, and works once it can", async () => {
   const { phone, signIn, phase } = await openApp();
   phone.storage.writeFault = () => "refused";
-  assert.deepEqual([await signIn(), phase(), phone.vault.text], ["not_saved", "signedOut", null]);
+  assert.deepEqual(
+    [await signIn(), phase(), phone.tokenStore.text],
+    ["not_saved", "signedOut", null],
+  );
   phone.storage.writeFault = () => null;
   assert.deepEqual([await signIn(), phase()], [null, "signedIn"]);
 });
@@ -61,10 +67,10 @@ test("a sign-in that cannot be stored says so, and works once it can", async () 
 test("a locked vault means try later, and never signed out", async () => {
   const { phone, signIn, phase } = await openApp();
   await signIn();
-  phone.vault.isLocked = true;
+  phone.tokenStore.isLocked = true;
   await phone.launch();
   assert.equal(phase(), "unreadable");
-  phone.vault.isLocked = false;
+  phone.tokenStore.isLocked = false;
   await phone.finish(phone.app.cameToFront());
   assert.equal(phase(), "signedIn");
 });
@@ -74,7 +80,7 @@ test("tokens that outlive a reinstall are erased", async () => {
   await signIn();
   phone.reinstall();
   await phone.launch();
-  assert.deepEqual([phase(), phone.vault.text], ["signedOut", null]);
+  assert.deepEqual([phase(), phone.tokenStore.text], ["signedOut", null]);
 });
 
 test("a refused socket is opened again, with a wait that grows to a limit", async () => {
@@ -101,5 +107,5 @@ test("an event from a socket that has been replaced changes nothing", async () =
   old.emit("job:updated", { ...job, id: "old" });
   sockets.at(-1).emit("job:updated", { ...job, id: "new" });
   await timeline.pass(100);
-  assert.deepEqual(Object.keys(phone.state().kept.jobs), ["new"]);
+  assert.deepEqual(Object.keys(phone.state().persisted.jobs), ["new"]);
 });

@@ -7,8 +7,8 @@ import axios from "axios";
 import { AS_PDF, PDF } from "../../testing/client.js";
 import { startTestServer } from "../../testing/server.js";
 import { eventually } from "../../testing/socket.js";
-import { connectSocket } from "../src/services/connectSocket.js";
-import { selectWaybills } from "../src/store/selectors.js";
+import { connectSocket } from "../src/services/api/socket.js";
+import { selectWaybills } from "../src/store/selectors/index.js";
 import { createFakePhone } from "./fakes/fakePhone.js";
 import { shownStatus } from "./support/world.js";
 
@@ -38,7 +38,7 @@ const openRelay = async (t, url) => {
   };
 };
 
-test("field case 8: the socket looks connected but carries nothing; dispatch cancels", async (t) => {
+test("the socket looks connected but carries nothing; dispatch cancels", async (t) => {
   const server = await startTestServer();
   const relay = await openRelay(t, server.url);
   const sockets = [];
@@ -60,7 +60,7 @@ test("field case 8: the socket looks connected but carries nothing; dispatch can
   const { driver, job } = await dispatch.driverOnJob();
   await phone.launch();
   await phone.app.signIn(driver.username, driver.password);
-  await phone.sync().settle();
+  await phone.app.tick();
   assert.equal(shownStatus(phone, job), "accepted");
 
   const silent = sockets.at(-1);
@@ -72,9 +72,9 @@ test("field case 8: the socket looks connected but carries nothing; dispatch can
 
   assert.equal((await noticed)[0], "ping timeout");
   await eventually(() => sockets.at(-1).connected);
-  await phone.sync().settle();
+  await phone.app.tick();
   assert.equal(shownStatus(phone, job), "cancelled");
-  assert.equal(phone.state().kept.threads[job.id].comments[0].body, "Wait there");
+  assert.equal(phone.state().persisted.threads[job.id].comments[0].body, "Wait there");
   assert.equal(selectWaybills(phone.state(), job.id).length, 1);
   assert.deepEqual(phone.reports, []);
 });

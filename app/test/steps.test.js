@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { STEPS } from "@tow/rules";
-import { selectActiveJob, selectJob, selectNotices } from "../src/store/selectors.js";
+import { selectActiveJob, selectJob, selectNotices } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, PORTAL, REQUEST_LOST, answered, cutOff, slow } from "./support/link.js";
 import { assertTime, noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, shownStatus, unsent } from "./support/world.js";
@@ -12,7 +12,7 @@ const STATUS_CALL = /POST .*status/;
 test("a step is shown as waiting with no network, and then reaches dispatch with its position", async () => {
   const { phone, job } = await world.onJob();
   await world.locate(phone, 0, { lat: 19.41, lng: -99.14 });
-  assert.equal(await phone.sync().advance(job.id, "en_route"), true);
+  assert.equal(await phone.app.advance(job.id, "en_route"), true);
   assert.equal(selectJob(phone.state(), job.id).waiting[0].toStatus, "en_route");
   await world.moment();
   const [{ toStatus, lat, lng }] = await world.stepsOf(job);
@@ -31,7 +31,7 @@ test("a step goes without a position rather than with an old one", async () => {
 test("a double tap takes one step, and no step can be skipped or taken back", async () => {
   const { phone, job } = await world.onJob();
   const taps = ["en_route", "en_route", "loaded", "accepted", "cancelled"];
-  const taken = await Promise.all(taps.map((status) => phone.sync().advance(job.id, status)));
+  const taken = await Promise.all(taps.map((status) => phone.app.advance(job.id, status)));
   assert.deepEqual(taken, [true, false, false, false, false]);
   await world.moment();
   assert.deepEqual(await world.statusesOf(job), ["en_route"]);
@@ -55,7 +55,7 @@ test("a whole job with no signal, restarting between steps, arrives in order wit
   assert.equal(unsent(phone).total, 0);
 });
 
-test("field case 4: the answer to loaded is lost, with in_transit queued behind it", async () => {
+test("the answer to loaded is lost, with in_transit queued behind it", async () => {
   const { phone, job } = await world.onJob({ status: "on_scene" });
   phone.link.when(STATUS_CALL, ANSWER_LOST, 1);
   await world.advanceTo(phone, job, "in_transit");
@@ -64,7 +64,7 @@ test("field case 4: the answer to loaded is lost, with in_transit queued behind 
   assert.deepEqual(noticesOn(phone), []);
 });
 
-test("field case 5: a step taken offline reads 10:00, received 10:40", async () => {
+test("a step taken offline reads 10:00, received 10:40", async () => {
   const { phone, job } = await world.onJob();
   loseSignal(phone);
   const tappedAt = world.now();
@@ -76,7 +76,7 @@ test("field case 5: a step taken offline reads 10:00, received 10:40", async () 
   assertTime(receivedAt, tappedAt + 40 * MINUTE);
 });
 
-test("field case 7: a Wi-Fi sign-in page counts as offline, and queue and job are kept", async () => {
+test("a Wi-Fi sign-in page counts as offline, and queue and job are kept", async () => {
   const { phone, job } = await world.onJob();
   phone.link.weather = PORTAL;
   await world.advance(phone, job, "en_route");
@@ -126,7 +126,7 @@ test("a refused step is dropped, and the driver is told until they dismiss it", 
   await phone.launch();
   assert.match(noticesOn(phone).join(), /En route was not recorded .*at is wrong/);
   assert.deepEqual([shownStatus(phone, job), unsent(phone).steps], ["accepted", 0]);
-  await phone.sync().dismissNotice(selectNotices(phone.state())[0].id);
+  await phone.app.dismissNotice(selectNotices(phone.state())[0].id);
   await phone.launch();
   assert.deepEqual(noticesOn(phone), []);
 });
@@ -143,9 +143,9 @@ test("a request that hung is sent again as soon as the signal is back", async ()
 test("an old request that times out does not call a working link offline", async () => {
   const { phone } = await world.onJob();
   phone.link.when(/GET \/trucks/, slow(MINUTE));
-  const hanging = phone.sync().loadTrucks();
+  const hanging = phone.app.loadTrucks();
   await world.moment();
-  await phone.finish(phone.sync().loadHistory());
+  await phone.finish(phone.app.loadHistory());
   await phone.finish(hanging);
   assert.equal(phone.state().live.isReachable, true);
 });
@@ -153,7 +153,7 @@ test("an old request that times out does not call a working link offline", async
 test("killed at any await, a step that was shown arrives once, and none arrives twice", () =>
   world.atEveryAwait(async (interrupt) => {
     const { phone, job } = await world.onJob();
-    await interrupt(phone, () => phone.sync().advance(job.id, "en_route"));
+    await interrupt(phone, () => phone.app.advance(job.id, "en_route"));
     const wasShown = shownStatus(phone, job) === "en_route";
     await phone.launch();
     const isShown = shownStatus(phone, job) === "en_route";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { LIMITS } from "@tow/rules";
-import { selectThread } from "../src/store/selectors.js";
+import { selectThread } from "../src/store/selectors/index.js";
 import { answered } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, shownStatus, unsent } from "./support/world.js";
@@ -22,8 +22,8 @@ for (const fault of ["refused", "unconfirmed"]) {
   test(`a write that is ${fault} is reported, and its step or comment is neither shown nor sent`, async () => {
     const { phone, job } = await world.onJob();
     phone.storage.writeFault = () => fault;
-    await assert.rejects(phone.sync().advance(job.id, "en_route"));
-    await assert.rejects(phone.sync().sendComment(job.id, "Hello"));
+    await assert.rejects(phone.app.advance(job.id, "en_route"));
+    await assert.rejects(phone.app.sendComment(job.id, "Hello"));
     assert.deepEqual(
       [shownStatus(phone, job), selectThread(phone.state(), job.id)],
       ["accepted", []],
@@ -42,7 +42,7 @@ for (const fault of ["refused", "unconfirmed"]) {
 test("a write that landed but failed is taken back, so a kill right after it sends nothing", async () => {
   const { phone, job } = await world.onJob();
   phone.storage.writeFault = () => "unconfirmed";
-  await assert.rejects(phone.sync().advance(job.id, "en_route"));
+  await assert.rejects(phone.app.advance(job.id, "en_route"));
   phone.kill();
   phone.storage.writeFault = () => null;
   await phone.launch();
@@ -67,7 +67,7 @@ test("with storage failing, what waits is still sent and a cancellation still sh
 test("a copy that cannot be written does not hold up a step", async () => {
   const { phone, job } = await world.onJob();
   phone.storage.writeFault = (key) => (/history|route|trucks/.test(key) ? "refused" : null);
-  await phone.finish(phone.sync().loadHistory());
+  await phone.finish(phone.app.loadHistory());
   assert.equal(await world.advance(phone, job, "en_route"), true);
 });
 
@@ -120,15 +120,15 @@ test("a copy too large for Android to read back never locks the app out", async 
   const { phone, job } = await withStepWaiting();
   const long = { ...job, notes: "故".repeat(500), pickupAddress: "東".repeat(600) };
   phone.link.when(/history/, answered(200, Array(600).fill(long)));
-  await phone.finish(phone.sync().loadHistory());
-  assert.equal(phone.state().kept.history.length, 600);
+  await phone.finish(phone.app.loadHistory());
+  assert.equal(phone.state().persisted.history.length, 600);
   await phone.launch();
   assert.deepEqual([phone.state().session.phase, unsent(phone).steps], ["signedIn", 1]);
 });
 
 test("the tab that gave up the storage writes nothing more", async () => {
   const { phone, job } = await withStepWaiting();
-  const { advance } = phone.sync();
+  const { advance } = phone.app;
   await phone.finish(phone.app.yieldStorage());
   const before = phone.storage.bytesWritten;
   await assert.rejects(advance(job.id, "on_scene"));
@@ -142,10 +142,10 @@ test("what the phone keeps does not grow from one day's work to the next", async
   for (let day = 0; day < 6; day += 1) {
     const [declined, job] = [await server.offer(driver), await server.offer(driver)];
     await world.moment();
-    await phone.finish(phone.sync().decline(declined.id));
-    await phone.finish(phone.sync().accept(job.id));
+    await phone.finish(phone.app.decline(declined.id));
+    await phone.finish(phone.app.accept(job.id));
     await world.locate(phone, day * 100);
-    await phone.sync().sendComment(job.id, "x".repeat(LIMITS.messageCharacters));
+    await phone.app.sendComment(job.id, "x".repeat(LIMITS.messageCharacters));
     await world.advanceTo(phone, job, "completed");
     phone.kill();
     await world.pass(24 * 60 * MINUTE);
@@ -154,6 +154,6 @@ test("what the phone keeps does not grow from one day's work to the next", async
     sizes.push(phone.storage.size());
   }
   assert.equal(new Set(sizes).size, 1, `${sizes}`);
-  const { jobs, threads, estimates, waybills } = phone.state().kept;
+  const { jobs, threads, estimates, waybills } = phone.state().persisted;
   assert.deepEqual({ ...jobs, ...threads, ...estimates, ...waybills }, {});
 });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { selectOffers } from "../src/store/selectors.js";
+import { selectOffers } from "../src/store/selectors/index.js";
 import { slow } from "./support/link.js";
 import { assertTime, noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal } from "./support/world.js";
@@ -17,10 +17,7 @@ const withClockError = (ms) => {
 /** Takes a step, a comment and a point now. Returns the check that dispatch has them, timed so. */
 const act = async ({ driver, phone, job }, toStatus = "en_route") => {
   const actedAt = world.now();
-  await Promise.all([
-    phone.sync().advance(job.id, toStatus),
-    phone.sync().sendComment(job.id, "Hi"),
-  ]);
+  await Promise.all([phone.app.advance(job.id, toStatus), phone.app.sendComment(job.id, "Hi")]);
   await world.locate(phone, actedAt % 1000);
   return async () => {
     await world.pass(11_000);
@@ -31,7 +28,7 @@ const act = async ({ driver, phone, job }, toStatus = "en_route") => {
   };
 };
 
-test("field case 6: a clock 10 minutes fast, then 10 slow; countdown, steps and points are true", async () => {
+test("a clock 10 minutes fast, then 10 slow; countdown, steps and points are true", async () => {
   const scene = await world.onDuty(withClockError(10 * MINUTE));
   const { driver, phone } = scene;
   for (const errorMs of [10 * MINUTE, -10 * MINUTE, 10 * MINUTE]) {
@@ -41,7 +38,7 @@ test("field case 6: a clock 10 minutes fast, then 10 slow; countdown, steps and 
     await world.pass(50);
     const [offer] = selectOffers(phone.state());
     assert.equal(Math.round((Date.parse(offer.offerExpiresAt) - phone.app.now()) / 1000), 90);
-    await phone.finish(phone.sync().accept(job.id));
+    await phone.finish(phone.app.accept(job.id));
     await world.pass(5000);
     const check = await act({ ...scene, job });
     await check();
@@ -120,7 +117,7 @@ test("what was timed before the clock was set forward is not moved with what cam
 
 test("a clock that was reset never reads earlier than the last sync", async () => {
   const { phone } = await world.signedIn();
-  const { syncedAt } = phone.state().kept.clock;
+  const { syncedAt } = phone.state().persisted.clock;
   loseSignal(phone);
   phone.kill();
   phone.setClockError(-world.now());
@@ -132,7 +129,7 @@ test("a slow, lopsided round trip does not move the clock", async () => {
   const { phone } = await world.signedIn();
   for (const fate of [slow(8000, 20), slow(20, 8000), slow(1800, 20), slow(0, 1457)]) {
     phone.link.weather = fate;
-    await phone.finish(phone.sync().loadTrucks());
+    await phone.finish(phone.app.loadTrucks());
     assert.equal(phone.app.now(), world.now());
   }
 });
@@ -141,7 +138,7 @@ test("duty that began while the clock was ahead still records once it is put rig
   const { driver, phone } = await world.onDuty();
   loseSignal(phone);
   phone.setClockError(60 * MINUTE);
-  await phone.finish(phone.sync().setDuty(true));
+  await phone.finish(phone.app.setDuty(true));
   await world.regainSignal(phone);
   await world.locate(phone);
   assert.equal((await server.track(driver)).length, 1);

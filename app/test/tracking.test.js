@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { isSystemComment } from "@tow/rules";
-import { selectOnDuty, selectTrackingFault } from "../src/store/selectors.js";
+import { selectOnDuty, selectTrackingFault } from "../src/store/selectors/index.js";
 import { slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, unsent } from "./support/world.js";
@@ -10,7 +10,7 @@ const world = await sharedWorld();
 const { server } = world;
 
 const faultOf = (phone) => selectTrackingFault(phone.state(), phone.app.now());
-const setDuty = (phone, onDuty) => phone.finish(phone.sync().setDuty(onDuty));
+const setDuty = (phone, onDuty) => phone.finish(phone.app.setDuty(onDuty));
 const reportsOn = async (job) => (await server.comments(job)).filter(isSystemComment).length;
 
 test("off duty stops tracking at once with no signal, and dispatch hears only the last choice", async () => {
@@ -35,7 +35,7 @@ test("a refetch from before the driver's tap does not undo it", async () => {
   const { phone } = await world.onDuty();
   for (const onDuty of [false, true]) {
     phone.link.when(/GET \/me/, slow(20, 1500), 1);
-    phone.sync().reconnect();
+    phone.app.radioChanged(true);
     await world.pass(100);
     await setDuty(phone, onDuty);
     await world.pass(1450);
@@ -58,7 +58,7 @@ test("a truck that dispatch releases ends duty and tracking", async () => {
   const { phone, truck } = await world.onDuty();
   await server.dispatch(`POST /dispatch/trucks/${truck.id}/release`);
   await world.moment();
-  assert.deepEqual([phone.state().kept.shift.truck, phone.location.isRunning], [null, false]);
+  assert.deepEqual([phone.state().persisted.shift.truck, phone.location.isRunning], [null, false]);
 });
 
 test("updates are started again on each return to the front, and never from behind", async () => {

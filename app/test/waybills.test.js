@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { AS_PDF, PDF } from "../../testing/client.js";
-import { selectWaybills } from "../src/store/selectors.js";
+import { selectWaybills } from "../src/store/selectors/index.js";
 import { PORTAL, cutOff } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal } from "./support/world.js";
@@ -16,7 +16,7 @@ const savedVersions = (phone, job) =>
     .filter(({ localPath }) => localPath)
     .map(({ version }) => version);
 const open = async (phone, job) => {
-  const file = await phone.sync().openFile(listed(phone, job)[0]);
+  const file = await phone.finish(phone.app.openWaybill(listed(phone, job)[0]));
   return file && Buffer.from(file);
 };
 
@@ -37,7 +37,7 @@ test("the newest version is on top and saved first; an older one downloads when 
   await world.server.expireTokens();
   await world.regainSignal(phone);
   assert.deepEqual(savedVersions(phone, job), [2]);
-  const tap = () => phone.sync().download(listed(phone, job)[1]);
+  const tap = () => phone.app.downloadWaybill(listed(phone, job)[1]);
   assert.deepEqual(await phone.finish(Promise.all([tap(), tap()])), [true, true]);
   assert.deepEqual([savedVersions(phone, job), phone.link.sent(FILE).length], [[2, 1], 2]);
 });

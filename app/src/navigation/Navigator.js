@@ -14,7 +14,7 @@ import SignInScreen from "../screens/SignInScreen.js";
 import StartingScreen from "../screens/StartingScreen.js";
 import TruckSelectScreen from "../screens/TruckSelectScreen.js";
 import WaybillScreen from "../screens/WaybillScreen.js";
-import { selectActiveJob } from "../store/selectors.js";
+import { selectActiveJob } from "../store/selectors/index.js";
 import { useColors } from "../theme.js";
 import { useGate } from "./useGate.js";
 

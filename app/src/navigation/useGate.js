@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../services/phone/index.js";
-import { selectActiveJob } from "../store/selectors.js";
+import { selectActiveJob } from "../store/selectors/index.js";
 
-const selectStage = ({ session, device, kept: { shift } }) => {
+const selectStage = ({ session, device, persisted: { shift } }) => {
   if (session.phase !== "signedIn") return session.phase === "signedOut" ? "signIn" : "starting";
   if (!shift.wasAskedForLocation && device.locationAccess !== "granted") return "permission";
   return shift.truck ? "shift" : "trucks";
@@ -21,7 +21,7 @@ export const useGate = () => {
   useEffect(() => {
     if (!isGranted) return;
     // From here on a lost permission is a banner, and never pulls the driver off their screen.
-    driverApp.sync()?.noteLocationAsked();
+    driverApp.noteLocationAsked();
     driverApp.askForAlerts();
   }, [isGranted]);
 

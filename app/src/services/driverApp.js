@@ -1,10 +1,11 @@
-import { deviceChanged } from "../store/device.js";
+import { deviceChanged } from "../store/runtime/device.js";
 import { createStore } from "../store/index.js";
+import { createHttp } from "./api/http.js";
 import { createClock } from "./clock.js";
-import { createHttp } from "./http.js";
-import { createSessions } from "./sessions.js";
+import { createCommands } from "./commands/index.js";
+import { createSessions } from "./session/sessions.js";
 import { createTracking } from "./tracking.js";
-import { within } from "./turns.js";
+import { withTimeout } from "./concurrency.js";
 
 // Android ends a background run after 15 s.
 const BACKGROUND_BUDGET_MS = 10_000;
@@ -18,10 +19,19 @@ const READ_ACCESS_EVERY_MS = 5000;
 export const createDriverApp = (phone) => {
   const store = createStore();
   const clock = createClock(phone);
-  const sessions = createSessions({ phone, store, clock, send: createHttp(phone, clock) });
-  const { sync } = sessions;
-  const onFixes = (fixes) => sync()?.recordFixes(fixes);
-  const tracking = createTracking({ phone, store, clock, onFixes });
+  const {
+    currentSync: sync,
+    latestServices,
+    ...sessions
+  } = createSessions({
+    phone,
+    store,
+    clock,
+    send: createHttp(phone, clock),
+  });
+  const isSignedIn = () => store.getState().session.phase === "signedIn";
+  const commands = createCommands({ latestServices, isSignedIn });
+  const tracking = createTracking({ phone, store, clock, onFixes: commands.recordFixes });
   let accessReadAt = phone.uptime();
 
   const open = async () => {
@@ -31,6 +41,7 @@ export const createDriverApp = (phone) => {
 
   return {
     ...sessions,
+    ...commands,
     store,
     now: clock.now,
     open,
@@ -40,7 +51,7 @@ export const createDriverApp = (phone) => {
         accessReadAt = phone.uptime();
         tracking.readAccess();
       }
-      return sync()?.settle();
+      return sync()?.whenIdle();
     },
 
     cameToFront: async () => {
@@ -74,10 +85,10 @@ export const createDriverApp = (phone) => {
     runInBackground: async (fixes) => {
       await sessions.open();
       // The fixes go in first, so that an estimate that has fallen due starts from the newest.
-      await onFixes(fixes);
+      await commands.recordFixes(fixes);
       await tracking.readAccess();
       if (!store.getState().device.isInFront) await tracking.apply();
-      await within(phone, BACKGROUND_BUDGET_MS, sync()?.settle());
+      await withTimeout(sync()?.whenIdle(), BACKGROUND_BUDGET_MS, phone.timers);
     },
   };
 };

@@ -1,10 +1,10 @@
-import { deviceChanged } from "../store/device.js";
-import { selectIsTracking } from "../store/selectors.js";
-import { createTurns } from "./turns.js";
+import { deviceChanged } from "../store/runtime/device.js";
+import { selectIsTracking } from "../store/selectors/index.js";
+import { serialQueue } from "./concurrency.js";
 
 /** Keeps the phone's location updates running exactly while the driver is on duty on this phone. */
 export const createTracking = ({ phone: { location }, store, clock, onFixes }) => {
-  const inTurn = createTurns();
+  const enqueue = serialQueue();
   const set = (facts) => store.dispatch(deviceChanged(facts));
 
   const wantedNow = () => {
@@ -27,11 +27,11 @@ export const createTracking = ({ phone: { location }, store, clock, onFixes }) =
     set({ updatesStartedAt: null, hasStartFailed: false });
   };
 
-  const apply = () => inTurn(() => ({ start, stop })[wantedNow()]?.());
+  const apply = () => enqueue(() => ({ start, stop })[wantedNow()]?.());
 
   let watched = "";
   store.subscribe(() => {
-    const current = `${wantedNow()} ${store.getState().kept.shift.trackingSince}`;
+    const current = `${wantedNow()} ${store.getState().persisted.shift.trackingSince}`;
     if (current === watched) return;
     watched = current;
     apply();

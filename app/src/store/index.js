@@ -1,44 +1,23 @@
-import { combineSlices, configureStore, createAction, createReducer } from "@reduxjs/toolkit";
-import { device } from "./device.js";
-import { estimates } from "./estimates.js";
-import { jobs } from "./jobs.js";
-import { clock, history, lastSentPoint, route, trucks } from "./latest.js";
-import { live } from "./live.js";
-import { notices } from "./notices.js";
-import { outbox } from "./outbox.js";
-import { session } from "./session.js";
-import { shift } from "./shift.js";
-import { threads } from "./threads.js";
-import { waybills } from "./waybills.js";
+import { combineSlices, configureStore, createReducer } from "@reduxjs/toolkit";
+import { NOTHING_PERSISTED, persistedReplaced } from "./persisted/index.js";
+import { device } from "./runtime/device.js";
+import { live } from "./runtime/live.js";
+import { session } from "./runtime/session.js";
 
-/** Everything that is stored for a driver. */
-export const keptReducer = combineSlices(
-  notices,
-  shift,
-  jobs,
-  threads,
-  outbox,
-  waybills,
-  estimates,
-  clock,
-  trucks,
-  history,
-  route,
-  lastSentPoint,
-);
+const isPersistedAction = ({ type }) => type.split("/")[0] in NOTHING_PERSISTED;
 
-export const NOTHING_KEPT = keptReducer(undefined, { type: "start" });
-
-export const keptReplaced = createAction("kept/replaced");
-
-// Only the journal runs `keptReducer`, so nothing can reach the screen before it has been written.
-const kept = createReducer(NOTHING_KEPT, (builder) =>
-  builder.addCase(keptReplaced, (_state, { payload }) => payload),
+// Replaced whole once it has been written, so that nothing reaches the screen before storage.
+const persisted = createReducer(NOTHING_PERSISTED, (builder) =>
+  builder
+    .addCase(persistedReplaced, (_state, { payload }) => payload)
+    .addMatcher(isPersistedAction, (_state, { type }) => {
+      throw new Error(`${type} changes stored data, so it must be committed and not dispatched`);
+    }),
 );
 
 export const createStore = () =>
   configureStore({
-    reducer: combineSlices(session, device, live, { kept }),
+    reducer: combineSlices(session, device, live, { persisted }),
     // These development checks would walk 5,000 waiting points on every action.
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
   });

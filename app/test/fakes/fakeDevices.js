@@ -1,24 +1,24 @@
 // The parts of a phone that outlive the app. Each has `open(native)`, which gives the app its calls.
 
 /** The keychain, which throws while the phone is locked. */
-export const createFakeVault = () => {
+export const createFakeTokenStore = () => {
   const unlocked =
     (work) =>
     (...args) => {
-      if (vault.isLocked) throw new Error("User interaction is not allowed");
+      if (tokenStore.isLocked) throw new Error("User interaction is not allowed");
       return work(...args);
     };
-  const vault = {
+  const tokenStore = {
     text: null,
     isLocked: false,
-    tokens: () => JSON.parse(vault.text),
+    tokens: () => JSON.parse(tokenStore.text),
     open: (native) => ({
-      read: native(unlocked(vault.tokens)),
-      write: native(unlocked((tokens) => void (vault.text = JSON.stringify(tokens)))),
-      clear: native(unlocked(() => void (vault.text = null))),
+      read: native(unlocked(tokenStore.tokens)),
+      write: native(unlocked((tokens) => void (tokenStore.text = JSON.stringify(tokens)))),
+      clear: native(unlocked(() => void (tokenStore.text = null))),
     }),
   };
-  return vault;
+  return tokenStore;
 };
 
 export const createFakeFiles = () => {

@@ -4,7 +4,7 @@ import {
   createFakeAlerts,
   createFakeFiles,
   createFakeLocation,
-  createFakeVault,
+  createFakeTokenStore,
 } from "./fakeDevices.js";
 import { createFakeStorage } from "./fakeStorage.js";
 
@@ -37,7 +37,7 @@ export const createFakePhone = ({
   const awakeMs = () => (asleepSince ?? timeline.now()) - sleptMs;
   const devices = {
     storage: createFakeStorage(),
-    vault: createFakeVault(),
+    tokenStore: createFakeTokenStore(),
     files: createFakeFiles(),
     location: createFakeLocation(isInFront),
     alerts: createFakeAlerts(),
@@ -110,7 +110,6 @@ export const createFakePhone = ({
     reports: [],
     onStart: () => {},
     state,
-    sync: () => phone.app.sync(),
     isRunning: () => running !== null,
     start,
     kill,

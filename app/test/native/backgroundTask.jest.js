@@ -17,8 +17,8 @@ beforeAll(async () => {
   const app = coldStart();
   await app.open();
   await app.signIn(dispatch.driver.username, dispatch.driver.password);
-  await app.sync().attach(dispatch.truck.id);
-  await app.sync().setDuty(true);
+  await app.attach(dispatch.truck.id);
+  await app.setDuty(true);
   await app.tick();
   Object.assign(device, { isLocked: true, updates: { taskName: "tow-location" } });
 });

@@ -14,18 +14,18 @@ const { driver, phone, job: earlier } = await world.onJob();
 await server.cancel(earlier);
 const job = await server.offer(driver);
 await world.moment();
-await phone.finish(phone.sync().accept(job.id));
+await phone.finish(phone.app.accept(job.id));
 await server.dispatch(`POST /dispatch/jobs/${job.id}/comments`, { body: "Use the north gate" });
 await server.dispatch(`POST /dispatch/jobs/${job.id}/waybills`, PDF, AS_PDF);
 await world.locate(phone);
 await world.advanceTo(phone, job, "en_route");
-await phone.finish(Promise.all([phone.sync().loadHistory(), phone.sync().loadTrucks()]));
+await phone.finish(Promise.all([phone.app.loadHistory(), phone.app.loadTrucks()]));
 
 loseSignal(phone);
 await phone.launch();
 await queuePoints(phone, 3);
 await world.advanceTo(phone, job, "loaded");
-await phone.sync().sendComment(job.id, "Keys are with the guard");
+await phone.app.sendComment(job.id, "Keys are with the guard");
 await world.moment();
 
 const sample = {

@@ -1,5 +1,10 @@
 import { STATUSES } from "@tow/rules";
-import { selectJob, selectJobs, selectNotices, selectPoints } from "../../src/store/selectors.js";
+import {
+  selectJob,
+  selectJobs,
+  selectNotices,
+  selectPoints,
+} from "../../src/store/selectors/index.js";
 
 const rankOf = (status) => STATUSES.indexOf(status);
 
@@ -41,9 +46,9 @@ export const createLedger = (phone) => {
     ledger.starts += 1;
     store.subscribe(() => {
       const state = store.getState();
-      if (state.session.phase !== "signedIn" || state.kept === seen) return;
+      if (state.session.phase !== "signedIn" || state.persisted === seen) return;
       look(state, seen === null);
-      seen = state.kept;
+      seen = state.persisted;
     });
   };
 

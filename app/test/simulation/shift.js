@@ -1,5 +1,5 @@
 import { SYSTEM_PREFIX, hasEnded, nextStatus } from "@tow/rules";
-import { selectActiveJob, selectNotices, selectOffers } from "../../src/store/selectors.js";
+import { selectActiveJob, selectNotices, selectOffers } from "../../src/store/selectors/index.js";
 import { MINUTE, fixAt, unsent } from "../support/world.js";
 import { checkShift } from "./checks.js";
 import { createDice } from "./dice.js";
@@ -29,16 +29,17 @@ export const simulateShift = async (world, seed, { count = () => {}, createApp }
   const { driver } = await world.onDuty({ phone });
   const faults = createFaults({ world, phone, dice, ledger, count });
   let northM = 0;
+  const isSignedIn = () => phone.state().session.phase === "signedIn";
 
   const takeWork = async () => {
     const [offer] = selectOffers(phone.state());
-    if (offer) return phone.finish(phone.sync().accept(offer.id));
+    if (offer) return phone.finish(phone.app.accept(offer.id));
     if (ledger.jobs.length < 3) ledger.jobs.push(await server.offer(driver));
   };
 
   const confirmStep = async (job) => {
     const step = { jobId: job.id, toStatus: nextStatus(job.status), at: world.now() };
-    const tap = () => phone.sync().advance(job.id, step.toStatus);
+    const tap = () => phone.app.advance(job.id, step.toStatus);
     await ledger.attempt(
       "steps",
       step,
@@ -48,7 +49,7 @@ export const simulateShift = async (world, seed, { count = () => {}, createApp }
 
   const writeComment = async (job) => {
     const body = `Comment ${ledger.comments.length}`;
-    const sent = phone.sync().sendComment(job.id, body);
+    const sent = phone.app.sendComment(job.id, body);
     await ledger.attempt(
       "comments",
       { jobId: job.id, body, at: world.now() },
@@ -72,10 +73,10 @@ export const simulateShift = async (world, seed, { count = () => {}, createApp }
       if (dice.chance(0.4)) return drive();
       await (phone.isRunning() ? phone.finish(phone.app.cameToFront()) : phone.launch());
     }
-    if (!phone.isRunning() || !phone.sync()) return;
+    if (!phone.isRunning() || !isSignedIn()) return;
     const job = selectActiveJob(phone.state());
     const [notice] = selectNotices(phone.state());
-    if (notice && dice.chance(0.3)) return phone.finish(phone.sync().dismissNotice(notice.id));
+    if (notice && dice.chance(0.3)) return phone.finish(phone.app.dismissNotice(notice.id));
     if (!job) return takeWork();
     return dice.pick([confirmStep, confirmStep, writeComment, drive, drive])(job);
   };
@@ -90,7 +91,7 @@ export const simulateShift = async (world, seed, { count = () => {}, createApp }
 
   // Half of the shifts get no hint that the link is back, and must find out by themselves.
   faults.end();
-  if (!phone.isRunning() || !phone.sync() || !phone.state().device.isInFront) await phone.launch();
+  if (!phone.isRunning() || !isSignedIn() || !phone.state().device.isInFront) await phone.launch();
   else if (dice.chance(0.5)) phone.app.radioChanged(true);
   await world.pass(faults.LONGEST_DELAY_MS + 8000);
   const readBack = async (job) => ({

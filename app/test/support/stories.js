@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, afterEach } from "node:test";
-import { selectNotices } from "../../src/store/selectors.js";
+import { selectNotices } from "../../src/store/selectors/index.js";
 import { openWorld } from "./world.js";
 
 /** One world for a file's tests. A test fails if the app reported an error during it. */

@@ -1,6 +1,6 @@
 import { STEPS } from "@tow/rules";
 import { PASSWORD, TRIP } from "../../../testing/client.js";
-import { selectJob, selectUnsent } from "../../src/store/selectors.js";
+import { selectJob, selectUnsent } from "../../src/store/selectors/index.js";
 import { createFakePhone } from "../fakes/fakePhone.js";
 import { createTimeline } from "../fakes/timeline.js";
 import { NO_SIGNAL, createLink } from "./link.js";
@@ -26,7 +26,7 @@ export const queuePoints = async (phone, count) => {
   const fixes = Array.from({ length: count }, (_, index) =>
     fixAt(phone, index, { timestamp: phone.now() - (count - 1 - index) * 15_000 }),
   );
-  await phone.sync().recordFixes(fixes);
+  await phone.app.recordFixes(fixes);
   return fixes;
 };
 
@@ -63,13 +63,13 @@ export const openWorld = async (options) => {
   const onDuty = async (scene) => {
     const { driver, phone } = await signedIn(scene);
     const truck = await server.addTruck();
-    await phone.finish(phone.sync().attach(truck.id));
-    await phone.finish(phone.sync().setDuty(true));
+    await phone.finish(phone.app.attach(truck.id));
+    await phone.finish(phone.app.setDuty(true));
     await moment();
     return { driver, phone, truck };
   };
 
-  const advance = (phone, job, toStatus) => phone.finish(phone.sync().advance(job.id, toStatus));
+  const advance = (phone, job, toStatus) => phone.finish(phone.app.advance(job.id, toStatus));
 
   /** Takes each step up to `status`, a second apart. */
   const advanceTo = async (phone, job, status) => {
@@ -83,7 +83,7 @@ export const openWorld = async (options) => {
   const onJob = async ({ status = "accepted", fields, ...scene } = {}) => {
     const { driver, phone, truck } = await onDuty(scene);
     const job = await server.offer(driver, fields);
-    await phone.finish(phone.sync().accept(job.id));
+    await phone.finish(phone.app.accept(job.id));
     await moment();
     await advanceTo(phone, job, status);
     return { driver, phone, truck, job };

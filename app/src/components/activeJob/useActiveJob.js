@@ -9,7 +9,7 @@ import {
   selectRoute,
   selectUnread,
   selectWaybills,
-} from "../../store/selectors.js";
+} from "../../store/selectors/index.js";
 import { WORDS } from "../../words.js";
 import { selectEstimateText } from "../common/estimateText.js";
 import { showToast } from "../common/messages.js";
@@ -34,7 +34,7 @@ export const useActiveJob = (job) => {
 
   const cancelRequest = useReason(async (reason) => {
     if (!reason) return WORDS.job.needsReason;
-    const sending = driverApp.sync().sendComment(job.id, cancelRequestBody(reason));
+    const sending = driverApp.sendComment(job.id, cancelRequestBody(reason));
     return sending.then(
       () => null,
       () => WORDS.notSaved,

@@ -11,7 +11,7 @@ export const useAdvance = (job) => {
 
   const confirm = async () => {
     try {
-      const isTaken = await driverApp.sync().advance(job.id, asked.status);
+      const isTaken = await driverApp.advance(job.id, asked.status);
       if (isTaken && asked.status === "completed") showToast(WORDS.job.completed(job));
     } catch {
       setAsked({ ...asked, error: WORDS.notSaved });

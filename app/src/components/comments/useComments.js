@@ -3,7 +3,7 @@ import { charactersLeft, isSendable } from "@tow/rules";
 import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectThread, selectUnread } from "../../store/selectors.js";
+import { selectThread, selectUnread } from "../../store/selectors/index.js";
 import { WORDS } from "../../words.js";
 import { useBusy } from "../common/useBusy.js";
 
@@ -21,7 +21,7 @@ export const useComments = (job) => {
   const [, run] = useBusy();
 
   useEffect(() => {
-    if (isReading) driverApp.sync()?.markRead(job.id);
+    if (isReading) driverApp.markRead(job.id);
   }, [isReading, thread, job.id]);
 
   const type = (text) => {
@@ -31,20 +31,17 @@ export const useComments = (job) => {
   };
 
   const send = () =>
-    driverApp
-      .sync()
-      .sendComment(job.id, draft)
-      .then(
-        () => type(""),
-        () => setError(WORDS.notSaved),
-      );
+    driverApp.sendComment(job.id, draft).then(
+      () => type(""),
+      () => setError(WORDS.notSaved),
+    );
 
   return {
     state: { thread, draft, error, left: charactersLeft(draft), canSend: isSendable(draft) },
     actions: {
       type,
       send: () => run(send),
-      retry: () => driverApp.sync().retryComments(),
+      retry: () => driverApp.retryComments(),
       back: navigation.goBack,
     },
   };

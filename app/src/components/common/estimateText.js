@@ -1,5 +1,5 @@
 import { formatEstimate, isUnderWay, nextStop } from "@tow/rules";
-import { selectEstimate, selectPosition } from "../../store/selectors.js";
+import { selectEstimate, selectPosition } from "../../store/selectors/index.js";
 import { clockTime } from "../../times.js";
 import { WORDS } from "../../words.js";
 

@@ -9,7 +9,7 @@ import {
   selectOnDuty,
   selectTrackingFault,
   selectUnsent,
-} from "../../store/selectors.js";
+} from "../../store/selectors/index.js";
 import { recentTime } from "../../times.js";
 import { WORDS } from "../../words.js";
 
@@ -17,7 +17,7 @@ const CURED_BY_A_TAP = WORDS.location.cures;
 
 const useOfflineBanner = (now) => {
   const isOffline = useSelector(selectIsOffline);
-  const syncedAt = useSelector((state) => state.kept.clock.syncedAt);
+  const syncedAt = useSelector((state) => state.persisted.clock.syncedAt);
   const { steps, comments, points } = useSelector(selectUnsent);
   if (!isOffline) return null;
   const { title, lastSync, waiting, points: saved } = WORDS.offline;
@@ -43,7 +43,7 @@ const useTrackingBanner = (now) => {
 
   const cure = () => {
     if (fault in CURED_BY_A_TAP)
-      return { label: CURED_BY_A_TAP[fault], onPress: () => driverApp.sync().setDuty(true) };
+      return { label: CURED_BY_A_TAP[fault], onPress: () => driverApp.setDuty(true) };
     if (fault === "undetermined")
       return {
         label: WORDS.location.allow,
@@ -70,7 +70,7 @@ export const useBanners = (now, { withTracking = false } = {}) => {
     id,
     icon: "campaign",
     text,
-    onDismiss: () => driverApp.sync().dismissNotice(id),
+    onDismiss: () => driverApp.dismissNotice(id),
   }));
   return isFocused ? [...notices, withTracking && tracking, offline].filter(Boolean) : [];
 };

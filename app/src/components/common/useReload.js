@@ -1,18 +1,17 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useSelector } from "react-redux";
-import { driverApp } from "../../services/phone/index.js";
-import { isDone } from "../../services/verdicts.js";
-import { selectIsOffline } from "../../store/selectors.js";
+import { isSuccess } from "../../services/api/outcomes.js";
+import { selectIsOffline } from "../../store/selectors/index.js";
 
-/** Calls a loader of sync's when the screen shows, when the link changes, and every `everyMs`. */
+/** Calls `loader`, a command, when the screen shows, when the link changes, and every `everyMs`. */
 export const useReload = (loader, everyMs) => {
   const [hasFailed, setHasFailed] = useState(false);
   const isOffline = useSelector(selectIsOffline);
 
   const load = useCallback(async () => {
-    const outcome = await driverApp.sync()?.[loader]();
-    if (outcome) setHasFailed(!isDone(outcome));
+    const outcome = await loader();
+    setHasFailed(!isSuccess(outcome));
   }, [loader]);
 
   useFocusEffect(

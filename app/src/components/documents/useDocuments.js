@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectWaybills } from "../../store/selectors.js";
+import { selectWaybills } from "../../store/selectors/index.js";
 import { useBanners } from "../common/useBanners.js";
 import { useNow } from "../common/useNow.js";
 
@@ -12,7 +12,7 @@ export const useDocuments = (job) => {
   const banners = useBanners(useNow(10_000));
 
   const open = async (waybill) => {
-    const isSaved = waybill.localPath || (await driverApp.sync().download(waybill));
+    const isSaved = waybill.localPath || (await driverApp.downloadWaybill(waybill));
     if (isSaved && navigation.isFocused())
       navigation.navigate("Waybill", { waybillId: waybill.id });
   };
@@ -28,7 +28,7 @@ export const useDocuments = (job) => {
     },
     actions: {
       open,
-      retry: (waybill) => driverApp.sync().download(waybill),
+      retry: (waybill) => driverApp.downloadWaybill(waybill),
       back: navigation.goBack,
     },
   };

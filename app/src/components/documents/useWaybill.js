@@ -2,15 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectWaybills } from "../../store/selectors.js";
-
-const openFile = async (waybill) => {
-  const sync = driverApp.sync();
-  // The system may have removed the file since it was saved.
-  return (
-    (await sync.openFile(waybill)) ?? ((await sync.download(waybill)) && sync.openFile(waybill))
-  );
-};
+import { selectWaybills } from "../../store/selectors/index.js";
 
 export const useWaybill = (job, waybillId) => {
   const navigation = useNavigation();
@@ -22,7 +14,7 @@ export const useWaybill = (job, waybillId) => {
   const fail = (openElsewhere = null) => setView({ hasFailed: true, openElsewhere });
 
   useEffect(() => {
-    openFile(waybill).then(
+    driverApp.openWaybill(waybill).then(
       (file) => (file ? setView({ file }) : fail()),
       () => fail(),
     );

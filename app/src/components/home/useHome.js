@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectActiveJob, selectOffers, selectOnDuty } from "../../store/selectors.js";
+import { selectActiveJob, selectOffers, selectOnDuty } from "../../store/selectors/index.js";
 import { countdownOf } from "../../times.js";
 import { WORDS } from "../../words.js";
 import { selectEstimateText } from "../common/estimateText.js";
@@ -13,7 +13,7 @@ import { useOfferCue } from "./useOfferCue.js";
 
 export const useHome = () => {
   const navigation = useNavigation();
-  const truck = useSelector((state) => state.kept.shift.truck);
+  const truck = useSelector((state) => state.persisted.shift.truck);
   const onDuty = useSelector(selectOnDuty);
   const access = useSelector((state) => state.device.locationAccess);
   const job = useSelector(selectActiveJob);
@@ -38,7 +38,7 @@ export const useHome = () => {
 
   const setDuty = (wanted) => {
     setIsLeaving(false);
-    driverApp.sync().setDuty(wanted);
+    driverApp.setDuty(wanted);
   };
 
   const toggleDuty = () => {

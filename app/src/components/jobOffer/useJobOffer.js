@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { isDone, isFinal } from "../../services/verdicts.js";
-import { selectJob } from "../../store/selectors.js";
+import { isSuccess, isFinal } from "../../services/api/outcomes.js";
+import { selectJob } from "../../store/selectors/index.js";
 import { countdownOf } from "../../times.js";
 import { WORDS } from "../../words.js";
 import { selectEstimateText } from "../common/estimateText.js";
@@ -35,16 +35,16 @@ export const useJobOffer = (jobId) => {
   };
 
   const accept = async () => {
-    const outcome = await driverApp.sync().accept(jobId);
+    const outcome = await driverApp.accept(jobId);
     // On success, Home opens the job.
-    if (isDone(outcome)) return;
+    if (isSuccess(outcome)) return;
     if (isFinal(outcome) || closedAs)
       leaveWith(WORDS.refusals[outcome.code] ?? WORDS.offer.closed[closedAs ?? "withdrawn"]);
     else showToast(explain(outcome));
   };
 
   const decline = useReason(async (reason) => {
-    const outcome = await driverApp.sync().decline(jobId, reason);
+    const outcome = await driverApp.decline(jobId, reason);
     return isFinal(outcome) ? leaveWith(WORDS.offer.closed.declined) : explain(outcome);
   });
 

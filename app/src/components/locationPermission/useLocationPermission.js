@@ -9,7 +9,7 @@ export const useLocationPermission = () => {
   const leave = async () => {
     // The first time, this is the only screen, and the gate moves on by itself.
     if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
-    await driverApp.sync()?.noteLocationAsked();
+    await driverApp.noteLocationAsked();
   };
 
   return {

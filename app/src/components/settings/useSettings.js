@@ -3,15 +3,15 @@ import Constants from "expo-constants";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { isDone } from "../../services/verdicts.js";
-import { selectActiveJob, selectUnsent } from "../../store/selectors.js";
+import { isSuccess } from "../../services/api/outcomes.js";
+import { selectActiveJob, selectUnsent } from "../../store/selectors/index.js";
 import { WORDS } from "../../words.js";
 import { explain, showToast } from "../common/messages.js";
 import { useBusy } from "../common/useBusy.js";
 
 export const useSettings = () => {
   const navigation = useNavigation();
-  const truck = useSelector((state) => state.kept.shift.truck);
+  const truck = useSelector((state) => state.persisted.shift.truck);
   const hasJob = useSelector((state) => Boolean(selectActiveJob(state)));
   const unsent = useSelector(selectUnsent);
   const [dialog, setDialog] = useState(null);
@@ -19,9 +19,9 @@ export const useSettings = () => {
 
   const detach = async () => {
     if (hasJob) return setDialog({ name: "blocked" });
-    const outcome = await driverApp.sync().detach(truck.id);
+    const outcome = await driverApp.detach(truck.id);
     if (outcome.code === "job_active") setDialog({ name: "blocked" });
-    else if (!isDone(outcome)) showToast(explain(outcome));
+    else if (!isSuccess(outcome)) showToast(explain(outcome));
   };
 
   const signOut = (options) =>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectUnsent } from "../../store/selectors.js";
+import { selectUnsent } from "../../store/selectors/index.js";
 import { WORDS } from "../../words.js";
 import { useBusy } from "../common/useBusy.js";
 

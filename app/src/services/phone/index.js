@@ -1,19 +1,19 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
-import { connectSocket } from "../connectSocket.js";
+import { connectSocket } from "../api/socket.js";
 import { createDriverApp } from "../driverApp.js";
 import { alerts } from "./alerts";
 import { files } from "./files";
 import { serverUrl } from "./host";
 import { location } from "./location";
-import { vault } from "./vault";
+import { tokenStore } from "./tokenStore";
 
 /** The app on this device. The screens and the location task share it, and so share one outbox. */
 export const driverApp = createDriverApp({
   serverUrl,
   openSocket: (token) => connectSocket(serverUrl, token),
   storage: AsyncStorage,
-  vault,
+  tokenStore,
   files,
   location,
   alerts,

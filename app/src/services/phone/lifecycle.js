@@ -1,6 +1,6 @@
 import * as Network from "expo-network";
 import { AppState } from "react-native";
-import { halted } from "../../store/session.js";
+import { halted } from "../../store/runtime/session.js";
 import { claimStorage, isSecure } from "./host";
 import { driverApp } from "./index.js";
 

@@ -1,11 +1,11 @@
 import * as Location from "expo-location";
-import { createTurns } from "../turns.js";
+import { serialQueue } from "../concurrency.js";
 import { readAccess, requestAccess, toFix } from "./locationAccess.js";
 
 const FRESH = { enableHighAccuracy: true, maximumAge: 0 };
 const RENEW_EVERY_MS = 4000;
 
-const inTurn = createTurns();
+const enqueue = serialQueue();
 let watch = null;
 let renewal = null;
 
@@ -16,7 +16,7 @@ const endWatch = () => {
 };
 
 const start = (onFixes) =>
-  inTurn(async () => {
+  enqueue(async () => {
     endWatch();
     // A browser vouches that the fix is current, but may date it from when the position last changed.
     const deliver = (reading) => onFixes([{ ...toFix(reading), timestamp: Date.now() }]);
@@ -26,6 +26,6 @@ const start = (onFixes) =>
   });
 
 /** Browsers have no background task: the page watches while it is open. */
-export const location = { readAccess, requestAccess, start, stop: () => inTurn(endWatch) };
+export const location = { readAccess, requestAccess, start, stop: () => enqueue(endWatch) };
 
 export const defineLocationTask = () => {};

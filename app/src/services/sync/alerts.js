@@ -3,9 +3,9 @@ import {
   selectNotices,
   selectOffers,
   selectUnread,
-} from "../../store/selectors.js";
+} from "../../store/selectors/index.js";
 import { WORDS } from "../../words.js";
-import { createTurns } from "../turns.js";
+import { serialQueue } from "../concurrency.js";
 
 /** Everything that deserves the driver's attention right now, by id. */
 const alertsIn = (state) => {
@@ -30,8 +30,8 @@ const alertsIn = (state) => {
 
 /** Sounds the phone for each new one while the app is not in front, and ends it when it is over. */
 export const watchForAlerts = ({ phone, store, leaving }) => {
-  const inTurn = createTurns();
-  const tell = (work) => inTurn(work).catch(phone.report);
+  const enqueue = serialQueue();
+  const tell = (work) => enqueue(work).catch(phone.report);
   // What was stored has been announced by an earlier run.
   let known = alertsIn(store.getState());
 
@@ -51,7 +51,7 @@ export const watchForAlerts = ({ phone, store, leaving }) => {
   );
 
   return {
-    settle: () => inTurn(() => {}),
+    whenIdle: () => enqueue(() => {}),
     close: () => {
       unsubscribe();
       moveTo(new Map());

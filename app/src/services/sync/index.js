@@ -1,121 +1,99 @@
-import { clockSynced } from "../../store/latest.js";
-import { liveReset, serverAnswered, serverSilent } from "../../store/live.js";
-import { noticeDismissed } from "../../store/notices.js";
-import { authorize } from "../authorize.js";
+import { liveReset, refetchWanted, serverSilent } from "../../store/runtime/live.js";
+import { authorize } from "../api/authorize.js";
+import { createApiClient } from "../api/client.js";
+import { scopeStore } from "../storage/scopeStore.js";
 import { watchForAlerts } from "./alerts.js";
-import { createComments } from "./comments.js";
-import { createErrands } from "./errands.js";
-import { createEstimates } from "./estimates.js";
-import { createFarewell } from "./farewell.js";
-import { createOffers } from "./offers.js";
-import { createPoints } from "./points.js";
-import { createRefetch } from "./refetch.js";
-import { createRoute } from "./route.js";
-import { createShift } from "./shift.js";
+import { createDownloads } from "./downloads.js";
+import { createScheduler } from "./scheduler.js";
 import { createSocket } from "./socket.js";
-import { createSteps } from "./steps.js";
-import { createWaybills } from "./waybills.js";
+import { cleanUpFiles } from "./tasks/cleanUpFiles.js";
+import { downloadWaybill } from "./tasks/downloadWaybill.js";
+import { evictJobs } from "./tasks/evictJobs.js";
+import { fetchRoute } from "./tasks/fetchRoute.js";
+import { finishSignOut } from "./tasks/finishSignOut.js";
+import { makeEstimates } from "./tasks/makeEstimates.js";
+import { noteLocationGrant } from "./tasks/noteLocationGrant.js";
+import { openSocket } from "./tasks/openSocket.js";
+import { refetch } from "./tasks/refetch.js";
+import { reportTrackingLost } from "./tasks/reportTrackingLost.js";
+import { saveClock } from "./tasks/saveClock.js";
+import { sendComments } from "./tasks/sendComments.js";
+import { sendDuty } from "./tasks/sendDuty.js";
+import { sendEstimate } from "./tasks/sendEstimate.js";
+import { sendPoints } from "./tasks/sendPoints.js";
+import { sendSteps } from "./tasks/sendSteps.js";
 
-const SYNC_TIME_STEP_MS = 10_000;
-
-/** Everything that one session does. Once it is closed, nothing that arrives late has any effect. */
+/** Starts everything that one session does in the background. */
 export const startSync = (session) => {
-  const { phone, store, clock, journal, tokens } = session;
-  let isClosed = false;
-  const isOver = () => isClosed;
-  const whileOpen = (change) => (state) =>
-    !isClosed && (typeof change === "function" ? change(state) : change);
-  const request = authorize({ ...session, isOver, onRefused: session.onEnded });
-  const errands = createErrands(phone, isOver);
-  const calls = { made: 0, lastAnswered: 0 };
+  const { phone, clock, send, persistence, tokens, leaving, logOut, onRefreshed, onEnded } =
+    session;
+  const { files, newId } = phone;
+  let hasClosed = false;
+  const isClosed = () => hasClosed;
 
-  const link = {
-    ...session,
-    errands,
-    isOver,
-    state: store.getState,
-    dispatch: (action) => isClosed || store.dispatch(action),
-    // A tap is kept even if the session ends under it: the journal is still that driver's.
-    keep: journal.keep,
-    show: (change) => journal.show(whileOpen(change)),
-    /** A call whose silence says nothing about the link, because it has a deadline of its own. */
-    request,
-    call: async (line, options) => {
-      const number = (calls.made += 1);
-      const outcome = await request(line, options);
-      if (outcome.verdict !== "later") lastSyncAt = clock.now();
-      if (outcome.isAnswered) {
-        calls.lastAnswered = Math.max(calls.lastAnswered, number);
-        link.dispatch(serverAnswered(clock.now()));
-      } else if (number > calls.lastAnswered && !options?.signal?.aborted) {
-        link.dispatch(serverSilent());
-      }
-      return outcome;
-    },
-    /** Asks the time before sending what was timed in doubt. Resolves to false with no answer. */
-    checkTimeOf: async ({ doubt }, signal) =>
-      !clock.isInDoubt(doubt) || (await link.call("GET /health", { signal })).isAnswered,
-  };
-
+  const store = scopeStore({ store: session.store, persistence, isClosed });
+  const request = authorize({ send, tokens, isClosed, onRefreshed, onRefused: onEnded });
+  const api = createApiClient({ request, store, clock });
+  const scheduler = createScheduler(phone, isClosed);
+  const socket = createSocket({ phone, store, token: tokens.dataToken });
+  const downloads = createDownloads({ api, store, files });
   store.dispatch(liveReset());
-  let lastSyncAt = store.getState().kept.clock.syncedAt;
-  errands.add({
-    isDue: () => {
-      const { offsetMs, syncedAt } = store.getState().kept.clock;
-      return offsetMs !== clock.offset() || Math.abs(lastSyncAt - syncedAt) >= SYNC_TIME_STEP_MS;
-    },
-    run: () => link.show(clockSynced({ offsetMs: clock.offset(), syncedAt: lastSyncAt })),
+
+  const untilSignOut = (task) => ({ ...task, isDue: () => !leaving() && task.isDue() });
+
+  scheduler.register({
+    // These go on after a sign-out, until everything that waited has been sent.
+    sendSteps: sendSteps({ api, store, clock }),
+    sendComments: sendComments({ api, store, clock, socket, leaving }),
+    sendPoints: sendPoints({ api, store, clock }),
+    sendDuty: sendDuty({ api, store, newId }),
+    finishSignOut: finishSignOut({ api, store, leaving, logOut, onEnded, isClosed }),
+    saveClock: saveClock({ api, store, clock }),
+    evictJobs: evictJobs({ store, clock }),
+    cleanUpFiles: cleanUpFiles({ store, files, isClosed }),
+    noteLocationGrant: noteLocationGrant({ store, newId }),
+
+    refetch: untilSignOut(refetch({ api, store, scheduler, now: phone.now })),
+    openSocket: untilSignOut(openSocket({ store, socket, scheduler })),
+    reportTrackingLost: untilSignOut(reportTrackingLost({ store, clock, scheduler })),
+    makeEstimates: untilSignOut(makeEstimates({ api, store, clock, timers: phone.timers })),
+    sendEstimate: untilSignOut(sendEstimate({ api, store })),
+    fetchRoute: untilSignOut(fetchRoute({ api, store, scheduler })),
+    downloadWaybill: untilSignOut(downloadWaybill({ store, downloads })),
   });
 
-  const refetch = createRefetch(link, () => socket.isOpen());
-  const socket = createSocket(link, refetch);
-  const steps = createSteps(link, refetch);
-  const comments = createComments(link, socket);
-  const points = createPoints(link, comments);
-  const alerts = watchForAlerts(link);
-  createEstimates(link);
-  createRoute(link, [steps.errand, points.errand]);
-  createFarewell(link);
-  const unsubscribe = store.subscribe(errands.startDue);
+  const alerts = watchForAlerts({ phone, store, leaving });
+  const unsubscribe = store.subscribe(scheduler.startDue);
 
-  const settle = async () => {
-    if (clock.takeJump()) refetch.want();
-    await errands.settle();
-    await alerts.settle();
+  const whenIdle = async () => {
+    if (clock.takeJump()) store.dispatch(refetchWanted());
+    await scheduler.whenIdle();
+    await alerts.whenIdle();
   };
 
   return {
     tokens,
-    settle,
+    /** What a command may ask for by name. */
+    services: { api, store, clock, scheduler, downloads, files, newId },
+    whenIdle,
     catchUp: () => {
-      errands.hurry();
-      return settle();
+      scheduler.retryNow();
+      return whenIdle();
     },
     reconnect: () => {
-      socket.drop();
-      refetch.want();
-      errands.hurry();
+      socket.close();
+      store.dispatch(refetchWanted());
+      scheduler.retryNow();
     },
     disconnect: () => {
-      socket.drop();
-      link.dispatch(serverSilent());
+      socket.close();
+      store.dispatch(serverSilent());
     },
     close: () => {
-      isClosed = true;
+      hasClosed = true;
       unsubscribe();
-      socket.drop();
+      socket.close();
       alerts.close();
     },
-
-    ...createShift(link, refetch, steps),
-    ...createOffers(link, refetch, steps),
-    ...createWaybills(link),
-    advance: steps.advance,
-    sendComment: comments.send,
-    retryComments: comments.retry,
-    markRead: comments.markRead,
-    recordFixes: points.record,
-    loadHistory: refetch.loadHistory,
-    dismissNotice: (id) => link.show(noticeDismissed(id)),
   };
 };

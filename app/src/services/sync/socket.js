@@ -1,84 +1,74 @@
 import { hasEnded } from "@tow/rules";
-import { offerMarked } from "../../store/jobs.js";
-import { NO_ANSWER, outcomeOf } from "../verdicts.js";
-import { learnComments, learnJob, learnWaybills } from "./news.js";
+import { offerMarked } from "../../store/persisted/jobs.js";
+import { refetchWanted, socketChanged } from "../../store/runtime/live.js";
+import { NO_ANSWER, outcomeOf } from "../api/outcomes.js";
+import { applyComments, applyJob, applyWaybills } from "./serverUpdates.js";
 
 const ACK_MS = 10_000;
 const SHORTEST_LIFE_MS = 1000;
 
-/** The one socket. An errand opens it, so it comes back by itself however it was lost. */
-export const createSocket = (link, refetch) => {
-  const { phone, errands, tokens, state, show } = link;
+const eventHandlers = ({ dispatch, commitBestEffort }) => {
+  const onJob = async (job) => {
+    await commitBestEffort(applyJob(job));
+    if (hasEnded(job.status)) dispatch(refetchWanted());
+  };
+  return {
+    "job:offered": (job) =>
+      commitBestEffort((state) => [
+        ...applyJob(job)(state),
+        offerMarked({ jobId: job.id, closedAs: null }),
+      ]),
+    "offer:closed": ({ jobId, reason }) =>
+      commitBestEffort(offerMarked({ jobId, closedAs: reason })),
+    "job:updated": onJob,
+    "job:cancelled": onJob,
+    "waybill:issued": (waybill) => commitBestEffort(applyWaybills(waybill.jobId, [waybill])),
+    comment: (comment) => commitBestEffort(applyComments(comment.jobId, [comment])),
+    resync: () => dispatch(refetchWanted()),
+  };
+};
+
+/** The one socket. A task opens it, so it comes back by itself however it was lost. */
+export const createSocket = ({ phone, store, token }) => {
+  const handlers = eventHandlers(store);
   let socket = null;
   let openedAt = -Infinity;
   let abandon = () => {};
 
-  const onJob = async (job) => {
-    await show(learnJob(job));
-    if (hasEnded(job.status)) refetch.want();
-  };
-
-  const EVENTS = {
-    "job:offered": (job) =>
-      show((current) => [
-        ...learnJob(job)(current),
-        offerMarked({ jobId: job.id, closedAs: null }),
-      ]),
-    "offer:closed": ({ jobId, reason }) => show(offerMarked({ jobId, closedAs: reason })),
-    "job:updated": onJob,
-    "job:cancelled": onJob,
-    "waybill:issued": (waybill) => show(learnWaybills(waybill.jobId, [waybill])),
-    comment: (comment) => show(learnComments(comment.jobId, [comment])),
-    resync: refetch.want,
-  };
-
-  const drop = () => {
+  const release = () => {
     const old = socket;
     socket = null;
-    openedAt = -Infinity;
     old?.disconnect();
     abandon();
+    store.dispatch(socketChanged(false));
   };
 
-  const connect = () =>
+  /** Resolves to whether it connected. */
+  const open = () =>
     new Promise((resolve) => {
-      const opening = phone.openSocket(tokens.dataToken);
+      const opening = phone.openSocket(token);
       socket = opening;
       abandon = () => resolve(false);
       const on = (event, handle) =>
         opening.on(event, (payload) => socket === opening && handle(payload));
       // Whether the link or the session was lost is for HTTP to find out.
       const onLost = () => {
-        socket = null;
-        opening.disconnect();
-        refetch.want();
-        resolve(false);
+        release();
+        store.dispatch(refetchWanted());
       };
       on("connect", () => {
         openedAt = phone.uptime();
-        refetch.want();
-        errands.hurry(errands.allBut(errand));
+        store.dispatch(socketChanged(true));
         resolve(true);
       });
       on("connect_error", onLost);
       on("disconnect", onLost);
-      for (const [event, handle] of Object.entries(EVENTS)) on(event, handle);
+      for (const [event, handle] of Object.entries(handlers)) on(event, handle);
     });
-
-  const errand = errands.add({
-    isDue: () =>
-      !socket &&
-      state().device.isInFront &&
-      !link.leaving() &&
-      phone.uptime() - openedAt >= SHORTEST_LIFE_MS,
-    run: connect,
-  });
-
-  const isOpen = () => socket?.connected === true;
 
   const sendComment = async (comment) => {
     // The library would buffer it and send it later, after the driver was told that it failed.
-    if (!isOpen()) return NO_ANSWER;
+    if (!socket?.connected) return NO_ANSWER;
     const ack = await socket
       .timeout(ACK_MS)
       .emitWithAck("comment", comment)
@@ -87,5 +77,13 @@ export const createSocket = (link, refetch) => {
     return ack.error ? outcomeOf(ack.error.status, ack.error) : outcomeOf(200, ack.comment);
   };
 
-  return { isOpen, drop, sendComment };
+  return {
+    canOpen: () => !socket && phone.uptime() - openedAt >= SHORTEST_LIFE_MS,
+    open,
+    close: () => {
+      openedAt = -Infinity;
+      release();
+    },
+    sendComment,
+  };
 };

@@ -1,0 +1,30 @@
+import axios from "axios";
+import { NO_ANSWER, outcomeOf } from "./outcomes.js";
+
+const TIMEOUT_MS = 10_000;
+
+/** The one axios instance. `send("GET /jobs", options)` never rejects: it resolves to an outcome. */
+export const createHttp = ({ serverUrl, adapter }, clock) => {
+  const instance = axios.create({
+    baseURL: serverUrl,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    adapter,
+    // An answer that was cut off must fail, and not pass as a string.
+    responseType: "json",
+    transitional: { silentJSONParsing: false },
+  });
+
+  return async (line, { token, ...options } = {}) => {
+    const [method, url] = line.split(" ");
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const finishRoundTrip = clock.startRoundTrip();
+    const response = await instance.request({ method, url, headers, ...options }).catch(() => null);
+    // Without our header, the answer came from a Wi-Fi sign-in page or a proxy.
+    const serverTime = Date.parse(response?.headers["towing-time"]);
+    if (Number.isNaN(serverTime)) return NO_ANSWER;
+    finishRoundTrip(serverTime);
+    if (response.data === "" && [200, 201].includes(response.status)) return NO_ANSWER;
+    return outcomeOf(response.status, response.data);
+  };
+};

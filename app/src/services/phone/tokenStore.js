@@ -1,0 +1,11 @@
+import * as SecureStore from "expo-secure-store";
+
+const KEY = "tow.session";
+// The location task must read the tokens while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore = {
+  read: async () => JSON.parse(await SecureStore.getItemAsync(KEY, OPTIONS)),
+  write: (tokens) => SecureStore.setItemAsync(KEY, JSON.stringify(tokens), OPTIONS),
+  clear: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+};

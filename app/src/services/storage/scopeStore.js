@@ -1,0 +1,15 @@
+/**
+ * The store as one session sees it. Once `isClosed()`, nothing that arrives late has any effect.
+ * `dispatch` is for the runtime slices, and the two commits for the persisted ones.
+ */
+export const scopeStore = ({ store, persistence, isClosed }) => ({
+  getState: store.getState,
+  subscribe: store.subscribe,
+  dispatch: (action) => isClosed() || store.dispatch(action),
+  // A tap is kept even if the session ends under it: the storage is still that driver's.
+  commit: persistence.commit,
+  commitBestEffort: (change) =>
+    persistence.commitBestEffort(
+      (state) => !isClosed() && (typeof change === "function" ? change(state) : change),
+    ),
+});

@@ -1,0 +1,23 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { itemsOf } from "../persisted/outbox.js";
+
+const selectLane = (lane) =>
+  createSelector([(state) => state.persisted.outbox[lane]], (chunks) => itemsOf(lane, chunks));
+
+export const selectSteps = selectLane("steps");
+export const selectWaitingComments = selectLane("comments");
+export const selectPoints = selectLane("points");
+
+export const selectUnsent = createSelector(
+  [selectSteps, selectWaitingComments, selectPoints],
+  (steps, comments, points) => ({
+    steps: steps.length,
+    comments: comments.length,
+    points: points.length,
+    total: steps.length + comments.length + points.length,
+  }),
+);
+
+export const selectWaitingCommentIds = createSelector([selectWaitingComments], (comments) =>
+  comments.map(({ id }) => id),
+);
