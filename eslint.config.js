@@ -1,5 +1,8 @@
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
+import hermes from "./scripts/lint/hermes.js";
+import imports from "./scripts/lint/imports.js";
+import inlineText from "./scripts/lint/inlineText.js";
 
 export default [
   {
@@ -16,6 +19,9 @@ export default [
       "import/no-named-as-default": "off",
     },
   },
+  ...imports,
+  ...hermes,
+  ...inlineText,
   {
     files: ["app/**/*.jest.js", "app/jest.setup.js", "app/test/native/*.js"],
     languageOptions: { globals: globals.jest },

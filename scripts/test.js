@@ -3,7 +3,7 @@
 import { readdirSync } from "node:fs";
 import { ROOT, binOf, run } from "./run.js";
 
-const FOLDERS = ["rules", "server", "desk", "demo", "app/test"];
+const FOLDERS = ["rules", "server", "desk", "demo", "street-map", "scripts", "app/test"];
 
 const nodeTests = FOLDERS.flatMap((folder) =>
   readdirSync(ROOT + folder, { recursive: true })
