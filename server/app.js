@@ -10,14 +10,15 @@ import { openDatabase } from "./db/open.js";
 import fleetDispatchRoutes from "./fleet/dispatchRoutes.js";
 import fleetRoutes from "./fleet/routes.js";
 import { sweepExpired } from "./housekeeping.js";
-import { applyConventions, createStamp } from "./http/conventions.js";
+import { applyConventions } from "./http/conventions.js";
 import { answerError } from "./http/errors.js";
 import { createIdempotent } from "./http/idempotency.js";
-import { registerPages } from "./http/pages.js";
+import { leadRootToDesk, registerPages } from "./http/pages.js";
 import { registerReference } from "./http/reference.js";
 import { invalid } from "./http/refusal.js";
 import { registerPublic, routesFor } from "./http/route.js";
 import { boolean, record } from "./http/schemas.js";
+import { createStamp } from "./http/stamp.js";
 import { MINUTE_MS } from "./http/times.js";
 import { describeFault } from "./http/validation.js";
 import jobDispatchRoutes from "./jobs/dispatchRoutes.js";
@@ -26,6 +27,7 @@ import { createStepListeners } from "./jobs/stepListeners.js";
 import { joinServers } from "./live/fanOut.js";
 import { createSocketServer } from "./live/socketServer.js";
 import locationRoutes from "./locations/routes.js";
+import { createEstimator } from "./routing/estimator.js";
 import { openRoads } from "./routing/roads.js";
 import routingRoutes from "./routing/routes.js";
 import shareRoutes from "./share/routes.js";
@@ -53,11 +55,12 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
   const { log } = app;
   const { db, lock } = await openDatabase({ dataDir, databaseUrl, log });
   app.addHook("onClose", () => db.destroy());
-  const io = createSocketServer(app.server);
+  const io = createSocketServer(app);
   const inCompanyTx = createCompanyTx({ db, lock, io, now });
-  return {
+  const services = {
     db,
     io,
+    log,
     now,
     dataDir,
     accessSeconds,
@@ -68,6 +71,8 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
     roads: await openRoads({ dataDir, log }),
     jobs: createStepListeners(log),
   };
+  services.estimator = createEstimator(services);
+  return services;
 };
 
 /** The whole server, not yet listening. `plugins` add routes, which are public. */
@@ -96,7 +101,7 @@ export const buildApp = async ({
   const services = await createServices(app, { dataDir, databaseUrl, accessSeconds, now });
   app.decorate("services", services);
 
-  applyConventions(app, stamp);
+  await applyConventions(app, stamp);
   guardRoutes(app, services);
   await registerReference(app);
   registerPages(app);
@@ -106,6 +111,7 @@ export const buildApp = async ({
   for (const plugin of [streetRoutes, ...plugins]) {
     registerPublic(app, (scope) => scope.register(plugin, services));
   }
+  registerPublic(app, leadRootToDesk);
 
   routesFor(app, "public", "Operation")(
     "GET /health",

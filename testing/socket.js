@@ -1,9 +1,9 @@
 import { io } from "socket.io-client";
 
-export const openSocket = (url, token) =>
+export const openSocket = (url, token, path) =>
   new Promise((resolve, reject) => {
     const options = { auth: { token }, transports: ["websocket"], reconnection: false };
-    const socket = io(url, { ...options, forceNew: true });
+    const socket = io(url, { ...options, path, forceNew: true });
     socket.once("connect", () => resolve(socket)).once("connect_error", reject);
   });
 

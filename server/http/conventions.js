@@ -1,24 +1,13 @@
+import compress from "@fastify/compress";
 import { answerError } from "./errors.js";
-import { securityHeaders } from "./pages.js";
 import { notFound } from "./refusal.js";
-import { toIso } from "./times.js";
 import { trimFields, validatorCompiler } from "./validation.js";
 
 const isEmpty = ({ headers }) =>
   !headers["transfer-encoding"] && Number(headers["content-length"] ?? 0) === 0;
 
-/** Returns `stamp(reply)`, which marks an answer as ours, with our time. */
-export const createStamp = (now) => {
-  const headers = securityHeaders();
-  return (reply) => {
-    // Android caches whatever is not marked no-store.
-    if (!reply.hasHeader("cache-control")) reply.header("Cache-Control", "no-store");
-    return reply.headers(headers).header("Towing-Time", toIso(now()));
-  };
-};
-
 /** What holds for every request and answer. */
-export const applyConventions = (app, stamp) => {
+export const applyConventions = async (app, stamp) => {
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound("address"), request, reply));
@@ -44,5 +33,11 @@ export const applyConventions = (app, stamp) => {
     const entry = { route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
     request.log[reply.statusCode < 400 ? "debug" : "info"](entry, "Answered");
     done();
+  });
+  // A job is about 1 KB, and halves. Requests are not inflated, so their limits stay simple.
+  await app.register(compress, {
+    threshold: 512,
+    encodings: ["gzip"],
+    globalDecompression: false,
   });
 };

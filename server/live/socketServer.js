@@ -1,12 +1,22 @@
 import { Server } from "socket.io";
 import { LIMITS } from "@tow/rules";
 
-export const createSocketServer = (httpServer) =>
-  new Server(httpServer, {
+// Either end gives up on a silent link after the interval and the timeout together.
+const HEARTBEATS = [
+  // A locked phone pays for each ping, and on a weak link its pong queues behind other traffic.
+  { path: "/socket.io-phone", pingInterval: 25_000, pingTimeout: 60_000 },
+  { path: "/socket.io", pingInterval: 5000, pingTimeout: 7000 },
+];
+
+/** One Socket.IO server, reached at a path for each heartbeat. */
+export const createSocketServer = (app) => {
+  const io = new Server({
     transports: ["websocket"],
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
-    // A phone gives up on a silent link after the two together: 12 s.
-    pingInterval: 5000,
-    pingTimeout: 7000,
   });
+  const engines = HEARTBEATS.map((heartbeat) => io.attach(app.server, { ...heartbeat }).engine);
+  // Closing the transport, unlike a disconnect, tells clients to come back by themselves.
+  app.addHook("preClose", async () => engines.forEach((engine) => engine.close()));
+  return io;
+};

@@ -5,6 +5,7 @@ import { toRefusal } from "../http/errors.js";
 import { Refusal, unauthorized } from "../http/refusal.js";
 import { parserFor } from "../http/validation.js";
 import { dispatchRoom, driverRoom, sessionRoom } from "../live/rooms.js";
+import { makeRoomFor } from "./limits.js";
 
 const KEY_CHECK_MS = 1000;
 const parseComment = parserFor(SocketComment);
@@ -42,17 +43,16 @@ export const serveSockets = (app, { io, db, inCompanyTx, now }) => {
     return inCompanyTx(caller.companyId, (ctx) => commentAsDriver(ctx, caller, comment));
   };
 
+  const admit = async (socket) => {
+    socket.data = await identify(socket);
+    makeRoomFor(io, socket.data);
+  };
+
   io.use((socket, next) =>
-    identify(socket).then(
-      (caller) => {
-        socket.data = caller;
-        next();
-      },
-      (error) => {
-        const data = explain(error);
-        next(Object.assign(new Error(data.message), { data }));
-      },
-    ),
+    admit(socket).then(next, (error) => {
+      const data = explain(error);
+      next(Object.assign(new Error(data.message), { data }));
+    }),
   );
 
   io.on("connection", (socket) => {
@@ -80,11 +80,7 @@ export const serveSockets = (app, { io, db, inCompanyTx, now }) => {
   const checkKeys = () => Promise.allSettled([...desks].map(dropIfRevoked));
   const keyCheck = setInterval(checkKeys, KEY_CHECK_MS).unref();
 
-  app.addHook("preClose", async () => {
-    clearInterval(keyCheck);
-    // Closing the transport, unlike a disconnect, tells clients to come back by themselves.
-    io.engine.close();
-  });
+  app.addHook("preClose", async () => clearInterval(keyCheck));
 
   return async () => {
     for (const socket of [...io.sockets.sockets.values()]) {

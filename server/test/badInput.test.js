@@ -49,8 +49,17 @@ const requestsLike = (request, { operation }) => {
   const query = fc.array(fc.tuple(fc.constantFrom("unknown", ...names), inAddress), {
     maxLength: 2,
   });
+  const [path, soundQuery] = request.address.split("?");
   const addresses = fc.oneof(
-    query.map((pairs) => `${request.address}?${pairs.map((pair) => pair.join("=")).join("&")}`),
+    query.map((pairs) => {
+      const given = {
+        ...Object.fromEntries(new URLSearchParams(soundQuery)),
+        ...Object.fromEntries(pairs),
+      };
+      return `${path}?${Object.entries(given)
+        .map((pair) => pair.join("="))
+        .join("&")}`;
+    }),
     inAddress.map((id) => request.address.replace(/[\w-]{36,}/, id)),
   );
   const byAddress = addresses.map((address) => ({ ...request, address }));

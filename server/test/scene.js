@@ -42,9 +42,13 @@ export const setScene = async ({ url, newCompany }) => {
   };
   const tokens = { driver: driver.accessToken, dispatch: dispatch.dispatchKey };
   const requestFor = ({ method, path, line, access }) => {
-    const body = bodiesFor({ driver, job })[line];
+    const sample = bodiesFor({ driver, job })[line];
     const address = path.replace(/(\w+)\/\{\w+\}/, (_, kind) => `${kind}/${ids[kind]}`);
-    return { method, address, token: tokens[access], body, headers: body === PDF ? AS_PDF : {} };
+    const request = { method, address, token: tokens[access] };
+    if (method !== "GET")
+      return { ...request, body: sample, headers: sample === PDF ? AS_PDF : {} };
+    // The sample of a GET is its query.
+    return sample ? { ...request, address: `${address}?${new URLSearchParams(sample)}` } : request;
   };
   const send = ({ method, address, token, body, headers }) =>
     clientFor(url, token).send(method, address, body, headers);
