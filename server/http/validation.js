@@ -1,5 +1,6 @@
 import Ajv from "ajv";
 import addFormats from "ajv-formats";
+import { isBlank } from "@tow/rules";
 import { invalid } from "./refusal.js";
 
 const { validate: looksLikeTime } = addFormats.get("date-time");
@@ -50,11 +51,12 @@ export const describeFault = ([{ instancePath, keyword, params, message }], part
   return invalid(`${field} ${COMPLAINTS[keyword]?.(params) ?? message}`, { field, reason, limit });
 };
 
-/** Trims what people type. A password is taken as it is. */
+/** Trims what people type, and empties what draws nothing. A password is taken as it is. */
 export const trimFields = (body) => {
   if (!body || Object.getPrototypeOf(body) !== Object.prototype) return;
   for (const [field, value] of Object.entries(body)) {
-    if (typeof value === "string" && field !== "password") body[field] = value.trim();
+    if (typeof value !== "string" || field === "password") continue;
+    body[field] = isBlank(value) ? "" : value.trim();
   }
 };
 

@@ -21,7 +21,7 @@ const table = routes.flatMap(({ method, url, config }) =>
 );
 const calls = table.filter(({ method }) => method !== "HEAD");
 const closed = calls.filter(({ access }) => access !== "public");
-const isPage = ({ path }) => /^\/(app|desk|docs|map)\b/.test(path);
+const isPage = ({ path }) => /^\/(app|desk|docs|map)\b|\/$/.test(path);
 
 const expectEach = async (chosen, token, outcome) => {
   assert.ok(chosen.length > 0);

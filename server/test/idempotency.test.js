@@ -13,7 +13,7 @@ const TRUCK = { unitNumber: "T-1", plate: "TOW-1", type: "heavy" };
 test("every creating call gives a repeat the first answer, after a restart too", async () => {
   const { driver, job } = await dispatch.driverOnJob();
   const calls = [
-    ["/dispatch/drivers", { username: "luis", password: "x", displayName: "Luis" }, KEY],
+    ["/dispatch/drivers", { username: "luis", password: "long enough", displayName: "Luis" }, KEY],
     ["/dispatch/trucks", TRUCK, KEY],
     ["/dispatch/jobs", { ...TRIP, reference: "J-1", offerTo: [driver.id] }, KEY],
     [`/dispatch/jobs/${job.id}/comments`, { body: "Hello" }, KEY],

@@ -94,7 +94,7 @@ export const testRaces = (dispatch, urls) => {
   });
 
   test("a username that is issued six times at once is given out once", async () => {
-    const account = { username: "popular", password: "x", displayName: "P" };
+    const account = { username: "popular", password: "long enough", displayName: "P" };
     const calls = times(6, (n) => send(n, dispatch, "/dispatch/drivers", account));
     assert.deepEqual(await tally(calls), { 201: 1, "409 username_taken": 5 });
   });

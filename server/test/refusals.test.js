@@ -11,7 +11,7 @@ const JOB = { ...TRIP, reference: "J-1", offerTo: ["nobody"] };
 test("a 400 names its field, its reason and its limit, so that a screen can word it", async () => {
   const faults = [
     ["trucks", { ...TRUCK, plate: undefined }, { field: "plate", reason: "required" }],
-    ["trucks", { ...TRUCK, plate: "  " }, { field: "plate", reason: "empty" }],
+    ["trucks", { ...TRUCK, plate: " \u200b " }, { field: "plate", reason: "empty" }],
     [
       "trucks",
       { ...TRUCK, plate: "x".repeat(41) },
