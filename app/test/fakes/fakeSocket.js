@@ -4,7 +4,7 @@ import { EventEmitter } from "node:events";
  * An in-memory emitter with the socket's event names. The far end calls `open`, `close` and `emit`,
  * and is given `onSend(event, payload, acknowledge)` and `onHangUp()`.
  */
-export const createFakeSocket = ({ timeline, onSend = () => {}, onHangUp = () => {} }) => {
+export const createFakeSocket = ({ timers, onSend = () => {}, onHangUp = () => {} }) => {
   const unacknowledged = new Set();
   let isOver = false;
 
@@ -27,7 +27,7 @@ export const createFakeSocket = ({ timeline, onSend = () => {}, onHangUp = () =>
     },
 
     disconnect: () => {
-      onHangUp();
+      if (!isOver) onHangUp();
       socket.close();
     },
 
@@ -36,7 +36,7 @@ export const createFakeSocket = ({ timeline, onSend = () => {}, onHangUp = () =>
         new Promise((resolve, reject) => {
           const fail = () => reject(new Error("No acknowledgement"));
           unacknowledged.add(fail);
-          timeline.after(ms, fail);
+          timers.setTimeout(fail, ms);
           onSend(event, payload, resolve);
         }),
     }),

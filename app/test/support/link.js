@@ -1,3 +1,5 @@
+import { createPipe } from "./linkPipe.js";
+import { sendLocalRequest } from "./localRequest.js";
 import { openLocalSocket } from "./localSocket.js";
 
 const HOP_MS = 20;
@@ -11,6 +13,11 @@ export const PORTAL = {
   forged: { status: 200, headers: { "content-type": "text/html" }, data: "<h1>Free Wi-Fi</h1>" },
 };
 export const slow = (upMs, downMs = upMs) => ({ upMs, downMs });
+/** Everything under way shares the bandwidth, which each direction has in full. */
+export const narrow = (bitsPerSecond, roundTripMs = 2 * HOP_MS) => ({
+  bitsPerSecond,
+  ...slow(roundTripMs / 2),
+});
 export const duplicated = (copyAfterMs) => ({ copyAfterMs });
 /** An answer in the server's name, for what it cannot be made to say on demand. */
 export const answered = (status, body = {}) => ({
@@ -33,49 +40,31 @@ export const createLink = (timeline, server) => {
     return { upMs: HOP_MS, downMs: HOP_MS, ...(typeof fate === "function" ? fate(line) : fate) };
   };
 
-  const serve = async ({ method, url, data, headers, responseType }) => {
-    if (server.isDown) return { status: 502, headers: {}, data: "Bad Gateway" };
-    const sent = Object.fromEntries(Object.entries(headers.toJSON()).filter(([, value]) => value));
-    const answer = await server.app().inject({ method, url, payload: data, headers: sent });
-    const body =
-      responseType === "arraybuffer" ? new Uint8Array(answer.rawPayload).buffer : answer.body;
-    return { status: answer.statusCode, headers: answer.headers, data: body };
-  };
-
-  const adapter = (config) =>
-    new Promise((resolve, reject) => {
-      const line = `${config.method.toUpperCase()} ${config.url}`;
-      link.requests.push({ line, body: config.data, token: config.headers.Authorization });
-      const fate = fateOf(line);
-      const fail = () => reject(new Error("Network Error"));
-      const deadline = timeline.after(fate.failsAtOnce ? 1 : config.timeout || Infinity, fail);
-      config.signal?.addEventListener("abort", fail);
-      if (fate.failsAtOnce || fate.losesRequest) return;
-
-      // A request that has left the phone arrives, whatever the phone does next.
-      timeline.after(fate.upMs, async () => {
-        const stamp = fate.isStamped && { "towing-time": new Date(timeline.now()).toISOString() };
-        const answer = fate.forged ? { headers: stamp, ...fate.forged } : await serve(config);
-        if (fate.copyAfterMs >= 0) timeline.after(fate.copyAfterMs, () => serve(config));
-        if (fate.losesAnswer) return;
-        timeline.after(fate.downMs, () => {
-          timeline.cancel(deadline);
-          resolve({ ...answer, data: fate.alter?.(answer.data) ?? answer.data, config });
-        });
-      });
-    });
-
   const link = {
     weather: CLEAR,
     requests: [],
+    /** Every socket that the phone has tried to open. */
+    sockets: [],
+    up: createPipe(timeline),
+    down: createPipe(timeline),
+    /** All that has crossed the link, either way, with its packets' headers. */
+    get bytes() {
+      return Math.round(link.up.bytes + link.down.bytes);
+    },
     sent: (pattern) => link.requests.filter(({ line }) => pattern.test(line)),
     when: (pattern, fate, times = Infinity) => void rules.unshift({ pattern, fate, times }),
     mend: () => {
       rules.length = 0;
       link.weather = CLEAR;
     },
-    adapter,
-    openSocket: (token) => openLocalSocket({ timeline, server, fateOf, token }),
+    adapter: (config) => sendLocalRequest({ timeline, server, link, fateOf }, config),
+    openSocket: (
+      token,
+      timers = { setTimeout: (f, ms) => timeline.after(ms, f), clearTimeout: timeline.cancel },
+    ) => {
+      link.sockets.push(openLocalSocket({ timeline, server, link, fateOf, token, timers }));
+      return link.sockets.at(-1);
+    },
   };
   return link;
 };

@@ -2,42 +2,64 @@ import { EventEmitter } from "node:events";
 import { randomUUID } from "node:crypto";
 import { createFakeSocket } from "../fakes/fakeSocket.js";
 
-const PING_MS = 5000;
-const NOTICED_AFTER_MS = 7000;
 const [CONNECT, EVENT, ACK] = ["0", "2", "3"];
+const FRAME_BYTES = 7;
+// TCP, TLS with its certificates, and the upgrade to a WebSocket.
+const HANDSHAKE = { roundTrips: 3, upBytes: 900, downBytes: 4500 };
+const GIVES_UP_OPENING_MS = 20_000;
+
+const isLost = (fate, way) =>
+  fate.failsAtOnce || fate.losesRequest || fate.forged || (way === "down" && fate.losesAnswer);
 
 /**
  * Joins the in-memory emitter to the local server's own Socket.IO, through the link, as the line
- * "SOCKET". Packets keep their order. One that the link would lose silences the socket for good.
+ * "SOCKET". Packets keep their order. One that the link would lose silences the socket for good:
+ * the server notices by its heartbeat, and the phone only when its own `timers` run.
  */
-export const openLocalSocket = ({ timeline, server, fateOf, token }) => {
+export const openLocalSocket = ({ timeline, server, link, fateOf, token, timers }) => {
+  const { pingInterval, pingTimeout } = server.app().services.io.engine.opts;
   const acknowledgements = [];
-  const lastArrival = { upMs: 0, downMs: 0 };
+  const lanes = { up: { waiting: [], arrivesAt: 0 }, down: { waiting: [], arrivesAt: 0 } };
   let isCut = false;
+  let silence = null;
+  let pongDeadline = null;
 
-  const carry = (way, arrive) => {
+  const sendNext = (way) => {
+    const lane = lanes[way];
+    const [{ bytes, fate, arrive }] = lane.waiting;
+    const onSent = () => {
+      lane.arrivesAt = Math.max(lane.arrivesAt, timeline.now() + fate[`${way}Ms`]);
+      timeline.after(lane.arrivesAt - timeline.now(), arrive);
+      lane.waiting.shift();
+      if (lane.waiting.length > 0) sendNext(way);
+    };
+    link[way].send(bytes + FRAME_BYTES, { bitsPerSecond: fate.bitsPerSecond, onSent });
+  };
+
+  const carry = (way, bytes, arrive, fate = isCut || fateOf("SOCKET")) => {
     if (isCut) return;
-    const fate = fateOf("SOCKET");
-    isCut = fate.failsAtOnce || fate.losesRequest || fate.forged;
-    isCut ||= way === "downMs" && fate.losesAnswer;
-    if (isCut) {
-      timeline.after(fate.failsAtOnce ? 1 : NOTICED_AFTER_MS, () => {
-        socket.close();
-        connection.close();
-      });
-      return;
-    }
-    lastArrival[way] = Math.max(lastArrival[way], timeline.now() + fate[way]);
-    timeline.after(lastArrival[way] - timeline.now(), arrive);
+    isCut = isLost(fate, way);
+    // With no network at all, the system closes the socket.
+    if (fate.failsAtOnce) timeline.after(1, socket.close);
+    if (!isCut && lanes[way].waiting.push({ bytes, fate, arrive }) === 1) sendNext(way);
+  };
+
+  const expectWordWithin = (ms) => {
+    timers.clearTimeout(silence);
+    silence = timers.setTimeout(socket.disconnect, ms);
   };
 
   const receive = (packet) => {
     const [, type, id, json] = packet.match(/^(\d)(\d*)(.*)$/s);
+    expectWordWithin(pingInterval + pingTimeout);
     if (type === CONNECT) socket.open();
     else if (type === EVENT) socket.emit(...JSON.parse(json));
     else if (type === ACK) acknowledgements[id](...JSON.parse(json));
     else socket.close();
   };
+
+  const toServer = (packet, fate) =>
+    carry("up", Buffer.byteLength(packet), () => void connection.emit("data", packet), fate);
 
   // As much of an Engine.IO connection as Socket.IO uses.
   const connection = Object.assign(new EventEmitter(), {
@@ -46,38 +68,57 @@ export const openLocalSocket = ({ timeline, server, fateOf, token }) => {
     readyState: "open",
     request: { headers: {}, connection: {}, socket: {} },
     transport: { writable: true },
-    write: (packet) => carry("downMs", () => receive(packet)),
+    write: (packet) => carry("down", Buffer.byteLength(packet), () => receive(packet)),
     close: () => {
       if (connection.readyState === "closed") return;
       connection.readyState = "closed";
       server.connections.delete(connection);
       connection.emit("close", "transport close");
-      carry("downMs", socket.close);
+      carry("down", 0, socket.close);
     },
   });
 
   const socket = createFakeSocket({
-    timeline,
+    timers,
     onSend: (event, payload, acknowledge) => {
       const id = acknowledgements.push(acknowledge) - 1;
-      const packet = `${EVENT}${id}${JSON.stringify([event, payload])}`;
-      carry("upMs", () => void connection.emit("data", packet));
+      toServer(`${EVENT}${id}${JSON.stringify([event, payload])}`);
     },
-    onHangUp: () => carry("upMs", connection.close),
+    onHangUp: () => carry("up", 0, connection.close),
   });
 
-  const ping = () => {
-    if (isCut || connection.readyState === "closed") return;
-    carry("downMs", () => {});
-    timeline.after(PING_MS, ping);
+  const pong = () => {
+    timeline.cancel(pongDeadline);
+    timeline.after(pingInterval, ping);
   };
 
-  carry("upMs", () => {
-    if (server.isDown) return connection.close();
+  const ping = () => {
+    if (connection.readyState === "closed") return;
+    pongDeadline = timeline.after(pingTimeout, connection.close);
+    const fate = fateOf("SOCKET");
+    const answer = () => {
+      expectWordWithin(pingInterval + pingTimeout);
+      carry("up", 0, pong, fate);
+    };
+    carry("down", 0, answer, fate);
+  };
+
+  const fate = fateOf("SOCKET");
+  const accept = () => {
+    if (server.isDown || connection.readyState === "closed") return connection.close();
     server.connections.add(connection);
     server.app().services.io.engine.emit("connection", connection);
-    connection.emit("data", `${CONNECT}${JSON.stringify({ token })}`);
-    timeline.after(PING_MS, ping);
-  });
+    timeline.after(pingInterval, ping);
+    const join = () => {
+      expectWordWithin(pingInterval + pingTimeout);
+      toServer(`${CONNECT}${JSON.stringify({ token })}`, fate);
+    };
+    carry("down", 0, join, fate);
+  };
+  const earlierTripsMs = (HANDSHAKE.roundTrips - 1) * (fate.upMs + fate.downMs);
+  const upgrade = () =>
+    carry("up", HANDSHAKE.upBytes, accept, { ...fate, upMs: fate.upMs + earlierTripsMs });
+  carry("down", HANDSHAKE.downBytes, upgrade, { ...fate, downMs: 0 });
+  expectWordWithin(GIVES_UP_OPENING_MS);
   return socket;
 };
