@@ -1,12 +1,15 @@
-import { version } from "../package.json";
+import { LANGUAGES, PALETTE } from "@tow/rules";
+import { withInfoPlist } from "expo/config-plugins";
+import product from "../package.json" with { type: "json" };
+import { wordsFor } from "./src/words/index.js";
 
 const env = process.env;
 const androidMapKey = env.GOOGLE_MAPS_ANDROID_KEY;
 const iosMapKey = env.GOOGLE_MAPS_IOS_KEY;
 const appId = env.TOWING_APP_ID ?? "com.example.towing.driver";
 
-const WHY_LOCATION =
-  "While you are on duty, your location is used for job routing and arrival times, and dispatch can see it.";
+const LOCATION_TEXTS = ["WhenInUse", "Always", "AlwaysAndWhenInUse"];
+const english = wordsFor("en").phone;
 
 // Release builds on both platforms block plain HTTP, so such an app could never sign in.
 const isRelease =
@@ -14,15 +17,48 @@ const isRelease =
 if (isRelease && !env.TOWING_WEB_PATH && !env.EXPO_PUBLIC_SERVER_URL?.startsWith("https://")) {
   throw new Error("Set EXPO_PUBLIC_SERVER_URL to your server's https:// address.");
 }
+if (env.EXPO_PUBLIC_PRIVACY_URL && !env.EXPO_PUBLIC_PRIVACY_URL.startsWith("https://")) {
+  throw new Error("Set EXPO_PUBLIC_PRIVACY_URL to your privacy policy's https:// address.");
+}
+if (env.EAS_BUILD_PROFILE === "production" && !env.EXPO_PUBLIC_PRIVACY_URL) {
+  console.warn("EXPO_PUBLIC_PRIVACY_URL is not set. Both stores want the app to link a policy.");
+}
+
+/** What the system says on the app's behalf, which follows the device's language. */
+const systemTextsIn = (language) => {
+  const { appName, locationPermission } = wordsFor(language).phone;
+  const prompts = LOCATION_TEXTS.map((kind) => [
+    `NSLocation${kind}UsageDescription`,
+    locationPermission,
+  ]);
+  return {
+    android: { app_name: appName },
+    ios: { CFBundleDisplayName: appName, ...Object.fromEntries(prompts) },
+  };
+};
+
+// The task manager's plugin asks for it, and Apple refuses a background mode that is not used.
+const withoutBackgroundFetch = (config) =>
+  withInfoPlist(config, (plist) => {
+    const { modResults } = plist;
+    modResults.UIBackgroundModes = modResults.UIBackgroundModes.filter((mode) => mode !== "fetch");
+    return plist;
+  });
 
 export default {
-  name: "Towing Driver",
+  name: english.appName,
   slug: "towing-driver",
-  version,
+  version: product.version,
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./resources/icon.png",
-  ios: { bundleIdentifier: appId },
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, systemTextsIn(language)])),
+  ios: {
+    bundleIdentifier: appId,
+    config: { usesNonExemptEncryption: false },
+    // Without it, a Focus such as Driving silences offers.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+  },
   android: {
     package: appId,
     // A backup would restore the location task on a phone where nobody is signed in.
@@ -47,15 +83,29 @@ export default {
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isIosBackgroundLocationEnabled: true,
-        locationAlwaysAndWhenInUsePermission: WHY_LOCATION,
-        locationAlwaysPermission: WHY_LOCATION,
-        locationWhenInUsePermission: WHY_LOCATION,
+        locationAlwaysAndWhenInUsePermission: english.locationPermission,
+        locationAlwaysPermission: english.locationPermission,
+        locationWhenInUsePermission: english.locationPermission,
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-notifications", { enableRemoteNotifications: false }],
+    [
+      "expo-notifications",
+      {
+        enableRemoteNotifications: false,
+        icon: "./resources/notification.png",
+        color: PALETTE.day.brand,
+        sounds: ["./resources/offer.wav"],
+      },
+    ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ["expo-localization", { supportedLocales: LANGUAGES }],
+    withoutBackgroundFetch,
     [
       "react-native-maps",
       { androidGoogleMapsApiKey: androidMapKey, iosGoogleMapsApiKey: iosMapKey },

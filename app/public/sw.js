@@ -31,8 +31,8 @@ self.addEventListener("activate", (event) => event.waitUntil(dropOldBuilds()));
 const kept = (request) =>
   caches.match(request, { cacheName: CACHE, ignoreSearch: true, ignoreVary: true });
 
-// The page comes from the network when it can, so that a new release shows at once. Every other
-// file has its content's hash in its name.
+// The page comes from the network when it can, so that a new release shows at once. A script
+// has its content's hash in its name, and the cache is replaced with each build.
 const freshPage = async () => {
   const slow = new AbortController();
   const timer = setTimeout(() => slow.abort(), PAGE_WAIT_MS);

@@ -2,10 +2,11 @@ import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
 import fs from "node:fs/promises";
 import path from "node:path";
-import { test } from "node:test";
+import { after, test } from "node:test";
 import { promisify } from "node:util";
 import { ROOT } from "../../../scripts/run.js";
 import { scratchFolder } from "../../../testing/server.js";
+import { wordsFor } from "../../src/words/index.js";
 
 const SERVER = "https://dispatch.example.com";
 
@@ -23,21 +24,24 @@ const scratch = async (t) => {
 /** Generates the native projects from a copy of the app's configuration, leaving the checkout alone. */
 const prebuild = async (t, env) => {
   const root = await scratch(t);
-  for (const file of ["package.json", "app/package.json", "app/app.config.js", "app/resources"]) {
+  const inApp = ["package.json", "app.config.js", "resources", "src/words"];
+  for (const file of ["package.json", ...inApp.map((name) => `app/${name}`)]) {
     await fs.cp(ROOT + file, path.join(root, file), { recursive: true });
   }
   await fs.symlink(`${ROOT}node_modules`, `${root}/node_modules`, "junction");
   await expo(["prebuild", `${root}/app`, "--no-install"], env);
   const read = (file) => fs.readFile(`${root}/app/${file}`, "utf8");
   return {
+    read,
     manifest: await read("android/app/src/main/AndroidManifest.xml"),
     plist: await read("ios/TowingDriver/Info.plist"),
     entitlements: await read("ios/TowingDriver/TowingDriver.entitlements"),
   };
 };
 
-test("the native projects ask for background location, and for nothing that the app does not use", async (t) => {
-  const { manifest, plist, entitlements } = await prebuild(t);
+const { read, manifest, plist, entitlements } = await prebuild({ after });
+
+test("the native projects ask for background location, and for nothing that the app does not use", () => {
   const asked = [
     ...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"\/>/g),
   ].map(([, name]) => name);
@@ -50,13 +54,16 @@ test("the native projects ask for background location, and for nothing that the 
   ]) {
     assert.ok(asked.includes(name), name);
   }
-  assert.doesNotMatch(asked.join(), /STORAGE|ALERT_WINDOW|RECORD_AUDIO|ACTIVITY_RECOGNITION/);
+  assert.doesNotMatch(
+    asked.join(),
+    /STORAGE|ALERT_WINDOW|RECORD_AUDIO|MEDIA_PLAYBACK|ACTIVITY_RECOGNITION/,
+  );
   assert.match(manifest, /android:allowBackup="false"/);
   assert.doesNotMatch(manifest, /geo\.API_KEY|usesCleartextTraffic="true"/);
 
   assert.match(
     plist,
-    /<key>UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>location</,
+    /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>location<\/string>\s*<\/array>/,
   );
   for (const key of [
     "NSLocationWhenInUseUsageDescription",
@@ -65,17 +72,37 @@ test("the native projects ask for background location, and for nothing that the 
     assert.match(plist, new RegExp(`<key>${key}</key>\\s*<string>[^<]*dispatch can see it`));
   }
   assert.match(plist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
-  assert.doesNotMatch(plist, /NSFaceIDUsageDescription|NSMotionUsageDescription/);
+  assert.doesNotMatch(plist, /NS(FaceID|Motion|Microphone)UsageDescription/);
+  assert.match(plist, /<key>ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
   assert.doesNotMatch(entitlements, /aps-environment/);
 });
 
+test("an offer's alert has its sound, its icon and the level that passes a Focus", async () => {
+  assert.match(entitlements, /usernotifications\.time-sensitive<\/key>\s*<true\/>/);
+  assert.match(await read("ios/TowingDriver.xcodeproj/project.pbxproj"), /offer\.wav in Resources/);
+  assert.match(await read("android/app/src/main/res/raw/offer.wav"), /^RIFF/);
+  assert.match(
+    manifest,
+    /default_notification_icon" android:resource="@drawable\/notification_icon/,
+  );
+});
+
+test("a phone set to Spanish names the app, and asks for location, in Spanish", async () => {
+  const { appName, locationPermission } = wordsFor("es").phone;
+  const texts = await read("ios/TowingDriver/Supporting/es.lproj/InfoPlist.strings");
+  for (const [, key] of plist.matchAll(/<key>(NSLocation\w+UsageDescription)</g)) {
+    assert.match(texts, new RegExp(`"?${key}"? = "${locationPermission}"`));
+  }
+  assert.ok((await read("android/app/src/main/res/values-b+es/strings.xml")).includes(appName));
+});
+
 test("map keys come from the build's environment", async (t) => {
-  const { manifest, plist } = await prebuild(t, {
+  const keyed = await prebuild(t, {
     GOOGLE_MAPS_ANDROID_KEY: "for-android",
     GOOGLE_MAPS_IOS_KEY: "for-ios",
   });
-  assert.match(manifest, /geo\.API_KEY" android:value="for-android"/);
-  assert.match(plist, /<key>GMSApiKey<\/key>\s*<string>for-ios</);
+  assert.match(keyed.manifest, /geo\.API_KEY" android:value="for-android"/);
+  assert.match(keyed.plist, /<key>GMSApiKey<\/key>\s*<string>for-ios</);
 });
 
 test("a release build refuses a server address that is not https", async () => {
@@ -84,6 +111,15 @@ test("a release build refuses a server address that is not https", async () => {
     EXPO_PUBLIC_SERVER_URL: "http://dispatch.example.com",
   };
   await assert.rejects(expo(["config"], env), /https:\/\/ address/);
+});
+
+test("the privacy policy's address must be https, and a store build warns when it has none", async () => {
+  await assert.rejects(
+    expo(["config"], { EXPO_PUBLIC_PRIVACY_URL: "privacy.html" }),
+    /PRIVACY_URL/,
+  );
+  const { stderr } = await expo(["config"], { EAS_BUILD_PROFILE: "production" });
+  assert.match(stderr, /EXPO_PUBLIC_PRIVACY_URL is not set/);
 });
 
 test("the Android and iOS bundles export, with no test stand-in and no browser code in them", async (t) => {

@@ -16,3 +16,5 @@ jest.mock("react-native-maps", () => {
 jest.mock("../../src/components/viewer/viewerPage.js", () => ({
   locateViewerPage: async () => "file:///viewer.html",
 }));
+// The app's configuration imports it, and only a build calls it.
+jest.mock("expo/config-plugins", () => ({}));
