@@ -23,39 +23,57 @@ export const createFakeTokenStore = () => {
 
 export const createFakeFiles = () => {
   const saved = new Map();
+  const partOf = (name) => saved.get(`${name}.part`) ?? new Uint8Array();
   const files = {
     saved,
     isFull: false,
-    open: (native) => ({
-      save: async (name, bytes) => {
-        await native(() => {
-          saved.set(`${name}.part`, files.isFull ? bytes.slice(0, 1) : bytes);
+    open: (native) => {
+      const calls = {
+        partSize: native((name) => partOf(name).length),
+        append: native((name, bytes) => {
+          const written = files.isFull ? bytes.slice(0, 1) : bytes;
+          saved.set(`${name}.part`, new Uint8Array(Buffer.concat([partOf(name), written])));
           if (files.isFull) throw new Error("No space left on device");
-        })();
-        await native(() => saved.delete(`${name}.part`) && saved.set(name, bytes))();
-      },
-      list: native(() => [...saved.keys()]),
-      remove: native((name) => saved.delete(name)),
-      open: native((name) => saved.get(name) ?? null),
-    }),
+        }),
+        finish: native((name) => {
+          if (!saved.has(`${name}.part`)) throw new Error("No such file");
+          saved.set(name, partOf(name)).delete(`${name}.part`);
+        }),
+        save: async (name, bytes) => {
+          saved.delete(`${name}.part`);
+          await calls.append(name, bytes);
+          await calls.finish(name);
+        },
+        list: native(() => [...saved.keys()]),
+        remove: native((name) => saved.delete(name)),
+        open: native((name) => saved.get(name) ?? null),
+      };
+      return calls;
+    },
   };
   return files;
 };
 
-/** `answer` is the access that the driver gives when asked. Updates stay on when the app dies. */
+/**
+ * `answer` is the access that the driver gives when asked. Updates stay on when the app dies, and
+ * when the phone restarts, but Android then has no service for them.
+ */
 export const createFakeLocation = (isInFront) => {
   const location = {
     access: "granted",
     answer: "granted",
     isRunning: false,
+    hasService: true,
+    language: null,
     open: (native) => ({
       readAccess: native(() => location.access),
       requestAccess: native(() => void (location.access = location.answer)),
-      start: native(() => {
+      start: native((_onFixes, language) => {
         if (!isInFront()) throw new Error("A foreground service cannot start from the background");
-        location.isRunning = true;
+        Object.assign(location, { isRunning: true, hasService: true, language });
       }),
       stop: native(() => void (location.isRunning = false)),
+      isTracking: native(() => location.isRunning && location.hasService),
     }),
   };
   return location;
@@ -63,15 +81,52 @@ export const createFakeLocation = (isInFront) => {
 
 /** `sounded` lists every alert so far, and `showing` holds those that are still up. */
 export const createFakeAlerts = () => {
-  const sounded = [];
-  const showing = new Map();
-  return {
-    sounded,
-    showing,
+  const alerts = {
+    access: "granted",
+    answer: "granted",
+    sounded: [],
+    showing: new Map(),
     open: (native) => ({
-      requestAccess: native(() => {}),
-      show: native((alert) => sounded.push(alert) && showing.set(alert.id, alert)),
-      dismiss: native((id) => showing.delete(id)),
+      readAccess: native(() => alerts.access),
+      // A phone asks once. After that only its settings can change the answer.
+      requestAccess: native(() => {
+        if (alerts.access === "undetermined") alerts.access = alerts.answer;
+      }),
+      show: native((alert) => {
+        if (alerts.access !== "granted") return;
+        alerts.sounded.push(alert);
+        alerts.showing.set(alert.id, alert);
+      }),
+      dismiss: native((id) => alerts.showing.delete(id)),
     }),
   };
+  return alerts;
+};
+
+export const createFakeRinger = () => {
+  const ringer = {
+    isRinging: false,
+    open: (native) => ({
+      start: native(() => void (ringer.isRinging = true)),
+      stop: native(() => void (ringer.isRinging = false)),
+    }),
+  };
+  return ringer;
+};
+
+export const createFakeDisplay = () => {
+  const display = {
+    isKeptAwake: false,
+    open: (native) => ({ keepAwake: native((isWanted) => void (display.isKeptAwake = isWanted)) }),
+  };
+  return display;
+};
+
+export const createFakeBattery = () => {
+  const battery = {
+    isRestricted: false,
+    isCharging: false,
+    open: (native) => ({ isRestricted: native(() => battery.isRestricted) }),
+  };
+  return battery;
 };

@@ -1,116 +1,171 @@
 import { randomUUID } from "node:crypto";
 import { createDriverApp } from "../../src/services/driverApp.js";
+import { createFakeClock } from "./fakeClock.js";
 import {
   createFakeAlerts,
+  createFakeBattery,
+  createFakeDisplay,
   createFakeFiles,
   createFakeLocation,
+  createFakeRinger,
   createFakeTokenStore,
 } from "./fakeDevices.js";
+import { createFakeGps } from "./fakeGps.js";
+import { createFakeNetwork } from "./fakeNetwork.js";
+import { createFakeProcess } from "./fakeProcess.js";
+import { createFakeRuns } from "./fakeRuns.js";
 import { createFakeStorage } from "./fakeStorage.js";
 
-const never = () => new Promise(() => {});
+const BATCH_MS = { behind: 10_000, withoutService: 20 * 60_000 };
+const COLD_RUNTIME_LINGERS_MS = 2000;
+const BOOT_MS = 40_000;
 
 /**
- * A phone that runs the real app without its screens. `link` is `{adapter, openSocket}`.
- *
- * The app can be killed before and after each thing that it asks of the phone or the network. From
- * then on none of its calls takes effect or returns, so that covers a kill at any await.
+ * An "android" or "ios" phone that runs the real app without its screens. `link` is
+ * `{adapter, openSocket}`. docs/simulation.md lists the habits that it copies from real ones.
  */
 export const createFakePhone = ({
   timeline,
   link,
+  platform = "android",
   random = Math.random,
   newId = randomUUID,
   tickMs = 500,
   nativeMs = () => 0,
   createApp = createDriverApp,
 }) => {
+  const isAndroid = platform === "android";
+  const clock = createFakeClock(timeline);
   let running = null;
-  let clockErrorMs = 0;
-  let sleptMs = 0;
-  let asleepSince = null;
-  let wakesAt = 0;
+  let hasScreens = false;
+  let isLocked = false;
+  let isSleeping = false;
   let awaitsLeft = Infinity;
+  let teardown = null;
 
-  const state = () => phone.app.store.getState();
-  const isInFront = () => Boolean(running) && state().device.isInFront;
-  const awakeMs = () => (asleepSince ?? timeline.now()) - sleptMs;
+  const isInFront = () => running !== null && hasScreens && !isLocked;
   const devices = {
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
     files: createFakeFiles(),
     location: createFakeLocation(isInFront),
     alerts: createFakeAlerts(),
+    ringer: createFakeRinger(),
+    display: createFakeDisplay(),
+    battery: createFakeBattery(),
   };
+  const { location, battery } = devices;
+
+  /** Brings the timers, the processor's sleep and a cold runtime's life into line with the rest. */
+  const applyPowerRules = () => {
+    const isAtWork = isInFront() || runs.isPending() || (!isAndroid && location.isRunning);
+    running?.timers.setRunning(isAtWork && !isSleeping);
+    clock.setAwake(!isSleeping && (isAtWork || !isLocked || battery.isCharging));
+    timeline.cancel(teardown);
+    const isSpent = isAndroid && running && !hasScreens && !runs.isPending();
+    teardown = isSpent ? timeline.after(COLD_RUNTIME_LINGERS_MS, kill) : null;
+  };
+
+  const runs = createFakeRuns({
+    timeline,
+    isCounted: () => isAndroid && !isInFront() && !battery.isCharging,
+    onChange: applyPowerRules,
+  });
 
   const kill = () => {
-    running?.sockets.forEach((socket) => socket.removeAllListeners().disconnect());
-    running = null;
-    awaitsLeft = Infinity;
+    running?.kill();
+    [running, hasScreens, awaitsLeft] = [null, false, Infinity];
+    [devices.ringer.isRinging, devices.display.isKeptAwake] = [false, false];
+    gps.forgetBatch();
+    runs.endAll();
   };
 
-  const partsFor = (run) => {
-    const survives = () => {
-      if (running === run && (awaitsLeft -= 1) < 0) kill();
-      return running === run;
+  const mountScreens = () => {
+    const [{ timers }, { app }] = [running, phone];
+    const tick = () => {
+      app.tick();
+      timers.setTimeout(tick, tickMs);
     };
-    const mortal =
-      (work) =>
-      async (...args) => {
-        if (!survives()) return never();
-        return (async () => work(...args))().finally(() => survives() || never());
-      };
-    const native = (work) => {
-      const act = mortal(work);
-      return (...args) => {
-        const ms = nativeMs();
-        return ms > 0 ? timeline.wait(ms).then(() => act(...args)) : act(...args);
-      };
-    };
-    const startedAt = awakeMs();
-    return {
-      ...Object.fromEntries(Object.entries(devices).map(([name, it]) => [name, it.open(native)])),
-      serverUrl: link.serverUrl,
-      adapter: mortal(link.adapter),
-      openSocket: (token) => {
-        const socket = link.openSocket(token);
-        if (running === run) run.sockets.push(socket);
-        else socket.disconnect();
-        return socket;
-      },
-      timers: { setTimeout: (fire, ms) => timeline.after(ms, fire), clearTimeout: timeline.cancel },
-      now: phone.now,
-      uptime: () => awakeMs() - startedAt,
-      newId,
-      random,
-      report: (error) => void phone.reports.push(error),
-    };
+    if (!hasScreens) timers.setTimeout(tick, tickMs);
+    [hasScreens, isLocked] = [true, false];
+    applyPowerRules();
+  };
+
+  /** The phone follows the app, so that a test may call `wentBehind` and `cameToFront` itself. */
+  const followScreens = (own, { store }) => {
+    let wasInFront = false;
+    store.subscribe(() => {
+      if (running !== own || store.getState().device.isInFront === wasInFront) return;
+      wasInFront = !wasInFront;
+      isLocked = !wasInFront;
+      if (wasInFront) mountScreens();
+      else applyPowerRules();
+    });
   };
 
   /** Starts the process and nothing else, as the system does for the location task. */
   const start = () => {
     kill();
-    const run = { sockets: [] };
-    running = run;
-    phone.app = createApp(partsFor(run));
+    const atEachAwait = () => (awaitsLeft -= 1) < 0 && kill();
+    running = createFakeProcess({ timeline, link, nativeMs, atEachAwait });
+    const { native, adapter, openSocket, timers } = running;
+    phone.app = createApp({
+      ...Object.fromEntries(Object.entries(devices).map(([name, it]) => [name, it.open(native)])),
+      serverUrl: link.serverUrl,
+      adapter,
+      openSocket,
+      timers,
+      now: clock.now,
+      uptime: clock.uptime,
+      locale: () => phone.locale,
+      newId,
+      random,
+      report: (error) => void phone.reports.push(error),
+    });
+    followScreens(running, phone.app);
     phone.onStart(phone.app);
-    const tick = () => {
-      if (running !== run) return;
-      if (isInFront() && asleepSince === null) phone.app.tick();
-      timeline.after(Math.max(tickMs, wakesAt - timeline.now()), tick);
-    };
-    timeline.after(tickMs, tick);
     return phone.app;
   };
 
+  const deliver = async (fixes) => {
+    if (!runs.isAllowed()) return;
+    const app = running ? phone.app : start();
+    await runs.start(() => app.runInBackground(fixes));
+  };
+
+  const batchMs = () => {
+    if (!location.isRunning || location.access !== "granted" || isSleeping) return null;
+    // Nothing shows that iOS runs any JavaScript of an app that has died.
+    if (!isAndroid && !running) return null;
+    if (!location.hasService) return BATCH_MS.withoutService;
+    // Android only batches for a screen that it has seen go behind.
+    return hasScreens && isLocked ? BATCH_MS.behind : 0;
+  };
+  const gps = createFakeGps({
+    timeline,
+    clock,
+    batchMs,
+    deliver,
+    unknownHeading: isAndroid ? 0 : -1,
+  });
+  const network = createFakeNetwork(timeline, (state) => {
+    if (hasScreens) phone.app.networkChanged(state);
+  });
+
   const phone = {
     ...devices,
+    platform,
     link,
+    gps,
+    network,
+    quota: runs.quota,
+    locale: { tags: ["en-US"], hour12: false },
     app: null,
     reports: [],
     onStart: () => {},
-    state,
+    state: () => phone.app.store.getState(),
     isRunning: () => running !== null,
+    isInFront,
     start,
     kill,
     killAfter: (awaits) => void (awaitsLeft = awaits),
@@ -118,27 +173,53 @@ export const createFakePhone = ({
     /** Lets time pass until the app has done `work`, or has been killed, which gives undefined. */
     finish: (work) => timeline.finish(work, () => !running),
 
-    /** The driver opens the app. */
-    launch: () => phone.finish(start().open().then(phone.app.cameToFront)),
+    /** The driver opens the app, in a new process. */
+    launch: () => {
+      const app = start();
+      mountScreens();
+      if (!network.state.isConnected) app.networkChanged({ ...network.state });
+      return phone.finish(app.open().then(app.cameToFront));
+    },
+    lock: () => {
+      isLocked = true;
+      if (hasScreens) phone.app.wentBehind();
+      applyPowerRules();
+    },
+    /** The driver goes back to the app, in the process that there is, if any. */
+    unlock: () => {
+      if (!running) return phone.launch();
+      mountScreens();
+      return phone.finish(phone.app.open().then(phone.app.cameToFront));
+    },
 
     /** One run of the location task, in a new process if there is none. */
-    deliver: (fixes) => (running ? phone.app : start()).runInBackground(fixes),
+    deliver,
 
-    /** Everything goes but the vault, as on iOS. */
+    reboot: () => {
+      isLocked = true;
+      kill();
+      clock.boot(BOOT_MS);
+      devices.alerts.showing.clear();
+      location.hasService = !isAndroid;
+    },
+
+    /** Everything goes but the keychain, as on iOS. */
     reinstall: () => {
       kill();
       devices.storage.erase();
       devices.files.saved.clear();
     },
 
-    now: () => timeline.now() + clockErrorMs,
-    setClockError: (ms) => void (clockErrorMs = ms),
+    now: clock.now,
+    setClockError: clock.setError,
 
+    /** Nothing of the app's runs by itself for `ms`, wherever it is. */
     sleep: async (ms) => {
-      [asleepSince, wakesAt] = [timeline.now(), timeline.now() + ms];
+      isSleeping = true;
+      applyPowerRules();
       await timeline.pass(ms);
-      sleptMs += ms;
-      asleepSince = null;
+      isSleeping = false;
+      applyPowerRules();
     },
   };
   return phone;

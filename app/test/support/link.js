@@ -58,10 +58,7 @@ export const createLink = (timeline, server) => {
       link.weather = CLEAR;
     },
     adapter: (config) => sendLocalRequest({ timeline, server, link, fateOf }, config),
-    openSocket: (
-      token,
-      timers = { setTimeout: (f, ms) => timeline.after(ms, f), clearTimeout: timeline.cancel },
-    ) => {
+    openSocket: (token, timers) => {
       link.sockets.push(openLocalSocket({ timeline, server, link, fateOf, token, timers }));
       return link.sockets.at(-1);
     },
