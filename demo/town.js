@@ -1,8 +1,8 @@
 import fs from "node:fs";
 import { GENERATED_MAP } from "../server/streets/kinds.js";
+import { LANDMARKS, layDoors } from "./town/doors.js";
 import { DISTRICTS, PARKS, RING, RIVER, RIVERSIDE, WATERS } from "./town/plan.js";
 import { layRoads } from "./town/roads.js";
-import { gap } from "./town/shapes.js";
 
 const CENTRE = { lat: 39.5, lng: -98.5 };
 const METRES_PER_DEGREE = 111_195;
@@ -35,6 +35,13 @@ const scenery = () => [
   { line: RIVER, tags: { waterway: "river", name: "River Alder" } },
 ];
 
+const doorTags = ({ street, number, landmark }) => ({
+  "addr:street": street,
+  "addr:housenumber": number,
+  name: landmark?.name,
+  building: landmark && "yes",
+});
+
 const tagsXml = (tags = {}) =>
   Object.entries(tags)
     .filter(([, value]) => value)
@@ -43,8 +50,12 @@ const tagsXml = (tags = {}) =>
 
 /** Writes the town of Alderford as OpenStreetMap XML, the same every time. */
 export const writeTown = (file) => {
-  const ways = [...layRoads().map(roadWay), ...scenery()];
-  const named = new Map(DISTRICTS.map(({ name, centre }) => [centre, { place: "suburb", name }]));
+  const roads = layRoads();
+  const ways = [...roads.map(roadWay), ...scenery()];
+  const named = new Map([
+    ...DISTRICTS.map(({ name, centre }) => [centre, { place: "suburb", name }]),
+    ...layDoors(roads).map((door) => [door.point, doorTags(door)]),
+  ]);
   const points = [...new Set([...ways.flatMap((way) => way.line), ...named.keys()])];
   const ids = new Map(points.map((point, index) => [point, index + 1]));
 
@@ -68,28 +79,22 @@ export const writeTown = (file) => {
   fs.writeFileSync(file, lines.join("\n"));
 };
 
-/** Places on the town's streets, each `{name, address, lat, lng}`. */
+/** The places that sample jobs use, each `{name, address, lat, lng}`. */
 export const samplePlaces = () => {
-  const doors = layRoads()
-    .filter((road) => road.highway === "residential")
-    .flatMap(({ name, line }) => line.slice(1, -1).map((point) => ({ street: name, point })));
-  const place = (name, number, spot) => {
-    const door = doors.reduce((a, b) => (gap(a.point, spot) <= gap(b.point, spot) ? a : b));
-    return { name, address: `${number} ${door.street}`, ...onGlobe(door.point) };
-  };
+  const places = layDoors(layRoads())
+    .filter(({ landmark }) => landmark)
+    .sort((a, b) => LANDMARKS.indexOf(a.landmark) - LANDMARKS.indexOf(b.landmark));
+  const withRole = (role) =>
+    places
+      .filter(({ landmark }) => landmark.role === role)
+      .map(({ landmark, number, street, point }) => ({
+        name: landmark.name,
+        address: `${number} ${street}`,
+        ...onGlobe(point),
+      }));
   return {
-    yard: place("Towing yard", 12, [-1750, 200]),
-    breakdowns: [
-      place("Market Hall", 35, [400, 300]),
-      place("Central Station", 58, [300, -620]),
-      place("County Hospital", 81, [-450, 1250]),
-      place("Eastgate Mall", 104, [1500, 950]),
-      place("High School", 27, [-1550, -1200]),
-    ],
-    garages: [
-      place("Ortega's Garage", 150, [1900, -820]),
-      place("Southbank Motors", 73, [-480, -850]),
-      place("City Auto Body", 96, [1420, 250]),
-    ],
+    yard: withRole("yard")[0],
+    breakdowns: withRole("breakdown"),
+    garages: withRole("garage"),
   };
 };

@@ -1,4 +1,5 @@
-import { beside, curve, encloses, loop, range, strip } from "./shapes.js";
+import { encloses } from "../../server/streets/rings.js";
+import { beside, curve, loop, range, strip } from "./shapes.js";
 
 /** Points written as "east,north east,north ...", in metres from the centre. */
 const points = (text) => text.split(" ").map((pair) => pair.split(",").map(Number));

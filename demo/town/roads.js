@@ -1,6 +1,7 @@
 import Flatbush from "flatbush";
+import { encloses } from "../../server/streets/rings.js";
 import { DISTRICTS, districtAt, MAIN_ROADS, STREET_NAMES, WATERS } from "./plan.js";
-import { beside, between, crossing, encloses, gap, segmentsOf } from "./shapes.js";
+import { beside, between, crossing, gap, segmentsOf } from "./shapes.js";
 
 const SHORTEST_STREET_M = 150;
 const SHORTEST_DEAD_END_M = 110;

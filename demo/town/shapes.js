@@ -43,10 +43,3 @@ export const crossing = ([a, b], [c, d]) => {
   const [first, second] = [cross(a, c, c, d) / turn, cross(a, c, a, b) / turn];
   return first >= 0 && first < 1 && second >= 0 && second < 1 ? [first, second] : null;
 };
-
-export const encloses = (outline, [x, y]) =>
-  outline.reduce((inside, [bx, by], index) => {
-    const [ax, ay] = outline.at(index - 1);
-    const passes = ay > y !== by > y && x < ax + ((y - ay) / (by - ay)) * (bx - ax);
-    return passes !== inside;
-  }, false);

@@ -1,7 +1,11 @@
 import { mkdir, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import { DAY_MS } from "../http/times.js";
+import { buildPlaces } from "../places/build/buildPlaces.js";
+import { searchedAs } from "../places/build/searchedAs.js";
 import { buildStreets } from "../streets/buildStreets.js";
+import { withExtract } from "../streets/extract.js";
+import { drawnAs } from "../streets/kinds.js";
 import { mapFolder } from "../streets/mapFolder.js";
 import { buildGraph } from "./buildGraph.js";
 import { findBuilder, GRAPH_FILE } from "./engine.js";
@@ -37,14 +41,20 @@ const moveInto = async (target, folder) => {
 
 const buildMap = async ({ builder, file, folder, onProgress }) => {
   await checkSource(file);
+  // First, because the graph's builder crashes on some incomplete extracts and accepts others.
+  onProgress("Checking the extract");
+  await withExtract({ file, folder, selectors: [drawnAs, searchedAs] }, async (extract) => {
+    onProgress("Drawing streets");
+    await buildStreets(extract, folder);
+    onProgress("Listing addresses");
+    await buildPlaces(extract, folder);
+  });
   if (builder) await buildGraph({ builder, file, folder, onProgress });
-  onProgress("Drawing streets");
-  await buildStreets({ file, folder });
 };
 
 /**
- * Builds the road graph and the street drawing from an OpenStreetMap extract, and replaces the
- * ones in `dataDir` only when both are sound. `routable` is false where the engine has no build.
+ * Builds the streets, the addresses and the road graph from an OpenStreetMap extract, and replaces
+ * the ones in `dataDir` only when all are sound. `routable` is false where the engine has no build.
  */
 export const importMap = async ({ file, dataDir, onProgress = () => {} }) => {
   const builder = findBuilder();

@@ -1,24 +1,11 @@
 import GeoJSONVT from "geojson-vt";
+import { boxAround, middleOf } from "./boxAround.js";
 import { joinLines } from "./joinLines.js";
 import { TILE_EXTENT, TILE_ZOOMS } from "./kinds.js";
 
 const FEATURES_AT_ONCE = 10_000;
 const LARGE_PARK_DEGREES = 0.004;
 const SMALLEST_AREA_OF_A_TILE = 1 / 100;
-
-/** Grows `[west, south, east, north]` to hold the lines. */
-export const boxAround = (lines, start = [Infinity, Infinity, -Infinity, -Infinity]) =>
-  lines
-    .flat()
-    .reduce(
-      ([west, south, east, north], [lng, lat]) => [
-        Math.min(west, lng),
-        Math.min(south, lat),
-        Math.max(east, lng),
-        Math.max(north, lat),
-      ],
-      start,
-    );
 
 const showsAt = (zoom, { shape, fromZoom, lines }) => {
   if (zoom < fromZoom) return false;
@@ -31,16 +18,20 @@ const showsAt = (zoom, { shape, fromZoom, lines }) => {
 const parkNameOf = ({ name, lines }) => {
   const [west, south, east, north] = boxAround(lines);
   const fromZoom = Math.max(east - west, north - south) > LARGE_PARK_DEGREES ? 12 : 14;
-  const middle = [(west + east) / 2, (south + north) / 2];
-  return { kind: "parkName", shape: "point", fromZoom, name, lines: [[middle]] };
+  return { kind: "parkName", shape: "point", fromZoom, name, lines: [[middleOf(lines)]] };
 };
 
-const GEOMETRIES = { point: "MultiPoint", line: "MultiLineString", area: "Polygon" };
+const GEOMETRIES = {
+  point: ([points]) => ({ type: "MultiPoint", coordinates: points }),
+  line: (lines) => ({ type: "MultiLineString", coordinates: lines }),
+  // As one polygon, rings that lie outside the first would be lost. The browser works out holes.
+  area: (rings) => ({ type: "MultiPolygon", coordinates: rings.map((ring) => [ring]) }),
+};
 
 const asGeoJson = ({ kind, name, shape, lines }) => ({
   type: "Feature",
   properties: { kind, name, shape },
-  geometry: { type: GEOMETRIES[shape], coordinates: shape === "point" ? lines[0] : lines },
+  geometry: GEOMETRIES[shape](lines),
 });
 
 const piecesAt = function* (zoom, features) {

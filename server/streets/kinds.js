@@ -20,6 +20,7 @@ const DRAWN = [
   ["street", "line", 12, { highway: "residential unclassified living_street tertiary_link road" }],
   ["lane", "line", 14, { highway: "service track pedestrian" }],
   ["water", "area", 4, { natural: "water", waterway: "riverbank dock", landuse: "reservoir" }],
+  ["coast", "line", 4, { natural: "coastline" }],
   ["river", "line", 10, { waterway: "river canal" }],
   ["park", "area", 8, { leisure: "park garden golf_course", natural: "wood" }],
   ["park", "area", 8, { landuse: "forest grass cemetery recreation_ground village_green" }],

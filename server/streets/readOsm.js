@@ -19,7 +19,7 @@ const readPbf = async (file, onElement) => {
   const handle = await fs.promises.open(file);
   const take = async (length, limit) => {
     const read = length <= limit && (await handle.read(Buffer.alloc(length), 0, length));
-    if (read?.bytesRead !== length) throw new Error("it is cut short or is not a PBF file");
+    if (read?.bytesRead !== length) throw new Error("it is not a whole PBF file");
     return read.buffer;
   };
   try {
@@ -43,8 +43,12 @@ const readXml = async (file, onElement) => {
   const isElement = (name) => ["node", "way", "relation"].includes(name);
   let generator;
   let element;
+  let complaint = "";
+  let isInRemark = false;
   parser.on("opentag", ({ name, attributes }) => {
     const { id, lat, lon, ref, type, k, v } = attributes;
+    isInRemark = name === "remark" || name === "error";
+    if (name === "error") complaint += "error: ";
     if (isElement(name)) {
       element = { type: name, id: +id, lat: +lat, lon: +lon, tags: {}, nodes: [], members: [] };
     } else if (name === "osm") generator = attributes.generator;
@@ -52,16 +56,28 @@ const readXml = async (file, onElement) => {
     else if (name === "member") element?.members.push({ type, ref: +ref });
     else if (name === "tag" && element) element.tags[k] = v;
   });
+  parser.on("text", (text) => isInRemark && (complaint += text));
   parser.on("closetag", ({ name }) => {
+    isInRemark = false;
     if (!isElement(name)) return;
     onElement(element);
     element = null;
   });
   for await (const text of fs.createReadStream(file, "utf8")) parser.write(text);
   parser.close();
-  return { generator };
+  return { generator, complaint: complaint.trim() };
 };
 
 /** Streams a `.pbf` or XML file's nodes, ways and relations to `onElement`, as OSM JSON. */
-export const readOsm = (file, onElement) =>
-  (file.endsWith(".pbf") ? readPbf : readXml)(file, onElement);
+export const readOsm = async (file, onElement) => {
+  const read = file.endsWith(".pbf") ? readPbf : readXml;
+  const { generator, complaint = "" } = await read(file, onElement).catch((cause) => {
+    // A system's fault, such as a full disk, has a code, and is not the file's.
+    throw cause.code
+      ? cause
+      : new Error(`it is damaged or cut short (${cause.message})`, { cause });
+  });
+  // A server that gives up half-way, as Overpass does, still ends the file properly.
+  if (/error/i.test(complaint)) throw new Error(`it is incomplete: its source says "${complaint}"`);
+  return { generator };
+};

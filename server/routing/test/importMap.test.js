@@ -24,6 +24,12 @@ const BAD_FILES = [
   ["unsorted.osm", [lines[0], ...lines.slice(1, -1).reverse(), "</osm>"].join(""), /not sorted/],
   ["desert.osm", toOsmXml([{ line: OLD_TRIP.stops, tags: { natural: "sand" } }]), /no roads/],
   ["paths.osm", toOsmXml([{ line: OLD_TRIP.stops, tags: { highway: "footway" } }]), /no roads/],
+  ["no-nodes.osm", lines.filter((line) => !line.startsWith("<node")).join(""), /not the nodes/],
+  [
+    "timed-out.osm",
+    town.replace("</osm>", "<remark>runtime error: Query timed out</remark></osm>"),
+    /incomplete.*Query timed out/,
+  ],
   ["town.zip", town, /must end in \.osm\.pbf or \.osm/],
 ];
 
@@ -47,7 +53,10 @@ describe("importing a map", NEEDS_ENGINE, () => {
     const progress = [];
     const result = await importWays(dataDir, townWays(), (line) => progress.push(line));
     assert.deepEqual(result, { routable: true });
-    assert.deepEqual([progress[0], progress.at(-1)], ["Reading roads", "Drawing streets"]);
+    assert.deepEqual(
+      [progress[0], progress.at(-1)],
+      ["Checking the extract", "Checking the road graph"],
+    );
     assert.ok((await (await open()).route(OLD_TRIP)).distanceM > 3000);
   });
 
@@ -99,7 +108,7 @@ describe("importing a map", NEEDS_ENGINE, () => {
     t.after(() => Object.defineProperty(process, "arch", { value: arch }));
     Object.defineProperty(process, "arch", { value: "riscv64" });
     assert.deepEqual(await importWays(dataDir), { routable: false });
-    assert.deepEqual(await readdir(mapFolder(dataDir)), [STREETS_FILE]);
+    assert.deepEqual(await readdir(mapFolder(dataDir)), ["places.sqlite", STREETS_FILE]);
     await assert.rejects((await open()).route(OLD_TRIP), { code: "routing_unavailable" });
     assert.match(warnings.pop(), /no build for this platform/);
   });

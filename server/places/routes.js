@@ -1,0 +1,66 @@
+import { routesFor } from "../http/route.js";
+import { listOf, number, oneOf, orNull, record, string, text } from "../http/schemas.js";
+import { readMapState } from "./mapState.js";
+import { createSearchThread } from "./searchThread.js";
+
+const RECENT_JOBS = 300;
+
+const MapState = record({
+  bounds: orNull(record({ west: number, south: number, east: number, north: number })),
+  search: oneOf(["ready", "needs_import", "no_map"]),
+});
+
+const Place = record({
+  label: string,
+  lat: number,
+  lng: number,
+  kind: oneOf(["address", "street", "crossing", "place", "recent"]),
+});
+
+/** Newest first. An address that was used again has the pin that it was last given. */
+const recentDropoffs = async (db, companyId) => {
+  const dropoffs = await db
+    .selectFrom("jobs")
+    .select(["dropAddress as name", "dropLat as lat", "dropLng as lng"])
+    .where("companyId", "=", companyId)
+    .orderBy("seq", "desc")
+    .limit(RECENT_JOBS)
+    .execute();
+  const names = new Set();
+  return dropoffs.filter(({ name }) => !names.has(name) && names.add(name));
+};
+
+const centreOf = ({ west, south, east, north }) => ({
+  lat: (south + north) / 2,
+  lng: (west + east) / 2,
+});
+
+export default async (app, { db, dataDir }) => {
+  const route = routesFor(app, "dispatch", "Dispatch: places");
+  const { file, bounds, search } = readMapState(dataDir);
+  const thread = createSearchThread({ file, log: app.log });
+  app.addHook("onClose", async () => thread.stop());
+
+  route(
+    "GET /dispatch/map",
+    { summary: "What the imported map covers, and whether it can be searched", answer: MapState },
+    () => ({ bounds, search }),
+  );
+
+  route(
+    "GET /dispatch/places",
+    {
+      summary:
+        "Up to 8 addresses, streets, crossings, named places or recent drop-offs, best first",
+      query: record({ q: text(200, 0) }),
+      answer: listOf(Place),
+      refusals: { 503: "search_unavailable" },
+    },
+    async ({ caller, query }) =>
+      thread.search({
+        text: query.q,
+        recents: await recentDropoffs(db, caller.companyId),
+        centre: bounds && centreOf(bounds),
+      }),
+  );
+};

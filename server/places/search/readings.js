@@ -1,0 +1,39 @@
+import { CROSSING_WORDS, NUMBER_WORDS } from "../vocabulary.js";
+import { wordsOf } from "../words.js";
+
+const MOST_WORDS = 16;
+const HOUSE_NUMBER = /^\d{1,6}[a-z]?$/;
+
+const isJoint = (word) => CROSSING_WORDS.has(word);
+const indexesOf = (words, test) => [...words.keys()].filter((at) => test(words[at]));
+
+/** The words of a query. "35-B" is one word, and "/" and "@" join two streets as "&" does. */
+export const queryWords = (text) =>
+  wordsOf(text.replace(/(\d)-(\p{L})(?!\p{L})/gu, "$1$2").replace(/\s[/@]|[/@]\s/g, " & "))
+    .filter((word, at, words) => !(NUMBER_WORDS.has(word) && HOUSE_NUMBER.test(words[at + 1])))
+    .slice(0, MOST_WORDS);
+
+/** As a name, with and without its joining words: "Ortega y Gasset", but also "Hidalgo y". */
+export const asNames = (words) => {
+  const plain = words.filter((word) => !isJoint(word));
+  return plain.length < words.length ? [words, plain] : [words];
+};
+
+/** Any number may be the house's, since a street's name may hold one too: "5 de Mayo 12". */
+export const asAddresses = (words) =>
+  indexesOf(words, (word) => HOUSE_NUMBER.test(word)).map((at) => ({
+    number: words[at],
+    isNumberFirst: at === 0,
+    street: words.toSpliced(at, 1),
+  }));
+
+/** Each way to cut the words into two streets. Of "A entre B y C", A and B are one of them. */
+export const asCrossings = (words) =>
+  indexesOf(words, isJoint).flatMap((at) => {
+    const [first, rest] = [words.slice(0, at), words.slice(at + 1)];
+    if (isJoint(first.at(-1))) return [];
+    while (isJoint(rest[0]) && rest.length > 1 && rest[0] !== "e") rest.shift();
+    const firsts = [first, ...asAddresses(first).map(({ street }) => street)];
+    const seconds = [rest, ...indexesOf(rest, isJoint).map((end) => rest.slice(0, end))];
+    return firsts.flatMap((one) => seconds.map((other) => [one, other]));
+  });
