@@ -1,5 +1,4 @@
 import Fastify, { LogController } from "fastify";
-import { sql } from "kysely";
 import { LIMITS } from "@tow/rules";
 import accountRoutes from "./auth/accountRoutes.js";
 import { guardRoutes } from "./auth/guard.js";
@@ -12,12 +11,12 @@ import fleetRoutes from "./fleet/routes.js";
 import { sweepExpired } from "./housekeeping.js";
 import { applyConventions } from "./http/conventions.js";
 import { answerError } from "./http/errors.js";
+import { registerHealth } from "./http/health.js";
 import { createIdempotent } from "./http/idempotency.js";
 import { leadRootToDesk, registerPages } from "./http/pages.js";
 import { registerReference } from "./http/reference.js";
 import { invalid } from "./http/refusal.js";
-import { registerPublic, routesFor } from "./http/route.js";
-import { boolean, record } from "./http/schemas.js";
+import { registerPublic } from "./http/route.js";
 import { createStamp } from "./http/stamp.js";
 import { MINUTE_MS } from "./http/times.js";
 import { describeFault } from "./http/validation.js";
@@ -33,6 +32,7 @@ import routingRoutes from "./routing/routes.js";
 import shareRoutes from "./share/routes.js";
 import { serveSockets } from "./sockets/serveSockets.js";
 import streetRoutes from "./streets/routes.js";
+import { createWaybillFiles } from "./waybills/files.js";
 import waybillRoutes from "./waybills/routes.js";
 
 const ACCESS_SECONDS = 15 * 60;
@@ -68,6 +68,7 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
     idempotent: createIdempotent(inCompanyTx),
     /** The context for queries that only read, and so need no transaction. */
     readCtx: ({ companyId }) => ({ tx: db, companyId, now: now() }),
+    waybillFiles: createWaybillFiles({ db, now }),
     roads: await openRoads({ dataDir, log }),
     jobs: createStepListeners(log),
   };
@@ -104,6 +105,7 @@ export const buildApp = async ({
   await applyConventions(app, stamp);
   guardRoutes(app, services);
   await registerReference(app);
+  registerHealth(app, { db: services.db, localFolder: databaseUrl ? null : dataDir });
   registerPages(app);
   const catchUp = serveSockets(app, services);
   if (databaseUrl) app.register(joinServers, { io: services.io, databaseUrl, catchUp });
@@ -112,15 +114,6 @@ export const buildApp = async ({
     registerPublic(app, (scope) => scope.register(plugin, services));
   }
   registerPublic(app, leadRootToDesk);
-
-  routesFor(app, "public", "Operation")(
-    "GET /health",
-    { summary: "200 when the database answers", answer: record({ ok: boolean }) },
-    async () => {
-      await sql`select 1`.execute(services.db);
-      return { ok: true };
-    },
-  );
 
   const sweep = () => sweepExpired(services, now()).catch((error) => app.log.error(error));
   const sweeper = setInterval(sweep, 10 * MINUTE_MS).unref();

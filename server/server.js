@@ -1,4 +1,5 @@
 import { buildApp } from "./app.js";
+import { claimFolder } from "./db/claimFolder.js";
 
 const GRACE_MS = 5000;
 
@@ -27,7 +28,12 @@ const closerFor = (app) => {
 
 /** Builds the server and listens. Resolves to `{app, url, close}`. */
 export const startServer = async ({ port, host = "127.0.0.1", ...options }) => {
-  const app = await buildApp(options);
+  const release = options.databaseUrl ? () => {} : claimFolder(options.dataDir);
+  const app = await buildApp(options).catch((error) => {
+    release();
+    throw error;
+  });
+  app.addHook("onClose", async () => release());
   const close = closerFor(app);
   try {
     return { app, url: await app.listen({ port, host }), close };

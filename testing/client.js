@@ -116,8 +116,7 @@ export const pointAt = (ms, fields) => ({
   ...fields,
 });
 
-export const PDF = Buffer.from("%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\n%%EOF\n");
-export const AS_PDF = { "content-type": "application/pdf" };
+export { AS_PDF, PDF } from "./files.js";
 
 /** Starts a POST of `length` bytes and sends none. `request.end(bytes)` finishes it. */
 export const announceBody = (address, token, length, headers) => {

@@ -37,6 +37,8 @@ const connect = async (dataDir) => {
   await turnOnWal(database);
   // In WAL mode the default does not sync, and an acknowledged step must survive a power cut.
   database.pragma("synchronous = FULL");
+  // The log keeps the size of its largest transaction, such as an upgrade, unless it is cut back.
+  database.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
   database.pragma("foreign_keys = ON");
   const statements = new LRUCache({ max: 500, memoMethod: (text) => database.prepare(text) });
   return {

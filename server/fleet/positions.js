@@ -1,23 +1,22 @@
 import { toIso } from "../http/times.js";
 
-export const presentPoint = (point) => ({ ...point, recordedAt: toIso(point.recordedAt) });
+export const presentPoint = (point) => ({
+  id: point.id,
+  driverId: point.driverId,
+  jobId: point.jobId,
+  lat: point.lat,
+  lng: point.lng,
+  speed: point.speed,
+  heading: point.heading,
+  accuracyM: point.accuracyM,
+  recordedAt: toIso(point.recordedAt),
+});
 
-/** Drivers' positions: for each who has any, the point with the latest `recordedAt`. */
+/** Drivers' positions: for each who has any, their latest point. */
 export const latestPoints = (tx) =>
   tx
     .selectFrom("drivers")
-    .innerJoin("points", (join) =>
-      join
-        .onRef("points.driverId", "=", "drivers.id")
-        .on("points.id", "=", (eb) =>
-          eb
-            .selectFrom("points as latest")
-            .select("latest.id")
-            .whereRef("latest.driverId", "=", "drivers.id")
-            .orderBy("latest.recordedAt", "desc")
-            .limit(eb.lit(1)),
-        ),
-    )
+    .innerJoin("positions as points", "points.driverId", "drivers.id")
     .selectAll("points");
 
 export const driverPosition = (tx, driverId) =>

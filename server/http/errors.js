@@ -1,8 +1,9 @@
+import { LIMITS } from "@tow/rules";
 import { isDiskFull, isOutOfReach } from "../db/faults.js";
-import { Refusal, invalid } from "./refusal.js";
+import { Refusal, diskFull, invalid, tooLarge } from "./refusal.js";
 
 const describeFailure = (error) => {
-  if (isDiskFull(error)) return new Refusal(503, "disk_full", "The server's disk is full");
+  if (isDiskFull(error)) return diskFull();
   if (isOutOfReach(error)) {
     return new Refusal(503, "database_unavailable", "The server's database does not answer");
   }
@@ -12,7 +13,7 @@ const describeFailure = (error) => {
 /** What the caller is told about any error. The details of a fault go to the log only. */
 export const toRefusal = (error, log) => {
   if (error instanceof Refusal) return error;
-  if (error.statusCode === 413) return new Refusal(413, "too_large", "The request is too large");
+  if (error.statusCode === 413) return tooLarge(LIMITS.jsonBytes);
   if (error.statusCode === 415) return invalid("body must be JSON, sent as application/json");
   if (error.statusCode >= 400 && error.statusCode < 500) return invalid(error.message);
   const failure = describeFailure(error);

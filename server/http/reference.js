@@ -25,7 +25,7 @@ const refusal = (description) => ({
 
 const addRefusals = ({ schema, url, route }) => {
   const refusals = { ...route.config?.refusals, default: "An error that any call can give" };
-  const response = { ...schema?.response };
+  const response = { ...schema?.response, ...route.config?.answers };
   for (const [status, codes] of Object.entries(refusals)) response[status] = refusal(codes);
   return { schema: { ...schema, response }, url };
 };

@@ -14,3 +14,6 @@ export const conflict = (code, message, details) => new Refusal(409, code, messa
 export const notFound = (what, details) =>
   new Refusal(404, "not_found", `No such ${what}`, { details });
 export const unauthorized = () => new Refusal(401, "unauthorized", "Sign in again");
+export const tooLarge = (limit) =>
+  new Refusal(413, "too_large", "The request is too large", { details: { limit } });
+export const diskFull = () => new Refusal(503, "disk_full", "The server's disk is full");

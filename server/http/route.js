@@ -8,6 +8,10 @@ const paramsOf = (url) => {
   return names.length > 0 && { params: record(Object.fromEntries(names)) };
 };
 
+// A repeat gets the answer that was stored, which may be from before a field was added.
+const withNothingRequired = (schema) =>
+  JSON.parse(JSON.stringify(schema, (key, value) => (key === "required" ? undefined : value)));
+
 /**
  * Declares routes for one kind of caller: "driver", "dispatch" or "public".
  * One description both validates a request and documents it. A handler that checks part of the
@@ -18,10 +22,11 @@ export const routesFor = (app, access, tag) => (line, description, handler) => {
   const { summary, body, checkedAs, query, answer, refusals, creates, schema, ...options } =
     description;
   const status = creates ? 201 : answer ? 200 : 204;
+  const done = { description: "Done", ...(answer ?? { type: "null" }) };
   app.route({
     method,
     url,
-    config: { access, refusals },
+    config: { access, refusals, answers: { [status]: done } },
     schema: {
       summary,
       tags: [tag],
@@ -30,7 +35,7 @@ export const routesFor = (app, access, tag) => (line, description, handler) => {
       ...(body && { body }),
       ...(query && { querystring: query }),
       ...(creates && access === "dispatch" && { headers: IDEMPOTENCY }),
-      response: { [status]: { description: "Done", ...(answer ?? { type: "null" }) } },
+      response: { [status]: creates ? withNothingRequired(done) : done },
       ...schema,
     },
     validatorCompiler: (part) =>

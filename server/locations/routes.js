@@ -5,13 +5,21 @@ import { LocationPoint } from "../fleet/schemas.js";
 import { invalid } from "../http/refusal.js";
 import { routesFor } from "../http/route.js";
 import { integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
+import { streamList } from "../http/streamList.js";
 import { DAY_MS } from "../http/times.js";
 import { findJob } from "../jobs/queries.js";
 import { createIntake } from "./intake.js";
 import { UploadedPoint } from "./schemas.js";
-import { driverTrack, jobTrack } from "./tracks.js";
+import { isTrackLongerThan, trackPages } from "./tracks.js";
 
 const LONGEST_TRACK = 50_000;
+
+const trackTooLong = () =>
+  invalid(`from and to span more than ${LONGEST_TRACK} points; ask for a shorter time`, {
+    field: "from",
+    reason: "too_long",
+    limit: LONGEST_TRACK,
+  });
 
 const batchOf = (point) =>
   record({ points: { ...listOf(point), maxItems: LIMITS.pointsPerBatch } });
@@ -51,30 +59,31 @@ export default async (app, services) => {
       query: record({}, { from: time, to: time }),
       answer: listOf(LocationPoint),
     },
-    async ({ caller, params, query }) => {
+    async ({ caller, params, query }, reply) => {
       const ctx = readCtx(caller);
       await findDriver(ctx, params.id);
       const to = query.to ? Date.parse(query.to) : ctx.now + LIMITS.pointFutureMs;
       const from = query.from ? Date.parse(query.from) : Math.min(to, ctx.now) - DAY_MS;
       if (from > to)
         throw invalid("from must not be after to", { field: "from", reason: "out_of_range" });
-      const track = await driverTrack(ctx.tx, params.id, from, to, LONGEST_TRACK + 1);
-      if (track.length <= LONGEST_TRACK) return track.map(presentPoint);
-      throw invalid(`from and to span more than ${LONGEST_TRACK} points; ask for a shorter time`, {
-        field: "from",
-        reason: "too_long",
-        limit: LONGEST_TRACK,
-      });
+      const track = [ctx.tx, { driverId: params.id }, { from, to }];
+      if (await isTrackLongerThan(...track, LONGEST_TRACK)) throw trackTooLong();
+      return streamList(reply, trackPages(...track), presentPoint);
     },
   );
 
   dispatchRoute(
     "GET /dispatch/jobs/:id/track",
-    { summary: "A job's points, oldest first", answer: listOf(LocationPoint) },
-    async ({ caller, params }) => {
+    {
+      summary: "A job's points, oldest first; with `from`, those recorded then or later",
+      query: record({}, { from: time }),
+      answer: listOf(LocationPoint),
+    },
+    async ({ caller, params, query }, reply) => {
       const ctx = readCtx(caller);
       await findJob(ctx, params.id);
-      return (await jobTrack(ctx.tx, params.id)).map(presentPoint);
+      const from = query.from && Date.parse(query.from);
+      return streamList(reply, trackPages(ctx.tx, { jobId: params.id }, { from }), presentPoint);
     },
   );
 };

@@ -1,13 +1,19 @@
 import { LIMITS, isRealPlace, measuredOrNull } from "@tow/rules";
+import { DAY_MS } from "../http/times.js";
 import { compileCheck } from "../http/validation.js";
 import { UploadedPoint } from "./schemas.js";
+
+// No phone holds points this long: the date is wrong.
+const OLDEST_MS = 365 * DAY_MS;
 
 const isWellFormed = compileCheck(UploadedPoint);
 
 const faultOf = (point, driverId, now) => {
   if (!isWellFormed(point) || !isRealPlace(point)) return "invalid";
   if (point.accuracyM > LIMITS.worstAccuracyM) return "inaccurate";
-  if (Date.parse(point.recordedAt) > now + LIMITS.pointFutureMs) return "in_future";
+  const ageMs = now - Date.parse(point.recordedAt);
+  if (ageMs > OLDEST_MS) return "invalid";
+  if (ageMs < -LIMITS.pointFutureMs) return "in_future";
   if (point.driverId && point.driverId !== driverId) return "wrong_driver";
   return null;
 };

@@ -1,16 +1,42 @@
-const points = (tx) => tx.selectFrom("points").selectAll();
+import { inPages } from "../db/pages.js";
 
-export const jobTrack = (tx, jobId) =>
-  points(tx).where("jobId", "=", jobId).orderBy("recordedAt").execute();
+const ORDER = ["recordedAt", "driverId", "id"];
 
-export const lastJobPoint = (tx, jobId) =>
-  points(tx).where("jobId", "=", jobId).orderBy("recordedAt", "desc").limit(1).executeTakeFirst();
+const pointsOf = (tx, scope, { from = 0, to = Number.MAX_SAFE_INTEGER }) =>
+  tx
+    .selectFrom("points")
+    .where((eb) => eb.and(scope))
+    .where("recordedAt", ">=", from)
+    .where("recordedAt", "<=", to);
+
+/** The points of `{jobId}` or `{driverId}` within `{from?, to?}`, oldest first, in pages. */
+export const trackPages = (tx, scope, span = {}) =>
+  inPages((last) =>
+    pointsOf(tx, scope, { ...span, from: last?.recordedAt ?? span.from })
+      .selectAll()
+      .$if(Boolean(last), (query) =>
+        query.where((eb) =>
+          eb(eb.refTuple(...ORDER), ">", eb.tuple(...ORDER.map((key) => last[key]))),
+        ),
+      )
+      .$call((query) => ORDER.reduce((ordered, key) => ordered.orderBy(key), query)),
+  );
+
+export const isTrackLongerThan = async (tx, scope, span, count) =>
+  Boolean(
+    await pointsOf(tx, scope, span).select("recordedAt").limit(1).offset(count).executeTakeFirst(),
+  );
+
+const gather = async (pages, limit = Infinity) => {
+  const points = [];
+  for await (const page of pages) if (points.push(...page) >= limit) break;
+  return points.slice(0, limit);
+};
+
+export const jobTrack = (tx, jobId) => gather(trackPages(tx, { jobId }));
 
 export const driverTrack = (tx, driverId, from, to, limit) =>
-  points(tx)
-    .where("driverId", "=", driverId)
-    .where("recordedAt", ">=", from)
-    .where("recordedAt", "<=", to)
-    .orderBy("recordedAt")
-    .limit(limit)
-    .execute();
+  gather(trackPages(tx, { driverId }, { from, to }), limit);
+
+export const lastJobPoint = (tx, jobId) =>
+  pointsOf(tx, { jobId }, {}).selectAll().orderBy("recordedAt", "desc").limit(1).executeTakeFirst();

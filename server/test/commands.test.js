@@ -62,11 +62,23 @@ test("commands that start together on an empty database all migrate it safely", 
   assert.deepEqual(pluck(await Promise.all(runs), "stderr"), ["", "", "", ""]);
 });
 
-test("a busy port, or a bad option, is explained", async () => {
-  const { port } = new URL(server.url);
-  await expectFailure(["serve", "--port", port, ...store.args], RegExp(`Port ${port} is in use`));
+test("a busy port, or a bad option, is explained", async (t) => {
+  const [{ port }, other] = [new URL(server.url), await scratchStore()];
+  t.after(other.remove);
+  await expectFailure(["serve", "--port", port, ...other.args], RegExp(`Port ${port} is in use`));
   await expectFailure(["serve", "--port", "eighty"], /whole number from 0 to 65535/);
   await expectFailure(["serve", "--database-url", "towing"], /must look like postgres:/);
+});
+
+test("a second server on one SQLite folder is refused, until the first has died", async (t) => {
+  const folder = await scratchStore(null);
+  const first = await serve(folder.args);
+  t.after(() => first.stop().then(folder.remove));
+  await expectFailure(["serve", "--port", "0", ...folder.args], /Another server is using/);
+  assert.ok((await addCompanyTo(folder)).dispatchKey);
+  assert.equal((await towing(["backup", `${folder.dataDir}/copy`, ...folder.args])).code, 0);
+  await first.stop("SIGKILL");
+  assert.equal((await (await serve(folder.args)).stop()).code, 0);
 });
 
 test("a database that cannot be reached is named, without its password", async () => {

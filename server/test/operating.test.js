@@ -7,6 +7,7 @@ import { sql } from "kysely";
 import { expectOutcome } from "./checks.js";
 import { AS_PDF, PDF, announceBody, clientFor, dispatchFor } from "../../testing/client.js";
 import { CLI, addCompanyTo, freePort, serve } from "../../testing/command.js";
+import { AS_PNG, PNG } from "../../testing/files.js";
 import { startTestServer } from "../../testing/server.js";
 import { eventually, listen, openSocket } from "../../testing/socket.js";
 import { scratchStore } from "../../testing/stores.js";
@@ -88,11 +89,13 @@ test("a full disk is named, saves nothing by halves, and is over when there is r
     sql`pragma max_page_count = ${sql.lit(count)}`.execute(server.app.services.db);
   const path = `/jobs/${job.id}/waybills`;
   const upload = () =>
-    server.dispatch.send("POST", `/dispatch${path}`, Buffer.concat([PDF], 100_000), AS_PDF);
+    server.dispatch.send("POST", `/dispatch${path}`, Buffer.concat([PNG], 100_000), AS_PNG);
 
   await allowPages(1);
   await expectOutcome(upload(), "503 disk_full");
   assert.deepEqual(await driver.get(path), []);
+  await expectOutcome(server.anyone.send("GET", "/health"), "503 disk_full");
   await allowPages(1_000_000);
+  await expectOutcome(server.anyone.send("GET", "/health"), "200");
   assert.equal((await upload()).body.version, 1);
 });

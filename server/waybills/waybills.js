@@ -1,12 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { nextSeq } from "../db/companyTx.js";
 import { notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
-import { findOwnJob } from "../jobs/queries.js";
+import { findJob, findOwnJob } from "../jobs/queries.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { tellDrivers } from "../live/tellDrivers.js";
-
-const FACTS = ["id", "jobId", "version", "issuedAt", "savedAt", "mimeType", "sizeBytes"];
+import { keepUpload } from "./files.js";
 
 const presentWaybill = (waybill) => ({
   id: waybill.id,
@@ -20,46 +18,68 @@ const presentWaybill = (waybill) => ({
   localPath: null,
 });
 
-export const issueWaybill = async (ctx, caller, jobId, { bytes, mimeType }) => {
-  const job = await findOwnJob(ctx, caller, jobId);
-  const version = await nextSeq(ctx.tx, "waybills", { jobId }, "version");
-  const issuedAt = ctx.now;
-  const row = await ctx.tx
-    .insertInto("waybills")
-    .values({
-      id: randomUUID(),
-      jobId,
-      version,
-      issuedAt,
-      mimeType,
-      sizeBytes: bytes.length,
-      bytes,
-    })
-    .returning(FACTS)
-    .executeTakeFirst();
-  const waybill = presentWaybill(row);
-  ctx.emit(dispatchRoom(ctx.companyId), "waybill:issued", waybill);
-  if (job.assignedDriverId)
-    await tellDrivers(ctx, [job.assignedDriverId], "waybill:issued", waybill);
+/** A driver who lost the job keeps the waybills that it had then, and learns of nothing since. */
+const waybillsOf = async ({ tx }, { id, handedOver }) => {
+  const rows = await tx
+    .selectFrom("waybills")
+    .selectAll()
+    .where("jobId", "=", id)
+    .orderBy("version", "desc")
+    .execute();
+  if (!handedOver) return rows;
+  const known = rows.filter(({ version }) => version <= handedOver.lastWaybillVersion);
+  return known.map((waybill) => ({ ...waybill, savedAt: null }));
+};
+
+export const listWaybills = async (ctx, caller, jobId) =>
+  (await waybillsOf(ctx, await findOwnJob(ctx, caller, jobId))).map(presentWaybill);
+
+export const findWaybill = async (ctx, caller, waybillId) => {
+  const { jobId } = await ctx.tx
+    .selectFrom("waybills")
+    .select("jobId")
+    .where("id", "=", waybillId)
+    .executeTakeFirstOrThrow(() => notFound("waybill"));
+  const visible = await listWaybills(ctx, caller, jobId).catch((error) => {
+    if (error.status === 404) return [];
+    throw error;
+  });
+  const waybill = visible.find(({ id }) => id === waybillId);
+  if (!waybill) throw notFound("waybill");
   return waybill;
 };
 
-export const listWaybills = async (ctx, caller, jobId) => {
-  await findOwnJob(ctx, caller, jobId);
-  const rows = await ctx.tx
-    .selectFrom("waybills")
-    .select(FACTS)
-    .where("jobId", "=", jobId)
-    .orderBy("version", "desc")
-    .execute();
-  return rows.map(presentWaybill);
+/** Makes an upload, `{id, mimeType, sizeBytes}`, the job's next waybill. */
+export const issueWaybill = async (ctx, jobId, upload) => {
+  const { tx, companyId, now } = ctx;
+  const { assignedDriverId } = await findJob(ctx, jobId);
+  const version = await nextSeq(tx, "waybills", { jobId }, "version");
+  const row = { ...upload, jobId, version, issuedAt: now, savedAt: null };
+  await keepUpload(tx, upload.id);
+  await tx.insertInto("waybills").values(row).execute();
+  const waybill = presentWaybill(row);
+  ctx.emit(dispatchRoom(companyId), "waybill:issued", waybill);
+  if (assignedDriverId) await tellDrivers(ctx, [assignedDriverId], "waybill:issued", waybill);
+  return waybill;
 };
 
-export const readWaybill = ({ tx, companyId }, { kind, driverId }, waybillId) =>
-  tx
-    .selectFrom("waybills")
-    .innerJoin("jobs", "jobs.id", "waybills.jobId")
-    .select(["version", "mimeType", "bytes"])
-    .where((eb) => eb.and({ "waybills.id": waybillId, companyId }))
-    .$if(kind !== "dispatch", (query) => query.where("assignedDriverId", "=", driverId))
-    .executeTakeFirstOrThrow(() => notFound("waybill"));
+const setSavedAt = async (ctx, savedAt, narrow) => {
+  const query = narrow(ctx.tx.updateTable("waybills").set({ savedAt }));
+  for (const row of await query.returningAll().execute()) {
+    ctx.emit(dispatchRoom(ctx.companyId), "waybill:updated", presentWaybill(row));
+  }
+};
+
+/** Records that the phone of the job's driver holds these files. One who lost the job does not count. */
+export const markWaybillsSaved = async (ctx, job, ids) => {
+  if (job.handedOver || ids.length === 0) return;
+  await setSavedAt(ctx, ctx.now, (query) =>
+    query.where("jobId", "=", job.id).where("id", "in", ids).where("savedAt", "is", null),
+  );
+};
+
+/** After a hand-over, the files have yet to reach the next driver's phone. */
+export const markWaybillsUnsaved = (ctx, jobId) =>
+  setSavedAt(ctx, null, (query) =>
+    query.where("jobId", "=", jobId).where("savedAt", "is not", null),
+  );

@@ -1,11 +1,20 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS, HOUR_MS, toIso } from "../http/times.js";
-import { advance, expectFields, expectInvalid, pluck, sharedServer, times } from "./checks.js";
-import { AS_PDF, PDF, pointAt } from "../../testing/client.js";
-import { listen } from "../../testing/socket.js";
+import { DAY_MS, HOUR_MS, toIso } from "../../http/times.js";
+import {
+  advance,
+  expectFields,
+  expectInvalid,
+  pluck,
+  sharedServer,
+  times,
+} from "../../test/checks.js";
+import { pointAt } from "../../../testing/client.js";
+import { AS_PNG, PNG } from "../../../testing/files.js";
+import { listen } from "../../../testing/socket.js";
 
-const { app, url, dispatch, newCompany } = await sharedServer();
+const server = await sharedServer();
+const { app, url, dispatch, newCompany } = server;
 
 const ago = (seconds, fields) => pointAt(Date.now() - seconds * 1000, fields);
 const upload = (driver, points) => driver.post("/locations/batch", { points });
@@ -49,6 +58,9 @@ test("each rejected point says why", async () => {
     ["invalid", { lat: 0, lng: 0 }],
     ["invalid", { lng: "-99.1" }],
     ["invalid", { recordedAt: "yesterday" }],
+    ["invalid", { recordedAt: "0001-01-01T00:00:00Z" }],
+    ["invalid", { speed: 1e308 }],
+    ["invalid", { heading: 361 }],
     ["inaccurate", { accuracyM: 100.5 }],
     ["in_future", { recordedAt: toIso(Date.now() + 180_000) }],
     ["wrong_driver", { driverId: other.driver.id }],
@@ -140,6 +152,52 @@ test("an upload's answer says when there is something new to fetch, and only the
   const before = await versions();
   await upload(driver, [ago(1, { jobId: job.id })]);
   assert.deepEqual(await versions(), before);
-  await dispatch.post(`/dispatch/jobs/${job.id}/waybills`, PDF, AS_PDF);
+  await dispatch.post(`/dispatch/jobs/${job.id}/waybills`, PNG, AS_PNG);
   assert.deepEqual(await versions(), [before[0] + 1, before[1]]);
+});
+
+test("a job's track comes whole across pages and equal times, or from a time on", async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  const start = Date.now() - HOUR_MS;
+  const points = times(1200, (n) =>
+    pointAt(start + Math.floor(n / 7), { id: `${10_000 + n}`, jobId: job.id }),
+  );
+  await Promise.all(times(24, (n) => upload(driver, points.slice(n * 50, n * 50 + 50))));
+  const find = async (query) =>
+    pluck(await dispatch.get(`/dispatch/jobs/${job.id}/track?${query}`), "id");
+  assert.deepEqual(await find(""), pluck(points, "id"));
+  assert.deepEqual(await find(`from=${points[700].recordedAt}`), pluck(points.slice(700), "id"));
+  assert.deepEqual(await find(`from=${toIso(Date.now())}`), []);
+});
+
+test("dispatch hears of points that fill a job's track behind the truck, or after its end", async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  const desk = await listen(url, dispatch);
+  const send = async (...ages) => {
+    const points = ages.map((seconds) => ago(seconds, { jobId: job.id }));
+    await upload(driver, points);
+    return { jobId: job.id, from: points[0].recordedAt };
+  };
+  await send(20, 10);
+  assert.deepEqual(await desk.rest(), ["driver:moved"]);
+  for (const ages of [[15], [600, 300, 8]]) {
+    const extended = await send(...ages);
+    assert.deepEqual(await desk.next("track:extended"), extended);
+  }
+  await advance(driver, job, "completed");
+  const extended = await send(1);
+  assert.deepEqual(await desk.next("track:extended"), extended);
+});
+
+test("after the server's clock steps back an hour, the truck still moves", async (t) => {
+  const driver = await dispatch.driverOnDuty();
+  await upload(driver, [ago(3590), ago(0)]);
+  server.travel(-HOUR_MS);
+  t.after(() => server.travel(HOUR_MS));
+  const desk = await listen(url, dispatch);
+  for (const point of [ago(3610), ago(3605)]) {
+    await upload(driver, [point]);
+    assert.equal((await desk.next("driver:moved")).position.id, point.id);
+    assert.equal((await positionOf(driver)).id, point.id);
+  }
 });

@@ -1,0 +1,110 @@
+import { LIMITS } from "@tow/rules";
+import { prepared } from "../db/prepared.js";
+
+// Twice the time that a phone holds points back to share a request.
+const LATE_MS = 30_000;
+
+const keyOf = (point) => `${point.driverId} ${point.id}`;
+const holdOf = ({ jobId, driverId }) => `${jobId} ${driverId}`;
+const compare = (a, b) => (a > b) - (a < b);
+// Servers that write the same rows in different orders would deadlock on PostgreSQL.
+const byKey = (a, b) => compare(a.driverId, b.driverId) || compare(a.id, b.id);
+
+const distinctIds = (rows, field) =>
+  [...new Set(rows.map((row) => row[field]).filter(Boolean))].map((id) => ({ id }));
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+const findHolders = prepared((db, jobs) =>
+  db
+    .selectFrom("jobs")
+    .select(["id as jobId", "assignedDriverId as driverId", "endedAt"])
+    .where("id", "in", idsOf(jobs)),
+);
+
+const findDrivers = prepared((db, drivers) =>
+  db
+    .selectFrom("drivers")
+    .leftJoin("positions", "positions.driverId", "drivers.id")
+    .select(["drivers.id", "syncVersion", "recordedAt as positionAt"])
+    .where("drivers.id", "in", idsOf(drivers)),
+);
+
+const insertPoints = prepared((db, rows) =>
+  db
+    .insertInto("points")
+    .values(rows)
+    .onConflict((clash) => clash.doNothing())
+    .returning(["driverId", "id"]),
+);
+
+// A position from the future was dated before the server's clock stepped back, and gives way.
+const movePositions = prepared((db, rows) => {
+  const points = rows.map(({ latestPossible, ...point }) => point);
+  const columns = Object.keys(points[0]).filter((column) => column !== "driverId");
+  return db
+    .insertInto("positions")
+    .values(points)
+    .onConflict((clash) =>
+      clash
+        .column("driverId")
+        .doUpdateSet((eb) =>
+          Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)])),
+        )
+        .where((eb) =>
+          eb.or([
+            eb("positions.recordedAt", "<", eb.ref("excluded.recordedAt")),
+            eb("positions.recordedAt", ">", rows[0].latestPossible),
+          ]),
+        ),
+    )
+    .returning(["driverId", "id"]);
+});
+
+const newestOfEachDriver = (points) => {
+  const oldestFirst = points.toSorted((a, b) => a.recordedAt - b.recordedAt);
+  return [...new Map(oldestFirst.map((point) => [point.driverId, point])).values()];
+};
+
+/**
+ * Stores several uploads, each `{driverId, rows, rejected}`. Resolves to a result for each:
+ * its `answer`, the driver's new `position` if it holds one, and its job points that came `late`.
+ */
+export const storePoints = async (tx, uploads, now) => {
+  const allRows = uploads.flatMap((upload) => upload.rows);
+  const holders = await findHolders(tx, distinctIds(allRows, "jobId"));
+  const holds = new Map(holders.map((holder) => [holdOf(holder), holder]));
+  const found = await findDrivers(tx, distinctIds(uploads, "driverId"));
+  const drivers = new Map(found.map((driver) => [driver.id, driver]));
+  const isOwn = (row) => !row.jobId || holds.has(holdOf(row));
+
+  const ownRows = allRows.filter(isOwn).sort(byKey);
+  const insertedKeys = new Set((await insertPoints(tx, ownRows)).map(keyOf));
+  // Of rows with one id, the first is the one that was stored.
+  const fresh = new Set(ownRows.filter((row) => insertedKeys.delete(keyOf(row))));
+
+  const latestPossible = now + LIMITS.pointFutureMs;
+  const newest = newestOfEachDriver([...fresh]).sort(byKey);
+  const moves = await movePositions(
+    tx,
+    newest.map((point) => ({ ...point, latestPossible })),
+  );
+  const movedKeys = new Set(moves.map(keyOf));
+
+  return uploads.map(({ driverId, rows, rejected }) => {
+    const { syncVersion, positionAt } = drivers.get(driverId);
+    const stored = rows.filter((row) => fresh.has(row));
+    const foreign = rows.filter((row) => !isOwn(row)).map(({ id }) => ({ id, code: "wrong_job" }));
+    const lateBefore = Math.max(now - LATE_MS, positionAt ?? 0);
+    const isLate = (row) => row.recordedAt < lateBefore || holds.get(holdOf(row)).endedAt !== null;
+    return {
+      answer: {
+        accepted: stored.length,
+        duplicates: rows.length - stored.length - foreign.length,
+        rejected: [...rejected, ...foreign],
+        syncVersion,
+      },
+      position: stored.find((row) => movedKeys.has(keyOf(row))),
+      late: stored.filter((row) => row.jobId && isLate(row)),
+    };
+  });
+};

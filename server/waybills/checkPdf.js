@@ -1,0 +1,44 @@
+import { execFile } from "node:child_process";
+import { pipeline } from "node:stream/promises";
+import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
+import pLimit from "p-limit";
+import { Refusal } from "../http/refusal.js";
+
+const PROGRAM = fileURLToPath(new URL("openPdf.js", import.meta.url));
+const MOST_SECONDS = 15;
+const MOST_MEGABYTES = 128;
+const WASM_PAGES_A_MEGABYTE = 16;
+
+const MESSAGES = {
+  password: "This PDF needs a password",
+  damaged: "This PDF is damaged or cut short",
+  too_complex: `This PDF takes over ${MOST_SECONDS} s or ${MOST_MEGABYTES} MB to open`,
+};
+
+// A process, because a worker thread's limits do not cover WebAssembly's memory.
+const openPdf = async (chunks, sizeBytes, timeout) => {
+  const flags = [
+    `--wasm-max-mem-pages=${MOST_MEGABYTES * WASM_PAGES_A_MEGABYTE}`,
+    "--liftoff-only",
+  ];
+  const run = promisify(execFile)(process.execPath, [...flags, PROGRAM, sizeBytes], {
+    env: {},
+    timeout,
+    killSignal: "SIGKILL",
+  });
+  const [opened, fed] = await Promise.allSettled([run, pipeline(chunks, run.child.stdin)]);
+  if (opened.reason?.killed) return "too_complex";
+  const failure = fed.reason ?? opened.reason;
+  if (failure) throw failure;
+  return opened.value.stdout;
+};
+
+const oneAtATime = pLimit(1);
+
+/** Refuses a PDF that a driver could not open. */
+export const checkPdf = async (chunks, sizeBytes, withinMs = MOST_SECONDS * 1000) => {
+  const reason = await oneAtATime(openPdf, chunks, sizeBytes, withinMs);
+  if (reason === "readable") return;
+  throw new Refusal(422, "unreadable", MESSAGES[reason], { details: { reason } });
+};

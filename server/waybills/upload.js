@@ -1,0 +1,60 @@
+import { buffer } from "node:stream/consumers";
+import { fileTypeFromBuffer } from "file-type";
+import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
+import { Refusal, invalid, tooLarge } from "../http/refusal.js";
+import { findJob } from "../jobs/queries.js";
+import { checkPdf } from "./checkPdf.js";
+import { issueWaybill } from "./waybills.js";
+
+export const MIME_TYPES = Object.keys(WAYBILL_EXTENSIONS);
+const PDF = "application/pdf";
+// PDF readers look this far for the header.
+const PDF_HEADER_WITHIN = 1024;
+const HEAD_BYTES = 64 * 1024;
+
+const unsupportedType = () =>
+  new Refusal(
+    415,
+    "unsupported_type",
+    "A waybill must be a PDF, PNG or JPEG file, sent with its own Content-Type",
+  );
+
+/** Refuses what can be refused before the file is sent. */
+export const screenHeaders = async ({ mediaType, headers }) => {
+  if (!MIME_TYPES.includes(mediaType)) throw unsupportedType();
+  if (Number(headers["content-length"]) > LIMITS.waybillBytes) throw tooLarge(LIMITS.waybillBytes);
+};
+
+async function* withinLimit(request) {
+  let size = 0;
+  try {
+    for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+      size += chunk.length;
+      if (size > LIMITS.waybillBytes) throw tooLarge(LIMITS.waybillBytes);
+      yield chunk;
+    }
+  } catch (error) {
+    throw error instanceof Refusal ? error : invalid("The upload was broken off");
+  } finally {
+    // Many clients read no refusal until they have sent everything.
+    request.resume();
+  }
+}
+
+const isOfType = async (head, mimeType) =>
+  mimeType === PDF
+    ? head.subarray(0, PDF_HEADER_WITHIN).includes("%PDF-")
+    : (await fileTypeFromBuffer(head))?.mime === mimeType;
+
+/** Stores the request's file, checks that a driver could open it, and issues it. */
+export const uploadWaybill = async ({ waybillFiles, idempotent, readCtx }, request) => {
+  const { caller, params, mediaType: mimeType, raw } = request;
+  return waybillFiles.withUpload(withinLimit(raw), async ({ id, sizeBytes }) => {
+    const firstBytes = (count) => waybillFiles.read(id, { start: 0, end: count - 1 });
+    const head = await buffer(firstBytes(Math.min(sizeBytes, HEAD_BYTES)));
+    if (!(await isOfType(head, mimeType))) throw unsupportedType();
+    await findJob(readCtx(caller), params.id);
+    if (mimeType === PDF) await checkPdf(firstBytes(sizeBytes), sizeBytes);
+    return idempotent(request, (ctx) => issueWaybill(ctx, params.id, { id, mimeType, sizeBytes }));
+  });
+};
