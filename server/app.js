@@ -26,6 +26,7 @@ import { createStepListeners } from "./jobs/stepListeners.js";
 import { joinServers } from "./live/fanOut.js";
 import { createSocketServer } from "./live/socketServer.js";
 import locationRoutes from "./locations/routes.js";
+import placeRoutes from "./places/routes.js";
 import { createEstimator } from "./routing/estimator.js";
 import { openRoads } from "./routing/roads.js";
 import routingRoutes from "./routing/routes.js";
@@ -48,6 +49,7 @@ const SUBJECTS = [
   accountRoutes,
   fleetDispatchRoutes,
   jobDispatchRoutes,
+  placeRoutes,
   shareRoutes,
 ];
 
