@@ -41,6 +41,16 @@ const freshPage = async () => {
   return page;
 };
 
+const showApp = async () => {
+  const [page] = await self.clients.matchAll({ type: "window" });
+  await (page ? page.focus() : self.clients.openWindow(PAGE));
+};
+
+self.addEventListener("notificationclick", (event) => {
+  event.notification.close();
+  event.waitUntil(showApp());
+});
+
 self.addEventListener("fetch", (event) => {
   const { request } = event;
   if (!request.url.startsWith(PAGE)) return;

@@ -1,11 +1,18 @@
 // Import this first in a test, to put the stand-in device behind every native module.
-jest.mock("@react-native-async-storage/async-storage", () => require("./device.js").asyncStorage);
-jest.mock("expo-secure-store", () => require("./device.js").secureStore);
-jest.mock("expo-location", () => require("./device.js").location);
-jest.mock("expo-task-manager", () => require("./device.js").taskManager);
-jest.mock("expo-notifications", () => require("./device.js").notifications);
-jest.mock("expo-network", () => require("./device.js").network);
-jest.mock("expo-file-system", () => require("./device.js").fileSystem);
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () => require("./modules/storage.js").asyncStorage,
+);
+jest.mock("expo-secure-store", () => require("./modules/storage.js").secureStore);
+jest.mock("expo-location", () => require("./modules/location.js").location);
+jest.mock("expo-task-manager", () => require("./modules/location.js").taskManager);
+jest.mock("expo-notifications", () => require("./modules/notifications.js").notifications);
+jest.mock("expo-network", () => require("./modules/system.js").network);
+jest.mock("expo-file-system", () => require("./modules/storage.js").fileSystem);
+jest.mock("expo-audio", () => require("./modules/system.js").audio);
+jest.mock("expo-keep-awake", () => require("./modules/system.js").keepAwake);
+jest.mock("expo-battery", () => require("./modules/system.js").battery);
+jest.mock("expo-localization", () => require("./modules/system.js").localization);
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-constants", () => ({ expoConfig: require("../../app.config.js").default }));
 jest.mock("react-native-webview", () => ({ WebView: require("react-native").View }));

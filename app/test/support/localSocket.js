@@ -6,6 +6,7 @@ const [CONNECT, EVENT, ACK] = ["0", "2", "3"];
 const FRAME_BYTES = 7;
 // TCP, TLS with its certificates, and the upgrade to a WebSocket.
 const HANDSHAKE = { roundTrips: 3, upBytes: 900, downBytes: 4500 };
+const PHONE_HEARTBEAT = { pingInterval: 25_000, pingTimeout: 60_000 };
 const GIVES_UP_OPENING_MS = 20_000;
 
 const isLost = (fate, way) =>
@@ -17,7 +18,7 @@ const isLost = (fate, way) =>
  * the server notices by its heartbeat, and the phone only when its own `timers` run.
  */
 export const openLocalSocket = ({ timeline, server, link, fateOf, token, timers }) => {
-  const { pingInterval, pingTimeout } = server.app().services.io.engine.opts;
+  const { pingInterval, pingTimeout } = PHONE_HEARTBEAT;
   const acknowledgements = [];
   const lanes = { up: { waiting: [], arrivesAt: 0 }, down: { waiting: [], arrivesAt: 0 } };
   let isCut = false;

@@ -1,28 +1,71 @@
 import {
+  AndroidAudioUsage,
   AndroidImportance,
+  deleteNotificationChannelAsync,
   dismissNotificationAsync,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from "expo-notifications";
-import { WORDS } from "../../words.js";
+import { Platform } from "react-native";
+import { wordsFor } from "../../words/index.js";
 
-const CHANNEL = "dispatch";
+const OFFER = { channelId: "offers", sound: "offer.wav" };
+const MESSAGE = { channelId: "messages", sound: true };
+// The first release's channel did not vibrate, and only a channel's name can be changed.
+const RETIRED_CHANNEL = "dispatch";
+
+const hasChannels = Platform.OS === "android";
+
+const makeChannels = async (language) => {
+  if (!hasChannels) return;
+  const { offersChannel, dispatchChannel } = wordsFor(language).phone;
+  const urgent = { importance: AndroidImportance.MAX, enableVibrate: true };
+  await setNotificationChannelAsync(OFFER.channelId, {
+    ...urgent,
+    name: offersChannel,
+    sound: OFFER.sound,
+    // An alarm is heard on a phone that is set to silent.
+    audioAttributes: { usage: AndroidAudioUsage.ALARM },
+    vibrationPattern: [0, 600, 800, 600, 800, 600],
+  });
+  await setNotificationChannelAsync(MESSAGE.channelId, { ...urgent, name: dispatchChannel });
+  await deleteNotificationChannelAsync(RETIRED_CHANNEL);
+};
+
+/** A driver can allow the app's notifications and still switch off, or silence, those of offers. */
+const areOffersSilenced = async ({ ios }) => {
+  if (!hasChannels) return ios.allowsSound === false;
+  const channel = await getNotificationChannelAsync(OFFER.channelId);
+  return channel?.importance < AndroidImportance.DEFAULT;
+};
 
 export const alerts = {
-  requestAccess: async () => {
-    // Android shows no prompt until a channel exists, and takes the sound from the channel.
-    await setNotificationChannelAsync(CHANNEL, {
-      name: WORDS.alerts.channel,
-      importance: AndroidImportance.MAX,
-    });
+  readAccess: async () => {
+    const permission = await getPermissionsAsync();
+    // Android's status is "denied" even before it has asked.
+    if (!permission.granted) return permission.canAskAgain ? "undetermined" : "denied";
+    return (await areOffersSilenced(permission)) ? "denied" : "granted";
+  },
+
+  requestAccess: async (language = "en") => {
+    // Android shows no prompt until a channel exists.
+    await makeChannels(language);
     await requestPermissionsAsync();
   },
-  show: ({ id, title, body }) =>
-    scheduleNotificationAsync({
+
+  show: async ({ id, title, body, isOffer }, language = "en") => {
+    // After an update, the first alert may come before the app has been opened.
+    await makeChannels(language);
+    const { channelId, sound } = isOffer ? OFFER : MESSAGE;
+    await scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true },
-      trigger: { channelId: CHANNEL },
-    }),
+      content: { title, body, sound, interruptionLevel: "timeSensitive" },
+      trigger: { channelId },
+    });
+  },
+
   dismiss: (id) => dismissNotificationAsync(id),
 };

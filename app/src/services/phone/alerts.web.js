@@ -4,8 +4,16 @@ const worker = async () =>
     : null;
 
 export const alerts = {
+  readAccess: async () => {
+    // Safari on an iPhone has notifications only once the app is on the home screen.
+    const permission = window.Notification?.permission ?? "denied";
+    return permission === "default" ? "undetermined" : permission;
+  },
   requestAccess: async () => window.Notification?.requestPermission(),
-  show: async ({ id, title, body }) => (await worker())?.showNotification(title, { body, tag: id }),
+  show: async ({ id, title, body, isOffer = false }) => {
+    const options = { body, tag: id, icon: "icon-192.png", requireInteraction: isOffer };
+    await (await worker())?.showNotification(title, options);
+  },
   dismiss: async (id) => {
     const shown = await (await worker())?.getNotifications({ tag: id });
     shown?.forEach((notification) => notification.close());

@@ -7,13 +7,23 @@ const folder = () => {
   return directory;
 };
 
+const partOf = (name) => new File(folder(), `${name}.part`);
+
+/** A download grows as `name.part`, which outlives the app, and has its name only once it is whole. */
 export const files = {
-  /** A file has its name only once it is whole. */
-  save: async (name, bytes) => {
-    const [partial, whole] = [new File(folder(), `${name}.part`), new File(folder(), name)];
-    await partial.write(bytes);
+  partSize: async (name) => {
+    const part = partOf(name);
+    return part.exists ? part.size : 0;
+  },
+  append: (name, bytes) => partOf(name).write(bytes, { append: true }),
+  finish: async (name) => {
+    const whole = new File(folder(), name);
     if (whole.exists) whole.delete();
-    partial.rename(name);
+    partOf(name).rename(name);
+  },
+  save: async (name, bytes) => {
+    await partOf(name).write(bytes);
+    await files.finish(name);
   },
   list: async () =>
     folder()

@@ -9,4 +9,5 @@ export const claimStorage = async () => {};
 
 export const openSettings = () => Linking.openSettings();
 
-export const isApple = Platform.OS === "ios";
+export const isIos = Platform.OS === "ios";
+export const isApple = isIos;

@@ -19,4 +19,6 @@ export const claimStorage = (onLost) =>
 /** A page cannot open the browser's settings, only say where they are. */
 export const openSettings = async () => Toast.show({ text1: WORDS.location.browserSettings });
 
+/** The App Store's rules do not bind a page, even on an iPhone. */
+export const isIos = false;
 export const isApple = /iPhone|iPad|Macintosh/.test(navigator.userAgent);

@@ -3,9 +3,13 @@ import { randomUUID } from "expo-crypto";
 import { connectSocket } from "../api/socket.js";
 import { createDriverApp } from "../driverApp.js";
 import { alerts } from "./alerts";
+import { battery } from "./battery.js";
+import { display } from "./display.js";
 import { files } from "./files";
 import { serverUrl } from "./host";
+import { locale } from "./locale.js";
 import { location } from "./location";
+import { ringer } from "./ringer.js";
 import { tokenStore } from "./tokenStore";
 
 /** The app on this device. The screens and the location task share it, and so share one outbox. */
@@ -17,6 +21,10 @@ export const driverApp = createDriverApp({
   files,
   location,
   alerts,
+  ringer,
+  display,
+  battery,
+  locale,
   now: () => Date.now(),
   uptime: () => performance.now(),
   newId: randomUUID,

@@ -1,6 +1,8 @@
 import * as Location from "expo-location";
+import { getPermissionsAsync, getPresentedNotificationsAsync } from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
-import { WORDS } from "../../words.js";
+import { Platform } from "react-native";
+import { wordsFor } from "../../words/index.js";
 import { readAccess, requestAccess, toFix } from "./locationAccess.js";
 
 // Phones remember this name across updates, so it must never change.
@@ -15,21 +17,32 @@ const UPDATES = {
   pausesUpdatesAutomatically: false,
   activityType: Location.ActivityType.AutomotiveNavigation,
   showsBackgroundLocationIndicator: true,
-  foregroundService: {
-    notificationTitle: WORDS.location.serviceTitle,
-    notificationBody: WORDS.location.serviceBody,
-  },
+};
+
+const isRegistered = () => Location.hasStartedLocationUpdatesAsync(TASK);
+
+// Nothing tells whether Android's service is running, but its notification is up exactly while it
+// is, and is the only one of ours that expo-notifications did not make.
+const hasLostService = async () => {
+  if (Platform.OS !== "android" || !(await getPermissionsAsync()).granted) return false;
+  const shown = await getPresentedNotificationsAsync();
+  return !shown.some(({ request }) => request.identifier.includes("foreign_notifications"));
 };
 
 export const location = {
   readAccess,
   requestAccess,
   /** Fixes arrive through the task, in front as well as behind. */
-  start: () => Location.startLocationUpdatesAsync(TASK, UPDATES),
-  stop: async () => {
-    if (await Location.hasStartedLocationUpdatesAsync(TASK))
-      await Location.stopLocationUpdatesAsync(TASK);
+  start: (_onFixes, language = "en") => {
+    const { trackingTitle, trackingBody } = wordsFor(language).phone;
+    const foregroundService = { notificationTitle: trackingTitle, notificationBody: trackingBody };
+    return Location.startLocationUpdatesAsync(TASK, { ...UPDATES, foregroundService });
   },
+  stop: async () => {
+    if (await isRegistered()) await Location.stopLocationUpdatesAsync(TASK);
+  },
+  /** After a restart or an update, Android brings the task back without its service. */
+  isTracking: async () => (await isRegistered()) && !(await hasLostService()),
 };
 
 // Android reports an accuracy that it does not know as 0.

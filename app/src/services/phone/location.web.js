@@ -26,6 +26,12 @@ const start = (onFixes) =>
   });
 
 /** Browsers have no background task: the page watches while it is open. */
-export const location = { readAccess, requestAccess, start, stop: () => enqueue(endWatch) };
+export const location = {
+  readAccess,
+  requestAccess,
+  start,
+  stop: () => enqueue(endWatch),
+  isTracking: () => enqueue(() => watch !== null),
+};
 
 export const defineLocationTask = () => {};

@@ -1,0 +1,107 @@
+import "./mockModules.js";
+import { AppState, Linking } from "react-native";
+import { alerts } from "../../src/services/phone/alerts";
+import { files } from "../../src/services/phone/files";
+import { locale } from "../../src/services/phone/locale.js";
+import { location } from "../../src/services/phone/location";
+import { ringer } from "../../src/services/phone/ringer.js";
+import { openSettings } from "../../src/services/phone/settings";
+import { openDialler } from "../../src/services/phone/systemApps.js";
+import { device, isIos, reboot } from "./device.js";
+
+const onAndroid = isIos ? test.skip : test;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = "active";
+  Object.assign(device.permission, { foreground: true, background: true, notifications: true });
+  [device.channels, device.notifications].forEach((map) => map.clear());
+});
+
+test("an offer has its own sound, and gets through a Focus and a silent phone, also after an update", async () => {
+  device.channels.set("dispatch", { name: "Dispatch" });
+  await alerts.show({ id: "offer", title: "T", body: "B", isOffer: true }, "es");
+  await alerts.show({ id: "comment", title: "T", body: "B" }, "es");
+  const [offer, comment] = device.notifications.values();
+  expect(offer.content).toMatchObject({ sound: "offer.wav", interruptionLevel: "timeSensitive" });
+  expect(comment.content).toMatchObject({ sound: true, interruptionLevel: "timeSensitive" });
+  if (isIos) return;
+  expect([...device.channels.keys()]).toEqual([offer.channelId, comment.channelId]);
+  expect(device.channels.get(offer.channelId)).toMatchObject({
+    name: "Ofertas de servicio",
+    sound: "offer.wav",
+    enableVibrate: true,
+    audioAttributes: { usage: 4 },
+  });
+});
+
+test("notifications read as not yet asked, as refused, and as refused when offers are silenced", async () => {
+  Object.assign(device, { allowsNotifications: false }).permission.notifications = null;
+  expect(await alerts.readAccess()).toBe("undetermined");
+  await alerts.requestAccess("en");
+  expect(await alerts.readAccess()).toBe("denied");
+  device.permission.notifications = true;
+  expect(await alerts.readAccess()).toBe("granted");
+  if (isIos) device.isSoundOff = true;
+  else device.channels.get("offers").importance = 4;
+  expect(await alerts.readAccess()).toBe("denied");
+});
+
+test("tracking is announced in the driver's language, and is known to be lost after Android restarts", async () => {
+  expect(await location.isTracking()).toBe(false);
+  await location.start(null, "es");
+  expect(device.updates.foregroundService.notificationTitle).toBe("En servicio");
+  expect(await location.isTracking()).toBe(true);
+  reboot();
+  await alerts.show({ id: "comment", title: "T", body: "B" }, "es");
+  expect(await location.isTracking()).toBe(isIos);
+});
+
+test("tracking is not taken for lost when notifications are refused", async () => {
+  await location.start(null, "en");
+  device.permission.notifications = false;
+  expect(await location.isTracking()).toBe(true);
+});
+
+test("the offer's sound loops on a silent phone, and stays off if it is stopped while it loads", async () => {
+  await Promise.all([ringer.start(), ringer.start()]);
+  expect(device.players).toMatchObject([{ loop: true, playing: true }]);
+  expect(device.audioMode.playsInSilentMode).toBe(true);
+  await ringer.stop();
+  await Promise.all([ringer.start(), ringer.stop()]);
+  expect(device.players).toMatchObject([{ playing: false }]);
+});
+
+test("a download carries on from the bytes that are held, and has its name only when it is whole", async () => {
+  expect(await files.partSize("a.pdf")).toBe(0);
+  await files.append("a.pdf", Uint8Array.of(1, 2));
+  expect([await files.partSize("a.pdf"), await files.open("a.pdf")]).toEqual([2, null]);
+  await files.append("a.pdf", Uint8Array.of(3));
+  await files.finish("a.pdf");
+  expect(await files.list()).toEqual(["a.pdf"]);
+  expect([...device.files.get("a.pdf")]).toEqual([1, 2, 3]);
+});
+
+test("the language and the hours are the device's", () => {
+  Object.assign(device, { languageTags: ["es-MX", "en-US"], uses24hourClock: false });
+  expect(locale()).toEqual({ tags: ["es-MX", "en-US"], hour12: true });
+  Object.assign(device, { languageTags: ["en-GB"], uses24hourClock: null });
+  expect(locale().hour12).toBe(false);
+});
+
+onAndroid(
+  "the location switch has its own page, and the app's page serves where that is missing",
+  async () => {
+    Linking.sendIntent.mockResolvedValueOnce().mockRejectedValueOnce(new Error("No such activity"));
+    await openSettings("locationSwitch");
+    expect(Linking.sendIntent).toHaveBeenCalledWith("android.settings.LOCATION_SOURCE_SETTINGS");
+    expect(Linking.openSettings).not.toHaveBeenCalled();
+    await openSettings("notifications");
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  },
+);
+
+test("a number goes to the dialler as digits", async () => {
+  await openDialler("+52 (55) 1234-5678");
+  expect(Linking.openURL).toHaveBeenCalledWith("tel:+525512345678");
+});
