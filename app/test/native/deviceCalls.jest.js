@@ -9,8 +9,6 @@ import { openSettings } from "../../src/services/phone/settings";
 import { openDialler } from "../../src/services/phone/systemApps.js";
 import { device, isIos, reboot } from "./device.js";
 
-const onAndroid = isIos ? test.skip : test;
-
 beforeEach(() => {
   jest.clearAllMocks();
   AppState.currentState = "active";
@@ -89,17 +87,14 @@ test("the language and the hours are the device's", () => {
   expect(locale().hour12).toBe(false);
 });
 
-onAndroid(
-  "the location switch has its own page, and the app's page serves where that is missing",
-  async () => {
-    Linking.sendIntent.mockResolvedValueOnce().mockRejectedValueOnce(new Error("No such activity"));
-    await openSettings("locationSwitch");
-    expect(Linking.sendIntent).toHaveBeenCalledWith("android.settings.LOCATION_SOURCE_SETTINGS");
-    expect(Linking.openSettings).not.toHaveBeenCalled();
-    await openSettings("notifications");
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-  },
-);
+test("Android's location switch has its own page, and the app's page serves otherwise", async () => {
+  Linking.sendIntent.mockResolvedValueOnce().mockRejectedValueOnce(new Error("No such activity"));
+  await openSettings("locationSwitch");
+  const intents = isIos ? [] : [["android.settings.LOCATION_SOURCE_SETTINGS"]];
+  expect(Linking.sendIntent.mock.calls).toEqual(intents);
+  await openSettings("notifications");
+  expect(Linking.openSettings).toHaveBeenCalledTimes(isIos ? 2 : 1);
+});
 
 test("a number goes to the dialler as digits", async () => {
   await openDialler("+52 (55) 1234-5678");
