@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { AS_PDF, PASSWORD, PDF } from "../../testing/client.js";
-import { answered, slow } from "./support/link.js";
+import { selectCanErase, selectLeftBehind } from "../src/store/selectors/session.js";
+import { CLEAR, REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
-import { MINUTE, loseSignal, unsent } from "./support/world.js";
+import { MINUTE, loseSignal, queuePoints, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -11,6 +12,15 @@ const { server } = world;
 const signOut = (phone, detach = false) => phone.finish(phone.app.signOut({ detach }));
 const whoIsIn = (phone) => phone.state().session.driver?.id ?? null;
 const holds = (phone, { id }) => [...phone.storage.values].flat().join().includes(id);
+
+const handoverOn = (phone) => phone.state().session.handover;
+
+/** `signingIn` settles only once the hand-over has ended. */
+const startHandover = async (phone, { username }) => {
+  const signingIn = phone.app.signIn(username, PASSWORD);
+  await world.until(() => handoverOn(phone));
+  return { signingIn };
+};
 
 /** Ana has finished a job with no signal: one step, one comment and one point wait. */
 const withUnsentWork = async () => {
@@ -80,16 +90,76 @@ test("the next driver's sign-in first sends the last one's work, and then clears
   assert.deepEqual([phone.files.saved.size, phone.state().persisted.jobs], [0, {}]);
 });
 
+test("on a slow link the next driver watches the work go, the detach before the points", async () => {
+  const { driver, phone, job, truck } = await world.onJob();
+  loseSignal(phone);
+  await queuePoints(phone, 200);
+  await phone.app.sendComment(job.id, "Keys are with the guard");
+  await world.advanceTo(phone, job, "completed");
+  await signOut(phone, true);
+  phone.link.requests.length = 0;
+  phone.link.weather = slow(2000);
+
+  const luis = await server.addDriver("Luis Vega");
+  const totals = new Set();
+  const { signingIn } = await startHandover(phone, luis);
+  phone.app.store.subscribe(() => {
+    assert.equal(selectCanErase(phone.state()), false);
+    if (handoverOn(phone)) totals.add(selectLeftBehind(phone.state()).total);
+  });
+  await phone.app.confirmHandover();
+  assert.equal(await phone.finish(signingIn), null);
+
+  assert.equal(whoIsIn(phone), luis.id);
+  assert.ok(totals.size > 6, `the count went ${[...totals]}`);
+  assert.equal((await server.job(job)).status, "completed");
+  assert.equal((await server.track(driver)).length, 200);
+  const lines = phone.link.requests.map(({ line }) => line);
+  const lastUrgent = lines.findLastIndex((line) => /POST .*(status|comments|detach)/.test(line));
+  assert.ok(lastUrgent < lines.indexOf("POST /locations/batch"), lines.join("\n"));
+  assert.equal((await phone.finish(phone.app.attach(truck.id))).kind, "success");
+});
+
+test("a detach or an off duty that fails for a while is waited for, like any other work", async () => {
+  for (const failing of [/detach/, /duty/]) {
+    const { driver, phone } = await world.onDuty();
+    loseSignal(phone);
+    await signOut(phone, failing.test("detach"));
+    phone.link.mend();
+    phone.link.when(failing, answered(503), 3);
+    phone.link.when(/logout/, REQUEST_LOST);
+    await phone.finish((await startHandover(phone, await server.addDriver())).signingIn);
+    const { onDuty, truckId } = await server.driver(driver);
+    assert.deepEqual([onDuty, truckId === null], [false, failing.test("detach")]);
+  }
+});
+
+test("work that only lacks a signal cannot be erased, and goes when the signal is back", async () => {
+  const scene = await withUnsentWork();
+  const { phone } = scene;
+  await signOut(phone);
+  phone.link.when(/login/, CLEAR);
+  const luis = await server.addDriver();
+  const { signingIn } = await startHandover(phone, luis);
+  await world.pass(10 * MINUTE);
+  await phone.app.confirmHandover();
+  assert.deepEqual([handoverOn(phone).blockedBy, unsent(phone).total], ["no_signal", 3]);
+  phone.link.mend();
+  await phone.finish(signingIn);
+  await assertArrived(scene);
+  assert.equal(whoIsIn(phone), luis.id);
+});
+
 test("work that would be erased is named first, and the next driver can back out", async () => {
   const scene = await withStrandedWork();
   const { driver, phone, luis } = scene;
-  await world.signIn(phone, luis);
-  assert.deepEqual(phone.state().session.handover, {
-    name: "Ana López",
-    unsent: { steps: 1, comments: 1, points: 1, total: 3 },
-  });
+  const { signingIn } = await startHandover(phone, luis);
+  assert.deepEqual(handoverOn(phone), { name: "Ana López", blockedBy: "session_ended" });
+  const left = { steps: 1, comments: 1, points: 1, detach: 0, total: 3 };
+  assert.deepEqual(selectLeftBehind(phone.state()), left);
+  await phone.app.abandonHandover();
+  assert.equal(await phone.finish(signingIn), null);
   assert.deepEqual([whoIsIn(phone), phone.tokenStore.text], [null, null]);
-  await phone.finish(phone.app.abandonHandover());
 
   await server.dispatch(`PATCH /dispatch/drivers/${driver.id}`, { active: true });
   await world.signIn(phone, driver);
@@ -99,22 +169,25 @@ test("work that would be erased is named first, and the next driver can back out
 
 test("a server that will not take the work does not keep the next driver out", async () => {
   const { phone } = await withUnsentWork();
-  await signOut(phone);
+  await signOut(phone, true);
   phone.link.mend();
   phone.link.when(/status/, answered(503));
   const luis = await server.addDriver();
-  await world.signIn(phone, luis);
-  assert.equal(phone.state().session.handover.unsent.steps, 1);
-  await phone.finish(phone.app.confirmHandover());
-  assert.deepEqual([whoIsIn(phone), unsent(phone).total], [luis.id, 0]);
+  const { signingIn } = await startHandover(phone, luis);
+  await world.until(() => selectCanErase(phone.state()), MINUTE);
+  const { steps, detach } = selectLeftBehind(phone.state());
+  assert.deepEqual([handoverOn(phone).blockedBy, steps, detach], ["server_refuses", 1, 1]);
+  await phone.app.confirmHandover();
+  await phone.finish(signingIn);
+  assert.deepEqual([whoIsIn(phone), selectLeftBehind(phone.state()).total], [luis.id, 0]);
 });
 
 test("killed at any await of a handover, one driver's work is never sent as another's", () =>
   world.atEveryAwait(async (interrupt) => {
     const { driver, phone, job, luis } = await withStrandedWork();
-    await world.signIn(phone, luis);
+    const { signingIn } = await startHandover(phone, luis);
     phone.link.requests.length = 0;
-    await interrupt(phone, phone.app.confirmHandover);
+    await interrupt(phone, () => phone.app.confirmHandover().then(() => signingIn));
     await phone.launch();
     await world.pass(15_000);
     assert.deepEqual(phone.link.sent(/status|comments|locations/), []);

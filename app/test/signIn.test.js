@@ -50,7 +50,8 @@ test("a double tap sends once, with the username trimmed and the password as typ
   const { login, phone } = await openApp();
   const tap = () => phone.app.signIn(" Ana.Lopez ", " secret ");
   await phone.finish(Promise.all([tap(), tap()]));
-  assert.deepEqual(login.attempts, [{ username: "Ana.Lopez", password: " secret " }]);
+  const sent = login.attempts.map(({ username, password }) => [username, password]);
+  assert.deepEqual(sent, [["Ana.Lopez", " secret "]]);
 });
 
 test("a sign-in that cannot be stored says so, and works once it can", async () => {

@@ -11,7 +11,7 @@ const Credentials = record(
   { username, password: text(256) },
   {
     deviceKey: {
-      ...text(200, 32),
+      ...text(200),
       description: "A random secret that the phone keeps, so that strangers cannot lock it out",
     },
   },

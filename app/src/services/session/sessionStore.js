@@ -2,7 +2,7 @@ import { BROKEN, OWNER_KEY, decode, encode, eraseOthers } from "../storage/recor
 import { serialQueue } from "../concurrency.js";
 
 /**
- * Whose phone this is. The owner, `{driver, leaving?, reason?}`, is in plain storage, and their
+ * Whose phone this is. The owner, `{driver, deviceKey, leaving?, reason?}`, is in plain storage; their
  * tokens are in the token store. Tokens count only while they name the owner.
  */
 export const createSessionStore = ({ storage, tokenStore }) => {

@@ -1,34 +1,29 @@
 import { NOTHING_PERSISTED, persistedReplaced } from "../../store/persisted/index.js";
-import { selectIsTracking, selectUnsent } from "../../store/selectors/index.js";
-import { halted, handoverChanged, signedIn, signedOut } from "../../store/runtime/session.js";
 import { dutyChosen, sessionStarted } from "../../store/persisted/shift.js";
-import { createSessionStore } from "./sessionStore.js";
+import { halted, signedIn, signedOut } from "../../store/runtime/session.js";
+import { serialQueue } from "../concurrency.js";
 import { openPersistence } from "../storage/persistence.js";
 import { startSync } from "../sync/index.js";
-import { serialQueue, singleFlight, withTimeout } from "../concurrency.js";
-import { isSuccess } from "../api/outcomes.js";
-
-const FINISH_SIGN_OUT_MS = 15_000;
-// A whole shift signs in at once, and the server hashes a few passwords at a time.
-const LOGIN_TIMEOUT_MS = 20_000;
-const LOGIN_FAULTS = ["invalid_credentials", "account_disabled", "too_many_attempts"];
-
-const faultOf = ({ code, kind }) => {
-  if (LOGIN_FAULTS.includes(code)) return code;
-  return kind === "refused" ? "invalid_credentials" : "no_answer";
-};
+import { createSessionStore } from "./sessionStore.js";
+import { createSignIn } from "./signIn.js";
 
 /** Opens, hands over and ends sessions. At most one is running. */
 export const createSessions = ({ phone, store, clock, send }) => {
   const sessionStore = createSessionStore(phone);
   const enqueue = serialQueue();
   let owner = null;
+  let deviceKey = null;
   let persistence = null;
   let sync = null;
   let services = null;
-  let arriving = null;
 
   const logOut = ({ refreshToken }) => send("POST /auth/logout", { data: { refreshToken } });
+
+  const showSignedOut = (changes) => {
+    owner = { ...owner, ...changes };
+    store.dispatch(signedOut(owner));
+    return owner;
+  };
 
   const stop = () => {
     sync?.close();
@@ -51,12 +46,12 @@ export const createSessions = ({ phone, store, clock, send }) => {
       tokens,
       leaving: () => owner.leaving,
       onRefreshed: sessionStore.saveTokens,
+      // If this write fails, the detach is only sent again.
+      onDetached: () => sessionStore.saveOwner(showSignedOut({ leaving: {} })).catch(() => {}),
       logOut: () => logOut(tokens),
       onEnded: (reason) => {
         stop();
-        owner = { driver: owner.driver, reason: owner.leaving ? null : reason };
-        store.dispatch(signedOut(owner.reason));
-        return sessionStore.clearTokens(owner);
+        return sessionStore.clearTokens(showSignedOut({ reason: owner.leaving ? null : reason }));
       },
     });
     ({ services } = sync);
@@ -66,25 +61,26 @@ export const createSessions = ({ phone, store, clock, send }) => {
     await shut();
     const stored = await sessionStore.read();
     owner = stored.owner;
+    deviceKey = owner?.deviceKey ?? deviceKey;
     if (owner) persistence = await openPersistence(phone, store, owner.driver.id);
     else store.dispatch(persistedReplaced(NOTHING_PERSISTED));
     clock.restore(store.getState().persisted.clock);
     if (stored.tokens) run(stored.tokens);
-    store.dispatch(
-      stored.tokens && !owner.leaving ? signedIn(owner.driver) : signedOut(owner?.reason),
-    );
+    store.dispatch(stored.tokens && !owner.leaving ? signedIn(owner.driver) : signedOut(owner));
   };
 
   const loadOrHalt = () => load().catch(() => store.dispatch(halted("unreadable")));
 
+  /** Resolves to why it failed, or to null. */
   const admit = ({ driver, ...tokens }) =>
     enqueue(async () => {
       if (sync) logOut(sync.tokens);
+      stop();
       // Before the new tokens are stored, so that no crash lets them resume the old tracking.
       await persistence?.commitBestEffort(sessionStarted());
       await shut();
       const fault = await sessionStore
-        .switchDriver({ driver }, { ...tokens, driverId: driver.id })
+        .switchDriver({ driver, deviceKey }, { ...tokens, driverId: driver.id })
         .then(
           () => null,
           () => "not_saved",
@@ -93,16 +89,18 @@ export const createSessions = ({ phone, store, clock, send }) => {
       return fault;
     });
 
-  const takeArriving = () => {
-    const session = arriving;
-    arriving = null;
-    store.dispatch(handoverChanged(null));
-    return session;
-  };
+  const currentSync = () => sync;
+  const signIn = createSignIn({
+    store,
+    send,
+    timers: phone.timers,
+    sessions: { currentSync, admit, logOut, deviceKey: () => (deviceKey ??= phone.newId()) },
+  });
 
   return {
+    ...signIn,
     /** The running sync, which outlives a sign-out until what waited has been sent. */
-    currentSync: () => sync,
+    currentSync,
     /** The latest session's, even once it has ended. */
     latestServices: () => services,
 
@@ -115,42 +113,20 @@ export const createSessions = ({ phone, store, clock, send }) => {
     /** Another browser tab has taken over the storage. */
     yieldStorage: () =>
       enqueue(async () => {
+        await signIn.abandonHandover();
         await shut();
         store.dispatch(halted("elsewhere"));
       }),
 
-    /** Resolves to why it failed, or to null. */
-    signIn: singleFlight(async (username, password) => {
-      if (sync) await withTimeout(sync.catchUp(), FINISH_SIGN_OUT_MS, phone.timers);
-      const data = { username: username.trim(), password };
-      const outcome = await send("POST /auth/login", { data, timeout: LOGIN_TIMEOUT_MS });
-      if (!isSuccess(outcome)) return faultOf(outcome);
-      const unsent = selectUnsent(store.getState());
-      if (unsent.total === 0 || owner.driver.id === outcome.data.driver.id)
-        return admit(outcome.data);
-      arriving = outcome.data;
-      store.dispatch(handoverChanged({ name: owner.driver.displayName, unsent }));
-      return null;
-    }),
-
-    confirmHandover: async () => (arriving ? admit(takeArriving()) : null),
-    abandonHandover: () => arriving && logOut(takeArriving()),
-
     /** Leaves at once. The old session lives on only to send what waits, and then to log out. */
     signOut: ({ detach }) =>
       enqueue(async () => {
-        if (!sync) return;
-        const state = store.getState();
-        if (selectIsTracking(state))
-          await persistence.commitBestEffort(dutyChosen({ onDuty: false }));
-        const leaver = {
-          driver: owner.driver,
-          leaving: { truckId: detach ? state.persisted.shift.truck?.id : null },
-        };
-        await sessionStore.saveOwner(leaver);
-        if (!sync) return;
-        owner = leaver;
-        store.dispatch(signedOut());
+        if (!sync || owner.leaving) return;
+        const leaving = { truckId: detach ? store.getState().persisted.shift.truck?.id : null };
+        // Whether or not this phone knows of a duty: it may have been begun on another.
+        await persistence.commitBestEffort(dutyChosen({ onDuty: false, now: clock.now() }));
+        await sessionStore.saveOwner({ ...owner, leaving });
+        showSignedOut({ leaving });
       }),
   };
 };

@@ -1,19 +1,40 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+const initialState = {
+  /** loading, signedOut or signedIn; or why the app has halted: unreadable, insecure or elsewhere. */
+  phase: "loading",
+  driver: null,
+  /** Once signed out: whose data the phone holds, and why the server ended their session, if it did. */
+  lastDriver: null,
+  reason: null,
+  /** The truck that the last driver chose to detach, until the server has heard. */
+  truckToDetach: null,
+  /** What a sign-in is waiting for: "server", or "shift" once the password has been taken. */
+  waitingFor: null,
+  /** `{name, blockedBy}` while the next driver waits for the last one's work to go. */
+  handover: null,
+};
+
 export const session = createSlice({
   name: "session",
-  /** `phase` is loading, signedOut, signedIn, or why the app has halted: see `WORDS.halted`. */
-  initialState: { phase: "loading", driver: null, reason: null, handover: null },
+  initialState,
   reducers: {
-    halted: (_state, { payload: phase }) => ({ phase, driver: null, reason: null, handover: null }),
-    signedIn: (_state, { payload: driver }) => ({
+    halted: (_state, { payload: phase }) => ({ ...initialState, phase }),
+    signedIn: ({ waitingFor }, { payload: driver }) => ({
+      ...initialState,
       phase: "signedIn",
       driver,
-      reason: null,
-      handover: null,
+      waitingFor,
     }),
-    signedOut: (state, { payload: reason = null }) => {
-      Object.assign(state, { phase: "signedOut", driver: null, reason });
+    signedOut: (state, { payload: owner }) => {
+      state.phase = "signedOut";
+      state.driver = null;
+      state.lastDriver = owner?.driver ?? null;
+      state.reason = owner?.reason ?? null;
+      state.truckToDetach = owner?.leaving?.truckId ?? null;
+    },
+    signInWaited: (state, { payload }) => {
+      state.waitingFor = payload;
     },
     handoverChanged: (state, { payload }) => {
       state.handover = payload;
@@ -21,4 +42,4 @@ export const session = createSlice({
   },
 });
 
-export const { halted, signedIn, signedOut, handoverChanged } = session.actions;
+export const { halted, signedIn, signedOut, signInWaited, handoverChanged } = session.actions;

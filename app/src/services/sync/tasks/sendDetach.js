@@ -1,0 +1,26 @@
+import { truckChanged } from "../../../store/persisted/shift.js";
+import { selectUnsent } from "../../../store/selectors/index.js";
+import { isFinal, isSuccess } from "../../api/outcomes.js";
+
+/** The detach that was chosen at sign-out. The server refuses it until the job's steps have arrived. */
+export const sendDetach = ({ api, store, onDetached }) => ({
+  isDue: () => {
+    const state = store.getState();
+    return Boolean(state.session.truckToDetach) && selectUnsent(state).steps === 0;
+  },
+  run: async (signal) => {
+    const { session, persisted } = store.getState();
+    const chosenAt = persisted.shift.dutyChosenAt;
+    const data = chosenAt ? { chosenAt: new Date(chosenAt).toISOString() } : {};
+    const outcome = await api.call(`POST /trucks/${session.truckToDetach}/detach`, {
+      data,
+      signal,
+    });
+    if (!isFinal(outcome)) return false;
+    if (isSuccess(outcome) && !outcome.data.attachedDriverId) {
+      await store.commitBestEffort(truckChanged(null));
+    }
+    await onDetached();
+    return true;
+  },
+});

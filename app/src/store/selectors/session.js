@@ -1,0 +1,18 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { selectUnsent } from "./outbox.js";
+
+/** What the last driver confirmed on this phone, and the server has still to hear of. */
+export const selectLeftBehind = createSelector(
+  [selectUnsent, ({ session }) => (session.truckToDetach ? 1 : 0)],
+  ({ steps, comments, points, total }, detach) => ({
+    steps,
+    comments,
+    points,
+    detach,
+    total: total + detach,
+  }),
+);
+
+/** Only once sending cannot go on. With no signal it still can, later. */
+export const selectCanErase = ({ session }) =>
+  ["session_ended", "server_refuses"].includes(session.handover?.blockedBy);

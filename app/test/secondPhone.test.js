@@ -1,0 +1,88 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { PASSWORD } from "../../testing/client.js";
+import { selectActiveJob } from "../src/store/selectors/index.js";
+import { REQUEST_LOST, slow } from "./support/link.js";
+import { sharedWorld } from "./support/stories.js";
+import { MINUTE, loseSignal } from "./support/world.js";
+
+const world = await sharedWorld();
+const { server } = world;
+
+const signOut = (phone, detach) => phone.finish(phone.app.signOut({ detach }));
+const shiftOf = async (driver) => {
+  const { onDuty, truckId } = await server.driver(driver);
+  return { onDuty, truckId };
+};
+
+const MISHAPS = {
+  "nothing else": () => {},
+  "a clock set a day ahead and a restart before the tap": async (phone) => {
+    phone.setClockError(24 * 60 * MINUTE);
+    await phone.launch();
+  },
+};
+for (const [name, mishap] of Object.entries(MISHAPS)) {
+  test(`a sign-out with no signal, and ${name}, leaves a newer shift alone`, async () => {
+    const { driver, phone: first, truck } = await world.onDuty();
+    loseSignal(first);
+    await mishap(first);
+    await signOut(first, true);
+    await world.pass(MINUTE);
+    const { phone: second } = await world.signedIn({ driver });
+    await second.finish(second.app.setDuty(true));
+    await world.pass(MINUTE);
+
+    await world.regainSignal(first);
+    await world.pass(MINUTE);
+    assert.equal(first.tokenStore.text, null);
+    assert.deepEqual(await shiftOf(driver), { onDuty: true, truckId: truck.id });
+    assert.equal(second.location.isRunning, true);
+  });
+}
+
+test("signing out on a second phone ends the duty of one that died", async () => {
+  const { driver, phone: dead, truck } = await world.onDuty();
+  dead.kill();
+  const { phone } = await world.signedIn({ driver });
+  await signOut(phone, false);
+  await world.moment();
+  assert.deepEqual(await shiftOf(driver), { onDuty: false, truckId: truck.id });
+});
+
+test("a sign-in says what it waits for, and ends on today's shift and not the last one's", async () => {
+  const { driver, phone } = await world.onDuty();
+  await signOut(phone, true);
+  await world.moment();
+  const { truck, job } = await world.onJob({ driver });
+  phone.link.weather = slow(2000);
+  const waits = new Set();
+  phone.app.store.subscribe(() => waits.add(phone.state().session.waitingFor));
+  await world.signIn(phone, driver);
+  assert.deepEqual([...waits], ["server", "shift", null]);
+  assert.equal(phone.state().persisted.shift.truck.id, truck.id);
+  assert.equal(selectActiveJob(phone.state()).id, job.id);
+});
+
+test("a link that dies just after the password was taken does not hold the driver on Sign-in", async () => {
+  const [driver, phone] = [await server.addDriver(), world.newPhone()];
+  await phone.launch();
+  phone.link.when(/^(GET|SOCKET)/, REQUEST_LOST);
+  assert.equal(await world.signIn(phone, driver), null);
+  const { phase, waitingFor } = phone.state().session;
+  assert.deepEqual([phase, waitingFor], ["signedIn", null]);
+});
+
+test("a stranger's guesses do not lock a driver out of a shared phone that they have used", async () => {
+  const { driver, phone } = await world.signedIn();
+  await signOut(phone, false);
+  await world.signedIn({ phone });
+  await signOut(phone, false);
+  const stranger = world.newPhone();
+  await stranger.launch();
+  const guess = (password) => stranger.finish(stranger.app.signIn(driver.username, password));
+  for (let n = 0; n < 10; n += 1) await guess("a wrong guess");
+  assert.equal(await guess(PASSWORD), "too_many_attempts");
+  await phone.launch();
+  assert.equal(await world.signIn(phone, driver), null);
+});
