@@ -5,11 +5,14 @@ import { companyByKey } from "../server/auth/callers.js";
 import { hashPassword, passwordMatches } from "../server/auth/passwords.js";
 import { addDriver, editDriver } from "../server/auth/accounts.js";
 import { addCompany, listCompanies, rotateKey } from "../server/auth/companyKeys.js";
+import { editCompany, findCompany } from "../server/fleet/company.js";
 import { driversAtWork } from "../server/fleet/roster.js";
 import { attachTruck } from "../server/fleet/attachments.js";
 import { addTruck, listTrucks } from "../server/fleet/trucks.js";
 
 const COMPANY = "Alderford Towing";
+
+const PHONE = "555-0100";
 
 const DRIVERS = [
   { username: "ana", displayName: "Ana López" },
@@ -17,11 +20,19 @@ const DRIVERS = [
   { username: "mei", displayName: "Mei Tanaka" },
 ];
 
+/** Drivers whom the demo plays itself, each at a spot in metres from the town's centre. */
+export const COLLEAGUES = [
+  { username: "luis", displayName: "Luis Herrera", spot: [-2000, -1400] },
+  { username: "sam", displayName: "Sam Whitlock", spot: [2100, -1500] },
+];
+
 const TRUCKS = [
   { unitNumber: "T-11", plate: "TOW-4821", type: "flatbed" },
   { unitNumber: "T-12", plate: "TOW-5307", type: "wheel_lift" },
   { unitNumber: "T-14", plate: "TOW-6152", type: "flatbed" },
-  { unitNumber: "T-20", plate: "TOW-9040", type: "heavy" },
+  { unitNumber: "T-16", plate: "TOW-7733", type: "wheel_lift", holder: "luis" },
+  { unitNumber: "T-18", plate: "TOW-8264", type: "flatbed", holder: "sam" },
+  { unitNumber: "T-20", plate: "TOW-9040", type: "heavy", holder: "mei" },
 ];
 
 const fileIn = (dataDir) => path.join(dataDir, "demo.json");
@@ -42,7 +53,8 @@ export const claimFolder = (dataDir) => {
 };
 
 const companyFor = async (db, dispatchKey = "") => {
-  const company = (await listCompanies(db)).find(({ name }) => name === COMPANY);
+  // The folder has one company, which may have been renamed at the desk.
+  const [company] = await listCompanies(db);
   if (!company) return addCompany(db, COMPANY);
   return companyByKey(db, dispatchKey).then(
     () => ({ ...company, dispatchKey }),
@@ -72,14 +84,19 @@ export const ensureCompany = async (services) => {
   remember(dataDir, { password, dispatchKey });
 
   const drivers = await Promise.all(
-    DRIVERS.map((fields) => ensureDriver(services, id, password, fields)),
+    [...DRIVERS, ...COLLEAGUES].map((fields) => ensureDriver(services, id, password, fields)),
   );
   await inCompanyTx(id, async (ctx) => {
-    if ((await listTrucks(ctx)).length > 0) return;
-    let truck;
-    for (const fields of TRUCKS) truck = await addTruck(ctx, fields);
-    // One truck is held from the start, to show how that looks.
-    await attachTruck(ctx, { driverId: drivers.at(-1).id }, truck.id);
+    // A company with a number was set up before, and what the desk has changed since stays.
+    if ((await findCompany(ctx)).phone) return;
+    await editCompany(ctx, { phone: PHONE });
+    const units = (await listTrucks(ctx)).map(({ unitNumber }) => unitNumber);
+    for (const { holder, ...fields } of TRUCKS) {
+      if (units.includes(fields.unitNumber)) continue;
+      const truck = await addTruck(ctx, fields);
+      const driver = drivers.find(({ username }) => username === holder);
+      if (driver && !driver.truckId) await attachTruck(ctx, { driverId: driver.id }, truck.id);
+    }
   });
   return {
     companyId: id,

@@ -1,15 +1,18 @@
 import fs from "node:fs";
 import path from "node:path";
+import { readMapState } from "../server/places/mapState.js";
 import { importMap } from "../server/routing/importMap.js";
 import { startServer } from "../server/server.js";
+import { startColleagues } from "./colleagues.js";
 import { claimFolder, ensureCompany } from "./company.js";
+import { ensureHistory } from "./history.js";
 import { demoRoutes } from "./routes.js";
 import { samplePlaces, writeTown } from "./town.js";
 
 /** The places are written last, so a start that was interrupted builds the town again. */
 const ensureTown = async (dataDir, print) => {
   const [file, placesFile] = ["town.osm", "places.json"].map((name) => path.join(dataDir, name));
-  if (!fs.existsSync(placesFile)) {
+  if (!fs.existsSync(placesFile) || readMapState(dataDir).search !== "ready") {
     print("Building the town of Alderford.");
     writeTown(file);
     await importMap({ file, dataDir });
@@ -50,6 +53,8 @@ export const startDemo = async ({ port, dataDir, print = console.log, now }) => 
     logger: { level: "error" },
     plugins: [demo],
   });
+  await ensureHistory(server.app.services, credentials.companyId, places);
+  const stopColleagues = await startColleagues(server.app, credentials.password);
   print(welcome(server.url, dataDir, credentials));
-  return server;
+  return { ...server, close: () => stopColleagues().then(server.close) };
 };

@@ -1,5 +1,4 @@
 import fs from "node:fs/promises";
-import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
 import { DIST } from "../server/http/pages.js";
 import { Refusal } from "../server/http/refusal.js";
@@ -8,10 +7,8 @@ import { id, latitude, longitude, record } from "../server/http/schemas.js";
 const LOOPBACK_NAMES = ["127.0.0.1", "localhost", "[::1]"];
 const Place = record({ lat: latitude, lng: longitude });
 
-const folder = (relative) => fileURLToPath(new URL(relative, import.meta.url));
-
 /** The demo page, and what it needs beyond the dispatch API. `setup` holds the credentials. */
-export const demoRoutes = async (app, { roads, jobs }, setup) => {
+export const demoRoutes = async (app, { roads, estimator }, setup) => {
   // Any web page can point a name of its own at 127.0.0.1, and would then be handed the key.
   app.addHook("onRequest", async ({ hostname }) => {
     if (LOOPBACK_NAMES.includes(hostname.toLowerCase())) return;
@@ -21,11 +18,10 @@ export const demoRoutes = async (app, { roads, jobs }, setup) => {
     route.schema = { ...route.schema, hide: true };
   });
 
-  await app.register(fastifyStatic, { root: folder("page"), prefix: "/demo/" });
   await app.register(fastifyStatic, {
-    root: folder("../rules"),
-    prefix: "/rules/",
-    decorateReply: false,
+    root: `${DIST}demo`,
+    prefix: "/demo/",
+    suppressWarning: true,
   });
   app.get("/", (_request, reply) => reply.sendFile("index.html"));
   app.get("/demo/setup", async () => setup);
@@ -45,8 +41,7 @@ export const demoRoutes = async (app, { roads, jobs }, setup) => {
 
   // The simulated truck is far quicker than a real one, so estimates must not learn from its jobs.
   const simulatedJobs = new Set();
-  const { stepTaken } = jobs;
-  jobs.stepTaken = (job) => simulatedJobs.has(job.id) || stepTaken(job);
+  estimator.ignoreJobs(({ id: jobId }) => simulatedJobs.has(jobId));
 
   const Leg = record({ jobId: id, from: Place, to: Place });
   app.post("/demo/road", { schema: { body: Leg } }, ({ body: { jobId, from, to } }) => {

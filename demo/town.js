@@ -8,7 +8,7 @@ const CENTRE = { lat: 39.5, lng: -98.5 };
 const METRES_PER_DEGREE = 111_195;
 const SPEED_LIMITS = { trunk: 70, primary: 50, secondary: 50, tertiary: 40, residential: 30 };
 
-const onGlobe = ([east, north]) => {
+export const onGlobe = ([east, north]) => {
   const degrees = (metres) => metres / METRES_PER_DEGREE;
   return {
     lat: Number((CENTRE.lat + degrees(north)).toFixed(7)),

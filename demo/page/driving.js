@@ -1,4 +1,4 @@
-import { distanceM, dropoffOf, hasReached, pickupOf } from "../../rules/index.js";
+import { distanceM, dropoffOf, hasReached, pickupOf } from "@tow/rules";
 
 // About seven times a real truck's pace, so that a leg takes well under a minute.
 const METRES_PER_SECOND = 70;

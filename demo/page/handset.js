@@ -58,11 +58,6 @@
         setTimeout(() => this.dispatchEvent(new ProgressEvent("error")));
         return;
       }
-      // The page follows whichever driver this phone is signed in as.
-      this.addEventListener("load", () => {
-        if (this.status !== 200 || !/\/(me|auth\/login)$/.test(this.responseURL)) return;
-        phone.signedInAs(JSON.parse(this.responseText).driver.id);
-      });
       super.send(body);
     }
   };

@@ -3,34 +3,36 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Towing demo</title>
+    <title data-text="title">Towing demo</title>
     <link rel="icon" href="/desk/icon.svg" />
     <link rel="stylesheet" href="/demo/style.css" />
     <script type="module" src="/demo/main.js"></script>
   </head>
   <body>
     <header class="guide">
-      <h1>Next</h1>
-      <p id="next" role="status">Starting the demo…</p>
+      <h1 data-text="next"></h1>
+      <p id="next" role="status"></p>
     </header>
-    <section class="controls" aria-label="Demo controls">
-      <label class="signal"><input id="no-signal" type="checkbox" role="switch" />No signal</label>
-      <button id="send" type="button" disabled>Send a sample job</button>
+    <section class="controls" data-label="controls">
+      <label class="signal"
+        ><input id="no-signal" type="checkbox" role="switch" /><span data-text="noSignal"></span
+      ></label>
+      <button id="send" type="button" disabled data-text="send"></button>
       <dl>
         <div>
-          <dt>Drivers</dt>
+          <dt data-text="drivers"></dt>
           <dd id="usernames"></dd>
         </div>
         <div>
-          <dt>Password</dt>
+          <dt data-text="password"></dt>
           <dd id="password"></dd>
         </div>
       </dl>
-      <a href="/docs" target="_blank">API reference</a>
+      <a href="/docs" target="_blank" data-text="reference"></a>
     </section>
     <main>
-      <iframe id="phone" title="Driver's phone"></iframe>
-      <iframe id="desk" title="Dispatch desk"></iframe>
+      <iframe id="phone" data-title="phone"></iframe>
+      <iframe id="desk" data-title="desk"></iframe>
     </main>
   </body>
 </html>

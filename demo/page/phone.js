@@ -1,5 +1,3 @@
-import { STATUS_NAMES, STEPS } from "../../rules/index.js";
-
 /** What outlasts a reload of the page. `name` keeps one demo folder's apart from another's. */
 export const createMemory = (name, initial) => {
   const values = { ...initial, ...JSON.parse(localStorage.getItem(name)) };
@@ -41,21 +39,4 @@ export class Phone extends EventTarget {
   allowLocation() {
     this.memory.change({ isLocationAllowed: true });
   }
-
-  signedInAs(driverId) {
-    this.memory.change({ driverId });
-  }
 }
-
-/** Reads the phone's screen by its controls' names. With no signal, only it knows the status. */
-export const readScreen = (frame) => {
-  const controls = frame.contentDocument?.querySelectorAll("button, [role=button]") ?? [];
-  const names = [...controls]
-    .filter(
-      (control) => control.getClientRects().length > 0 && !control.closest("[aria-hidden=true]"),
-    )
-    .map((control) => control.getAttribute("aria-label") ?? control.textContent);
-  const has = (name) => names.some((shown) => shown.includes(name));
-  const next = STEPS.findIndex((step) => has(`Advance to ${STATUS_NAMES[step]}`));
-  return { has, status: STEPS[next - 1] ?? null };
-};

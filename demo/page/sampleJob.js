@@ -1,13 +1,7 @@
-import { distanceM } from "../../rules/index.js";
+import { distanceM } from "@tow/rules";
+import { DEMO_WORDS } from "./words/index.js";
 
 const SHORTEST_LEG_M = 1500;
-
-const BREAKDOWNS = [
-  ["Grey Nissan Versa, KLM-204", "Will not start. The owner is waiting beside it."],
-  ["Red Toyota Corolla, JRT-881", "Two flat tyres. The keys are at reception."],
-  ["White Ford Transit, BXD-517", "Overheated. The van is empty."],
-  ["Blue Honda Civic, PWA-936", "Front damage, and the steering is locked."],
-];
 
 /** The `turn`-th of the places that are worth a drive from here. */
 const awayFrom = (here, places, turn) => {
@@ -22,14 +16,17 @@ const stopFields = (prefix, { name, address, lat, lng }) => ({
 });
 
 /** The body of `POST /dispatch/jobs`, less `offerTo`. Each `turn` gives another job. */
-export const sampleJob = ({ places, position, turn }) => {
+export const sampleJob = ({ places, position, turn, language }) => {
   const pickup = awayFrom(position, places.breakdowns, turn);
-  const [vehicleDesc, notes] = BREAKDOWNS[turn % BREAKDOWNS.length];
+  const { breakdowns } = DEMO_WORDS[language];
+  const [vehicleDesc, notes] = breakdowns[turn % breakdowns.length];
   return {
     reference: `AT-${1001 + turn}`,
     ...stopFields("pickup", pickup),
     ...stopFields("drop", awayFrom(pickup, places.garages, turn)),
     vehicleDesc,
     notes,
+    contactName: "Alex Rivera",
+    contactPhone: "555-0142",
   };
 };

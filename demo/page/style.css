@@ -1,25 +1,13 @@
 :root {
   color-scheme: light dark;
-  --ground: #e7ecf0;
-  --panel: #fff;
-  --text: #000;
-  --muted: #595959;
-  --rule: #b9c4cf;
-  --action: #006dcb;
-  --label: #fff;
+  --table: var(--map-land);
   --bezel: #14181d;
 }
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --ground: #000;
-    --panel: #1e1e1e;
-    --text: #f0f0f0;
-    --muted: #b7b7b7;
-    --rule: #3d444c;
-    --action: #0089ff;
-    --label: #000;
-    --bezel: #3d444c;
+    --table: #000;
+    --bezel: var(--rule);
   }
 }
 
@@ -40,7 +28,7 @@ body {
   height: 100dvh;
   min-height: 600px;
   padding: 15px 20px;
-  background: var(--ground);
+  background: var(--table);
   color: var(--text);
   font:
     16px/1.3 -apple-system,
@@ -86,14 +74,14 @@ main {
   padding: 5px 15px;
   border-radius: 7px;
   background: var(--action);
-  color: var(--label);
+  color: var(--on-action);
   font-size: 18px;
 }
 
 .guide h1 {
   padding: 3px 10px;
   border-radius: 5px;
-  background: var(--label);
+  background: var(--on-action);
   color: var(--action);
   font-size: 14px;
   font-weight: 800;
@@ -113,7 +101,7 @@ main {
 #send {
   min-height: 48px;
   padding: 0 15px;
-  border: 3px solid #0089ff;
+  border: 3px solid var(--brand);
   border-radius: 7px;
   background: var(--panel);
   color: var(--action);
@@ -125,7 +113,7 @@ main {
 #send:enabled {
   border-color: var(--action);
   background: var(--action);
-  color: var(--label);
+  color: var(--on-action);
 }
 #send:disabled {
   border-color: var(--rule);
@@ -144,9 +132,9 @@ main {
   gap: 10px;
 }
 .signal:has(:checked) {
-  border-color: #ffc400;
-  background: #ffc400;
-  color: #000;
+  border-color: var(--warning);
+  background: var(--warning);
+  color: var(--on-warning);
 }
 
 .signal input {

@@ -48,7 +48,7 @@ test("listens on loopback, and prints addresses and credentials that work", asyn
   );
   assert.deepEqual(
     trucks.map((truck) => truck.attachedDriverId === null),
-    [true, true, true, false],
+    [true, true, true, false, false, false],
   );
 });
 
@@ -65,7 +65,7 @@ test("a second start keeps the town, the credentials and the sessions, and repai
 
   assert.deepEqual(setup, first);
   assert.doesNotMatch(printed, /Building/);
-  assert.equal((await dispatch.get("/dispatch/trucks")).length, 4);
+  assert.equal((await dispatch.get("/dispatch/trucks")).length, 6);
   assert.equal((await clientFor(server.url, ana.accessToken).get("/me")).driver.id, ana.id);
   assert.equal(
     (await signIn(server.url, { username: "ben", password: setup.password })).id,
@@ -110,14 +110,23 @@ test("every place in town can be driven to and from by road; off the map the way
   assert.deepEqual(await road(yard, { lat: 19.4, lng: -99.1 }), [{ lat: 19.4, lng: -99.1 }]);
 });
 
+test("from the start it finds an address, ranks trucks, and has an accuracy", async () => {
+  const [place] = await dispatch.get("/dispatch/places?q=35+mason+st");
+  assert.deepEqual(spot(place), spot(setup.places.breakdowns[0]));
+  const ranked = await dispatch.get(`/dispatch/nearest?${new URLSearchParams(spot(place))}`);
+  assert.deepEqual(ranked.map(({ truck }) => truck.unitNumber).sort(), ["T-16", "T-18"]);
+  assert.ok((await dispatch.get("/dispatch/estimates/accuracy")).medianErrorPercent > 0);
+});
+
 test("estimates learn from a job driven by hand, and not from one that the simulated truck drove", async () => {
   const { places, password } = setup;
+  const { legs } = await dispatch.get("/dispatch/estimates/accuracy");
   const ana = await signIn(server.url, { username: "ana", password });
   await ana.post(`/trucks/${(await ana.get("/trucks"))[0].id}/attach`);
   await ana.put("/me/duty", { onDuty: true });
 
   for (const isSimulated of [true, false]) {
-    const trip = sampleJob({ places, position: places.yard, turn: 0 });
+    const trip = sampleJob({ places, position: places.yard, turn: 0, language: "en" });
     const { id } = await dispatch.post("/dispatch/jobs", { ...trip, offerTo: [ana.id] });
     const [from, to] = [spot(places.yard), { lat: trip.pickupLat, lng: trip.pickupLng }];
     await ana.post(`/jobs/${id}/accept`);
@@ -129,5 +138,5 @@ test("estimates learn from a job driven by hand, and not from one that the simul
   }
 
   await restart();
-  assert.equal((await dispatch.get("/dispatch/estimates/accuracy")).legs, 1);
+  assert.equal((await dispatch.get("/dispatch/estimates/accuracy")).legs, legs + 1);
 });
