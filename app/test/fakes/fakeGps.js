@@ -1,7 +1,7 @@
 import { TRIP } from "../../../testing/client.js";
+import { FIX_EVERY_MS } from "../../src/services/phone/fixRate.js";
 
 const METRES_PER_DEGREE = 111_195;
-const FIX_EVERY_MS = 2000;
 
 /** The place `northM` metres north of a spot 2 km south of the usual pickup. */
 export const placeAt = (northM) => ({

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createDriverApp } from "../../src/services/driverApp.js";
+import { BATCH_EVERY_MS } from "../../src/services/phone/fixRate.js";
 import { createFakeClock } from "./fakeClock.js";
 import {
   createFakeAlerts,
@@ -16,7 +17,7 @@ import { createFakeProcess } from "./fakeProcess.js";
 import { createFakeRuns } from "./fakeRuns.js";
 import { createFakeStorage } from "./fakeStorage.js";
 
-const BATCH_MS = { behind: 10_000, withoutService: 20 * 60_000 };
+const BATCH_MS = { behind: BATCH_EVERY_MS, withoutService: 20 * 60_000 };
 const COLD_RUNTIME_LINGERS_MS = 2000;
 const BOOT_MS = 40_000;
 

@@ -1,4 +1,5 @@
 // A real server for the Jest tests, which cannot load it themselves. It ends with its parent.
+import { AS_PDF, PDF } from "../../../testing/files.js";
 import { startTestServer } from "../../../testing/server.js";
 
 const server = await startTestServer();
@@ -13,10 +14,7 @@ const ASKS = {
   offer: dispatch.offer,
   get: dispatch.get,
   post: dispatch.post,
-  waybill: (jobId) =>
-    dispatch.post(`/dispatch/jobs/${jobId}/waybills`, Buffer.from("%PDF-1.4\n%%EOF"), {
-      "content-type": "application/pdf",
-    }),
+  waybill: (jobId) => dispatch.post(`/dispatch/jobs/${jobId}/waybills`, PDF, AS_PDF),
 };
 
 process.on("message", async ({ id, name, args }) =>

@@ -3,17 +3,17 @@ import { getPermissionsAsync, getPresentedNotificationsAsync } from "expo-notifi
 import * as TaskManager from "expo-task-manager";
 import { Platform } from "react-native";
 import { wordsFor } from "../../words/index.js";
+import { BATCH_EVERY_MS, FIX_EVERY_MS } from "./fixRate.js";
 import { readAccess, requestAccess, toFix } from "./locationAccess.js";
 
 // Phones remember this name across updates, so it must never change.
 const TASK = "tow-location";
 
-// Frequent fixes, because no phone can be asked for "every 15 s or 50 m": the rules pick from them.
 const UPDATES = {
   accuracy: Location.Accuracy.High,
-  timeInterval: 2000,
+  timeInterval: FIX_EVERY_MS,
   distanceInterval: 0,
-  deferredUpdatesInterval: 10_000,
+  deferredUpdatesInterval: BATCH_EVERY_MS,
   pausesUpdatesAutomatically: false,
   activityType: Location.ActivityType.AutomotiveNavigation,
   showsBackgroundLocationIndicator: true,
