@@ -3,7 +3,6 @@ import { LIMITS } from "@tow/rules";
 import accountRoutes from "./auth/accountRoutes.js";
 import { guardRoutes } from "./auth/guard.js";
 import authRoutes from "./auth/routes.js";
-import commentRoutes from "./jobs/comments/routes.js";
 import { createCompanyTx } from "./db/companyTx.js";
 import { openDatabase } from "./db/open.js";
 import fleetDispatchRoutes from "./fleet/dispatchRoutes.js";
@@ -20,13 +19,14 @@ import { registerPublic } from "./http/route.js";
 import { createStamp } from "./http/stamp.js";
 import { MINUTE_MS } from "./http/times.js";
 import { describeFault } from "./http/validation.js";
-import jobDispatchRoutes from "./jobs/dispatchRoutes.js";
+import { createJobListeners } from "./jobs/listeners.js";
 import jobRoutes from "./jobs/routes.js";
-import { createStepListeners } from "./jobs/stepListeners.js";
 import { joinServers } from "./live/fanOut.js";
 import { createSocketServer } from "./live/socketServer.js";
 import locationRoutes from "./locations/routes.js";
 import placeRoutes from "./places/routes.js";
+import receiptRoutes from "./receipts/routes.js";
+import reportRoutes from "./reports/routes.js";
 import { createEstimator } from "./routing/estimator.js";
 import { openRoads } from "./routing/roads.js";
 import routingRoutes from "./routing/routes.js";
@@ -43,12 +43,12 @@ const SUBJECTS = [
   fleetRoutes,
   jobRoutes,
   locationRoutes,
-  commentRoutes,
   waybillRoutes,
+  receiptRoutes,
   routingRoutes,
   accountRoutes,
   fleetDispatchRoutes,
-  jobDispatchRoutes,
+  reportRoutes,
   placeRoutes,
   shareRoutes,
 ];
@@ -72,7 +72,7 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
     readCtx: ({ companyId }) => ({ tx: db, companyId, now: now() }),
     waybillFiles: createWaybillFiles({ db, now }),
     roads: await openRoads({ dataDir, log }),
-    jobs: createStepListeners(log),
+    jobs: createJobListeners(log),
   };
   services.estimator = createEstimator(services);
   return services;

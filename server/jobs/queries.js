@@ -1,23 +1,52 @@
-import { sql } from "kysely";
-import { LIMITS, hasEnded } from "@tow/rules";
-import { findDriver } from "../fleet/roster.js";
+import { prepared } from "../db/prepared.js";
 import { notFound } from "../http/refusal.js";
-import { DAY_MS } from "../http/times.js";
 
-const jobsOf = ({ tx, companyId }) =>
-  tx.selectFrom("jobs").selectAll("jobs").where("jobs.companyId", "=", companyId);
+// How far a phone that knows the server's time may still be from it.
+const CLOCK_ERROR_MS = 2000;
 
-/** Any job of the company, for dispatch. */
-export const findJob = (ctx, jobId) =>
-  jobsOf(ctx)
-    .where("id", "=", jobId)
-    .executeTakeFirstOrThrow(() => notFound("job"));
+const selectJob = prepared((db, [{ id, companyId }]) =>
+  db.selectFrom("jobs").selectAll().where("id", "=", id).where("companyId", "=", companyId),
+);
 
-/** A job that the caller may work on: any of the company's for dispatch, their own for a driver. */
-export const findOwnJob = async (ctx, { kind, driverId }, jobId) => {
-  const job = await findJob(ctx, jobId);
-  if (kind !== "dispatch" && job.assignedDriverId !== driverId) throw notFound("job");
+/** Any job of the company, as it stands. */
+export const findJob = async ({ tx, companyId }, id) => {
+  const [job] = await selectJob(tx, [{ id, companyId }]);
+  if (!job) throw notFound("job");
   return job;
+};
+
+/** Of a driver's assignments to one job, newest first, the one in which they did something. */
+const assignmentOf = (assignments, { assignmentSeq, at = Infinity }) =>
+  assignments.find(({ seq, acceptedAt }, index) => {
+    if (assignmentSeq) return seq <= assignmentSeq;
+    const earlier = assignments[index + 1];
+    return !earlier || at >= Math.max(earlier.handedOverAt, acceptedAt - CLOCK_ERROR_MS);
+  });
+
+const asHeldBy = async ({ tx }, driverId, job, deed) => {
+  if (job.assignmentSeq === 1 && job.assignedDriverId === driverId) return job;
+  const assignments = await tx
+    .selectFrom("assignments")
+    .selectAll()
+    .where((eb) => eb.and({ jobId: job.id, driverId }))
+    .orderBy("seq", "desc")
+    .execute();
+  const assignment = assignmentOf(assignments, deed);
+  if (!assignment) throw notFound("job");
+  return assignment.frozenJob ? JSON.parse(assignment.frozenJob) : job;
+};
+
+/**
+ * A job that the caller may work on: any of the company's for dispatch, their own for a driver.
+ * One that was taken from the driver is as it was frozen then: cancelled, and with
+ * `handedOver: {lastCommentSeq, lastWaybillVersion}`, the last of each that they may see.
+ *
+ * A job can come back to a driver while work from before still waits on a phone. `deed` says which
+ * time is meant, by its `assignmentSeq` or else by when it was done, `at`.
+ */
+export const findOwnJob = async (ctx, { kind, driverId }, jobId, deed = {}) => {
+  const job = await findJob(ctx, jobId);
+  return kind === "dispatch" ? job : asHeldBy(ctx, driverId, job, deed);
 };
 
 export const findOffer = ({ tx }, jobId, driverId) =>
@@ -27,49 +56,13 @@ export const findOffer = ({ tx }, jobId, driverId) =>
     .where((eb) => eb.and({ jobId, driverId }))
     .executeTakeFirstOrThrow(() => notFound("job"));
 
-export const isOpen = (offer, now) => offer.state === "open" && offer.expiresAt > now;
+export const isOpen = (offer, job, now) =>
+  job.status === "offered" && offer.state === "open" && offer.expiresAt > now;
 
 /** As `findOwnJob`, and also a job that is on offer to the driver right now. */
 export const findVisibleJob = async (ctx, { kind, driverId }, jobId) => {
   const job = await findJob(ctx, jobId);
   if (kind === "dispatch" || job.assignedDriverId === driverId) return job;
-  if (isOpen(await findOffer(ctx, jobId, driverId), ctx.now)) return job;
-  throw notFound("job");
-};
-
-/** The driver's active job; with none, and on duty, their open offers. */
-export const currentJobs = async (ctx, driverId) => {
-  const driver = await findDriver(ctx, driverId);
-  if (driver.activeJobId) return [await findJob(ctx, driver.activeJobId)];
-  if (!driver.dutySessionId) return [];
-  return ctx.tx
-    .selectFrom("offers")
-    .innerJoin("jobs", "jobs.id", "offers.jobId")
-    .selectAll("jobs")
-    .where((eb) => eb.and({ driverId, state: "open" }))
-    .where("expiresAt", ">", ctx.now)
-    .orderBy("expiresAt")
-    .execute();
-};
-
-export const endedJobs = ({ tx, now }, driverId) =>
-  tx
-    .selectFrom("jobs")
-    .selectAll()
-    .where("assignedDriverId", "=", driverId)
-    .where("endedAt", ">=", now - LIMITS.historyDays * DAY_MS)
-    .orderBy("endedAt", "desc")
-    .execute();
-
-export const searchJobs = async (ctx, { status, updatedSince, before, limit }) => {
-  const statuses = status?.split(",");
-  // Open or recent jobs are few. "+ 0" has them found by their own index and then sorted, where
-  // the database would walk through every job there has ever been, in order.
-  const areFew = updatedSince || statuses?.every((wanted) => !hasEnded(wanted));
-  const seq = areFew ? sql`seq + 0` : "seq";
-  let query = jobsOf(ctx).orderBy(seq, "desc").limit(limit);
-  if (statuses) query = query.where("status", "in", statuses);
-  if (updatedSince) query = query.where("updatedAt", ">=", Date.parse(updatedSince));
-  if (before) query = query.where(seq, "<", (await findJob(ctx, before)).seq);
-  return query.execute();
+  if (isOpen(await findOffer(ctx, jobId, driverId), job, ctx.now)) return job;
+  return asHeldBy(ctx, driverId, job, {});
 };

@@ -1,89 +1,32 @@
 import { LIMITS, STATUSES } from "@tow/rules";
-import { Comment } from "./comments/schemas.js";
-import {
-  boolean,
-  id,
-  integer,
-  latitude,
-  listOf,
-  longitude,
-  number,
-  oneOf,
-  orNull,
-  record,
-  string,
-  text,
-  time,
-} from "../http/schemas.js";
+import { phone } from "../fleet/schemas.js";
+import { id, latitude, listOf, longitude, oneOf, orNull, text } from "../http/schemas.js";
 
 export const status = oneOf(STATUSES);
-export const notes = text(2000, 0);
 
-export const tripFields = {
-  pickupLat: latitude,
-  pickupLng: longitude,
-  pickupAddress: text(500),
-  dropLat: latitude,
-  dropLng: longitude,
-  dropAddress: text(500),
+export const pickupFields = { pickupLat: latitude, pickupLng: longitude, pickupAddress: text(500) };
+export const dropoffFields = { dropLat: latitude, dropLng: longitude, dropAddress: text(500) };
+
+// A job's details are what dispatch types, and may edit.
+export const requiredDetails = {
+  reference: text(100),
+  ...pickupFields,
+  ...dropoffFields,
   vehicleDesc: text(500),
 };
-
-export const offerTo = { ...listOf(id), minItems: 1, maxItems: 1000 };
-export const offerSeconds = {
-  type: "number",
-  minimum: 0.5,
-  maximum: 86_400,
-  default: LIMITS.offerSeconds,
+export const optionalDetails = {
+  notes: orNull(text(2000, 0)),
+  contactName: orNull(text(100, 0)),
+  contactPhone: phone,
 };
 
-const JobStatusEvent = record({
-  id: string,
-  jobId: string,
-  clientEventId: string,
-  fromStatus: status,
-  toStatus: status,
-  at: { ...time, description: "When the driver confirmed it" },
-  receivedAt: { ...time, description: "When it reached the server" },
-  lat: orNull(number),
-  lng: orNull(number),
-});
-
-const jobFields = {
-  id: string,
-  companyId: string,
-  revision: { ...integer, description: "Grows with each change" },
-  reference: string,
-  status,
-  assignedDriverId: orNull(string),
-  truckId: orNull(string),
-  ...tripFields,
-  notes,
-  offerExpiresAt: time,
-  etaSeconds: orNull(integer),
-  etaApproximate: orNull(boolean),
-  etaUpdatedAt: orNull(time),
-  cancelReason: orNull(string),
-  createdAt: time,
-  updatedAt: time,
-  endedAt: orNull(time),
-  events: listOf(JobStatusEvent),
+export const offerFields = {
+  offerTo: { ...listOf(id), maxItems: 1000 },
+  offerSeconds: { type: "number", minimum: 0.5, maximum: 86_400, default: LIMITS.offerSeconds },
 };
 
-export const Job = record(jobFields);
-
-export const DispatchJob = record({
-  ...jobFields,
-  offers: listOf(
-    record({
-      driverId: string,
-      state: oneOf(["open", "accepted", "declined", "expired", "closed"]),
-      reason: orNull(string),
-      available: { ...boolean, description: "False while the driver is off duty or busy" },
-    }),
-  ),
-  unanswered: {
-    ...orNull(Comment),
-    description: "The latest cancel request or system comment that dispatch has not answered",
-  },
-});
+export const assignmentSeq = {
+  type: "integer",
+  minimum: 1,
+  description: "The job's `assignmentSeq` when the driver did this",
+};

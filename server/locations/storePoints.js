@@ -16,9 +16,11 @@ const idsOf = (rows) => rows.map(({ id }) => id);
 
 const findHolders = prepared((db, jobs) =>
   db
-    .selectFrom("jobs")
-    .select(["id as jobId", "assignedDriverId as driverId", "endedAt"])
-    .where("id", "in", idsOf(jobs)),
+    .selectFrom("assignments")
+    .innerJoin("jobs", "jobs.id", "jobId")
+    .select((eb) => ["jobId", "driverId", eb.fn.coalesce("handedOverAt", "endedAt").as("endedAt")])
+    .where("jobId", "in", idsOf(jobs))
+    .orderBy("assignments.seq"),
 );
 
 const findDrivers = prepared((db, drivers) =>

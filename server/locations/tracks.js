@@ -37,6 +37,3 @@ export const jobTrack = (tx, jobId) => gather(trackPages(tx, { jobId }));
 
 export const driverTrack = (tx, driverId, from, to, limit) =>
   gather(trackPages(tx, { driverId }, { from, to }), limit);
-
-export const lastJobPoint = (tx, jobId) =>
-  pointsOf(tx, { jobId }, {}).selectAll().orderBy("recordedAt", "desc").limit(1).executeTakeFirst();

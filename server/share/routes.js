@@ -3,15 +3,18 @@ import { bearerOf } from "../auth/guard.js";
 import { deriveSecret, newSecret } from "../auth/secrets.js";
 import { DIST } from "../http/pages.js";
 import { routesFor } from "../http/route.js";
-import { boolean, integer, number, orNull, record, string, time } from "../http/schemas.js";
+import { boolean, number, orNull, record, string, time } from "../http/schemas.js";
 import { status } from "../jobs/schemas.js";
-import { addLink, findSharedJob, revokeLinks, sharedState } from "./links.js";
+import { estimateFields } from "../jobs/views/schemas.js";
+import { addLink, findSharedJob, revokeLinks } from "./links.js";
+import { sharedState } from "./state.js";
 
 const SharedState = record({
   status,
-  etaSeconds: orNull(integer),
-  etaUpdatedAt: orNull(time),
-  etaApproximate: orNull(boolean),
+  company: record({ name: string, phone: orNull(string) }),
+  pickup: { ...orNull(record({ lat: number, lng: number })), description: "Until On scene" },
+  isReplacingTruck: { ...boolean, description: "From a hand-over until the next truck arrives" },
+  ...estimateFields,
   position: orNull(record({ lat: number, lng: number, recordedAt: time })),
   truck: orNull(record({ unitNumber: string, plate: string })),
 });
@@ -34,6 +37,7 @@ export default async (app, services) => {
       summary: "Make a link for whoever waits for the truck. It lasts until an hour after the job",
       creates: true,
       answer: record({ token: string, path: string }),
+      refusals: { 409: "too_many_links" },
     },
     (request) =>
       inCompanyTx(request.caller.companyId, (ctx) =>
@@ -56,6 +60,11 @@ export default async (app, services) => {
       const uncached = { cacheControl: false, etag: false, lastModified: false };
       return reply.header("X-Robots-Tag", "noindex").sendFile("share.html", uncached);
     },
+  );
+
+  // A link is often passed on with a final slash.
+  publicRoute("GET /share/:token/", { schema: { hide: true } }, ({ params }, reply) =>
+    reply.redirect(`/share/${encodeURIComponent(params.token)}`, 302),
   );
 
   publicRoute(

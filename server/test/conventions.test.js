@@ -60,7 +60,7 @@ test("a malformed request is refused with the name of the field, and nothing is 
     pickupLat: [null, "19.4", 91, undefined],
     dropLng: [-181, true],
     reference: [17, " ", "a\0b", "\ud83d", "x".repeat(101)],
-    offerTo: [[], driver.id, [7]],
+    offerTo: [driver.id, [7]],
     offerSeconds: [0, "90", 1e9],
   };
   for (const [field, values] of Object.entries(faults)) {

@@ -54,7 +54,7 @@ test("a body that may be left out is not marked as required", () => {
 test("every call takes the request that it describes, and answers as described", async () => {
   const { requestFor, send } = await setScene(server);
   // The page has the browser tests. Calls that end something go last.
-  const isEnding = ({ line }) => /^DELETE|cancel$/.test(line);
+  const isEnding = ({ line }) => /^DELETE|(cancel|reassign)$/.test(line);
   const inOrder = calls
     .filter(({ line }) => line !== "GET /share/{token}")
     .sort((a, b) => isEnding(a) - isEnding(b));
@@ -71,6 +71,7 @@ test("every call takes the request that it describes, and answers as described",
     assert.ok(response, `${line} answered ${status}`);
     if (status >= 400) assert.ok(response.description.includes(body.code), line);
     if (!Buffer.isBuffer(body)) expectToFit(body, response, line);
-    else if (status !== 204) assert.ok(response.content[headers.get("content-type")], line);
+    else if (status !== 204)
+      assert.ok(response.content[headers.get("content-type").split(";")[0]], line);
   }
 });

@@ -2,7 +2,7 @@ import { routesFor } from "../http/route.js";
 import { integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
 import { sendWaybill } from "./download.js";
 import { MIME_TYPES, screenHeaders, uploadWaybill } from "./upload.js";
-import { listWaybills } from "./waybills.js";
+import { listWaybills, markWaybillsUnsaved } from "./waybills.js";
 
 const FILE = { type: "string", format: "binary" };
 
@@ -22,6 +22,7 @@ export default async (app, services) => {
   const { readCtx } = services;
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
+  services.jobs.onHandOver(markWaybillsUnsaved);
   // The upload reads the request itself, as it comes.
   app.addContentTypeParser(MIME_TYPES, (_request, _body, done) => done(null));
 

@@ -1,7 +1,14 @@
 import { routesFor } from "../../http/route.js";
-import { listOf, message, record } from "../../http/schemas.js";
+import { id, listOf, message, record } from "../../http/schemas.js";
+import { listComments } from "./queries.js";
 import { Comment, DriverComment } from "./schemas.js";
-import { commentAsDispatch, commentAsDriver, listComments } from "./thread.js";
+import { commentAsDispatch, commentAsDriver } from "./thread.js";
+
+const settles = {
+  ...listOf(id),
+  maxItems: 1000,
+  description: "The flags that this answers. Left out, every flag that a comment raised",
+};
 
 export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
@@ -31,12 +38,10 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
     {
       summary: "Write to the job's driver",
       creates: true,
-      body: record({ body: message }),
+      body: record({ body: message }, { settles }),
       answer: Comment,
     },
     (request) =>
-      idempotent(request, (ctx) =>
-        commentAsDispatch(ctx, request.caller, { ...request.body, jobId: request.params.id }),
-      ),
+      idempotent(request, (ctx) => commentAsDispatch(ctx, request.params.id, request.body)),
   );
 };

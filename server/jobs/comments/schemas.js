@@ -1,23 +1,56 @@
-import { id, message, oneOf, record, string, time } from "../../http/schemas.js";
+import { STEPS } from "@tow/rules";
+import { id, message, oneOf, orNull, record, string, text, time } from "../../http/schemas.js";
 import { toIso } from "../../http/times.js";
+import { assignmentSeq } from "../schemas.js";
+
+const cause = { ...orNull(text(40)), description: "Why tracking was lost, if the phone said" };
+
+const System = record(
+  { code: oneOf(["tracking_lost", "late_steps"]) },
+  { cause, toStatus: oneOf(STEPS), after: oneOf(["cancellation", "handover"]) },
+);
 
 export const Comment = record({
   id: string,
   jobId: string,
   authorType: oneOf(["driver", "dispatch"]),
   authorId: { ...string, description: "The driver's id, or the company's for dispatch" },
+  authorName: { ...orNull(string), description: "Null for dispatch" },
   body: string,
+  system: { ...orNull(System), description: "What a `[SYSTEM]` comment says, as a code" },
   sentAt: time,
   receivedAt: time,
+  deliveredAt: {
+    ...orNull(time),
+    description: "When the phone of the driver that dispatch wrote to said that it had stored it",
+  },
+  readAt: orNull(time),
   state: oneOf(["sent"]),
 });
 
-export const DriverComment = record({ id, body: message }, { sentAt: time });
-export const SocketComment = record({ id, jobId: id, body: message }, { sentAt: time });
+const optionalFields = {
+  sentAt: time,
+  system: {
+    ...orNull(record({ code: oneOf(["tracking_lost"]) }, { cause })),
+    description: "Left out, a body that starts with `[SYSTEM]` means lost tracking",
+  },
+  assignmentSeq,
+};
 
-export const presentComment = ({ seq, ...comment }) => ({
-  ...comment,
+export const DriverComment = record({ id, body: message }, optionalFields);
+export const SocketComment = record({ id, jobId: id, body: message }, optionalFields);
+
+export const presentComment = (comment) => ({
+  id: comment.id,
+  jobId: comment.jobId,
+  authorType: comment.authorType,
+  authorId: comment.authorId,
+  authorName: comment.authorName,
+  body: comment.body,
+  system: JSON.parse(comment.system),
   sentAt: toIso(comment.sentAt),
   receivedAt: toIso(comment.receivedAt),
+  deliveredAt: toIso(comment.deliveredAt),
+  readAt: toIso(comment.readAt),
   state: "sent",
 });

@@ -1,64 +1,80 @@
 import { randomUUID } from "node:crypto";
-import { isCancelRequest, isSystemComment } from "@tow/rules";
+import { hasEnded, isCancelRequest, isSystemComment } from "@tow/rules";
 import { nextSeq } from "../../db/companyTx.js";
 import { reportedTime } from "../../http/times.js";
-import { findOwnJob } from "../queries.js";
+import { dispatchRoom } from "../../live/rooms.js";
+import { tellDrivers } from "../../live/tellDrivers.js";
+import { raiseFlag, settleCommentFlags, settleFlags } from "../attention/flags.js";
+import { findJob, findOwnJob } from "../queries.js";
 import { reviseJob } from "../revise.js";
-import { dispatchRoom, driverRoom } from "../../live/rooms.js";
+import { awaitReceipt } from "../undelivered.js";
+import { findComment, isShownToDriver } from "./queries.js";
 import { presentComment } from "./schemas.js";
 
-export const findComment = ({ tx }, { authorId, id }) =>
-  tx
-    .selectFrom("comments")
-    .selectAll()
-    .where((eb) => eb.and({ authorId, id }))
-    .executeTakeFirst();
-
-export const listComments = async (ctx, caller, jobId) => {
-  await findOwnJob(ctx, caller, jobId);
-  const rows = await ctx.tx
-    .selectFrom("comments")
-    .selectAll()
-    .where("jobId", "=", jobId)
-    .orderBy("seq")
-    .execute();
-  return rows.map(presentComment);
+/** The flag that a driver's comment raises: none if its cause ended before it arrived. */
+const flagKindOf = (job, comment) => {
+  const { system } = comment;
+  if (system) return system.code === "tracking_lost" && job.handedOver ? null : system.code;
+  if (isCancelRequest(comment)) return hasEnded(job.status) ? null : "cancel_request";
+  return "comment";
 };
 
-const unansweredAfter = (job, comment) => {
-  if (comment.authorType === "dispatch") return null;
-  return isCancelRequest(comment) || isSystemComment(comment) ? comment.seq : job.unansweredSeq;
+/** The driver of `job`, and if they have lost it, also its driver now. */
+const readersOf = async (ctx, job, comment) => {
+  const live = job.handedOver && (await findJob(ctx, job.id));
+  const readers = [job, ...(live && isShownToDriver(live, comment) ? [live] : [])];
+  return readers.map(({ assignedDriverId }) => assignedDriverId).filter(Boolean);
 };
 
 /** Puts a comment at the end of the job's thread, in place of any with the same id. */
 export const putComment = async (ctx, job, fields) => {
-  const seq = await nextSeq(ctx.tx, "comments", { jobId: job.id });
-  const row = { ...fields, jobId: job.id, seq, receivedAt: ctx.now };
+  const row = {
+    ...fields,
+    jobId: job.id,
+    seq: await nextSeq(ctx.tx, "comments", { jobId: job.id }),
+    assignmentSeq: job.assignmentSeq,
+    system: fields.system && JSON.stringify(fields.system),
+    receivedAt: ctx.now,
+  };
   await ctx.tx
     .insertInto("comments")
     .values(row)
     .onConflict((clash) => clash.columns(["authorId", "id"]).doUpdateSet(row))
     .execute();
-  const comment = presentComment(row);
-  ctx.emit([dispatchRoom(ctx.companyId), driverRoom(job.assignedDriverId)], "comment", comment);
-  await reviseJob(ctx, job, { unansweredSeq: unansweredAfter(job, row) });
+  const kind = row.authorType === "driver" && flagKindOf(job, fields);
+  if (kind) await raiseFlag(ctx, job.id, kind, { commentSeq: row.seq });
+
+  const stored = await findComment(ctx, row);
+  const comment = presentComment(stored);
+  ctx.emit(dispatchRoom(ctx.companyId), "comment", comment);
+  await tellDrivers(ctx, await readersOf(ctx, job, stored), "comment", comment);
+  await reviseJob(ctx, job);
   return comment;
 };
 
-export const commentAsDriver = async (ctx, caller, { id, jobId, body, sentAt }) => {
-  const job = await findOwnJob(ctx, caller, jobId);
+// The released app sends one kind of system comment, and marks it by its prefix alone.
+const systemOf = ({ system, body }) => {
+  if (system !== undefined) return system && { code: system.code, cause: system.cause ?? null };
+  const isSystem = isSystemComment({ authorType: "driver", body });
+  return isSystem ? { code: "tracking_lost", cause: null } : null;
+};
+
+export const commentAsDriver = async (ctx, caller, comment) => {
+  const { id, jobId, body, assignmentSeq } = comment;
+  const sentAt = reportedTime(comment.sentAt, ctx.now);
+  const job = await findOwnJob(ctx, caller, jobId, { assignmentSeq, at: sentAt });
   const key = { authorId: caller.driverId, id };
   const known = await findComment(ctx, key);
   if (known) return presentComment(known);
-  const fields = { ...key, authorType: "driver", body, sentAt: reportedTime(sentAt, ctx.now) };
-  return putComment(ctx, job, fields);
+  const system = systemOf(comment);
+  return putComment(ctx, job, { ...key, authorType: "driver", body, system, sentAt });
 };
 
-export const commentAsDispatch = async (ctx, caller, { jobId, body }) =>
-  putComment(ctx, await findOwnJob(ctx, caller, jobId), {
-    id: randomUUID(),
-    authorType: "dispatch",
-    authorId: ctx.companyId,
-    body,
-    sentAt: ctx.now,
-  });
+export const commentAsDispatch = async (ctx, jobId, { body, settles }) => {
+  const job = await findJob(ctx, jobId);
+  const id = randomUUID();
+  await (settles ? settleFlags(ctx, jobId, settles) : settleCommentFlags(ctx, jobId));
+  await awaitReceipt(ctx, job, id);
+  const author = { authorType: "dispatch", authorId: ctx.companyId };
+  return putComment(ctx, job, { id, ...author, body, system: null, sentAt: ctx.now });
+};

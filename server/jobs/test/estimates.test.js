@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { toIso } from "../http/times.js";
-import { advance, expectFields, expectOutcome, sharedServer } from "./checks.js";
-import { listen } from "../../testing/socket.js";
+import { toIso } from "../../http/times.js";
+import { advance, expectFields, expectOutcome, sharedServer } from "../../test/checks.js";
+import { listen } from "../../../testing/socket.js";
 
 const { url, dispatch } = await sharedServer();
 const NONE = { etaSeconds: null, etaApproximate: null, etaUpdatedAt: null };

@@ -7,8 +7,8 @@ import {
   expectOutcome,
   pluck,
   sharedServer,
-} from "./checks.js";
-import { listen } from "../../testing/socket.js";
+} from "../../test/checks.js";
+import { listen } from "../../../testing/socket.js";
 
 const { url, dispatch } = await sharedServer();
 

@@ -1,8 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { advance, expectFields, expectOutcome, pluck, sharedServer, times } from "./checks.js";
-import { TRIP, signIn } from "../../testing/client.js";
-import { listen } from "../../testing/socket.js";
+import {
+  advance,
+  expectFields,
+  expectOutcome,
+  pluck,
+  sharedServer,
+  times,
+} from "../../test/checks.js";
+import { TRIP, signIn } from "../../../testing/client.js";
+import { listen } from "../../../testing/socket.js";
 
 const server = await sharedServer({ accessSeconds: 86_400 });
 const { url, dispatch } = server;

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS, MINUTE_MS, toIso } from "../http/times.js";
-import { advance, expectFields, expectOutcome, pluck, sharedServer } from "./checks.js";
-import { signIn } from "../../testing/client.js";
-import { listen } from "../../testing/socket.js";
+import { DAY_MS, MINUTE_MS, toIso } from "../../http/times.js";
+import { advance, expectFields, expectOutcome, pluck, sharedServer } from "../../test/checks.js";
+import { signIn } from "../../../testing/client.js";
+import { listen } from "../../../testing/socket.js";
 
 const server = await sharedServer();
 const { url, dispatch } = server;

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { STEPS } from "@tow/rules";
-import { MINUTE_MS, toIso } from "../http/times.js";
-import { advance, expectFields, expectOutcome, pluck, sharedServer } from "./checks.js";
-import { listen } from "../../testing/socket.js";
+import { MINUTE_MS, toIso } from "../../http/times.js";
+import { advance, expectFields, expectOutcome, pluck, sharedServer } from "../../test/checks.js";
+import { listen } from "../../../testing/socket.js";
 
 const server = await sharedServer({ accessSeconds: 86_400 });
 const { url, dispatch } = server;

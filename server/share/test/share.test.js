@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MINUTE_MS } from "../http/times.js";
-import { advance, expectFields, expectOutcome, sharedServer } from "./checks.js";
-import { pointAt } from "../../testing/client.js";
+import { MINUTE_MS } from "../../http/times.js";
+import { advance, expectFields, expectOutcome, sharedServer } from "../../test/checks.js";
+import { pointAt } from "../../../testing/client.js";
 
 const server = await sharedServer();
 const { dispatch, anyone } = server;
@@ -24,7 +24,12 @@ test("a link shows the truck, its estimate and its position, and nothing else", 
   const { etaUpdatedAt } = await driver.post(`/jobs/${job.id}/eta`, { etaSeconds: 300 });
   assert.deepEqual(await stateOf(link), {
     status: "accepted",
+    company: { name: "Harbour Towing", phone: null },
+    pickup: { lat: job.pickupLat, lng: job.pickupLng },
+    isReplacingTruck: false,
     etaSeconds: 300,
+    etaLowSeconds: null,
+    etaHighSeconds: null,
     etaUpdatedAt,
     etaApproximate: false,
     position,

@@ -1,0 +1,54 @@
+import { hasEnded, hasReached } from "@tow/rules";
+import { announceDriver } from "../../fleet/roster.js";
+import { conflict, invalid } from "../../http/refusal.js";
+import { tellDrivers } from "../../live/tellDrivers.js";
+import { endFlagsOfKind } from "../attention/flags.js";
+import { offerJob, setOffer } from "../offers/offering.js";
+import { applyDetails } from "../orders/details.js";
+import { findJob } from "../queries.js";
+import { jobEnded } from "../refusals.js";
+import { pickupFields } from "../schemas.js";
+import { addEvent } from "../steps/timeline.js";
+import { awaitReceipt } from "../undelivered.js";
+import { driverView } from "../views/driverJob.js";
+import { freezeAssignment } from "./assignments.js";
+
+const requireWholePickup = (pickup) => {
+  const field = Object.keys(pickupFields).find((name) => !(name in pickup));
+  if (field && Object.keys(pickup).length > 0) {
+    throw invalid(`${field} is required when the pickup moves`, { field, reason: "required" });
+  }
+};
+
+const takeFromDriver = async (ctx, job, reason) => {
+  const driverId = job.assignedDriverId;
+  await addEvent(ctx, job, { toStatus: "offered", recordedBy: "dispatch", reason });
+  await setOffer(ctx, { jobId: job.id, driverId }, { state: "handed_over" });
+  await endFlagsOfKind(ctx, job.id, ["cancel_request", "tracking_lost"]);
+  await awaitReceipt(ctx, job);
+  const frozen = await freezeAssignment(ctx, job, reason);
+  await tellDrivers(ctx, [driverId], "job:cancelled", await driverView(ctx, frozen));
+  return frozen;
+};
+
+export const reassignJob = async (ctx, jobId, { reason, offerTo, offerSeconds, ...pickup }) => {
+  requireWholePickup(pickup);
+  const job = await findJob(ctx, jobId);
+  if (hasEnded(job.status) || hasReached(job.status, "delivered")) throw jobEnded();
+  if (!job.assignedDriverId) throw conflict("not_assigned", "No driver has this job");
+
+  const frozen = await takeFromDriver(ctx, job, reason);
+  const changes = {
+    ...(await applyDetails(ctx, job, pickup)),
+    // Above the frozen one, or an offer back to the same driver would be taken for old news.
+    revision: frozen.revision + 1,
+    status: "offered",
+    assignmentSeq: job.assignmentSeq + 1,
+    assignedDriverId: null,
+    truckId: null,
+    etaStop: null,
+  };
+  const offered = await offerJob(ctx, job, { offerTo, offerSeconds }, changes);
+  await announceDriver(ctx, job.assignedDriverId);
+  return offered;
+};

@@ -1,0 +1,25 @@
+import { routesFor } from "../../http/route.js";
+import { message, record } from "../../http/schemas.js";
+import { offerFields, pickupFields } from "../schemas.js";
+import { DispatchJob } from "../views/schemas.js";
+import { reassignJob } from "./reassign.js";
+
+export default async (app, { idempotent, jobs }) => {
+  const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
+
+  dispatchRoute(
+    "POST /dispatch/jobs/:id/reassign",
+    {
+      summary: "Take a job from its driver before Delivered, and offer it again",
+      body: record({ reason: message }, { ...offerFields, ...pickupFields }),
+      answer: DispatchJob,
+      refusals: { 409: "job_ended, not_assigned" },
+    },
+    (request) =>
+      idempotent(request, async (ctx) => {
+        const job = await reassignJob(ctx, request.params.id, request.body);
+        await jobs.handingOver(ctx, job.id);
+        return job;
+      }),
+  );
+};

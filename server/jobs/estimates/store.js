@@ -1,0 +1,45 @@
+import { isSameStop, nextStop } from "@tow/rules";
+import { reportedTime } from "../../http/times.js";
+import { driverRoom } from "../../live/rooms.js";
+import { findOwnJob } from "../queries.js";
+import { reviseForDispatch } from "../revise.js";
+import { driverView } from "../views/driverJob.js";
+import { hasEstimate, stopKey } from "./present.js";
+
+// A stored time that is still to come was left by a clock that has since stepped back.
+const isBefore = (time, stored, now) => time < stored && stored <= now;
+
+const isForNextStop = (job, { target, stopLat, stopLng }, computedAt, now) => {
+  const stop = nextStop(job);
+  if (!stop || (target && target !== stop.target)) return false;
+  if (stopLat === undefined) return !isBefore(computedAt, job.stopMovedAt, now);
+  return isSameStop(stop, { target: stop.target, lat: stopLat, lng: stopLng });
+};
+
+const rangeOf = ({ etaSeconds, lowSeconds, highSeconds, approximate }) => {
+  const [low, high] = [lowSeconds ?? Infinity, highSeconds ?? -Infinity];
+  return !approximate && low <= etaSeconds && etaSeconds <= high
+    ? { etaLowSeconds: Math.round(low), etaHighSeconds: Math.round(high) }
+    : { etaLowSeconds: null, etaHighSeconds: null };
+};
+
+export const storeEstimate = async (ctx, caller, jobId, estimate) => {
+  const at = reportedTime(estimate.computedAt, ctx.now);
+  const job = await findOwnJob(ctx, caller, jobId, { assignmentSeq: estimate.assignmentSeq, at });
+  const isOlder = hasEstimate(job) && isBefore(at, job.etaUpdatedAt, ctx.now);
+  if (isOlder || !isForNextStop(job, estimate, at, ctx.now)) return driverView(ctx, job);
+
+  const stop = nextStop(job);
+  const etaSeconds = Math.round(estimate.etaSeconds);
+  const { forDriver } = await reviseForDispatch(ctx, job, {
+    etaSeconds,
+    ...rangeOf(estimate),
+    etaApproximate: Number(estimate.approximate),
+    etaUpdatedAt: at,
+    etaStop: stopKey(stop),
+    firstEtaSeconds: job.firstEtaSeconds ?? (stop.target === "pickup" ? etaSeconds : null),
+  });
+  // Their own estimate is nothing for the phone to refetch, so its syncVersion stays.
+  ctx.emit(driverRoom(caller.driverId), "job:updated", forDriver);
+  return forDriver;
+};

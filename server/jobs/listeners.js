@@ -1,0 +1,21 @@
+/** Lets the subjects above this one follow jobs. */
+export const createJobListeners = (log) => {
+  const [onSteps, onHandOvers] = [[], []];
+  return {
+    /** `listener(job)` gets a driver's Job after their step. It can neither delay nor fail it. */
+    onStep: (listener) => onSteps.push(listener),
+    stepTaken: (job) => {
+      for (const listener of onSteps) {
+        Promise.resolve(job)
+          .then(listener)
+          .catch((error) => log.error({ err: error }, "Following a step failed"));
+      }
+    },
+
+    /** `listener(ctx, jobId)` is part of the hand-over's transaction. */
+    onHandOver: (listener) => onHandOvers.push(listener),
+    handingOver: async (ctx, jobId) => {
+      for (const listener of onHandOvers) await listener(ctx, jobId);
+    },
+  };
+};

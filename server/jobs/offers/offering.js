@@ -1,0 +1,74 @@
+import { notFound } from "../../http/refusal.js";
+import { tellDrivers } from "../../live/tellDrivers.js";
+import { addToLog } from "../log.js";
+import { findJob } from "../queries.js";
+import { jobCancelled, jobTaken } from "../refusals.js";
+import { reviseJob } from "../revise.js";
+
+const openOffers = async ({ tx, companyId }, jobId, driverIds, expiresAt) => {
+  const known = await tx
+    .selectFrom("drivers")
+    .select("companyId")
+    .where("id", "in", driverIds)
+    .execute();
+  if (known.filter((driver) => driver.companyId === companyId).length < driverIds.length) {
+    throw notFound("driver in offerTo", { field: "offerTo" });
+  }
+  const fresh = { state: "open", reason: null, expiresAt };
+  await tx
+    .insertInto("offers")
+    .values(driverIds.map((driverId) => ({ jobId, driverId, ...fresh })))
+    .onConflict((clash) => clash.columns(["jobId", "driverId"]).doUpdateSet(fresh))
+    .execute();
+};
+
+export const setOffer = ({ tx }, { jobId, driverId }, changes) =>
+  tx
+    .updateTable("offers")
+    .set(changes)
+    .where((eb) => eb.and({ jobId, driverId }))
+    .execute();
+
+/** Closes the job's open offers, except to `kept`, and tells those drivers why. */
+export const closeOffers = async (ctx, jobId, reason, kept = []) => {
+  const closed = await ctx.tx
+    .updateTable("offers")
+    .set({ state: "closed" })
+    .where((eb) => eb.and({ jobId, state: "open" }))
+    .where("expiresAt", ">", ctx.now)
+    .$if(kept.length > 0, (query) => query.where("driverId", "not in", kept))
+    .returning("driverId")
+    .execute();
+  const driverIds = closed.map(({ driverId }) => driverId);
+  await tellDrivers(ctx, driverIds, "offer:closed", { jobId, reason });
+};
+
+/** Sends a revised job to the drivers who could accept it now, and returns dispatch's view. */
+export const tellOffered = async (ctx, { forDriver, forDispatch }, event) => {
+  const driverIds = forDispatch.offers
+    .filter(({ state, available }) => state === "open" && available)
+    .map(({ driverId }) => driverId);
+  if (forDriver.status === "offered") await tellDrivers(ctx, driverIds, event, forDriver);
+  return forDispatch;
+};
+
+/** Revises a job with `changes` and a new round of offers, which may be to nobody. */
+export const offerJob = async (ctx, job, { offerTo = [], offerSeconds }, changes) => {
+  const driverIds = [...new Set(offerTo)];
+  const round = { offeredAt: null, offerExpiresAt: ctx.now };
+  if (driverIds.length > 0) {
+    const expiresAt = ctx.now + Math.round(offerSeconds) * 1000;
+    Object.assign(round, { offeredAt: ctx.now, offerExpiresAt: expiresAt });
+    await openOffers(ctx, job.id, driverIds, expiresAt);
+    await addToLog(ctx, job, "offered", { driverIds, expiresAt });
+  }
+  return tellOffered(ctx, await reviseJob(ctx, job, { ...changes, ...round }), "job:offered");
+};
+
+export const offerAgain = async (ctx, jobId, round) => {
+  const job = await findJob(ctx, jobId);
+  if (job.status === "cancelled") throw jobCancelled();
+  if (job.status !== "offered") throw jobTaken();
+  await closeOffers(ctx, jobId, "withdrawn", round.offerTo);
+  return offerJob(ctx, job, round);
+};

@@ -1,0 +1,50 @@
+import { isRealPlace, isSameStop, nextStop, stopsOf } from "@tow/rules";
+import { invalid } from "../../http/refusal.js";
+import { searchTextOf } from "../lists/searchText.js";
+import { addToLog } from "../log.js";
+import { dropoffFields, pickupFields } from "../schemas.js";
+
+const STOP_FIELDS = { pickup: Object.keys(pickupFields), dropoff: Object.keys(dropoffFields) };
+const WHEN_EMPTY = { notes: "", contactName: null, contactPhone: null };
+
+/** Details as they are stored: "" and null both mean that there is none. */
+export const tidyDetails = (details) =>
+  Object.fromEntries(
+    Object.entries(details).map(([field, value]) => [
+      field,
+      field in WHEN_EMPTY ? value || WHEN_EMPTY[field] : value,
+    ]),
+  );
+
+/** The fields in which the job differs from `details`. A stop is one value, so it is named whole. */
+export const differingFields = (job, details) => {
+  const fields = Object.keys(details).filter((field) => details[field] !== job[field]);
+  const wholeOf = (field) => Object.values(STOP_FIELDS).find((stop) => stop.includes(field));
+  return [...new Set(fields.flatMap((field) => wholeOf(field) ?? field))];
+};
+
+/** Refuses 0,0 for a stop that `details` place: it is what a program sends when it has no place. */
+export const requireRealStops = (details, job) => {
+  for (const stop of stopsOf({ ...job, ...details })) {
+    const [lat, lng] = STOP_FIELDS[stop.kind];
+    if ((lat in details || lng in details) && !isRealPlace(stop)) {
+      throw invalid(`${lat} and ${lng} must not both be 0`, { field: lat, reason: "out_of_range" });
+    }
+  }
+};
+
+/** Logs an edit, and resolves to the columns that it changes, for the job's next revision. */
+export const applyDetails = async (ctx, job, details) => {
+  const fields = differingFields(job, details);
+  if (fields.length === 0) return {};
+  requireRealStops(details, job);
+  const edited = { ...job, ...details };
+  const changes = fields.map((field) => [field, { old: job[field], new: edited[field] }]);
+  await addToLog(ctx, job, "edited", { changes: Object.fromEntries(changes) });
+  const hasStopMoved = !isSameStop(nextStop(job), nextStop(edited));
+  return {
+    ...details,
+    searchText: searchTextOf(edited),
+    ...(hasStopMoved && { stopMovedAt: ctx.now }),
+  };
+};

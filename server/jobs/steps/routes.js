@@ -1,0 +1,65 @@
+import { routesFor } from "../../http/route.js";
+import {
+  boolean,
+  id,
+  latitude,
+  longitude,
+  message,
+  orNull,
+  record,
+  time,
+} from "../../http/schemas.js";
+import { assignmentSeq, status } from "../schemas.js";
+import { DispatchJob, Job } from "../views/schemas.js";
+import { recordStep, takeStep } from "./steps.js";
+
+const Step = record(
+  { clientEventId: id, toStatus: status },
+  {
+    lat: orNull(latitude),
+    lng: orNull(longitude),
+    at: time,
+    timeUncertain: boolean,
+    assignmentSeq,
+  },
+);
+
+const RecordedStep = record(
+  { toStatus: status, reason: message },
+  { at: { ...time, description: "Now by default, and kept between the step before and now" } },
+);
+
+export default async (app, { inCompanyTx, idempotent, jobs }) => {
+  const driverRoute = routesFor(app, "driver", "Driver: jobs");
+  const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
+  const refusals = { 409: "wrong_step, job_cancelled" };
+
+  driverRoute(
+    "POST /jobs/:id/status",
+    {
+      summary: "Take the next step. A known clientEventId changes nothing",
+      body: Step,
+      answer: Job,
+      refusals,
+    },
+    async ({ caller, params, body }) => {
+      const { job, isNew, refusal } = await inCompanyTx(caller.companyId, (ctx) =>
+        takeStep(ctx, caller, params.id, body),
+      );
+      if (refusal) throw refusal;
+      if (isNew) jobs.stepTaken(job);
+      return job;
+    },
+  );
+
+  dispatchRoute(
+    "POST /dispatch/jobs/:id/steps",
+    {
+      summary: "Record the next step for a driver who phones it in",
+      body: RecordedStep,
+      answer: DispatchJob,
+      refusals,
+    },
+    (request) => idempotent(request, (ctx) => recordStep(ctx, request.params.id, request.body)),
+  );
+};

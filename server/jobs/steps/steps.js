@@ -1,0 +1,65 @@
+import { STEPS, nextStatus } from "@tow/rules";
+import { prepared } from "../../db/prepared.js";
+import { reportedTime } from "../../http/times.js";
+import { findJob, findOwnJob } from "../queries.js";
+import { jobCancelled, wrongStep } from "../refusals.js";
+import { reviseJob } from "../revise.js";
+import { driverView } from "../views/driverJob.js";
+import { reportLateStep } from "./lateSteps.js";
+import { addTap, eventsOf, moveJob } from "./timeline.js";
+
+const findTaps = prepared((db, [{ driverId, clientEventId }]) =>
+  db
+    .selectFrom("events")
+    .select("id")
+    .where("driverId", "=", driverId)
+    .where("clientEventId", "=", clientEventId),
+);
+
+/** A tap for anything but the next step: one that dispatch recorded first, a late one or a wrong one. */
+const takeOtherTap = async (ctx, job, tap) => {
+  const own = (await eventsOf(ctx, job)).filter(
+    ({ assignmentSeq, toStatus }) =>
+      assignmentSeq === job.assignmentSeq && STEPS.includes(toStatus),
+  );
+  const index = own.findIndex(({ toStatus }) => toStatus === tap.toStatus);
+  const [previous, recorded] = [own[index - 1], own[index]];
+  if (recorded?.recordedBy === "dispatch") {
+    if (recorded.tappedAt !== null) return { job: await driverView(ctx, job) };
+    await addTap(ctx, job, { recorded, previous }, tap);
+    const { forDriver } = await reviseJob(ctx, job);
+    return { job: job.handedOver ? await driverView(ctx, job) : forDriver };
+  }
+  if (job.status !== "cancelled") throw wrongStep(job);
+  if (!recorded) await reportLateStep(ctx, job, tap);
+  return { refusal: jobCancelled() };
+};
+
+/**
+ * Resolves to `{job, isNew}`, or to `{refusal}` for a cancelled job: that one is not thrown,
+ * because its comment to dispatch must still commit.
+ */
+export const takeStep = async (ctx, caller, jobId, step) => {
+  const { driverId } = caller;
+  const tap = { ...step, recordedBy: "driver", driverId, at: reportedTime(step.at, ctx.now) };
+  const job = await findOwnJob(ctx, caller, jobId, tap);
+  const known = await findTaps(ctx.tx, [{ driverId, clientEventId: tap.clientEventId }]);
+  if (known.length > 0) return { job: await driverView(ctx, job) };
+  if (tap.toStatus !== nextStatus(job.status)) return takeOtherTap(ctx, job, tap);
+  return { job: (await moveJob(ctx, job, tap)).forDriver, isNew: true };
+};
+
+/** Dispatch records the next step, for a driver who phoned it in. */
+export const recordStep = async (ctx, jobId, { toStatus, reason, at }) => {
+  const job = await findJob(ctx, jobId);
+  if (job.status === "cancelled") throw jobCancelled();
+  if (toStatus !== nextStatus(job.status)) throw wrongStep(job);
+  const { forDispatch } = await moveJob(ctx, job, {
+    toStatus,
+    reason,
+    recordedBy: "dispatch",
+    driverId: job.assignedDriverId,
+    at: reportedTime(at, ctx.now),
+  });
+  return forDispatch;
+};

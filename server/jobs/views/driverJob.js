@@ -1,0 +1,31 @@
+import { isActive } from "@tow/rules";
+import { commonFields, presentEvent } from "./jobFields.js";
+import { loadEvents, loadFlags } from "./related.js";
+
+const handOverAsCancellation = (event) =>
+  event.toStatus === "offered" ? { ...event, toStatus: "cancelled" } : event;
+
+export const presentToDriver = (job, { events, flags }) => {
+  const isHeld = isActive(job.status);
+  const own = events.filter(({ assignmentSeq }) => assignmentSeq === job.assignmentSeq);
+  return {
+    ...commonFields(job, { events: own, flags: isHeld ? flags : [] }),
+    contactName: isHeld ? job.contactName : null,
+    contactPhone: isHeld ? job.contactPhone : null,
+    events: own.map(handOverAsCancellation).map(presentEvent),
+  };
+};
+
+/** Job rows as their driver, or one who is offered them, sees them. */
+export const driverViews = async ({ tx }, jobs) => {
+  const events = await loadEvents(tx, jobs);
+  const flags = await loadFlags(
+    tx,
+    jobs.filter(({ status }) => isActive(status)),
+  );
+  return jobs.map((job) =>
+    presentToDriver(job, { events: events.get(job.id), flags: flags.get(job.id) }),
+  );
+};
+
+export const driverView = async (ctx, job) => (await driverViews(ctx, [job]))[0];

@@ -1,0 +1,113 @@
+import {
+  boolean,
+  integer,
+  listOf,
+  number,
+  oneOf,
+  orNull,
+  record,
+  string,
+  time,
+} from "../../http/schemas.js";
+import { Comment } from "../comments/schemas.js";
+import { requiredDetails, status } from "../schemas.js";
+
+const described = (schema, description) => ({ ...schema, description });
+
+export const eventFields = {
+  id: string,
+  jobId: string,
+  clientEventId: string,
+  assignmentSeq: integer,
+  driverId: described(orNull(string), "Whose step it is. Null for a cancellation or a hand-over"),
+  fromStatus: status,
+  toStatus: described(status, "For dispatch, `offered` is a hand-over"),
+  at: described(time, "When the driver confirmed it, or the time that dispatch gave"),
+  receivedAt: described(time, "When it reached the server"),
+  recordedBy: oneOf(["driver", "dispatch"]),
+  reason: described(orNull(string), "Dispatch's reason"),
+  tappedAt: described(orNull(time), "The driver's tap, when dispatch was first"),
+  timeUncertain: described(boolean, "The phone could not know the true time of the tap"),
+  lat: orNull(number),
+  lng: orNull(number),
+  distanceToStopM: described(orNull(integer), "For On scene and Delivered, with a position"),
+};
+
+export const estimateFields = {
+  etaSeconds: orNull(integer),
+  etaLowSeconds: described(orNull(integer), "With `etaHighSeconds`, the 80% range"),
+  etaHighSeconds: orNull(integer),
+  etaApproximate: orNull(boolean),
+  etaUpdatedAt: described(orNull(time), "When it was made, or when the truck then set off"),
+};
+
+const jobFields = {
+  id: string,
+  companyId: string,
+  revision: described(integer, "Grows with each change"),
+  status,
+  ...requiredDetails,
+  notes: string,
+  contactName: orNull(string),
+  contactPhone: described(orNull(string), "A driver gets the contact only while on the job"),
+  assignedDriverId: orNull(string),
+  truckId: orNull(string),
+  assignmentSeq: described(integer, "1, and one more after each hand-over"),
+  handedOver: described(boolean, "True to the driver who lost the job, which reads as cancelled"),
+  offeredAt: described(orNull(time), "When the current round of offers began"),
+  offerExpiresAt: time,
+  ...estimateFields,
+  cancelReason: orNull(string),
+  cancelRequestId: described(orNull(string), "The comment that asks to cancel, while it waits"),
+  createdAt: time,
+  updatedAt: time,
+  endedAt: orNull(time),
+  events: described(listOf(record(eventFields)), "A driver gets those of their own assignment"),
+};
+
+export const Job = record(jobFields);
+
+const Offer = record({
+  driverId: string,
+  state: oneOf(["open", "accepted", "declined", "expired", "closed"]),
+  reason: orNull(string),
+  available: described(boolean, "False while the driver is off duty or busy"),
+});
+
+const undeliveredSince = described(
+  orNull(time),
+  "The oldest edit or cancellation for which the driver's phone has sent no receipt",
+);
+
+const Assignment = record({
+  seq: integer,
+  driverId: string,
+  driverName: string,
+  truckId: string,
+  unitNumber: described(string, "With `plate`, as it was when the job was accepted"),
+  plate: string,
+  acceptedAt: time,
+  handedOverAt: orNull(time),
+  undeliveredSince,
+});
+
+const Flag = record({
+  id: string,
+  kind: oneOf(["cancel_request", "comment", "tracking_lost", "late_steps", "wrong_place"]),
+  at: time,
+  comment: orNull(Comment),
+  eventId: described(orNull(string), "The step that was in the wrong place"),
+});
+
+export const DispatchJob = record({
+  ...jobFields,
+  offers: listOf(Offer),
+  declinedByAll: described(boolean, "Everyone in the current round of offers has declined"),
+  assignments: described(listOf(Assignment), "Who has held the job, oldest first"),
+  attention: described(listOf(Flag), "What needs a dispatcher, oldest first"),
+  undeliveredSince,
+  unanswered: described(
+    orNull(Comment),
+    "The latest cancel request or system comment that dispatch has not answered",
+  ),
+});
