@@ -1,0 +1,40 @@
+import fs from "node:fs";
+import { expect, test } from "./fixtures.js";
+
+const FILES = new URL("../app/src/services/phone/files.web.js", import.meta.url);
+
+test("the web app can be installed to the home screen", async ({ page, context }) => {
+  await page.goto("/app/");
+  const browser = await context.newCDPSession(page);
+  const { errors, manifest } = await browser.send("Page.getAppManifest");
+  expect([errors, manifest.startUrl]).toEqual([[], page.url()]);
+  const { installabilityErrors } = await browser.send("Page.getInstallabilityErrors");
+  // Every test's window is a private one, which installs nothing.
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito")).toEqual([]);
+});
+
+test("the browser keeps a download's pieces over a reload, and joins them in order", async ({
+  page,
+}) => {
+  await page.route("/files.js", (route) =>
+    route.fulfill({ contentType: "text/javascript", body: fs.readFileSync(FILES) }),
+  );
+  const append = (numbers) =>
+    page.evaluate(async (bytes) => {
+      const { files } = await import("/files.js");
+      for (const byte of bytes) await files.append("a.pdf", Uint8Array.of(byte));
+      return [await files.partSize("a.pdf"), await files.list(), await files.open("a.pdf")];
+    }, numbers);
+
+  await page.goto("/desk/");
+  expect(await append([1, 2, 3, 4, 5, 6, 7, 8, 9])).toEqual([9, ["a.pdf.part"], null]);
+  await page.reload();
+  expect(await append([10, 11])).toEqual([11, ["a.pdf.part"], null]);
+  const finished = await page.evaluate(async () => {
+    const { files } = await import("/files.js");
+    await files.finish("a.pdf");
+    const bytes = await (await files.open("a.pdf")).arrayBuffer();
+    return [[...new Uint8Array(bytes)], await files.list()];
+  });
+  expect(finished).toEqual([[1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11], ["a.pdf"]]);
+});
