@@ -17,6 +17,8 @@ export default [
       "import/no-unresolved": "off",
       "import/no-named-as-default-member": "off",
       "import/no-named-as-default": "off",
+      // It warns of what the React Compiler cannot optimise, and nothing here is compiled by it.
+      "react-hooks/incompatible-library": "off",
     },
   },
   ...imports,

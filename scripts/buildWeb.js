@@ -1,14 +1,13 @@
-// Builds dist/, the driver app for browsers and the desk, unless it is already up to date.
+// Builds dist/, the driver app for browsers, the desk and the demo page, where it is out of date.
 import { createHash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 import { ROOT, run } from "./run.js";
 
-const SOURCES = ["app", "desk", "rules", "street-map", "scripts"];
+const SHARED_SOURCES = ["rules", "street-map", "scripts"];
 const NOT_SOURCE = ["node_modules", "generated", "android", "ios", "test", ".expo"];
 const DIST = `${ROOT}dist`;
-const STAMP = `${DIST}/built-from`;
 
 const filesIn = (folder, skipped = []) =>
   fs
@@ -19,8 +18,8 @@ const filesIn = (folder, skipped = []) =>
       return entry.isDirectory() ? filesIn(file, skipped) : [file];
     });
 
-const fingerprint = () => {
-  const files = SOURCES.flatMap((folder) => filesIn(ROOT + folder, NOT_SOURCE));
+const fingerprint = (part) => {
+  const files = [part, ...SHARED_SOURCES].flatMap((folder) => filesIn(ROOT + folder, NOT_SOURCE));
   const digest = createHash("sha256");
   for (const file of [`${ROOT}package-lock.json`, ...files]) digest.update(fs.readFileSync(file));
   return digest.digest("hex");
@@ -44,16 +43,24 @@ const exportApp = (version) => {
   );
   fs.rmSync(`${DIST}/app`, { recursive: true, force: true });
   fs.renameSync(folder, `${DIST}/app`);
+  fs.copyFileSync(`${ROOT}app/generated/viewer-hashes.json`, `${DIST}/viewer-hashes.json`);
 };
 
-const version = fingerprint();
-if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, "utf8") !== version) {
-  console.error("Building the app and the desk for browsers. The first time takes a minute.");
-  await (await import("../desk/build.js")).default();
-  exportApp(version);
-  fs.copyFileSync(`${ROOT}app/generated/viewer-hashes.json`, `${DIST}/viewer-hashes.json`);
-  for (const file of filesIn(DIST).filter((name) => /\.(js|css|html|ttf)$/.test(name))) {
+const BUILDS = {
+  desk: async () => (await import("../desk/build.js")).default(),
+  demo: async () => (await import("../demo/build.js")).default(),
+  app: exportApp,
+};
+
+for (const [part, build] of Object.entries(BUILDS)) {
+  const [version, stamp] = [fingerprint(part), `${DIST}/${part}.built-from`];
+  if (fs.existsSync(stamp) && fs.readFileSync(stamp, "utf8") === version) continue;
+  console.error(`Building the ${part} for browsers.`);
+  await build(version);
+  for (const file of filesIn(`${DIST}/${part}`).filter((name) =>
+    /\.(js|css|html|ttf)$/.test(name),
+  )) {
     fs.writeFileSync(`${file}.gz`, gzipSync(fs.readFileSync(file)));
   }
-  fs.writeFileSync(STAMP, version);
+  fs.writeFileSync(stamp, version);
 }
