@@ -21,6 +21,7 @@ const describeMe = async (ctx, { driverId, sessionId }) => {
     truck: driver.truckId && (await findTruck(ctx, driver.truckId)),
     truckReleasedAt: toIso(driver.truckReleasedAt),
     onDuty: driver.dutySessionId !== null,
+    dutyEndedAt: toIso(driver.dutyEndedAt),
     isDutyHere: driver.dutySessionId === sessionId,
     syncVersion: driver.syncVersion,
   };

@@ -71,6 +71,7 @@ export const Me = record({
   truck: orNull(Truck),
   truckReleasedAt: { ...orNull(time), description: "Set from a release until the next attach" },
   onDuty: boolean,
+  dutyEndedAt: { ...orNull(time), description: "When dispatch last ended their duty" },
   isDutyHere: { ...boolean, description: "Whether this session holds the duty" },
   syncVersion: { ...integer, description: "Changes whenever a refetch would bring news" },
 });

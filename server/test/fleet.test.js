@@ -102,7 +102,8 @@ test("dispatch ends a forgotten duty, and the driver keeps the truck", async () 
   const ended = await dispatch.post(`/dispatch/drivers/${driver.id}/end-duty`);
   expectFields(ended, { onDuty: false, onDutySince: null, truckId: driver.truck.id });
   await phone.next("resync");
-  assert.notEqual((await driver.get("/me")).syncVersion, syncVersion);
+  const me = await driver.get("/me");
+  assert.ok(me.syncVersion !== syncVersion && Date.parse(me.dutyEndedAt) > 0);
   expectFields(await driver.put("/me/duty", { onDuty: true }), { onDuty: true, isDutyHere: true });
 });
 
