@@ -1,19 +1,23 @@
 <main class="share">
   <header class="top">
     <img src="/desk/icon.svg" alt="" width="32" height="32" />
-    <h1>Follow your tow</h1>
+    <h1 id="heading" data-line></h1>
   </header>
-  <div role="status"><p id="warning" class="notice" hidden></p></div>
+  <div role="status"><p id="warning" class="notice" data-line hidden></p></div>
   <div id="map" hidden></div>
   <div class="panel stack">
-    <h2 id="headline" aria-live="polite">Loading…</h2>
-    <p id="estimate" hidden></p>
-    <p id="detail" hidden></p>
-    <p id="truck" hidden></p>
-    <div class="ages muted">
-      <p id="estimateAge" hidden></p>
-      <p id="positionAge" hidden></p>
+    <h2 id="headline" aria-live="polite" data-line></h2>
+    <div>
+      <p id="arrival" data-line hidden></p>
+      <p id="estimate" data-line hidden></p>
+      <p id="detail" data-line hidden></p>
     </div>
-    <noscript>This page needs JavaScript.</noscript>
+    <p id="truck" data-line hidden></p>
+    <div class="ages muted">
+      <p id="estimateAge" data-line hidden></p>
+      <p id="positionAge" data-line hidden></p>
+    </div>
+    <a id="call" data-line hidden></a>
+    <noscript>This page needs JavaScript. Esta página necesita JavaScript.</noscript>
   </div>
 </main>

@@ -1,59 +1,68 @@
-import { formatEstimate, isActive, nextStop } from "@tow/rules";
-import { formatAge, msSince, SILENT_AFTER_MS } from "../time.js";
+import { expectedArrival, hasEnded, isActive, isSilent, nextStop, SHARED_WORDS } from "@tow/rules";
+import { SHARE_WORDS } from "./words/index.js";
 
-const HEADLINES = {
-  offered: "We are finding you a driver",
-  accepted: "A driver has taken your job",
-  en_route: "Your tow truck is on its way",
-  on_scene: "Your tow truck has arrived",
-  loaded: "Your vehicle is on the truck",
-  in_transit: "Your vehicle is on its way",
-  delivered: "Your vehicle has been delivered",
-  completed: "This tow is complete",
-  cancelled: "This tow was cancelled",
-};
+const MINUTE_MS = 60_000;
 
-const DETAILS = {
-  offered: "This page updates by itself.",
-  completed: "The truck's position is no longer shared.",
-  cancelled: "If you still need help, call the towing company.",
-};
+/** Gives `describe`, which words the page by the id of each line's element. */
+export const createDescriber = (language, times) => {
+  const [words, shared] = [SHARE_WORDS[language], SHARED_WORDS[language]];
 
-const DESTINATIONS = { pickup: "to reach you", dropoff: "to the drop-off" };
-
-const LINK_ENDED = {
-  headline: "This link no longer works",
-  detail: "The tow has ended, or the link was withdrawn. Ask the towing company for a new one.",
-};
-
-const OFFLINE = "No connection. This page will update when it is back.";
-const SILENT = "The truck has not reported lately, so this may be out of date.";
-
-const describeEstimate = (state, now) => {
-  const stop = isActive(state.status) && nextStop(state);
-  if (!stop) return { detail: DETAILS[state.status] };
-  if (state.etaSeconds === null) return { detail: "There is no arrival estimate yet." };
-  return {
-    estimate: formatEstimate(state.etaSeconds, state.etaApproximate),
-    detail: DESTINATIONS[stop.target],
-    estimateAge: `Estimate made ${formatAge(state.etaUpdatedAt, now)}`,
+  const ageOf = (time, now) => {
+    const ms = now - Date.parse(time);
+    return ms < MINUTE_MS ? words.justNow : words.ago(shared.estimate(ms / 1000));
   };
-};
 
-/** The page's words, by the id of the element that shows them. */
-export const describe = ({ state, isGone, isOffline, now }) => {
-  if (isGone) return LINK_ENDED;
-  if (!state) return { headline: "Loading…", warning: isOffline && OFFLINE };
-  const { status, truck, position } = state;
-  const isSilent = position && msSince(position.recordedAt, now) >= SILENT_AFTER_MS;
-  const whereabouts = position
-    ? `Position updated ${formatAge(position.recordedAt, now)}`
-    : "The truck's position is not available right now.";
-  return {
-    headline: HEADLINES[status],
-    ...describeEstimate(state, now),
-    truck: truck && isActive(status) && `Truck ${truck.unitNumber}, plate ${truck.plate}`,
-    positionAge: isActive(status) && whereabouts,
-    warning: isOffline ? OFFLINE : isSilent && SILENT,
+  /** Whole minutes that hold the range. A clock time is kept in one piece when the line wraps. */
+  const windowOf = ({ earliestAt, latestAt }, now) => {
+    const first = Math.floor(earliestAt / MINUTE_MS);
+    const last = Math.max(first + 1, Math.ceil(latestAt / MINUTE_MS));
+    return [first, last]
+      .map((minute) => times.recent(minute * MINUTE_MS, now).replaceAll(" ", "\u00a0"))
+      .join(" – ");
   };
+
+  const describeArrival = (state, now) => {
+    const stop = isActive(state.status) && nextStop(state);
+    if (!stop) return { detail: words.detail[state.status] };
+    const { position } = state;
+    const isLost = position && isSilent(position, now);
+    const arrival = !isLost && expectedArrival({ job: state, position, now });
+    if (!arrival) return { detail: words.noEstimate };
+    const timeLeft = shared.estimate(arrival.seconds, state.etaApproximate);
+    return {
+      arrival: words.arrival[stop.target],
+      ...(arrival.latestAt
+        ? { estimate: windowOf(arrival, now) }
+        : {
+            estimate: words.timeLeft(timeLeft),
+            detail: words.around(times.recent(arrival.at, now)),
+          }),
+      estimateAge: words.estimateAge(ageOf(state.etaUpdatedAt, now)),
+    };
+  };
+
+  const describeJob = (state, now) => {
+    const { status, truck, position, isReplacingTruck } = state;
+    const isWorking = isActive(status);
+    const whereabouts = position
+      ? words.positionAge(ageOf(position.recordedAt, now))
+      : words.noPosition;
+    return {
+      headline: isReplacingTruck && !hasEnded(status) ? words.replacing : words.headline[status],
+      ...describeArrival(state, now),
+      truck: truck && isWorking && words.truck(truck),
+      positionAge: isWorking && whereabouts,
+      warning: position && isSilent(position, now) && words.silent,
+    };
+  };
+
+  /** `company` is the last one that the link named, so it can be called once the link is gone. */
+  return ({ state, company, isGone, isOffline, now }) => ({
+    heading: company?.name ?? words.heading,
+    headline: words.loading,
+    ...(state && describeJob(state, now)),
+    ...(isGone && words.gone),
+    ...(isOffline && { warning: words.offline }),
+    call: company?.phone && words.call(company.name),
+  });
 };

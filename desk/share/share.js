@@ -1,40 +1,43 @@
-import { hasEnded } from "@tow/rules";
+import { createTimeFormat, hasEnded, pickLanguage, telUrl } from "@tow/rules";
 import { fetchFromServer, serverNow } from "../clock.js";
-import { describe } from "./describe.js";
+import { createDescriber } from "./describe.js";
+import { SHARE_WORDS } from "./words/index.js";
 import "../styles/theme.css";
-import "../styles/share.css";
+import "./share.css";
 
 const POLL_MS = 5000;
-const LINES = ["warning", "headline", "estimate", "detail", "truck", "estimateAge", "positionAge"];
 const STATE_PATH = `${window.location.pathname.replace(/\/$/, "")}/state`;
 
-const map = document.getElementById("map");
+const language = pickLanguage(navigator.languages);
+const describe = createDescriber(language, createTimeFormat({ language }));
+const [map, call] = ["map", "call"].map((id) => document.getElementById(id));
 let known = {};
 
 const showWords = () => {
-  const words = describe({ ...known, now: serverNow() });
-  for (const id of LINES) {
-    const line = document.getElementById(id);
-    const text = words[id] || "";
+  const lines = describe({ ...known, now: serverNow() });
+  for (const line of document.querySelectorAll("[data-line]")) {
+    const text = lines[line.id] || "";
     // Rewriting the same words would make a screen reader say them again.
     if (line.textContent !== text) line.textContent = text;
     line.hidden = !text;
   }
+  if (known.company?.phone) call.href = telUrl(known.company.phone);
 };
 
 // The map is nearly all of the page's weight, so the words do not wait for it.
 const showMap = async () => {
-  const truckMap = known.state?.position && (await import("./truckMap.js"));
-  const position = known.state?.position;
-  map.hidden = !position;
-  if (position) truckMap.showTruck(map, position);
+  const hasPlace = () => Boolean(known.state?.position ?? known.state?.pickup);
+  const truckMap = hasPlace() && (await import("./truckMap.js"));
+  map.hidden = !hasPlace();
+  if (truckMap && hasPlace()) truckMap.showTruck(map, known.state, language);
 };
 
 const ask = async () => {
   const response = await fetchFromServer(STATE_PATH);
-  if (response.status === 404) return { isGone: true };
+  if (response.status === 404) return { isGone: true, company: known.company };
   if (!response.ok) throw new Error(`The server answered ${response.status}`);
-  return { state: await response.json() };
+  const state = await response.json();
+  return { state, company: state.company };
 };
 
 const poll = async () => {
@@ -44,5 +47,8 @@ const poll = async () => {
   await showMap();
 };
 
+document.documentElement.lang = language;
+document.title = SHARE_WORDS[language].title;
+showWords();
 setInterval(showWords, 1000);
 poll();

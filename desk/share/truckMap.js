@@ -1,17 +1,21 @@
 import { createRoot } from "react-dom/client";
 import MapBox from "../ui/MapBox.js";
+import { SHARE_WORDS } from "./words/index.js";
 
-const UNDER_PANEL = { bottom: 20 };
+const COVERED = { right: 40, bottom: 20 };
 
 let root;
 
-export const showTruck = (element, { lat, lng }) => {
+export const showTruck = (element, { position, pickup }, language) => {
   root ??= createRoot(element);
   root.render(
     <MapBox
-      label="Where the truck is"
-      padding={UNDER_PANEL}
-      trucks={[{ id: "truck", lat, lng }]}
+      label={SHARE_WORDS[language].map}
+      language={language}
+      padding={COVERED}
+      stops={pickup ? [{ kind: "pickup", ...pickup }] : []}
+      trucks={position ? [{ id: "truck", ...position }] : []}
+      fitKey={`${Boolean(pickup)} ${Boolean(position)}`}
     />,
   );
 };

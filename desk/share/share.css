@@ -5,6 +5,10 @@
   font-size: 1.125rem;
 }
 
+.share .top {
+  padding-block: 5px;
+}
+
 #map {
   position: relative;
   flex: 1;
@@ -20,7 +24,7 @@
 .panel {
   position: relative;
   margin: auto 0;
-  padding: 20px 20px 30px;
+  padding: 20px;
   text-align: center;
 }
 
@@ -35,8 +39,7 @@
 }
 
 #estimate {
-  margin-bottom: -10px;
-  font-size: 2rem;
+  font-size: clamp(1.5rem, 8vw, 2rem);
   font-weight: 700;
 }
 
@@ -48,4 +51,19 @@
 
 .ages {
   font-size: 1rem;
+}
+
+#call {
+  align-self: center;
+  width: min(100%, 420px);
+  padding: 14px 15px;
+  border-radius: var(--radius);
+  background: var(--action);
+  color: var(--on-action);
+  font-weight: 700;
+  text-decoration: none;
+}
+
+#call:active {
+  background: var(--pressed);
 }
