@@ -23,7 +23,7 @@ export const STYLES = `
 .street-map .leaflet-grab { cursor: grab; }
 
 .street-map { position: relative; width: 100%; height: 100%; isolation: isolate; font: 700 14px/20px ${FONT}; ${themeOf(PALETTE.day, false)} }
-.street-map.is-dark { ${themeOf(PALETTE.night, true)} }
+.street-map.is-dark { ${themeOf({ ...PALETTE.night, panel: PALETTE.night.bubble }, true)} }
 .street-map.is-picking .leaflet-container { cursor: crosshair; }
 
 .street-map-stop { --pin: ${brand}; --pill: var(--pickup); }

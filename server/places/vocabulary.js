@@ -17,7 +17,7 @@ export const ABBREVIATIONS = meaningsOf(`
   street:st,str avenue:av,ave road:rd drive:dr boulevard:blvd,blv,bulevar lane:ln court:ct place:pl
   terrace:ter,terr crescent:cres circle:cir square:sq highway:hwy parkway:pkwy,pky freeway:fwy
   expressway:expy turnpike:tpke alley:aly trail:trl route:rte mount:mt fort:ft saint:st heights:hts
-  center:ctr,centre north:n south:s east:e west:w northeast:ne northwest:nw southeast:se southwest:sw
+  and:& y:& center:ctr,centre north:n south:s east:e west:w northeast:ne northwest:nw southeast:se southwest:sw
 
   calle:c,cl,cll rua:r avenida:av,ave,avda bulevar:blvd,blv,blvr,boulevard calzada:calz,clz,czda
   carretera:carr,ctra,crta cerrada:cda,cerr privada:priv,pvda prolongacion:prol callejon:cjon
@@ -35,7 +35,7 @@ export const ABBREVIATIONS = meaningsOf(`
 
 /** Words that people add or leave out at will. They rank a name, but no name needs them. */
 export const OPTIONAL_WORDS = setOf(`
-  the of de del la las el los da das do dos
+  the of at on en de del la las el los da das do dos
   street avenue road drive boulevard lane calle rua avenida bulevar calzada colonia fraccionamiento`);
 
 /** What stands between the two streets of a crossing. */
@@ -43,6 +43,10 @@ export const CROSSING_WORDS = setOf("& and at corner x y e con esquina esq cruce
 
 /** What stands before a house number. */
 export const NUMBER_WORDS = setOf("no num numero number");
+
+/** A part of a building, which no map knows: "Apt 4", "int. 12-B". Also "s/n", for no number. */
+export const FLAT =
+  /\b((apt|unit|suite|ste|int|interior|depto|local|piso)\b[.\s#]*\d[\w-]*|s\/n\b)/gi;
 
 /** The endings of 5th and 5ta. */
 export const ORDINAL = /^(\d+)(st|nd|rd|th|a|o|ra|da|ta|ma|va|na|er|ro|do|to)$/;

@@ -3,14 +3,14 @@ import { distanceM } from "@tow/rules";
 import { wordsOf } from "../words.js";
 import { findHouse } from "./houseNumbers.js";
 import { createNameIndex } from "./nameIndex.js";
-import { asAddresses, asCrossings, asNames } from "./readings.js";
+import { asAddresses, asCrossings, asName } from "./readings.js";
 
 const NAMES_TRIED = 24;
 const STREETS_TRIED = 300;
 const WEIGHT_BONUS = 0.04;
 const PENALTY_A_DOUBLING = 0.015;
 const LOCAL_M = 5000;
-const SCORES = { house: 0.15, unknownHouse: -0.15, crossing: 0.15, noCrossing: -0.5 };
+const SCORES = { house: 0.15, unknownHouse: -0.15, crossing: 0.02, noCrossing: -0.5 };
 
 const labelOf = (...parts) => [...new Set(parts.filter(Boolean))].join(", ");
 
@@ -43,11 +43,9 @@ export const openMapSearch = (file) => {
       return { kind, label: labelOf(name, detail, area), apart, lat, lng, score };
     };
 
-    const names = asNames(words).flatMap((name) =>
-      ranked(find(name))
-        .slice(0, NAMES_TRIED)
-        .map((place) => resultOf(place)),
-    );
+    const names = ranked(find(asName(words)))
+      .slice(0, NAMES_TRIED)
+      .map((place) => resultOf(place));
 
     const addresses = asAddresses(words).flatMap(({ number, isNumberFirst, street: name }) =>
       streetsLike(name)

@@ -1,22 +1,11 @@
 import MiniSearch from "minisearch";
 import { formsOf, isOptional, wordsOf } from "../words.js";
+import { creditFor, queryFor } from "./wordMatch.js";
 
-const CREDIT = { exact: 1, begun: 0.8, mistyped: 0.6 };
 const FIELD_SHARE = { name: 1, aliases: 0.9, context: 0.6 };
 const OPTIONAL_BONUS = 0.04;
 const UNTYPED_PENALTY = 0.25;
-
-const hasDigit = (word) => /\d/.test(word);
-
-// Some words that are optional begin others, and must not flood a search: "de" is not "Depot".
-const mayBeBegun = (word) => !hasDigit(word) && word.length > 1;
-const editsAllowed = (word) => (hasDigit(word) || word.length < 4 ? 0 : word.length < 6 ? 1 : 2);
-
-/** Two letters changing places is one slip of the hand, though it counts as two edits. */
-const swapsOf = (word) =>
-  editsAllowed(word) === 1
-    ? [...word.slice(1)].map((next, at) => word.slice(0, at) + next + word[at] + word.slice(at + 2))
-    : [];
+const PENALTY_A_WORD = 0.002;
 
 /**
  * Finds entries, `{name, aliases?, context?}`, by the words of a hurried query. `find` gives
@@ -37,15 +26,12 @@ export const createNameIndex = (entries) => {
 
   /** By entry, how well it has this word, and as which of its own words. */
   const lookUp = (word, isLast) => {
-    const forms = formsOf(word);
-    const prefix = mayBeBegun(word) || (isLast && !hasDigit(word));
-    const queries = [{ queries: [word], prefix, fuzzy: editsAllowed(word) }, ...forms.slice(1)];
     const hits = new Map();
-    for (const { id, match } of index.search({ queries: [...queries, ...swapsOf(word)] })) {
+    for (const { id, match } of index.search(queryFor(word, isLast))) {
       let best = { credit: 0 };
       for (const [term, fields] of Object.entries(match)) {
-        const how = forms.includes(term) ? "exact" : term.startsWith(word) ? "begun" : "mistyped";
-        const credit = CREDIT[how] * Math.max(...fields.map((field) => FIELD_SHARE[field]));
+        const credit =
+          creditFor(word, term) * Math.max(...fields.map((field) => FIELD_SHARE[field]));
         if (credit > best.credit) best = { credit, term, isNamed: String(fields) !== "context" };
       }
       hits.set(id, best);
@@ -60,7 +46,7 @@ export const createNameIndex = (entries) => {
     const untyped = needed.filter((word) => !isTyped(word)).length / (needed.length || 1);
     const credit = hits.reduce((sum, hit) => sum + hit.credit, 0) / hits.length;
     const bonus = words.filter(isAmong(optionalForms)).length * OPTIONAL_BONUS;
-    return credit - untyped * UNTYPED_PENALTY + bonus;
+    return credit - untyped * UNTYPED_PENALTY + bonus - words.length * PENALTY_A_WORD;
   };
 
   /** One query reads its words in several ways, so a finder remembers what it has looked up. */

@@ -1,23 +1,29 @@
-import { CROSSING_WORDS, NUMBER_WORDS } from "../vocabulary.js";
+import { CROSSING_WORDS, FLAT, NUMBER_WORDS } from "../vocabulary.js";
 import { wordsOf } from "../words.js";
 
 const MOST_WORDS = 16;
 const HOUSE_NUMBER = /^\d{1,6}[a-z]?$/;
 
+const REWRITES = [
+  [FLAT, " "],
+  [/(\d) 1\/2\b/g, "$1"],
+  [/(\d)[-/]\d+\b/g, "$1"],
+  [/(\d)-(\p{L})(?!\p{L})/gu, "$1$2"],
+  [/[/@]/g, " & "],
+];
+
 const isJoint = (word) => CROSSING_WORDS.has(word);
 const indexesOf = (words, test) => [...words.keys()].filter((at) => test(words[at]));
 
-/** The words of a query. "35-B" is one word, and "/" and "@" join two streets as "&" does. */
+/** The words of a query, with a house's number as one word and nothing of the flat inside it. */
 export const queryWords = (text) =>
-  wordsOf(text.replace(/(\d)-(\p{L})(?!\p{L})/gu, "$1$2").replace(/\s[/@]|[/@]\s/g, " & "))
+  wordsOf(REWRITES.reduce((result, [from, to]) => result.replace(from, to), text))
     .filter((word, at, words) => !(NUMBER_WORDS.has(word) && HOUSE_NUMBER.test(words[at + 1])))
     .slice(0, MOST_WORDS);
 
-/** As a name, with and without its joining words: "Ortega y Gasset", but also "Hidalgo y". */
-export const asNames = (words) => {
-  const plain = words.filter((word) => !isJoint(word));
-  return plain.length < words.length ? [words, plain] : [words];
-};
+/** As a name. "Hidalgo y" is a crossing not yet finished, while "Hastings E" means east. */
+export const asName = (words) =>
+  words.slice(0, words.findLastIndex((word) => !isJoint(word) || word === "e") + 1);
 
 /** Any number may be the house's, since a street's name may hold one too: "5 de Mayo 12". */
 export const asAddresses = (words) =>

@@ -1,6 +1,6 @@
 import { distanceM } from "@tow/rules";
 import { createNameIndex } from "./nameIndex.js";
-import { asNames, queryWords } from "./readings.js";
+import { asName, queryWords } from "./readings.js";
 
 const MOST_RESULTS = 8;
 const SAME_PLACE_M = 150;
@@ -40,14 +40,12 @@ export const searchPlaces = ({ text, recents, centre }, searchMap) => {
   for (const parts = text.split(","); parts.length > 0; parts.pop()) {
     const words = queryWords(parts.join(" "));
     const results = [
-      ...asNames(words)
-        .flatMap(findRecent)
-        .map(({ entry, score }) => ({
-          ...entry,
-          kind: "recent",
-          label: entry.name,
-          score: score + RECENT_BONUS,
-        })),
+      ...findRecent(asName(words)).map(({ entry, score }) => ({
+        ...entry,
+        kind: "recent",
+        label: entry.name,
+        score: score + RECENT_BONUS,
+      })),
       ...(searchMap?.(words, near) ?? []),
     ];
     if (results.length > 0) return bestOf(results);

@@ -1,1 +1,1 @@
-export default { "GET /dispatch/places": { q: "Mill Road 400" } };
+export default () => ({ "GET /dispatch/places": { q: "Mill Road 400" } });
