@@ -9,6 +9,10 @@
   padding-block: 5px;
 }
 
+#heading {
+  font-size: 1rem;
+}
+
 #map {
   position: relative;
   flex: 1;
@@ -26,6 +30,7 @@
   margin: auto 0;
   padding: 20px;
   text-align: center;
+  text-wrap: balance;
 }
 
 #map:not([hidden]) + .panel {
@@ -54,6 +59,8 @@
 }
 
 #call {
+  position: sticky;
+  bottom: 10px;
   align-self: center;
   width: min(100%, 420px);
   padding: 14px 15px;

@@ -2,7 +2,7 @@ import { createRoot } from "react-dom/client";
 import MapBox from "../ui/MapBox.js";
 import { SHARE_WORDS } from "./words/index.js";
 
-const COVERED = { right: 40, bottom: 20 };
+const COVERED = { right: 55, bottom: 20 };
 
 let root;
 
