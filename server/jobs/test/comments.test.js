@@ -27,11 +27,12 @@ test("comments go both ways live, and are listed in the order received", async (
   );
   const sentAt = "2020-01-01T10:00:00.000Z";
   const { comment } = await say({ id: "c1", body: " <b>Client</b> not present\n", sentAt });
-  expectFields(question, { authorType: "dispatch", jobId: job.id });
+  expectFields(question, { authorType: "dispatch", authorName: null, jobId: job.id });
   expectFields(comment, {
     id: "c1",
     authorType: "driver",
     authorId: driver.id,
+    authorName: driver.displayName,
     body: "<b>Client</b> not present",
     sentAt,
     state: "sent",
@@ -70,7 +71,7 @@ test("a comment or reason is 1 to 500 code points after trimming", async () => {
   const { driver, job, say, path } = await onJob();
   const longest = "🚚".repeat(500);
   assert.equal((await say({ id: "c1", body: `  ${longest} ` })).comment.body, longest);
-  for (const text of [`${longest}x`, " \n ", "a\0b"]) {
+  for (const text of [`${longest}x`, " \n ", "\u200b\u3164", "a\0b"]) {
     const { error } = await say({ id: "c2", body: text, constructor: 1 });
     expectFields(error, { status: 400, code: "invalid" });
     await expectInvalid(driver.send("POST", path, { id: "c2", body: text }), "body");

@@ -1,11 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { toIso } from "../../http/times.js";
+import { HOUR_MS, MINUTE_MS, toIso } from "../../http/times.js";
 import { advance, expectFields, expectOutcome, sharedServer } from "../../test/checks.js";
 import { listen } from "../../../testing/socket.js";
 
-const { url, dispatch } = await sharedServer();
-const NONE = { etaSeconds: null, etaApproximate: null, etaUpdatedAt: null };
+const server = await sharedServer({ accessSeconds: 86_400 });
+const { url, dispatch } = server;
+const NONE = { etaSeconds: null, etaLowSeconds: null, etaApproximate: null, etaUpdatedAt: null };
 
 const onJob = async () => {
   const { driver, job } = await dispatch.driverOnJob();
@@ -37,7 +38,7 @@ test("an estimate dated next year does not shut out later ones", async () => {
   assert.equal((await report({ etaSeconds: 500 })).etaSeconds, 500);
 });
 
-test("an estimate is cleared when the next stop changes or moves, and only then", async () => {
+test("an estimate is hidden when the next stop changes or moves, and only then", async () => {
   const { driver, job, report } = await onJob();
   const edit = (changes) => dispatch.patch(`/dispatch/jobs/${job.id}`, changes);
   await report({ etaSeconds: 600 });
@@ -57,4 +58,55 @@ test("with no map, routing is unavailable and a job's road is empty", async () =
   const trip = { fromLat: 19.43, fromLng: -99.13, toLat: 19.45, toLng: -99.11 };
   await expectOutcome(driver.send("POST", "/route/eta", trip), "503 routing_unavailable");
   assert.deepEqual(await driver.get(`/jobs/${job.id}/route`), { points: [], track: [] });
+});
+
+test("a range is kept only around an estimate by road", async () => {
+  const { report } = await onJob();
+  const estimate = { etaSeconds: 600, lowSeconds: 450.4, highSeconds: 850 };
+  expectFields(await report(estimate), { etaLowSeconds: 450, etaHighSeconds: 850 });
+  for (const fault of [{ approximate: true }, { lowSeconds: null }, { highSeconds: 599 }]) {
+    const job = await report({ ...estimate, ...fault });
+    expectFields(job, { etaSeconds: 600, etaLowSeconds: null, etaHighSeconds: null });
+  }
+});
+
+test("an estimate made for a pickup that has since moved is not stored", async () => {
+  const { job, report } = await onJob();
+  const computedAt = toIso(server.now() - 1);
+  await dispatch.patch(`/dispatch/jobs/${job.id}`, { pickupLat: 19.5 });
+  expectFields(await report({ etaSeconds: 60, computedAt, target: "pickup" }), NONE);
+  const stop = { stopLat: job.pickupLat, stopLng: job.pickupLng };
+  expectFields(await report({ etaSeconds: 60, ...stop }), NONE);
+  expectFields(await report({ etaSeconds: 900, ...stop, stopLat: 19.5 }), { etaSeconds: 900 });
+});
+
+test("a stop that is changed and changed back has its estimate again", async () => {
+  const { driver, job, report } = await onJob();
+  await advance(driver, job, "in_transit");
+  const { etaUpdatedAt } = await report({ etaSeconds: 600 });
+  const moveTo = (dropLat) => dispatch.patch(`/dispatch/jobs/${job.id}`, { dropLat });
+  expectFields(await moveTo(19.5), NONE);
+  expectFields(await moveTo(job.dropLat), { etaSeconds: 600, etaUpdatedAt });
+});
+
+test("an estimate made while standing counts from when the truck sets off", async () => {
+  const { driver, job, report } = await onJob();
+  await report({ etaSeconds: 120 });
+  server.travel(5 * MINUTE_MS);
+  const computedAt = toIso(server.now() - MINUTE_MS);
+  const { events, ...enRoute } = await advance(driver, job, "en_route");
+  expectFields(enRoute, { etaSeconds: 120, etaUpdatedAt: events[1].at });
+  const queued = await report({ etaSeconds: 90, computedAt });
+  expectFields(queued, { etaSeconds: 90, etaUpdatedAt: events[1].at });
+});
+
+test("after the server's clock steps back, new estimates are taken", async () => {
+  const { driver, job, report } = await onJob();
+  server.travel(HOUR_MS);
+  await dispatch.patch(`/dispatch/jobs/${job.id}`, { pickupLat: 19.5 });
+  await advance(driver, job, "en_route");
+  await report({ etaSeconds: 600 });
+  server.travel(-HOUR_MS);
+  const { etaSeconds, etaUpdatedAt, updatedAt } = await report({ etaSeconds: 500 });
+  assert.deepEqual([etaSeconds, etaUpdatedAt], [500, updatedAt]);
 });

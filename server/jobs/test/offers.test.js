@@ -149,3 +149,56 @@ test("another company's driver cannot be offered a job, and nothing is created",
   await assert.rejects(other.offer(drivers), /404.*not_found.*offerTo/);
   assert.deepEqual(await other.get("/dispatch/jobs"), []);
 });
+
+test("a job can be saved with no offer, and each round of offers has its own start", async () => {
+  const [driver] = await crew(1);
+  const job = await dispatch.post("/dispatch/jobs", { ...TRIP, reference: "Tomorrow" });
+  expectFields(job, { revision: 1, offers: [], offeredAt: null, offerExpiresAt: job.createdAt });
+  expectFields(await dispatch.offer([]), { status: "offered", declinedByAll: false });
+  server.travel(60_000);
+  const { body: offered } = await offerAgain(job, [driver]);
+  assert.equal(offered.offeredAt, offered.updatedAt);
+  server.travel(1000);
+  await dispatch.patch(`/dispatch/jobs/${job.id}`, { notes: "No keys" });
+  expectFields(await driver.get(`/jobs/${job.id}`), { offeredAt: offered.offeredAt });
+});
+
+test("only the current round of offers says whether everyone declined", async () => {
+  const [first, second] = await crew(2);
+  const job = await dispatch.offer(first);
+  const isDeclined = async () => (await dispatch.get(`/dispatch/jobs/${job.id}`)).declinedByAll;
+  await first.post(`/jobs/${job.id}/decline`);
+  assert.equal(await isDeclined(), true);
+  await offerAgain(job, [second], { offerSeconds: 100 });
+  server.travel(100_000);
+  assert.equal(await isDeclined(), false);
+  await offerAgain(job, [first]);
+  await first.post(`/jobs/${job.id}/decline`);
+  assert.equal(await isDeclined(), true);
+});
+
+test("with ifOpen, a decline that came too late says what had happened", async () => {
+  const [winner, loser, early] = await crew(3);
+  const decline = (driver, job) => driver.send("POST", `/jobs/${job.id}/decline`, { ifOpen: true });
+  const [job, lapsed] = [await dispatch.offer([winner, loser, early]), await dispatch.offer(loser)];
+  await expectOutcome(decline(early, job), "204");
+  await accept(winner, job);
+  server.travel(90_000);
+  await expectOutcome(decline(early, job), "204");
+  await expectOutcome(decline(winner, job), "409 job_yours");
+  await expectOutcome(decline(loser, job), "409 job_taken");
+  await expectOutcome(decline(loser, lapsed), "410 offer_expired");
+  await cancel(lapsed);
+  await expectOutcome(decline(loser, lapsed), "409 job_cancelled");
+});
+
+test("a clock that steps back does not reopen an offer of a job that another driver has", async () => {
+  const [slow, winner] = await crew(2);
+  const job = await dispatch.offer(slow);
+  server.travel(90_000);
+  await offerAgain(job, [winner]);
+  await accept(winner, job);
+  server.travel(-90_000);
+  assert.deepEqual(await slow.get("/jobs"), []);
+  await expectOutcome(slow.send("GET", `/jobs/${job.id}`), "404 not_found");
+});

@@ -101,7 +101,38 @@ test("steps queued behind a cancellation are refused, and one comment says how f
   assert.deepEqual(others, []);
   expectFields(comment, { authorType: "driver", authorId: driver.id });
   assert.match(comment.body, /^\[SYSTEM\] .*Loaded$/);
+  assert.deepEqual(comment.system, {
+    code: "late_steps",
+    toStatus: "loaded",
+    after: "cancellation",
+  });
   const job = await dispatch.get(path);
   expectFields(job, { status: "cancelled", unanswered: comment });
+  assert.deepEqual(pluck(job.attention, "comment"), [comment]);
   assert.deepEqual(pluck(job.events, "toStatus"), ["accepted", "cancelled"]);
+});
+
+test("a step whose time the phone could not know is marked as uncertain", async () => {
+  const { report, path } = await onJob();
+  await report("en_route", { timeUncertain: true });
+  await report("on_scene");
+  assert.deepEqual(pluck((await dispatch.get(path)).events, "timeUncertain"), [false, true, false]);
+});
+
+test("On scene and Delivered are measured from their stops, and flagged beyond 500 m", async () => {
+  const { job, report, path } = await onJob();
+  const northOfPickup = (metres) => ({ lat: job.pickupLat + metres / 111_195, lng: job.pickupLng });
+  await report("en_route", northOfPickup(9000));
+  await report("on_scene", northOfPickup(500));
+  for (const status of ["loaded", "in_transit"]) await report(status, northOfPickup(9000));
+  assert.deepEqual((await dispatch.get(path)).attention, []);
+
+  // The driver, with no signal, delivers to the drop-off that they know.
+  await dispatch.patch(path, { dropLat: job.dropLat + 2000 / 111_195 });
+  await expectOutcome(report("delivered", { lat: job.dropLat, lng: job.dropLng }), "200");
+  await report("completed");
+  const { events, attention } = await dispatch.get(path);
+  assert.deepEqual(pluck(events, "distanceToStopM"), [null, null, 500, null, null, 2000, null]);
+  assert.equal(attention.length, 1);
+  expectFields(attention[0], { kind: "wrong_place", eventId: events[5].id, comment: null });
 });

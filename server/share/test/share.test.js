@@ -3,8 +3,9 @@ import { test } from "node:test";
 import { MINUTE_MS } from "../../http/times.js";
 import { advance, expectFields, expectOutcome, sharedServer } from "../../test/checks.js";
 import { pointAt } from "../../../testing/client.js";
+import { listen } from "../../../testing/socket.js";
 
-const server = await sharedServer();
+const server = await sharedServer({ accessSeconds: 86_400 });
 const { dispatch, anyone } = server;
 
 const share = (job) => dispatch.post(`/dispatch/jobs/${job.id}/share`);
@@ -58,7 +59,9 @@ test("a position is shown only from this job, while it is active and the driver 
 test("revoking ends all of a job's links, and a new one works", async () => {
   const [{ job }, other] = [await dispatch.driverOnJob(), await dispatch.driverOnJob()];
   const [links, kept] = [[await share(job), await share(job)], await share(other.job)];
+  const desk = await listen(server.url, dispatch);
   await expectOutcome(dispatch.send("DELETE", `/dispatch/jobs/${job.id}/share`), "204");
+  assert.deepEqual(await desk.next("links:revoked"), { jobId: job.id });
   for (const link of [...links, { path: "/share/unknown" }]) {
     await expectOutcome(look(link), "404 not_found");
     assert.equal((await anyone.send("GET", link.path)).status, 404);
@@ -75,4 +78,54 @@ test("a link ends an hour after its job", async () => {
   expectFields(await stateOf(link), { status: "cancelled" });
   server.travel(MINUTE_MS);
   await expectOutcome(look(link), "404 not_found");
+});
+
+test("a link carries on through a hand-over, and shows nothing more of the first truck", async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  const next = await dispatch.driverOnDuty();
+  const link = await share(job);
+  await driver.post(`/jobs/${job.id}/eta`, { etaSeconds: 300 });
+  await advance(driver, job, "on_scene");
+  expectFields(await stateOf(link), { pickup: null, isReplacingTruck: false });
+  await dispatch.post(`/dispatch/jobs/${job.id}/reassign`, { reason: "Fire", offerTo: [next.id] });
+  const pickup = { lat: job.pickupLat, lng: job.pickupLng };
+  const waiting = { pickup, isReplacingTruck: true, position: null, etaSeconds: null };
+  expectFields(await stateOf(link), { ...waiting, status: "offered", truck: null });
+
+  const taken = await next.post(`/jobs/${job.id}/accept`);
+  await report(driver, job.id);
+  const { unitNumber, plate } = next.truck;
+  expectFields(await stateOf(link), { ...waiting, truck: { unitNumber, plate } });
+  const position = await report(next, job.id);
+  await advance(next, taken, "on_scene");
+  expectFields(await stateOf(link), { position, pickup: null, isReplacingTruck: false });
+});
+
+test("an estimate is withheld once the phone has gone quiet, or its driver is disabled", async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  const link = await share(job);
+  await driver.post(`/jobs/${job.id}/eta`, { etaSeconds: 240, lowSeconds: 200, highSeconds: 330 });
+  const shown = { etaSeconds: 240, etaLowSeconds: 200, etaHighSeconds: 330 };
+  const withheld = { etaSeconds: null, etaLowSeconds: null, etaUpdatedAt: null };
+  expectFields(await stateOf(link), shown);
+  server.travel(5 * MINUTE_MS);
+  expectFields(await stateOf(link), withheld);
+  await report(driver, job.id);
+  expectFields(await stateOf(link), shown);
+  await dispatch.patch(`/dispatch/drivers/${driver.id}`, { active: false });
+  expectFields(await stateOf(link), withheld);
+});
+
+test("a link with a final slash leads to its page", async () => {
+  const link = await share(await dispatch.offer([]));
+  const { headers } = await fetch(`${server.url}${link.path}/`, { redirect: "manual" });
+  assert.equal(headers.get("location"), link.path);
+});
+
+test("a job has at most 50 links that work", async () => {
+  const job = await dispatch.offer([]);
+  for (let made = 0; made < 50; made++) await share(job);
+  await assert.rejects(share(job), /409.*too_many_links/);
+  await dispatch.delete(`/dispatch/jobs/${job.id}/share`);
+  await expectOutcome(look(await share(job)), "200");
 });

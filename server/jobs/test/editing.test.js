@@ -1,0 +1,59 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { TRIP } from "../../../testing/client.js";
+import { expectFields, expectOutcome, sharedServer, tally } from "../../test/checks.js";
+
+const { dispatch } = await sharedServer();
+
+const create = (fields, headers) =>
+  dispatch.send("POST", "/dispatch/jobs", { ...TRIP, reference: "J", ...fields }, headers);
+const edit = (job, body) => dispatch.send("PATCH", `/dispatch/jobs/${job.id}`, body);
+
+test("of two desks that edit one stop, the second is shown what changed and changes nothing", async () => {
+  const job = await dispatch.offer([]);
+  const { dropLat, dropLng, dropAddress } = job;
+  const expected = { dropLat, dropLng, dropAddress };
+  const { body: first } = await edit(job, { ...expected, dropLat: 19.5, expected });
+  const second = edit(job, { ...expected, dropAddress: "35 Mason St", expected });
+  const { body } = await expectOutcome(second, "409 job_changed");
+  expectFields(body, { job: first, fields: ["dropLat", "dropLng", "dropAddress"] });
+
+  const other = await edit(job, { notes: "Gate 2", expected: { notes: "", contactName: "" } });
+  expectFields(other.body, { notes: "Gate 2", dropLat: 19.5, dropAddress });
+});
+
+test("edits that race have one winner, who may repeat theirs", async () => {
+  const job = await dispatch.offer([]);
+  const write = (notes) => edit(job, { notes, expected: { notes: "" } });
+  assert.deepEqual(await tally(["A", "B"].map(write)), { 200: 1, "409 job_changed": 1 });
+  const won = await dispatch.get(`/dispatch/jobs/${job.id}`);
+  assert.deepEqual((await write(won.notes)).body, won);
+  await expectOutcome(edit(job, { expected: { notes: "" } }), "400 invalid");
+});
+
+test("the reference and the contact can be corrected, and the contact cleared", async () => {
+  const job = await dispatch.offer([], { contactName: "Ana", contactPhone: "55-1234-5678" });
+  const { body } = await edit(job, { reference: "J-9", contactName: " ", contactPhone: null });
+  expectFields(body, { reference: "J-9", contactName: null, contactPhone: null });
+  expectFields((await edit(job, { contactPhone: "ask" })).body, { field: "contactPhone" });
+});
+
+test("a stop at 0,0 is refused, also when an edit would leave it there", async () => {
+  expectFields((await create({ dropLat: 0, dropLng: 0 })).body, { field: "dropLat" });
+  const { body: onEquator } = await expectOutcome(create({ pickupLat: 0 }), "201");
+  const { body } = await expectOutcome(edit(onEquator, { pickupLng: 0 }), "400 invalid");
+  expectFields(body, { field: "pickupLat", reason: "out_of_range" });
+});
+
+test("on request, a reference that an open job has is refused, however it is typed", async () => {
+  const ifFree = (reference, key) =>
+    create({ reference, ifReferenceFree: true }, key && { "idempotency-key": key });
+  const { body: job } = await expectOutcome(ifFree("AXA-100", "first"), "201");
+  assert.deepEqual((await ifFree("AXA-100", "first")).body, job);
+  const { body } = await expectOutcome(ifFree("axa 100", "second"), "409 reference_open");
+  expectFields(body, { field: "reference", jobId: job.id });
+  for (const other of ["AXA-10", "AXA-1000", "AXA-1_0"]) await expectOutcome(ifFree(other), "201");
+  await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Car started" });
+  await expectOutcome(ifFree("AXA-100", "second"), "201");
+  await expectOutcome(create({ reference: "AXA-100" }), "201");
+});

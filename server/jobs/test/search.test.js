@@ -1,0 +1,83 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { DAY_MS, MINUTE_MS, toIso } from "../../http/times.js";
+import { expectInvalid, pluck, sharedServer, times } from "../../test/checks.js";
+
+const server = await sharedServer();
+
+const newDesk = async () => {
+  const dispatch = await server.newCompany();
+  const ask = (query) => dispatch.send("GET", `/dispatch/jobs?${new URLSearchParams(query)}`);
+  return {
+    ...{ dispatch, ask },
+    add: (reference, fields) => dispatch.offer([], { reference, ...fields }),
+    cancel: ({ id }) => dispatch.post(`/dispatch/jobs/${id}/cancel`, { reason: "Car started" }),
+    find: async (query) => pluck((await ask(query)).body, "reference"),
+  };
+};
+
+test("a job is found by its reference, vehicle or addresses, as people type them", async () => {
+  const { dispatch, add, find } = await newDesk();
+  await add("GNP-2041", {
+    vehicleDesc: "Jetta, NXR-48-21",
+    pickupAddress: "Av. Álvaro Obregón 12",
+  });
+  const other = await add("100%", { dropAddress: "Taller Peña" });
+  for (const q of ["gnp 2041", "nxr4821", "NXR 48–21", "av alvaro obregon", "jetta nxr"]) {
+    assert.deepEqual(await find({ q }), ["GNP-2041"], q);
+  }
+  for (const q of ["PEÑA", "pena", "%"]) assert.deepEqual(await find({ q }), ["100%"], q);
+  for (const q of ["_", "!", "2041 Jetta", "'"]) assert.deepEqual(await find({ q }), [], q);
+  assert.equal((await find({ q: " " })).length, 2);
+  await dispatch.patch(`/dispatch/jobs/${other.id}`, { dropAddress: "Corralón" });
+  assert.deepEqual([await find({ q: "pena" }), await find({ q: "corralon" })], [[], ["100%"]]);
+});
+
+test("from and to bound creation, as times or as whole days", async () => {
+  const { add, ask, find } = await newDesk();
+  const jobs = [];
+  for (const reference of ["a", "b", "c"]) {
+    jobs.push(await add(reference));
+    server.travel(DAY_MS);
+  }
+  const { createdAt } = jobs[1];
+  const day = createdAt.slice(0, 10);
+  assert.deepEqual(await find({ from: createdAt }), ["c", "b"]);
+  assert.deepEqual(await find({ to: createdAt, status: "offered" }), ["b", "a"]);
+  assert.deepEqual(await find({ from: day, to: day }), ["b"]);
+  assert.deepEqual(await find({ from: toIso(server.now()) }), []);
+  await expectInvalid(ask({ from: createdAt, to: jobs[0].createdAt }), "from");
+  for (const to of ["yesterday", "2027-13-01"]) await expectInvalid(ask({ to }), "to");
+});
+
+test("ended jobs can be listed by when they ended, a page at a time", async () => {
+  const { add, ask, cancel, find } = await newDesk();
+  const [a, b, c, open] = [await add("a"), await add("b"), await add("c"), await add("open")];
+  for (const job of [b, c, a]) {
+    server.travel(MINUTE_MS);
+    await cancel(job);
+  }
+  for (const filter of [{}, { status: "completed,cancelled" }, { updatedSince: a.createdAt }]) {
+    assert.deepEqual(await find({ ...filter, sort: "ended" }), ["a", "c", "b"]);
+    assert.deepEqual(await find({ ...filter, sort: "ended", before: a.id, limit: 1 }), ["c"]);
+  }
+  await expectInvalid(ask({ sort: "ended", before: open.id }), "before");
+});
+
+test("a search goes through thousands of jobs, and misses none between its stretches", async () => {
+  const { add, cancel, find } = await newDesk();
+  const { id } = await cancel(await add("model"));
+  const { db } = server.app.services;
+  const model = await db.selectFrom("jobs").selectAll().where("id", "=", id).executeTakeFirst();
+  const wanted = [0, 3998, 3999, 4000, 4001, 4002, 4499];
+  const copies = times(4500, (n) => ({
+    ...{ ...model, id: `${id}-${n}`, seq: -n, reference: `${n}` },
+    searchText: wanted.includes(n) ? "needle" : "hay",
+  }));
+  while (copies.length > 0) await db.insertInto("jobs").values(copies.splice(0, 500)).execute();
+  for (const sort of ["created", "ended"]) {
+    assert.deepEqual(await find({ q: "needle", sort }), wanted.map(String));
+    const page = await find({ q: "needle", sort, before: `${id}-0`, limit: 5 });
+    assert.deepEqual(page, wanted.slice(1, 6).map(String));
+  }
+});
