@@ -21,11 +21,13 @@ export const presentEstimate = (job, events) => {
   if (!hasEstimate(job)) return NO_ESTIMATE;
   // The time that the truck stood before setting off brought it no nearer.
   const setOffAt = isUnderWay(job.status) ? events.at(-1).at : 0;
+  // A step dated after the job's last change is from before the server's clock stepped back.
+  const countsFrom = Math.max(job.etaUpdatedAt, setOffAt <= job.updatedAt ? setOffAt : 0);
   return {
     etaSeconds: job.etaSeconds,
     etaLowSeconds: job.etaLowSeconds,
     etaHighSeconds: job.etaHighSeconds,
     etaApproximate: job.etaApproximate === 1,
-    etaUpdatedAt: toIso(Math.max(job.etaUpdatedAt, setOffAt)),
+    etaUpdatedAt: toIso(countsFrom),
   };
 };

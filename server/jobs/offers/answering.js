@@ -1,5 +1,6 @@
 import { noTruck } from "../../fleet/duty.js";
 import { announceDriver, findDriver } from "../../fleet/roster.js";
+import { noteShiftChoice } from "../../fleet/shiftChoices.js";
 import { conflict } from "../../http/refusal.js";
 import { moveSyncVersion } from "../../live/tellDrivers.js";
 import { beginAssignment } from "../assignments/assignments.js";
@@ -18,7 +19,8 @@ const refusalFor = (offer, job) => {
   return job.assignedDriverId ? jobTaken() : offerExpired();
 };
 
-export const acceptOffer = async (ctx, driverId, jobId) => {
+export const acceptOffer = async (ctx, caller, jobId) => {
+  const { driverId } = caller;
   const offer = await findOffer(ctx, jobId, driverId);
   const job = await findJob(ctx, jobId);
   if (job.assignedDriverId === driverId && job.status !== "cancelled") return driverView(ctx, job);
@@ -29,6 +31,7 @@ export const acceptOffer = async (ctx, driverId, jobId) => {
 
   await setOffer(ctx, offer, { state: "accepted" });
   await closeOffers(ctx, jobId, "taken");
+  await noteShiftChoice(ctx, caller);
   await beginAssignment(ctx, job, driverId, truckId);
   const event = { toStatus: "accepted", recordedBy: "driver", driverId };
   const { forDriver } = await moveJob(ctx, job, event, { assignedDriverId: driverId, truckId });

@@ -39,7 +39,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
       refusals: { 409: "job_cancelled, job_taken, job_active, no_truck", 410: "offer_expired" },
     },
     ({ caller, params }) =>
-      inCompanyTx(caller.companyId, (ctx) => acceptOffer(ctx, caller.driverId, params.id)),
+      inCompanyTx(caller.companyId, (ctx) => acceptOffer(ctx, caller, params.id)),
   );
 
   driverRoute(
