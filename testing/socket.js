@@ -1,5 +1,7 @@
 import { io } from "socket.io-client";
 
+export const PHONE_PATH = "/socket.io-phone/";
+
 export const openSocket = (url, token, path) =>
   new Promise((resolve, reject) => {
     const options = { auth: { token }, transports: ["websocket"], reconnection: false };

@@ -1,12 +1,10 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import { test } from "node:test";
-import { eventually, openSocket } from "../../testing/socket.js";
+import { PHONE_PATH, eventually, openSocket } from "../../testing/socket.js";
 import { sharedServer, times } from "./checks.js";
 
 const { url, newCompany } = await sharedServer();
-
-const PHONE_PATH = "/socket.io-phone/";
 
 test("both paths carry the same events, and the phone's pings are rarer and more patient", async () => {
   const dispatch = await newCompany();
