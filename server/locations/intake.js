@@ -2,11 +2,14 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { presentPoint } from "../fleet/positions.js";
 import { toIso } from "../http/times.js";
 import { dispatchRoom } from "../live/rooms.js";
+import { watchCrowd } from "./crowd.js";
 import { screenPoints } from "./screening.js";
 import { storePoints } from "./storePoints.js";
 
 // A commit holds up everything else, offers included, so it is kept short.
 const MOST_UPLOADS_A_COMMIT = 25;
+// In a large fleet, a sync for each upload would be much of the server's work.
+const SHARE_WITHIN_MS = 50;
 
 const announce = (desks, { position, late }) => {
   if (position) {
@@ -24,7 +27,9 @@ const announce = (desks, { position, late }) => {
  */
 export const createIntake = ({ db, io, now }) => {
   const waiting = [];
+  const canWait = watchCrowd();
   let isDraining = false;
+  let timer = null;
 
   const commit = async (uploads) => {
     const results = await db.transaction().execute((tx) => storePoints(tx, uploads, now()));
@@ -35,6 +40,8 @@ export const createIntake = ({ db, io, now }) => {
   };
 
   const drain = async () => {
+    clearTimeout(timer);
+    timer = null;
     isDraining = true;
     while (waiting.length > 0) {
       // Each turn of the event loop that brings another upload saves a sync.
@@ -53,6 +60,9 @@ export const createIntake = ({ db, io, now }) => {
     new Promise((resolve, reject) => {
       const screened = screenPoints(points, driverId, now());
       waiting.push({ companyId, driverId, resolve, reject, ...screened });
-      if (!isDraining) drain();
+      const isPatient = canWait(driverId);
+      if (isDraining) return;
+      if (isPatient) timer ??= setTimeout(drain, SHARE_WITHIN_MS);
+      else drain();
     });
 };

@@ -2,6 +2,7 @@ import { AS_PDF, PDF, clientFor, pointAt } from "../../testing/client.js";
 import estimates from "./bodies/estimates.js";
 import fleet from "./bodies/fleet.js";
 import jobs from "./bodies/jobs.js";
+import places from "./bodies/places.js";
 import uploads from "./bodies/uploads.js";
 
 /** Every call in the served OpenAPI document, as `{method, path, line, access, operation}`. */
@@ -19,7 +20,7 @@ export const documentedCalls = async (url) => {
 };
 
 const bodiesFor = (scene) =>
-  Object.assign(...[fleet, jobs, uploads, estimates].map((bodies) => bodies(scene)));
+  Object.assign(...[fleet, jobs, uploads, estimates, places].map((bodies) => bodies(scene)));
 
 /**
  * A company with a driver on a job, a point, a comment, a waybill and a link. `requestFor(call)`

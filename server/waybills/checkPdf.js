@@ -18,11 +18,8 @@ const MESSAGES = {
 
 // A process, because a worker thread's limits do not cover WebAssembly's memory.
 const openPdf = async (chunks, sizeBytes, timeout) => {
-  const flags = [
-    `--wasm-max-mem-pages=${MOST_MEGABYTES * WASM_PAGES_A_MEGABYTE}`,
-    "--liftoff-only",
-  ];
-  const run = promisify(execFile)(process.execPath, [...flags, PROGRAM, sizeBytes], {
+  const memory = `--wasm-max-mem-pages=${MOST_MEGABYTES * WASM_PAGES_A_MEGABYTE}`;
+  const run = promisify(execFile)(process.execPath, [memory, PROGRAM, sizeBytes], {
     env: {},
     timeout,
     killSignal: "SIGKILL",

@@ -4,16 +4,19 @@ import pLimit from "p-limit";
 
 const PIECE_BYTES = 256 * 1024;
 
+/** Every piece is the same buffer, so each must be used before the next is asked for. */
 async function* inPieces(chunks) {
-  let [held, size] = [[], 0];
+  const piece = Buffer.alloc(PIECE_BYTES);
+  let filled = 0;
   for await (const chunk of chunks) {
-    held.push(chunk);
-    size += chunk.length;
-    if (size < PIECE_BYTES) continue;
-    yield Buffer.concat(held);
-    [held, size] = [[], 0];
+    for (let taken = 0; taken < chunk.length;) {
+      const count = chunk.copy(piece, filled, taken);
+      taken += count;
+      filled = (filled + count) % PIECE_BYTES;
+      if (filled === 0) yield piece;
+    }
   }
-  if (size > 0) yield Buffer.concat(held);
+  if (filled > 0) yield piece.subarray(0, filled);
 }
 
 /**

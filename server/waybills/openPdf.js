@@ -1,8 +1,9 @@
 // A program, run by checkPdf.js: opens each page of the PDF on standard input, and prints
 // "readable", "password" or "damaged".
-import { readFileSync } from "node:fs";
+import { readFileSync, readSync } from "node:fs";
 import { init } from "@embedpdf/pdfium";
 
+const STDIN = 0;
 const FPDF_ERR_PASSWORD = 4;
 
 const sizeBytes = Number(process.argv[2]);
@@ -12,8 +13,10 @@ library.PDFiumExt_Init();
 
 const address = library.pdfium.wasmExports.malloc(sizeBytes);
 const file = Buffer.from(library.pdfium.HEAPU8.buffer, address, sizeBytes);
-let filled = 0;
-for await (const chunk of process.stdin) filled += chunk.copy(file, filled);
+// Straight into PDFium's memory, where a stream would leave a second copy behind.
+for (let filled = 0, count = 1; count > 0 && filled < sizeBytes; filled += count) {
+  count = readSync(STDIN, file, { offset: filled });
+}
 
 // PDFium opens whatever pages are left of a file that stops before its last cross-reference.
 const isCutShort = () =>
