@@ -9,12 +9,13 @@ export const assertNear = (actual, expected, tolerance) =>
     `${actual} is not within ${tolerance * 100}% of ${expected}`,
   );
 
-export const askEta = (driver, from, to) =>
+export const askEta = (driver, from, to, fields) =>
   driver.send("POST", "/route/eta", {
     fromLat: from.lat,
     fromLng: from.lng,
     toLat: to.lat,
     toLng: to.lng,
+    ...fields,
   });
 
 export const stopsAt = (pickup, dropoff) => ({

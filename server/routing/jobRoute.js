@@ -1,7 +1,6 @@
 import simplify from "simplify-js";
 import { dropoffOf, hasReached, pickupOf } from "@tow/rules";
 import { driverPosition } from "../fleet/positions.js";
-import { jobTrack } from "../locations/tracks.js";
 import { unroutedAs } from "./refusals.js";
 import { truckOfDriver } from "./trucks.js";
 
@@ -18,28 +17,23 @@ const thin = (points) =>
     lng: Number(x.toFixed(5)),
   }));
 
-/** Thinned from stop to stop, so that the line still touches each. */
-const thinRoute = ({ points, stopIndexes }) =>
-  stopIndexes.flatMap((last, leg) =>
-    thin(points.slice(stopIndexes[leg - 1] ?? 0, last + 1)).slice(leg === 0 ? 0 : 1),
-  );
-
 const stopsAhead = (job, position) => {
   const isPickupAhead = !position || !hasReached(job.status, "on_scene");
   return [position, isPickupAhead && pickupOf(job), dropoffOf(job)].filter(Boolean);
 };
 
-const roadAhead = async ({ db, roads }, job, driverId) => {
+/** The road still ahead of a job's driver, or of `viewerId` who is offered it. */
+export const roadAhead = async ({ db, roads }, job, viewerId) => {
   if (job.status === "cancelled" || hasReached(job.status, "delivered")) return [];
+  const driverId = job.assignedDriverId ?? viewerId;
   const position = driverId && (await driverPosition(db, driverId));
   const truck = driverId && (await truckOfDriver(db, driverId));
-  return roads
-    .route({ stops: stopsAhead(job, position), truckType: truck?.type, withPoints: true })
-    .then(thinRoute, unroutedAs([]));
+  const stops = stopsAhead(job, position);
+  const legs = stops
+    .slice(1)
+    .map((to, index) => roads.route({ stops: [stops[index], to], truckType: truck?.type }));
+  return Promise.all(legs).then(
+    (routes) => routes.flatMap(({ points }) => thin(points)),
+    unroutedAs([]),
+  );
 };
-
-/** The road still ahead of a job's driver, or of one who is offered it, and the way driven. */
-export const jobRoute = async (services, job, caller, { withTrack }) => ({
-  points: await roadAhead(services, job, job.assignedDriverId ?? caller.driverId),
-  ...(withTrack && { track: await jobTrack(services.db, job.id) }),
-});

@@ -30,7 +30,18 @@ const squaresAlong = (pieces, length) => {
 };
 
 /** What is kept of a route to learn from, small and of one size however long the route is. */
-export const outlineOf = ({ seconds, highwaySeconds = 0, points }, { type, isLoaded }) => {
+export const outlineOf = (
+  {
+    seconds,
+    segments = [],
+    points,
+    highwaySeconds = segments.reduce(
+      (sum, piece) => sum + (piece.speed >= 80 / 3.6 ? piece.seconds : 0),
+      0,
+    ),
+  },
+  { type, isLoaded },
+) => {
   const pieces = piecesOf(points);
   const length = pieces.reduce((sum, { metres }) => sum + metres, 0);
   const end = points.at(-1);

@@ -1,9 +1,10 @@
 import { routesFor } from "../http/route.js";
 import { listOf } from "../http/schemas.js";
+import { streamListIn } from "../http/streamList.js";
 import { findVisibleJob } from "../jobs/queries.js";
-import { createEstimator } from "./estimator.js";
+import { trackPages } from "../locations/tracks.js";
 import { finishedLeg } from "./finishedLeg.js";
-import { jobRoute } from "./jobRoute.js";
+import { roadAhead } from "./jobRoute.js";
 import { nearestTrucks } from "./nearest.js";
 import { unroutedAs } from "./refusals.js";
 import {
@@ -40,8 +41,7 @@ const learnFromSteps = (app, { db, jobs }, estimator) => {
 };
 
 export default async (app, services) => {
-  const { db, readCtx } = services;
-  const estimator = services.estimator ?? createEstimator(services);
+  const { db, readCtx, estimator } = services;
   const driverRoute = routesFor(app, "driver", "Driver: estimates");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: estimates");
   learnFromSteps(app, services, estimator);
@@ -64,9 +64,14 @@ export default async (app, services) => {
       }),
   );
 
-  const showRoute = async ({ caller, params, query }) => {
+  const showRoute = async ({ caller, params, query }, reply) => {
     const job = await findVisibleJob(readCtx(caller), caller, params.id);
-    return jobRoute(services, job, caller, { withTrack: query.track });
+    const points = await roadAhead(services, job, caller.driverId);
+    if (!query.track) return { points };
+    // A job can pass through several hands, and a driver sees only their own way.
+    const scope = { jobId: job.id, ...(caller.kind === "driver" && { driverId: caller.driverId }) };
+    const present = ({ lat, lng }) => ({ lat, lng });
+    return streamListIn(reply, { points }, "track", trackPages(db, scope), present);
   };
   driverRoute("GET /jobs/:id/route", JOB_ROUTE, showRoute);
   dispatchRoute("GET /dispatch/jobs/:id/route", JOB_ROUTE, showRoute);
