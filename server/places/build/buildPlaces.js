@@ -36,7 +36,7 @@ const createWriter = (db, areasAt) => {
     const insert = db.prepare(`insert into ${table} values (${columns}, :area, :lng, :lat)`);
     return ({ point: [lng, lat], ...row }) => {
       const [area = null] = areasAt([lng, lat]);
-      return insert.run({ ...row, area, lng, lat }).lastInsertRowid;
+      return insert.run({ area, ...row, lng, lat }).lastInsertRowid;
     };
   };
   return {
@@ -77,6 +77,8 @@ export const buildPlaces = (extract, folder) =>
       const street = address?.street ?? streetNames.get(roadPoints.streetBeside(place.point));
       const detail = level ? null : (street ?? null);
       const context = [address?.number, detail, contextOf([place.point])].join(" ");
-      write.place({ ...place, kind: "place", detail, context });
+      // A district is in its town, and a town is in nothing.
+      const own = level && { area: level === "town" ? null : (areasAt(place.point)[1] ?? null) };
+      write.place({ ...place, kind: "place", detail, context, ...own });
     }
   });

@@ -2,6 +2,7 @@ import Database from "better-sqlite3";
 import { distanceM } from "@tow/rules";
 import { wordsOf } from "../words.js";
 import { findHouse } from "./houseNumbers.js";
+import { memoize } from "./memoize.js";
 import { createNameIndex } from "./nameIndex.js";
 import { asAddresses, asCrossings, asName } from "./readings.js";
 
@@ -14,7 +15,19 @@ const SCORES = { house: 0.15, unknownHouse: -0.15, crossing: 0.02, noCrossing: -
 
 const labelOf = (...parts) => [...new Set(parts.filter(Boolean))].join(", ");
 
-/** Opens an imported map's places. Gives `search(words, near)`, whose results are in no order. */
+/** Best first: among names that match as well, the greater and the nearer one. */
+const ranked = (found, near) => {
+  for (const hit of found) {
+    const far = Math.log2(1 + distanceM(near, hit.entry) / LOCAL_M);
+    hit.score += hit.entry.weight * WEIGHT_BONUS - far * PENALTY_A_DOUBLING;
+  }
+  return found.sort((a, b) => b.score - a.score);
+};
+
+/**
+ * Opens an imported map's places. Gives `searchNear(place)`, which gives `search(words)` for one
+ * query, whose results are in no order.
+ */
 export const openMapSearch = (file) => {
   const db = new Database(file, { readonly: true });
   const index = createNameIndex(db.prepare("select * from place").iterate());
@@ -24,69 +37,62 @@ export const openMapSearch = (file) => {
     .prepare("select name from crossing join place on id = other where street = ? limit 1")
     .pluck();
 
-  return (words, near) => {
-    const find = index.createFinder();
-    const farPenalty = (at) => PENALTY_A_DOUBLING * Math.log2(1 + distanceM(near, at) / LOCAL_M);
-    const ranked = (found) =>
-      found
-        .map(({ entry, score }) => ({
-          ...entry,
-          score: score + entry.weight * WEIGHT_BONUS - farPenalty(entry),
-        }))
-        .sort((a, b) => b.score - a.score);
-    const streetsLike = (name) => ranked(find(name).filter(({ entry }) => entry.kind === "street"));
+  /** `apart` tells it from another of the same label. */
+  const resultOf = ({ id, kind, name, detail, area, lat, lng }, score) => {
+    const apart = kind === "street" ? crossStreetOf.get(id) : undefined;
+    return { kind, label: labelOf(name, detail, area), apart, lat, lng, score };
+  };
 
-    /** `apart` tells it from another of the same label. */
-    const resultOf = (place, changes) => {
-      const { id, kind, name, detail, area, lat, lng, score } = { ...place, ...changes };
-      const apart = kind === "street" ? crossStreetOf.get(id) : undefined;
-      return { kind, label: labelOf(name, detail, area), apart, lat, lng, score };
-    };
+  const namesIn = (found, change = 0) =>
+    found.slice(0, NAMES_TRIED).map(({ entry, score }) => resultOf(entry, score + change));
 
-    const names = ranked(find(asName(words)))
+  const addressesOn = (streets, { number, isNumberFirst, street: typed }) =>
+    streets
       .slice(0, NAMES_TRIED)
-      .map((place) => resultOf(place));
+      // "I 95" is that road, and not number 95 on it.
+      .filter(({ entry }) => typed.includes(number) || !wordsOf(entry.name).includes(number))
+      .map(({ entry, score }) => {
+        const house = findHouse(housesOn.all(entry.id), number);
+        const [kind, written, change] = house?.isExact
+          ? ["address", house.number, SCORES.house]
+          : ["street", number.toUpperCase(), SCORES.unknownHouse];
+        const name = isNumberFirst ? `${written} ${entry.name}` : `${entry.name} ${written}`;
+        return resultOf({ ...entry, ...house, kind, name }, score + change);
+      });
 
-    const addresses = asAddresses(words).flatMap(({ number, isNumberFirst, street: name }) =>
-      streetsLike(name)
-        // "I 95" is that road, and not number 95 on it.
-        .filter((street) => name.includes(number) || !wordsOf(street.name).includes(number))
-        .slice(0, NAMES_TRIED)
-        .map((street) => {
-          const house = findHouse(housesOn.all(street.id), number);
-          const written = house?.isExact ? house.number : number.toUpperCase();
-          return resultOf(street, {
-            ...house,
-            kind: house?.isExact ? "address" : "street",
-            name: isNumberFirst ? `${written} ${street.name}` : `${street.name} ${written}`,
-            score: street.score + (house?.isExact ? SCORES.house : SCORES.unknownHouse),
-          });
-        }),
+  const crossingsBetween = (streets, others) => {
+    if (streets.length === 0) return [];
+    const otherById = new Map(others.map((other) => [other.entry.id, other]));
+    const found = streets.slice(0, STREETS_TRIED).flatMap(({ entry, score }) =>
+      crossingsOf.all(entry.id).flatMap((crossing) => {
+        const other = otherById.get(crossing.other);
+        if (!other) return [];
+        const place = {
+          ...crossing,
+          kind: "crossing",
+          name: `${entry.name} & ${other.entry.name}`,
+        };
+        return resultOf(place, (score + other.score) / 2 + SCORES.crossing);
+      }),
     );
+    // The first street is still a start, while the second is half typed or does not cross it.
+    return found.length > 0 ? found : namesIn(streets, SCORES.noCrossing);
+  };
 
-    const crossings = asCrossings(words).flatMap(([one, other]) => {
-      const others = new Map(streetsLike(other).map((street) => [street.id, street]));
-      const streets = streetsLike(one).slice(0, STREETS_TRIED);
-      const found = streets.flatMap((street) =>
-        crossingsOf
-          .all(street.id)
-          .filter((crossing) => others.has(crossing.other))
-          .map((crossing) => {
-            const { name, score } = others.get(crossing.other);
-            return resultOf(crossing, {
-              kind: "crossing",
-              name: `${street.name} & ${name}`,
-              score: (street.score + score) / 2 + SCORES.crossing,
-            });
-          }),
-      );
-      if (found.length > 0) return found;
-      // The first street is still a start, while the second is half typed or does not cross it.
-      return streets
-        .slice(0, NAMES_TRIED)
-        .map((street) => resultOf(street, { score: street.score + SCORES.noCrossing }));
-    });
-
-    return [...names, ...addresses, ...crossings];
+  return (near) => {
+    const find = index.createFinder();
+    const streetsLike = memoize((words) =>
+      ranked(
+        find(words).filter(({ entry }) => entry.kind === "street"),
+        near,
+      ),
+    );
+    return (words) => [
+      ...namesIn(ranked(find(asName(words)), near)),
+      ...asAddresses(words).flatMap((address) => addressesOn(streetsLike(address.street), address)),
+      ...asCrossings(words).flatMap((pair) =>
+        crossingsBetween(...pair.map((name) => streetsLike(name))),
+      ),
+    ];
   };
 };

@@ -1,76 +1,78 @@
-import MiniSearch from "minisearch";
+import SearchableMap from "minisearch/SearchableMap";
 import { formsOf, isOptional, wordsOf } from "../words.js";
-import { creditFor, queryFor } from "./wordMatch.js";
+import { memoize } from "./memoize.js";
+import { termsFor } from "./wordMatch.js";
 
-const FIELD_SHARE = { name: 1, aliases: 0.9, context: 0.6 };
+const FIELD_SHARES = Object.entries({ name: 1, aliases: 0.9, context: 0.6 });
 const OPTIONAL_BONUS = 0.04;
 const UNTYPED_PENALTY = 0.25;
 const PENALTY_A_WORD = 0.002;
 
 /**
- * Finds entries, `{name, aliases?, context?}`, by the words of a hurried query. `find` gives
- * `{entry, score}` for each that has every word, where 1 is a name typed in full.
+ * Finds entries, `{name, aliases?, context?}`, by the words of a hurried query. MiniSearch's own
+ * scoring is left out: it takes a second over a word that half of a region's streets have.
  */
-export const createNameIndex = (entries) => {
-  const index = new MiniSearch({
-    fields: Object.keys(FIELD_SHARE),
-    tokenize: wordsOf,
-    processTerm: formsOf,
-    searchOptions: { tokenize: (term) => [term], processTerm: (term) => term },
-  });
-  const known = [];
-  for (const { aliases, context, ...entry } of entries) {
-    index.add({ id: known.length, name: entry.name, aliases, context });
-    known.push({ entry, words: wordsOf(entry.name) });
+export const createNameIndex = (source) => {
+  /** By term, the entries that have it in each field. */
+  const terms = new SearchableMap();
+  const [entries, nameWords] = [[], []];
+  const wordFor = memoize((word) => ({ forms: formsOf(word), isOptional: isOptional(word) }));
+  for (const each of source) {
+    for (const [field] of FIELD_SHARES) {
+      for (const term of new Set(wordsOf(each[field] ?? "").flatMap(formsOf))) {
+        (terms.fetch(term, () => ({}))[field] ??= []).push(entries.length);
+      }
+    }
+    const { aliases, context, ...entry } = each;
+    entries.push(entry);
+    nameWords.push(wordsOf(entry.name).map((word) => wordFor(word)));
   }
 
-  /** By entry, how well it has this word, and as which of its own words. */
+  /** How well each entry has this word, and which have it in a name of their own. */
   const lookUp = (word, isLast) => {
-    const hits = new Map();
-    for (const { id, match } of index.search(queryFor(word, isLast))) {
-      let best = { credit: 0 };
-      for (const [term, fields] of Object.entries(match)) {
-        const credit =
-          creditFor(word, term) * Math.max(...fields.map((field) => FIELD_SHARE[field]));
-        if (credit > best.credit) best = { credit, term, isNamed: String(fields) !== "context" };
+    const meanings = termsFor(terms, word, isLast);
+    const credits = new Float32Array(entries.length);
+    const named = [];
+    for (const [term, credit] of meanings) {
+      for (const [field, share] of FIELD_SHARES) {
+        for (const id of terms.get(term)[field] ?? []) {
+          credits[id] = Math.max(credits[id], credit * share);
+          if (field !== "context") named.push(id);
+        }
       }
-      hits.set(id, best);
     }
-    return hits;
+    return { meanings, credits, named };
   };
 
-  const scoreOf = (words, hits, optionalForms) => {
-    const isAmong = (terms) => (word) => formsOf(word).some((form) => terms.includes(form));
-    const isTyped = isAmong([...hits.map(({ term }) => term), ...optionalForms]);
-    const needed = words.filter((word) => !isOptional(word));
-    const untyped = needed.filter((word) => !isTyped(word)).length / (needed.length || 1);
-    const credit = hits.reduce((sum, hit) => sum + hit.credit, 0) / hits.length;
-    const bonus = words.filter(isAmong(optionalForms)).length * OPTIONAL_BONUS;
-    return credit - untyped * UNTYPED_PENALTY + bonus - words.length * PENALTY_A_WORD;
+  const scoreOf = (id, hits, optionalForms) => {
+    let [needed, untyped, bonus] = [0, 0, 0];
+    for (const word of nameWords[id]) {
+      if (word.forms.some((form) => optionalForms.includes(form))) bonus += OPTIONAL_BONUS;
+      if (word.isOptional) continue;
+      needed += 1;
+      if (!word.forms.some((form) => hits.some(({ meanings }) => meanings.has(form)))) untyped += 1;
+    }
+    const credit = hits.reduce((sum, { credits }) => sum + credits[id], 0) / hits.length;
+    const penalty = (untyped / (needed || 1)) * UNTYPED_PENALTY;
+    return credit + bonus - penalty - nameWords[id].length * PENALTY_A_WORD;
   };
 
-  /** One query reads its words in several ways, so a finder remembers what it has looked up. */
+  /**
+   * Gives `find(words)`: `{entry, score}` for each entry that has every word, where about 1 is a
+   * name typed in full. One query reads its words in several ways, so a finder remembers them.
+   */
   const createFinder = () => {
-    const seen = new Map();
-    const hitsOf = (word, isLast) => {
-      const key = `${word} ${isLast}`;
-      if (!seen.has(key)) seen.set(key, lookUp(word, isLast));
-      return seen.get(key);
-    };
+    const hitOf = memoize(lookUp);
     return (words) => {
       const needed = words.every(isOptional) ? words : words.filter((word) => !isOptional(word));
       const optionalForms = words.filter((word) => !needed.includes(word)).flatMap(formsOf);
-      const byWord = needed.map((word) => hitsOf(word, word === words.at(-1)));
-      const found = [];
-      for (const id of byWord[0]?.keys() ?? []) {
-        const hits = byWord.map((each) => each.get(id));
-        if (!hits.every(Boolean) || !hits.some(({ isNamed }) => isNamed)) continue;
-        found.push({
-          entry: known[id].entry,
-          score: scoreOf(known[id].words, hits, optionalForms),
-        });
-      }
-      return found;
+      const hits = needed.map((word) => hitOf(word, word === words.at(-1)));
+      const hasAll = (id) => hits.every(({ credits }) => credits[id] > 0);
+      const ids = new Set([].concat(...hits.map(({ named }) => named.filter(hasAll))));
+      return Array.from(ids, (id) => ({
+        entry: entries[id],
+        score: scoreOf(id, hits, optionalForms),
+      }));
     };
   };
   return { createFinder };

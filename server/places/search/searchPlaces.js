@@ -30,11 +30,11 @@ const bestOf = (results) => {
 
 /**
  * The best places for what a dispatcher has typed. `recents` are the company's drop-offs,
- * `{name, lat, lng}`, and `centre` is the middle of the map that `searchMap` searches.
+ * `{name, lat, lng}`, and `centre` is the middle of the map that `searchNear` searches.
  */
-export const searchPlaces = ({ text, recents, centre }, searchMap) => {
+export const searchPlaces = ({ text, recents, centre }, searchNear) => {
   const findRecent = createNameIndex(recents).createFinder();
-  const near = recents.length > 0 ? middleOf(recents) : centre;
+  const searchMap = searchNear?.(recents.length > 0 ? middleOf(recents) : centre);
 
   // A pasted address ends in a state and a postcode that no map has, so its end is let go.
   for (const parts = text.split(","); parts.length > 0; parts.pop()) {
@@ -46,7 +46,7 @@ export const searchPlaces = ({ text, recents, centre }, searchMap) => {
         label: entry.name,
         score: score + RECENT_BONUS,
       })),
-      ...(searchMap?.(words, near) ?? []),
+      ...(searchMap?.(words) ?? []),
     ];
     if (results.length > 0) return bestOf(results);
   }

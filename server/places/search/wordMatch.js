@@ -1,34 +1,29 @@
 import { formsOf } from "../words.js";
 
-const CREDIT = { exact: 1, begun: 0.8, oneSlip: 0.7, twoSlips: 0.55 };
+const BEGUN_CREDIT = 0.8;
+const CREDIT_BY_SLIPS = [1, 0.7, 0.55];
 
 const hasDigit = (word) => /\d/.test(word);
-const editsAllowed = (word) => (hasDigit(word) || word.length < 4 ? 0 : word.length < 6 ? 1 : 2);
+const slipsAllowed = (word) => (hasDigit(word) || word.length < 4 ? 0 : word.length < 6 ? 1 : 2);
 
 /** Two letters changing places is one slip of the hand, though it counts as two edits. */
 const swapsOf = (word) =>
   [...word.slice(1)].map((next, at) => word.slice(0, at) + next + word[at] + word.slice(at + 2));
 
-const isOneSlip = (word, term) => {
-  const at = [...word].findIndex((letter, index) => letter !== term[index]);
-  const [typed, meant] = [word.slice(at), term.slice(at)];
-  const tails = [typed.slice(1), meant.slice(1)];
-  return (
-    tails[0] === tails[1] || tails[0] === meant || typed === tails[1] || swapsOf(typed)[0] === meant
-  );
-};
-
-/** The MiniSearch query for one typed word. A single letter begins a word only while it is last. */
-export const queryFor = (word, isLast) => {
-  const prefix = !hasDigit(word) && (isLast || word.length > 1);
-  const fuzzy = editsAllowed(word);
-  const others = [...formsOf(word).slice(1), ...(fuzzy === 1 ? swapsOf(word) : [])];
-  return { queries: [{ queries: [word], prefix, fuzzy }, ...others] };
-};
-
-/** From 0 to 1, how surely `word` means a `term` that its query found. */
-export const creditFor = (word, term) => {
-  if (formsOf(word).includes(term)) return CREDIT.exact;
-  if (term.startsWith(word)) return CREDIT.begun;
-  return isOneSlip(word, term) ? CREDIT.oneSlip : CREDIT.twoSlips;
+/**
+ * The terms of a `SearchableMap` that a typed word may mean, each with how surely, from 0 to 1.
+ * A single letter begins a word only while it is the last one typed.
+ */
+export const termsFor = (terms, word, isLast) => {
+  const slips = slipsAllowed(word);
+  const mayBeBegun = !hasDigit(word) && (isLast || word.length > 1);
+  const known = (words, credit) =>
+    words.filter((term) => terms.has(term)).map((term) => [term, credit]);
+  // From the least sure to the surest, since a later entry replaces an earlier one.
+  return new Map([
+    ...[...terms.fuzzyGet(word, slips)].map(([term, [, edits]]) => [term, CREDIT_BY_SLIPS[edits]]),
+    ...known(slips > 0 ? swapsOf(word) : [], CREDIT_BY_SLIPS[1]),
+    ...known(mayBeBegun ? [...terms.atPrefix(word).keys()] : [], BEGUN_CREDIT),
+    ...known(formsOf(word), CREDIT_BY_SLIPS[0]),
+  ]);
 };

@@ -3,6 +3,6 @@ import { parentPort, workerData } from "node:worker_threads";
 import { openMapSearch } from "./mapSearch.js";
 import { searchPlaces } from "./searchPlaces.js";
 
-const searchMap = workerData.file && openMapSearch(workerData.file);
+const searchNear = workerData.file && openMapSearch(workerData.file);
 
-parentPort.on("message", (query) => parentPort.postMessage(searchPlaces(query, searchMap)));
+parentPort.on("message", (query) => parentPort.postMessage(searchPlaces(query, searchNear)));
