@@ -1,63 +1,67 @@
-import { useEffect, useRef } from "react";
 import { useSelector } from "react-redux";
+import { useChime } from "./chime.js";
+import CompanyView from "./fleet/CompanyView.js";
 import DriversView from "./fleet/DriversView.js";
 import TrucksView from "./fleet/TrucksView.js";
+import { useHashRoute, viewLink } from "./hashRoute.js";
 import JobsView from "./jobs/JobsView.js";
+import { api } from "./store/api.js";
+import { selectJobLists } from "./store/selectors.js";
+import LanguageButtons from "./ui/LanguageButtons.js";
 import Loaded from "./ui/Loaded.js";
 import Notice from "./ui/Notice.js";
-import { useHashRoute, viewLink } from "./hashRoute.js";
-import { useBoard } from "./store/useBoard.js";
+import { useTitle } from "./ui/useTitle.js";
+import { useWords } from "./words/useWords.js";
 
-const VIEWS = [
-  { id: "jobs", name: "Jobs", View: JobsView },
-  { id: "drivers", name: "Drivers", View: DriversView },
-  { id: "trucks", name: "Trucks", View: TrucksView },
-];
+const VIEWS = { jobs: JobsView, drivers: DriversView, trucks: TrucksView, company: CompanyView };
+
+// Every answer sets the desk's clock, and a desk that only listens would get none.
+const KEEP_CLOCK_SET = { pollingInterval: 60_000 };
 
 const Desk = ({ onSignOut }) => {
+  const words = useWords();
   const route = useHashRoute();
-  const { board, queries } = useBoard();
-  const isCutOff = useSelector((state) => state.link.isCutOff);
-  const current = VIEWS.find(({ id }) => id === route.view) ?? VIEWS[0];
-  const waiting = board.jobs.filter((job) => job.flags.length > 0).length;
-
-  const main = useRef(null);
-  useEffect(() => {
-    main.current.scrollTop = 0;
-  }, [route.view, route.jobId]);
-
-  useEffect(() => {
-    document.title = waiting ? `(${waiting}) Dispatch desk` : "Dispatch desk";
-  }, [waiting]);
+  const view = Object.hasOwn(VIEWS, route.view) ? route.view : "jobs";
+  const View = VIEWS[view];
+  const queries = [
+    api.useSyncJobsQuery(),
+    api.useDriversQuery(),
+    api.useTrucksQuery(),
+    api.useMapQuery(),
+    api.useCompanyQuery(undefined, KEEP_CLOCK_SET),
+  ];
+  const isCutOff = useSelector((state) => state.connection.isCutOff);
+  const waiting = useSelector((state) => selectJobLists(state).flagged.length);
+  useTitle(waiting ? `(${waiting}) ${words.desk.title}` : words.desk.title);
+  useChime(queries.every(({ data }) => data));
 
   return (
     <div className="desk">
       <header className="top">
         <img src="/desk/icon.svg" alt="" width="32" height="32" />
-        <h1>Dispatch</h1>
-        <nav aria-label="Sections">
-          {VIEWS.map(({ id, name }) => (
-            <a key={id} href={viewLink(id)} aria-current={id === current.id ? "page" : undefined}>
-              {name}
+        <h1>{words.desk.dispatch}</h1>
+        <nav aria-label={words.desk.sections}>
+          {Object.keys(VIEWS).map((id) => (
+            <a key={id} href={viewLink(id)} aria-current={id === view ? "page" : undefined}>
+              {words.desk.views[id]}
               {id === "jobs" && waiting > 0 && (
                 <span className="count">
                   {waiting}
-                  <span className="unseen"> waiting for you</span>
+                  <span className="unseen"> {words.desk.waiting}</span>
                 </span>
               )}
             </a>
           ))}
         </nav>
+        <LanguageButtons />
         <button className="quiet" onClick={onSignOut}>
-          Sign out
+          {words.desk.signOut}
         </button>
       </header>
-      <div role="status">
-        {isCutOff && <Notice>No connection. What you see may be old. Reconnecting…</Notice>}
-      </div>
-      <main ref={main}>
+      <div role="status">{isCutOff && <Notice>{words.desk.cutOff}</Notice>}</div>
+      <main>
         <Loaded queries={queries}>
-          <current.View board={board} jobId={route.jobId} />
+          <View jobId={route.jobId} />
         </Loaded>
       </main>
     </div>

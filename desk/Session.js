@@ -2,31 +2,33 @@ import { useEffect, useMemo, useState } from "react";
 import { Provider } from "react-redux";
 import Desk from "./Desk.js";
 import SignIn from "./SignIn.js";
-import { takeKeyFromAddress } from "./hashRoute.js";
+import { takeFromAddress } from "./hashRoute.js";
 import { createDeskStore } from "./store/index.js";
-import { followServer } from "./store/live.js";
+import DialogHost from "./ui/DialogHost.js";
 
 const STORED_KEY = "towing.dispatchKey";
 
 // Each key gets a store of its own, so nothing of one company outlives its sign-in.
 const SignedIn = ({ dispatchKey, setSession }) => {
-  const store = useMemo(() => {
+  const { store, follow } = useMemo(() => {
     const onRefused = () =>
       setSession((session) => (session.key === dispatchKey ? { refused: true } : session));
     return createDeskStore({ dispatchKey, onRefused });
   }, [dispatchKey, setSession]);
-  useEffect(() => followServer(store, dispatchKey), [store, dispatchKey]);
+  useEffect(follow, [follow]);
 
   return (
     <Provider store={store}>
-      <Desk onSignOut={() => setSession({})} />
+      <DialogHost>
+        <Desk onSignOut={() => setSession({})} />
+      </DialogHost>
     </Provider>
   );
 };
 
 const Session = () => {
   const [{ key, refused }, setSession] = useState(() => ({
-    key: takeKeyFromAddress() ?? sessionStorage.getItem(STORED_KEY),
+    key: takeFromAddress("key") ?? sessionStorage.getItem(STORED_KEY),
   }));
 
   useEffect(() => {
@@ -36,7 +38,7 @@ const Session = () => {
 
   useEffect(() => {
     const onHashChange = () => {
-      const given = takeKeyFromAddress();
+      const given = takeFromAddress("key");
       if (given) setSession({ key: given });
     };
     window.addEventListener("hashchange", onHashChange);

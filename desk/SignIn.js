@@ -1,28 +1,38 @@
+import { refusal } from "./refusal.js";
+import { callDispatch } from "./store/http.js";
 import Field from "./ui/Field.js";
 import Form from "./ui/Form.js";
-import { callDispatch, KEY_REFUSED } from "./store/http.js";
+import LanguageButtons from "./ui/LanguageButtons.js";
+import { useTitle } from "./ui/useTitle.js";
+import { useWords } from "./words/useWords.js";
 
 const SignIn = ({ refused, onSignIn }) => {
+  const words = useWords();
+  useTitle(words.desk.title);
   const signIn = async ({ dispatchKey }) => {
-    const key = dispatchKey.trim();
-    await callDispatch(key, { path: "trucks" });
-    onSignIn(key);
+    await callDispatch(dispatchKey, { path: "company" });
+    onSignIn(dispatchKey);
   };
 
   return (
     <main className="sign-in stack">
       <img src="/desk/icon.svg" alt="" width="72" height="72" />
-      <h1>Dispatch desk</h1>
-      <Form submitLabel="Sign in" onSubmit={signIn} initialError={refused && KEY_REFUSED}>
+      <h1>{words.desk.title}</h1>
+      <Form
+        submitLabel={words.signIn.submit}
+        onSubmit={signIn}
+        initialRefusal={refused && refusal("unauthorized")}
+      >
         <Field
-          label="Dispatch key"
+          label={words.signIn.key}
           name="dispatchKey"
           type="password"
           autoComplete="current-password"
           autoFocus
-          hint="It was shown once, when your company was added to the server."
+          hint={words.signIn.keyHint}
         />
       </Form>
+      <LanguageButtons />
     </main>
   );
 };

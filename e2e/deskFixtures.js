@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import AxeBuilder from "@axe-core/playwright";
 import { expect, test as base } from "./fixtures.js";
+import { importTown, inTown } from "./town.js";
 
 export const MARKUP = `<img src=x onerror="throw 1"><b>bold</b>`;
 
@@ -24,7 +25,13 @@ const deskOn = (page, dispatch) => {
         );
       await page.goto(`/desk/#key=${dispatch.dispatchKey}${job ? `&job=${job.id}` : ""}`);
       await connected;
-      await expect(page.getByText("New job", { exact: true })).toBeAttached();
+      await expect(page.getByRole("search", { includeHidden: true })).toBeAttached();
+    },
+    /** Answers the next question that the desk asks, and resolves to its text. */
+    answer: async (isYes) => {
+      const question = await page.waitForEvent("dialog");
+      await (isYes ? question.accept() : question.dismiss());
+      return question.message();
     },
     fill: async (fields) => {
       for (const [label, text] of Object.entries(fields)) {
@@ -38,9 +45,11 @@ const deskOn = (page, dispatch) => {
   };
 };
 
+const LONG_SESSIONS = { accessSeconds: 7 * 86_400 };
+
 /** These tests move the server's clock, so the option gives them one of their own. */
 export const test = base.extend({
-  serverOptions: [{ accessSeconds: 7 * 86_400 }, { scope: "worker" }],
+  serverOptions: [LONG_SESSIONS, { scope: "worker" }],
   viewport: { width: 800, height: 650 },
   desk: ({ page, dispatch }, provide) => provide(deskOn(page, dispatch)),
   /** What a driver's phone sends, stamped with the server's time. */
@@ -48,16 +57,24 @@ export const test = base.extend({
     const stamp = (agoMs = 0) => new Date(server.now() - agoMs).toISOString();
     return provide({
       stamp,
-      say: (driver, job, body) =>
-        driver.post(`/jobs/${job.id}/comments`, { id: randomUUID(), body, sentAt: stamp() }),
-      locate: (driver, job, agoMs) => {
-        const fix = { lat: 19.44, lng: -99.14, accuracyM: 5, recordedAt: stamp(agoMs) };
+      say: (driver, job, body, fields) => {
+        const comment = { id: randomUUID(), body, sentAt: stamp(), ...fields };
+        return driver.post(`/jobs/${job.id}/comments`, comment);
+      },
+      locate: (driver, job, agoMs, { lat, lng } = { lat: 19.44, lng: -99.14 }) => {
+        const fix = { lat, lng, accuracyM: 5, recordedAt: stamp(agoMs) };
         return driver.post("/locations/batch", {
           points: [{ id: randomUUID(), jobId: job?.id, ...fix }],
         });
       },
     });
   },
+});
+
+/** As `test`, on a server with the demo's town for a map. */
+export const townTest = test.extend({
+  serverOptions: [{ ...LONG_SESSIONS, prepare: importTown }, { scope: "worker" }],
+  dispatch: ({ dispatch }, provide) => provide(inTown(dispatch)),
 });
 
 /** No accessibility fault by day or night, and nothing wider than the screen. */
@@ -68,7 +85,7 @@ export const expectAccessible = async (page) => {
     expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
   }
   const overflowing = await page
-    .locator("html, main, .pane, dialog")
+    .locator("html, main, .scrolls, .pane, dialog")
     .evaluateAll((boxes) => boxes.filter((box) => box.scrollWidth > box.clientWidth).length);
   expect(overflowing).toBe(0);
 };

@@ -77,6 +77,33 @@ test("the desk says when it is cut off, and catches up on what it missed", async
   await expect(page.getByLabel("Message")).toHaveValue("Are you there?");
 });
 
+test("the desk speaks the browser's language, or the one chosen, refusals included", async ({
+  browser,
+  server,
+  dispatch,
+}) => {
+  const page = await browser.newPage({ locale: "es-MX", baseURL: server.url });
+  const button = (name) => page.getByRole("button", { name, exact: true });
+  await page.goto(`/desk/#key=${dispatch.dispatchKey}&view=trucks`);
+  await expect(page).toHaveTitle("Mesa de cabina");
+  await expect(page.locator("html")).toHaveAttribute("lang", "es-MX");
+  await button("Nueva grúa").click();
+  await button("Agregar grúa").click();
+  await expect(page.getByLabel("Número de unidad")).toHaveAccessibleDescription("Falta este dato.");
+  await page.getByLabel("Número de unidad").fill("G-1");
+  await page.getByLabel("Placas").fill("P".repeat(41));
+  await button("Agregar grúa").click();
+  await expect(page.getByLabel("Placas")).toHaveAccessibleDescription(/demasiado largo.*40/);
+  await page.getByLabel("Placas").fill("ABC-123");
+  await button("Agregar grúa").click();
+
+  await button("English").click();
+  await expect(button("New truck")).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole("listitem")).toContainText("Flatbed · Available");
+  await page.close();
+});
+
 test("countdowns and ages follow the server's clock", async ({
   page,
   desk,
@@ -118,6 +145,10 @@ for (const width of [360, 800]) {
     await page.getByRole("link", { name: /^Jobs/ }).click();
     await check(page.getByLabel("Drivers on duty"), "<b>7</b>");
     await desk.button("New job").click();
+    await check(desk.dialog, MARKUP);
+    await desk.submit("Close");
+    await desk.card("Needs attention", job).click();
+    await desk.button("Reassign").click();
     await check(desk.dialog, MARKUP);
     await desk.submit("Close");
     for (const view of ["Drivers", "Trucks"]) {

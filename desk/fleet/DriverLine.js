@@ -1,25 +1,36 @@
-import State from "../ui/State.js";
+import { useSelector } from "react-redux";
 import { jobLink } from "../hashRoute.js";
-import { describePosition, describeTruck } from "./words.js";
+import { dutyOf } from "../store/duty.js";
+import { selectFleet } from "../store/selectors.js";
+import PhoneLink from "../ui/PhoneLink.js";
+import State from "../ui/State.js";
+import { useWords } from "../words/useWords.js";
+import { describePosition } from "./describe.js";
 
-const DriverLine = ({ driver, now, children }) => {
-  const { displayName, username, duty, job, truck, position } = driver;
-  const facts = [
-    username,
-    truck ? describeTruck(truck) : "No truck",
-    describePosition(position, now),
-  ];
+const DriverLine = ({ id, children }) => {
+  const words = useWords();
+  const driver = useSelector((state) => state.drivers[id]);
+  const { displayName, username, phone, truckId, activeJobId } = driver;
+  const truck = useSelector((state) => state.trucks[truckId]);
+  const reference = useSelector((state) => state.jobs[activeJobId]?.reference);
+  const duty = useSelector((state) => dutyOf(driver, selectFleet(state)));
+  const whereabouts = useSelector((state) =>
+    describePosition(state.positions[id], selectFleet(state).now, words),
+  );
+  const facts = [username, truck ? words.truck(truck) : words.fleet.noTruck, whereabouts];
+
   return (
-    <li className="row spread">
-      <div>
+    <div className="row spread">
+      <div className="grows">
         <p className="row">
           <strong>{displayName}</strong> <State of={duty} />{" "}
-          {job && <a href={jobLink(job)}>{job.reference}</a>}
+          {reference && <a href={jobLink({ id: activeJobId })}>{reference}</a>}{" "}
+          {phone && <PhoneLink phone={phone} />}
         </p>
         <small className="muted">{facts.join(" · ")}</small>
       </div>
       {children}
-    </li>
+    </div>
   );
 };
 

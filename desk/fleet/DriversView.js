@@ -1,105 +1,55 @@
+import { shallowEqual, useSelector } from "react-redux";
+import { selectDriverIds } from "../store/selectors.js";
+import ConfirmButton from "../ui/ConfirmButton.js";
 import DialogButton from "../ui/DialogButton.js";
-import Field from "../ui/Field.js";
-import FormDialog from "../ui/FormDialog.js";
-import Section from "../ui/Section.js";
-import { useChange } from "../store/api.js";
+import { useWords } from "../words/useWords.js";
+import { EditDriverDialog, NewDriverDialog, PasswordDialog } from "./DriverDialogs.js";
 import DriverLine from "./DriverLine.js";
+import FleetList from "./FleetList.js";
 
-// Credentials are shown as typed, since the dispatcher has to read them out to the driver.
-const CREDENTIAL = { autoCapitalize: "none", autoCorrect: "off", spellCheck: false };
+const DriverRow = ({ id }) => {
+  const { drivers: words, form } = useWords();
+  const driver = useSelector((state) => state.drivers[id]);
+  const { displayName, active, onDuty, activeJobId } = driver;
+  const reference = useSelector((state) => state.jobs[activeJobId]?.reference);
+  const confirming = ({ label, title, effect }) => ({
+    label,
+    title: title(displayName),
+    effect: reference ? `${effect} ${words.keepsJob(reference)}` : effect,
+  });
 
-const NewDriverDialog = ({ onClose }) => {
-  const addDriver = useChange("addDriver");
-  const add = (body, { idempotencyKey }) => addDriver({ body, idempotencyKey });
   return (
-    <FormDialog title="New driver" submitLabel="Add driver" onSubmit={add} onClose={onClose}>
-      <Field label="Name" name="displayName" />
-      <Field label="Username" name="username" {...CREDENTIAL} />
-      <Field
-        label="Password"
-        name="password"
-        hint="Give both to the driver. The password is not shown again."
-        {...CREDENTIAL}
-      />
-    </FormDialog>
-  );
-};
-
-const PasswordDialog = ({ driver: { id, displayName }, onClose }) => {
-  const changeDriver = useChange("changeDriver");
-  return (
-    <FormDialog
-      title={`New password for ${displayName}`}
-      submitLabel="Reset password"
-      onSubmit={(body) => changeDriver({ id, body })}
-      onClose={onClose}
-    >
-      <Field
-        label="New password"
-        name="password"
-        hint="This signs the driver out at once, on every phone."
-        {...CREDENTIAL}
-      />
-    </FormDialog>
-  );
-};
-
-const AccessDialog = ({ driver: { id, displayName, job }, active, onClose }) => {
-  const changeDriver = useChange("changeDriver");
-  const verb = active ? "Enable" : "Disable";
-  return (
-    <FormDialog
-      title={`${verb} ${displayName}`}
-      submitLabel={verb}
-      look={active ? "solid" : "danger"}
-      onSubmit={() => changeDriver({ id, body: { active } })}
-      onClose={onClose}
-    >
-      <p>
-        {active ? "They can sign in again." : "They are signed out at once and cannot sign in."}
-        {job && ` Job ${job.reference} stays theirs until it is completed or cancelled.`}
-      </p>
-    </FormDialog>
-  );
-};
-
-const DriversView = ({ board: { drivers, now } }) => (
-  <div className="pane narrow">
-    <Section
-      title="Drivers"
-      heading="h2"
-      action={
-        <DialogButton dialog={NewDriverDialog} look="solid">
-          New driver
+    <DriverLine id={id}>
+      <div className="row">
+        {onDuty && <ConfirmButton {...confirming(words.endDuty)} change="endDuty" call={{ id }} />}
+        <DialogButton dialog={EditDriverDialog} driver={driver}>
+          {form.edit}
         </DialogButton>
-      }
-    >
-      {drivers.length === 0 && <p className="muted">No drivers yet. Add the first one.</p>}
-      <ul className="rows">
-        {drivers.map((driver) => (
-          <DriverLine key={driver.id} driver={driver} now={now}>
-            <div className="row">
-              <DialogButton dialog={PasswordDialog} driver={driver}>
-                Reset password
-              </DialogButton>
-              <DialogButton
-                dialog={AccessDialog}
-                look="danger"
-                hidden={!driver.active}
-                driver={driver}
-                active={false}
-              >
-                Disable
-              </DialogButton>
-              <DialogButton dialog={AccessDialog} hidden={driver.active} driver={driver} active>
-                Enable
-              </DialogButton>
-            </div>
-          </DriverLine>
-        ))}
-      </ul>
-    </Section>
-  </div>
-);
+        <DialogButton dialog={PasswordDialog} driver={driver}>
+          {words.reset}
+        </DialogButton>
+        <ConfirmButton
+          {...confirming(active ? words.disable : words.enable)}
+          isDanger={active}
+          change="changeDriver"
+          call={{ id, body: { active: !active } }}
+        />
+      </div>
+    </DriverLine>
+  );
+};
+
+const DriversView = () => {
+  const words = useWords();
+  return (
+    <FleetList
+      title={words.desk.views.drivers}
+      words={words.drivers}
+      newDialog={NewDriverDialog}
+      ids={useSelector(selectDriverIds, shallowEqual)}
+      Row={DriverRow}
+    />
+  );
+};
 
 export default DriversView;

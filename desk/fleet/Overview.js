@@ -1,52 +1,57 @@
-import Loaded from "../ui/Loaded.js";
-import MapBox from "../ui/MapBox.js";
-import Section from "../ui/Section.js";
+import { shallowEqual, useSelector } from "react-redux";
 import { api } from "../store/api.js";
-import { formatAge, formatSpan } from "../time.js";
+import { selectDriversByDuty } from "../store/selectors.js";
+import Loaded from "../ui/Loaded.js";
+import Section from "../ui/Section.js";
+import WindowedList from "../ui/WindowedList.js";
+import { useWords } from "../words/useWords.js";
 import DriverLine from "./DriverLine.js";
-import { markerOf } from "./words.js";
+import { ROW_PX } from "./FleetList.js";
+import FleetMap, { WORKING } from "./FleetMap.js";
 
-const describeAccuracy = ({ legs, medianErrorPercent, medianErrorSeconds }) => {
-  if (!legs || medianErrorPercent === null) return "No finished drives to judge them by yet.";
-  const drives = legs === 1 ? "drive" : `${legs} drives`;
-  const error = `${formatSpan(medianErrorSeconds)} (${Math.round(medianErrorPercent)}%)`;
-  return `Over the last ${drives}, the typical estimate was off by ${error}.`;
+// The server learns from a finished leg in its own time, and says nothing when it has.
+const EACH_MINUTE = { pollingInterval: 60_000 };
+
+const selectWorking = (state) => WORKING.flatMap((duty) => selectDriversByDuty(state)[duty]);
+
+const OnDuty = () => {
+  const { overview: words } = useWords();
+  const ids = useSelector(selectWorking, shallowEqual);
+  const free = useSelector((state) => selectDriversByDuty(state).free.length);
+  return (
+    <Section title={words.onDuty(free)} heading="h2">
+      {ids.length === 0 && <p className="muted">{words.nobody}</p>}
+      <WindowedList className="rows" ids={ids} rowPx={ROW_PX}>
+        {(id) => <DriverLine id={id} />}
+      </WindowedList>
+    </Section>
+  );
+};
+
+const Accuracy = () => {
+  const { overview: words, span } = useWords();
+  const accuracy = api.useAccuracyQuery(undefined, EACH_MINUTE);
+  const { legs, medianErrorPercent: percent, medianErrorSeconds } = accuracy.data ?? {};
+  return (
+    <Section title={words.estimates} heading="h2">
+      <Loaded queries={[accuracy]}>
+        <p>
+          {legs && percent !== null
+            ? words.accuracy(legs, span(medianErrorSeconds), percent)
+            : words.noDrives}
+        </p>
+      </Loaded>
+    </Section>
+  );
 };
 
 /** What the desk shows when no job is open: where everyone is, and who is free. */
-const Overview = ({ board: { drivers, now } }) => {
-  const accuracy = api.useAccuracyQuery();
-  const working = drivers.filter(({ duty }) => duty === "free" || duty === "busy");
-  const [free, busy] = ["free", "busy"].map((duty) => working.filter((one) => one.duty === duty));
-  const trucks = working
-    .filter((driver) => driver.position)
-    .map((driver) =>
-      markerOf(
-        driver,
-        `${driver.truck?.unitNumber ?? driver.displayName}, ${formatAge(driver.position.recordedAt, now)}`,
-      ),
-    );
-
-  return (
-    <div className="overview sections">
-      <MapBox label="Drivers on duty" trucks={trucks} />
-      <Section title={`On duty: ${free.length} free`} heading="h2">
-        {working.length === 0 && (
-          <p className="muted">Nobody. A driver takes a truck in the app, then goes on duty.</p>
-        )}
-        <ul className="rows">
-          {[...free, ...busy].map((driver) => (
-            <DriverLine key={driver.id} driver={driver} now={now} />
-          ))}
-        </ul>
-      </Section>
-      <Section title="Arrival estimates" heading="h2">
-        <Loaded queries={[accuracy]}>
-          <p>{accuracy.data && describeAccuracy(accuracy.data)}</p>
-        </Loaded>
-      </Section>
-    </div>
-  );
-};
+const Overview = () => (
+  <div className="overview sections">
+    <FleetMap />
+    <Accuracy />
+    <OnDuty />
+  </div>
+);
 
 export default Overview;

@@ -1,87 +1,59 @@
-import { TRUCK_TYPES, TRUCK_TYPE_NAMES } from "@tow/rules";
+import { shallowEqual, useSelector } from "react-redux";
+import { serverNow } from "../clock.js";
+import { selectTruckIds } from "../store/selectors.js";
+import ConfirmButton from "../ui/ConfirmButton.js";
 import DialogButton from "../ui/DialogButton.js";
-import Field from "../ui/Field.js";
-import FormDialog from "../ui/FormDialog.js";
-import Section from "../ui/Section.js";
-import { useChange } from "../store/api.js";
-import { formatTime } from "../time.js";
+import State from "../ui/State.js";
+import { useWords } from "../words/useWords.js";
+import FleetList from "./FleetList.js";
+import { EditTruckDialog, NewTruckDialog } from "./TruckDialogs.js";
 
-/** Edits `truck`, or adds one. */
-const TruckDialog = ({ truck, onClose }) => {
-  const saveTruck = useChange(truck ? "changeTruck" : "addTruck");
+const TruckRow = ({ id }) => {
+  const { trucks: words, form, time, truckType } = useWords();
+  const truck = useSelector((state) => state.trucks[id]);
+  const { unitNumber, plate, type, active, attachedDriverId, attachedAt } = truck;
+  const holder = useSelector((state) => state.drivers[attachedDriverId]?.displayName);
+  const use = holder ? words.heldBy(holder, time(attachedAt, serverNow())) : words.available;
+  const confirming = ({ title, ...rest }) => ({ ...rest, title: title(unitNumber) });
+
   return (
-    <FormDialog
-      title={truck ? `Edit ${truck.unitNumber}` : "New truck"}
-      submitLabel={truck ? "Save" : "Add truck"}
-      onSubmit={(body, { idempotencyKey }) => saveTruck({ id: truck?.id, body, idempotencyKey })}
-      onClose={onClose}
-    >
-      <Field label="Unit number" name="unitNumber" defaultValue={truck?.unitNumber} />
-      <Field label="Plate" name="plate" defaultValue={truck?.plate} />
-      <Field as="select" label="Type" name="type" defaultValue={truck?.type}>
-        {TRUCK_TYPES.map((type) => (
-          <option key={type} value={type}>
-            {TRUCK_TYPE_NAMES[type]}
-          </option>
-        ))}
-      </Field>
-    </FormDialog>
-  );
-};
-
-const ReleaseDialog = ({ truck, onClose }) => {
-  const releaseTruck = useChange("releaseTruck");
-  return (
-    <FormDialog
-      title={`Release ${truck.unitNumber}`}
-      submitLabel="Release"
-      onSubmit={() => releaseTruck({ id: truck.id })}
-      onClose={onClose}
-    >
-      <p>Its driver goes off duty, and anyone can take the truck.</p>
-    </FormDialog>
-  );
-};
-
-const describeHolder = ({ driver, attachedAt }, now) =>
-  driver ? `With ${driver.displayName} since ${formatTime(attachedAt, now)}` : "Available";
-
-const TrucksView = ({ board: { trucks, now } }) => (
-  <div className="pane narrow">
-    <Section
-      title="Trucks"
-      heading="h2"
-      action={
-        <DialogButton dialog={TruckDialog} look="solid">
-          New truck
+    <div className="row spread">
+      <div className="grows">
+        <p className="row">
+          <strong>{unitNumber}</strong> <span className="plate">{plate}</span>{" "}
+          {!active && <State of="outOfService" />}
+        </p>
+        <small className="muted">{active ? `${truckType[type]} · ${use}` : truckType[type]}</small>
+      </div>
+      <div className="row">
+        {attachedDriverId ? (
+          <ConfirmButton {...confirming(words.release)} change="releaseTruck" call={{ id }} />
+        ) : (
+          <ConfirmButton
+            {...confirming(active ? words.withdraw : words.restore)}
+            change="changeTruck"
+            call={{ id, body: { active: !active } }}
+          />
+        )}
+        <DialogButton dialog={EditTruckDialog} truck={truck}>
+          {form.edit}
         </DialogButton>
-      }
-    >
-      {trucks.length === 0 && <p className="muted">No trucks yet. Add the first one.</p>}
-      <ul className="rows">
-        {trucks.map((truck) => (
-          <li key={truck.id} className="row spread">
-            <div>
-              <p className="row">
-                <strong>{truck.unitNumber}</strong> <span className="plate">{truck.plate}</span>
-              </p>
-              <small className="muted">
-                {TRUCK_TYPE_NAMES[truck.type]} · {describeHolder(truck, now)}
-              </small>
-            </div>
-            <div className="row">
-              <DialogButton dialog={ReleaseDialog} hidden={!truck.driver} truck={truck}>
-                Release
-              </DialogButton>
-              <DialogButton dialog={TruckDialog} truck={truck}>
-                Edit
-              </DialogButton>
-            </div>
-          </li>
-        ))}
-      </ul>
-    </Section>
-  </div>
-);
+      </div>
+    </div>
+  );
+};
+
+const TrucksView = () => {
+  const words = useWords();
+  return (
+    <FleetList
+      title={words.desk.views.trucks}
+      words={words.trucks}
+      newDialog={NewTruckDialog}
+      ids={useSelector(selectTruckIds, shallowEqual)}
+      Row={TruckRow}
+    />
+  );
+};
 
 export default TrucksView;

@@ -1,29 +1,37 @@
+import { useSelector } from "react-redux";
 import Overview from "../fleet/Overview.js";
-import Loaded from "../ui/Loaded.js";
 import { viewLink } from "../hashRoute.js";
 import { api } from "../store/api.js";
-import JobList from "./JobList.js";
-import JobPage from "./JobPage.js";
+import Loaded from "../ui/Loaded.js";
+import { useWords } from "../words/useWords.js";
+import JobList from "./list/JobList.js";
+import JobPage from "./page/JobPage.js";
 
 /** A link may name a job that is too old to have been listed. */
 const UnlistedJob = ({ jobId }) => <Loaded queries={[api.useJobQuery(jobId)]} />;
 
-const JobsView = ({ board, jobId }) => {
-  const job = board.jobs.find(({ id }) => id === jobId);
+const OpenJob = ({ jobId }) => {
+  const words = useWords();
+  const job = useSelector(({ jobs }) => Object.hasOwn(jobs, jobId) && jobs[jobId]);
   return (
-    <div className={jobId ? "jobs has-job" : "jobs"}>
-      <JobList board={board} jobId={jobId} />
-      <div key={jobId} className="pane">
-        {jobId && (
-          <a className="back" href={viewLink("jobs")}>
-            ← All jobs
-          </a>
-        )}
-        {!jobId && <Overview board={board} />}
-        {jobId && (job ? <JobPage job={job} board={board} /> : <UnlistedJob jobId={jobId} />)}
-      </div>
-    </div>
+    <>
+      <a className="back" href={viewLink("jobs")}>
+        {words.job.back}
+      </a>
+      {job ? <JobPage job={job} /> : <UnlistedJob jobId={jobId} />}
+    </>
   );
 };
+
+const JobsView = ({ jobId }) => (
+  <div className={jobId ? "jobs has-job" : "jobs"}>
+    <div className="scrolls side">
+      <JobList jobId={jobId} />
+    </div>
+    <div key={jobId} className="scrolls">
+      <div className="pane">{jobId ? <OpenJob jobId={jobId} /> : <Overview />}</div>
+    </div>
+  </div>
+);
 
 export default JobsView;

@@ -1,106 +1,98 @@
 import { createApi } from "@reduxjs/toolkit/query/react";
-import { ACTIVE_STATUSES, ENDED_STATUSES } from "@tow/rules";
-import { serverNow } from "../clock.js";
 import { callDispatch } from "./http.js";
-import { jobsReceived } from "./records.js";
+import { receive } from "./records.js";
+import { jobCall, jobPage, nextBefore, syncJobs } from "./syncJobs.js";
 
-const SYNC_PAGE = 100;
-const ENDED_PAGE = 20;
-const FIRST_SYNC_MS = 24 * 3_600_000;
-// A change is stamped a little before it commits.
-const SYNC_OVERLAP_MS = 60_000;
+const LIST_PAGE = 20;
 
-export const TAGS = ["Jobs", "Fleet", "Comments", "Waybills", "Route", "Accuracy"];
+const DESK_TAGS = ["Jobs", "Fleet", "Company", "Map", "Accuracy"];
+const JOB_TAGS = ["Comments", "Waybills", "Log", "Report", "Route", "Track"];
+export const TAGS = [...DESK_TAGS, ...JOB_TAGS];
 
-/** Jobs go to one table, whichever call brought them, so that the newest revision always wins. */
+/** A call that `brings` records puts them in that table, which is where every screen reads them. */
 const baseQuery = async (call, { extra, dispatch }) => {
+  const askedAt = performance.now();
   try {
     const data = await callDispatch(extra.dispatchKey, call);
-    if (call.bringsJobs) dispatch(jobsReceived([data].flat()));
+    if (call.brings) dispatch(receive(call.brings, data, askedAt));
     return { data };
-  } catch ({ message, status }) {
-    if (status === 401) extra.onRefused();
-    return { error: { message, status } };
+  } catch (refused) {
+    if (refused.code === "unauthorized") extra.onRefused();
+    return { error: { ...refused } };
   }
 };
 
-const jobPage = (query, before) => ({
-  path: "jobs",
-  query: before ? { ...query, before } : query,
-  bringsJobs: true,
-});
-const nextBefore = (jobs, limit) => (jobs.length === limit ? jobs.at(-1).id : undefined);
-
-const fetchEveryPage = async (send, filter) => {
-  let before;
-  do {
-    const { data, error } = await send(jobPage({ ...filter, limit: SYNC_PAGE }, before));
-    if (error) return error;
-    before = nextBefore(data, SYNC_PAGE);
-  } while (before);
-  return null;
-};
-
-/** Every open job, and every job that changed since the last time. Its data is that time. */
-const syncJobs = async (_, { getState }, _options, send) => {
-  const lastSync = api.endpoints.syncJobs.select()(getState()).data;
-  const openError = await fetchEveryPage(send, { status: ["offered", ...ACTIVE_STATUSES] });
-  if (openError) return { error: openError };
-  const startedAt = serverNow();
-  const since = lastSync ? lastSync - SYNC_OVERLAP_MS : startedAt - FIRST_SYNC_MS;
-  const error = await fetchEveryPage(send, { updatedSince: new Date(since).toISOString() });
-  return error ? { error } : { data: startedAt };
-};
+const extendTrack = (id, { getState, extra }, _options, send) =>
+  extra.tracks.extend(id, api.endpoints.track.select(id)(getState()).data, (from) =>
+    send({ path: `jobs/${id}/track`, query: { from } }),
+  );
 
 export const api = createApi({
   baseQuery,
   tagTypes: TAGS,
+  // Only what is on screen is kept up to date, so nothing else is kept.
+  keepUnusedDataFor: 0,
   endpoints: (build) => {
-    const list = (path, tag) => build.query({ query: () => ({ path }), providesTags: [tag] });
-    const ofJob = (part, type) =>
+    const get = (path, tag, options) =>
       build.query({
-        query: (id) => ({ path: `jobs/${id}/${part}` }),
-        providesTags: (_data, _error, id) => [{ type, id }],
+        query: (query) => ({ path, query, ...options }),
+        providesTags: tag && [tag],
       });
-    /** Takes `{id, body, idempotencyKey}`, and puts the id in the path. */
+    const ofJob = (part, tag, query) =>
+      build.query({ query: (id) => ({ path: `jobs/${id}/${part}`, query }), providesTags: [tag] });
+    /** Takes `{id, body, query, idempotencyKey}`, and puts its ids in the path. */
     const change = (method, path, { refreshes, ...options } = {}) =>
       build.mutation({
-        query: ({ id, ...call }) => ({
+        query: (call) => ({
           ...call,
           ...options,
           method,
-          path: path.replace(":id", id),
+          path: path.replace(/:(\w+)/g, (_, name) => call[name]),
         }),
         invalidatesTags: refreshes && [refreshes],
       });
-    const toFleet = { refreshes: "Fleet" };
-    const toJob = { bringsJobs: true };
+    const [toJob, toDriver, toTruck] = ["jobs", "drivers", "trucks"].map((brings) => ({ brings }));
 
     return {
-      drivers: list("drivers", "Fleet"),
-      addDriver: change("POST", "drivers", toFleet),
-      changeDriver: change("PATCH", "drivers/:id", toFleet),
-      trucks: list("trucks", "Fleet"),
-      addTruck: change("POST", "trucks", toFleet),
-      changeTruck: change("PATCH", "trucks/:id", toFleet),
-      releaseTruck: change("POST", "trucks/:id/release", toFleet),
-      accuracy: list("estimates/accuracy", "Accuracy"),
+      company: get("company", "Company"),
+      changeCompany: change("PATCH", "company", { refreshes: "Company" }),
+      drivers: get("drivers", "Fleet", toDriver),
+      addDriver: change("POST", "drivers", toDriver),
+      changeDriver: change("PATCH", "drivers/:id", toDriver),
+      endDuty: change("POST", "drivers/:id/end-duty", toDriver),
+      trucks: get("trucks", "Fleet", toTruck),
+      addTruck: change("POST", "trucks", toTruck),
+      changeTruck: change("PATCH", "trucks/:id", toTruck),
+      releaseTruck: change("POST", "trucks/:id/release", toTruck),
+
+      map: get("map", "Map"),
+      places: get("places"),
+      nearest: get("nearest"),
+      accuracy: get("estimates/accuracy", "Accuracy"),
 
       syncJobs: build.query({ queryFn: syncJobs, providesTags: ["Jobs"] }),
-      endedJobs: build.infiniteQuery({
-        query: ({ pageParam }) => jobPage({ status: ENDED_STATUSES, limit: ENDED_PAGE }, pageParam),
+      jobPages: build.infiniteQuery({
+        query: ({ queryArg, pageParam }) => jobPage({ ...queryArg, limit: LIST_PAGE }, pageParam),
         infiniteQueryOptions: {
           initialPageParam: "",
-          getNextPageParam: (jobs) => nextBefore(jobs, ENDED_PAGE),
+          getNextPageParam: (jobs) => nextBefore(jobs, LIST_PAGE),
         },
+        providesTags: ["Jobs"],
       }),
-      job: build.query({ query: (id) => ({ path: `jobs/${encodeURIComponent(id)}`, ...toJob }) }),
+      job: build.query({ query: jobCall }),
+      exportJobs: change("GET", "jobs.csv", { movesFile: true }),
       addJob: change("POST", "jobs", toJob),
       changeJob: change("PATCH", "jobs/:id", toJob),
       offerJob: change("POST", "jobs/:id/offer", toJob),
+      reassignJob: change("POST", "jobs/:id/reassign", toJob),
+      recordStep: change("POST", "jobs/:id/steps", toJob),
       cancelJob: change("POST", "jobs/:id/cancel", toJob),
+      settleFlag: change("DELETE", "jobs/:id/attention/:flagId"),
 
-      route: ofJob("route", "Route"),
+      log: ofJob("log", "Log"),
+      report: ofJob("report", "Report"),
+      route: ofJob("route", "Route", { track: false }),
+      track: build.query({ queryFn: extendTrack, providesTags: ["Track"] }),
       comments: ofJob("comments", "Comments"),
       addComment: change("POST", "jobs/:id/comments", { refreshes: "Comments" }),
       waybills: ofJob("waybills", "Waybills"),
@@ -112,7 +104,7 @@ export const api = createApi({
   },
 });
 
-/** The named change as a function that resolves with the answer, or throws `{message}`. */
+/** The named change as a function that resolves with the answer, or throws the refusal. */
 export const useChange = (name) => {
   const [send] = api.endpoints[name].useMutation();
   return (call) => send(call).unwrap();

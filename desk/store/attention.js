@@ -1,38 +1,34 @@
-import { CANCEL_REQUEST_PREFIX, isActive, isCancelRequest, SYSTEM_PREFIX } from "@tow/rules";
-import { formatSpan, msSince, SILENT_AFTER_MS } from "../time.js";
+import { hasOfferExpired, isActive, isSilent } from "@tow/rules";
 
-const offerFlag = ({ status, offers }) => {
-  if (status !== "offered") return null;
-  const inState = (state) => offers.filter((offer) => offer.state === state);
-  const [open, declined] = [inState("open"), inState("declined")];
-  if (open.some((offer) => offer.available)) return null;
-  if (declined.length > 0) {
-    const reasons = declined.map(({ name, reason }) => (reason ? `${name}: ${reason}` : name));
-    return { title: "Declined", detail: reasons.join("; ") };
-  }
-  if (open.length > 0 || offers.length === 0) {
-    return { title: "Reached nobody", detail: "No driver who was offered it is free." };
-  }
-  return { title: "Unanswered", detail: "The offer ran out." };
+/** The server sends no event when an offer runs out, or when its driver comes on duty. */
+export const offerStateOf = (job, offer, { drivers, now }) => {
+  if (offer.state !== "open") return offer.state;
+  if (hasOfferExpired(job, now)) return "expired";
+  const driver = drivers[offer.driverId];
+  return (driver ? driver.onDuty && !driver.activeJobId : offer.available) ? "open" : "unavailable";
 };
 
-const commentFlag = ({ unanswered }) => {
-  if (!unanswered) return null;
-  const [title, prefix] = isCancelRequest(unanswered)
-    ? ["Cancel request", CANCEL_REQUEST_PREFIX]
-    : ["System comment", SYSTEM_PREFIX];
-  return { title, detail: unanswered.body.slice(prefix.length).trim(), needsReply: true };
+const offerFlag = (job, fleet) => {
+  if (job.status !== "offered") return null;
+  if (job.offeredAt === null) return { kind: "not_offered" };
+  if (job.declinedByAll) return { kind: "declined" };
+  if (hasOfferExpired(job, fleet.now)) return { kind: "unanswered" };
+  const isDeciding = (offer) => offerStateOf(job, offer, fleet) === "open";
+  return job.offers.some(isDeciding) ? null : { kind: "reached_nobody" };
 };
 
-const silenceFlag = ({ status, driver, events }, now) => {
-  if (!isActive(status) || !driver) return null;
-  // Silence from before the job was accepted does not count.
-  const signs = [events[0].at, driver.position?.recordedAt].filter(Boolean);
-  const silentMs = Math.min(...signs.map((time) => msSince(time, now)));
-  if (silentMs < SILENT_AFTER_MS) return null;
-  return { title: "Truck silent", detail: `No position for ${formatSpan(silentMs / 1000)}.` };
+const silenceFlag = (job, { positions, now }) => {
+  if (!isActive(job.status)) return null;
+  // Silence from before this driver accepted the job does not count.
+  const acceptedAt = job.assignments.at(-1).acceptedAt;
+  const reportedAt = positions[job.assignedDriverId]?.recordedAt;
+  const at = reportedAt > acceptedAt ? reportedAt : acceptedAt;
+  return isSilent({ recordedAt: at }, now) ? { kind: "silent", at } : null;
 };
 
-/** Why a job of the board needs a dispatcher, as `{title, detail, needsReply}`; empty if not. */
-export const attentionOf = (job, now) =>
-  [commentFlag(job), offerFlag(job), silenceFlag(job, now)].filter(Boolean);
+/**
+ * Why a job needs a dispatcher: the server's flags, which have an `id` to settle them by, then
+ * those that follow from the clock and the `fleet`, `{drivers, positions, now}`.
+ */
+export const flagsOf = (job, fleet) =>
+  [...job.attention, offerFlag(job, fleet), silenceFlag(job, fleet)].filter(Boolean);

@@ -1,23 +1,22 @@
 import { fetchFromServer } from "../clock.js";
+import { refusal } from "../refusal.js";
 
-export const KEY_REFUSED = "The dispatch key was refused. Check it and sign in again.";
-const NO_ANSWER = "No answer from the server. Check the connection and try again.";
 const FILE_WITHIN_MS = 5 * 60_000;
-
-const failure = (message, status) => Object.assign(new Error(message), { status });
 
 const read = (response) =>
   response.headers.get("Content-Type")?.includes("json") ? response.json() : response.blob();
 
-/**
- * One call to the dispatch API. `body` is JSON or a file. A failure throws words to show, with
- * the `status` when the server answered.
- */
+const addressOf = (path, query = {}) => {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== "");
+  return `/dispatch/${path}${given.length > 0 ? `?${new URLSearchParams(given)}` : ""}`;
+};
+
+/** One call to the dispatch API. `body` is JSON or a file. A failure throws a `refusal`. */
 export const callDispatch = async (dispatchKey, call) => {
   const { path, method, query, body, idempotencyKey, movesFile } = call;
   // Anything else cannot be a key, and would not fit in a header.
-  if (!/^[!-~]+$/.test(dispatchKey)) throw failure(KEY_REFUSED, 401);
-  const request = new Request(`/dispatch/${path}${query ? `?${new URLSearchParams(query)}` : ""}`, {
+  if (!/^[!-~]+$/.test(dispatchKey)) throw refusal("unauthorized");
+  const request = new Request(addressOf(path, query), {
     method,
     body: movesFile ? body : JSON.stringify(body),
     headers: {
@@ -31,8 +30,9 @@ export const callDispatch = async (dispatchKey, call) => {
     response = await fetchFromServer(request, movesFile && FILE_WITHIN_MS);
     answer = response.status === 204 ? null : await read(response);
   } catch {
-    throw failure(NO_ANSWER);
+    throw refusal("no_answer");
   }
   if (response.ok) return answer;
-  throw failure(response.status === 401 ? KEY_REFUSED : answer.message, response.status);
+  const { code, message, ...details } = answer;
+  throw refusal(code, details);
 };

@@ -1,76 +1,101 @@
-import { hasEnded, isActive } from "@tow/rules";
+import { stopsOf } from "@tow/rules";
 import { io } from "socket.io-client";
-import { currentRoute, openJob } from "../hashRoute.js";
+import { currentRoute } from "../hashRoute.js";
 import { api, TAGS } from "./api.js";
-import { commentArrived, driverMoved, jobsReceived, linkChanged } from "./records.js";
+import { connected, cutOff, ticked } from "./connection.js";
+import { receive } from "./records.js";
+import { linksRevoked } from "./shareLinks.js";
 
+const TICK_MS = 1000;
 const RETRY_MS = 5000;
+// The map itself shortens the road ahead as the truck follows it.
+const ROUTE_EVERY_MS = 30_000;
 
-/** Whether a new job may take the right-hand pane without interrupting anything. */
-const isIdle = (jobs) => {
-  const { view, jobId } = currentRoute();
-  const isBusy = document.querySelector("dialog, textarea:not(:placeholder-shown)");
-  const hasTwoPanes = document.querySelector(".job-list")?.offsetWidth < window.innerWidth / 2;
-  return view === "jobs" && hasTwoPanes && !isBusy && (!jobId || hasEnded(jobs[jobId]?.status));
-};
+const courseOf = (job) => JSON.stringify(job && [job.status, stopsOf(job)]);
 
 /** Keeps the store up to date from the socket. Returns a function that stops it. */
-export const followServer = ({ dispatch, getState }, dispatchKey) => {
+export const followServer = ({ dispatch, getState }, { dispatchKey, tracks }) => {
   const socket = io({ transports: ["websocket"], auth: { token: dispatchKey }, forceNew: true });
   const refetch = (...tags) => dispatch(api.util.invalidateTags(tags));
+  const refetchIfShown = (jobId, ...tags) => jobId === currentRoute().jobId && refetch(...tags);
+  const refetchAll = () => {
+    tracks.forget();
+    refetch(...TAGS);
+  };
 
   const onJob = (job) => {
-    const { jobs } = getState();
-    dispatch(jobsReceived([job]));
-    refetch({ type: "Route", id: job.id }, { type: "Waybills", id: job.id });
-    if (job.status !== jobs[job.id]?.status) refetch("Accuracy");
-    if (!jobs[job.id] && job.status === "offered" && isIdle(jobs)) openJob(job);
+    const before = getState().jobs[job.id];
+    dispatch(receive("jobs", job));
+    refetchIfShown(job.id, "Log");
+    if (courseOf(job) !== courseOf(before)) refetchIfShown(job.id, "Route", "Report");
   };
 
-  const onMove = (move) => {
-    dispatch(driverMoved(move));
-    const job = getState().jobs[currentRoute().jobId];
-    if (job?.assignedDriverId === move.driverId && isActive(job.status)) {
-      refetch({ type: "Route", id: job.id });
-    }
+  // A large fleet reports hundreds of positions a second, so they are stored together.
+  const moves = [];
+  let routedAt = -Infinity;
+  const onMove = ({ position }) => {
+    const asOf = performance.now();
+    moves.push({ ...position, asOf });
+    if (!refetchIfShown(position.jobId ?? undefined, "Track")) return;
+    if (asOf - routedAt < ROUTE_EVERY_MS) return;
+    routedAt = asOf;
+    refetch("Route");
+  };
+  const tick = () => {
+    dispatch(receive("positions", moves.splice(0)));
+    dispatch(ticked());
   };
 
-  const onComment = (comment) => {
-    dispatch(commentArrived(comment));
-    refetch({ type: "Comments", id: comment.jobId });
+  const onLatePoints = ({ jobId, from }) => {
+    tracks.markStale(jobId, Date.parse(from));
+    refetchIfShown(jobId, "Track", "Report");
   };
 
+  const onConnect = () => {
+    dispatch(connected());
+    refetchAll();
+  };
   const onCutOff = () => {
-    dispatch(linkChanged({ isCutOff: true }));
+    dispatch(cutOff());
     // The server itself turned the socket away: a call finds out whether the key still works.
-    if (!socket.active) refetch("Fleet");
+    if (!socket.active) refetch("Company");
   };
 
-  socket.on("connect", () => {
-    dispatch(linkChanged({ isCutOff: false }));
-    refetch(...TAGS);
-  });
-  socket.on("connect_error", onCutOff);
-  socket.on("disconnect", onCutOff);
-  socket.on("resync", () => refetch(...TAGS));
-  socket.on("job:updated", onJob);
-  socket.on("job:cancelled", onJob);
-  socket.on("comment", onComment);
-  socket.on("driver:updated", () => refetch("Fleet"));
-  socket.on("driver:moved", onMove);
+  const onComment = ({ jobId }) => refetchIfShown(jobId, "Comments");
+  const onWaybill = ({ jobId }) => refetchIfShown(jobId, "Waybills", "Log");
+  const handlers = {
+    connect: onConnect,
+    connect_error: onCutOff,
+    disconnect: onCutOff,
+    resync: refetchAll,
+    "job:updated": onJob,
+    "job:cancelled": onJob,
+    comment: onComment,
+    "comment:updated": onComment,
+    "waybill:issued": onWaybill,
+    "waybill:updated": onWaybill,
+    "links:revoked": (news) => dispatch(linksRevoked(news)),
+    "track:extended": onLatePoints,
+    "driver:moved": onMove,
+    "driver:updated": (driver) => dispatch(receive("drivers", driver)),
+    "truck:updated": (truck) => dispatch(receive("trucks", truck)),
+    "company:updated": () => refetch("Company"),
+  };
+  for (const [event, handler] of Object.entries(handlers)) socket.on(event, handler);
 
   // With no socket, or after a refetch that failed, nothing else would bring the desk up to date.
-  const retry = setInterval(() => {
+  const retry = () => {
     if (!socket.active) socket.connect();
+    if (!socket.connected) return refetch(...TAGS);
     const state = getState();
-    const isBehind = ["syncJobs", "drivers", "trucks"].some(
-      (name) => api.endpoints[name].select()(state).isError,
-    );
-    if (isBehind || !socket.connected) refetch(...TAGS);
-  }, RETRY_MS);
+    const hasFailed = ({ queryCacheKey }) => state.api.queries[queryCacheKey].error;
+    const failed = TAGS.filter((tag) => api.util.selectInvalidatedBy(state, [tag]).some(hasFailed));
+    return failed.length > 0 && refetch(...failed);
+  };
 
+  const timers = [setInterval(tick, TICK_MS), setInterval(retry, RETRY_MS)];
   return () => {
-    clearInterval(retry);
+    timers.forEach(clearInterval);
     socket.off().disconnect();
   };
 };

@@ -1,67 +1,56 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { isOlderRevision } from "@tow/rules";
 
 export const jobsSlice = createSlice({
   name: "jobs",
   initialState: {},
   reducers: {
-    jobsReceived: (jobs, { payload }) => {
-      for (const job of payload) {
-        if (!(jobs[job.id]?.revision > job.revision)) jobs[job.id] = job;
+    received: (jobs, { payload: { records } }) => {
+      for (const job of records) {
+        if (!isOlderRevision(job, jobs[job.id])) jobs[job.id] = job;
       }
     },
   },
 });
 
-/** The later of two positions, either of which may be missing. */
-export const laterPosition = (a, b) => (!a || b?.recordedAt > a.recordedAt ? b : a);
-
-export const positionsSlice = createSlice({
-  name: "positions",
-  initialState: {},
-  reducers: {
-    driverMoved: (positions, { payload: { driverId, position } }) => {
-      positions[driverId] = laterPosition(positions[driverId], position);
+/**
+ * A table of records that have no revision. `asOf` is when an answer was asked for or an event was
+ * heard, on this page's own clock, so a slow list never undoes an event that overtook it.
+ */
+const tableSlice = (name, keyField) =>
+  createSlice({
+    name,
+    initialState: {},
+    reducers: {
+      received: (table, { payload: { records, asOf } }) => {
+        for (const record of records) {
+          const stamped = { asOf, ...record };
+          const key = record[keyField];
+          if (!(table[key]?.asOf > stamped.asOf)) table[key] = stamped;
+        }
+      },
     },
-  },
-});
+  });
 
-/** Unsent comments by job, so that looking at another job loses none. */
-export const draftsSlice = createSlice({
-  name: "drafts",
-  initialState: {},
-  reducers: {
-    draftChanged: (drafts, { payload: { jobId, text } }) => {
-      drafts[jobId] = text;
-    },
-    // Whatever was typed while the comment was on its way stays.
-    draftSent: (drafts, { payload: { jobId, text } }) => {
-      if (drafts[jobId].startsWith(text)) drafts[jobId] = drafts[jobId].slice(text.length);
-    },
-  },
-});
+export const driversSlice = tableSlice("drivers", "id");
+export const trucksSlice = tableSlice("trucks", "id");
+/** Apart from the drivers, so that a truck's move redraws no list. */
+export const positionsSlice = tableSlice("positions", "driverId");
 
-/** The jobs whose thread has a driver's comment that has not been on this screen. */
-export const unreadSlice = createSlice({
-  name: "unread",
-  initialState: {},
-  reducers: {
-    commentArrived: (unread, { payload: { jobId, authorType } }) => {
-      unread[jobId] = authorType === "driver";
-    },
-    threadSeen: (unread, { payload: jobId }) => {
-      delete unread[jobId];
-    },
-  },
-});
+const TABLES = {
+  jobs: jobsSlice,
+  drivers: driversSlice,
+  trucks: trucksSlice,
+  positions: positionsSlice,
+};
 
-export const linkSlice = createSlice({
-  name: "link",
-  initialState: { isCutOff: false },
-  reducers: { linkChanged: (_link, { payload }) => payload },
-});
-
-export const { jobsReceived } = jobsSlice.actions;
-export const { driverMoved } = positionsSlice.actions;
-export const { draftChanged, draftSent } = draftsSlice.actions;
-export const { commentArrived, threadSeen } = unreadSlice.actions;
-export const { linkChanged } = linkSlice.actions;
+/** Stores a record, or a list of them, in the named table. */
+export const receive =
+  (table, answer, asOf = performance.now()) =>
+  (dispatch) => {
+    const records = [answer].flat();
+    dispatch(TABLES[table].actions.received({ records, asOf }));
+    if (table !== "drivers") return;
+    const positions = records.flatMap((driver) => driver.position ?? []);
+    dispatch(positionsSlice.actions.received({ records: positions, asOf }));
+  };

@@ -42,8 +42,8 @@ button:not(.map *),
 
 button:not(.map *),
 ::file-selector-button {
-  flex: none;
   color: var(--label, var(--action));
+  overflow-wrap: normal;
   font-weight: 700;
   cursor: pointer;
 }
@@ -72,6 +72,10 @@ button[aria-disabled="true"] {
   --edge: transparent;
 }
 
+.notice .error {
+  color: inherit;
+}
+
 .notice button {
   --edge: var(--on-warning);
   --label: var(--on-warning);
@@ -87,6 +91,7 @@ button[aria-disabled="true"] {
 
 .field {
   display: grid;
+  align-content: start;
   gap: 2px;
   --fill: var(--panel);
 }
@@ -119,11 +124,7 @@ fieldset {
 }
 
 .choices {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(260px, 100%), 1fr));
-  column-gap: 20px;
-  max-height: 200px;
-  overflow-y: auto;
+  max-height: 245px;
 }
 
 .choice {
@@ -139,6 +140,55 @@ fieldset {
   width: 20px;
   height: 20px;
   accent-color: var(--action);
+}
+
+.driver-choice {
+  min-height: 48px;
+  padding-right: 5px;
+}
+
+.password {
+  letter-spacing: 0.15em;
+}
+
+summary {
+  color: var(--action);
+  font-size: 0.875rem;
+  font-weight: 700;
+  line-height: 24px;
+  cursor: pointer;
+}
+
+.drops-down {
+  position: relative;
+}
+
+.suggestions {
+  position: absolute;
+  z-index: 1;
+  width: 100%;
+  border: 1px solid var(--rule);
+  border-radius: var(--radius);
+  background: var(--panel);
+  box-shadow: var(--shadow);
+}
+
+.suggestions li,
+p.suggestions {
+  min-height: 40px;
+  padding: 8px 10px;
+}
+
+.suggestions li {
+  cursor: pointer;
+}
+
+.suggestions small {
+  flex: none;
+}
+
+.suggestions :is(li:hover, [aria-selected="true"]) {
+  background: var(--bubble);
 }
 
 .icon {
@@ -174,11 +224,6 @@ fieldset {
   font-weight: 700;
 }
 
-.flag.news {
-  background: var(--action);
-  color: var(--on-action);
-}
-
 .plate {
   background: var(--chip);
   color: var(--on-chip);
@@ -198,7 +243,7 @@ dialog {
 }
 
 dialog.wide {
-  width: 900px;
+  width: 1000px;
 }
 
 dialog::backdrop {
@@ -212,6 +257,7 @@ dialog h2 {
 
 dialog .form-end {
   position: sticky;
+  z-index: 2;
   bottom: 0;
   margin: 5px -20px 0;
   padding: 10px 20px;

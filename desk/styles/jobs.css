@@ -5,6 +5,23 @@
   padding: 15px;
 }
 
+.job-list search {
+  gap: 4px;
+}
+
+.chime {
+  min-height: 24px;
+  font-size: 0.875rem;
+}
+
+.chime small {
+  display: inline;
+}
+
+.cards > li {
+  padding-bottom: 8px;
+}
+
 .job-card {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -64,27 +81,27 @@
   height: 48vh;
 }
 
-.job .notice {
+:is(.job, dialog) .notice {
+  flex-wrap: wrap;
   border-radius: var(--radius);
 }
 
-.notice p {
-  flex: 1;
+.notice > p {
+  flex: 1 1 200px;
 }
 
-.columns,
-.trip-form {
+.columns {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, max(230px, 40%)), 1fr));
   gap: 20px;
 }
 
-.trip-form .map {
-  flex: 1 0 240px;
+dialog .map {
+  flex: 1 0 220px;
   height: auto;
 }
 
-.trip-form .map > * {
+dialog .map > * {
   position: absolute;
 }
 
@@ -99,6 +116,17 @@
   border-bottom: 1px solid var(--rule);
   text-align: left;
   vertical-align: top;
+}
+
+.timeline td {
+  width: 1%;
+  padding-left: 5px;
+  white-space: nowrap;
+}
+
+.timeline .note {
+  font-weight: 400;
+  overflow-wrap: anywhere;
 }
 
 .timeline thead th {
@@ -129,6 +157,22 @@
   align-self: end;
 }
 
+.from-dispatch small {
+  text-align: right;
+}
+
+.comment .state {
+  vertical-align: bottom;
+}
+
+.from-system p {
+  padding: 0 0 0 10px;
+  border: 0;
+  border-left: 4px solid var(--warning);
+  border-radius: 0;
+  background: none;
+}
+
 .from-dispatch p {
   margin-left: auto;
   border-color: var(--action);
@@ -136,28 +180,33 @@
   color: var(--on-action);
 }
 
+.jobs {
+  display: grid;
+  grid-template: 100% / clamp(270px, 24vw, 360px) minmax(0, 1fr);
+  height: 100%;
+}
+
+/* One pane at a time, or the list above the overview. */
 @media (width < 700px) {
-  .has-job .job-list > :not(dialog) {
+  .jobs {
+    grid-template: minmax(0, 3fr) minmax(0, 2fr) / minmax(0, 1fr);
+  }
+
+  .jobs.has-job {
+    grid-template-rows: 100%;
+  }
+
+  .has-job .side {
     display: none;
   }
 
-  .has-job .job-list {
-    padding: 0;
+  .side {
+    border-bottom: 1px solid var(--rule);
   }
 }
 
 @media (width >= 700px) {
-  .jobs {
-    display: grid;
-    grid-template: 100% / clamp(250px, 24vw, 360px) minmax(0, 1fr);
-    height: 100%;
-  }
-
-  .jobs > * {
-    overflow-y: auto;
-  }
-
-  .job-list {
+  .side {
     border-right: 1px solid var(--rule);
   }
 

@@ -4,8 +4,12 @@
   height: 100dvh;
 }
 
-.desk > main {
+.scrolls {
   overflow-y: auto;
+}
+
+main > .scrolls {
+  height: 100%;
 }
 
 .top nav {
@@ -51,7 +55,7 @@
 }
 
 .narrow {
-  max-width: 900px;
+  max-width: 1000px;
   margin: auto;
 }
 
@@ -91,11 +95,27 @@ main > .pending {
   border-top: 1px solid var(--rule);
 }
 
-.rows > li > :first-child {
-  flex: 1 1 200px;
+.grows {
+  flex: 1;
+  min-width: 0;
+}
+
+.rows .grows {
+  flex-basis: 200px;
+}
+
+.pair {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, max(150px, 40%)), 1fr));
+  gap: 10px;
+}
+
+.pair > button {
+  align-self: end;
 }
 
 .clipped {
+  display: block;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -113,12 +133,7 @@ main > .pending {
   white-space: nowrap;
 }
 
-@media (width < 560px) {
-  .top {
-    gap: 0;
-    padding: 0 5px;
-  }
-
+@media (width < 820px) {
   .top img {
     display: none;
   }
@@ -130,6 +145,21 @@ main > .pending {
 
   .top nav {
     margin: 0;
+  }
+}
+
+@media (width < 700px) {
+  .top {
+    flex-wrap: wrap;
+    justify-content: end;
+    gap: 0;
+    padding: 0 5px;
+  }
+
+  .top nav {
+    flex-basis: 100%;
+    order: 1;
+    min-height: 44px;
     overflow-x: auto;
   }
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { formatCoordinates, parseCoordinates } from "../jobs/coordinates.js";
+import { formatCoordinates, parseCoordinates } from "../jobs/forms/coordinates.js";
 
 const READABLE = [
   "19.4326, -99.1332",
@@ -28,6 +28,12 @@ const READABLE = [
   "https://maps.example/maps/place/Plaza/@19.5,-99.2,17z/data=!4m6!8m2!3d19.4326!4d-99.1332",
   "https://maps.example/?mlat=19.4326&mlon=-99.1332#map=12/19.5/-99.2",
   "https://maps.example/#map=17/19.4326/-99.1332",
+  "https://maps.example/maps?q=19.4326, -99.1332",
+  "https://maps.example/maps/search/19.4326,+-99.1332/@19.5,-99.2,12z",
+  "Estoy aquí: https://maps.example/?q=19.4326,-99.1332",
+  "See https://help.example/12,34 and then (https://maps.example/?q=19.4326,-99.1332).",
+  "https://maps.example/live-map/directions?to=ll.19.4326%2C-99.1332",
+  "https://maps.example/live-map/directions?from=ll.19.5%2C-99.2&to=ll.19.4326%2C-99.1332",
 ];
 
 const UNREADABLE = [
@@ -46,6 +52,10 @@ const UNREADABLE = [
   "12 Harbour Street 45",
   "https://maps.example/aB3dE",
   "https://maps.example/maps/dir/Here/There/@19.5,-99.2,12z",
+  "https://maps.example/maps/search/gasolinera/@19.5,-99.2,12z",
+  "https://maps.example/maps/place/Plaza/@19.5,-99.2,12z",
+  "https://maps.example/search?query=gasolinera#map=12/19.5/-99.2",
+  "From https://maps.example/?q=19.5,-99.2 to https://maps.example/?q=19.4326,-99.1332",
 ];
 
 test("coordinates are read as people paste them", () => {

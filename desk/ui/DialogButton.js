@@ -1,18 +1,13 @@
-import { useState } from "react";
+import { useContext } from "react";
+import { OpenDialog } from "./DialogHost.js";
 
-/**
- * A button that opens `dialog`, handing it the other props. While `hidden`, an open dialog stays,
- * so that a change from elsewhere does not take typed text away.
- */
-const DialogButton = ({ dialog: Dialog, look, hidden, children, ...props }) => {
-  const [isOpen, setOpen] = useState(false);
+/** A button that opens `dialog`, handing it the other props as they are at the click. */
+const DialogButton = ({ dialog: Dialog, look, children, ...props }) => {
+  const open = useContext(OpenDialog);
   return (
-    <>
-      <button className={look} hidden={hidden} onClick={() => setOpen(true)}>
-        {children}
-      </button>
-      {isOpen && <Dialog {...props} onClose={() => setOpen(false)} />}
-    </>
+    <button className={look} onClick={() => open({ Dialog, props })}>
+      {children}
+    </button>
   );
 };
 

@@ -1,17 +1,20 @@
 import { nanoid } from "@reduxjs/toolkit";
-import { useRef, useState } from "react";
+import { createContext, useRef, useState } from "react";
+import { CALLED_OFF } from "../refusal.js";
+import { useWords } from "../words/useWords.js";
+import { checkControls, controlFor, fingerprintOf, valuesOf } from "./formValues.js";
 
-const contentsOf = (data) =>
-  JSON.stringify([...data], (_name, value) =>
-    value instanceof File ? [value.name, value.size, value.lastModified] : value,
-  );
+/** The form's last refusal, as `{name, text, dismiss}`, when it is about one of its controls. */
+export const FieldRefusal = createContext(null);
 
 /**
- * Calls `onSubmit(values, {idempotencyKey, form})`, and shows what that throws above the button.
- * Sending the same values again after a failure reuses the key, so a lost answer doubles nothing.
+ * Calls `onSubmit(values, {idempotencyKey, isRepeat, form})`, and shows the refusal that it throws
+ * beside the field that it names, or else above the button. Sending the same values again reuses
+ * the key, so a lost answer doubles nothing. With `keepsKey`, so does sending other values.
  */
-const Form = ({ submitLabel, look, className, initialError, onSubmit, buttons, children }) => {
-  const [error, setError] = useState(initialError);
+const Form = ({ submitLabel, look = "solid", className = "stack", keepsKey, ...props }) => {
+  const words = useWords();
+  const [{ refused, name }, setOutcome] = useState({ refused: props.initialRefusal });
   const [isSending, setSending] = useState(false);
   const attempt = useRef(null);
 
@@ -19,34 +22,46 @@ const Form = ({ submitLabel, look, className, initialError, onSubmit, buttons, c
     event.preventDefault();
     if (isSending) return;
     const form = event.currentTarget;
-    const data = new FormData(form);
-    const contents = contentsOf(data);
-    if (attempt.current?.contents !== contents) attempt.current = { contents, key: nanoid() };
-    setError(null);
+    const data = new FormData(form, event.nativeEvent.submitter);
+    const fingerprint = keepsKey || fingerprintOf(data);
+    const isRepeat = attempt.current?.fingerprint === fingerprint;
+    if (!isRepeat) attempt.current = { fingerprint, idempotencyKey: nanoid() };
+    const { idempotencyKey } = attempt.current;
+    setOutcome({});
     setSending(true);
     try {
-      await onSubmit(Object.fromEntries(data), { idempotencyKey: attempt.current.key, form });
+      checkControls(form);
+      await props.onSubmit(valuesOf(data), { idempotencyKey, isRepeat, form });
       attempt.current = null;
-    } catch ({ message }) {
-      setError(message);
+    } catch (thrown) {
+      const control = controlFor(form, thrown.field);
+      if (thrown.code !== CALLED_OFF) setOutcome({ refused: thrown, name: control?.name });
+      control?.focus();
     }
     setSending(false);
   };
 
+  const text = refused && words.refusal(refused);
+  const dismiss = (changed) => changed === name && setOutcome({});
   return (
-    <form className={className ?? "stack"} onSubmit={submit}>
-      {children}
+    <form
+      className={className}
+      noValidate
+      onSubmit={submit}
+      onChange={({ target }) => dismiss(target.name)}
+    >
+      <FieldRefusal value={{ name, text, dismiss }}>{props.children}</FieldRefusal>
       <div className="form-end stack">
-        {error && (
-          <p role="alert" className="error">
-            {error}
+        {text && !name && (
+          <p role="alert" className="error typed">
+            {text}
           </p>
         )}
         <div className="row">
-          <button className={look ?? "solid"} aria-disabled={isSending}>
+          <button className={look} aria-disabled={isSending}>
             {submitLabel}
           </button>
-          {buttons}
+          {props.buttons}
         </div>
       </div>
     </form>

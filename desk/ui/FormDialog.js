@@ -1,25 +1,39 @@
-import { useId, useLayoutEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useId, useLayoutEffect, useRef } from "react";
+import { guardRoute } from "../hashRoute.js";
+import { useWords } from "../words/useWords.js";
 import Form from "./Form.js";
 
 /** A form in a modal dialog, which closes once `onSubmit` succeeds and asks before losing text. */
-const FormDialog = ({ title, wide, onSubmit, onClose, ...form }) => {
+const FormDialog = ({ title, wide, buttons, onSubmit, onClose, ...form }) => {
+  const words = useWords();
   const dialog = useRef(null);
   const isTouched = useRef(false);
   const titleId = useId();
   useLayoutEffect(() => dialog.current.showModal(), []);
 
   const leave = () => {
-    if (!isTouched.current || window.confirm("Discard what you typed?")) dialog.current.close();
+    if (isTouched.current && !window.confirm(words.form.discard)) return false;
+    dialog.current.close();
+    return true;
   };
 
+  const onRouteChange = useEffectEvent(leave);
+  useEffect(() => guardRoute(() => onRouteChange()), []);
+  useEffect(() => {
+    const onUnload = (event) => isTouched.current && event.preventDefault();
+    window.addEventListener("beforeunload", onUnload);
+    return () => window.removeEventListener("beforeunload", onUnload);
+  }, []);
+
   const onKeyDown = (event) => {
-    if (event.key !== "Escape") return;
+    if (event.key !== "Escape" || event.defaultPrevented) return;
     event.preventDefault();
     leave();
   };
 
   const submit = async (...submission) => {
     await onSubmit(...submission);
+    isTouched.current = false;
     dialog.current?.close();
   };
 
@@ -37,9 +51,12 @@ const FormDialog = ({ title, wide, onSubmit, onClose, ...form }) => {
         {...form}
         onSubmit={submit}
         buttons={
-          <button type="button" className="quiet" onClick={leave}>
-            Close
-          </button>
+          <>
+            {buttons}
+            <button type="button" className="quiet" onClick={leave}>
+              {words.form.close}
+            </button>
+          </>
         }
       />
     </dialog>

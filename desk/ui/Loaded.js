@@ -1,15 +1,20 @@
+import { useWords } from "../words/useWords.js";
+
 /** Shows its children once every query has data; until then, the wait or the failure. */
 const Loaded = ({ queries, children }) => {
-  const waiting = queries.filter((query) => query.data === undefined);
+  const words = useWords();
+  const waiting = queries.filter((query) => query.currentData === undefined);
   if (waiting.length === 0) return children;
-  const failed = waiting.filter((query) => query.error);
-  if (failed.length === 0) return <p className="pending muted">Loading…</p>;
+  const failed = waiting.filter((query) => query.isError);
+  if (failed.length === 0) return <p className="pending muted">{words.desk.loading}</p>;
   return (
     <div className="pending row">
       <p role="alert" className="error">
-        {failed[0].error.message}
+        {words.refusal(failed[0].error)}
       </p>
-      <button onClick={() => failed.forEach((query) => query.refetch())}>Try again</button>
+      <button type="button" onClick={() => failed.forEach((query) => query.refetch())}>
+        {words.desk.tryAgain}
+      </button>
     </div>
   );
 };

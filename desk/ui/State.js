@@ -1,23 +1,28 @@
-import { STATUS_NAMES } from "@tow/rules";
+import { useWords } from "../words/useWords.js";
 import Icon from "./Icon.js";
 
 const LOOKS = {
   offered: { icon: "clock", tone: "muted" },
   completed: { icon: "check", tone: "good" },
   cancelled: { icon: "cross", tone: "error" },
-  free: { icon: "check", tone: "good", word: "Free" },
-  busy: { word: "On a job" },
-  off: { icon: "pause", tone: "muted", word: "Off duty" },
-  disabled: { icon: "cross", tone: "error", word: "Disabled" },
+  free: { icon: "check", tone: "good" },
+  silent: { icon: "alert", tone: "error" },
+  off: { icon: "pause", tone: "muted" },
+  disabled: { icon: "cross", tone: "error" },
+  outOfService: { icon: "cross", tone: "error" },
+  undelivered: { icon: "clock", tone: "error" },
+  onPhone: { icon: "check", tone: "muted" },
+  read: { icon: "check", tone: "good" },
 };
 
-/** A job's status or a driver's duty, as a word, an icon and a colour. */
-const State = ({ of }) => {
-  const { icon = "moving", tone = "busy", word = STATUS_NAMES[of] } = LOOKS[of] ?? {};
+/** A job's status, a driver's duty or a receipt, as a word, an icon and a colour. */
+const State = ({ of, children }) => {
+  const words = useWords();
+  const { icon = "moving", tone = "busy" } = LOOKS[of] ?? {};
   return (
     <span className={`state ${tone}`}>
       <Icon name={icon} />
-      {word}
+      {children ?? words.states[of] ?? words.status[of]}
     </span>
   );
 };

@@ -1,0 +1,64 @@
+import { useChange } from "../store/api.js";
+import Field from "../ui/Field.js";
+import FormDialog from "../ui/FormDialog.js";
+import { useWords } from "../words/useWords.js";
+import PasswordField, { CREDENTIAL } from "./PasswordField.js";
+import { useSaveChanges } from "./useSaveChanges.js";
+
+const NameAndPhone = ({ driver }) => {
+  const { fleet: words, form } = useWords();
+  return (
+    <>
+      <Field label={words.name} name="displayName" defaultValue={driver?.displayName} />
+      <Field
+        label={form.optional(words.phone)}
+        name="phone"
+        type="tel"
+        required={false}
+        defaultValue={driver?.phone}
+      />
+    </>
+  );
+};
+
+export const NewDriverDialog = ({ onClose }) => {
+  const { drivers: words } = useWords();
+  const addDriver = useChange("addDriver");
+  const add = (body, { idempotencyKey }) => addDriver({ body, idempotencyKey });
+  return (
+    <FormDialog title={words.new} submitLabel={words.add} onSubmit={add} onClose={onClose}>
+      <NameAndPhone />
+      <Field label={words.username} name="username" {...CREDENTIAL} />
+      <PasswordField label={words.password} hint={words.passwordHint} />
+    </FormDialog>
+  );
+};
+
+export const EditDriverDialog = ({ driver, onClose }) => {
+  const { form: words } = useWords();
+  return (
+    <FormDialog
+      title={words.editOf(driver.displayName)}
+      submitLabel={words.save}
+      onSubmit={useSaveChanges("changeDriver", driver)}
+      onClose={onClose}
+    >
+      <NameAndPhone driver={driver} />
+    </FormDialog>
+  );
+};
+
+export const PasswordDialog = ({ driver: { id, displayName }, onClose }) => {
+  const { drivers: words } = useWords();
+  const changeDriver = useChange("changeDriver");
+  return (
+    <FormDialog
+      title={words.resetTitle(displayName)}
+      submitLabel={words.reset}
+      onSubmit={(body) => changeDriver({ id, body })}
+      onClose={onClose}
+    >
+      <PasswordField label={words.newPassword} hint={words.resetHint} />
+    </FormDialog>
+  );
+};

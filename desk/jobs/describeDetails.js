@@ -1,0 +1,12 @@
+import { stopsOf } from "@tow/rules";
+import { formatCoordinates } from "./forms/coordinates.js";
+
+/** Those of a job's details that `values` holds, as `[name, text]`. A stop is one detail. */
+export const describeDetails = (values, words) => [
+  ...stopsOf(values)
+    .filter(({ address }) => address !== undefined)
+    .map((stop) => [words.stop[stop.kind], `${stop.address} (${formatCoordinates(stop)})`]),
+  ...Object.entries(words.fields)
+    .filter(([field]) => field in values)
+    .map(([field, name]) => [name, values[field] || words.job.empty]),
+];

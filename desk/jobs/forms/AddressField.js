@@ -1,0 +1,83 @@
+import { useId, useState } from "react";
+import { api } from "../../store/api.js";
+import Field from "../../ui/Field.js";
+import { useSettled } from "../../ui/useSettled.js";
+import { useWords } from "../../words/useWords.js";
+
+const SHORTEST_QUERY = 2;
+const LONGEST_QUERY = 200;
+const MOVES = { ArrowDown: 1, ArrowUp: -1 };
+
+/** An address, with suggestions from the imported map and from recent jobs as it is typed. */
+const AddressField = ({ value, onChange, onChoose, ...field }) => {
+  const words = useWords();
+  const listId = useId();
+  const [isOpen, setOpen] = useState(false);
+  const [marked, setMarked] = useState(0);
+  const typed = value.trim().slice(0, LONGEST_QUERY);
+  const q = useSettled(typed);
+  const isAsking = isOpen && q.length >= SHORTEST_QUERY;
+  const search = api.usePlacesQuery({ q }, { skip: !isAsking });
+  const isCurrent = isAsking && q === typed && !search.isFetching;
+  const places = (isAsking && !search.isError && search.data) || [];
+
+  const type = ({ target }) => {
+    onChange(target.value);
+    setMarked(0);
+    setOpen(true);
+  };
+  const choose = (place) => {
+    onChoose(place);
+    setOpen(false);
+  };
+  const onKeyDown = (event) => {
+    const { key } = event;
+    if (!isAsking || !(key in MOVES || key === "Enter" || key === "Escape")) return;
+    event.preventDefault();
+    if (key === "Escape") setOpen(false);
+    if (places.length === 0) return;
+    if (key in MOVES) setMarked((marked + MOVES[key] + places.length) % places.length);
+    // Suggestions for what was typed a moment ago are never taken unseen.
+    if (key === "Enter" && isCurrent) choose(places[marked] ?? places[0]);
+  };
+
+  const suggestions = places.length > 0 && (
+    <ul id={listId} role="listbox" aria-label={words.stops.suggestions} className="suggestions">
+      {places.map((place, index) => (
+        <li
+          key={index}
+          id={`${listId}-${index}`}
+          role="option"
+          aria-selected={index === marked}
+          className="line"
+          onMouseDown={(event) => event.preventDefault()}
+          onClick={() => choose(place)}
+        >
+          {place.label} <small className="muted">{words.stops.kinds[place.kind]}</small>
+        </li>
+      ))}
+    </ul>
+  );
+  const whyNone = search.isError ? words.refusal(search.error) : words.stops.noneFound;
+  const nothing = isCurrent && (
+    <p role="status" className="suggestions muted">
+      {whyNone}
+    </p>
+  );
+
+  return (
+    <Field
+      {...field}
+      value={value}
+      aria-autocomplete="list"
+      aria-controls={suggestions ? listId : undefined}
+      aria-activedescendant={places[marked] && `${listId}-${marked}`}
+      below={<div className="drops-down">{suggestions || nothing}</div>}
+      onChange={type}
+      onKeyDown={onKeyDown}
+      onBlur={() => setOpen(false)}
+    />
+  );
+};
+
+export default AddressField;

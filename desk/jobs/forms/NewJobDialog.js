@@ -1,0 +1,66 @@
+import { stopsOf } from "@tow/rules";
+import { openJob } from "../../hashRoute.js";
+import { askFirst } from "../../refusal.js";
+import { useChange } from "../../store/api.js";
+import FormDialog from "../../ui/FormDialog.js";
+import { isEmpty } from "../../ui/formValues.js";
+import { useWords } from "../../words/useWords.js";
+import OfferFields, { WithoutOffer } from "./OfferFields.js";
+import StopPicker from "./StopPicker.js";
+import { useOffMapCheck } from "./stops.js";
+import TripFields, { changesToTrip, readTrip } from "./TripFields.js";
+import { useOffer, useOfferCatchUp } from "./useOffer.js";
+import { useStops } from "./useStops.js";
+
+const NewJobDialog = ({ onClose }) => {
+  const words = useWords();
+  const addJob = useChange("addJob");
+  const changeJob = useChange("changeJob");
+  const catchUpOffer = useOfferCatchUp();
+  const askIfOffMap = useOffMapCheck();
+  const editor = useStops(stopsOf({}));
+  const offer = useOffer(editor.stops[0].place);
+
+  const add = (body, idempotencyKey) =>
+    addJob({ body: { ...body, ifReferenceFree: true }, idempotencyKey }).catch((refused) => {
+      if (refused.code !== "reference_open") throw refused;
+      askFirst(words.newJob.referenceOpen(body.reference));
+      return addJob({ body, idempotencyKey });
+    });
+
+  const create = async (values, { idempotencyKey, isRepeat }) => {
+    const trip = readTrip(values);
+    const [details, offered] = [Object.assign({}, ...trip), offer.read(values)];
+    askIfOffMap(details);
+    const job = await add({ ...details, ...offered }, idempotencyKey);
+    // An earlier attempt may have made the job, and the form may have changed since.
+    if (isRepeat) {
+      const changes = changesToTrip(job, trip);
+      if (!isEmpty(changes)) await changeJob({ id: job.id, body: changes });
+      await catchUpOffer(job, offered);
+    }
+    openJob(job);
+  };
+
+  return (
+    <FormDialog
+      wide
+      keepsKey
+      title={words.newJob.title}
+      submitLabel={words.offer.send}
+      buttons={<WithoutOffer>{words.newJob.withoutOffer}</WithoutOffer>}
+      onSubmit={create}
+      onClose={onClose}
+    >
+      <div className="columns">
+        <TripFields editor={editor} />
+        <div className="stack">
+          <StopPicker editor={editor} trucks={offer.markers} />
+          <OfferFields offer={offer} />
+        </div>
+      </div>
+    </FormDialog>
+  );
+};
+
+export default NewJobDialog;

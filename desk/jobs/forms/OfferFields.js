@@ -1,0 +1,74 @@
+import { LIMITS } from "@tow/rules";
+import Field, { useFieldRefusal } from "../../ui/Field.js";
+import WindowedList from "../../ui/WindowedList.js";
+import { useWords } from "../../words/useWords.js";
+import DriverChoice from "./DriverChoice.js";
+
+const ROW_PX = 48;
+
+const rankingNoteOf = ({ ids, hasPickup, ranking }) => {
+  if (ids.length === 0) return "noDrivers";
+  if (!hasPickup) return "noPickup";
+  if (ranking.isError) return "failed";
+  if (!ranking.currentData) return "loading";
+  return ranking.currentData.length > 0 ? "ranked" : "noneNear";
+};
+
+/** The drivers of `offer`, which comes from `useOffer`, and their time to answer. */
+const OfferFields = ({ offer }) => {
+  const { offer: words } = useWords();
+  const { ids, ranked, free, chosen, setChosen } = offer;
+  const refused = useFieldRefusal("offerTo", chosen.join());
+  const toggle = (id) =>
+    setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
+
+  return (
+    <>
+      <fieldset name="offerTo" tabIndex={-1}>
+        <legend>{words.to}</legend>
+        {refused ? (
+          <small role="alert" className="error">
+            {refused}
+          </small>
+        ) : (
+          <small className="muted">{words.ranking[rankingNoteOf(offer)]}</small>
+        )}
+        <div className="choices scrolls">
+          <WindowedList ids={ids} rowPx={ROW_PX}>
+            {(id) => (
+              <DriverChoice
+                id={id}
+                rank={ranked.find(({ driverId }) => driverId === id)}
+                isChosen={chosen.includes(id)}
+                onToggle={() => toggle(id)}
+              />
+            )}
+          </WindowedList>
+        </div>
+      </fieldset>
+      <div className="pair">
+        <Field
+          label={words.seconds}
+          name="offerSeconds"
+          type="number"
+          min={1}
+          defaultValue={LIMITS.offerSeconds}
+        />
+        {free.length > 1 && (
+          <button type="button" onClick={() => setChosen(free)}>
+            {words.allFree}
+          </button>
+        )}
+      </div>
+    </>
+  );
+};
+
+/** A form's second way to be sent, which `useOffer` reads as no offer. */
+export const WithoutOffer = ({ children }) => (
+  <button name="withoutOffer" value="yes">
+    {children}
+  </button>
+);
+
+export default OfferFields;

@@ -1,0 +1,41 @@
+import { api } from "../../store/api.js";
+import Field from "../../ui/Field.js";
+import { useWords } from "../../words/useWords.js";
+import AddressField from "./AddressField.js";
+import { PREFIXES } from "./stops.js";
+
+/** The address and coordinates of each stop of `editor`, which comes from `useStops`. */
+const StopFields = ({ editor }) => {
+  const { stops: words, refusal } = useWords();
+  const { search } = api.useMapQuery().data;
+  const fieldsOf = ({ kind, address, coordinates, place, isApproximate }) => (
+    <div key={kind} className="stack" onFocus={() => editor.setPicking(kind)}>
+      <AddressField
+        label={words.address[kind]}
+        name={`${PREFIXES[kind]}Address`}
+        placeholder={search === "ready" ? words.searchBy : undefined}
+        value={address}
+        onChange={(typed) => editor.setAddress(kind, typed)}
+        onChoose={(found) => editor.choose(kind, found)}
+      />
+      <Field
+        label={words.coordinates[kind]}
+        name={`${PREFIXES[kind]}Place`}
+        placeholder={words.paste}
+        value={coordinates}
+        hint={isApproximate && words.approximate}
+        error={coordinates && !place && refusal({ code: "bad_coordinates", kind })}
+        onChange={({ target }) => editor.setCoordinates(kind, target.value)}
+      />
+    </div>
+  );
+
+  return (
+    <>
+      {editor.stops.map(fieldsOf)}
+      {search === "needs_import" && <small className="muted">{words.needsImport}</small>}
+    </>
+  );
+};
+
+export default StopFields;

@@ -1,0 +1,42 @@
+import { distanceM, stopsOf } from "@tow/rules";
+import { askFirst, refusal } from "../../refusal.js";
+import { api } from "../../store/api.js";
+import { useWords } from "../../words/useWords.js";
+import { parseCoordinates } from "./coordinates.js";
+
+const FAR_OFF_MAP_M = 20_000;
+
+/** How a stop's fields begin in the API, by its kind. */
+export const PREFIXES = { pickup: "pickup", dropoff: "drop" };
+
+export const fieldsOfStop = ({ kind, address, lat, lng }) => ({
+  [`${PREFIXES[kind]}Address`]: address,
+  [`${PREFIXES[kind]}Lat`]: lat,
+  [`${PREFIXES[kind]}Lng`]: lng,
+});
+
+/** One stop, from the values of a form that holds its `StopFields`. */
+export const readStop = (values, kind) => {
+  const field = `${PREFIXES[kind]}Place`;
+  const place = parseCoordinates(values[field]);
+  if (!place) throw refusal("bad_coordinates", { field, kind });
+  return { kind, address: values[`${PREFIXES[kind]}Address`], ...place };
+};
+
+const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
+
+const metresOutside = ({ lat, lng }, { west, south, east, north }) =>
+  distanceM({ lat, lng }, { lat: clamp(lat, south, north), lng: clamp(lng, west, east) });
+
+/** Returns a function that asks before `fields` put a stop far off the imported map. */
+export const useOffMapCheck = () => {
+  const words = useWords();
+  const { bounds } = api.useMapQuery().data;
+  return (fields) => {
+    for (const stop of stopsOf(fields).filter(({ address }) => bounds && address)) {
+      const metres = metresOutside(stop, bounds);
+      if (metres < FAR_OFF_MAP_M) continue;
+      askFirst(words.stops.offMap(words.stop[stop.kind], words.distance(metres)));
+    }
+  };
+};

@@ -1,0 +1,81 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useState } from "react";
+import { shallowEqual, useSelector, useStore } from "react-redux";
+import { refusal } from "../../refusal.js";
+import { api, useChange } from "../../store/api.js";
+import { selectDriversByDuty } from "../../store/selectors.js";
+import { useSettled } from "../../ui/useSettled.js";
+import { useWords } from "../../words/useWords.js";
+
+const NONE = [];
+
+const useRanking = (pickup) => {
+  const settled = useSettled(pickup && JSON.stringify([pickup.lat, pickup.lng]));
+  const [lat, lng] = settled ? JSON.parse(settled) : [];
+  return api.useNearestQuery(settled ? { lat, lng } : skipToken);
+};
+
+/** Whom to offer a job to: free trucks ranked for `pickup`, then every other driver. */
+export const useOffer = (pickup, job) => {
+  const words = useWords();
+  const ranking = useRanking(pickup);
+  const ranked = (pickup && ranking.currentData) ?? NONE;
+  const rankedIds = ranked.map(({ driverId }) => driverId);
+  const free = useSelector((state) => selectDriversByDuty(state).free, shallowEqual);
+
+  // The rest keep the order that they had at the start, so that no row moves under the pointer.
+  const store = useStore();
+  const [others] = useState(() => {
+    const { disabled, ...groups } = selectDriversByDuty(store.getState());
+    return Object.values(groups).flat();
+  });
+
+  // The soonest is proposed, passing over those who have already been asked if there is another.
+  const candidates = rankedIds.filter((id) => free.includes(id));
+  const isNew = (id) =>
+    !job?.offers.some(({ driverId, state }) => driverId === id && state !== "closed");
+  const proposed = candidates.find(isNew) ?? candidates[0] ?? (free.length === 1 && free[0]);
+  const [ticked, setTicked] = useState(null);
+  const chosen = ticked ?? (proposed ? [proposed] : NONE);
+
+  return {
+    ids: [...new Set([...rankedIds, ...others, ...free])],
+    hasPickup: Boolean(pickup),
+    ranking,
+    ranked,
+    free,
+    chosen,
+    setChosen: setTicked,
+    markers: ranked.map(({ driverId, lat, lng, truck, etaSeconds, approximate }) => ({
+      id: driverId,
+      lat,
+      lng,
+      state: "free",
+      isPinned: true,
+      label: `${truck.unitNumber} · ${words.estimate(etaSeconds, approximate)}`,
+    })),
+    /** The offer for the API, from the values of a form that holds `OfferFields`. */
+    read: ({ withoutOffer, offerSeconds }) => {
+      if (withoutOffer) return {};
+      if (chosen.length === 0) throw refusal("no_driver", { field: "offerTo" });
+      return { offerTo: chosen, offerSeconds: Number(offerSeconds) };
+    },
+  };
+};
+
+/**
+ * After a lost answer, a repeat gets the first attempt's job back. Returns a function that offers
+ * that job afresh if it has not been offered to just the drivers who are chosen now.
+ */
+export const useOfferCatchUp = () => {
+  const offerJob = useChange("offerJob");
+  return async (job, { offerTo, offerSeconds }) => {
+    const asked = job.offers
+      .filter(({ state }) => state === "open")
+      .map(({ driverId }) => driverId);
+    if (!offerTo || shallowEqual([...asked].sort(), [...offerTo].sort())) return;
+    await offerJob({ id: job.id, body: { offerTo, offerSeconds } }).catch((refused) => {
+      if (refused.code !== "job_taken") throw refused;
+    });
+  };
+};

@@ -1,0 +1,5 @@
+/** The driver who has the job, or who ended it, with the unit and plate that worked it. */
+export const holderOf = (job) => (job.assignedDriverId ? job.assignments.at(-1) : null);
+
+/** The drivers whose phones have not confirmed an edit, a cancellation or a hand-over. */
+export const uninformedOf = (job) => job.assignments.filter((held) => held.undeliveredSince);

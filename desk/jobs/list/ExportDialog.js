@@ -1,0 +1,45 @@
+import { serverNow } from "../../clock.js";
+import { useChange } from "../../store/api.js";
+import Field from "../../ui/Field.js";
+import FormDialog from "../../ui/FormDialog.js";
+import { saveFile } from "../../ui/saveFile.js";
+import { useWords } from "../../words/useWords.js";
+import { dayOf, faultOfDays, LAST_DAY, spanOfDays } from "./days.js";
+
+const ExportDialog = ({ onClose }) => {
+  const { list: words } = useWords();
+  const exportJobs = useChange("exportJobs");
+  const today = dayOf(serverNow());
+  const firstOfMonth = today.replace(/\d\d$/, "01");
+
+  const download = async (days) => {
+    const fault = faultOfDays(days);
+    if (fault) throw fault;
+    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    const file = await exportJobs({ query: { ...spanOfDays(days), timeZone } });
+    saveFile(file, `${words.exportFile(days)}.csv`);
+  };
+
+  return (
+    <FormDialog
+      title={words.exportTitle}
+      submitLabel={words.export}
+      onSubmit={download}
+      onClose={onClose}
+    >
+      <p>{words.exportHint}</p>
+      <div className="pair">
+        <Field
+          label={words.from}
+          name="from"
+          type="date"
+          max={LAST_DAY}
+          defaultValue={firstOfMonth}
+        />
+        <Field label={words.to} name="to" type="date" max={LAST_DAY} defaultValue={today} />
+      </div>
+    </FormDialog>
+  );
+};
+
+export default ExportDialog;

@@ -1,0 +1,48 @@
+import { expectedArrival, formatCountdown, offerMsLeft } from "@tow/rules";
+import { memo } from "react";
+import { useSelector } from "react-redux";
+import { jobLink } from "../../hashRoute.js";
+import { selectFleet } from "../../store/selectors.js";
+import Icon from "../../ui/Icon.js";
+import State from "../../ui/State.js";
+import { useWords } from "../../words/useWords.js";
+import { holderOf, uninformedOf } from "../holder.js";
+import { useFlags } from "../useFlags.js";
+
+const figureOf = (job, { positions, now }, words) => {
+  if (job.endedAt) return words.time(job.endedAt, now);
+  if (job.status === "offered") {
+    const leftMs = job.declinedByAll ? 0 : offerMsLeft(job, now);
+    return leftMs > 0 && words.list.left(formatCountdown(leftMs));
+  }
+  const arrival = expectedArrival({ job, position: positions[job.assignedDriverId], now });
+  return arrival && words.estimate(arrival.seconds, job.etaApproximate);
+};
+
+const JobCard = ({ id, isCurrent }) => {
+  const words = useWords();
+  const job = useSelector((state) => state.jobs[id]);
+  const figure = useSelector((state) => figureOf(job, selectFleet(state), words));
+  const kinds = [...new Set(useFlags(job).map(({ kind }) => kind))];
+  return (
+    <a className="job-card" href={jobLink(job)} aria-current={isCurrent}>
+      <span className="row spread">
+        <strong>{job.reference}</strong>
+        <State of={job.status} />
+      </span>
+      <span className="line muted">
+        <span className="clipped">{holderOf(job)?.driverName ?? job.pickupAddress}</span>
+        <span className="figure">{figure}</span>
+      </span>
+      {kinds.map((kind) => (
+        <span key={kind} className="flag">
+          <Icon name="alert" />
+          {words.flags[kind]}
+        </span>
+      ))}
+      {uninformedOf(job).length > 0 && <State of="undelivered" />}
+    </a>
+  );
+};
+
+export default memo(JobCard);

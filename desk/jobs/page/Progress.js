@@ -1,0 +1,51 @@
+import { expectedArrival, isActive, nextStop } from "@tow/rules";
+import { useSelector } from "react-redux";
+import { describePosition } from "../../fleet/describe.js";
+import { selectFleet } from "../../store/selectors.js";
+import PhoneLink from "../../ui/PhoneLink.js";
+import { useWords } from "../../words/useWords.js";
+import { holderOf } from "../holder.js";
+
+const Estimate = ({ job, target, position, now }) => {
+  const words = useWords();
+  const arrival = expectedArrival({ job, position, now });
+  if (!arrival) {
+    const why = job.etaSeconds === null ? words.job.noEstimate : words.job.oldEstimate;
+    return <p className="figure muted">{why}</p>;
+  }
+  const secondsTo = (time) => time && (time - now) / 1000;
+  const range = words.range(secondsTo(arrival.earliestAt), secondsTo(arrival.latestAt));
+  return (
+    <p className="figure">
+      <b>{words.estimate(arrival.seconds, job.etaApproximate)}</b> {range && `(${range}) `}
+      <small className="muted">
+        {words.job.estimatedTo[target](words.age(job.etaUpdatedAt, now))}
+      </small>
+    </p>
+  );
+};
+
+/** Who has the job, and how long until the next stop. */
+const Progress = ({ job }) => {
+  const words = useWords();
+  const { drivers, positions, now } = useSelector(selectFleet);
+  const holder = holderOf(job);
+  if (!holder) return null;
+  const position = positions[holder.driverId];
+  const phone = drivers[holder.driverId]?.phone;
+  const stop = nextStop(job);
+  return (
+    <div className="line">
+      <p>
+        <strong>{holder.driverName}</strong> · {holder.unitNumber}, {holder.plate}{" "}
+        {phone && <PhoneLink phone={phone} />}{" "}
+        {isActive(job.status) && (
+          <small className="muted">{describePosition(position, now, words)}</small>
+        )}
+      </p>
+      {stop && <Estimate job={job} target={stop.target} position={position} now={now} />}
+    </div>
+  );
+};
+
+export default Progress;

@@ -1,0 +1,20 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { LANGUAGES } from "@tow/rules";
+import { shapeOf } from "../../testing/catalogues.js";
+import { CATALOGUES, wordsFor } from "../words/index.js";
+
+test("every language has the same words", () => {
+  for (const language of LANGUAGES) {
+    assert.deepEqual(shapeOf(CATALOGUES[language]), shapeOf(CATALOGUES.en), language);
+  }
+});
+
+test("a refusal is worded from its code, and an unknown one never shows the API's message", () => {
+  const { refusal, refusals } = wordsFor("es");
+  const tooShort = { code: "invalid", reason: "too_short", limit: 8, message: "English" };
+  assert.equal(refusal(tooShort), "Usa al menos 8 caracteres.");
+  for (const unknown of [{ code: "new_code" }, { code: "invalid", reason: "new_reason" }]) {
+    assert.equal(refusal({ ...unknown, message: "English" }), refusals.internal);
+  }
+});

@@ -1,0 +1,6 @@
+import { useEffect } from "react";
+
+export const useTitle = (title) =>
+  useEffect(() => {
+    document.title = title;
+  }, [title]);

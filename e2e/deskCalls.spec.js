@@ -1,0 +1,154 @@
+import { expect, test, townTest } from "./deskFixtures.js";
+import { PICKUP, YARD } from "./town.js";
+
+const NEW_JOB = {
+  Reference: "TOW-77",
+  "Pickup address": "12 Harbour Street",
+  "Pickup coordinates": "19,4326; -99,1332",
+  "Drop-off address": "Northgate Garage",
+  "Drop-off coordinates": "19.45° N, 99.11° W",
+  Vehicle: "Grey Versa",
+};
+
+townTest(
+  "a call is taken by address, and the soonest truck is proposed",
+  async ({ page, desk, dispatch, phone }) => {
+    const far = await dispatch.driverOnDuty({ displayName: "Al Far" }, { unitNumber: "T-1" });
+    const near = await dispatch.driverOnDuty({ displayName: "Zoe Near" }, { unitNumber: "T-2" });
+    await phone.locate(far, null, 0, YARD);
+    await phone.locate(near, null, 65_000, { lat: PICKUP.lat + 0.001, lng: PICKUP.lng });
+    await desk.open();
+    await desk.button("New job").click();
+    await desk.fill({
+      Reference: "TOW-1",
+      Vehicle: "Grey Versa",
+      "Contact phone (optional)": "55 1234 5678",
+    });
+
+    await page.getByLabel("Pickup address").pressSequentially("markt hall");
+    await expect(page.getByRole("option").first()).toContainText("Market Hall");
+    await page.getByRole("option").first().click();
+    const choices = desk.dialog.getByRole("group", { name: "Offer to" }).getByRole("listitem");
+    await expect(choices).toHaveText([
+      /Zoe Near T-2, Flatbed · Position 1 min ago \d+ min/,
+      /Al Far/,
+    ]);
+    await expect(desk.dialog.getByLabel("Zoe Near")).toBeChecked();
+    await expect(page.getByLabel("Pick a stop")).toContainText(/T-1 · \d+ min/);
+
+    await page.getByLabel("Drop-off address").fill("grand av esquina mill");
+    await expect(page.getByRole("option", { selected: true })).toContainText("Crossing");
+    await page.keyboard.press("Enter");
+    await expect(page.getByLabel("Drop-off address")).toHaveValue(/Grand Avenue & Mill Road/);
+    const coordinates = page.getByLabel("Drop-off coordinates");
+    const crossing = await coordinates.inputValue();
+    await page.getByLabel("Pick a stop").click({ position: { x: 30, y: 190 } });
+    await expect(coordinates).not.toHaveValue(crossing);
+
+    await coordinates.fill("48.8566, 2.3522");
+    const [question] = await Promise.all([desk.answer(false), desk.button("Send offer").click()]);
+    expect(question).toMatch(/Drop-off is [\d,.]+ km off the map/);
+    await coordinates.fill(crossing);
+    await desk.submit("Send offer");
+    await expect(desk.job).toContainText("Offered to Zoe Near (waiting)");
+    await expect(desk.region("Trip").getByRole("link")).toHaveAttribute("href", "tel:5512345678");
+    const [job] = await near.get("/jobs");
+    expect(job.pickupLat).toBeCloseTo(PICKUP.lat, 3);
+    expect(`${job.dropLat}, ${job.dropLng}`).toBe(crossing);
+  },
+);
+
+test("with no map, a job is saved from pasted places, offered later and cancelled", async ({
+  page,
+  desk,
+  dispatch,
+}) => {
+  const driver = await dispatch.driverOnDuty();
+  await desk.open();
+  await page.getByRole("link", { name: "Trucks" }).click();
+  await page.getByRole("link", { name: "Jobs" }).click();
+  await desk.button("New job").click();
+  await expect(desk.dialog).toContainText("No map has been imported");
+  await page.getByLabel("Pick a stop").click({ position: { x: 10, y: 10 } });
+  await expect(page.getByLabel("Pickup coordinates")).toBeEmpty();
+  await desk.fill({ ...NEW_JOB, "Drop-off coordinates": "near the garage" });
+  await desk.button("Save without offer").click();
+  await expect(desk.dialog.getByRole("alert")).toContainText("Drop-off coordinates cannot be read");
+
+  await Promise.all([desk.answer(false), page.keyboard.press("Escape")]);
+  await Promise.all([desk.answer(false), page.evaluate(() => window.history.back())]);
+  await expect(page).toHaveURL(/view=jobs/);
+  await desk.fill({ "Drop-off coordinates": NEW_JOB["Drop-off coordinates"] });
+  await desk.submit("Save without offer");
+  await expect(desk.job).toContainText("Not offered");
+  expect(await driver.get("/jobs")).toEqual([]);
+
+  await desk.button("Offer").click();
+  await desk.submit("Send offer");
+  const [job] = await driver.get("/jobs");
+  expect(job).toMatchObject({ reference: "TOW-77", pickupLat: 19.4326, dropLng: -99.11 });
+
+  await desk.button("Cancel job").click();
+  await desk.fill({ Reason: "Customer left" });
+  await desk.submit("Cancel job");
+  await expect(desk.card("Ended", job)).toContainText("Cancelled");
+  expect((await dispatch.get(`/dispatch/jobs/${job.id}`)).cancelReason).toBe("Customer left");
+});
+
+test("a job sent again after a lost answer is one job, as the form now has it", async ({
+  page,
+  desk,
+  dispatch,
+}) => {
+  await dispatch.driverOnDuty();
+  const bo = await dispatch.driverOnDuty({ displayName: "Bo Chen" });
+  await desk.open();
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await page.route("**/dispatch/jobs", loseAnswer, { times: 1 });
+  await desk.button("New job").click();
+  await desk.fill(NEW_JOB);
+  await desk.dialog.getByLabel("Ana López").check();
+  await desk.button("Send offer").click();
+  await expect(desk.dialog.getByRole("alert")).toContainText("No answer");
+  await desk.dialog.getByLabel("Bo Chen").check();
+  await desk.fill({ Vehicle: "Red Golf" });
+  await desk.submit("Send offer");
+  expect(await dispatch.get("/dispatch/jobs")).toHaveLength(1);
+  expect(await bo.get("/jobs")).toMatchObject([{ vehicleDesc: "Red Golf" }]);
+
+  await desk.button("New job").click();
+  await desk.fill(NEW_JOB);
+  const save = (isYes) =>
+    Promise.all([desk.answer(isYes), desk.button("Save without offer").click()]);
+  expect((await save(false))[0]).toContain("already has the reference TOW-77");
+  expect(await dispatch.get("/dispatch/jobs")).toHaveLength(1);
+  await save(true);
+  await expect(desk.dialog).toHaveCount(0);
+  expect(await dispatch.get("/dispatch/jobs")).toHaveLength(2);
+});
+
+test("of two desks that edit one job, the second is shown what changed", async ({
+  desk,
+  dispatch,
+}) => {
+  const { job } = await dispatch.driverOnJob();
+  const path = `/dispatch/jobs/${job.id}`;
+  await desk.open(job);
+  await desk.button("Edit").click();
+  const theirStop = { dropAddress: "9 Quay Road", dropLat: 19.5, dropLng: -99.2 };
+  await dispatch.patch(path, { ...theirStop, notes: "From a colleague" });
+  await desk.fill({ "Drop-off address": "Northgate, side gate", Vehicle: "Red Golf" });
+  await desk.button("Save").click();
+  await expect(desk.dialog.getByRole("alert")).toContainText("Drop-off: 9 Quay Road (19.5, -99.2)");
+  expect(await dispatch.get(path)).toMatchObject({ ...theirStop, vehicleDesc: job.vehicleDesc });
+
+  await desk.submit("Save");
+  expect(await dispatch.get(path)).toMatchObject({
+    dropAddress: "Northgate, side gate",
+    dropLat: job.dropLat,
+    dropLng: job.dropLng,
+    vehicleDesc: "Red Golf",
+    notes: "From a colleague",
+  });
+  await expect(desk.region("Timeline")).toContainText("Notes: (empty) → From a colleague");
+});
