@@ -1,6 +1,7 @@
 import fastifyStatic from "@fastify/static";
 import { bearerOf } from "../auth/guard.js";
 import { deriveSecret, newSecret } from "../auth/secrets.js";
+import { CompanyContact } from "../fleet/schemas.js";
 import { DIST } from "../http/pages.js";
 import { routesFor } from "../http/route.js";
 import { boolean, number, orNull, record, string, time } from "../http/schemas.js";
@@ -11,7 +12,7 @@ import { sharedState } from "./state.js";
 
 const SharedState = record({
   status,
-  company: record({ name: string, phone: orNull(string) }),
+  company: CompanyContact,
   pickup: { ...orNull(record({ lat: number, lng: number })), description: "Until On scene" },
   isReplacingTruck: { ...boolean, description: "From a hand-over until the next truck arrives" },
   ...estimateFields,

@@ -8,7 +8,7 @@ import { raiseFlag, settleCommentFlags, settleFlags } from "../attention/flags.j
 import { findJob, findOwnJob } from "../queries.js";
 import { reviseJob } from "../revise.js";
 import { awaitReceipt } from "../undelivered.js";
-import { findComment, isShownToDriver } from "./queries.js";
+import { commentsWhere, findComment, isShownToDriver } from "./queries.js";
 import { presentComment } from "./schemas.js";
 
 /** The flag that a driver's comment raises: none if its cause ended before it arrived. */
@@ -44,7 +44,7 @@ export const putComment = async (ctx, job, fields) => {
   const kind = row.authorType === "driver" && flagKindOf(job, fields);
   if (kind) await raiseFlag(ctx, job.id, kind, { commentSeq: row.seq });
 
-  const stored = await findComment(ctx, row);
+  const stored = await commentsWhere(ctx, { jobId: job.id, seq: row.seq }).executeTakeFirst();
   const comment = presentComment(stored);
   ctx.emit(dispatchRoom(ctx.companyId), "comment", comment);
   await tellDrivers(ctx, await readersOf(ctx, job, stored), "comment", comment);

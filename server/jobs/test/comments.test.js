@@ -48,10 +48,11 @@ test("comments go both ways live, and are listed in the order received", async (
 });
 
 test("a known id is acknowledged again and stored once, by either road", async () => {
-  for (const { driver, say, desk, path } of [await onJob(), await onJob()]) {
+  for (const { driver, job, say, desk, path } of [await onJob(), await onJob()]) {
     const sent = { id: "same", body: "Here" };
     const { comment } = await say(sent);
     assert.equal(comment.authorId, driver.id);
+    await desk.next("job:updated", ({ id, attention }) => id === job.id && attention.length > 0);
     await desk.rest();
     assert.deepEqual(await say({ ...sent, body: "Changed" }), { comment });
     assert.deepEqual(await driver.post(path, sent), comment);

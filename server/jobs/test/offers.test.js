@@ -118,7 +118,9 @@ test("a decline tells dispatch why, and may be repeated", async () => {
   await expectOutcome(decline(far, { reason: " Too far " }), "204");
   await expectOutcome(decline(far), "204");
   await expectOutcome(decline(silent), "204");
-  assert.deepEqual(await desk.rest(), ["job:updated", "job:updated"]);
+  for (const more of [1, 2])
+    await desk.next("job:updated", (it) => it.revision === job.revision + more);
+  assert.deepEqual(await desk.rest(), []);
   assert.deepEqual(await offersTo([far, silent], job), [
     { driverId: far.id, state: "declined", reason: "Too far", available: true },
     { driverId: silent.id, state: "declined", reason: null, available: true },

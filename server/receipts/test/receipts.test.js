@@ -34,6 +34,7 @@ test("a comment is delivered, then read, and a repeat moves neither time", async
   await receipt({ readCommentIds: [id] });
   const read = await desk.next("comment:updated");
   assert.ok(read.deliveredAt === stored.deliveredAt && read.readAt > read.deliveredAt);
+  await desk.next("job:updated", ({ updatedAt }) => updatedAt === read.readAt);
   await desk.rest();
   await receipt({ storedCommentIds: [id], readCommentIds: [id] });
   assert.deepEqual([await thread(), await desk.rest(), await phone.rest()], [[read], [], []]);
