@@ -15,6 +15,7 @@ const BEHIND = {
   "by the socket": () => world.moment(),
   "by a cold run of the task": async (phone) => {
     phone.kill();
+    await world.pass(15_000);
     await phone.finish(phone.deliver([]));
     phone.kill();
   },
@@ -38,6 +39,7 @@ for (const [how, hear] of Object.entries(BEHIND)) {
     phone.link.weather = NO_SIGNAL;
     await world.pass(90_000);
     await phone.finish(phone.deliver([]));
+    await world.moment();
     assert.equal(phone.alerts.showing.size, 0);
   });
 
@@ -52,7 +54,7 @@ for (const [how, hear] of Object.entries(BEHIND)) {
       await hear(phone);
     }
     assert.deepEqual(sounded(phone), [
-      `Dispatch: Dispatch changed the drop-off of job ${job.reference}.`,
+      `Dispatch: Dispatch changed the drop-off of job ${job.reference}: The yard`,
       `Dispatch, about job ${job.reference}: Call`,
       `Dispatch: Dispatch cancelled job ${job.reference}: Customer left`,
     ]);

@@ -4,7 +4,7 @@ import { cancelRequestBody } from "@tow/rules";
 import { selectCancelRequest, selectThread, selectUnread } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, answered, slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
-import { loseSignal, unsent } from "./support/world.js";
+import { loseSignal, switchNetwork, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -99,7 +99,7 @@ test("a comment that cannot be sent holds up no step", async () => {
   await world.advance(phone, job, "en_route");
   phone.link.when(/POST .*comments/, answered(503));
   phone.link.weather = {};
-  phone.app.radioChanged(true);
+  switchNetwork(phone);
   phone.app.retryComments();
   await world.moment();
   assert.deepEqual([await world.statusesOf(job), unsent(phone).comments], [["en_route"], 1]);
@@ -139,7 +139,7 @@ test("what dispatch wrote after cancelling reaches a driver who had no signal", 
   // The refused step brings the cancellation before any refetch gets through.
   phone.link.mend();
   phone.link.when(/GET \/me/, answered(503), 3);
-  phone.app.radioChanged(true);
+  switchNetwork(phone);
   await world.pass(30_000);
   assert.match(noticesOn(phone).join(), /cancelled job.*Leave the car at the yard/);
 });

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { selectActiveJob, selectNotices, selectOffers } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, NO_SIGNAL, answered, slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
-import { MINUTE, loseSignal, shownStatus, unsent } from "./support/world.js";
+import { MINUTE, loseSignal, switchNetwork, shownStatus, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -47,7 +47,7 @@ test("killed at any await of that replay, the driver is still told once", () =>
     await world.advance(phone, job, "en_route");
     await server.cancel(job);
     phone.link.mend();
-    await interrupt(phone, () => phone.app.radioChanged(true));
+    await interrupt(phone, () => switchNetwork(phone));
     await phone.launch();
     await world.moment();
     assert.deepEqual([shownStatus(phone, job), unsent(phone).total], ["cancelled", 0]);
@@ -72,7 +72,7 @@ test("a refetch and socket events from before a step do not move the screen back
   const { phone, job } = await world.onJob();
   const seen = watchStatus(phone, job);
   phone.link.when(/GET \/jobs$|SOCKET/, slow(20, 5000));
-  phone.app.radioChanged(true);
+  switchNetwork(phone);
   await world.moment();
   await world.advanceTo(phone, job, "on_scene");
   await world.pass(MINUTE);
@@ -97,7 +97,7 @@ test("a job finished offline the day before does not come back during its replay
 test("a held job that is missing from the list is asked for, and not dropped", async () => {
   const { phone, job } = await world.onJob();
   phone.link.when(/GET \/jobs$/, answered(200, []));
-  phone.app.radioChanged(true);
+  switchNetwork(phone);
   await world.moment();
   assert.ok(phone.link.sent(new RegExp(`GET /jobs/${job.id}$`)).length > 0);
   assert.equal(selectActiveJob(phone.state()).id, job.id);

@@ -6,7 +6,7 @@ import { NEEDS_ENGINE, stopsAt } from "../../testing/routing.js";
 import { selectEstimate, selectJob, selectRoute } from "../src/store/selectors/index.js";
 import { REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
-import { MINUTE, fixAt, loseSignal } from "./support/world.js";
+import { MINUTE, fixAt, loseSignal, switchNetwork } from "./support/world.js";
 
 const world = await sharedWorld({ prepare: NEEDS_ENGINE.skip ? undefined : importWays });
 const { server } = world;
@@ -86,7 +86,7 @@ test("offline the straight line shows at once, and the road as soon as the signa
   assert.deepEqual(shown(phone, job), straight(phone, dropoffOf(job)));
   phone.link.weather = {};
   phone.link.when(ROUTING, road(700));
-  phone.app.radioChanged(true);
+  switchNetwork(phone);
   await world.moment();
   assert.deepEqual(await atDispatch(job), [700, false]);
 });
@@ -105,7 +105,9 @@ test("a slow answer never replaces a newer one", async () => {
   phone.link.when(ROUTING, { ...road(900), ...slow(20, 6000) }, 1);
   await move(phone, 0);
   await world.moment();
-  await move(phone, 600);
+  await move(phone, 250);
+  await world.pass(1000);
+  await move(phone, 505);
   await world.pass(20_000);
   assert.deepEqual([shown(phone, job), await atDispatch(job)], Array(2).fill([100, false]));
 });

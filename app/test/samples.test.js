@@ -47,7 +47,10 @@ for (const name of readdirSync(FOLDER).filter((file) => file.endsWith(".json")))
       select.selectThread(state, job.id).map(({ body, state: progress }) => `${body}: ${progress}`),
       ["Use the north gate: sent", "Keys are with the guard: failed"],
     );
-    assert.match(noticesOn(phone).join("\n"), /^Dispatch cancelled job [^\n]*$/);
+    assert.deepEqual(noticesOn(phone), [
+      "Dispatch, about job J-4: Use the north gate",
+      "Dispatch cancelled job J-3: Customer left",
+    ]);
     assert.deepEqual(await phone.app.openWaybill(select.selectWaybills(state, job.id)[0]), PDF);
     assert.equal(select.selectEstimate(state, shown).stop.target, "dropoff");
     assert.deepEqual([state.persisted.history.length, state.persisted.trucks.length], [1, 1]);

@@ -124,7 +124,10 @@ test("a refused step is dropped, and the driver is told until they dismiss it", 
   phone.link.when(STATUS_CALL, answered(400, { code: "invalid", message: "at is wrong" }), 1);
   await world.advanceTo(phone, job, "en_route");
   await phone.launch();
-  assert.match(noticesOn(phone).join(), /En route was not recorded .*at is wrong/);
+  assert.match(
+    noticesOn(phone).join(),
+    /^En route was not recorded for job \S+: the server refused/,
+  );
   assert.deepEqual([shownStatus(phone, job), unsent(phone).steps], ["accepted", 0]);
   await phone.app.dismissNotice(selectNotices(phone.state())[0].id);
   await phone.launch();

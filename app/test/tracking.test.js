@@ -4,7 +4,7 @@ import { isSystemComment } from "@tow/rules";
 import { selectOnDuty, selectTrackingFault } from "../src/store/selectors/index.js";
 import { slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
-import { MINUTE, loseSignal, unsent } from "./support/world.js";
+import { MINUTE, loseSignal, switchNetwork, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -25,8 +25,8 @@ test("off duty stops tracking at once with no signal, and dispatch hears only th
   phone.link.requests.length = 0;
   await world.regainSignal(phone);
   assert.deepEqual(
-    phone.link.sent(/duty/).map(({ body }) => body),
-    ['{"onDuty":false}'],
+    phone.link.sent(/duty/).map(({ body }) => JSON.parse(body).onDuty),
+    [false],
   );
   assert.equal((await server.driver(driver)).onDuty, false);
 });
@@ -35,7 +35,7 @@ test("a refetch from before the driver's tap does not undo it", async () => {
   const { phone } = await world.onDuty();
   for (const onDuty of [false, true]) {
     phone.link.when(/GET \/me/, slow(20, 1500), 1);
-    phone.app.radioChanged(true);
+    switchNetwork(phone);
     await world.pass(100);
     await setDuty(phone, onDuty);
     await world.pass(1450);
@@ -71,15 +71,15 @@ test("updates are started again on each return to the front, and never from behi
   assert.equal(phone.location.isRunning, true);
 });
 
-test("a minute with no fix, or the phone's switch, reads as not tracking and tells nobody", async () => {
+test("a minute with no fix only warns the driver, while the phone's switch tells dispatch too", async () => {
   const { phone, job } = await world.onJob();
   await world.pass(MINUTE + 1000);
-  assert.equal(faultOf(phone), "noFix");
+  assert.deepEqual([faultOf(phone), await reportsOn(job)], ["noFix", 0]);
   await world.locate(phone);
   assert.equal(faultOf(phone), null);
   phone.location.access = "servicesOff";
   await world.pass(6000);
-  assert.deepEqual([faultOf(phone), await reportsOn(job)], ["servicesOff", 0]);
+  assert.deepEqual([faultOf(phone), await reportsOn(job)], ["servicesOff", 1]);
 });
 
 test("losing permission during a job warns, and gives dispatch one comment for each loss", async () => {
@@ -99,6 +99,7 @@ test("killed at any await after permission is revoked, dispatch gets that commen
   world.atEveryAwait(async (interrupt) => {
     const { phone, job } = await world.onJob();
     phone.location.access = "foregroundOnly";
+    phone.lock();
     await interrupt(phone, () => phone.deliver([]));
     await phone.launch();
     await world.pass(11_000);

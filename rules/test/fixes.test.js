@@ -25,7 +25,11 @@ test("a fix is kept after 15 s or 50 m, whichever comes first", () => {
 test("accuracy of 100 m is kept; worse, unknown or negative is not, nor is 0,0", () => {
   assert.deepEqual(keptTimes([fix(0, 0, { accuracyM: 100 })]), [0]);
   const bad = [100.1, -1, null, undefined, NaN].map((accuracyM) => fix(0, 0, { accuracyM }));
-  assert.deepEqual(filter([...bad, fix(0, 0, { lat: 0, lng: 0 })]), { kept: [], newest: null });
+  assert.deepEqual(filter([...bad, fix(0, 0, { lat: 0, lng: 0 })]), {
+    kept: [],
+    newest: null,
+    suspects: [],
+  });
 });
 
 test("a fix from before duty, from the future or not after the last point is dropped; a late one is not", () => {

@@ -1,41 +1,49 @@
-import { deviceChanged } from "../store/runtime/device.js";
 import { createStore } from "../store/index.js";
+import { deviceChanged } from "../store/runtime/device.js";
 import { createHttp } from "./api/http.js";
-import { createClock } from "./clock.js";
+import { createClock } from "./clock/index.js";
 import { createCommands } from "./commands/index.js";
+import { driveCues } from "./cues.js";
+import { createPhoneSettings } from "./phoneSettings.js";
 import { createSessions } from "./session/sessions.js";
 import { createTracking } from "./tracking.js";
-import { withTimeout } from "./concurrency.js";
 
-// Android ends a background run after 15 s.
-const BACKGROUND_BUDGET_MS = 10_000;
 const READ_ACCESS_EVERY_MS = 5000;
 
 /**
  * The whole app without its screens. `phone` holds everything that belongs to the device; see
- * phone/index.js. Nothing here keeps a timer: the app in front calls `tick`, and behind it the
+ * phone/index.js. Nothing here keeps a timer: the screens call `tick`, and behind other apps the
  * location task calls `runInBackground`.
  */
 export const createDriverApp = (phone) => {
+  const { alerts, battery, display, locale, location, report, ringer, storage } = phone;
   const store = createStore();
   const clock = createClock(phone);
-  const {
-    currentSync: sync,
-    latestServices,
-    ...sessions
-  } = createSessions({
+  const send = createHttp(phone, clock);
+  const { currentSync, latestServices, ...sessions } = createSessions({
     phone,
     store,
     clock,
-    send: createHttp(phone, clock),
+    send,
   });
   const isSignedIn = () => store.getState().session.phase === "signedIn";
-  const commands = createCommands({ latestServices, isSignedIn });
-  const tracking = createTracking({ phone, store, clock, onFixes: commands.recordFixes });
+  const { noteTracking, ...commands } = createCommands({ latestServices, isSignedIn });
+  const { recordFixes } = commands;
+  const tracking = createTracking({ location, store, clock, recordFixes, noteTracking });
+  const settings = createPhoneSettings({ store, storage, locale, alerts, battery, report });
+  driveCues({ store, ringer, display, report });
+
+  const device = () => store.getState().device;
+  const set = (facts) => store.dispatch(deviceChanged(facts));
   let accessReadAt = phone.uptime();
 
-  const open = async () => {
-    await tracking.readAccess();
+  const readAccess = () => {
+    accessReadAt = phone.uptime();
+    return Promise.all([tracking.readAccess(), settings.readAllowances()]);
+  };
+
+  const load = async () => {
+    await settings.loadLanguage();
     await sessions.open();
   };
 
@@ -44,51 +52,66 @@ export const createDriverApp = (phone) => {
     ...commands,
     store,
     now: clock.now,
-    open,
+    setLanguage: settings.setLanguage,
+    askForAlerts: settings.askForAlerts,
+
+    open: async () => {
+      await tracking.readAccess();
+      await load();
+    },
 
     tick: () => {
-      if (phone.uptime() - accessReadAt >= READ_ACCESS_EVERY_MS) {
-        accessReadAt = phone.uptime();
-        tracking.readAccess();
-      }
-      return sync()?.whenIdle();
+      if (phone.uptime() - accessReadAt >= READ_ACCESS_EVERY_MS) readAccess();
+      currentSync()?.tick();
     },
 
     cameToFront: async () => {
-      store.dispatch(deviceChanged({ isInFront: true }));
-      sync()?.reconnect();
-      await tracking.readAccess();
+      set({ isInFront: true, hasScreens: true });
+      settings.readLocale();
+      currentSync()?.resume();
+      await readAccess();
       // A phone that was locked at launch may only now let its storage be read.
-      if (store.getState().session.phase !== "elsewhere") await sessions.open();
+      if (store.getState().session.phase !== "elsewhere") await load();
     },
 
-    wentBehind: () => store.dispatch(deviceChanged({ isInFront: false })),
+    wentBehind: () => set({ isInFront: false, hasScreens: true }),
+
+    setWatchingJob: (isWatchingJob) => set({ isWatchingJob }),
+
+    /** Android repeats the same state whenever the signal's strength changes. */
+    networkChanged: ({ isConnected, type: networkType }) => {
+      // Only a definite "no" counts: the system's own reachability check is often wrong.
+      const hasRadio = isConnected !== false;
+      const before = device();
+      const isAnother = before.networkType !== null && before.networkType !== networkType;
+      set({ hasRadio, networkType });
+      if (hasRadio !== before.hasRadio || isAnother) currentSync()?.changeNetwork(hasRadio);
+      // On a locked phone this may be the only moment for a while at which anything runs.
+      else currentSync()?.tick();
+    },
 
     radioChanged: (hasRadio) => {
-      store.dispatch(deviceChanged({ hasRadio }));
-      if (hasRadio) sync()?.reconnect();
-      else sync()?.disconnect();
+      set({ hasRadio });
+      currentSync()?.changeNetwork(hasRadio);
     },
 
     /** Resolves to the access that the phone then reports. */
     askForLocation: async () => {
-      await phone.location.requestAccess().catch(() => {});
+      await location.requestAccess().catch(() => {});
       await tracking.readAccess();
-      const { locationAccess } = store.getState().device;
-      return locationAccess;
+      return device().locationAccess;
     },
 
-    /** Not awaited by anything: a driver who refuses notifications can still go on duty. */
-    askForAlerts: () => phone.alerts.requestAccess().catch(phone.report),
-
-    /** One run of the location task. The runtime may be destroyed as soon as it resolves. */
+    /** One run of the location task. Android counts its time against a quota. */
     runInBackground: async (fixes) => {
-      await sessions.open();
+      if (!device().hasScreens) await load();
+      else await sessions.open();
       // The fixes go in first, so that an estimate that has fallen due starts from the newest.
-      await commands.recordFixes(fixes);
-      await tracking.readAccess();
-      if (!store.getState().device.isInFront) await tracking.apply();
-      await withTimeout(sync()?.whenIdle(), BACKGROUND_BUDGET_MS, phone.timers);
+      await recordFixes(fixes);
+      if (!device().isInFront) await tracking.readAccess().then(tracking.review);
+      currentSync()?.tick();
+      // A process that a screen started lives on, and hears its answers between runs.
+      if (!device().hasScreens) await currentSync()?.waitInColdRun();
     },
   };
 };

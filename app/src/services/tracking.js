@@ -1,25 +1,29 @@
 import { deviceChanged } from "../store/runtime/device.js";
-import { selectIsTracking } from "../store/selectors/index.js";
+import { selectIsTracking, selectLanguage } from "../store/selectors/index.js";
 import { serialQueue } from "./concurrency.js";
+import { onChangeOf } from "./onChangeOf.js";
+
+const selectWanted = (state) => {
+  // Until storage has been read, nobody knows whether the driver is on duty.
+  if (["loading", "unreadable"].includes(state.session.phase)) return "leave";
+  if (!selectIsTracking(state)) return "stop";
+  // Android only lets an app in front start its service, and starting again is safe.
+  return state.device.isInFront && state.device.locationAccess === "granted" ? "start" : "leave";
+};
 
 /** Keeps the phone's location updates running exactly while the driver is on duty on this phone. */
-export const createTracking = ({ phone: { location }, store, clock, onFixes }) => {
+export const createTracking = ({ location, store, clock, recordFixes, noteTracking }) => {
   const enqueue = serialQueue();
   const set = (facts) => store.dispatch(deviceChanged(facts));
 
-  const wantedNow = () => {
-    const state = store.getState();
-    // Until storage has been read, nobody knows whether the driver is on duty.
-    if (["loading", "unreadable"].includes(state.session.phase)) return "leave";
-    if (!selectIsTracking(state)) return "stop";
-    // Android only lets an app in front start its service, and starting again is safe.
-    return state.device.isInFront && state.device.locationAccess === "granted" ? "start" : "leave";
-  };
-
   const start = () =>
-    location.start(onFixes).then(
-      () => set({ updatesStartedAt: clock.now(), hasStartFailed: false }),
-      () => set({ hasStartFailed: true }),
+    location.start(recordFixes, selectLanguage(store.getState())).then(
+      () => {
+        set({ updatesStartedAt: clock.now(), hasStartFailed: false });
+        return noteTracking(true);
+      },
+      // Going behind in that instant is no fault: the next return to the front starts it.
+      () => set({ hasStartFailed: store.getState().device.isInFront }),
     );
 
   const stop = async () => {
@@ -27,22 +31,29 @@ export const createTracking = ({ phone: { location }, store, clock, onFixes }) =
     set({ updatesStartedAt: null, hasStartFailed: false });
   };
 
-  const apply = () => enqueue(() => ({ start, stop })[wantedNow()]?.());
+  const apply = () => enqueue(() => ({ start, stop })[selectWanted(store.getState())]?.());
 
-  let watched = "";
-  store.subscribe(() => {
-    const current = `${wantedNow()} ${store.getState().persisted.shift.trackingSince}`;
-    if (current === watched) return;
-    watched = current;
-    apply();
-  });
+  onChangeOf(
+    store,
+    (state) =>
+      [selectWanted(state), state.persisted.shift.trackingSince, selectLanguage(state)].join(),
+    apply,
+  );
 
-  // No phone announces a revoked permission: it is only found by asking.
-  const readAccess = () =>
-    location.readAccess().then(
-      (locationAccess) => set({ locationAccess }),
-      () => set({ locationAccess: store.getState().device.locationAccess ?? "undetermined" }),
-    );
+  return {
+    // No phone announces a revoked permission: it is only found by asking.
+    readAccess: () =>
+      location.readAccess().then(
+        (locationAccess) => set({ locationAccess }),
+        () => set({ locationAccess: store.getState().device.locationAccess ?? "undetermined" }),
+      ),
 
-  return { apply, readAccess };
+    /** For a run behind other apps: stops updates that nobody wants, or finds that they have stopped. */
+    review: async () => {
+      await apply();
+      if (!selectIsTracking(store.getState())) return;
+      const isRunning = await location.isTracking().catch(() => true);
+      if (!store.getState().device.isInFront) await noteTracking(isRunning);
+    },
+  };
 };

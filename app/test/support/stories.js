@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, afterEach } from "node:test";
 import { selectNotices } from "../../src/store/selectors/index.js";
+import { wordsFor } from "../../src/words/index.js";
 import { openWorld } from "./world.js";
 
 /** One world for a file's tests. A test fails if the app reported an error during it. */
@@ -33,7 +34,7 @@ export const sharedWorld = async (options) => {
   return { ...world, stepsOf, statusesOf, atEveryAwait };
 };
 
-export const noticesOn = (phone) => selectNotices(phone.state()).map((notice) => notice.text);
+export const noticesOn = (phone) => selectNotices(phone.state()).map(wordsFor("en").notice);
 
 /** The phone knows the server's time to within half a round trip. */
 export const assertTime = (actual, expectedMs) => {

@@ -1,18 +1,17 @@
 import { STEPS } from "@tow/rules";
-import { PASSWORD, TRIP } from "../../../testing/client.js";
+import { PASSWORD } from "../../../testing/client.js";
 import { selectJob, selectUnsent } from "../../src/store/selectors/index.js";
+import { placeAt } from "../fakes/fakeGps.js";
 import { createFakePhone } from "../fakes/fakePhone.js";
 import { createTimeline } from "../fakes/timeline.js";
 import { NO_SIGNAL, createLink } from "./link.js";
 import { openLocalServer } from "./localServer.js";
 
-const METRES_PER_DEGREE = 111_195;
 export const MINUTE = 60_000;
 
 /** A fix taken now, `northM` metres north of a spot 2 km south of the usual pickup. */
 export const fixAt = (phone, northM = 0, fields) => ({
-  lat: TRIP.pickupLat + (northM - 2000) / METRES_PER_DEGREE,
-  lng: TRIP.pickupLng,
+  ...placeAt(northM),
   speed: 8.5,
   heading: 12,
   accuracyM: 10,
@@ -30,12 +29,25 @@ export const queuePoints = async (phone, count) => {
   return fixes;
 };
 
+/** The uploads that carried points, each as its list of them. The rest only ask for news. */
+export const sentBatches = (phone) =>
+  phone.link
+    .sent(/locations/)
+    .map(({ body }) => JSON.parse(body).points)
+    .filter((points) => points.length > 0);
+
 export const shownStatus = (phone, job) => selectJob(phone.state(), job.id)?.status;
 export const unsent = (phone) => selectUnsent(phone.state());
 
 export const loseSignal = (phone) => {
   phone.link.weather = NO_SIGNAL;
-  phone.app.radioChanged(false);
+  phone.network.set({ isConnected: false });
+};
+
+/** The phone moves to another network, which has the app open its socket again and refetch. */
+export const switchNetwork = (phone) => {
+  phone.network.set({ isConnected: false });
+  phone.network.set({ isConnected: true });
 };
 
 /** A server, a clock and phones, with shortcuts that set a scene through the app itself. */
@@ -101,10 +113,14 @@ export const openWorld = async (options) => {
     onJob,
     advance,
     advanceTo,
-    locate: (phone, northM, fields) => phone.finish(phone.deliver([fixAt(phone, northM, fields)])),
+    /** One run of the location task, and the time that a good link takes over what it starts. */
+    locate: async (phone, northM, fields) => {
+      await phone.finish(phone.deliver([fixAt(phone, northM, fields)]));
+      await timeline.pass(200);
+    },
     regainSignal: (phone) => {
       phone.link.mend();
-      phone.app.radioChanged(true);
+      switchNetwork(phone);
       return moment();
     },
     /** Switches every phone off, and returns the errors that they reported. */

@@ -1,9 +1,13 @@
-import { serverAnswered, serverSilent } from "../../store/runtime/live.js";
+import { serverAnswered, serverSilent, versionHeard } from "../../store/runtime/live.js";
+import { singleFlight } from "../concurrency.js";
+import { isSuccess } from "./outcomes.js";
 
-/** One session's calls to the server. `request` is the authorized sender. */
-export const createApiClient = ({ request, store, clock }) => {
+/** One session's calls to the server. `request` sends with its token. */
+export const createApiClient = ({ request, store, clock, onLinkBack }) => {
   const calls = { made: 0, lastAnswered: 0 };
-  let syncedAt = store.getState().persisted.clock.syncedAt;
+  let { syncedAt } = store.getState().persisted.clock;
+  // A new process does not know when the last one uploaded, but it was no later than this.
+  let lastUpload = { startedAt: syncedAt, endedAt: syncedAt, isAnswered: true };
 
   /** Sends, and notes in the store whether the server is reachable. */
   const call = async (line, options) => {
@@ -13,19 +17,37 @@ export const createApiClient = ({ request, store, clock }) => {
     if (outcome.isAnswered) {
       calls.lastAnswered = Math.max(calls.lastAnswered, number);
       store.dispatch(serverAnswered(clock.now()));
-    } else if (number > calls.lastAnswered && !options?.signal?.aborted) {
+    } else if (number > calls.lastAnswered && !outcome.wasInterrupted) {
       store.dispatch(serverSilent());
     }
     return outcome;
   };
 
+  /** Even with no points, the answer tells the time and whether there is anything to refetch. */
+  const upload = async (points) => {
+    const startedAt = clock.now();
+    lastUpload = { ...lastUpload, startedAt, endedAt: startedAt };
+    const outcome = await call("POST /locations/batch", { data: { points }, isProbe: true });
+    const isBack = outcome.isAnswered && !lastUpload.isAnswered;
+    lastUpload = { ...lastUpload, endedAt: clock.now(), isAnswered: outcome.isAnswered };
+    if (isSuccess(outcome)) store.dispatch(versionHeard(outcome.data.syncVersion));
+    if (isBack) onLinkBack();
+    return outcome;
+  };
+
+  const askTime = singleFlight(() => upload([]));
+
   return {
     call,
-    /** A call whose silence says nothing about the link, because it has a deadline of its own. */
+    /** A call whose silence says nothing about the link, because the server may be slow over it. */
     request,
+    upload,
     syncedAt: () => syncedAt,
-    /** Asks the time before sending what was timed in doubt. Resolves to false with no answer. */
-    checkTimeOf: async ({ doubt }, signal) =>
-      !clock.isInDoubt(doubt) || (await call("GET /health", { signal })).isAnswered,
+    lastUpload: () => lastUpload,
+    /** Asks the time before sending what was timed in doubt. Resolves to whether it is now known. */
+    checkTimeOf: async ({ doubt }) => {
+      if (clock.isInDoubt(doubt)) await askTime();
+      return !clock.isInDoubt(doubt);
+    },
   };
 };

@@ -1,7 +1,7 @@
 import axios from "axios";
 import { NO_ANSWER, outcomeOf } from "./outcomes.js";
 
-const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 20_000;
 
 /** The one axios instance. `send("GET /jobs", options)` never rejects: it resolves to an outcome. */
 export const createHttp = ({ serverUrl, adapter }, clock) => {
@@ -15,15 +15,16 @@ export const createHttp = ({ serverUrl, adapter }, clock) => {
     transitional: { silentJSONParsing: false },
   });
 
-  return async (line, { token, ...options } = {}) => {
+  return async (line, { token, isCacheable, ...options } = {}) => {
     const [method, url] = line.split(" ");
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const headers = { ...options.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     const finishRoundTrip = clock.startRoundTrip();
-    const response = await instance.request({ method, url, headers, ...options }).catch(() => null);
+    const response = await instance.request({ method, url, ...options, headers }).catch(() => null);
     // Without our header, the answer came from a Wi-Fi sign-in page or a proxy.
     const serverTime = Date.parse(response?.headers["towing-time"]);
     if (Number.isNaN(serverTime)) return NO_ANSWER;
-    finishRoundTrip(serverTime);
+    // An answer from a cache carries the time at which it was first given.
+    if (!isCacheable) finishRoundTrip(serverTime);
     if (response.data === "" && [200, 201].includes(response.status)) return NO_ANSWER;
     return outcomeOf(response.status, response.data);
   };

@@ -1,8 +1,9 @@
 import { NO_ANSWER } from "../api/outcomes.js";
 import { retryComments } from "../sync/commentQueue.js";
-import { markRead, sendComment } from "./comments.js";
-import { recordFixes } from "./fixes.js";
+import { loadThread, markRead, saveDraft, sendComment } from "./comments.js";
+import { noteTracking, recordFixes } from "./fixes.js";
 import { loadHistory } from "./history.js";
+import { fetchMapData } from "./map.js";
 import { dismissNotice } from "./notices.js";
 import { accept, decline } from "./offers.js";
 import { attach, detach, loadTrucks, noteLocationAsked, setDuty } from "./shift.js";
@@ -30,15 +31,19 @@ export const createCommands = ({ latestServices, isSignedIn }) => {
     setDuty: command(setDuty),
     noteLocationAsked: command(noteLocationAsked),
     recordFixes: command(recordFixes),
+    noteTracking: command(noteTracking),
     accept: command(accept, NO_ANSWER),
     decline: command(decline, NO_ANSWER),
     advance: confirmation(advance, false),
     sendComment: confirmation(sendComment),
     retryComments: command(retryComments),
     markRead: command(markRead),
+    saveDraft: command(saveDraft),
+    loadThread: command(loadThread, NO_ANSWER),
     downloadWaybill: command(downloadWaybill, false),
     openWaybill: command(openWaybill, null),
     loadHistory: command(loadHistory, NO_ANSWER),
+    fetchMapData: command(fetchMapData, null),
     dismissNotice: command(dismissNotice),
   };
 };

@@ -1,8 +1,11 @@
-// Accepting and declining need the server, and are never queued.
+// Accepting and declining need the server, and are never queued. Each resolves to its outcome, with
+// the `result`: "accepted", why the offer is closed, or null while it may still be open.
+import { isActive } from "@tow/rules";
 import { offerMarked } from "../../store/persisted/jobs.js";
-import { refetchWanted } from "../../store/runtime/live.js";
-import { NO_ANSWER, isFinal, isSuccess } from "../api/outcomes.js";
-import { applyJob } from "../sync/serverUpdates.js";
+import { answeringChanged, refetchWanted } from "../../store/runtime/live.js";
+import { selectJob } from "../../store/selectors/index.js";
+import { NO_ANSWER, isSuccess } from "../api/outcomes.js";
+import { applyJob, fetchJob } from "../sync/serverUpdates.js";
 import { flushSteps } from "./steps.js";
 
 const CLOSED_AS = {
@@ -12,19 +15,39 @@ const CLOSED_AS = {
   not_found: "withdrawn",
 };
 
-export const accept = async ({ api, store, scheduler }, jobId) => {
-  if (!(await flushSteps({ store, scheduler }))) return NO_ANSWER;
-  const outcome = await api.call(`POST /jobs/${jobId}/accept`);
-  const closedAs = CLOSED_AS[outcome.code];
-  if (isSuccess(outcome)) await store.commitBestEffort(applyJob(outcome.data));
-  else if (closedAs) await store.commitBestEffort(offerMarked({ jobId, closedAs }));
-  // With no answer the job may be ours all the same, and this finds out.
-  store.dispatch(refetchWanted());
-  return outcome;
-};
+// The server refuses an offer that was withdrawn or declined as it does one that ran out.
+const closedBy = ({ code }, job) =>
+  code === "offer_expired" && ["withdrawn", "declined"].includes(job?.closedAs)
+    ? job.closedAs
+    : CLOSED_AS[code];
 
-export const decline = async ({ api, store }, jobId, reason) => {
-  const outcome = await api.call(`POST /jobs/${jobId}/decline`, { data: { reason } });
-  if (isFinal(outcome)) await store.commitBestEffort(offerMarked({ jobId, closedAs: "declined" }));
-  return outcome;
-};
+/** One answer at a time, so that a decline is judged after the accept that was under way. */
+const answer = ({ store, scheduler, answerQueue }, jobId, send) =>
+  answerQueue(async () => {
+    store.dispatch(answeringChanged(true));
+    const { closedAs: given, ...outcome } = await scheduler.runFirst(send);
+    const closedAs = given ?? closedBy(outcome, selectJob(store.getState(), jobId)) ?? null;
+    if (closedAs) await store.commitBestEffort(offerMarked({ jobId, closedAs }));
+    store.dispatch(answeringChanged(false));
+    // With no answer it may have been taken all the same, and this finds out.
+    store.dispatch(refetchWanted());
+    const isOurs =
+      outcome.code === "job_yours" || isActive(selectJob(store.getState(), jobId)?.status);
+    return { ...outcome, result: isOurs ? "accepted" : closedAs };
+  });
+
+export const accept = ({ api, store, scheduler, answerQueue }, jobId) =>
+  answer({ store, scheduler, answerQueue }, jobId, async () => {
+    if (!(await flushSteps({ store, scheduler }))) return NO_ANSWER;
+    const outcome = await api.call(`POST /jobs/${jobId}/accept`);
+    if (isSuccess(outcome)) await store.commitBestEffort(applyJob(outcome.data));
+    return outcome;
+  });
+
+export const decline = ({ api, store, scheduler, answerQueue }, jobId, reason) =>
+  answer({ store, scheduler, answerQueue }, jobId, async () => {
+    const data = { reason, ifOpen: true };
+    const outcome = await api.call(`POST /jobs/${jobId}/decline`, { data });
+    if (outcome.code === "job_yours") await fetchJob({ api, store }, jobId);
+    return isSuccess(outcome) ? { ...outcome, closedAs: "declined" } : outcome;
+  });

@@ -1,11 +1,17 @@
+import { clockChanged } from "../../store/persisted/clock.js";
 import { trucksFetched } from "../../store/persisted/latest.js";
 import { dutyChosen, locationAsked, truckChanged } from "../../store/persisted/shift.js";
 import { refetchWanted } from "../../store/runtime/live.js";
 import { NO_ANSWER, isSuccess } from "../api/outcomes.js";
 import { flushSteps } from "./steps.js";
 
+export const dutyChange = (clock, onDuty) => [
+  dutyChosen({ onDuty, stamp: clock.stamp() }),
+  clockChanged(clock.snapshot()),
+];
+
 export const setDuty = async ({ store, clock, scheduler }, onDuty) => {
-  await store.commitBestEffort(dutyChosen({ onDuty, now: clock.now() }));
+  await store.commitBestEffort(dutyChange(clock, onDuty));
   scheduler.retryNow("sendDuty");
 };
 
@@ -17,17 +23,17 @@ export const loadTrucks = async ({ api, store }) => {
   return outcome;
 };
 
-const changeTruck = async ({ api, store }, line, truckFrom) => {
-  const outcome = await api.call(line);
+const changeTruck = async ({ api, store, scheduler }, line, truckFrom) => {
+  const outcome = await scheduler.runFirst(() => api.call(line));
   if (isSuccess(outcome)) await store.commitBestEffort(truckChanged(truckFrom(outcome)));
   store.dispatch(refetchWanted());
   return outcome;
 };
 
-export const attach = ({ api, store }, truckId) =>
-  changeTruck({ api, store }, `POST /trucks/${truckId}/attach`, ({ data }) => data);
+export const attach = ({ api, store, scheduler }, truckId) =>
+  changeTruck({ api, store, scheduler }, `POST /trucks/${truckId}/attach`, ({ data }) => data);
 
 export const detach = async ({ api, store, scheduler }, truckId) =>
   (await flushSteps({ store, scheduler }))
-    ? changeTruck({ api, store }, `POST /trucks/${truckId}/detach`, () => null)
+    ? changeTruck({ api, store, scheduler }, `POST /trucks/${truckId}/detach`, () => null)
     : NO_ANSWER;

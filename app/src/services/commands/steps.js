@@ -1,18 +1,24 @@
 import { nextStatus } from "@tow/rules";
+import { clockChanged } from "../../store/persisted/clock.js";
+import { contactForgotten } from "../../store/persisted/jobs.js";
+import { jobNoticesEnded } from "../../store/persisted/notices.js";
 import { queued } from "../../store/persisted/outbox.js";
 import { selectJob, selectPosition, selectSteps } from "../../store/selectors/index.js";
 
 /** Resolves to false if `toStatus` is no longer the next step, and rejects if it cannot be stored. */
 export const advance = ({ store, clock, newId }, jobId, toStatus) => {
-  const [now, doubt] = [clock.now(), clock.doubt()];
+  const stamp = clock.stamp();
   return store.commit((state) => {
     const job = selectJob(state, jobId);
     if (!job || nextStatus(job.status) !== toStatus) return null;
-    const { lat = null, lng = null } = selectPosition(state, now) ?? {};
-    const at = new Date(now).toISOString();
-    const { reference } = job;
-    const step = { id: newId(), jobId, reference, toStatus, at, doubt, lat, lng };
-    return queued({ lane: "steps", items: [step] });
+    const { lat = null, lng = null } = selectPosition(state, Date.parse(stamp.at)) ?? {};
+    const { reference, assignmentSeq } = job;
+    const step = { id: newId(), jobId, assignmentSeq, reference, toStatus, ...stamp, lat, lng };
+    return [
+      clockChanged(clock.snapshot()),
+      queued({ lane: "steps", items: [step] }),
+      ...(toStatus === "completed" ? [contactForgotten(jobId), jobNoticesEnded(jobId)] : []),
+    ];
   });
 };
 

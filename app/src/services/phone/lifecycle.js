@@ -19,20 +19,16 @@ export const followPhone = () => {
     return undefined;
   }
   const opened = openApp();
-  // Only a definite "no" counts: the system's own reachability check is often wrong.
-  const onNetwork = ({ isConnected }) => driverApp.radioChanged(isConnected !== false);
   const onAppState = (state) =>
     opened.then(() => {
       if (state === "background") driverApp.wentBehind();
       else if (state !== "inactive") driverApp.cameToFront();
     });
 
-  opened
-    .then(Network.getNetworkStateAsync)
-    .then((state) => state.isConnected === false && onNetwork(state));
+  opened.then(Network.getNetworkStateAsync).then(driverApp.networkChanged);
   onAppState(AppState.currentState);
   const listeners = [
-    Network.addNetworkStateListener(onNetwork),
+    Network.addNetworkStateListener(driverApp.networkChanged),
     AppState.addEventListener("change", onAppState),
   ];
   const timer = setInterval(driverApp.tick, TICK_MS);

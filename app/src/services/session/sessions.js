@@ -1,6 +1,7 @@
 import { NOTHING_PERSISTED, persistedReplaced } from "../../store/persisted/index.js";
-import { dutyChosen, sessionStarted } from "../../store/persisted/shift.js";
+import { sessionStarted } from "../../store/persisted/shift.js";
 import { halted, signedIn, signedOut } from "../../store/runtime/session.js";
+import { dutyChange } from "../commands/shift.js";
 import { serialQueue } from "../concurrency.js";
 import { openPersistence } from "../storage/persistence.js";
 import { startSync } from "../sync/index.js";
@@ -124,7 +125,7 @@ export const createSessions = ({ phone, store, clock, send }) => {
         if (!sync || owner.leaving) return;
         const leaving = { truckId: detach ? store.getState().persisted.shift.truck?.id : null };
         // Whether or not this phone knows of a duty: it may have been begun on another.
-        await persistence.commitBestEffort(dutyChosen({ onDuty: false, now: clock.now() }));
+        await persistence.commitBestEffort(dutyChange(clock, false));
         await sessionStore.saveOwner({ ...owner, leaving });
         showSignedOut({ leaving });
       }),

@@ -5,13 +5,12 @@ import {
 } from "../../store/persisted/index.js";
 import { noticeRaised } from "../../store/persisted/notices.js";
 import { LANES } from "../../store/persisted/outbox.js";
-import { WORDS } from "../../words.js";
 import { BROKEN, decode, encode, isReadable, prefixOf } from "./records.js";
 import { serialQueue } from "../concurrency.js";
 
 // Written in this order and before the outbox, so that an item never leaves storage before the
-// record of what became of it has arrived there.
-const RESULTS = ["notices", "shift", "jobs", "threads"];
+// record of what became of it has arrived there, nor arrives before what is known of its time.
+const RESULTS = ["clock", "notices", "shift", "jobs", "threads"];
 // These can be fetched or worked out again, so failing to write one holds up nothing.
 const CACHES = Object.keys(NOTHING_PERSISTED).filter(
   (name) => ![...RESULTS, "outbox"].includes(name),
@@ -45,7 +44,8 @@ const readRecords = async (storage, prefix) => {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
   const present = entries.filter(([, text]) => text !== null);
-  return new Map(present.map(([key, text]) => [key.slice(prefix.length), decode(text)]));
+  const named = present.map(([key, text]) => [key.slice(prefix.length), text]);
+  return new Map(named.map(([name, text]) => [name, decode(text, name)]));
 };
 
 /**
@@ -55,7 +55,7 @@ const readRecords = async (storage, prefix) => {
  * A change is an action, a list of actions, or a function from the state to either. Changes run one
  * at a time, so the function can check the state and act on it with no race.
  */
-export const openPersistence = async ({ storage, newId }, store, driverId) => {
+export const openPersistence = async ({ storage, newId, now }, store, driverId) => {
   const prefix = prefixOf(driverId);
   const found = await readRecords(storage, prefix);
   const written = new Map([...recordsOf(NOTHING_PERSISTED), ...found]);
@@ -123,7 +123,7 @@ export const openPersistence = async ({ storage, newId }, store, driverId) => {
 
   store.dispatch(persistedReplaced(stateFrom(found)));
   if ([...found].some(([name, data]) => data === BROKEN && name.includes("/"))) {
-    await persistence.commitBestEffort(noticeRaised({ id: newId(), text: WORDS.notices.damaged }));
+    await persistence.commitBestEffort(noticeRaised({ id: newId(), code: "damaged", at: now() }));
   }
   return persistence;
 };

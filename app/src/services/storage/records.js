@@ -1,5 +1,7 @@
-/** Raise this when a stored shape changes, and upgrade older records in `decode`. */
-const FORMAT = 1;
+import { upgrade } from "./upgrades.js";
+
+/** Raise this when a stored shape changes, and add its step to upgrades.js. */
+const FORMAT = 2;
 
 // iOS keeps all values of up to 1,024 characters in one file, which it rewrites whole.
 const OWN_FILE_LENGTH = 1025;
@@ -21,11 +23,11 @@ const parse = (text) => {
   }
 };
 
-/** Throws for a record from a later release, so that it is left as it is. */
-export const decode = (text) => {
+/** Upgrades the record called `name`. Throws for one from a later release, so that it is left alone. */
+export const decode = (text, name) => {
   const record = parse(text);
   if (record?.format > FORMAT) throw new Error(`Stored in format ${record.format}`);
-  return record?.format ? record.data : BROKEN;
+  return record?.format ? upgrade(record, name) : BROKEN;
 };
 
 export const OWNER_KEY = "tow/owner";

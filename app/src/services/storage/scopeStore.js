@@ -8,6 +8,12 @@ export const scopeStore = ({ store, persistence, isClosed }) => ({
   dispatch: (action) => isClosed() || store.dispatch(action),
   // A tap is kept even if the session ends under it: the storage is still that driver's.
   commit: persistence.commit,
+  /** Resolves to whether all that is shown, and could not be fetched again, has been written. */
+  flush: () =>
+    persistence.commit([]).then(
+      () => true,
+      () => false,
+    ),
   commitBestEffort: (change) =>
     persistence.commitBestEffort(
       (state) => !isClosed() && (typeof change === "function" ? change(state) : change),

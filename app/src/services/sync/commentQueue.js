@@ -1,3 +1,4 @@
+import { clockChanged } from "../../store/persisted/clock.js";
 import { queued } from "../../store/persisted/outbox.js";
 import { commentsFailed, commentsSending } from "../../store/runtime/live.js";
 import { selectWaitingCommentIds } from "../../store/selectors/index.js";
@@ -9,19 +10,24 @@ export const retryComments = ({ store, scheduler }) => {
 
 /** Rejects if the comment cannot be stored. One whose id already waits is left alone. */
 export const queueComment = async ({ store, clock, scheduler }, fields) => {
-  const now = clock.now();
-  const comment = { ...fields, sentAt: new Date(now).toISOString(), doubt: clock.doubt() };
-  const { isSocketOpen } = store.getState().live;
+  const { at: sentAt, doubt } = clock.stamp();
+  const { live, device, persisted } = store.getState();
+  const { assignmentSeq } = persisted.jobs[fields.jobId] ?? {};
+  const comment = { ...fields, assignmentSeq, sentAt, doubt };
+  // Behind other apps no timer would notice that the acknowledgement never came.
+  const isLive = live.isSocketOpen && device.isInFront;
   store.dispatch(
-    isSocketOpen
+    isLive
       ? commentsSending({ ids: [comment.id], road: "socket" })
-      : commentsFailed({ ids: [], now }),
+      : commentsFailed({ ids: [], now: clock.now() }),
   );
   await store.commit(
     (state) =>
-      !selectWaitingCommentIds(state).includes(comment.id) &&
-      queued({ lane: "comments", items: [comment] }),
+      !selectWaitingCommentIds(state).includes(comment.id) && [
+        clockChanged(clock.snapshot()),
+        queued({ lane: "comments", items: [comment] }),
+      ],
   );
   // Those that failed before it go first, so that dispatch reads them in order.
-  if (isSocketOpen) retryComments({ store, scheduler });
+  if (isLive) retryComments({ store, scheduler });
 };

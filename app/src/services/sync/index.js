@@ -1,91 +1,151 @@
 import { liveReset, refetchWanted, serverSilent } from "../../store/runtime/live.js";
 import { authorize } from "../api/authorize.js";
 import { createApiClient } from "../api/client.js";
+import { watchForStalls } from "../api/stalls.js";
+import { serialQueue } from "../concurrency.js";
 import { scopeStore } from "../storage/scopeStore.js";
-import { watchForAlerts } from "./alerts.js";
-import { createDownloads } from "./downloads.js";
+import { rationWaiting } from "./coldRuns.js";
+import { createRequestQueue } from "./requestQueue.js";
 import { createScheduler } from "./scheduler.js";
 import { createSocket } from "./socket.js";
+import { announceAlerts, dismissAlerts } from "./tasks/announceAlerts.js";
+import { checkForNews } from "./tasks/checkForNews.js";
 import { cleanUpFiles } from "./tasks/cleanUpFiles.js";
-import { downloadWaybill } from "./tasks/downloadWaybill.js";
+import { downloadWaybills } from "./tasks/downloadWaybills.js";
 import { evictJobs } from "./tasks/evictJobs.js";
+import { expireOffers } from "./tasks/expireOffers.js";
+import { fetchMapData } from "./tasks/fetchMapData.js";
 import { fetchRoute } from "./tasks/fetchRoute.js";
 import { finishSignOut } from "./tasks/finishSignOut.js";
 import { makeEstimates } from "./tasks/makeEstimates.js";
-import { noteLocationGrant } from "./tasks/noteLocationGrant.js";
+import { measureTows } from "./tasks/measureTows.js";
 import { openSocket } from "./tasks/openSocket.js";
 import { refetch } from "./tasks/refetch.js";
 import { reportTrackingLost } from "./tasks/reportTrackingLost.js";
 import { saveClock } from "./tasks/saveClock.js";
 import { sendComments } from "./tasks/sendComments.js";
+import { sendDetach } from "./tasks/sendDetach.js";
 import { sendDuty } from "./tasks/sendDuty.js";
 import { sendEstimate } from "./tasks/sendEstimate.js";
 import { sendPoints } from "./tasks/sendPoints.js";
+import { sendPosition } from "./tasks/sendPosition.js";
+import { sendReceipts } from "./tasks/sendReceipts.js";
 import { sendSteps } from "./tasks/sendSteps.js";
 
 /** Starts everything that one session does in the background. */
 export const startSync = (session) => {
-  const { phone, clock, send, persistence, tokens, leaving, logOut, onRefreshed, onEnded } =
-    session;
-  const { files, newId } = phone;
+  const {
+    phone,
+    clock,
+    send,
+    persistence,
+    tokens,
+    leaving,
+    logOut,
+    onRefreshed,
+    onDetached,
+    onEnded,
+  } = session;
+  const { alerts, files, newId, report, timers } = phone;
   let hasClosed = false;
   const isClosed = () => hasClosed;
 
   const store = scopeStore({ store: session.store, persistence, isClosed });
-  const request = authorize({ send, tokens, isClosed, onRefreshed, onRefused: onEnded });
-  const api = createApiClient({ request, store, clock });
-  const scheduler = createScheduler(phone, isClosed);
+  const link = watchForStalls(send, phone.now);
+  const scheduler = createScheduler(phone, { isClosed, heardAt: link.heardAt });
+  const onLinkBack = () => {
+    link.abortHung();
+    scheduler.retryNow();
+  };
+  const request = authorize({ send: link.send, tokens, isClosed, onRefreshed, onRefused: onEnded });
+  const api = createApiClient({ request, store, clock, onLinkBack });
   const socket = createSocket({ phone, store, token: tokens.dataToken });
-  const downloads = createDownloads({ api, store, files });
+  const wantedWaybills = createRequestQueue(isClosed);
+  const wantedMapData = createRequestQueue(isClosed);
   store.dispatch(liveReset());
+  if (store.getState().device.hasScreens) store.dispatch(refetchWanted());
 
-  const untilSignOut = (task) => ({ ...task, isDue: () => !leaving() && task.isDue() });
+  // The other tasks go on after a sign-out, until everything that waited has been sent.
+  const signedIn = (task) => ({ ...task, isDue: () => !leaving() && task.isDue() });
 
   scheduler.register({
-    // These go on after a sign-out, until everything that waited has been sent.
-    sendSteps: sendSteps({ api, store, clock }),
-    sendComments: sendComments({ api, store, clock, socket, leaving }),
-    sendPoints: sendPoints({ api, store, clock }),
-    sendDuty: sendDuty({ api, store, newId }),
-    finishSignOut: finishSignOut({ api, store, leaving, logOut, onEnded, isClosed }),
-    saveClock: saveClock({ api, store, clock }),
-    evictJobs: evictJobs({ store, clock }),
-    cleanUpFiles: cleanUpFiles({ store, files, isClosed }),
-    noteLocationGrant: noteLocationGrant({ store, newId }),
-
-    refetch: untilSignOut(refetch({ api, store, scheduler, now: phone.now })),
-    openSocket: untilSignOut(openSocket({ store, socket, scheduler })),
-    reportTrackingLost: untilSignOut(reportTrackingLost({ store, clock, scheduler })),
-    makeEstimates: untilSignOut(makeEstimates({ api, store, clock, timers: phone.timers })),
-    sendEstimate: untilSignOut(sendEstimate({ api, store })),
-    fetchRoute: untilSignOut(fetchRoute({ api, store, scheduler })),
-    downloadWaybill: untilSignOut(downloadWaybill({ store, downloads })),
+    byPriority: [
+      {
+        sendSteps: sendSteps({ api, store, clock }),
+        sendDuty: sendDuty({ api, store, clock, newId }),
+      },
+      {
+        sendComments: sendComments({ api, store, clock, socket, leaving }),
+        sendDetach: sendDetach({ api, store, clock, onDetached }),
+        finishSignOut: finishSignOut({ store, leaving, logOut, onEnded, isClosed }),
+        refetch: signedIn(refetch({ api, store, clock, socket })),
+        sendReceipts: signedIn(sendReceipts({ api, store })),
+      },
+      { sendPosition: signedIn(sendPosition({ api, store, clock })) },
+      {
+        sendPoints: sendPoints({ api, store, clock }),
+        sendEstimate: signedIn(sendEstimate({ api, store })),
+      },
+      {
+        fetchRoute: signedIn(fetchRoute({ api, store, clock })),
+        measureTows: signedIn(measureTows({ api, store })),
+      },
+      {
+        downloadWaybills: signedIn(downloadWaybills({ api, store, clock, files, wantedWaybills })),
+      },
+      { fetchMapData: signedIn(fetchMapData({ api, wantedMapData })) },
+    ],
+    others: {
+      openSocket: signedIn(openSocket({ store, socket, clock, onLinkBack })),
+      checkForNews: signedIn(checkForNews({ api, store, clock })),
+      makeEstimates: signedIn(makeEstimates({ api, store, clock, timers })),
+      reportTrackingLost: signedIn(reportTrackingLost({ store, clock, scheduler, newId })),
+      expireOffers: expireOffers({ store, clock }),
+      announceAlerts: announceAlerts({ store, clock, alerts, leaving, report }),
+      evictJobs: evictJobs({ store, clock }),
+      cleanUpFiles: cleanUpFiles({ store, files, isClosed }),
+      saveClock: saveClock({ api, store, clock }),
+    },
   });
-
-  const alerts = watchForAlerts({ phone, store, leaving });
   const unsubscribe = store.subscribe(scheduler.startDue);
 
-  const whenIdle = async () => {
-    if (clock.takeJump()) store.dispatch(refetchWanted());
-    await scheduler.whenIdle();
-    await alerts.whenIdle();
+  const tick = () => {
+    link.abortStalled();
+    scheduler.startDue();
+  };
+
+  const reconnect = () => {
+    socket.close();
+    store.dispatch(refetchWanted());
+    scheduler.retryNow();
   };
 
   return {
     tokens,
     /** What a command may ask for by name. */
-    services: { api, store, clock, scheduler, downloads, files, newId },
-    whenIdle,
-    catchUp: () => {
-      scheduler.retryNow();
-      return whenIdle();
+    services: {
+      api,
+      store,
+      clock,
+      scheduler,
+      files,
+      newId,
+      wantedWaybills,
+      wantedMapData,
+      answerQueue: serialQueue(),
     },
-    reconnect: () => {
-      socket.close();
-      store.dispatch(refetchWanted());
-      scheduler.retryNow();
+    tick,
+    waitInColdRun: rationWaiting({ store, clock, scheduler, timers }),
+    catchUp: () => scheduler.retryNow(),
+    /** After time behind other apps, a socket that looks open may have been dead for minutes. */
+    resume: () => {
+      link.abortHung();
+      reconnect();
     },
-    disconnect: () => {
+    /** Whatever was under way went by the network that has gone. */
+    changeNetwork: (hasRadio) => {
+      link.abortAll();
+      if (hasRadio) return reconnect();
       socket.close();
       store.dispatch(serverSilent());
     },
@@ -93,7 +153,8 @@ export const startSync = (session) => {
       hasClosed = true;
       unsubscribe();
       socket.close();
-      alerts.close();
+      [wantedWaybills, wantedMapData].forEach((queue) => queue.close());
+      dismissAlerts({ store, alerts, report });
     },
   };
 };

@@ -1,32 +1,46 @@
 const FIRST_WAIT_MS = 1000;
-const LONGEST_WAIT_MS = 20_000;
-const STALLED_MS = 2000;
-const RESTED = { failures: 0, failedAt: 0, waitMs: 0 };
+// Under the time between two runs of the location task, so that each of those tries again.
+const LONGEST_WAIT_MS = 14_000;
+// A request with nothing heard for this long has probably hung, and is no reason to leave the link idle.
+const HOLDS_LINK_MS = 8000;
+const RESTED = { failures: 0, waitMs: 0 };
 
 /**
- * Runs whatever is due. A task is `{isDue(), run(signal)}`: `run` resolves to true when it made
- * progress, and otherwise is tried again after a jittered backoff, for ever. Each runs one at a
- * time, and none waits for another.
+ * Runs whatever is due. A task is `{isDue(), run()}`: `run` resolves to true when it
+ * made progress, and otherwise is tried again after a jittered backoff, for ever.
+ *
+ * Tasks that share the link have a priority. One does not start while a more urgent one is getting
+ * on, and is never stopped once it has started.
  */
-export const createScheduler = ({ now, uptime, random, report }, isClosed) => {
+export const createScheduler = ({ now, random, report }, { isClosed, heardAt }) => {
   const slots = new Map();
+  const taps = new Set();
   const slotsOf = (names) =>
-    (names.length > 0 ? names : [...slots.keys()]).map((n) => slots.get(n));
+    names.length > 0 ? names.map((name) => slots.get(name)) : [...slots.values()];
 
   // On the wall clock, because uptime hardly moves on a phone that sleeps between background runs.
-  const isReady = ({ task, failedAt, waitMs }) =>
-    !isClosed() && Math.abs(now() - failedAt) >= waitMs && task.isDue();
+  const msSince = ({ startedAt }) => Math.abs(now() - startedAt);
+
+  const isGettingOn = ({ startedAt }) =>
+    Math.abs(now() - Math.max(startedAt, heardAt())) < HOLDS_LINK_MS;
+
+  const holdsLink = (slot) => slot.running && slot.failures === 0 && isGettingOn(slot);
+
+  const mustGiveWay = ({ priority }) =>
+    priority > 0 &&
+    ([...taps].some(isGettingOn) ||
+      slotsOf([]).some((other) => other.priority < priority && holdsLink(other)));
+
+  const isReady = (slot) =>
+    !isClosed() && msSince(slot) >= slot.waitMs && slot.task.isDue() && !mustGiveWay(slot);
 
   const work = async (slot) => {
     while (isReady(slot)) {
-      slot.startedAt = uptime();
-      slot.abort = new AbortController();
-      slot.wasRetried = false;
-      if (await slot.task.run(slot.abort.signal).catch(report)) Object.assign(slot, RESTED);
+      Object.assign(slot, { startedAt: now(), wasRetried: false });
+      if (await slot.task.run().catch(report)) Object.assign(slot, RESTED);
       else if (!slot.wasRetried) {
         const waitMs = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** slot.failures);
         slot.failures += 1;
-        slot.failedAt = now();
         slot.waitMs = waitMs * (0.5 + random() / 2);
       }
     }
@@ -35,6 +49,7 @@ export const createScheduler = ({ now, uptime, random, report }, isClosed) => {
   const startDue = () => {
     for (const slot of slots.values()) {
       if (slot.running || !isReady(slot)) continue;
+      Object.assign(slot, { startedAt: now(), waitMs: 0 });
       // Started on a later turn, so that `running` is set before the task can change the store.
       slot.running = Promise.resolve()
         .then(() => work(slot))
@@ -54,21 +69,35 @@ export const createScheduler = ({ now, uptime, random, report }, isClosed) => {
     await whenIdle(...names);
   };
 
-  /** Ends the backoff. A request that has hung since before the link came back is sent again. */
-  const retryNow = (...names) => {
-    for (const slot of slotsOf(names)) {
-      Object.assign(slot, RESTED, { wasRetried: true });
-      if (slot.running && uptime() - slot.startedAt > STALLED_MS) slot.abort?.abort();
+  const add = (tasks, priority) => {
+    for (const [name, task] of Object.entries(tasks)) {
+      slots.set(name, { task, priority, startedAt: 0, ...RESTED });
     }
-    startDue();
   };
 
   return {
-    register: (tasks) =>
-      Object.entries(tasks).forEach(([name, task]) => slots.set(name, { task, ...RESTED })),
+    /** `byPriority` is a list of groups, the most urgent first. The `others` never give way. */
+    register: ({ byPriority, others }) => {
+      byPriority.forEach(add);
+      add(others);
+    },
     startDue,
     whenIdle,
-    retryNow,
-    retryAllBut: (name) => retryNow(...[...slots.keys()].filter((other) => other !== name)),
+
+    /** Ends the backoff of the named tasks, or of all. */
+    retryNow: (...names) => {
+      for (const slot of slotsOf(names)) Object.assign(slot, RESTED, { wasRetried: true });
+      startDue();
+    },
+
+    /** Gives a call that the driver is waiting on the first priority. */
+    runFirst: (call) => {
+      const tap = { startedAt: now() };
+      taps.add(tap);
+      return call().finally(() => {
+        taps.delete(tap);
+        startDue();
+      });
+    },
   };
 };

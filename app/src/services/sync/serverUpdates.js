@@ -1,59 +1,84 @@
 // What to do with a record from the server, however it arrived. Each returns a change to commit.
-import { hasEnded, isActive } from "@tow/rules";
-import { jobReceived, jobsForgotten } from "../../store/persisted/jobs.js";
-import { noticeRaised } from "../../store/persisted/notices.js";
+import { hasEnded, isActive, isOlderRevision } from "@tow/rules";
+import { estimateDropped } from "../../store/persisted/estimates.js";
+import { jobArchived } from "../../store/persisted/history.js";
+import { jobReceived, jobsForgotten, withoutContact } from "../../store/persisted/jobs.js";
+import { jobNoticesEnded, noticeRaised } from "../../store/persisted/notices.js";
+import { revisionStored } from "../../store/persisted/receipts.js";
 import { commentsReceived } from "../../store/persisted/threads.js";
 import { waybillsReceived } from "../../store/persisted/waybills.js";
-import { WORDS } from "../../words.js";
-import { isSuccess, isFinal } from "../api/outcomes.js";
+import { isSameAssignment, selectJob, selectWaybills } from "../../store/selectors/index.js";
+import { isFinal, isSuccess } from "../api/outcomes.js";
+import {
+  cancellationNotice,
+  changeNotices,
+  completionNotice,
+  missedHandOverNotice,
+  waybillNotice,
+} from "./jobNotices.js";
 
-const DETAILS = {
-  pickup: ["pickupAddress", "pickupLat", "pickupLng"],
-  dropoff: ["dropAddress", "dropLat", "dropLng"],
-  vehicle: ["vehicleDesc"],
-  notes: ["notes"],
-};
+export const archive = (state, job) =>
+  jobArchived({ job, comments: state.persisted.threads[job.id]?.comments });
 
-const noticeFor = (known, job) => {
-  if (!known || known.revision >= job.revision || hasEnded(known.status)) return null;
-  if (job.status === "cancelled") {
-    return { id: `cancelled ${job.id}`, text: WORDS.notices.cancelled(job), isUrgent: true };
-  }
-  const changed = Object.keys(DETAILS).filter((detail) =>
-    DETAILS[detail].some((field) => known[field] !== job[field]),
-  );
-  if (!isActive(known.status) || changed.length === 0) return null;
-  const text = WORDS.notices.changed(job, changed);
-  return { id: `changed ${job.id} ${job.revision}`, text, isUrgent: true };
-};
+const beginAssignment = (state, known, job) => [
+  isActive(known.status) && noticeRaised(missedHandOverNotice(known, job)),
+  hasEnded(known.status) && archive(state, known),
+  jobNoticesEnded(job.id),
+  estimateDropped(job.id),
+];
 
-export const applyJob = (job) => (state) => {
-  const notice = noticeFor(state.persisted.jobs[job.id], job);
-  return [...(notice ? [noticeRaised(notice)] : []), jobReceived(job)];
-};
-
-export const applyComments = (jobId, comments) => (state) => {
-  const job = state.persisted.jobs[jobId];
-  if (!job) return [];
-  // An ended job has no Comments screen, yet dispatch may need to say where to leave the car.
-  const afterwards = comments.filter(
-    (comment) =>
-      comment.authorType === "dispatch" && job.endedAt && comment.receivedAt >= job.endedAt,
-  );
+/** `shown` is the job as the driver sees it, which may have ended on the phone before the server. */
+const followChanges = (known, shown, job) => {
+  const changes = changeNotices(known, job);
+  const wasEndedByDispatch =
+    job.status === "completed" &&
+    isActive(shown.status) &&
+    job.events.at(-1).recordedBy === "dispatch";
   return [
-    ...afterwards.map(({ id, body }) =>
-      noticeRaised({ id, text: WORDS.notices.fromDispatch(job, body), isUrgent: true }),
-    ),
-    commentsReceived({ jobId, comments }),
+    ...(hasEnded(shown.status) ? [] : changes.map(noticeRaised)),
+    changes.length > 0 && job.status !== "offered" && revisionStored(job),
+    wasEndedByDispatch && noticeRaised(completionNotice(job)),
   ];
 };
 
-export const applyWaybills = (jobId, waybills) => (state) =>
-  jobId in state.persisted.jobs && waybillsReceived({ jobId, waybills });
+export const applyJob = (job) => (state) => {
+  const [known, shown] = [state.persisted.jobs[job.id], selectJob(state, job.id)];
+  const isCancellation = job.status === "cancelled";
+  // Also for an older revision: a job that has been offered again was still taken away.
+  const isNews = !known || known.status !== "cancelled" || !isSameAssignment(known, job);
+  const cancellation = isCancellation
+    ? [isNews && noticeRaised(cancellationNotice(job)), revisionStored(job)]
+    : [];
+  if (!known) return [...cancellation, jobReceived(job)];
+  if (isOlderRevision(job, known)) return cancellation;
+  if (!isSameAssignment(known, job)) {
+    return [...beginAssignment(state, known, job), ...cancellation, jobReceived(job)];
+  }
+  return [
+    ...cancellation,
+    ...followChanges(known, shown, job),
+    hasEnded(job.status) && jobNoticesEnded(job.id),
+    jobReceived(shown.status === "completed" ? withoutContact(job) : job),
+  ];
+};
+
+export const applyComments = (jobId, comments) => (state) =>
+  jobId in state.persisted.jobs ? [commentsReceived({ jobId, comments })] : [];
+
+export const applyWaybills = (jobId, waybills) => (state) => {
+  const job = selectJob(state, jobId);
+  if (!job) return [];
+  const [newest] = waybills;
+  const isNew = newest?.version > (selectWaybills(state, jobId)[0]?.version ?? 0);
+  return [
+    isNew && isActive(job.status) && noticeRaised(waybillNotice(job, newest)),
+    waybillsReceived({ jobId, waybills }),
+  ];
+};
 
 /** Fetches one job. Resolves to false if the server has still to answer. */
-export const fetchJob = async ({ api, store }, jobId, signal) => {
-  const outcome = await api.call(`GET /jobs/${jobId}`, { signal });
+export const fetchJob = async ({ api, store }, jobId) => {
+  const outcome = await api.call(`GET /jobs/${jobId}`);
   if (isSuccess(outcome)) await store.commitBestEffort(applyJob(outcome.data));
   // A server restored from an older backup may no longer know it.
   else if (outcome.code === "not_found") await store.commitBestEffort(jobsForgotten([jobId]));

@@ -5,9 +5,9 @@ import { NO_ANSWER, outcomeOf } from "../api/outcomes.js";
 import { applyComments, applyJob, applyWaybills } from "./serverUpdates.js";
 
 const ACK_MS = 10_000;
-const SHORTEST_LIFE_MS = 1000;
+const SILENT_MS = 5000;
 
-const eventHandlers = ({ dispatch, commitBestEffort }) => {
+const eventHandlers = ({ getState, dispatch, commitBestEffort }) => {
   const onJob = async (job) => {
     await commitBestEffort(applyJob(job));
     if (hasEnded(job.status)) dispatch(refetchWanted());
@@ -23,7 +23,10 @@ const eventHandlers = ({ dispatch, commitBestEffort }) => {
     "job:updated": onJob,
     "job:cancelled": onJob,
     "waybill:issued": (waybill) => commitBestEffort(applyWaybills(waybill.jobId, [waybill])),
-    comment: (comment) => commitBestEffort(applyComments(comment.jobId, [comment])),
+    comment: (comment) =>
+      comment.jobId in getState().persisted.jobs
+        ? commitBestEffort(applyComments(comment.jobId, [comment]))
+        : dispatch(refetchWanted()),
     resync: () => dispatch(refetchWanted()),
   };
 };
@@ -32,10 +35,10 @@ const eventHandlers = ({ dispatch, commitBestEffort }) => {
 export const createSocket = ({ phone, store, token }) => {
   const handlers = eventHandlers(store);
   let socket = null;
-  let openedAt = -Infinity;
+  let heardAt = 0;
   let abandon = () => {};
 
-  const release = () => {
+  const close = () => {
     const old = socket;
     socket = null;
     old?.disconnect();
@@ -50,39 +53,44 @@ export const createSocket = ({ phone, store, token }) => {
       socket = opening;
       abandon = () => resolve(false);
       const on = (event, handle) =>
-        opening.on(event, (payload) => socket === opening && handle(payload));
-      // Whether the link or the session was lost is for HTTP to find out.
-      const onLost = () => {
-        release();
-        store.dispatch(refetchWanted());
-      };
+        opening.on(event, (payload) => {
+          if (socket !== opening) return;
+          heardAt = phone.now();
+          handle(payload);
+        });
       on("connect", () => {
-        openedAt = phone.uptime();
         store.dispatch(socketChanged(true));
         resolve(true);
       });
-      on("connect_error", onLost);
-      on("disconnect", onLost);
+      on("connect_error", close);
+      on("disconnect", () => {
+        close();
+        // Whether the link or the session was lost is for HTTP to find out.
+        store.dispatch(refetchWanted());
+      });
       for (const [event, handle] of Object.entries(handlers)) on(event, handle);
     });
 
   const sendComment = async (comment) => {
     // The library would buffer it and send it later, after the driver was told that it failed.
     if (!socket?.connected) return NO_ANSWER;
-    const ack = await socket
+    const used = socket;
+    const ack = await used
       .timeout(ACK_MS)
       .emitWithAck("comment", comment)
       .catch(() => null);
+    if (!ack && socket === used) close();
     if (!ack) return NO_ANSWER;
     return ack.error ? outcomeOf(ack.error.status, ack.error) : outcomeOf(200, ack.comment);
   };
 
   return {
-    canOpen: () => !socket && phone.uptime() - openedAt >= SHORTEST_LIFE_MS,
+    isClosed: () => socket === null,
     open,
-    close: () => {
-      openedAt = -Infinity;
-      release();
+    close,
+    /** For when HTTP has brought news that the socket should have: its heartbeat is slow to tell. */
+    closeIfSilent: () => {
+      if (socket?.connected && Math.abs(phone.now() - heardAt) >= SILENT_MS) close();
     },
     sendComment,
   };

@@ -1,13 +1,16 @@
 import { createPerJobSlice } from "./jobs.js";
 
-/** By job, the latest: `{stop, from, computedAt, etaSeconds, approximate, mayRetry, isSent}`. */
+/** By job, the latest from `makeEstimate`, and the job's `sentRevision` once dispatch has it. */
 export const estimates = createPerJobSlice("estimates", {
   estimateMade: (state, { payload: { jobId, estimate } }) => {
     state[jobId] = estimate;
   },
-  estimateSent: (state, { payload: { jobId, computedAt } }) => {
-    if (state[jobId]?.computedAt === computedAt) state[jobId].isSent = true;
+  estimateSent: (state, { payload: { jobId, computedAt, revision } }) => {
+    if (state[jobId]?.computedAt === computedAt) state[jobId].sentRevision = revision;
+  },
+  estimateDropped: (state, { payload: jobId }) => {
+    delete state[jobId];
   },
 });
 
-export const { estimateMade, estimateSent } = estimates.actions;
+export const { estimateMade, estimateSent, estimateDropped } = estimates.actions;

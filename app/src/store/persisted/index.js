@@ -1,27 +1,45 @@
 import { combineSlices, createAction } from "@reduxjs/toolkit";
+import { clock } from "./clock.js";
+import { drafts } from "./drafts.js";
 import { estimates } from "./estimates.js";
+import { history } from "./history.js";
 import { jobs } from "./jobs.js";
-import { clock, history, lastSentPoint, route, trucks } from "./latest.js";
+import {
+  announced,
+  heldFixes,
+  lastSentPoint,
+  mayWaitFrom,
+  route,
+  syncVersion,
+  trucks,
+} from "./latest.js";
 import { notices } from "./notices.js";
 import { outbox } from "./outbox.js";
+import { receipts } from "./receipts.js";
 import { shift } from "./shift.js";
 import { threads } from "./threads.js";
 import { waybills } from "./waybills.js";
 
 /** Everything that is stored for a driver. Only the persistence service runs this reducer. */
 export const persistedReducer = combineSlices(
+  clock,
   notices,
   shift,
   jobs,
   threads,
   outbox,
   waybills,
+  receipts,
+  drafts,
   estimates,
-  clock,
   trucks,
   history,
   route,
   lastSentPoint,
+  heldFixes,
+  announced,
+  mayWaitFrom,
+  syncVersion,
 );
 
 export const NOTHING_PERSISTED = persistedReducer(undefined, { type: "start" });

@@ -1,4 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { isOlderRevision } from "@tow/rules";
+
+export const withoutContact = ({ contactName: _name, contactPhone: _phone, ...job }) => job;
 
 /** The server's jobs by id: offers, the held job, and jobs that ended lately. */
 export const jobs = createSlice({
@@ -7,14 +10,19 @@ export const jobs = createSlice({
   reducers: {
     jobReceived: (state, { payload: job }) => {
       const known = state[job.id];
-      if (known?.revision >= job.revision) return;
+      if (isOlderRevision(job, known)) return;
       // An answer that was already on its way must not bring back an offer that has closed.
       const isSameOffer = job.status === "offered" && known?.offerExpiresAt === job.offerExpiresAt;
-      state[job.id] = isSameOffer ? { ...job, closedAs: known.closedAs } : job;
+      const next = isSameOffer ? { ...job, closedAs: known.closedAs } : job;
+      if (JSON.stringify(next) !== JSON.stringify(known)) state[job.id] = next;
     },
-    /** `closedAs` says why, or is null for an offer that dispatch has opened again. */
+    /** `closedAs` says why, or is null for an offer that is open again. */
     offerMarked: (state, { payload: { jobId, closedAs } }) => {
-      if (state[jobId]?.status === "offered") state[jobId].closedAs = closedAs;
+      const job = state[jobId];
+      if (job?.status === "offered" && (job.closedAs || closedAs)) job.closedAs = closedAs;
+    },
+    contactForgotten: (state, { payload: jobId }) => {
+      state[jobId] = withoutContact(state[jobId]);
     },
     jobsForgotten: (state, { payload: ids }) => {
       for (const id of ids) delete state[id];
@@ -22,7 +30,7 @@ export const jobs = createSlice({
   },
 });
 
-export const { jobReceived, offerMarked, jobsForgotten } = jobs.actions;
+export const { jobReceived, offerMarked, contactForgotten, jobsForgotten } = jobs.actions;
 
 /** A slice of things by job id, which go when their job does. */
 export const createPerJobSlice = (name, reducers) =>

@@ -1,21 +1,46 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { jobsForgotten } from "./jobs.js";
+import { dutyChosen, truckChanged } from "./shift.js";
 
 const DISMISSED_KEPT = 50;
 
-/** What the driver must be told. A dismissed notice is remembered, so nothing is told twice. */
+const isSameTopic = (a, b) =>
+  a.endsWithJob && a.jobId === b.jobId && a.code === b.code && a.detail === b.detail;
+
+const remove = (state, isOver) => (state.some(isOver) ? state.filter((it) => !isOver(it)) : state);
+
+const endWithJobs = (state, ids) => remove(state, (it) => it.endsWithJob && ids.includes(it.jobId));
+
+/**
+ * What the driver must be told: `{id, code, at}` and the values that its words need. One that
+ * `endsWithJob` replaces an earlier one about the same thing. A dismissed notice is remembered, so
+ * that nothing is told twice.
+ */
 export const notices = createSlice({
   name: "notices",
   initialState: [],
   reducers: {
-    noticeRaised: (state, { payload }) => {
-      if (!state.some(({ id }) => id === payload.id)) state.push(payload);
+    noticeRaised: (state, { payload: notice }) => {
+      const known = state.find(({ id }) => id === notice.id);
+      if (!known) return [...remove(state, (it) => isSameTopic(it, notice)), notice];
+      // A hand-over can be noticed before its reason arrives.
+      if (known.reason === null) known.reason = notice.reason;
     },
     noticeDismissed: (state, { payload: id }) => {
+      if (!state.some((notice) => notice.id === id && !notice.isDismissed)) return state;
       const marked = state.map((notice) => (notice.id === id ? { id, isDismissed: true } : notice));
       const forgotten = marked.filter((notice) => notice.isDismissed).slice(0, -DISMISSED_KEPT);
       return marked.filter((notice) => !forgotten.includes(notice));
     },
+    jobNoticesEnded: (state, { payload: jobId }) => endWithJobs(state, [jobId]),
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(jobsForgotten, (state, { payload: ids }) => endWithJobs(state, ids))
+      .addCase(truckChanged, (state, { payload: truck }) =>
+        remove(state, ({ code }) => truck && ["truckReleased", "dutyRefused"].includes(code)),
+      )
+      .addCase(dutyChosen, (state) => remove(state, ({ code }) => code === "dutyEnded")),
 });
 
-export const { noticeRaised, noticeDismissed } = notices.actions;
+export const { noticeRaised, noticeDismissed, jobNoticesEnded } = notices.actions;

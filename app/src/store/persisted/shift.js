@@ -9,34 +9,39 @@ export const shift = createSlice({
   name: "shift",
   initialState: {
     isKnown: false,
+    company: null,
     truck: null,
     onDuty: false,
     /** The driver's latest choice of duty, until the server has it. */
     dutyWanted: null,
+    /** The clock's stamp of that choice. */
+    dutyStamp: null,
     /** When the driver's own tap started tracking on this phone. */
     trackingSince: null,
+    /** The system stopped it, as Android does at a restart, and only an open app can start it. */
+    isTrackingStopped: false,
+    /** `{key, commentId, isReported}` while a job goes untracked. */
+    trackingLoss: null,
     /** Counts changes made here, so that an answer from before one can be ignored. */
     edits: 0,
     wasAskedForLocation: false,
-    /** Made when location is granted, and spent as the id of the comment that reports its loss. */
-    grantId: null,
   },
   reducers: {
-    shiftFetched: (state, { payload: { truck, onDuty, edits } }) => {
-      if (edits !== state.edits) return;
-      Object.assign(state, { isKnown: true, truck, onDuty });
-      if (!onDuty && !state.dutyWanted) state.trackingSince = null;
+    shiftFetched: (state, { payload: { company, truck, onDuty, isDutyHere } }) => {
+      Object.assign(state, { isKnown: true, company, truck, onDuty });
+      if (!isDutyHere && !state.dutyWanted) state.trackingSince = null;
     },
-    dutyChosen: (state, { payload: { onDuty, now } }) => {
+    dutyChosen: (state, { payload: { onDuty, stamp } }) => {
       state.edits += 1;
       state.dutyWanted = onDuty;
-      state.trackingSince = onDuty ? now : null;
+      state.dutyStamp = stamp;
+      state.trackingSince = onDuty ? Date.parse(stamp.at) : null;
     },
-    dutySettled: (state, { payload: { onDuty, edits } }) => {
+    dutySettled: (state, { payload: { onDuty, isDutyHere, edits } }) => {
       state.onDuty = onDuty;
       if (edits === state.edits) {
         state.dutyWanted = null;
-        if (!onDuty) state.trackingSince = null;
+        if (!isDutyHere) state.trackingSince = null;
       }
       state.edits += 1;
     },
@@ -47,13 +52,19 @@ export const shift = createSlice({
       state.onDuty = false;
       stopTracking(state);
     },
-    /** Tracking never carries over from one session to the next. */
-    sessionStarted: stopTracking,
+    /** Neither tracking nor what was known carries over from one session to the next. */
+    sessionStarted: (state) => {
+      state.isKnown = false;
+      stopTracking(state);
+    },
     locationAsked: (state) => {
       state.wasAskedForLocation = true;
     },
-    grantChanged: (state, { payload }) => {
-      state.grantId = payload;
+    trackingChecked: (state, { payload: isRunning }) => {
+      state.isTrackingStopped = !isRunning;
+    },
+    trackingLossChanged: (state, { payload }) => {
+      state.trackingLoss = payload;
     },
   },
 });
@@ -65,5 +76,6 @@ export const {
   truckChanged,
   sessionStarted,
   locationAsked,
-  grantChanged,
+  trackingChecked,
+  trackingLossChanged,
 } = shift.actions;

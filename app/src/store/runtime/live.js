@@ -8,14 +8,20 @@ export const live = createSlice({
     isReachable: null,
     reachableSince: 0,
     isSocketOpen: false,
-    isRefetchWanted: true,
+    isRefetchWanted: false,
+    /** The `syncVersion` that the server last gave. */
+    serverVersion: null,
+    /** Whether an answer to an offer is on its way. */
+    isAnswering: false,
     fix: null,
     /** When a comment last failed to go. */
     commentFailedAt: 0,
     /** Comment id to "socket" or "http". A waiting comment that is not here has failed. */
     sending: {},
-    /** Waybill id to "running" or "failed". */
+    /** Waybill id to `{state, share}`, where `state` is "running" or "failed". */
     downloads: {},
+    /** By a job's stops, the metres of road between them, or null if there is no road. */
+    tows: {},
   },
   reducers: {
     liveReset: () => live.getInitialState(),
@@ -33,6 +39,15 @@ export const live = createSlice({
     },
     refetchStarted: (state) => {
       state.isRefetchWanted = false;
+    },
+    versionHeard: (state, { payload }) => {
+      state.serverVersion = payload;
+    },
+    answeringChanged: (state, { payload }) => {
+      state.isAnswering = payload;
+    },
+    towMeasured: (state, { payload: { stopsKey, distanceM } }) => {
+      state.tows[stopsKey] = distanceM;
     },
     fixSeen: (state, { payload }) => {
       state.fix = payload;
@@ -58,6 +73,9 @@ export const {
   liveReset,
   serverAnswered,
   serverSilent,
+  versionHeard,
+  answeringChanged,
+  towMeasured,
   fixSeen,
   commentsSending,
   commentSettled,

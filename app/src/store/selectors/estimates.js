@@ -1,4 +1,5 @@
-import { isSameStop, nextStop } from "@tow/rules";
+import { createSelector } from "@reduxjs/toolkit";
+import { distanceM, dropoffOf, isSameStop, nextStop, pickupOf } from "@tow/rules";
 
 const NONE = [];
 
@@ -13,3 +14,12 @@ export const stopsKeyOf = (job) =>
 
 export const selectRoute = ({ persisted: { route } }, job) =>
   route?.stopsKey === stopsKeyOf(job) ? route.points : NONE;
+
+/** The tow's length: by road once that is known, and until then in a straight line. */
+export const selectTow = createSelector(
+  [(state, job) => state.live.tows[stopsKeyOf(job)], (_state, job) => job],
+  (roadM, job) => ({
+    distanceM: roadM ?? Math.round(distanceM(pickupOf(job), dropoffOf(job))),
+    approximate: !Number.isFinite(roadM),
+  }),
+);

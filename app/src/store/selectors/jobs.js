@@ -1,14 +1,21 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { hasReached, isActive } from "@tow/rules";
+import { hasEnded, hasReached, isActive } from "@tow/rules";
+import { newestFirst } from "../persisted/history.js";
 import { selectSteps } from "./outbox.js";
 import { selectOnDuty } from "./shift.js";
 
 const NONE = [];
 
+/** A job that is handed over and comes back is a new assignment, and nothing carries over. */
+export const isSameAssignment = (a, b) => a.assignmentSeq === b.assignmentSeq;
+
 const withSteps = (job, steps) => {
-  const isAhead = (step) => step.jobId === job.id && !hasReached(job.status, step.toStatus);
+  const isAhead = (step) =>
+    step.jobId === job.id && isSameAssignment(step, job) && !hasReached(job.status, step.toStatus);
   const waiting = isActive(job.status) ? steps.filter(isAhead) : NONE;
-  return { ...job, status: waiting.at(-1)?.toStatus ?? job.status, waiting };
+  const last = waiting.at(-1);
+  const endedAt = last?.toStatus === "completed" ? last.at : job.endedAt;
+  return { ...job, status: last?.toStatus ?? job.status, endedAt, waiting };
 };
 
 /** Jobs as the driver sees them: the server's, plus the steps that are still `waiting`. */
@@ -21,12 +28,38 @@ export const selectJob = (state, jobId) => selectJobs(state).find((job) => job.i
 
 export const selectActiveJob = (state) => selectJobs(state).findLast((job) => isActive(job.status));
 
+export const isOpenOffer = (job) => job.status === "offered" && !job.closedAs;
+
 export const selectOffers = createSelector(
   [selectJobs, selectActiveJob, selectOnDuty],
   (jobs, activeJob, onDuty) =>
     jobs
-      .filter((job) => onDuty && !activeJob && job.status === "offered" && !job.closedAs)
+      .filter((job) => onDuty && !activeJob && isOpenOffer(job))
       .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
 );
 
+/** Ended jobs, newest first, with those that the server has yet to hear of. Null until known. */
+export const selectHistory = createSelector(
+  [selectJobs, (state) => state.persisted.history],
+  (jobs, fetched) => {
+    const recent = jobs.filter((job) => hasEnded(job.status));
+    if (!fetched && recent.length === 0) return null;
+    const isOutdated = (old) =>
+      jobs.some(
+        (job) => job.id === old.id && job.status !== "offered" && job.revision >= old.revision,
+      );
+    const older = (fetched ?? NONE).filter((job) => !isOutdated(job));
+    const isListed = (job) => older.some(({ id }) => id === job.id);
+    return [
+      ...recent.filter((job) => !isListed(job)),
+      ...older.map((job) => ({ ...job, waiting: NONE })),
+    ].sort(newestFirst);
+  },
+);
+
+export const selectEndedJob = (state, jobId) =>
+  selectHistory(state)?.find(({ id }) => id === jobId);
+
 export const selectWaybills = (state, jobId) => state.persisted.waybills[jobId] ?? NONE;
+
+export const selectDownload = (state, waybillId) => state.live.downloads[waybillId];

@@ -21,3 +21,12 @@ export const selectUnsent = createSelector(
 export const selectWaitingCommentIds = createSelector([selectWaitingComments], (comments) =>
   comments.map(({ id }) => id),
 );
+
+const STUCK_AFTER_MS = 5000;
+
+/** How many steps and comments wait, once the oldest has taken longer than a send should. */
+export const selectStuckCount = (state, now) => {
+  const [steps, comments] = [selectSteps(state), selectWaitingComments(state)];
+  const isStuck = (time) => Math.abs(now - Date.parse(time)) > STUCK_AFTER_MS;
+  return [steps[0]?.at, comments[0]?.sentAt].some(isStuck) ? steps.length + comments.length : 0;
+};

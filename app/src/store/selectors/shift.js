@@ -2,3 +2,5 @@
 export const selectIsOffline = ({ live }) => live.isReachable === false;
 
 export const selectOnDuty = ({ persisted: { shift } }) => shift.dutyWanted ?? shift.onDuty;
+
+export const selectCompany = ({ persisted }) => persisted.shift.company;

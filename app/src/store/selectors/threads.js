@@ -1,17 +1,16 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { isCancelRequest } from "@tow/rules";
+import { isSameAssignment } from "./jobs.js";
 import { selectWaitingComments } from "./outbox.js";
 
 const NONE = [];
 
+const selectSentComments = ({ persisted: { threads, history } }, jobId) =>
+  threads[jobId]?.comments ?? history?.find(({ id }) => id === jobId)?.comments ?? NONE;
+
 /** The job's comments, each with its `state`: sent, pending or failed. */
 export const selectThread = createSelector(
-  [
-    (state, jobId) => state.persisted.threads[jobId]?.comments ?? NONE,
-    selectWaitingComments,
-    (state) => state.live.sending,
-    (_state, jobId) => jobId,
-  ],
+  [selectSentComments, selectWaitingComments, (state) => state.live.sending, (_state, id) => id],
   (sent, waiting, sending, jobId) => [
     ...sent,
     ...waiting
@@ -24,20 +23,27 @@ export const selectThread = createSelector(
   ],
 );
 
-const isFromDispatch = (comment) => comment.authorType === "dispatch";
+export const isFromDispatch = (comment) => comment.authorType === "dispatch";
+
+/** `readAt` is the server's, for one that the driver read on another phone. */
+export const unreadIn = (thread) =>
+  (thread?.comments ?? NONE).filter(
+    (comment) => isFromDispatch(comment) && !comment.readAt && !thread.readIds.includes(comment.id),
+  );
 
 export const selectUnread = createSelector(
   [(state, jobId) => state.persisted.threads[jobId]],
-  (thread) =>
-    (thread?.comments ?? NONE).filter(
-      (comment) => isFromDispatch(comment) && comment.receivedAt > thread.readUntil,
-    ),
+  (thread) => unreadIn(thread),
 );
 
-/** The driver's cancel request, until dispatch answers it. */
+/** The driver's cancel request, from the tap until dispatch settles it. */
 export const selectCancelRequest = (state, jobId) => {
-  const last = selectThread(state, jobId).findLast(
-    (comment) => isFromDispatch(comment) || isCancelRequest(comment),
-  );
-  return last && !isFromDispatch(last) ? last : null;
+  const job = state.persisted.jobs[jobId];
+  const isWaiting = (comment) =>
+    comment.state === "sent"
+      ? comment.id === job?.cancelRequestId
+      : isCancelRequest(comment) && isSameAssignment(comment, job);
+  return selectThread(state, jobId).findLast(isWaiting) ?? null;
 };
+
+export const selectDraft = (state, jobId) => state.persisted.drafts[jobId] ?? "";

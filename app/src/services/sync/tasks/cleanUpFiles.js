@@ -1,5 +1,5 @@
 import { waybillFiled } from "../../../store/persisted/waybills.js";
-import { fileNameOf } from "../downloads.js";
+import { fileNameOf } from "../waybillFiles.js";
 
 /**
  * Checks files and records against each other: the system may remove a file, and a forgotten job or

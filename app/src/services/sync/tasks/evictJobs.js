@@ -1,26 +1,41 @@
 import { hasEnded } from "@tow/rules";
 import { jobsForgotten } from "../../../store/persisted/jobs.js";
-import { selectSteps, selectWaitingComments } from "../../../store/selectors/index.js";
+import {
+  selectDueReceipts,
+  selectSteps,
+  selectUnread,
+  selectWaitingComments,
+} from "../../../store/selectors/index.js";
+import { archive } from "../serverUpdates.js";
 
 const ENDED_KEPT_MS = 12 * 3_600_000;
+// Its screen goes on saying why it closed.
+const OFFER_KEPT_MS = 2 * 60_000;
 
-const selectSpentJobIds = (state, now) => {
-  const waiting = [...selectSteps(state), ...selectWaitingComments(state)];
-  const isSpent = (job) =>
-    job.status === "offered"
-      ? Date.parse(job.offerExpiresAt) <= now
-      : // From when the server heard of the end, or a late answer could bring the job back.
-        hasEnded(job.status) &&
-        Date.parse(job.updatedAt) + ENDED_KEPT_MS <= now &&
-        !waiting.some(({ jobId }) => jobId === job.id);
-  return Object.values(state.persisted.jobs)
-    .filter(isSpent)
-    .map((job) => job.id);
-};
+const isOld = (job, now) =>
+  job.status === "offered"
+    ? Date.parse(job.offerExpiresAt) + OFFER_KEPT_MS <= now
+    : // From when the server heard of the end, or a late answer could bring the job back.
+      hasEnded(job.status) && Date.parse(job.updatedAt) + ENDED_KEPT_MS <= now;
 
-/** Forgets offers that have expired and jobs that ended a while ago, so that storage stays small. */
+const isSettled = (state, { id }) =>
+  selectUnread(state, id).length === 0 &&
+  [selectSteps, selectWaitingComments, selectDueReceipts].every((select) =>
+    select(state).every(({ jobId }) => jobId !== id),
+  );
+
+const selectSpentJobs = (state, now) =>
+  Object.values(state.persisted.jobs).filter((job) => isOld(job, now) && isSettled(state, job));
+
+/** Forgets old offers, and moves jobs that ended a while ago to the history, with their threads. */
 export const evictJobs = ({ store, clock }) => ({
-  isDue: () => selectSpentJobIds(store.getState(), clock.now()).length > 0,
+  isDue: () => selectSpentJobs(store.getState(), clock.now()).length > 0,
   run: () =>
-    store.commitBestEffort((state) => jobsForgotten(selectSpentJobIds(state, clock.now()))),
+    store.commitBestEffort((state) => {
+      const spent = selectSpentJobs(state, clock.now());
+      return [
+        ...spent.filter((job) => hasEnded(job.status)).map((job) => archive(state, job)),
+        jobsForgotten(spent.map(({ id }) => id)),
+      ];
+    }),
 });

@@ -7,31 +7,36 @@ import {
 } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
 
-const versionOf = (state, job) => `${job.status} ${selectEstimate(state, job)?.computedAt}`;
+const REDRAW_EVERY_MS = 60_000;
 
-/** Fetches the road ahead with each step and estimate. */
-export const fetchRoute = ({ api, store, scheduler }) => {
+/** Fetches the road ahead: for new stops, at each step, and as the truck moves while it is watched. */
+export const fetchRoute = ({ api, store, clock }) => {
   const isDue = () => {
     const state = store.getState();
     const job = selectActiveJob(state);
-    const { persisted, live, device } = state;
-    if (!job || job.waiting.length > 0 || !live.isReachable) return false;
-    if (persisted.route?.stopsKey !== stopsKeyOf(job)) return true;
-    return device.isInFront && persisted.route.version !== versionOf(state, job);
+    const { route } = state.persisted;
+    if (!job || job.waiting.length > 0 || !state.live.isReachable) return false;
+    if (route?.stopsKey !== stopsKeyOf(job)) return true;
+    if (!state.device.isInFront) return false;
+    if (route.status !== job.status) return true;
+    const estimatedAt = selectEstimate(state, job)?.computedAt;
+    if (estimatedAt === route.estimatedAt) return false;
+    // With no position before, the line had no way to the pickup.
+    return !route.estimatedAt || Math.abs(clock.now() - route.fetchedAt) >= REDRAW_EVERY_MS;
   };
 
-  const run = async (signal) => {
-    // These tell the server where the road starts.
-    await scheduler.whenIdle("sendSteps", "sendPoints");
-    if (!isDue()) return true;
+  const run = async () => {
     const job = selectActiveJob(store.getState());
-    const version = versionOf(store.getState(), job);
-    const outcome = await api.request(`GET /jobs/${job.id}/route`, { signal });
+    const estimatedAt = selectEstimate(store.getState(), job)?.computedAt;
+    const outcome = await api.request(`GET /jobs/${job.id}/route?track=false`);
     if (!isFinal(outcome)) return false;
     // When routing fails, the line from before is better than none.
     const isFound = isSuccess(outcome) && outcome.data.points.length > 0;
     const points = isFound ? outcome.data.points : selectRoute(store.getState(), job);
-    return store.commitBestEffort(routeFetched({ stopsKey: stopsKeyOf(job), version, points }));
+    const [stopsKey, fetchedAt] = [stopsKeyOf(job), clock.now()];
+    return store.commitBestEffort(
+      routeFetched({ stopsKey, status: job.status, estimatedAt, fetchedAt, points }),
+    );
   };
 
   return { isDue, run };

@@ -1,6 +1,7 @@
-import { isEstimateDue, isSameStop, nextStop, straightLineSeconds } from "@tow/rules";
+import { estimateRequest, isEstimateDue, isSameStop, makeEstimate, nextStop } from "@tow/rules";
 import { estimateMade } from "../../../store/persisted/estimates.js";
 import {
+  isSameAssignment,
   selectActiveJob,
   selectEstimate,
   selectIsOffline,
@@ -22,53 +23,52 @@ const isRoadWorthRetrying = ({ isReachable, reachableSince }, last, now) => {
   );
 };
 
-const selectDueJobs = (state, now) => {
+const selectDueAsks = (state, now) => {
   const position = selectPosition(state, now);
   if (!position) return [];
   const active = selectActiveJob(state);
-  return (active ? [active] : selectOffers(state)).filter((job) => {
-    const last = selectEstimate(state, job);
-    return (
-      isEstimateDue({ job, position, last, now }) || isRoadWorthRetrying(state.live, last, now)
+  return (active ? [active] : selectOffers(state))
+    .map((job) => ({ job, position, last: state.persisted.estimates[job.id], now }))
+    .filter(
+      (ask) =>
+        isEstimateDue(ask) || isRoadWorthRetrying(state.live, selectEstimate(state, ask.job), now),
     );
-  });
 };
 
 /** Estimates the time to the next stop of the active job, or of each offer. */
 export const makeEstimates = ({ api, store, clock, timers }) => {
-  const dueJobs = () => selectDueJobs(store.getState(), clock.now());
+  const dueAsks = () => selectDueAsks(store.getState(), clock.now());
 
-  const askRoad = async (from, to) => {
-    const data = { fromLat: from.lat, fromLng: from.lng, toLat: to.lat, toLng: to.lng };
-    // The deadline covers a token refresh too, which the request's own timeout does not.
-    const asked = api.request("POST /route/eta", { data, timeout: ROUTING_MS });
-    return (await withTimeout(asked, ROUTING_MS, timers)) ?? NO_ANSWER;
-  };
-
-  const estimate = async (job) => {
-    const computedAt = clock.now();
-    const { lat, lng } = selectPosition(store.getState(), computedAt);
-    const [from, stop] = [{ lat, lng }, nextStop(job)];
-    const wasOffline = selectIsOffline(store.getState());
-    const road = wasOffline ? NO_ANSWER : await askRoad(from, stop);
-    const made = {
-      stop,
-      from,
-      computedAt,
-      etaSeconds: isSuccess(road) ? road.data.etaSeconds : straightLineSeconds(from, stop),
-      approximate: !isSuccess(road),
-      mayRetry: !isFinal(road),
-      wasOffline,
+  const keep = (ask, outcome, fields, isWanted = () => true) => {
+    const road = isSuccess(outcome) ? outcome.data : null;
+    const made = makeEstimate({ ...ask, road });
+    const estimate = {
+      ...made,
+      distanceM: road?.distanceM,
+      mayRetry: !isFinal(outcome),
+      ...fields,
     };
-    await store.commitBestEffort((state) => {
-      const shown = selectJob(state, job.id);
-      const isCurrent = shown && isSameStop(nextStop(shown), stop);
-      return isCurrent && estimateMade({ jobId: job.id, estimate: made });
+    return store.commitBestEffort((state) => {
+      const job = selectJob(state, ask.job.id);
+      const isCurrent =
+        job && isSameAssignment(job, ask.job) && isSameStop(nextStop(job), made.stop);
+      return isCurrent && isWanted(state) && estimateMade({ jobId: job.id, estimate });
     });
   };
 
+  const estimate = async (ask) => {
+    if (selectIsOffline(store.getState())) return keep(ask, NO_ANSWER, { wasOffline: true });
+    const asked = api.request("POST /route/eta", { data: estimateRequest(ask) });
+    const outcome = await withTimeout(asked, ROUTING_MS, timers);
+    await keep(ask, outcome ?? NO_ANSWER);
+    if (outcome) return;
+    // On a slow link the straight line shows meanwhile, and the road's time still replaces it.
+    const isLatest = ({ persisted }) => persisted.estimates[ask.job.id]?.computedAt === ask.now;
+    asked.then((late) => isSuccess(late) && keep({ ...ask, now: clock.now() }, late, {}, isLatest));
+  };
+
   return {
-    isDue: () => dueJobs().length > 0,
-    run: async () => Boolean(await Promise.all(dueJobs().map(estimate))),
+    isDue: () => dueAsks().length > 0,
+    run: async () => Boolean(await Promise.all(dueAsks().map(estimate))),
   };
 };

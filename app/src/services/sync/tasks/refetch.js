@@ -1,90 +1,87 @@
 import { isActive } from "@tow/rules";
-import { jobsForgotten } from "../../../store/persisted/jobs.js";
-import { shiftFetched } from "../../../store/persisted/shift.js";
-import { refetchStarted, refetchWanted } from "../../../store/runtime/live.js";
-import { selectIsOffline } from "../../../store/selectors/index.js";
+import { refetchFinished } from "../../../store/persisted/latest.js";
+import { refetchStarted, refetchWanted, versionHeard } from "../../../store/runtime/live.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
-import { applyComments, applyJob, applyWaybills, fetchJob } from "../serverUpdates.js";
+import { applyJobList, applyUndelivered } from "../listUpdates.js";
+import { applyComments, applyWaybills, fetchJob } from "../serverUpdates.js";
+import { applyMe } from "../shiftUpdates.js";
 
-const POLL_MS = { silent: 2000, withoutSocket: 10_000, withSocket: 60_000 };
+const selectIsBehind = ({ live, persisted }) =>
+  live.serverVersion !== null && live.serverVersion !== persisted.syncVersion;
 
-const selectPollMs = (state) => {
-  if (selectIsOffline(state)) return POLL_MS.silent;
-  // Behind other apps, a socket that looks open may have been dead for minutes.
-  const isLive = state.device.isInFront && state.live.isSocketOpen;
-  return isLive ? POLL_MS.withSocket : POLL_MS.withoutSocket;
-};
+const areAllDone = async (work) => (await Promise.all(work)).every(Boolean);
 
-/** Keeps the phone's copy of the server fresh. */
-export const refetch = ({ api, store, scheduler, now }) => {
-  let isDown = false;
-  let fetchedAt = 0;
-
-  const fetchPapers = async (jobId, signal) => {
-    const fetchList = async (name, apply) => {
-      const outcome = await api.call(`GET /jobs/${jobId}/${name}`, { signal });
-      if (isSuccess(outcome)) await store.commitBestEffort(apply(jobId, outcome.data));
-      return isFinal(outcome);
-    };
-    const fetched = await Promise.all([
-      fetchList("comments", applyComments),
-      fetchList("waybills", applyWaybills),
-    ]);
-    return fetched.every(Boolean);
+/** Fetches everything that the phone keeps a copy of, when the server's `syncVersion` has moved. */
+export const refetch = ({ api, store, clock, socket }) => {
+  const fetchInto = async (line, apply) => {
+    const outcome = await api.call(line);
+    if (isSuccess(outcome)) await store.commitBestEffort(apply(outcome.data));
+    return isFinal(outcome);
   };
 
-  const fetchAll = async (signal) => {
-    const before = store.getState().persisted;
-    const [me, list] = await Promise.all([
-      api.call("GET /me", { signal }),
-      api.call("GET /jobs", { signal }),
+  const fetchPapers = (id) =>
+    areAllDone([
+      fetchInto(`GET /jobs/${id}/comments`, (comments) => applyComments(id, comments)),
+      fetchInto(`GET /jobs/${id}/waybills`, (waybills) => applyWaybills(id, waybills)),
     ]);
-    const wasDown = isDown;
-    isDown = !isSuccess(me) || !isSuccess(list);
-    if (isDown) return false;
-    if (wasDown) scheduler.retryAllBut("refetch");
 
-    const isListed = ({ id }) => list.data.some((job) => job.id === id);
-    const missing = Object.values(before.jobs).filter((job) => !isListed(job));
+  // However long ago a job ended, dispatch may have said where to leave the car.
+  const fetchUndelivered = async () => {
+    const list = await api.call("GET /jobs?scope=undelivered");
+    if (!isSuccess(list)) return isFinal(list);
+    const fetchThread = (job) =>
+      fetchInto(`GET /jobs/${job.id}/comments`, (comments) => applyUndelivered(job, comments));
+    return areAllDone(list.data.map(fetchThread));
+  };
+
+  /** Resolves to the version that the phone has then caught up with, or to null. */
+  const fetchAll = async () => {
+    const { persisted: before, live } = store.getState();
+    // The version must be from before the jobs were read, or a change in between would be missed.
+    const isVersionKnown = selectIsBehind(store.getState());
+    const asked = api.call("GET /me");
+    if (!isVersionKnown && !isSuccess(await asked)) return null;
+    const [me, list] = await Promise.all([asked, api.call("GET /jobs")]);
+    if (!isSuccess(me) || !isSuccess(list)) return null;
     await store.commitBestEffort((state) => [
-      shiftFetched({ ...me.data, edits: before.shift.edits }),
-      ...list.data.flatMap((job) => applyJob(job)(state)),
-      // An offer that has changed since the request left is newer than the answer.
-      jobsForgotten(
-        missing
-          .filter((job) => job.status === "offered" && !job.closedAs)
-          .filter((job) => state.persisted.jobs[job.id] === job)
-          .map((job) => job.id),
-      ),
+      ...applyMe(me.data, before.shift.edits)(state),
+      ...applyJobList(list.data, before.jobs, clock.now())(state),
     ]);
 
-    const isHeld = (job) => isActive(job.status);
-    const held = list.data.filter(isHeld);
-    // The car may still be on the truck, and dispatch may have said where to leave it.
-    const cancelled = missing.filter((job) => job.status === "cancelled" && held.length === 0);
-    const fetched = await Promise.all([
+    const isHeld = ({ status }) => isActive(status);
+    const isMissing = ({ id }) => !list.data.some((job) => job.id === id);
+    const isWhole = await areAllDone([
       // Being absent from a list never ends a held job: only the job's own higher revision does.
-      ...missing
-        .filter(isHeld)
-        .map(
-          async ({ id }) => (await fetchJob({ api, store }, id, signal)) && fetchPapers(id, signal),
-        ),
-      ...[...held, ...cancelled.slice(-1)].map(({ id }) => fetchPapers(id, signal)),
+      ...Object.values(before.jobs)
+        .filter((job) => isHeld(job) && isMissing(job))
+        .map(async ({ id }) => (await fetchJob({ api, store }, id)) && fetchPapers(id)),
+      ...list.data.filter(isHeld).map(({ id }) => fetchPapers(id)),
+      fetchUndelivered(),
     ]);
-    return fetched.every(Boolean) && store.getState().persisted.shift.isKnown;
+    const after = store.getState();
+    if (after.live.serverVersion === live.serverVersion) {
+      store.dispatch(versionHeard(me.data.syncVersion));
+    }
+    if (!isWhole || !after.persisted.shift.isKnown) return null;
+    return isVersionKnown ? live.serverVersion : me.data.syncVersion;
+  };
+
+  const run = async () => {
+    const { live, persisted: before } = store.getState();
+    store.dispatch(refetchStarted());
+    const version = await fetchAll();
+    if (version === null) {
+      store.dispatch(refetchWanted());
+      return false;
+    }
+    const { persisted } = store.getState();
+    const hadNews = ["jobs", "threads", "waybills"].some((it) => persisted[it] !== before[it]);
+    if (hadNews && !live.isRefetchWanted) socket.closeIfSilent();
+    return store.commitBestEffort(refetchFinished(version));
   };
 
   return {
-    isDue: () => {
-      const state = store.getState();
-      return state.live.isRefetchWanted || Math.abs(now() - fetchedAt) >= selectPollMs(state);
-    },
-    run: async (signal) => {
-      store.dispatch(refetchStarted());
-      const isFetched = await fetchAll(signal);
-      fetchedAt = now();
-      if (!isFetched) store.dispatch(refetchWanted());
-      return isFetched;
-    },
+    isDue: () => store.getState().live.isRefetchWanted || selectIsBehind(store.getState()),
+    run,
   };
 };

@@ -1,13 +1,13 @@
-import { clockSynced } from "../../../store/persisted/latest.js";
+import { clockSynced } from "../../../store/persisted/clock.js";
 
 const SYNC_TIME_STEP_MS = 10_000;
 
-/** Stores the clock's offset and the time of the last sync, for a launch with no signal. */
+/** Stores what the clock knows and the time of the last sync, for a launch with no signal. */
 export const saveClock = ({ api, store, clock }) => ({
   isDue: () => {
-    const { offsetMs, syncedAt } = store.getState().persisted.clock;
-    return offsetMs !== clock.offset() || Math.abs(api.syncedAt() - syncedAt) >= SYNC_TIME_STEP_MS;
+    const { version, syncedAt } = store.getState().persisted.clock;
+    return version !== clock.version() || Math.abs(api.syncedAt() - syncedAt) >= SYNC_TIME_STEP_MS;
   },
   run: () =>
-    store.commitBestEffort(clockSynced({ offsetMs: clock.offset(), syncedAt: api.syncedAt() })),
+    store.commitBestEffort(() => clockSynced({ ...clock.snapshot(), syncedAt: api.syncedAt() })),
 });

@@ -1,8 +1,13 @@
+import { isCancelRequest } from "@tow/rules";
 import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
-import { commentSettled, commentsFailed, commentsSending } from "../../../store/runtime/live.js";
+import {
+  commentSettled,
+  commentsFailed,
+  commentsSending,
+  refetchWanted,
+} from "../../../store/runtime/live.js";
 import { selectWaitingCommentIds, selectWaitingComments } from "../../../store/selectors/index.js";
-import { WORDS } from "../../../words.js";
 import { NO_ANSWER, isFinal, isSuccess } from "../../api/outcomes.js";
 import { applyComments } from "../serverUpdates.js";
 
@@ -22,33 +27,42 @@ export const sendComments = ({ api, store, clock, socket, leaving }) => {
     return live.isReachable && waitedMs >= REPLAY_AFTER_MS;
   };
 
-  const deliver = async ({ doubt, ...stored }, signal) => {
-    if (!(await api.checkTimeOf({ doubt }, signal))) return NO_ANSWER;
-    const comment = { ...stored, sentAt: clock.toTrueIso(stored.sentAt, doubt) };
+  const deliver = async ({ doubt, ...stored }) => {
+    if (!(await api.checkTimeOf({ doubt }))) return NO_ANSWER;
+    const comment = { ...stored, sentAt: clock.resolve({ at: stored.sentAt, doubt }).at };
     return store.getState().live.sending[comment.id] === "socket"
       ? socket.sendComment(comment)
-      : api.call(`POST /jobs/${comment.jobId}/comments`, { data: comment, signal });
+      : api.call(`POST /jobs/${comment.jobId}/comments`, { data: comment });
   };
 
-  const run = async (signal) => {
+  const run = async () => {
     const [comment] = selectWaitingComments(store.getState());
-    const { id, jobId } = comment;
+    const { id, jobId, body } = comment;
     if (!store.getState().live.sending[id]) {
       store.dispatch(commentsSending({ ids: waitingIds(), road: "http" }));
     }
-    const outcome = await deliver(comment, signal);
+    const outcome = await deliver(comment);
     if (!isFinal(outcome)) {
       store.dispatch(commentsFailed({ ids: waitingIds(), now: clock.now() }));
       return false;
     }
-    const text = WORDS.notices.commentRefused(comment, outcome.data?.message);
+    const refusal = {
+      id,
+      code: "commentRefused",
+      at: clock.now(),
+      jobId,
+      body,
+      cause: outcome.code,
+    };
     await store.commitBestEffort((state) => [
       ...(isSuccess(outcome)
         ? applyComments(jobId, [outcome.data])(state)
-        : [noticeRaised({ id, text })]),
+        : [noticeRaised(refusal)]),
       settled({ lane: "comments", id }),
     ]);
     store.dispatch(commentSettled(id));
+    // It is the job that says that a request is waiting for dispatch.
+    if (isSuccess(outcome) && isCancelRequest(outcome.data)) store.dispatch(refetchWanted());
     return true;
   };
 

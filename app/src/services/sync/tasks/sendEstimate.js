@@ -1,33 +1,31 @@
+import { estimateReport } from "@tow/rules";
 import { estimateSent } from "../../../store/persisted/estimates.js";
 import { selectActiveJob, selectEstimate } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
 import { applyJob } from "../serverUpdates.js";
 
-// Until the job's steps have arrived, the server would take the estimate for another stop's.
 const selectUnsentEstimate = (state) => {
   const job = selectActiveJob(state);
-  const latest = job?.waiting.length === 0 && selectEstimate(state, job);
-  return latest && !latest.isSent ? { ...latest, jobId: job.id } : null;
+  // Until the job's steps have arrived, the server would take the estimate for another stop's.
+  const estimate = job?.waiting.length === 0 && selectEstimate(state, job);
+  if (!estimate) return null;
+  // Dispatch can be left with none by changes that this phone never saw.
+  const wasLost = job.etaSeconds === null && job.revision > estimate.sentRevision;
+  return estimate.sentRevision === undefined || wasLost ? { job, estimate } : null;
 };
 
 /** Tells dispatch the active job's latest estimate. */
 export const sendEstimate = ({ api, store }) => ({
   isDue: () => selectUnsentEstimate(store.getState()) !== null,
-  run: async (signal) => {
-    const { jobId, etaSeconds, approximate, computedAt, stop } = selectUnsentEstimate(
-      store.getState(),
-    );
-    const data = {
-      etaSeconds,
-      approximate,
-      computedAt: new Date(computedAt).toISOString(),
-      target: stop.target,
-    };
-    const outcome = await api.call(`POST /jobs/${jobId}/eta`, { data, signal });
+  run: async () => {
+    const { job, estimate } = selectUnsentEstimate(store.getState());
+    const data = { ...estimateReport(estimate), assignmentSeq: job.assignmentSeq };
+    const outcome = await api.call(`POST /jobs/${job.id}/eta`, { data });
     if (!isFinal(outcome)) return false;
+    const { revision } = isSuccess(outcome) ? outcome.data : job;
     return store.commitBestEffort((state) => [
       ...(isSuccess(outcome) ? applyJob(outcome.data)(state) : []),
-      estimateSent({ jobId, computedAt }),
+      estimateSent({ jobId: job.id, computedAt: estimate.computedAt, revision }),
     ]);
   },
 });

@@ -2,33 +2,53 @@ import { LIMITS } from "@tow/rules";
 import { pointSent } from "../../../store/persisted/latest.js";
 import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
-import { selectPoints } from "../../../store/selectors/index.js";
-import { WORDS } from "../../../words.js";
+import { refetchWanted } from "../../../store/runtime/live.js";
+import { selectIsTracking, selectPoints } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
+import { isTimeForPoints, uploadPoints } from "../uploads.js";
 
 /** Uploads the oldest batch of waiting location points. */
-export const sendPoints = ({ api, store, clock }) => ({
-  isDue: () => store.getState().persisted.outbox.points.length > 0,
-  run: async (signal) => {
-    const batch = selectPoints(store.getState()).slice(0, LIMITS.pointsPerBatch);
-    const last = batch.at(-1);
-    if (!(await api.checkTimeOf(last, signal))) return false;
-    const points = batch.map(({ doubt, ...point }) => ({
-      ...point,
-      recordedAt: clock.toTrueIso(point.recordedAt, doubt),
-    }));
-    const outcome = await api.call("POST /locations/batch", { data: { points }, signal });
+export const sendPoints = ({ api, store, clock }) => {
+  let isBehind = false;
+
+  const isDue = () => {
+    const state = store.getState();
+    const { shift, lastSentPoint } = state.persisted;
+    const waiting = selectPoints(state).length;
+    if (waiting === 0) return false;
+    const isFirstOfDuty = !(lastSentPoint?.recordedAt >= shift.trackingSince);
+    return (
+      isBehind ||
+      isFirstOfDuty ||
+      waiting >= LIMITS.pointsPerBatch ||
+      !selectIsTracking(state) ||
+      isTimeForPoints({ api, store, clock })
+    );
+  };
+
+  const run = async () => {
+    const waiting = selectPoints(store.getState());
+    const batch = waiting.slice(0, LIMITS.pointsPerBatch);
+    const outcome = await uploadPoints({ api, clock }, batch);
+    isBehind = !isFinal(outcome) || waiting.length > batch.length;
+    // The answer would have said whether there is news.
+    if (outcome.isAnswered && !isSuccess(outcome)) store.dispatch(refetchWanted());
     if (!isFinal(outcome)) return false;
+
+    const last = batch.at(-1);
     const isWhole = isSuccess(outcome) && outcome.data.rejected.length === 0;
     return store.commitBestEffort(({ persisted }) => [
       // One notice a spell of duty, however many batches are affected.
       !isWhole &&
         noticeRaised({
           id: `points ${persisted.shift.trackingSince}`,
-          text: WORDS.notices.pointsRejected,
+          code: "pointsRejected",
+          at: clock.now(),
         }),
       pointSent(last),
       settled({ lane: "points", id: last.id }),
     ]);
-  },
-});
+  };
+
+  return { isDue, run };
+};

@@ -2,30 +2,28 @@ import { hasReached } from "@tow/rules";
 import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
 import { refetchWanted } from "../../../store/runtime/live.js";
-import { selectSteps } from "../../../store/selectors/index.js";
-import { WORDS } from "../../../words.js";
+import { isSameAssignment, selectSteps } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
 import { applyJob, fetchJob } from "../serverUpdates.js";
 
-const noticeOfRefusal = (step, outcome, job) => {
-  // The cancellation has its own notice, with dispatch's reason.
-  if (job?.status === "cancelled") return null;
-  const text =
-    job && hasReached(job.status, step.toStatus)
-      ? WORDS.notices.stepTakenElsewhere(step)
-      : WORDS.notices.stepRefused(step, outcome.data?.message);
-  return noticeRaised({ id: step.id, text });
+const noticeOfRefusal = (step, cause, job, at) => {
+  // A cancellation or a hand-over has its own notice, with dispatch's reason.
+  if (job && (job.status === "cancelled" || !isSameAssignment(job, step))) return null;
+  const { id, jobId, reference, toStatus } = step;
+  const code = job && hasReached(job.status, toStatus) ? "stepTakenElsewhere" : "stepRefused";
+  return noticeRaised({ id, code, at, jobId, reference, toStatus, cause });
 };
 
 /** Sends the oldest waiting step, and removes it only once the server has ruled on it. */
 export const sendSteps = ({ api, store, clock }) => ({
   isDue: () => selectSteps(store.getState()).length > 0,
-  run: async (signal) => {
+  run: async () => {
     const [step] = selectSteps(store.getState());
-    if (!(await api.checkTimeOf(step, signal))) return false;
-    const { id, jobId, toStatus, at, doubt, lat, lng } = step;
-    const data = { clientEventId: id, toStatus, at: clock.toTrueIso(at, doubt), lat, lng };
-    const outcome = await api.call(`POST /jobs/${jobId}/status`, { data, signal });
+    if (!(await api.checkTimeOf(step))) return false;
+    const { id, jobId, assignmentSeq, toStatus, lat, lng } = step;
+    const { at, isUncertain: timeUncertain } = clock.resolve(step);
+    const data = { clientEventId: id, assignmentSeq, toStatus, at, timeUncertain, lat, lng };
+    const outcome = await api.call(`POST /jobs/${jobId}/status`, { data });
     if (!isFinal(outcome)) return false;
     const removal = settled({ lane: "steps", id });
 
@@ -35,9 +33,9 @@ export const sendSteps = ({ api, store, clock }) => ({
       return true;
     }
     // The job is fetched first, so that the screen never falls back to a status from before.
-    if (!(await fetchJob({ api, store }, jobId, signal))) return false;
+    if (!(await fetchJob({ api, store }, jobId))) return false;
     await store.commitBestEffort(({ persisted }) => [
-      noticeOfRefusal(step, outcome, persisted.jobs[jobId]),
+      noticeOfRefusal(step, outcome.code, persisted.jobs[jobId], clock.now()),
       removal,
     ]);
     return true;

@@ -1,0 +1,96 @@
+// Works out where among the clock's jumps an error began. A span is `{id, jumpMs, isShort, offsetMs,
+// skewMs}`: the jump that began it, the offset assumed in it, and the skew of its fixes if it had any.
+
+const TOLERANCE_MS = 2000;
+// Less than this is drift, and not worth a warning to dispatch.
+const HARMLESS_MS = 5000;
+const LONGEST_SHORT_JUMP_MS = 90_000;
+
+const sumForwards = (spans) => spans.reduce((sum, { jumpMs }) => sum + Math.max(jumpMs, 0), 0);
+
+/** A slow round trip only bounds the offset, so one that the jumps explain exactly is preferred. */
+export const offsetWithin = (least, most, jitterMs, assumed, spans) => {
+  const explained = [0, ...spans.map((span) => sumForwards([span])), sumForwards(spans)];
+  const fits = (offset) => least - jitterMs <= offset && offset <= most + jitterMs;
+  return explained.map((ms) => assumed - ms).find(fits) ?? Math.round((least + most) / 2);
+};
+
+/** Each span's error as its fixes show it, where they are not dated by the phone's own clock. */
+const witnessedErrors = (spans, errorMs, biasMs, boundsOf) => {
+  const areIndependent = spans.some(({ skewMs }) => Math.abs(skewMs) > HARMLESS_MS);
+  const errors = [];
+  for (const [index, { skewMs, offsetMs, isShort }] of spans.entries()) {
+    const shown = areIndependent ? skewMs - (biasMs ?? 0) - offsetMs : NaN;
+    const [least, most] = boundsOf(index);
+    const isNear = (ms) => Math.abs(ms - shown) <= HARMLESS_MS;
+    const isTrusted =
+      biasMs !== null && skewMs !== 0 && isNear(Math.min(most, Math.max(least, shown)));
+    if (isShort) errors.push(errors.at(-1));
+    else errors.push([errorMs, 0].find(isNear) ?? (isTrusted ? Math.round(shown) : undefined));
+  }
+  return errors;
+};
+
+/** The jumps at which one change of the clock would explain the whole error. */
+const possibleCauses = (spans, errorMs, toleranceMs) => {
+  const where = (isCause) => [...spans.keys()].filter((index) => isCause(spans[index]));
+  const firstOf = (...choices) => choices.find((indexes) => indexes.length > 0) ?? [];
+  const fitsIn = ({ isShort }) => !isShort || Math.abs(errorMs) < LONGEST_SHORT_JUMP_MS;
+  if (errorMs < 0) {
+    const exact = where((span) => fitsIn(span) && Math.abs(span.jumpMs + errorMs) <= toleranceMs);
+    const longEnough = where((span) => fitsIn(span) && span.jumpMs + errorMs > 0);
+    return { causes: firstOf(exact, longEnough), isExact: exact.length > 0 };
+  }
+  // Set back, which a sleep at the same time hides in part or in whole.
+  const [backwards, long] = [where(({ jumpMs }) => jumpMs < 0), where(({ isShort }) => !isShort)];
+  return { causes: firstOf(backwards, long, [...spans.keys()]), isExact: false };
+};
+
+const correctEach = ({ spans, errorMs, tripMs, biasMs }) => {
+  const toleranceMs = TOLERANCE_MS + tripMs / 2;
+  const sleptMs = errorMs + sumForwards(spans);
+  const boundsOf = (index) => {
+    const least = -sumForwards(spans.slice(0, index + 1));
+    return [least, least + sleptMs];
+  };
+  const witnessed = witnessedErrors(spans, errorMs, biasMs, boundsOf);
+  const possible = possibleCauses(spans, errorMs, toleranceMs);
+  const errorIf = (cause, index) => (index >= cause ? errorMs : 0);
+  const causes = possible.causes.filter((cause) =>
+    witnessed.every((ms, index) => ![0, errorMs].includes(ms) || ms === errorIf(cause, index)),
+  );
+  const backwards = [...spans.keys()].filter((index) => spans[index].jumpMs < 0);
+  const suspects = possible.isExact ? causes : [...causes, ...backwards];
+
+  return spans.map(({ isShort }, index) => {
+    const [least, most] = boundsOf(index);
+    const isLast = index === spans.length - 1;
+    if (errorMs === 0) return { errorMs: witnessed[index] ?? 0 };
+    if (sleptMs <= toleranceMs) return { errorMs: isLast ? errorMs : least };
+    if (witnessed[index] !== undefined) return { errorMs: witnessed[index] };
+    const likeliest = errorIf(causes.at(-1) ?? spans.length - 1, index);
+    const isBetween = Math.min(...suspects) <= index && index < Math.max(...suspects);
+    // Short sleeps share a span, so a change among them may be on either side of a tap.
+    const isWithin = isShort && !possible.isExact && causes.includes(index);
+    const isUnsure = isBetween || isWithin || (causes.length === 0 && !isLast);
+    if (!isUnsure || Math.abs(errorMs) <= HARMLESS_MS) return { errorMs: likeliest };
+    const guess = Math.min(most, Math.max(least, likeliest));
+    return { errorMs: guess, leastErrorMs: least, isUncertain: true };
+  });
+};
+
+/**
+ * What to add to the times of each span, now that the last has proved `errorMs` out, as runs of
+ * spans: `{from, to, errorMs, leastErrorMs?, isUncertain?}`. Spans that were right are left out.
+ */
+export const correctSpans = (measurement) => {
+  const runs = [];
+  for (const [index, correction] of correctEach(measurement).entries()) {
+    const { id } = measurement.spans[index];
+    const last = runs.at(-1);
+    const isSame = ["errorMs", "isUncertain"].every((name) => last?.[name] === correction[name]);
+    if (isSame) Object.assign(last, correction, { to: id });
+    else runs.push({ from: id, to: id, ...correction });
+  }
+  return runs.filter(({ errorMs, isUncertain }) => errorMs !== 0 || isUncertain);
+};

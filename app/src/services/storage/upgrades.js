@@ -1,0 +1,55 @@
+const mapValues = (object, map) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value)]));
+
+const inFirstAssignment = (record) => ({ assignmentSeq: 1, ...record });
+
+const inFirstAssignments = ({ items, ...chunk }) => ({
+  ...chunk,
+  items: items.map(inFirstAssignment),
+});
+
+// Format 1 stored a notice as its English sentence, with its job only in its id.
+const asTextNotice = ({ id, text, isDismissed }) => {
+  if (isDismissed) return { id, isDismissed };
+  const [, kind, jobId] = id.match(/^(cancelled|changed) (\S+)/) ?? [];
+  return { id, code: "text", at: 0, text, jobId, endsWithJob: kind === "changed" };
+};
+
+/** By format, then by record: what turns it into the next format. Other records stay as they are. */
+const UPGRADES = {
+  1: {
+    notices: (notices) => notices.map(asTextNotice),
+    clock: ({ offsetMs, syncedAt }) => ({
+      version: 1,
+      offsetMs,
+      syncedAt,
+      seenAt: syncedAt && syncedAt - offsetMs,
+    }),
+    shift: ({ grantId: _grantId, ...shift }) => ({
+      ...shift,
+      company: null,
+      dutyStamp: null,
+      isTrackingStopped: false,
+      trackingLoss: null,
+    }),
+    jobs: (jobs) => mapValues(jobs, inFirstAssignment),
+    steps: inFirstAssignments,
+    comments: inFirstAssignments,
+    threads: (threads) =>
+      mapValues(threads, ({ comments, readUntil }) => ({
+        comments,
+        readIds: comments
+          .filter(
+            ({ authorType, receivedAt }) => authorType === "dispatch" && receivedAt <= readUntil,
+          )
+          .map(({ id }) => id),
+      })),
+  },
+};
+
+/** A record's data in today's format. The chunks of a lane, such as "steps/2", go by its name. */
+export const upgrade = ({ format, data }, name = "") => {
+  if (!UPGRADES[format]) return data;
+  const step = UPGRADES[format][name.split("/")[0]];
+  return upgrade({ format: format + 1, data: step ? step(data) : data }, name);
+};

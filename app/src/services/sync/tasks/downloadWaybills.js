@@ -1,0 +1,58 @@
+import { waybillFiled } from "../../../store/persisted/waybills.js";
+import { downloadChanged } from "../../../store/runtime/live.js";
+import { selectActiveJob, selectDownload, selectWaybills } from "../../../store/selectors/index.js";
+import { fetchPiece, fileNameOf } from "../waybillFiles.js";
+
+const PIECE_BYTES = { first: 32_000, least: 8000, most: 2_000_000 };
+// Long enough that the round trip before each is a small loss, and short enough to lose in a break.
+const PIECE_MS = 20_000;
+const FASTEST_GROWTH = 8;
+
+const selectNewestUnsaved = (state) => {
+  const [newest] = selectWaybills(state, selectActiveJob(state)?.id);
+  return newest && !newest.localPath ? newest : undefined;
+};
+
+const nextPieceBytes = (bytes, tookMs) => {
+  const fitting = Math.round(bytes * Math.min(FASTEST_GROWTH, PIECE_MS / Math.max(tookMs, 1)));
+  return Math.min(PIECE_BYTES.most, Math.max(PIECE_BYTES.least, fitting));
+};
+
+/**
+ * Fetches the waybills that the driver asks for, and the newest unasked, for a roadside check with no
+ * signal. A run is one piece, so that it gives way often and carries on after a break or a restart.
+ */
+export const downloadWaybills = ({ api, store, clock, files, wantedWaybills }) => {
+  const next = () => wantedWaybills.next() ?? selectNewestUnsaved(store.getState());
+  let pieceBytes = PIECE_BYTES.first;
+
+  const run = async () => {
+    const waybill = next();
+    const { id, sizeBytes } = waybill;
+    const show = (progress) => store.dispatch(downloadChanged({ id, progress }));
+    const share = selectDownload(store.getState(), id)?.share ?? 0;
+    show({ state: "running", share });
+
+    const startedAt = clock.now();
+    const heldBytes = await fetchPiece({ api, files }, waybill, pieceBytes).catch(() => null);
+    if (heldBytes === null) {
+      pieceBytes = Math.min(pieceBytes, PIECE_BYTES.first);
+      show({ state: "failed", share });
+      wantedWaybills.answer(id, null);
+      return false;
+    }
+    if (heldBytes < sizeBytes) {
+      pieceBytes = nextPieceBytes(pieceBytes, clock.now() - startedAt);
+      // Only the one that is next goes on by itself.
+      show(next()?.id === id ? { state: "running", share: heldBytes / sizeBytes } : null);
+      return true;
+    }
+    pieceBytes = PIECE_BYTES.first;
+    await store.commitBestEffort(waybillFiled({ ...waybill, localPath: fileNameOf(waybill) }));
+    show(null);
+    wantedWaybills.answer(id, true);
+    return true;
+  };
+
+  return { isDue: () => next() !== undefined, run };
+};
