@@ -29,7 +29,7 @@ dt {
 }
 
 button:not(.map *),
-::file-selector-button,
+.file-face b,
 .field :is(input, select, textarea):not([type="file"]) {
   min-height: 44px;
   padding: 7px 10px;
@@ -41,7 +41,7 @@ button:not(.map *),
 }
 
 button:not(.map *),
-::file-selector-button {
+.file-face b {
   color: var(--label, var(--action));
   overflow-wrap: normal;
   font-weight: 700;
@@ -81,8 +81,31 @@ button[aria-disabled="true"] {
   --label: var(--on-warning);
 }
 
-::file-selector-button {
-  margin-right: 10px;
+/* The input lies unseen over its face, and takes the clicks and the dropped files. */
+.field [type="file"],
+.file-face {
+  grid-area: 2 / 1;
+}
+
+.field [type="file"] {
+  z-index: 1;
+  opacity: 0;
+  cursor: pointer;
+}
+
+.file-face {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-width: 0;
+}
+
+.file-face b {
+  flex: none;
+}
+
+:focus-visible + .file-face {
+  outline: 3px solid var(--text);
 }
 
 ::placeholder {
@@ -124,7 +147,7 @@ fieldset {
 }
 
 .choices {
-  max-height: 245px;
+  max-height: 13.5rem;
 }
 
 .choice {
@@ -206,6 +229,7 @@ p.suggestions {
 .flag {
   display: inline-flex;
   flex: none;
+  max-width: 100%;
   align-items: center;
   gap: 4px;
   font-size: 0.875rem;

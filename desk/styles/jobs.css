@@ -5,17 +5,27 @@
   padding: 15px;
 }
 
+.job-list > .row > .solid {
+  flex: auto;
+}
+
 .job-list search {
   gap: 4px;
 }
 
 .chime {
+  position: relative;
   min-height: 24px;
   font-size: 0.875rem;
 }
 
+/* Out of the flow, so that the list does not move under the click that removes it. */
 .chime small {
-  display: inline;
+  position: absolute;
+  right: 0;
+  bottom: 100%;
+  line-height: 1;
+  white-space: nowrap;
 }
 
 .cards > li {
@@ -51,6 +61,14 @@
   flex: none;
   max-width: 60%;
   text-align: right;
+}
+
+.progress .grows {
+  flex-basis: 240px;
+}
+
+.progress .figure {
+  max-width: 100%;
 }
 
 .figure b,
@@ -120,8 +138,13 @@ dialog .map > * {
 
 .timeline td {
   width: 1%;
-  padding-left: 5px;
-  white-space: nowrap;
+}
+
+@media (width >= 500px) {
+  .timeline td {
+    padding-right: 10px;
+    white-space: nowrap;
+  }
 }
 
 .timeline .note {

@@ -158,12 +158,13 @@ main > .pending {
 
   .top nav {
     flex-basis: 100%;
+    flex-wrap: wrap;
     order: 1;
-    min-height: 44px;
-    overflow-x: auto;
   }
 
   .top nav a {
-    padding-inline: 6px;
+    min-height: 44px;
+    padding-inline: 4px;
+    font-size: 0.875rem;
   }
 }

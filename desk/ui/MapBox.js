@@ -1,7 +1,7 @@
 import StreetMap from "@tow/street-map";
 import { useSyncExternalStore } from "react";
 
-const BESIDE_BUTTONS = { right: 40 };
+const BESIDE_BUTTONS = { right: 70 };
 
 const night = window.matchMedia("(prefers-color-scheme: dark)");
 

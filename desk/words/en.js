@@ -27,6 +27,7 @@ export default {
     editOf: (name) => `Edit ${name}`,
     reason: "Reason",
     optional: (label) => `${label} (optional)`,
+    chooseFile: "Choose file",
     discard: "Discard what you typed?",
     left: (count) => `${count} left`,
     over: (count) => `${count} over the limit`,
@@ -192,8 +193,8 @@ export default {
   stops: {
     address: { pickup: "Pickup address", dropoff: "Drop-off address" },
     coordinates: { pickup: "Pickup coordinates", dropoff: "Drop-off coordinates" },
-    searchBy: "Street and number, crossing or place",
-    paste: "Paste numbers or a map link",
+    searchBy: "Street, crossing or place",
+    paste: "Numbers or a map link",
     suggestions: "Suggestions",
     kinds: {
       address: "Address",
@@ -247,7 +248,6 @@ export default {
       `${name} is told, sees the reason, and is free again. The customer's link carries on.`,
     moved: (age) => `The vehicle is loaded, so the new pickup is where its truck was ${age}.`,
     lost: "The vehicle is loaded, but its truck has sent no position. Set where it is now.",
-    address: (unit, coordinates) => `On truck ${unit}, at ${coordinates}`,
     waybill: ({ unitNumber, plate }) =>
       `A waybill names the old truck (${unitNumber}, ${plate}). Upload a new one for the next.`,
   },

@@ -27,6 +27,7 @@ export default {
     editOf: (name) => `Editar ${name}`,
     reason: "Motivo",
     optional: (label) => `${label} (opcional)`,
+    chooseFile: "Elegir archivo",
     discard: "¿Descartar lo que escribiste?",
     left: (count) => (count === 1 ? "Queda 1" : `Quedan ${count}`),
     over: (count) => (count === 1 ? "Sobra 1" : `Sobran ${count}`),
@@ -194,8 +195,8 @@ export default {
   stops: {
     address: { pickup: "Dirección de origen", dropoff: "Dirección de destino" },
     coordinates: { pickup: "Coordenadas de origen", dropoff: "Coordenadas de destino" },
-    searchBy: "Calle y número, esquina o lugar",
-    paste: "Pega los números o el enlace de un mapa",
+    searchBy: "Calle, esquina o lugar",
+    paste: "Números o un enlace",
     suggestions: "Sugerencias",
     kinds: {
       address: "Dirección",
@@ -249,7 +250,6 @@ export default {
       `${name} recibe el aviso con el motivo y queda libre. El enlace del cliente sigue funcionando.`,
     moved: (age) => `El vehículo va cargado: el nuevo origen es donde estaba su grúa ${age}.`,
     lost: "El vehículo va cargado, pero su grúa no ha enviado ubicación. Indica dónde está ahora.",
-    address: (unit, coordinates) => `Sobre la grúa ${unit}, en ${coordinates}`,
     waybill: ({ unitNumber, plate }) =>
       `La carta porte nombra a la grúa anterior (${unitNumber}, ${plate}). Sube otra para la nueva.`,
   },

@@ -1,6 +1,7 @@
 import { hasReached, stopsOf } from "@tow/rules";
 import { useState } from "react";
-import { useStore } from "react-redux";
+import { useSelector, useStore } from "react-redux";
+import { refusal } from "../../refusal.js";
 import { api, useChange } from "../../store/api.js";
 import { useNow } from "../../store/selectors.js";
 import DeskMap from "../../ui/DeskMap.js";
@@ -24,6 +25,14 @@ const useLastPosition = (job) => {
   return position?.recordedAt >= holderOf(job).acceptedAt ? position : null;
 };
 
+/** Whether the job has changed hands, or been loaded, since the dialog opened. */
+const useHasMovedOn = (opened) =>
+  useSelector(
+    ({ jobs: { [opened.id]: job } }) =>
+      job.assignmentSeq !== opened.assignmentSeq ||
+      (hasReached(job.status, "loaded") && !hasReached(opened.status, "loaded")),
+  );
+
 const ReassignDialog = ({ job, onClose }) => {
   const { reassign: words, offer: offerWords, form, age } = useWords();
   const now = useNow();
@@ -32,6 +41,7 @@ const ReassignDialog = ({ job, onClose }) => {
   const askIfOffMap = useOffMapCheck();
   const { data: waybills = [] } = api.useWaybillsQuery(job.id);
   const holder = holderOf(job);
+  const hasMovedOn = useHasMovedOn(job);
 
   // A loaded car is wherever its truck is.
   const isLoaded = hasReached(job.status, "loaded");
@@ -41,12 +51,13 @@ const ReassignDialog = ({ job, onClose }) => {
     position && {
       ...position,
       kind: "pickup",
-      address: words.address(holder.unitNumber, formatCoordinates(position)),
+      address: `${holder.unitNumber}, ${holder.plate} (${formatCoordinates(position)})`,
     };
   const editor = useStops([proposed || pickup]);
   const offer = useOffer(editor.stops[0].place, job);
 
   const reassign = async (values, { idempotencyKey, isRepeat }) => {
+    if (hasMovedOn) throw refusal("wrong_step");
     const moved = isLoaded ? fieldsOfStop(readStop(values, "pickup")) : {};
     const offered = offer.read(values);
     askIfOffMap(moved);

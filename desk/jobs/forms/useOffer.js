@@ -5,7 +5,6 @@ import { refusal } from "../../refusal.js";
 import { api, useChange } from "../../store/api.js";
 import { selectDriversByDuty } from "../../store/selectors.js";
 import { useSettled } from "../../ui/useSettled.js";
-import { useWords } from "../../words/useWords.js";
 
 const NONE = [];
 
@@ -17,7 +16,6 @@ const useRanking = (pickup) => {
 
 /** Whom to offer a job to: free trucks ranked for `pickup`, then every other driver. */
 export const useOffer = (pickup, job) => {
-  const words = useWords();
   const ranking = useRanking(pickup);
   const ranked = (pickup && ranking.currentData) ?? NONE;
   const rankedIds = ranked.map(({ driverId }) => driverId);
@@ -46,13 +44,12 @@ export const useOffer = (pickup, job) => {
     free,
     chosen,
     setChosen: setTicked,
-    markers: ranked.map(({ driverId, lat, lng, truck, etaSeconds, approximate }) => ({
-      id: driverId,
+    markers: ranked.map(({ driverId: id, lat, lng, truck }) => ({
+      id,
       lat,
       lng,
-      state: "free",
+      label: truck.unitNumber,
       isPinned: true,
-      label: `${truck.unitNumber} · ${words.estimate(etaSeconds, approximate)}`,
     })),
     /** The offer for the API, from the values of a form that holds `OfferFields`. */
     read: ({ withoutOffer, offerSeconds }) => {

@@ -15,8 +15,8 @@ const JobList = ({ jobId }) => {
   const search = useSettled(typed);
   return (
     <div className="job-list">
-      <div className="line">
-        <DialogButton dialog={NewJobDialog} look="solid grows">
+      <div className="row">
+        <DialogButton dialog={NewJobDialog} look="solid">
           {words.newJob.title}
         </DialogButton>
         <DialogButton dialog={ExportDialog}>{words.list.export}</DialogButton>

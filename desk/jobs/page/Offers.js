@@ -24,8 +24,8 @@ const Offers = ({ job }) => {
   const leftMs = job.declinedByAll ? 0 : offerMsLeft(job, fleet.now);
 
   return (
-    <div className="line">
-      <p>{words.offeredTo(names.join(", "))}</p>
+    <div className="row spread progress">
+      <p className="grows">{words.offeredTo(names.join(", "))}</p>
       {leftMs > 0 && (
         <p className="figure">
           <b>{formatCountdown(leftMs)}</b> <small className="muted">{words.leftToAnswer}</small>

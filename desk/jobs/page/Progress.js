@@ -35,8 +35,8 @@ const Progress = ({ job }) => {
   const phone = drivers[holder.driverId]?.phone;
   const stop = nextStop(job);
   return (
-    <div className="line">
-      <p>
+    <div className="row spread progress">
+      <p className="grows">
         <strong>{holder.driverName}</strong> · {holder.unitNumber}, {holder.plate}{" "}
         {phone && <PhoneLink phone={phone} />}{" "}
         {isActive(job.status) && (

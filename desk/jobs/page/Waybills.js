@@ -2,7 +2,7 @@ import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
 import { refusal } from "../../refusal.js";
 import { api, useChange } from "../../store/api.js";
 import { useNow } from "../../store/selectors.js";
-import Field from "../../ui/Field.js";
+import FileField from "../../ui/FileField.js";
 import Form from "../../ui/Form.js";
 import Loaded from "../../ui/Loaded.js";
 import { saveFile } from "../../ui/saveFile.js";
@@ -60,10 +60,9 @@ const Waybills = ({ job }) => {
         </ul>
       </Loaded>
       <Form submitLabel={words.upload} look="outlined" onSubmit={upload}>
-        <Field
+        <FileField
           label={words.file}
           name="file"
-          type="file"
           accept={Object.keys(WAYBILL_EXTENSIONS).join()}
           hint={words.accepted(LIMITS.waybillBytes / 1024 ** 2)}
         />
