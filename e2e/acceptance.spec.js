@@ -57,7 +57,7 @@ test("6. Offline status replay", async ({ phone, dispatch }) => {
   await phone.loseSignal();
   await phone.advance("Loaded");
   await expect(phone.text("Waiting to send")).toBeVisible();
-  await expect(phone.text(/Last sync \d\d:\d\d · 1 update waiting/)).toBeVisible();
+  await expect(phone.text(/Last sync \d+:\d\d\s[AP]M · 1 update waiting/)).toBeVisible();
   expect((await fetchJob()).status).toBe("on_scene");
 
   await phone.regainSignal();
@@ -120,7 +120,7 @@ for (const [name, block] of Object.entries(BLOCKS)) {
     await expect(phone.text(/^\d+ min$/)).toBeVisible();
     await block(phone);
     // 1,334 m south of the pickup, which takes 120 s at 40 km/h.
-    await phone.moveTo({ lat: PICKUP.lat - 0.012, lng: PICKUP.lng });
+    await phone.jumpTo({ lat: PICKUP.lat - 0.012, lng: PICKUP.lng });
     await expect(phone.text("2 min approx.")).toBeVisible();
     if (name === "offline") {
       await phone.regainSignal();

@@ -1,5 +1,11 @@
 import { crc32, deflateSync } from "node:zlib";
-import { concatTransformationMatrix, drawObject, PDFDocument, StandardFonts } from "pdf-lib";
+import {
+  concatTransformationMatrix,
+  drawObject,
+  PDFDocument,
+  PDFString,
+  StandardFonts,
+} from "pdf-lib";
 
 const A4 = [595, 842];
 const SIDE = 64;
@@ -16,6 +22,41 @@ export const textPdf = async ({ pages = 1, title = "Carta porte" } = {}) => {
     page.drawText(title, { font, size: 48, x: 50, y: 740 });
     page.drawText(`Sheet ${number} of ${pages}`, { font, size: 24, x: 50, y: 690 });
   }
+  return Buffer.from(await pdf.save());
+};
+
+const chineseFont = (Encoding) => ({
+  Subtype: "Type0",
+  BaseFont: "STSong-Light",
+  Encoding,
+  DescendantFonts: [
+    {
+      Type: "Font",
+      Subtype: "CIDFontType0",
+      BaseFont: "STSong-Light",
+      CIDSystemInfo: {
+        Registry: PDFString.of("Adobe"),
+        Ordering: PDFString.of("GB1"),
+        Supplement: 2,
+      },
+      FontDescriptor: { Type: "FontDescriptor", FontName: "STSong-Light", Flags: 6 },
+    },
+  ],
+});
+
+const ABSENT_FONTS = {
+  "STSong by Unicode": chineseFont("UniGB-UCS2-H"),
+  "STSong by glyph": chineseFont("Identity-H"),
+  Verdana: { Subtype: "TrueType", BaseFont: "Verdana", Encoding: "WinAnsiEncoding" },
+};
+
+/** A PDF whose text is in a font that is neither in the file nor in the viewer. */
+export const absentFontPdf = async (name) => {
+  const pdf = await PDFDocument.create();
+  const { node } = pdf.addPage(A4);
+  const font = pdf.context.register(pdf.context.obj({ Type: "Font", ...ABSENT_FONTS[name] }));
+  const text = `BT ${node.newFontDictionary("F", font)} 48 Tf 50 740 Td <4E2D5A47> Tj ET`;
+  node.addContentStream(pdf.context.register(pdf.context.stream(text)));
   return Buffer.from(await pdf.save());
 };
 

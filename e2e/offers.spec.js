@@ -25,6 +25,72 @@ test("an offer that another driver takes leaves Home, and answers Job taken when
   await expect(phone.text("Job taken")).toBeVisible();
 });
 
+test("an open offer says what changed, keeps its bar, and stops when it closes", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const [driver, rival] = [await phone.startShift(dispatch), await dispatch.driverOnDuty()];
+  const job = await dispatch.offer([driver, rival], { offerSeconds: 30 });
+  const path = `/dispatch/jobs/${job.id}`;
+  await phone.openOffer(job);
+  await expect(page.getByRole("timer")).toHaveText(/0:2[0-6]/);
+  await rival.post(`/jobs/${job.id}/decline`, {});
+  await dispatch.patch(path, { vehicleDesc: "Red van" });
+  await expect(phone.text(/changed the vehicle of job .*: Red van$/)).toBeVisible();
+  expect(await page.getByRole("progressbar").getAttribute("aria-valuenow")).toMatch(/^[1-8]\d$/);
+
+  await phone.tap("Decline");
+  await dispatch.post(`${path}/offer`, { offerTo: [rival.id] });
+  await expect(phone.text("Dispatch withdrew this offer")).toBeVisible();
+  await expect(phone.dialog).toBeHidden();
+  await expect(page.getByRole("timer")).toBeHidden();
+});
+
+test("a decline that arrives too late says what happened instead", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const [driver, rival] = [await phone.startShift(dispatch), await dispatch.driverOnDuty()];
+  const job = await dispatch.offer([driver, rival]);
+  await phone.openOffer(job);
+  await page.route("**/decline", async (route) => {
+    await rival.post(`/jobs/${job.id}/accept`);
+    await route.continue();
+  });
+  await phone.tap("Decline");
+  await phone.choose("Decline");
+  await expect(phone.text("No jobs right now")).toBeVisible();
+  await expect(phone.text("Job taken")).toBeVisible();
+  await expect(phone.text("Offer declined")).toBeHidden();
+});
+
+test("the second half of a double tap lands on nothing that the first uncovered", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const job = await dispatch.offer(await phone.startShift(dispatch));
+  await phone.openOffer(job);
+  const accept = await phone.button("Accept").boundingBox();
+  const spot = [accept.x + accept.width / 2, accept.y + 10];
+  await phone.tap("Decline");
+  const notNow = await phone.button("Not now").boundingBox();
+  expect(spot[1]).toBeGreaterThan(notNow.y);
+  expect(spot[1]).toBeLessThan(notNow.y + notNow.height);
+
+  const accepts = [];
+  page.on("request", (request) => request.url().endsWith("/accept") && accepts.push(request));
+  await phone.button("Not now").click({ trial: true });
+  await page.mouse.dblclick(...spot, { delay: 40 });
+  await expect(phone.dialog).toBeHidden();
+  await phone.tap("Back");
+  await expect(phone.button(`Offer ${job.reference}`)).toBeVisible();
+  expect(accepts).toEqual([]);
+});
+
 test("a decline reaches dispatch with its reason, which survives a lost signal", async ({
   phone,
   dispatch,
@@ -101,6 +167,6 @@ test("an offer that arrives while the driver is on another screen is announced",
   await phone.tap("History");
   const job = await dispatch.offer(driver);
   await expect(phone.text(`New offer ${job.reference}`)).toBeVisible();
-  await phone.tap("Back");
-  await expect(phone.button(`Offer ${job.reference}`)).toBeVisible();
+  await phone.tap("Open");
+  await expect(phone.button("Accept")).toBeVisible();
 });

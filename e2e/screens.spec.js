@@ -1,29 +1,27 @@
 import AxeBuilder from "@axe-core/playwright";
+import { brokenWords, misfitControls } from "./fit.js";
 import { expect, test } from "./phone.js";
 import { tour } from "./tour.js";
 
+const SMALL = { width: 320, height: 568 };
+const USUAL_TEXT_PX = 16;
+
 const LOOKS = {
-  "small phone at night": { viewport: { width: 320, height: 568 }, colorScheme: "dark" },
-  "usual phone by day": { viewport: { width: 390, height: 844 }, colorScheme: "light" },
+  "a usual phone by day": { viewport: { width: 390, height: 844 }, colorScheme: "light" },
+  "a small phone at night, in Spanish": { viewport: SMALL, colorScheme: "dark", locale: "es-MX" },
+  "a small phone with text at 200%, in Spanish": { viewport: SMALL, locale: "es-MX", textScale: 2 },
 };
 
-const misfits = (page) =>
-  page
-    .locator("[role=button], [role=switch], [role=radio], input, textarea")
-    .evaluateAll((controls) =>
-      controls
-        .filter(
-          (control) =>
-            control.checkVisibility() && !control.closest("[aria-hidden=true], .street-map"),
-        )
-        .filter((control) => {
-          const { width, height, left, right } = control.getBoundingClientRect();
-          return Math.min(width, height) < 48 || left < 0 || right > window.innerWidth;
-        })
-        .map((control) => control.ariaLabel ?? control.textContent),
-    );
+const accessFaults = async (page) => {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(["wcag2a", "wcag2aa"])
+    .exclude("iframe")
+    .setLegacyMode()
+    .analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+};
 
-for (const [name, options] of Object.entries(LOOKS)) {
+for (const [name, { textScale = 1, ...options }] of Object.entries(LOOKS)) {
   test.describe(name, () => {
     test.use({ ...options, deviceScaleFactor: 2 });
 
@@ -33,22 +31,23 @@ for (const [name, options] of Object.entries(LOOKS)) {
       page,
     }, info) => {
       test.slow();
+      const browser = await page.context().newCDPSession(page);
+      await browser.send("Page.setFontSizes", {
+        fontSizes: { standard: USUAL_TEXT_PX * textScale },
+      });
+
       const look = async (screen) => {
-        const axe = new AxeBuilder({ page })
-          .withTags(["wcag2a", "wcag2aa"])
-          .exclude("iframe")
-          .setLegacyMode();
-        const { violations } = await axe.analyze();
+        // The size of text changes no role, name or contrast.
+        if (textScale === 1) expect.soft(await accessFaults(page), screen).toEqual([]);
         await page.screenshot({ path: info.outputPath(`${screen}.png`) });
-        expect
-          .soft(
-            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-            screen,
-          )
-          .toEqual([]);
-        expect.soft(await misfits(page), screen).toEqual([]);
+        expect.soft(await page.evaluate(misfitControls), screen).toEqual([]);
+        expect.soft(await page.evaluate(brokenWords), screen).toEqual([]);
       };
-      await tour({ phone, dispatch, look, username: `ana.${options.viewport.width}` });
+      await tour({ phone, dispatch, look });
+      await expect(phone.text(phone.words.handover.erase)).toHaveCSS(
+        "font-size",
+        textScale === 1 ? "20px" : "32px",
+      );
     });
   });
 }

@@ -1,12 +1,13 @@
 import { expect, test } from "./phone.js";
 
-test("a truck taken meanwhile gets a clear message, and turns grey", async ({
+test("a truck taken meanwhile gets a clear message, turns grey and goes last", async ({
   phone,
   dispatch,
   page,
 }) => {
   const { truck, ...rival } = await dispatch.driverOnDuty();
   await rival.post(`/trucks/${truck.id}/detach`);
+  const spare = await dispatch.addTruck({ unitNumber: "Z" });
   await phone.signIn(await dispatch.addDriver());
   await page.route("**/attach", async (route) => {
     await rival.post(`/trucks/${truck.id}/attach`);
@@ -15,6 +16,7 @@ test("a truck taken meanwhile gets a clear message, and turns grey", async ({
   await phone.tap(new RegExp(truck.unitNumber));
   await expect(phone.text(/^Another driver just took that truck/)).toBeVisible();
   await expect(phone.button(new RegExp(truck.unitNumber))).toBeDisabled();
+  await expect(phone.button(/^Unit /).first()).toContainText(`Unit ${spare.unitNumber}`);
 });
 
 test("trucks that cannot be loaded say so, and come back by themselves", async ({
@@ -41,7 +43,9 @@ test("with location denied the driver can browse, but not go on duty", async ({
   const truck = await dispatch.addTruck();
   await phone.signIn(await dispatch.addDriver());
   await expect(phone.text(/Dispatch can see it/)).toBeVisible();
+  await expect(phone.text(/in the background, even when the app is closed/)).toBeVisible();
   await phone.tap("Allow location");
+  await expect(phone.text("You cannot go on duty")).toBeVisible();
   await phone.tap(new RegExp(truck.unitNumber));
   await phone.duty.click();
   await expect(phone.text("Allow location to go on duty.")).toBeVisible();
@@ -62,6 +66,11 @@ test("losing location during a job warns for as long as it lasts, and tells disp
   await expect(phone.text("Not tracking")).toBeVisible();
   await expect.poll(fetchComments).toMatchObject([{ body: expect.stringMatching(/^\[SYSTEM\]/) }]);
   await page.reload();
+  await phone.tap("Comments");
+  await expect(page.getByRole("note")).toContainText(/^Automatic.*location was turned off/);
+  await phone.tap("Back");
+  await phone.tap("Back");
+  await expect(phone.duty).toContainText("Dispatch cannot see your location");
   await expect(phone.text("Not tracking")).toBeVisible();
   await context.grantPermissions(["geolocation"]);
   await expect(phone.text("Not tracking")).toBeHidden();
@@ -100,6 +109,9 @@ test("detaching, or a release by dispatch, leads back to Truck Select", async ({
   await expect(phone.duty).not.toBeChecked();
   await dispatch.post(`/dispatch/trucks/${truck.id}/release`);
   await expect(phone.text("Choose a truck")).toBeVisible();
+  await expect(phone.text(/^Dispatch released your truck/)).toBeVisible();
+  await phone.tap("History");
+  await phone.tap("Back");
   await phone.tap("Settings");
   await expect(phone.button("Sign out")).toBeVisible();
 });

@@ -22,7 +22,11 @@ test("credentials work as people type them, with Enter, and the password can be 
   await expect(phone.text("No trucks yet. Ask dispatch to add one.")).toBeVisible();
 });
 
-test("a double tap on Sign in sends once", async ({ phone, dispatch, page }) => {
+test("a double tap on Sign in sends once, and the wait says what it is for", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
   const { username } = await dispatch.addDriver();
   const held = [];
   await page.route("**/auth/login", (route) => held.push(route));
@@ -31,6 +35,7 @@ test("a double tap on Sign in sends once", async ({ phone, dispatch, page }) => 
   await phone.field("Password").fill("wrong");
   await phone.button("Sign in").dblclick();
   await expect.poll(() => held.length).toBeGreaterThan(0);
+  await expect(phone.text(/^Waiting for the server/)).toBeVisible();
   await held[0].continue();
   await expect(phone.text("Invalid username or password")).toBeVisible();
   expect(held).toHaveLength(1);
@@ -70,9 +75,19 @@ test("each reason for not getting in has its own words", async ({
 test("sign-in lands on Home with a truck, and on the job with one in progress", async ({
   phone,
   dispatch,
+  page,
 }) => {
+  await page.addInitScript(() => {
+    window.screensShown = new Set();
+    new MutationObserver(() =>
+      window.screensShown.add(document.querySelector("[data-screen]")?.dataset.screen),
+    ).observe(document, { subtree: true, attributeFilter: ["data-screen"] });
+  });
   await phone.signIn(await dispatch.driverOnDuty());
   await expect(phone.text("No jobs right now")).toBeVisible();
+  const shown = await page.evaluate(() => [...window.screensShown]);
+  expect(shown.slice(shown.indexOf("SignIn"))).toEqual(["SignIn", "Home"]);
+  await expect(phone.duty).toContainText("This phone is not sharing your location");
   await expect(phone.text("Not tracking")).toBeVisible();
   await phone.tap("Track here");
   await expect(phone.text("Not tracking")).toBeHidden();
@@ -92,7 +107,10 @@ test("a disabled driver is told why, and their unsent step waits for them", asyn
   await dispatch.patch(`/dispatch/drivers/${driver.id}`, { active: false });
   await phone.regainSignal();
   await expect(phone.text("Account disabled, contact dispatch")).toBeVisible();
+  await expect(phone.text("For Ana López:")).toBeVisible();
   await expect(phone.text(/not sent yet: 1 status update/)).toBeVisible();
+  await phone.field("Username").fill("ben");
+  await expect(phone.text("Account disabled, contact dispatch")).toBeHidden();
 
   await phone.signIn(await dispatch.addDriver());
   await expect(phone.dialog).toContainText("Ana López has 1 status update");
@@ -133,6 +151,31 @@ test("signing out with no signal leaves at once, and the work still arrives", as
   await expect
     .poll(() => dispatch.get("/dispatch/drivers"))
     .toMatchObject([{ onDuty: false, truckId: null }]);
+});
+
+test("the next driver watches the last one's work go, cannot erase it, and then gets in", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const { fetchJob } = await phone.startJob(dispatch);
+  await phone.loseSignal();
+  await phone.advance("En route", "On scene");
+  await phone.tap("Back");
+  await phone.signOut();
+  const held = [];
+  await page.route("**/status", (route) => held.push(route));
+  await phone.regainSignal();
+  await phone.signIn(await dispatch.addDriver());
+
+  for (const left of ["2 status updates", "1 status update"]) {
+    await expect(phone.dialog).toContainText(`Ana López has ${left}`);
+    await expect(phone.button("Erase and continue")).toBeHidden();
+    await expect.poll(() => held.length).toBe(1);
+    await held.pop().continue();
+  }
+  await expect(phone.text("Choose a truck")).toBeVisible();
+  expect((await fetchJob()).status).toBe("on_scene");
 });
 
 test("a second tab takes over, so two never write one outbox", async ({

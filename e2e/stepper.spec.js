@@ -1,4 +1,4 @@
-import { STATUS_NAMES, STEPS } from "@tow/rules";
+import { SHARED_WORDS, STEPS } from "@tow/rules";
 import { signIn } from "../testing/client.js";
 import { expect, expectAtDispatch, test } from "./phone.js";
 
@@ -13,7 +13,7 @@ test("a whole job offline, reloaded between steps, arrives in order with its tap
   const taps = [];
   for (const status of STEPS.slice(1)) {
     await page.reload();
-    await phone.tap(`Advance to ${STATUS_NAMES[status]}`);
+    await phone.tap(`Advance to ${SHARED_WORDS.en.status[status]}`);
     await page.waitForTimeout(1000);
     const before = Date.now();
     await phone.tap("Confirm");
@@ -155,7 +155,7 @@ test("the app comes back by itself after the server restarts", async ({
   await server.resume();
   await expect(phone.text("Dispatch has it")).toBeVisible({ timeout: 30_000 });
   await dispatch.patch(`/dispatch/jobs/${job.id}`, { dropAddress: "The police pound" });
-  await expect(phone.text(`Dispatch changed the drop-off of job ${job.reference}.`)).toBeVisible();
+  await expect(phone.text(/changed the drop-off of job .*: The police pound$/)).toBeVisible();
   await expect(phone.text("The police pound")).toBeVisible();
   expect((await fetchJob()).status).toBe("en_route");
 });

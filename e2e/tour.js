@@ -1,105 +1,165 @@
-import { textPdf } from "./documents.js";
+import { absentFontPdf, textPdf } from "./documents.js";
 import { expect } from "./phone.js";
 
 const PDF = { "content-type": "application/pdf" };
 
+const STORIES = {
+  en: {
+    notes: "Front left wheel is locked. Keys are with the attendant.",
+    comment: "The customer is by the north gate.",
+    dropAddress: "Police pound, 12 Mill Road",
+    reason: "The truck is needed on the ring road",
+  },
+  es: {
+    notes: "La llanta delantera está trabada. El encargado tiene las llaves.",
+    comment: "El cliente está en la puerta norte.",
+    dropAddress: "Corralón, calle Molino 12",
+    reason: "La grúa hace falta en el periférico",
+  },
+};
+
+const beforeTheJob = async ({ phone, dispatch, driver, see }) => {
+  const { page, words, button, text, tap } = phone;
+  await dispatch.driverOnDuty(
+    { displayName: "Ben Okafor" },
+    { unitNumber: "10", plate: "HVY-3350", type: "heavy" },
+  );
+  await dispatch.addTruck({ unitNumber: "11", plate: "TOW-4821" });
+  await dispatch.addTruck({ unitNumber: "12", plate: "TOW-1907", type: "wheel_lift" });
+
+  await page.context().clearPermissions();
+  await page.goto("/app/");
+  await see("sign-in", button(words.signIn.submit));
+  await phone.signIn({ ...driver, password: "wrong" });
+  await see("sign-in-refused", text(words.signIn.faults.invalid_credentials));
+  await phone.signIn(driver);
+  await see("location", button(words.notNow));
+  await tap(words.notNow);
+  await see("trucks-no-location", button(/TOW-4821/));
+  await page.context().grantPermissions(["geolocation"]);
+  await expect(text(words.location.cannotGoOnDuty)).toBeHidden();
+  await see("trucks", button(/TOW-4821/));
+  await tap(/TOW-4821/);
+  await phone.duty.click();
+  await see("home-no-notifications", text(words.warnings.notifications.title));
+  await page.context().grantPermissions(["geolocation", "notifications"]);
+  await expect(text(words.warnings.notifications.title)).toBeHidden();
+  await see("home-empty", text(words.home.sharing.seen));
+  await tap(words.history.title);
+  await see("history-empty", text(words.history.empty));
+  await tap(words.back);
+};
+
+const theOffer = async ({ phone, job, see }) => {
+  const { words, button, text, tap } = phone;
+  await see("home-offer", button(/AT-1042/));
+  await phone.openOffer(job);
+  await see("offer", text(/^\d+ min$/));
+  await tap(words.offer.decline);
+  await see("decline", phone.dialog);
+  await phone.choose(words.notNow);
+  await tap(words.offer.accept);
+  await phone.advance(words.status.en_route);
+  await see("job", text(words.job.reached));
+  await tap(words.job.advance("on_scene"));
+  await see("confirm", phone.dialog);
+  await phone.choose(words.job.notYet);
+  await tap(words.job.cancelRequest);
+  await see("cancel-request", phone.dialog);
+  await phone.choose(words.notNow);
+  await tap(words.back);
+  await see("home-job", button(/AT-1042/));
+  await tap(/AT-1042/);
+};
+
+const thePapers = async ({ phone, dispatch, job, story, see }) => {
+  const { page, words, button, field, text, tap } = phone;
+  const path = `/dispatch/jobs/${job.id}`;
+  await tap(words.documents.title);
+  await see("documents-empty", text(words.job.noWaybill));
+  await dispatch.post(`${path}/waybills`, await absentFontPdf("STSong by Unicode"), PDF);
+  await tap(new RegExp(words.documents.version({ version: 1 })));
+  await see("waybill-text-missing", button(words.documents.openElsewhere));
+  await dispatch.post(`${path}/waybills`, await textPdf({ pages: 2 }), PDF);
+  await see("waybill-replaced", button(words.documents.openNewest));
+  await tap(words.documents.openNewest);
+  await expect(button(words.documents.openNewest)).toBeHidden();
+  await see("waybill", page.locator("iframe").contentFrame().locator("canvas").first());
+  await tap(words.back);
+  await see("documents", text(words.documents.replaced));
+  await tap(words.back);
+
+  await dispatch.patch(path, { dropAddress: story.dropAddress });
+  await dispatch.post(`${path}/comments`, { body: story.comment });
+  await see("job-notices", button(words.warnings.more(1)));
+  await tap(words.comments.title);
+  await tap(words.dismiss);
+  await tap(words.comments.replies[0]);
+  await expect(text(words.comments.states.sent)).toBeVisible();
+  await phone.loseSignal();
+  await field(words.comments.message).fill(words.job.cancelReasons[0]);
+  await tap(words.comments.send);
+  await see("comments", text(words.comments.states.failed));
+  await tap(words.back);
+};
+
+const theEnd = async ({ phone, dispatch, job, story, see }) => {
+  const { words, button, text, tap } = phone;
+  await phone.advance(words.status.on_scene);
+  await see("job-on-scene", text(words.job.waiting).first());
+  await phone.advance(words.status.loaded);
+  await see("job-offline", text(/ min ap+rox\./));
+  await phone.regainSignal();
+  await expect(text(words.job.reached)).toBeVisible();
+  await dispatch.post(`/dispatch/jobs/${job.id}/reassign`, { reason: story.reason });
+  await see("handed-over", text(words.home.empty));
+  await tap(words.dismiss);
+
+  await tap(words.history.title);
+  await see("history", button(/AT-1042/));
+  await tap(/AT-1042/);
+  await see("summary", text(story.comment));
+  await tap(words.back);
+  await tap(words.back);
+  await tap(words.settings.title);
+  await see("settings", button(words.settings.detach));
+  await tap(words.settings.signOut);
+  await see("sign-out", phone.dialog);
+  await phone.choose(words.settings.stay);
+  await tap(words.back);
+};
+
+const theShiftChange = async ({ phone, dispatch, driver, see }) => {
+  const { words, button, text } = phone;
+  await phone.openOffer(await dispatch.offer(driver));
+  await phone.tap(words.offer.accept);
+  await expect(button(words.job.advance("en_route"))).toBeVisible();
+  await phone.loseSignal();
+  await phone.advance(words.status.en_route);
+  await dispatch.patch(`/dispatch/drivers/${driver.id}`, { active: false });
+  await phone.regainSignal();
+  await see("sign-in-disabled", text(words.signIn.faults.disabled));
+  await phone.signIn(await dispatch.addDriver());
+  await see("hand-over", button(words.handover.erase));
+};
+
 /** Works a shift through every screen and dialog, and calls `look(name)` at each. */
-export const tour = async ({ phone, dispatch, username, look }) => {
-  const { page, button, field, text, tap } = phone;
+export const tour = async ({ phone, dispatch, look }) => {
   const see = async (name, landmark) => {
     await expect(landmark).toBeVisible();
     await look(name);
   };
-  const driver = await dispatch.addDriver({ username });
-  await dispatch.addTruck({ unitNumber: "11", plate: "TOW-4821" });
-  await dispatch.addTruck({ unitNumber: "12", plate: "TOW-1907", type: "wheel_lift" });
-  await dispatch.driverOnDuty(
-    { displayName: "Ben Okafor" },
-    { unitNumber: "20", plate: "HVY-3350", type: "heavy" },
-  );
-
-  await page.context().clearPermissions();
-  await page.goto("/app/");
-  await see("sign-in", button("Sign in"));
-  await phone.signIn({ ...driver, password: "wrong" });
-  await see("sign-in-refused", text("Invalid username or password"));
-  await phone.signIn(driver);
-  await see("location", button("Allow location"));
-  await tap("Not now");
-  await see("trucks", button(/Unit 11/));
-  await tap(/Unit 11/);
-  await see("home-no-location", text("You cannot go on duty"));
-  await page.context().grantPermissions(["geolocation"]);
-  await expect(text("You cannot go on duty")).toBeHidden();
-  await phone.duty.click();
-  await see("home-empty", text("New offers appear here."));
-  await tap("History");
-  await see("history-empty", text("No jobs in the last 30 days"));
-  await tap("Back");
-
+  const story = STORIES[phone.words.language];
+  await dispatch.patch("/dispatch/company", { phone: "55 5555 0100" });
+  const driver = await dispatch.addDriver();
+  await beforeTheJob({ phone, dispatch, driver, see });
   const job = await dispatch.offer(driver, {
     reference: "AT-1042",
-    notes: "Front left wheel is locked. Keys are with the attendant.",
+    notes: story.notes,
+    contactName: "Rosa Vidal",
+    contactPhone: "55 5555 0142",
   });
-  await see("home-offer", button(/AT-1042/));
-  await phone.openOffer(job);
-  await see("offer", text(/^\d+ min$/));
-  await tap("Decline");
-  await see("decline", phone.dialog);
-  await phone.choose("Not now");
-  await tap("Accept");
-  await phone.advance("En route");
-  await see("job", text("Dispatch has it"));
-  await tap("Advance to On scene");
-  await see("confirm", phone.dialog);
-  await phone.choose("Not yet");
-  await tap("Cancel request");
-  await see("cancel-request", phone.dialog);
-  await phone.choose("Not now");
-  await tap("Back");
-  await see("home-job", button(/AT-1042/));
-  await tap(/AT-1042/);
-
-  await tap("Documents");
-  await see("documents-empty", text("No waybill received"));
-  for (const pages of [1, 2])
-    await dispatch.post(`/dispatch/jobs/${job.id}/waybills`, await textPdf({ pages }), PDF);
-  await see("documents", text("Replaced"));
-  await tap(/Version 2/);
-  await see("waybill", page.getByTitle("Waybill").contentFrame().locator("canvas").first());
-  await tap("Back");
-  await tap("Back");
-
-  await dispatch.post(`/dispatch/jobs/${job.id}/comments`, {
-    body: "The customer is by the north gate.",
-  });
-  await tap("Comments");
-  await field("Message").fill("Five minutes away");
-  await tap("Send");
-  await expect(text("Sent")).toBeVisible();
-  await phone.loseSignal();
-  await field("Message").fill("Client not present");
-  await tap("Send");
-  await see("comments", text("Failed"));
-  await tap("Back");
-  await phone.advance("On scene", "Loaded");
-  await see("job-offline", text(/approx\./));
-  await phone.advance("In transit", "Delivered", "Completed");
-  await see("completed", text("Job AT-1042 completed"));
-  await phone.regainSignal();
-  await expect
-    .poll(() => dispatch.get(`/dispatch/jobs/${job.id}`))
-    .toMatchObject({ status: "completed" });
-  await expect(text("Job AT-1042 completed")).toBeHidden();
-
-  await tap("History");
-  await see("history", button(/AT-1042/));
-  await tap(/AT-1042/);
-  await see("summary", text("In transit"));
-  await tap("Back");
-  await tap("Back");
-  await tap("Settings");
-  await see("settings", button("Detach truck"));
-  await tap("Sign out");
-  await see("sign-out", phone.dialog);
+  for (const part of [theOffer, thePapers, theEnd, theShiftChange]) {
+    await part({ phone, dispatch, driver, job, story, see });
+  }
 };

@@ -5,7 +5,7 @@ import { pathToFileURL } from "node:url";
 import { expect, test } from "@playwright/test";
 import { PDFDocument, PDFString } from "pdf-lib";
 import buildViewer from "../app/viewer/build.js";
-import { barsPng, scannedPdf, textPdf } from "./documents.js";
+import { absentFontPdf, barsPng, scannedPdf, textPdf } from "./documents.js";
 
 const PDF = "application/pdf";
 const BARS = ["white", "black", "white", "black"];
@@ -77,6 +77,20 @@ test("PNG and JPEG waybills show", async ({ page }) => {
   const jpeg = await page.locator("canvas").screenshot({ type: "jpeg" });
   expect(await show(page, jpeg, "image/jpeg")).toBe("shown");
   expect(await barsOn(page)).toEqual(BARS);
+});
+
+test("text that cannot be drawn is reported, and text in a look-alike font is not", async ({
+  page,
+}) => {
+  expect(await show(page, await absentFontPdf("STSong by Unicode"), PDF)).toBe("textMissing");
+  expect(await show(page, await absentFontPdf("STSong by glyph"), PDF)).toBe("textMissing");
+  expect(await show(page, await absentFontPdf("Verdana"), PDF)).toBe("shown");
+  expect(await inkOn(sheet(page, "Page 1 of 1"))).toBeGreaterThan(200);
+});
+
+test("a PDF with a line feed before its header shows", async ({ page }) => {
+  expect(await show(page, Buffer.concat([Buffer.from("\n"), await textPdf()]), PDF)).toBe("shown");
+  expect(await inkOn(sheet(page, "Page 1 of 1"))).toBeGreaterThan(500);
 });
 
 test("a broken file is reported to the app", async ({ page }) => {

@@ -3,6 +3,8 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
+import WordsProvider from "./components/common/WordsProvider.js";
+import TapShield from "./components/ui/TapShield.js";
 import ToastHost from "./components/views/ToastHost.js";
 import Navigator from "./navigation/Navigator.js";
 import { driverApp } from "./services/phone/index.js";
@@ -15,8 +17,11 @@ const App = () => {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <Navigator />
+          <WordsProvider>
+            <Navigator />
+          </WordsProvider>
           <ToastHost />
+          <TapShield />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Provider>

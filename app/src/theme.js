@@ -1,6 +1,7 @@
 import { PALETTE } from "@tow/rules";
 import { StyleSheet, useColorScheme } from "react-native";
 import { scale } from "react-native-size-matters";
+import { textSize, useFontScale } from "./fontScale";
 
 // Unclamped, targets would shrink on a small phone and triple in a desktop browser.
 const FACTOR = Math.min(1.15, Math.max(1, scale(1)));
@@ -15,17 +16,28 @@ export const BORDER = { rule: 1, tile: 2, control: 3, card: 4, bar: 8, band: 10,
 export const TARGET = sized({ least: 48, button: 56, main: 64, row: 72 });
 export const ICON = { small: 20, medium: 26, large: 32, ring: 100, hero: 120 };
 
-export const TYPE = {
-  figure: { fontSize: 32, fontWeight: "700", fontVariant: ["tabular-nums"] },
-  headline: { fontSize: 29, fontWeight: "800" },
-  title: { fontSize: 20, fontWeight: "800", textTransform: "uppercase" },
-  strong: { fontSize: 20, fontWeight: "700" },
-  bold: { fontSize: 16, fontWeight: "700" },
-  body: { fontSize: 18 },
-  secondary: { fontSize: 16 },
-  caption: { fontSize: 14 },
-  tag: { fontSize: 14, fontWeight: "700" },
+// Text follows the system's size up to its `largest`, at which a word still fits a small phone.
+const text = (size, largest, style) => {
+  const { fontSize, maxFontSizeMultiplier } = textSize(size, largest);
+  return { style: { fontSize, ...style }, maxFontSizeMultiplier };
 };
+const BOLD = { fontWeight: "700" };
+
+export const TYPE = {
+  figure: text(32, 40, { ...BOLD, fontVariant: ["tabular-nums"] }),
+  headline: text(29, 36, { fontWeight: "800" }),
+  title: text(20, 26, { fontWeight: "800", textTransform: "uppercase" }),
+  strong: text(20, 32, BOLD),
+  bold: text(16, 32, BOLD),
+  body: text(18, 32),
+  secondary: text(16, 32),
+  caption: text(14, 28),
+  tag: text(14, 28, BOLD),
+  badge: text(14, 18, BOLD),
+};
+
+/** From here on, what stood side by side is stacked, and ornaments give way to words. */
+export const useIsLargeText = () => useFontScale() > 1.25;
 
 const DAY = { ...PALETTE.day, isNight: false };
 const NIGHT = { ...PALETTE.night, isNight: true };

@@ -2,7 +2,9 @@ import { createHash } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import { paletteCss } from "@tow/rules";
 import { build } from "esbuild";
+import { CATALOGUES } from "../src/words/index.js";
 
 const here = path.dirname(fileURLToPath(import.meta.url));
 const pdfjs = path.dirname(fileURLToPath(import.meta.resolve("pdfjs-dist/package.json")));
@@ -32,18 +34,24 @@ const readPdfjsFiles = async (pattern, encoding) => {
   return files;
 };
 
+const VIEWER_WORDS = JSON.stringify(
+  Object.fromEntries(
+    Object.entries(CATALOGUES).map(([language, { viewer }]) => [language, viewer]),
+  ),
+);
+
 const dataBlock = ([name, text]) => `<script type="text/plain" id="${name}">${text}</script>`;
 const hashOf = (text) => `'sha256-${createHash("sha256").update(text).digest("base64")}'`;
 
 /** Writes the waybill viewer as one page that needs no network, and its scripts' CSP hashes. */
 const buildViewer = async (outDir = path.join(here, "../generated")) => {
   const [style, resources, licences, ...scripts] = await Promise.all([
-    bundle("page.css"),
+    bundle("page.css", { banner: { css: paletteCss() } }),
     readPdfjsFiles(/\.(pfb|ttf)$|^(jbig2|openjpeg)\.wasm$/, "base64"),
     readPdfjsFiles(/^LICENSE(?!.*(QCMS|QUICKJS))/, "utf8"),
     // Two scripts, so that a WebView too old for pdf.js can still say so, and show images.
     bundle("pdf.js", { globalName: "pdfReader", external: ["node:*"] }),
-    bundle("page.js", { target: "es2016" }),
+    bundle("page.js", { target: "es2016", define: { VIEWER_WORDS } }),
   ]);
   const hashes = scripts.map(hashOf);
   const policy = [
@@ -54,17 +62,16 @@ const buildViewer = async (outDir = path.join(here, "../generated")) => {
     "form-action 'none'",
   ];
   const page = `<!doctype html>
-<html lang="en">
+<html>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy.join("; ")}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>Waybill</title>
 <style>${style}</style>
-<main tabindex="0" aria-label="Waybill"><div id="sheets"></div></main>
+<main tabindex="0"><div id="sheets"></div></main>
 <footer>
-<output>Opening…</output>
-<button id="zoom-out" aria-label="Zoom out" disabled>−</button>
-<button id="zoom-in" aria-label="Zoom in" disabled>+</button>
+<output></output>
+<button id="zoom-out" disabled>−</button>
+<button id="zoom-in" disabled>+</button>
 </footer>
 ${[...resources, ...licences].map(dataBlock).join("\n")}
 ${scripts.map((script) => `<script>${script}</script>`).join("\n")}

@@ -1,20 +1,5 @@
 :root {
   color-scheme: light dark;
-  --band: #e6e6e6;
-  --panel: #fff;
-  --text: #000;
-  --fill: #006dcb;
-  --on-fill: #fff;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --band: #121212;
-    --panel: #1e1e1e;
-    --text: #f0f0f0;
-    --fill: #0089ff;
-    --on-fill: #000;
-  }
 }
 
 html,
@@ -26,10 +11,10 @@ body {
 body {
   display: flex;
   flex-direction: column;
-  background: var(--band);
+  background: var(--bubble);
   color: var(--text);
   font:
-    18px system-ui,
+    1.125rem system-ui,
     sans-serif;
 }
 
@@ -44,7 +29,7 @@ main {
 #sheets > div {
   position: relative;
   margin: 0 0 2%;
-  background: #fff;
+  background: var(--white);
 }
 
 canvas {
@@ -71,8 +56,8 @@ button {
   margin-left: 12px;
   border: 0;
   border-radius: 7px;
-  background: var(--fill);
-  color: var(--on-fill);
+  background: var(--action);
+  color: var(--on-action);
   font: inherit;
   font-size: 32px;
   font-weight: 700;

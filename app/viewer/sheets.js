@@ -30,13 +30,14 @@ const paint = async (sheet, page) => {
  * Lays out a blank sheet for every page and draws only those within a screen of the view, one at
  * a time. Resolves once the first page is drawn.
  */
-export const showSheets = async ({ waybill, scroller, column, counter, onFail }) => {
+export const showSheets = async ({ waybill, words, scroller, column, counter, onFail }) => {
   const firstPage = await waybill.getPage(1);
   const numbers = new Map();
   for (let number = 1; number <= waybill.pageCount; number++) {
     const sheet = column.appendChild(document.createElement("div"));
     sheet.setAttribute("role", "img");
-    sheet.setAttribute("aria-label", `Page ${number} of ${waybill.pageCount}`);
+    const name = words.page.replace("{number}", number).replace("{count}", waybill.pageCount);
+    sheet.setAttribute("aria-label", name);
     shape(sheet, firstPage);
     numbers.set(sheet, number);
   }

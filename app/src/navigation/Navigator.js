@@ -1,6 +1,14 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
+import { useWords } from "../components/common/useWords.js";
+import { raiseTapShield } from "../components/ui/TapShield.js";
 import ActiveJobScreen from "../screens/ActiveJobScreen.js";
 import CommentsScreen from "../screens/CommentsScreen.js";
 import DocumentsScreen from "../screens/DocumentsScreen.js";
@@ -32,6 +40,7 @@ const withJob = onlyWith(selectActiveJob, "job");
 const withDriver = onlyWith((state) => state.session.driver, "driver");
 
 const ACCOUNT = {
+  LocationPermission: LocationPermissionScreen,
   Settings: withDriver(SettingsScreen),
   History: HistoryScreen,
   JobSummary: JobSummaryScreen,
@@ -45,7 +54,6 @@ const STAGES = {
   shift: {
     Home: withDriver(HomeScreen),
     JobOffer: JobOfferScreen,
-    LocationPermission: LocationPermissionScreen,
     ...ACCOUNT,
   },
 };
@@ -63,21 +71,41 @@ const routesOf = (screens, navigationKey) =>
   ));
 
 const Navigator = () => {
-  const { stage, jobId } = useGate();
+  const { stage, driverId, jobId, status } = useGate();
+  const { language } = useWords();
+  const container = useNavigationContainerRef();
+  const [screen, setScreen] = useState();
   const { page, isNight } = useColors();
   const theme = {
     ...DefaultTheme,
     dark: isNight,
     colors: { ...DefaultTheme.colors, background: page },
   };
+
+  const onScreenShown = () => {
+    raiseTapShield();
+    setScreen(container.getCurrentRoute()?.name);
+  };
+
+  // A page that frames the web build, as the demo does, follows it by these data attributes.
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-        {routesOf(STAGES[stage], stage)}
-        {stage === "shift" && jobId && routesOf(JOB, jobId)}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <View style={styles.filling} dataSet={{ screen, language, driverId, jobId, status }}>
+      <NavigationContainer
+        ref={container}
+        theme={theme}
+        documentTitle={{ enabled: false }}
+        onReady={onScreenShown}
+        onStateChange={onScreenShown}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.filling }}>
+          {routesOf(STAGES[stage], stage)}
+          {stage === "shift" && jobId && routesOf(JOB, jobId)}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({ filling: { flex: 1 } });
 
 export default Navigator;

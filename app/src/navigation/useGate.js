@@ -4,7 +4,9 @@ import { driverApp } from "../services/phone/index.js";
 import { selectActiveJob } from "../store/selectors/index.js";
 
 const selectStage = ({ session, device, persisted: { shift } }) => {
-  if (session.phase !== "signedIn") return session.phase === "signedOut" ? "signIn" : "starting";
+  // Sign-in stays until the shift is known, so that the right screen comes first.
+  if (session.phase === "signedOut" || session.waitingFor) return "signIn";
+  if (session.phase !== "signedIn") return "starting";
   if (!shift.wasAskedForLocation && device.locationAccess !== "granted") return "permission";
   return shift.truck ? "shift" : "trucks";
 };
@@ -16,6 +18,8 @@ const selectIsGranted = ({ session, device }) =>
 export const useGate = () => {
   const stage = useSelector(selectStage);
   const jobId = useSelector((state) => selectActiveJob(state)?.id);
+  const status = useSelector((state) => selectActiveJob(state)?.status);
+  const driverId = useSelector((state) => state.session.driver?.id);
   const isGranted = useSelector(selectIsGranted);
 
   useEffect(() => {
@@ -25,5 +29,5 @@ export const useGate = () => {
     driverApp.askForAlerts();
   }, [isGranted]);
 
-  return { stage, jobId };
+  return { stage, driverId, jobId, status };
 };

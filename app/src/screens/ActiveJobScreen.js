@@ -1,62 +1,59 @@
-import { StyleSheet } from "react-native";
 import { useActiveJob } from "../components/activeJob/useActiveJob.js";
 import Estimate from "../components/cards/Estimate.js";
-import Facts from "../components/cards/Facts.js";
+import FoldedNotes from "../components/cards/FoldedNotes.js";
+import NextStop from "../components/cards/NextStop.js";
 import Stepper from "../components/cards/Stepper.js";
-import Stops from "../components/cards/Stops.js";
-import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
+import Stop from "../components/cards/Stop.js";
+import Vehicle from "../components/cards/Vehicle.js";
+import { useWords } from "../components/common/useWords.js";
+import AdvanceDialog from "../components/modals/Question/AdvanceDialog.js";
 import ReasonDialog from "../components/modals/Reason/ReasonDialog.js";
-import Banner from "../components/ui/Banner.js";
 import Button from "../components/ui/Button.js";
-import { CancelRow, JobShortcuts } from "../components/views/JobActions.js";
+import Frame from "../components/views/Frame.js";
+import JobDetails from "../components/views/JobDetails.js";
+import JobPanel from "../components/views/JobPanel.js";
+import JobShortcuts from "../components/views/JobShortcuts.js";
 import MapHead from "../components/views/MapHead.js";
-import Page from "../components/views/Page.js";
-import { SPACE } from "../theme.js";
-import { WORDS } from "../words.js";
-
-const words = WORDS.job;
 
 const ActiveJobScreen = ({ job }) => {
+  const { job: words } = useWords();
   const { state, actions } = useActiveJob(job);
-  const { advance, cancelRequest, lacksWaybill } = state;
+  const { advance, cancelRequest, stops } = state;
 
-  return (
-    <Page
-      head={<MapHead title={job.reference} map={state.map} onBack={actions.back} />}
-      foot={<Button isMain label={words.advance(advance.next)} onPress={advance.ask} />}
-      contentStyle={styles.panel}
-      banners={state.banners}
-    >
-      <Estimate estimate={state.estimate} />
-      <Stepper steps={state.steps} />
-      {lacksWaybill && <Banner text={words.noWaybill} />}
+  const glance = (
+    <>
+      <Stepper reference={job.reference} steps={state.steps} />
+      <Estimate eta={state.eta} />
+      <NextStop stop={stops.current} onNavigate={actions.navigate} />
+      {stops.upcoming && <Stop stop={stops.upcoming} />}
+      <Vehicle job={job} />
+      <FoldedNotes notes={job.notes} />
       <JobShortcuts
         unread={state.unread}
-        onNavigate={actions.navigate}
         onComments={() => actions.open("Comments")}
         onDocuments={() => actions.open("Documents")}
+        onCallCustomer={actions.callCustomer}
+        onCallDispatch={actions.callDispatch}
       />
-      <Stops job={job} />
-      <Facts
-        facts={[
-          [WORDS.vehicle, job.vehicleDesc],
-          [WORDS.reference, job.reference],
-          [WORDS.notes, job.notes],
-        ]}
-      />
-      <CancelRow onPress={cancelRequest.open} />
+    </>
+  );
 
-      {advance.isAsking && (
-        <QuestionDialog
-          title={words.confirmTitle(advance.next)}
-          text={words.confirmText(job, advance.next)}
-          warning={lacksWaybill && advance.next === "delivered" ? words.noWaybill : null}
-          error={advance.error}
-          choices={[{ label: words.confirm, isMain: true, onPress: advance.confirm }]}
-          closeLabel={words.notYet}
-          onClose={advance.close}
+  return (
+    <Frame
+      isFullBleed
+      head={<MapHead map={state.map} onBack={actions.back} />}
+      notices={state.notices}
+      foot={<Button size="main" label={words.advance(advance.next)} onPress={advance.ask} />}
+    >
+      <JobPanel banners={state.banners} glance={glance}>
+        <JobDetails
+          job={job}
+          stop={stops.other}
+          steps={state.steps}
+          onCancelRequest={cancelRequest.open}
         />
-      )}
+      </JobPanel>
+      <AdvanceDialog job={job} form={advance} lacksWaybill={state.lacksWaybill} />
       <ReasonDialog
         form={cancelRequest}
         title={words.cancelTitle}
@@ -64,10 +61,8 @@ const ActiveJobScreen = ({ job }) => {
         fieldLabel={words.cancelReason}
         submitLabel={words.sendRequest}
       />
-    </Page>
+    </Frame>
   );
 };
-
-const styles = StyleSheet.create({ panel: { gap: SPACE.s, paddingVertical: 0 } });
 
 export default ActiveJobScreen;

@@ -1,75 +1,81 @@
-import { View } from "react-native";
-import Bubble from "../components/cards/Bubble.js";
+import { ScrollView } from "react-native";
 import { useComments } from "../components/comments/useComments.js";
-import CharacterCounter from "../components/ui/CharacterCounter.js";
-import Field from "../components/ui/Field.js";
-import IconButton from "../components/ui/IconButton.js";
+import { useWords } from "../components/common/useWords.js";
+import Button from "../components/ui/Button.js";
+import Row from "../components/ui/Row.js";
+import Composer from "../components/views/Composer.js";
+import Frame from "../components/views/Frame.js";
 import Header from "../components/views/Header.js";
-import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";
-import { RADIUS, SPACE, TARGET, themed } from "../theme.js";
-import { WORDS } from "../words.js";
-
-const words = WORDS.comments;
+import Thread from "../components/views/Thread.js";
+import { SPACE, themed } from "../theme.js";
 
 const CommentsScreen = ({ job }) => {
   const styles = useStyles();
+  const { comments: words } = useWords();
   const { state, actions } = useComments(job);
 
-  const composer = (
+  const foot = (
     <>
-      <CharacterCounter left={state.left} />
-      <View style={styles.composer}>
-        <View style={styles.field}>
-          <Field
-            multiline
-            isLabelInside
-            label={words.message}
-            value={state.draft}
-            error={state.error}
-            onChangeText={actions.type}
-          />
-        </View>
-        <IconButton
-          label={words.send}
-          icon="send"
-          color={state.canSend ? "onAction" : "muted"}
-          disabled={!state.canSend}
-          style={[styles.send, state.canSend && styles.ready]}
-          onPress={actions.send}
+      {state.hasUnseen && (
+        <Button
+          label={words.newBelow}
+          icon="arrow-downward"
+          size="small"
+          onPress={actions.showEnd}
         />
-      </View>
+      )}
+      <Composer {...state.composer} onType={actions.type} onSend={actions.send} />
     </>
   );
 
   return (
-    <Page
+    <Frame
       head={<Header title={words.title} subtitle={words.subtitle(job)} onBack={actions.back} />}
-      foot={composer}
-      contentStyle={styles.thread}
-      staysAtEnd
+      notices={state.notices}
+      foot={foot}
     >
-      {state.thread.length === 0 && (
-        <Placeholder icon="chat" text={words.empty} hint={words.emptyHint} />
-      )}
-      {state.thread.map((comment) => (
-        <Bubble key={comment.id} comment={comment} onRetry={actions.retry} />
-      ))}
-    </Page>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.thread}
+        {...state.scrolling}
+      >
+        {state.thread.length === 0 && (
+          <Placeholder icon="chat" text={words.empty} hint={words.emptyHint} />
+        )}
+        <Thread thread={state.thread} driverId={state.driverId} onRetry={actions.retry} />
+        {!state.composer.draft && (
+          <Row style={styles.replies}>
+            {words.replies.map((reply) => (
+              <Button
+                key={reply}
+                label={reply}
+                look="outline"
+                size="tile"
+                style={styles.reply}
+                onPress={() => actions.reply(reply)}
+              />
+            ))}
+          </Row>
+        )}
+      </ScrollView>
+    </Frame>
   );
 };
 
 const useStyles = themed((colors) => ({
-  thread: { justifyContent: "flex-end", backgroundColor: colors.ground },
-  composer: { flexDirection: "row", alignItems: "flex-end", gap: SPACE.s },
-  field: { flex: 1 },
-  send: {
-    width: TARGET.main,
-    height: TARGET.main,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.bubble,
+  scroller: { flex: 1, marginTop: SPACE.xs, backgroundColor: colors.ground },
+  thread: {
+    flexGrow: 1,
+    justifyContent: "flex-end",
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
   },
-  ready: { backgroundColor: colors.action },
+  replies: { rowGap: SPACE.s },
+  reply: { flexGrow: 1, backgroundColor: colors.page },
 }));
 
 export default CommentsScreen;

@@ -1,45 +1,22 @@
 import { FlatList, StyleSheet, View } from "react-native";
+import HistoryRow from "../components/cards/HistoryRow.js";
+import { useWords } from "../components/common/useWords.js";
 import { useHistory } from "../components/history/useHistory.js";
-import AppText from "../components/ui/AppText.js";
-import Row from "../components/ui/Row.js";
-import TileRow from "../components/ui/TileRow.js";
 import Banners from "../components/views/Banners.js";
+import Frame from "../components/views/Frame.js";
 import Header from "../components/views/Header.js";
 import ListState from "../components/views/ListState.js";
-import Page from "../components/views/Page.js";
 import { SPACE } from "../theme.js";
-import { dayAndTime } from "../times.js";
-import { WORDS } from "../words.js";
-
-const MARKS = {
-  completed: { icon: "check", color: "good" },
-  cancelled: { icon: "close", color: "danger" },
-};
 
 const HistoryScreen = () => {
+  const { history: words } = useWords();
   const { state, actions } = useHistory();
-
-  const renderJob = ({ item: job }) => (
-    <TileRow {...MARKS[job.status]} title={job.reference} onPress={() => actions.open(job)}>
-      <AppText type="secondary" numberOfLines={1}>
-        {job.dropAddress}
-      </AppText>
-      <Row>
-        <AppText type="bold" color={MARKS[job.status].color}>
-          {WORDS.status[job.status]}
-        </AppText>
-        <AppText type="secondary" color="muted">
-          {dayAndTime(job.endedAt)}
-        </AppText>
-      </Row>
-    </TileRow>
-  );
-
   return (
-    <Page isFixed head={<Header title={WORDS.history.title} onBack={actions.back} />}>
+    <Frame head={<Header title={words.title} onBack={actions.back} />} notices={state.notices}>
       <FlatList
         data={state.jobs}
-        renderItem={renderJob}
+        renderItem={({ item: job }) => <HistoryRow job={job} onPress={() => actions.open(job)} />}
+        tabIndex={0}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.banners}>
@@ -50,19 +27,19 @@ const HistoryScreen = () => {
           <ListState
             items={state.jobs}
             hasFailed={state.hasFailed}
-            words={WORDS.history}
+            words={words}
             icon="history"
             onRetry={actions.reload}
           />
         }
       />
-    </Page>
+    </Frame>
   );
 };
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
-  banners: { gap: SPACE.s },
+  banners: { gap: SPACE.s, marginTop: SPACE.xs },
 });
 
 export default HistoryScreen;

@@ -1,58 +1,55 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Countdown from "../components/cards/Countdown.js";
 import Facts from "../components/cards/Facts.js";
+import OfferFigures from "../components/cards/OfferFigures.js";
 import Stops from "../components/cards/Stops.js";
+import { useWords } from "../components/common/useWords.js";
 import { useJobOffer } from "../components/jobOffer/useJobOffer.js";
 import ReasonDialog from "../components/modals/Reason/ReasonDialog.js";
 import Button from "../components/ui/Button.js";
+import Row from "../components/ui/Row.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
-import Placeholder from "../components/views/Placeholder.js";
 import { SPACE } from "../theme.js";
-import { WORDS } from "../words.js";
-
-const words = WORDS.offer;
 
 const JobOfferScreen = ({ route }) => {
-  const { state, actions } = useJobOffer(route.params.jobId);
-  const { job } = state;
-  const head = <Header title={words.title} onBack={actions.back} />;
-  if (!job) {
-    return (
-      <Page head={head}>
-        <Placeholder icon="timer-off" text={words.closed.expired} />
-      </Page>
-    );
-  }
+  const { offer: words, vehicle, notes } = useWords();
+  const { state, actions } = useJobOffer(route.params.offer);
+  const { job, countdown } = state;
 
   const foot = (
-    <View style={styles.answers}>
+    <Row style={styles.answers}>
       <Button
         label={words.decline}
         look="outline"
         style={styles.decline}
-        onPress={state.decline.open}
+        onPress={actions.askDecline}
       />
       <Button
-        isMain
+        size="main"
         label={words.accept}
         isBusy={state.isAccepting}
         style={styles.accept}
         onPress={actions.accept}
       />
-    </View>
+    </Row>
   );
 
   return (
-    <Page head={head} foot={foot} banners={state.banners}>
-      <Countdown heading={words.answerIn} countdown={state.countdown} />
+    <Page
+      head={<Header title={words.title} onBack={actions.back} />}
+      notices={state.notices}
+      banners={state.banners}
+      foot={foot}
+      contentStyle={styles.content}
+    >
+      <Countdown heading={job.reference} countdown={countdown} />
       <Stops job={job} />
+      {countdown && state.eta && <OfferFigures eta={state.eta} tow={state.tow} />}
       <Facts
         facts={[
-          [words.timeToPickup, state.estimate],
-          [WORDS.vehicle, job.vehicleDesc],
-          [WORDS.reference, job.reference],
-          [WORDS.notes, job.notes],
+          [vehicle, job.vehicleDesc],
+          [notes, job.notes],
         ]}
       />
       <ReasonDialog
@@ -67,9 +64,10 @@ const JobOfferScreen = ({ route }) => {
 };
 
 const styles = StyleSheet.create({
-  answers: { flexDirection: "row", gap: SPACE.l },
-  decline: { flex: 2 },
-  accept: { flex: 3 },
+  content: { gap: SPACE.s, paddingVertical: SPACE.xs },
+  answers: { alignItems: "stretch", columnGap: SPACE.l, rowGap: SPACE.s },
+  decline: { flexGrow: 1 },
+  accept: { flexGrow: 4 },
 });
 
 export default JobOfferScreen;

@@ -1,20 +1,27 @@
 import { View } from "react-native";
 import Facts from "../components/cards/Facts.js";
+import { endingOf } from "../components/cards/HistoryRow.js";
 import Stops from "../components/cards/Stops.js";
+import Timeline from "../components/cards/Timeline.js";
+import { useWords } from "../components/common/useWords.js";
+import { useJobSummary } from "../components/history/useJobSummary.js";
 import AppText from "../components/ui/AppText.js";
-import Row from "../components/ui/Row.js";
+import Button from "../components/ui/Button.js";
+import StatusText from "../components/ui/StatusText.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
+import Thread from "../components/views/Thread.js";
 import { ICON, RADIUS, SPACE, TARGET, themed } from "../theme.js";
-import { dayAndTime } from "../times.js";
-import { WORDS } from "../words.js";
 
-const JobSummaryScreen = ({ navigation, route }) => {
+const JobSummaryScreen = ({ route }) => {
   const styles = useStyles();
-  const { job } = route.params;
+  const words = useWords();
+  const { state, actions } = useJobSummary(route.params.job);
+  const { job, thread, hasThreadFailed } = state;
   return (
     <Page
-      head={<Header title={WORDS.status[job.status]} onBack={navigation.goBack} />}
+      head={<Header title={words.history.endings[endingOf(job)]} onBack={actions.back} />}
+      notices={state.notices}
       contentStyle={styles.content}
     >
       <View style={styles.top}>
@@ -26,26 +33,33 @@ const JobSummaryScreen = ({ navigation, route }) => {
         <Stops job={job} />
         <Facts
           facts={[
-            [WORDS.vehicle, job.vehicleDesc],
-            [WORDS.notes, job.notes],
-            [WORDS.history.cancelReason, job.cancelReason],
+            [words.vehicle, job.vehicleDesc],
+            [words.notes, job.notes],
+            [words.history.reasons[endingOf(job)], job.cancelReason],
           ]}
         />
-        {job.events.map(({ toStatus, at }) => (
-          <Row isSpread key={toStatus}>
-            <AppText type="bold">{WORDS.status[toStatus]}</AppText>
-            <AppText type="secondary" color="muted">
-              {dayAndTime(at)}
-            </AppText>
-          </Row>
-        ))}
+        <Timeline steps={state.steps} />
       </View>
+      {(thread.length > 0 || hasThreadFailed) && (
+        <View style={styles.thread}>
+          <AppText role="heading" type="title" color="action">
+            {words.comments.title}
+          </AppText>
+          <Thread thread={thread} driverId={state.driverId} onRetry={actions.retryComments} />
+          {hasThreadFailed && (
+            <>
+              <StatusText icon="cloud-off" text={words.history.threadFailed} />
+              <Button label={words.retry} look="outline" onPress={actions.reload} />
+            </>
+          )}
+        </View>
+      )}
     </Page>
   );
 };
 
 const useStyles = themed((colors) => ({
-  content: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
+  content: { gap: 0, paddingTop: SPACE.xs, paddingHorizontal: 0 },
   top: {
     padding: SPACE.xl,
     paddingBottom: ICON.ring,
@@ -56,12 +70,13 @@ const useStyles = themed((colors) => ({
   card: {
     gap: SPACE.s,
     marginTop: -TARGET.row,
-    marginHorizontal: SPACE.l,
-    padding: SPACE.l,
+    marginHorizontal: SPACE.m,
+    padding: SPACE.m,
     borderRadius: RADIUS.panel,
     backgroundColor: colors.panel,
     boxShadow: colors.shadow,
   },
+  thread: { gap: SPACE.m, padding: SPACE.l, paddingBottom: 0 },
 }));
 
 export default JobSummaryScreen;

@@ -1,27 +1,30 @@
 import { View } from "react-native";
+import { useWords } from "../components/common/useWords.js";
 import { useLocationPermission } from "../components/locationPermission/useLocationPermission.js";
 import AppText from "../components/ui/AppText.js";
 import Button from "../components/ui/Button.js";
 import Icon from "../components/ui/Icon.js";
 import Page from "../components/views/Page.js";
 import { ICON, RADIUS, SPACE, TARGET, themed } from "../theme.js";
-import { WORDS } from "../words.js";
-
-const words = WORDS.location;
 
 const LocationPermissionScreen = () => {
   const styles = useStyles();
+  const { location: words, notNow, privacyPolicy } = useWords();
   const { state, actions } = useLocationPermission();
 
   const foot = (
     <>
-      <Button label={words.allow} isBusy={state.isBusy} onPress={actions.allow} />
-      <Button label={WORDS.notNow} look="plain" onPress={actions.skip} />
+      <Button
+        label={state.canSkip ? words.allow : words.continue}
+        isBusy={state.isBusy}
+        onPress={actions.allow}
+      />
+      {state.canSkip && <Button label={notNow} look="plain" onPress={actions.skip} />}
     </>
   );
 
   return (
-    <Page foot={foot} contentStyle={styles.content}>
+    <Page notices={state.notices} foot={foot} contentStyle={styles.content}>
       <Icon name="share-location" size={TARGET.row} />
       <AppText role="heading" type="headline" color="action">
         {words.headline}
@@ -30,13 +33,22 @@ const LocationPermissionScreen = () => {
       {words.steps.map((step, index) => (
         <View key={step} style={styles.step}>
           <View style={styles.disc}>
-            <AppText type="bold" color="page" maxFontSizeMultiplier={1.3}>
+            <AppText type="badge" color="page">
               {index + 1}
             </AppText>
           </View>
           <AppText type="bold">{step}</AppText>
         </View>
       ))}
+      {actions.openPrivacyPolicy && (
+        <Button
+          label={privacyPolicy}
+          role="link"
+          look="plain"
+          size="small"
+          onPress={actions.openPrivacyPolicy}
+        />
+      )}
     </Page>
   );
 };

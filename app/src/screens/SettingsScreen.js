@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import Facts from "../components/cards/Facts.js";
+import { useWords } from "../components/common/useWords.js";
 import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
 import SignOutDialog from "../components/modals/Question/SignOutDialog.js";
 import { useSettings } from "../components/settings/useSettings.js";
@@ -8,10 +9,8 @@ import Button from "../components/ui/Button.js";
 import TileRow from "../components/ui/TileRow.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
+import PhoneLinks from "../components/views/PhoneLinks.js";
 import { BORDER, ICON, RADIUS, themed } from "../theme.js";
-import { WORDS } from "../words.js";
-
-const words = WORDS.settings;
 
 const initialsOf = (name) =>
   name
@@ -23,6 +22,7 @@ const initialsOf = (name) =>
 
 const SettingsScreen = ({ driver }) => {
   const styles = useStyles();
+  const { settings: words, unit, ok } = useWords();
   const { state, actions } = useSettings();
   const { truck, dialog } = state;
 
@@ -36,9 +36,13 @@ const SettingsScreen = ({ driver }) => {
   );
 
   return (
-    <Page head={<Header title={words.title} onBack={actions.back} />} foot={foot}>
+    <Page
+      head={<Header title={words.title} onBack={actions.back} />}
+      notices={state.notices}
+      foot={foot}
+    >
       <View style={styles.ring}>
-        <AppText aria-hidden type="figure" color="action" maxFontSizeMultiplier={1.3}>
+        <AppText aria-hidden type="figure" color="action">
           {initialsOf(driver.displayName)}
         </AppText>
       </View>
@@ -46,7 +50,7 @@ const SettingsScreen = ({ driver }) => {
         <Facts
           facts={[
             [words.name, `${driver.displayName} (${driver.username})`],
-            [words.truck, truck ? `${WORDS.unit(truck)} · ${truck.plate}` : words.noTruck],
+            [words.truck, truck ? `${unit(truck)} · ${truck.plate}` : words.noTruck],
           ]}
         />
         {truck && (
@@ -57,11 +61,12 @@ const SettingsScreen = ({ driver }) => {
           />
         )}
       </View>
+      <PhoneLinks {...actions.links} />
       {dialog?.name === "blocked" && (
         <QuestionDialog
           title={words.detachBlockedTitle}
           text={words.detachBlocked}
-          closeLabel={words.ok}
+          closeLabel={ok}
           onClose={actions.closeDialog}
         />
       )}

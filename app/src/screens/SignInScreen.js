@@ -1,7 +1,8 @@
 import { useRef } from "react";
 import { View, useWindowDimensions } from "react-native";
 import TruckArt from "../components/cards/TruckArt.js";
-import QuestionDialog from "../components/modals/Question/QuestionDialog.js";
+import { useWords } from "../components/common/useWords.js";
+import HandoverDialog from "../components/modals/Question/HandoverDialog.js";
 import { useSignIn } from "../components/signIn/useSignIn.js";
 import AppText from "../components/ui/AppText.js";
 import Button from "../components/ui/Button.js";
@@ -9,25 +10,22 @@ import Field from "../components/ui/Field.js";
 import IconButton from "../components/ui/IconButton.js";
 import StatusText from "../components/ui/StatusText.js";
 import Page from "../components/views/Page.js";
+import PhoneLinks from "../components/views/PhoneLinks.js";
 import { BORDER, ICON, SPACE, themed } from "../theme.js";
-import { WORDS } from "../words.js";
 
-const words = WORDS.signIn;
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false, spellCheck: false };
 
 const SignInScreen = () => {
   const styles = useStyles();
+  const { signIn: words, phone } = useWords();
   const { state, actions } = useSignIn();
+  const { unsent } = state;
   const passwordField = useRef(null);
   const { height } = useWindowDimensions();
 
   const foot = (
     <>
-      <StatusText
-        isError
-        text={state.hasRadio ? state.error : words.offline}
-        icon={state.hasRadio ? undefined : "cloud-off"}
-      />
+      <StatusText {...state.status} />
       <Button
         label={words.submit}
         disabled={!state.hasRadio}
@@ -38,11 +36,11 @@ const SignInScreen = () => {
   );
 
   return (
-    <Page foot={foot} contentStyle={styles.content}>
+    <Page head={<PhoneLinks {...actions.links} />} foot={foot} contentStyle={styles.content}>
       <View style={styles.brand}>
         <TruckArt kind="front" size={Math.min(ICON.hero, height / 8)} />
         <AppText role="heading" type="headline" color="action" center>
-          {WORDS.appName}
+          {phone.appName}
         </AppText>
       </View>
       <View style={styles.caption}>
@@ -82,15 +80,14 @@ const SignInScreen = () => {
         />
       </Field>
       <StatusText
-        icon={state.keptNote ? "cloud-upload" : "info-outline"}
-        text={state.keptNote ?? words.issued}
+        icon={unsent.total > 0 ? "cloud-upload" : "info-outline"}
+        text={unsent.total > 0 ? words.kept(unsent) : words.issued}
       />
       {state.handover && (
-        <QuestionDialog
-          title={words.handoverTitle}
-          text={words.handover(state.handover)}
-          choices={[{ label: words.erase, look: "danger", onPress: actions.confirmHandover }]}
-          closeLabel={words.backOut}
+        <HandoverDialog
+          handover={state.handover}
+          unsent={unsent}
+          onErase={actions.erase}
           onClose={actions.abandonHandover}
         />
       )}

@@ -1,12 +1,11 @@
+import { useWords } from "../components/common/useWords.js";
 import { useStarting } from "../components/signIn/useStarting.js";
 import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";
 
 const StartingScreen = () => {
-  const {
-    state: { halt },
-    actions,
-  } = useStarting();
+  const { state, actions } = useStarting();
+  const halt = useWords().halted[state.phase];
   return (
     <Page>
       <Placeholder

@@ -1,29 +1,39 @@
+import { StyleSheet, View } from "react-native";
 import TruckCard from "../components/cards/TruckCard.js";
+import { useWords } from "../components/common/useWords.js";
 import { useTruckSelect } from "../components/truckSelect/useTruckSelect.js";
-import IconButton from "../components/ui/IconButton.js";
 import Header from "../components/views/Header.js";
 import ListState from "../components/views/ListState.js";
 import Page from "../components/views/Page.js";
-import { WORDS } from "../words.js";
+import ShiftLinks from "../components/views/ShiftLinks.js";
+import { SPACE } from "../theme.js";
 
 const TruckSelectScreen = () => {
+  const { trucks: words } = useWords();
   const { state, actions } = useTruckSelect();
-  const settings = (
-    <IconButton label={WORDS.settings.title} icon="settings" onPress={actions.openSettings} />
-  );
   return (
-    <Page head={<Header title={WORDS.trucks.title} right={settings} />} banners={state.banners}>
+    <Page
+      head={<Header title={words.title} />}
+      notices={state.notices}
+      banners={state.banners}
+      foot={<ShiftLinks onOpen={actions.open} onCallDispatch={actions.callDispatch} />}
+    >
       <ListState
-        items={state.trucks}
+        items={state.rows}
         hasFailed={state.hasFailed}
-        words={WORDS.trucks}
+        words={words}
         onRetry={actions.reload}
       />
-      {state.trucks?.map((row) => (
-        <TruckCard key={row.truck.id} {...row} onPress={() => actions.attach(row.truck.id)} />
-      ))}
+      <View style={styles.list}>
+        {state.rows?.map((row) => (
+          <TruckCard key={row.truck.id} {...row} onPress={() => actions.attach(row.truck.id)} />
+        ))}
+        {state.hasJustMoved && <View style={StyleSheet.absoluteFill} collapsable={false} />}
+      </View>
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ list: { gap: SPACE.m } });
 
 export default TruckSelectScreen;

@@ -1,30 +1,39 @@
+import { StyleSheet, View } from "react-native";
+import { useWords } from "../components/common/useWords.js";
 import { useWaybill } from "../components/documents/useWaybill.js";
 import WaybillViewer from "../components/viewer/WaybillViewer";
+import Frame from "../components/views/Frame.js";
 import Header from "../components/views/Header.js";
-import Page from "../components/views/Page.js";
+import Notices from "../components/views/Notices.js";
 import Placeholder from "../components/views/Placeholder.js";
-import { WORDS } from "../words.js";
-
-const words = WORDS.documents;
+import { SPACE } from "../theme.js";
 
 const WaybillScreen = ({ job, route }) => {
-  const { state, actions } = useWaybill(job, route.params.waybillId);
-  const { waybill, file, hasFailed } = state;
-  const { openElsewhere } = actions;
+  const { documents: words } = useWords();
+  const { state, actions } = useWaybill(job, route.params.waybill);
+  const { waybill, file, hasFailed, elsewhere } = state;
   return (
-    <Page isFixed head={<Header title={words.version(waybill)} onBack={actions.back} />}>
-      {file ? (
-        <WaybillViewer file={file} mimeType={waybill.mimeType} onFail={actions.fail} />
-      ) : (
-        <Placeholder
-          icon="broken-image"
-          text={hasFailed && words.cannotShow}
-          hint={!openElsewhere && words.askAgain}
-          action={openElsewhere && { label: words.openElsewhere, onPress: openElsewhere }}
-        />
-      )}
-    </Page>
+    <Frame
+      head={<Header title={words.version(waybill)} onBack={actions.back} />}
+      notices={state.notices}
+    >
+      <Notices notices={state.warnings} />
+      <View style={styles.sheet}>
+        {file && !hasFailed ? (
+          <WaybillViewer file={file} mimeType={waybill.mimeType} onTrouble={actions.report} />
+        ) : (
+          <Placeholder
+            icon="broken-image"
+            text={hasFailed && words.cannotShow}
+            hint={words.askAgain}
+            action={elsewhere}
+          />
+        )}
+      </View>
+    </Frame>
   );
 };
+
+const styles = StyleSheet.create({ sheet: { flex: 1, marginTop: SPACE.xs } });
 
 export default WaybillScreen;

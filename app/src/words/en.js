@@ -44,7 +44,6 @@ export default {
   cannotOpen: "No app on this phone could open it.",
   unit: ({ unitNumber }) => `Unit ${unitNumber}`,
   vehicle: "Vehicle",
-  reference: "Reference",
   notes: "Notes",
   callDispatch: "Call dispatch",
   privacyPolicy: "Privacy policy",
@@ -109,9 +108,26 @@ export default {
       disabled: "Account disabled, contact dispatch",
     },
     kept: (unsent) => `Saved on this phone, and not sent yet: ${unsentWork(unsent)}.`,
-    handoverTitle: "Unsent work",
-    handover: ({ name, unsent }) =>
-      `${name} has ${unsentWork(unsent)} on this phone that dispatch has not received. If you continue, that is erased. To send it, ${name} must sign in here first.`,
+    whose: ({ displayName }) => `For ${displayName}:`,
+    waitingFor: {
+      server: "Waiting for the server to check your password…",
+      shift: "Signed in. Loading your truck and job…",
+    },
+  },
+
+  handover: {
+    title: "Unsent work",
+    left: (name, unsent) =>
+      `${name} has ${unsentWork(unsent)} on this phone that dispatch has not received.`,
+    finishing: (name) => `Telling dispatch that ${name} has signed out.`,
+    sending: "Sending now. You are signed in as soon as it has gone.",
+    blocked: {
+      no_signal: () => "No signal. Sending goes on when it is back, and then you are signed in.",
+      session_ended: (name) => `To send it, ${name} must sign in here first.`,
+      server_refuses: () => "The server is not taking it. The phone keeps trying.",
+    },
+    loss: (name, { detach }) =>
+      `If you erase it, dispatch never gets it.${detach ? ` The truck stays with ${name} until dispatch releases it.` : ""}`,
     erase: "Erase and continue",
     backOut: "Go back",
   },
@@ -156,7 +172,6 @@ export default {
     },
     more: (number) => `${count(number, "more notice")}`,
     fewer: "Show only the newest",
-    read: "Read",
     open: "Open",
   },
 
@@ -165,7 +180,6 @@ export default {
     lastSync: (time) => (time ? `Last sync ${time}` : "Not synced yet"),
     waiting: (number) => `${count(number, "update")} waiting`,
     points: (number) => `${count(number, "location point")} saved`,
-    stillSending: "Saved on this phone, and not at dispatch yet. Sending goes on by itself.",
   },
 
   trucks: {
@@ -191,7 +205,7 @@ export default {
     empty: "No jobs right now",
     waitHint: "New offers appear here.",
     dutyHint: "Go on duty to get offers.",
-    busyHint: "Dispatch has you on your last job until these arrive.",
+    busyHint: "Dispatch has you on your last job until its steps arrive.",
     offer: ({ reference }) => `Offer ${reference}`,
     activeJob: (job) => `Job ${job.reference}, ${status[job.status]}`,
     leaveTitle: "Go off duty?",
@@ -217,6 +231,7 @@ export default {
       taken: "Job taken",
       cancelled: "Dispatch cancelled this job",
       withdrawn: "Dispatch withdrew this offer",
+      closed: "This offer is no longer open",
     },
   },
 
@@ -239,6 +254,7 @@ export default {
     waiting: "Waiting to send",
     reached: "Dispatch has it",
     byDispatch: "Recorded by dispatch",
+    stepTimes: "Times of the steps",
     navigate: "Navigate",
     callCustomer: "Call customer",
     customer: "Customer",
@@ -265,6 +281,7 @@ export default {
     emptyHint: "Write to dispatch below.",
     newBelow: "New comment below",
     dispatch: "Dispatch",
+    cancelRequest: (reason) => `Cancel request: ${reason}`,
     automatic: "Automatic",
     states: { pending: "Sending", sent: "Sent", failed: "Failed" },
   },
@@ -276,13 +293,15 @@ export default {
     replaced: "Replaced",
     replacedBy: ({ version }) => `This waybill was replaced by version ${version}.`,
     openNewest: "Open the new one",
-    saved: "Available offline",
-    downloading: "Downloading",
-    notSaved: "Tap to download",
-    failed: "Download failed",
+    progress: {
+      saved: "Available offline",
+      running: "Downloading",
+      absent: "Tap to download",
+      failed: "Download failed",
+    },
     emptyHint: "It appears here when dispatch sends it.",
     cannotShow: "This file could not be shown.",
-    textMissing: "Some text is missing here, because the file does not include its font.",
+    textMissing: "Some text is missing or wrong here, because the file does not include its font.",
     askAgain: "Ask dispatch to send it again.",
     openElsewhere: "Open in another app",
   },
@@ -300,9 +319,12 @@ export default {
     title: "History",
     empty: "No jobs in the last 30 days",
     failed: "Your history could not be loaded.",
-    handedOver: "Handed over",
-    cancelReason: "Why it was cancelled",
-    handOverReason: "Why it was handed over",
+    endings: {
+      completed: status.completed,
+      cancelled: status.cancelled,
+      handedOver: "Handed over",
+    },
+    reasons: { cancelled: "Why it was cancelled", handedOver: "Why it was handed over" },
     threadFailed: "The comments could not be loaded.",
   },
 
@@ -329,7 +351,8 @@ export default {
   notices: {
     cancelled: ({ reference, reason }) => `Dispatch cancelled job ${reference}: ${reason}`,
     handedOver: ({ reference, reason }) =>
-      `Dispatch handed job ${reference} over to another truck: ${reason}`,
+      `Dispatch handed job ${reference} over to another truck${reason ? `: ${reason}` : "."}`,
+    completedByDispatch: ({ reference }) => `Dispatch marked job ${reference} as completed.`,
     changed: ({ reference, detail, value }) =>
       value
         ? `Dispatch changed the ${DETAILS[detail]} of job ${reference}: ${value}`

@@ -44,7 +44,6 @@ export default {
   cannotOpen: "Ninguna app de este teléfono pudo abrirlo.",
   unit: ({ unitNumber }) => `Unidad ${unitNumber}`,
   vehicle: "Vehículo",
-  reference: "Folio",
   notes: "Notas",
   callDispatch: "Llamar a cabina",
   privacyPolicy: "Aviso de privacidad",
@@ -108,9 +107,25 @@ export default {
       disabled: "Cuenta desactivada, habla con cabina",
     },
     kept: (unsent) => `Guardado en este teléfono y todavía sin enviar: ${unsentWork(unsent)}.`,
-    handoverTitle: "Trabajo sin enviar",
-    handover: ({ name, unsent }) =>
-      `${name} tiene en este teléfono ${unsentWork(unsent)} que cabina no ha recibido. Si continúas, eso se borra. Para enviarlo, ${name} debe iniciar sesión aquí primero.`,
+    whose: ({ displayName }) => `Para ${displayName}:`,
+    waitingFor: {
+      server: "Esperando a que el servidor revise tu contraseña…",
+      shift: "Ya entraste. Cargando tu grúa y tu servicio…",
+    },
+  },
+
+  handover: {
+    title: "Trabajo sin enviar",
+    left: (name, unsent) => `Cabina todavía no recibe esto de ${name}: ${unsentWork(unsent)}.`,
+    finishing: (name) => `Avisando a cabina que ${name} cerró su sesión.`,
+    sending: "Se está enviando. Entras en cuanto termine.",
+    blocked: {
+      no_signal: () => "Sin señal. El envío sigue cuando vuelva, y entonces entras.",
+      session_ended: (name) => `Para enviarlo, ${name} debe iniciar sesión aquí primero.`,
+      server_refuses: () => "El servidor no lo está recibiendo. El teléfono sigue intentando.",
+    },
+    loss: (name, { detach }) =>
+      `Si lo borras, cabina nunca lo recibirá.${detach ? ` La grúa sigue con ${name} hasta que cabina la libere.` : ""}`,
     erase: "Borrar y continuar",
     backOut: "Regresar",
   },
@@ -159,7 +174,6 @@ export default {
     },
     more: (number) => `${count(number, "aviso")} más`,
     fewer: "Ver solo el último",
-    read: "Leer",
     open: "Abrir",
   },
 
@@ -168,7 +182,6 @@ export default {
     lastSync: (time) => (time ? `Última conexión ${time}` : "Todavía no se ha conectado"),
     waiting: (number) => `${count(number, "cambio")} por enviar`,
     points: (number) => count(number, "punto guardado", "puntos guardados"),
-    stillSending: "Todo está guardado aquí, pero no ha llegado a cabina. El envío sigue solo.",
   },
 
   trucks: {
@@ -194,7 +207,7 @@ export default {
     empty: "No hay servicios por ahora",
     waitHint: "Aquí aparecen las ofertas nuevas.",
     dutyHint: "Entra en servicio para recibir ofertas.",
-    busyHint: "Para cabina sigues en tu último servicio hasta que lleguen.",
+    busyHint: "Para cabina sigues en tu último servicio hasta que lleguen sus pasos.",
     offer: ({ reference }) => `Oferta ${reference}`,
     activeJob: (job) => `Servicio ${job.reference}, ${status[job.status]}`,
     leaveTitle: "¿Salir de servicio?",
@@ -220,6 +233,7 @@ export default {
       taken: "Otro operador lo tomó",
       cancelled: "Cabina canceló este servicio",
       withdrawn: "Cabina retiró esta oferta",
+      closed: "Esta oferta ya no está abierta",
     },
   },
 
@@ -242,6 +256,7 @@ export default {
     waiting: "Por enviar",
     reached: "Cabina ya lo tiene",
     byDispatch: "Lo registró cabina",
+    stepTimes: "Horas de los pasos",
     navigate: "Navegar",
     callCustomer: "Llamar al cliente",
     customer: "Cliente",
@@ -268,6 +283,7 @@ export default {
     emptyHint: "Escribe a cabina aquí abajo.",
     newBelow: "Mensaje nuevo abajo",
     dispatch: "Cabina",
+    cancelRequest: (reason) => `Solicitud de cancelación: ${reason}`,
     automatic: "Automático",
     states: { pending: "Enviando", sent: "Enviado", failed: "No se envió" },
   },
@@ -279,13 +295,15 @@ export default {
     replaced: "Reemplazada",
     replacedBy: ({ version }) => `La versión ${version} reemplazó esta carta porte.`,
     openNewest: "Abrir la nueva",
-    saved: "Disponible sin conexión",
-    downloading: "Descargando",
-    notSaved: "Toca para descargar",
-    failed: "Falló la descarga",
+    progress: {
+      saved: "Disponible sin conexión",
+      running: "Descargando",
+      absent: "Toca para descargar",
+      failed: "Falló la descarga",
+    },
     emptyHint: "Aparece aquí cuando cabina la envía.",
     cannotShow: "No se pudo mostrar este archivo.",
-    textMissing: "Aquí falta texto, porque el archivo no incluye su tipo de letra.",
+    textMissing: "Aquí falta texto o se ve mal, porque el archivo no incluye su tipo de letra.",
     askAgain: "Pide a cabina que lo envíe otra vez.",
     openElsewhere: "Abrir en otra app",
   },
@@ -302,9 +320,8 @@ export default {
     title: "Historial",
     empty: "No hay servicios en los últimos 30 días",
     failed: "No se pudo cargar tu historial.",
-    handedOver: "Reasignado",
-    cancelReason: "Por qué se canceló",
-    handOverReason: "Por qué se reasignó",
+    endings: { completed: status.completed, cancelled: status.cancelled, handedOver: "Reasignado" },
+    reasons: { cancelled: "Por qué se canceló", handedOver: "Por qué se reasignó" },
     threadFailed: "No se pudieron cargar los mensajes.",
   },
 
@@ -330,7 +347,8 @@ export default {
   notices: {
     cancelled: ({ reference, reason }) => `Cabina canceló el servicio ${reference}: ${reason}`,
     handedOver: ({ reference, reason }) =>
-      `Cabina pasó el servicio ${reference} a otra grúa: ${reason}`,
+      `Cabina pasó el servicio ${reference} a otra grúa${reason ? `: ${reason}` : "."}`,
+    completedByDispatch: ({ reference }) => `Cabina marcó el servicio ${reference} como terminado.`,
     changed: ({ reference, detail, value }) =>
       value
         ? `Cabina cambió ${DETAILS[detail]} del servicio ${reference}: ${value}`

@@ -1,6 +1,8 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { WaybillViewer } from "../../src/components/viewer/WaybillViewer";
+import { WordsContext } from "../../src/components/common/useWords.js";
+import WaybillViewer from "../../src/components/viewer/WaybillViewer";
+import { wordsFor } from "../../src/words/index.js";
 
 const PAGE = "file:///cache/viewer.html";
 const PDF = "application/pdf";
@@ -31,9 +33,13 @@ const open = async (overrides) => {
     preview: jest.fn(),
     ...overrides,
   };
-  const onFail = jest.fn();
-  await render(<WaybillViewer file={file} mimeType={PDF} onFail={onFail} />);
-  return { file, onFail };
+  const onTrouble = jest.fn();
+  await render(
+    <WordsContext value={wordsFor("es")}>
+      <WaybillViewer file={file} mimeType={PDF} onTrouble={onTrouble} />
+    </WordsContext>,
+  );
+  return { file, onTrouble };
 };
 
 beforeEach(() => {
@@ -53,36 +59,42 @@ test("loads one local file, and refuses to go anywhere else", async () => {
 });
 
 test("a killed renderer is restarted once, then the phone's viewer is offered", async () => {
-  const { file, onFail } = await open();
+  const { file, onTrouble } = await open();
   const killed = Platform.OS === "ios" ? "onContentProcessDidTerminate" : "onRenderProcessGone";
   const first = screen.getByTestId("waybill-viewer");
   await act(async () => webView()[killed]());
   expect(screen.getByTestId("waybill-viewer")).not.toBe(first);
-  expect(onFail).not.toHaveBeenCalled();
+  expect(onTrouble).not.toHaveBeenCalled();
 
   await act(async () => webView()[killed]());
-  const [openElsewhere] = onFail.mock.lastCall;
+  const [, openElsewhere] = onTrouble.mock.lastCall;
   openElsewhere();
   expect(file.preview).toHaveBeenCalledWith({ mimeType: PDF });
 });
 
 test("a phone with no viewer of its own is offered none", async () => {
-  const { onFail } = await open({ canPreview: async () => false });
+  const { onTrouble } = await open({ canPreview: async () => false });
   await act(async () => webView().onError());
-  expect(onFail).toHaveBeenCalledWith(null);
+  expect(onTrouble).toHaveBeenCalledWith("failed", null);
 });
 
 if (Platform.OS === "android") {
   test("the page gets the whole file in parts, and is then left alone", async () => {
-    const { file, onFail } = await open();
+    const { file, onTrouble } = await open();
     await tell("ready");
-    expect(mockPosted.pop()).toEqual({ mimeType: PDF });
+    expect(mockPosted.pop()).toEqual({ mimeType: PDF, language: "es" });
     expect(mockPosted).toHaveLength(2);
     expect(mockPosted.map(({ part }) => part).join("")).toBe(await file.base64());
 
     await tell("shown");
     await act(() => jest.advanceTimersByTimeAsync(60_000));
-    expect(onFail).not.toHaveBeenCalled();
+    expect(onTrouble).not.toHaveBeenCalled();
+  });
+
+  test("missing text is reported with the phone's viewer", async () => {
+    const { onTrouble } = await open();
+    await tell("textMissing");
+    expect(onTrouble.mock.calls).toEqual([["textMissing", expect.any(Function)]]);
   });
 
   test.each([
@@ -90,8 +102,8 @@ if (Platform.OS === "android") {
     ["the page never answers", () => act(() => jest.advanceTimersByTimeAsync(60_000))],
     ["the file cannot be read", () => tell("ready")],
   ])("the phone's viewer is offered when %s", async (_, happen) => {
-    const { onFail } = await open({ base64: () => Promise.reject(new Error("Unreadable")) });
+    const { onTrouble } = await open({ base64: () => Promise.reject(new Error("Unreadable")) });
     await happen();
-    expect(onFail.mock.calls).toEqual([[expect.any(Function)]]);
+    expect(onTrouble.mock.calls).toEqual([["failed", expect.any(Function)]]);
   });
 }

@@ -1,62 +1,67 @@
-import { useNavigation } from "@react-navigation/native";
-import { cancelRequestBody, hasReached, nextStop } from "@tow/rules";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { hasReached } from "@tow/rules";
 import { shallowEqual, useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { openNavigation } from "../../services/phone/navigationApp.js";
 import {
-  selectCancelRequest,
   selectPosition,
   selectRoute,
   selectUnread,
   selectWaybills,
 } from "../../store/selectors/index.js";
-import { WORDS } from "../../words.js";
-import { selectEstimateText } from "../common/estimateText.js";
-import { showToast } from "../common/messages.js";
-import { useBanners } from "../common/useBanners.js";
+import { useNotices } from "../banners/useNotices.js";
+import { useOfflineBanner } from "../banners/useOfflineBanner.js";
+import { useTrackingBanner } from "../banners/useTrackingBanner.js";
+import { selectEta } from "../common/selectEta.js";
+import { stepsOf } from "../common/stepsOf.js";
 import { useNow } from "../common/useNow.js";
-import { useReason } from "../modals/Reason/useReason.js";
-import { mapOf, stepsOf } from "./jobViews.js";
+import { useSystemApps } from "../common/useSystemApps.js";
+import { useWords } from "../common/useWords.js";
+import { mapOf, needsNavigation, stopsAround } from "./jobViews.js";
 import { useAdvance } from "./useAdvance.js";
+import { useCancelRequest } from "./useCancelRequest.js";
+
+const watchJob = () => {
+  driverApp.setWatchingJob(true);
+  return () => driverApp.setWatchingJob(false);
+};
 
 export const useActiveJob = (job) => {
   const navigation = useNavigation();
+  const words = useWords();
   const now = useNow();
-  const estimate = useSelector((state) => selectEstimateText(state, job, now), shallowEqual);
+  const eta = useSelector((state) => selectEta(state, job, now), shallowEqual);
   const position = useSelector((state) => selectPosition(state, now));
   const route = useSelector((state) => selectRoute(state, job));
   const unread = useSelector((state) => selectUnread(state, job.id).length);
   const hasWaybill = useSelector((state) => selectWaybills(state, job.id).length > 0);
-  const requestState = useSelector((state) => selectCancelRequest(state, job.id)?.state);
-  const banners = useBanners(now, { withTracking: true });
-  const advance = useAdvance(job);
-  const stop = nextStop(job);
-
-  const cancelRequest = useReason(async (reason) => {
-    if (!reason) return WORDS.job.needsReason;
-    const sending = driverApp.sendComment(job.id, cancelRequestBody(reason));
-    return sending.then(
-      () => null,
-      () => WORDS.notSaved,
-    );
-  }, cancelRequestBody);
-
-  const requestText = requestState === "failed" ? WORDS.job.cancelUnsent : WORDS.job.cancelWaiting;
-  const requestBanner = requestState && { id: "request", icon: "hourglass-top", text: requestText };
+  const lacksWaybill = !hasWaybill && hasReached(job.status, "loaded");
+  const cancelRequest = useCancelRequest(job);
+  const { dial, callDispatch, navigateTo } = useSystemApps();
+  const stops = stopsAround(job);
+  useFocusEffect(watchJob);
 
   return {
     state: {
-      map: mapOf(job, position, route),
+      map: { ...mapOf(job, position, route), fetchJson: driverApp.fetchMapData },
       steps: stepsOf(job),
-      estimate,
+      stops,
+      eta,
       unread,
-      banners: requestBanner ? [...banners, requestBanner] : banners,
-      lacksWaybill: !hasWaybill && hasReached(job.status, "loaded"),
-      advance,
-      cancelRequest,
+      lacksWaybill,
+      notices: useNotices({ jobId: job.id }),
+      banners: [
+        useTrackingBanner(now),
+        cancelRequest.banner,
+        useOfflineBanner(now),
+        lacksWaybill && { id: "waybill", text: words.job.noWaybill },
+      ].filter(Boolean),
+      advance: useAdvance(job, now),
+      cancelRequest: cancelRequest.form,
     },
     actions: {
-      navigate: stop && (() => openNavigation(stop).catch(() => showToast(WORDS.job.noNavigation))),
+      navigate: navigateTo(needsNavigation(job, position) && stops.current),
+      callCustomer: dial(job.contactPhone),
+      callDispatch,
       open: (screen) => navigation.navigate(screen),
       back: navigation.goBack,
     },

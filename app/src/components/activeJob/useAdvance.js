@@ -1,26 +1,31 @@
-import { nextStatus } from "@tow/rules";
+import { LIMITS, nextStatus, stopOfStep } from "@tow/rules";
 import { useState } from "react";
+import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { WORDS } from "../../words.js";
-import { showToast } from "../common/messages.js";
+import { selectDistanceToStop } from "../../store/selectors/index.js";
+import { showToast } from "../common/toasts.js";
+import { useWords } from "../common/useWords.js";
 
 /** The confirmation is for one named step, so it closes if the job moves on, and cannot skip one. */
-export const useAdvance = (job) => {
+export const useAdvance = (job, now) => {
+  const words = useWords();
   const next = nextStatus(job.status);
   const [asked, setAsked] = useState(null);
+  const metres = useSelector((state) => selectDistanceToStop(state, job, next, now));
 
   const confirm = async () => {
     try {
       const isTaken = await driverApp.advance(job.id, asked.status);
-      if (isTaken && asked.status === "completed") showToast(WORDS.job.completed(job));
+      if (isTaken && asked.status === "completed") showToast(words.job.completed(job));
     } catch {
-      setAsked({ ...asked, error: WORDS.notSaved });
+      setAsked({ ...asked, error: words.notSaved });
     }
   };
 
   return {
     next,
     isAsking: asked?.status === next,
+    wrongPlace: metres > LIMITS.wrongPlaceM && { kind: stopOfStep(job, next).kind, metres },
     error: asked?.error,
     ask: () => setAsked({ status: next }),
     close: () => setAsked(null),

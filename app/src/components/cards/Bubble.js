@@ -1,7 +1,7 @@
+import { CANCEL_REQUEST_PREFIX, isCancelRequest } from "@tow/rules";
 import { View } from "react-native";
-import { RADIUS, SPACE, TARGET, themed } from "../../theme.js";
-import { clockTime } from "../../times.js";
-import { WORDS } from "../../words.js";
+import { RADIUS, SPACE, themed, useIsLargeText } from "../../theme.js";
+import { useWords } from "../common/useWords.js";
 import AppText from "../ui/AppText.js";
 import Button from "../ui/Button.js";
 import Row from "../ui/Row.js";
@@ -9,27 +9,34 @@ import StatusText from "../ui/StatusText.js";
 
 const ICONS = { pending: "schedule", sent: "done", failed: "error-outline" };
 
-const Bubble = ({ comment: { authorType, body, sentAt, state }, onRetry }) => {
+// The prefixes in a body are for other programs.
+const textOf = (comment, words) =>
+  isCancelRequest(comment)
+    ? words.comments.cancelRequest(comment.body.slice(CANCEL_REQUEST_PREFIX.length).trim())
+    : comment.body;
+
+const Bubble = ({ comment, isOwn, onRetry }) => {
   const styles = useStyles();
-  const isOwn = authorType === "driver";
+  const words = useWords();
+  const isLargeText = useIsLargeText();
+  const { authorName, sentAt, state } = comment;
   const hasFailed = state === "failed";
+  const author = !isOwn && (authorName ?? words.comments.dispatch);
   return (
     <View style={[styles.message, isOwn && styles.ownMessage]}>
-      <View style={[styles.bubble, isOwn && styles.ownBubble]}>
+      <View style={[styles.bubble, isLargeText && styles.wide, isOwn && styles.ownBubble]}>
         <AppText selectable color={isOwn ? "onAction" : "text"}>
-          {body}
+          {textOf(comment, words)}
         </AppText>
       </View>
-      <Row>
+      <Row style={[styles.wide, isOwn && styles.ownFacts]}>
         <AppText type="caption" color="muted">
-          {isOwn ? clockTime(sentAt) : `${WORDS.comments.dispatch} · ${clockTime(sentAt)}`}
+          {[author, words.timeOf(sentAt)].filter(Boolean).join(" · ")}
         </AppText>
         {isOwn && (
-          <StatusText icon={ICONS[state]} isError={hasFailed} text={WORDS.comments.states[state]} />
+          <StatusText icon={ICONS[state]} isError={hasFailed} text={words.comments.states[state]} />
         )}
-        {hasFailed && (
-          <Button label={WORDS.retry} look="outline" style={styles.retry} onPress={onRetry} />
-        )}
+        {hasFailed && <Button label={words.retry} look="outline" size="small" onPress={onRetry} />}
       </Row>
     </View>
   );
@@ -38,6 +45,7 @@ const Bubble = ({ comment: { authorType, body, sentAt, state }, onRetry }) => {
 const useStyles = themed((colors) => ({
   message: { alignItems: "flex-start", gap: SPACE.xs },
   ownMessage: { alignItems: "flex-end" },
+  ownFacts: { justifyContent: "flex-end" },
   bubble: {
     maxWidth: "80%",
     paddingVertical: SPACE.s,
@@ -45,8 +53,8 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.bubble,
     backgroundColor: colors.bubble,
   },
+  wide: { maxWidth: "100%" },
   ownBubble: { backgroundColor: colors.action },
-  retry: { minHeight: TARGET.least },
 }));
 
 export default Bubble;

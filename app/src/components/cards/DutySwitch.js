@@ -1,25 +1,26 @@
 import { View } from "react-native";
 import { BORDER, ICON, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
-import { WORDS } from "../../words.js";
+import { useWords } from "../common/useWords.js";
 import AppText from "../ui/AppText.js";
 import Icon from "../ui/Icon.js";
 import Tappable from "../ui/Tappable.js";
 
 /** The whole row is the switch: the platform's own is too small for a glove. */
-const DutySwitch = ({ onDuty, onPress }) => {
+const DutySwitch = ({ onDuty, sharing, onPress }) => {
   const styles = useStyles();
+  const { home: words } = useWords();
   return (
     <Tappable
       role="switch"
-      label={WORDS.home.onDuty}
+      label={words.onDuty}
       aria-checked={onDuty}
       style={styles.row}
       onPress={onPress}
     >
       <View style={styles.words}>
-        <AppText type="strong">{onDuty ? WORDS.home.onDuty : WORDS.home.offDuty}</AppText>
+        <AppText type="strong">{onDuty ? words.onDuty : words.offDuty}</AppText>
         <AppText type="caption" color="muted">
-          {onDuty ? WORDS.home.seen : WORDS.home.unseen}
+          {words.sharing[sharing]}
         </AppText>
       </View>
       <View style={[styles.track, onDuty && styles.on]}>

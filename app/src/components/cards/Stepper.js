@@ -1,74 +1,74 @@
 import { View } from "react-native";
 import { BORDER, ICON, RADIUS, SPACE, themed } from "../../theme.js";
-import { WORDS } from "../../words.js";
+import { useWords } from "../common/useWords.js";
 import AppText from "../ui/AppText.js";
 import Icon from "../ui/Icon.js";
 import Row from "../ui/Row.js";
 import StatusText from "../ui/StatusText.js";
 
 const MARKS = {
-  reached: { icon: "check", ink: "onAction" },
-  waiting: { icon: "schedule", ink: "onWarning" },
+  reached: { name: "check", color: "onAction" },
+  waiting: { name: "schedule", color: "onWarning" },
 };
+const STATES = {
+  reached: { icon: "cloud-done", color: "good" },
+  waiting: { icon: "schedule", color: "text" },
+};
+const DISC = ICON.small;
 
-const Step = ({ step: { status, time, state }, isFirst }) => {
+const Step = ({ step: { status, at, state }, isFirst }) => {
   const styles = useStyles();
-  const mark = MARKS[state];
-  const label = [WORDS.status[status], time, WORDS.job[state]].filter(Boolean).join(", ");
+  const words = useWords();
+  const label = [words.status[status], at && words.timeOf(at), words.job[state]];
   return (
-    <View accessible role="listitem" aria-label={label} style={styles.step}>
-      {!isFirst && <View style={[styles.link, mark && styles.linkTaken]} />}
+    <View
+      accessible
+      role="listitem"
+      aria-label={label.filter(Boolean).join(", ")}
+      style={[styles.step, !isFirst && styles.linked]}
+    >
+      {!isFirst && <View style={[styles.link, state && styles.linkTaken]} />}
       <View style={[styles.disc, styles[state]]}>
-        {mark && <Icon name={mark.icon} size={ICON.small} color={mark.ink} />}
+        {state && <Icon size={DISC - BORDER.card} {...MARKS[state]} />}
       </View>
-      <AppText type="caption" color="muted" maxFontSizeMultiplier={1.1} numberOfLines={1}>
-        {time}
-      </AppText>
     </View>
   );
 };
 
-/** Seven discs on a line. A step is `{status, time, state}`: reached, waiting, or none yet. */
-const Stepper = ({ steps }) => {
+/** The job, whether dispatch has its last step, and its status beside seven discs on a line. */
+const Stepper = ({ reference, steps }) => {
   const styles = useStyles();
+  const words = useWords();
   const current = steps.findLast((step) => step.state);
-  const hasReached = current.state === "reached";
   return (
-    <View style={styles.stepper}>
-      <Row isSpread aria-live="polite">
-        <AppText role="heading" type="strong" color="action">
-          {WORDS.status[current.status]}
-        </AppText>
+    <View aria-live="polite" style={styles.stepper}>
+      <Row isSpread>
+        <AppText type="bold">{reference}</AppText>
         <StatusText
-          icon={hasReached ? "cloud-done" : "schedule"}
-          color={hasReached ? "good" : "text"}
-          text={WORDS.job[current.state]}
+          {...STATES[current.state]}
+          text={words.job[current.isByDispatch ? "byDispatch" : current.state]}
         />
       </Row>
-      <View role="list" style={styles.steps}>
-        {steps.map((step, index) => (
-          <Step key={step.status} step={step} isFirst={index === 0} />
-        ))}
-      </View>
+      <Row isSpread>
+        <AppText role="heading" type="strong" color="action">
+          {words.status[current.status]}
+        </AppText>
+        <View role="list" style={styles.steps}>
+          {steps.map((step, index) => (
+            <Step key={step.status} step={step} isFirst={index === 0} />
+          ))}
+        </View>
+      </Row>
     </View>
   );
 };
 
-const DISC = ICON.medium;
-
 const useStyles = themed((colors) => ({
-  stepper: { gap: SPACE.s },
-  steps: { flexDirection: "row", marginHorizontal: -SPACE.s },
-  step: { flex: 1, alignItems: "center", gap: BORDER.tile },
-  link: {
-    position: "absolute",
-    top: (DISC - BORDER.control) / 2,
-    left: "-50%",
-    right: "50%",
-    marginHorizontal: DISC / 2,
-    height: BORDER.control,
-    backgroundColor: colors.rule,
-  },
+  stepper: { gap: SPACE.xs },
+  steps: { flexGrow: 1, flexDirection: "row" },
+  step: { flexDirection: "row", alignItems: "center" },
+  linked: { flexGrow: 1 },
+  link: { flexGrow: 1, width: BORDER.card, height: BORDER.control, backgroundColor: colors.rule },
   linkTaken: { backgroundColor: colors.brand },
   disc: {
     width: DISC,
@@ -76,7 +76,7 @@ const useStyles = themed((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.round,
-    borderWidth: BORDER.control,
+    borderWidth: BORDER.tile,
     borderColor: colors.rule,
   },
   reached: { borderColor: colors.action, backgroundColor: colors.action },

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { SPACE, TARGET } from "../../theme.js";
-import { WORDS } from "../../words.js";
+import { SPACE, TARGET, useIsLargeText } from "../../theme.js";
+import { useWords } from "../common/useWords.js";
 import AppText from "../ui/AppText.js";
 import Card from "../ui/Card.js";
 import Chip from "../ui/Chip.js";
@@ -9,25 +9,29 @@ import Row from "../ui/Row.js";
 import TruckArt from "./TruckArt.js";
 
 const TruckCard = ({ truck, isHeld, isBusy, onPress }) => {
-  const type = WORDS.truckTypes[truck.type];
-  const availability = isHeld ? WORDS.trucks.held : WORDS.trucks.free;
+  const words = useWords();
+  const isLargeText = useIsLargeText();
+  const type = words.truckType[truck.type];
+  const availability = isHeld ? words.trucks.held : words.trucks.free;
   const ink = isHeld ? "muted" : "good";
   return (
     <Card
-      label={[WORDS.unit(truck), type, truck.plate, availability].join(", ")}
+      label={[words.unit(truck), type, truck.plate, availability].join(", ")}
       disabled={isHeld}
-      style={styles.card}
+      style={[styles.card, !isLargeText && styles.sideBySide]}
       onPress={onPress}
     >
-      <TruckArt
-        kind={truck.type}
-        size={TARGET.button}
-        color={isHeld ? "muted" : "brand"}
-        behind={isHeld ? "ground" : "page"}
-      />
+      {!isLargeText && (
+        <TruckArt
+          kind={truck.type}
+          size={TARGET.button}
+          color={isHeld ? "muted" : "brand"}
+          behind={isHeld ? "ground" : "page"}
+        />
+      )}
       <View style={styles.words}>
         <AppText type="strong" color={isHeld ? "muted" : "text"}>
-          {WORDS.unit(truck)}
+          {words.unit(truck)}
         </AppText>
         <Row>
           <AppText type="secondary" color="muted">
@@ -36,7 +40,7 @@ const TruckCard = ({ truck, isHeld, isBusy, onPress }) => {
           <Chip isPlate text={truck.plate} />
         </Row>
       </View>
-      <View style={styles.availability}>
+      <View style={[styles.availability, isLargeText && styles.inLine]}>
         {isBusy ? (
           <ActivityIndicator aria-hidden />
         ) : (
@@ -51,9 +55,11 @@ const TruckCard = ({ truck, isHeld, isBusy, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", padding: SPACE.s },
-  words: { flex: 1, gap: SPACE.xs },
+  card: { padding: SPACE.s },
+  sideBySide: { flexDirection: "row", alignItems: "center" },
+  words: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs },
   availability: { alignItems: "center" },
+  inLine: { flexDirection: "row", gap: SPACE.xs },
 });
 
 export default TruckCard;

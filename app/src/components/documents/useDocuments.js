@@ -1,35 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectWaybills } from "../../store/selectors/index.js";
-import { useBanners } from "../common/useBanners.js";
+import { selectDownload, selectWaybills } from "../../store/selectors/index.js";
+import { useNotices } from "../banners/useNotices.js";
+import { useOfflineBanner } from "../banners/useOfflineBanner.js";
 import { useNow } from "../common/useNow.js";
 
 export const useDocuments = (job) => {
   const navigation = useNavigation();
   const waybills = useSelector((state) => selectWaybills(state, job.id));
-  const downloads = useSelector((state) => state.live.downloads);
-  const banners = useBanners(useNow(10_000));
+  const downloads = useSelector(
+    (state) => waybills.map(({ id }) => selectDownload(state, id)),
+    shallowEqual,
+  );
 
   const open = async (waybill) => {
     const isSaved = waybill.localPath || (await driverApp.downloadWaybill(waybill));
-    if (isSaved && navigation.isFocused())
-      navigation.navigate("Waybill", { waybillId: waybill.id });
+    if (isSaved && navigation.isFocused()) navigation.navigate("Waybill", { waybill });
   };
 
   return {
     state: {
-      banners,
+      notices: useNotices({ jobId: job.id, except: "waybill" }),
+      banners: [useOfflineBanner(useNow(10_000))].filter(Boolean),
       rows: waybills.map((waybill, index) => ({
         waybill,
         isReplaced: index > 0,
-        progress: waybill.localPath ? "saved" : (downloads[waybill.id] ?? "absent"),
+        progress: waybill.localPath ? "saved" : (downloads[index]?.state ?? "absent"),
+        share: downloads[index]?.share,
       })),
     },
-    actions: {
-      open,
-      retry: (waybill) => driverApp.downloadWaybill(waybill),
-      back: navigation.goBack,
-    },
+    actions: { open, retry: driverApp.downloadWaybill, back: navigation.goBack },
   };
 };

@@ -3,28 +3,52 @@ import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
 import { selectWaybills } from "../../store/selectors/index.js";
+import { useNotices } from "../banners/useNotices.js";
+import { showToast } from "../common/toasts.js";
+import { useWords } from "../common/useWords.js";
 
-export const useWaybill = (job, waybillId) => {
+export const useWaybill = (job, waybill) => {
   const navigation = useNavigation();
-  const stored = useSelector((state) =>
-    selectWaybills(state, job.id).find(({ id }) => id === waybillId),
-  );
-  const [waybill] = useState(stored);
-  const [view, setView] = useState({});
-  const fail = (openElsewhere = null) => setView({ hasFailed: true, openElsewhere });
+  const { documents: words, cannotOpen } = useWords();
+  const newest = useSelector((state) => selectWaybills(state, job.id)[0]);
+  const notices = useNotices({ jobId: job.id, except: "waybill" });
+  const [file, setFile] = useState(null);
+  const [{ trouble, openElsewhere }, setTrouble] = useState({});
 
   useEffect(() => {
-    driverApp.openWaybill(waybill).then(
-      (file) => (file ? setView({ file }) : fail()),
-      () => fail(),
-    );
+    const fail = () => setTrouble({ trouble: "failed" });
+    driverApp.openWaybill(waybill).then((opened) => (opened ? setFile(opened) : fail()), fail);
   }, [waybill]);
 
-  const { file, hasFailed } = view;
-  const openElsewhere = view.openElsewhere && (() => view.openElsewhere().catch(() => fail()));
+  const elsewhere = openElsewhere && {
+    label: words.openElsewhere,
+    onPress: () => openElsewhere().catch(() => showToast(cannotOpen)),
+  };
+  const warnings = [
+    newest?.version > waybill.version && {
+      id: "replaced",
+      icon: "history",
+      text: words.replacedBy(newest),
+      action: {
+        label: words.openNewest,
+        onPress: () => navigation.replace("Waybill", { waybill: newest }),
+      },
+    },
+    trouble === "textMissing" && { id: trouble, text: words.textMissing, action: elsewhere },
+  ];
 
   return {
-    state: { waybill, file, hasFailed },
-    actions: { fail, openElsewhere, back: navigation.goBack },
+    state: {
+      waybill,
+      file,
+      hasFailed: trouble === "failed",
+      elsewhere,
+      notices,
+      warnings: warnings.filter(Boolean),
+    },
+    actions: {
+      report: (kind, open) => setTrouble({ trouble: kind, openElsewhere: open }),
+      back: navigation.goBack,
+    },
   };
 };

@@ -1,70 +1,61 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { hasOfferExpired } from "@tow/rules";
 import { shallowEqual, useSelector } from "react-redux";
-import { driverApp } from "../../services/phone/index.js";
-import { selectActiveJob, selectOffers, selectOnDuty } from "../../store/selectors/index.js";
-import { countdownOf } from "../../times.js";
-import { WORDS } from "../../words.js";
-import { selectEstimateText } from "../common/estimateText.js";
-import { showToast } from "../common/messages.js";
-import { useBanners } from "../common/useBanners.js";
+import {
+  selectActiveJob,
+  selectOffers,
+  selectSharing,
+  selectUnsent,
+} from "../../store/selectors/index.js";
+import { useNotices } from "../banners/useNotices.js";
+import { useOfflineBanner } from "../banners/useOfflineBanner.js";
+import { usePhoneWarnings } from "../banners/usePhoneWarnings.js";
+import { useTrackingBanner } from "../banners/useTrackingBanner.js";
+import { selectEta } from "../common/selectEta.js";
 import { useNow } from "../common/useNow.js";
-import { useOfferCue } from "./useOfferCue.js";
+import { useSystemApps } from "../common/useSystemApps.js";
+import { useWords } from "../common/useWords.js";
+import { countdownOf } from "../jobOffer/countdown.js";
+import { useDuty } from "./useDuty.js";
+import { useOpenActiveJob } from "./useOpenActiveJob.js";
 
 export const useHome = () => {
   const navigation = useNavigation();
-  const truck = useSelector((state) => state.persisted.shift.truck);
-  const onDuty = useSelector(selectOnDuty);
-  const access = useSelector((state) => state.device.locationAccess);
+  const { home: words } = useWords();
   const job = useSelector(selectActiveJob);
-  const offers = useSelector(selectOffers);
-  const now = useNow(offers.length > 0 ? 250 : 1000);
-  const estimate = useSelector((state) => job && selectEstimateText(state, job, now), shallowEqual);
-  const banners = useBanners(now, { withTracking: true });
-  const [isLeaving, setIsLeaving] = useState(false);
-  useOfferCue(offers);
+  const stored = useSelector(selectOffers);
+  const now = useNow(stored.length > 0 ? 250 : 1000);
+  const offers = stored.filter((offer) => !hasOfferExpired(offer, now));
+  const hasWaitingSteps = useSelector(selectUnsent).steps > 0;
+  const unsentBanner = useOfflineBanner(now);
+  const duty = useDuty(job?.id);
+  useOpenActiveJob(job?.id);
 
-  // However a job became ours (an accept, a launch, a lost answer), the driver lands on it.
-  const jobId = job?.id;
-  useEffect(() => {
-    if (!jobId) return undefined;
-    // The navigator gains the job's routes in this same render, and knows them only after it.
-    const timer = setTimeout(() => {
-      const [home] = navigation.getState().routes;
-      navigation.reset({ index: 1, routes: [home, { name: "ActiveJob" }] });
-    });
-    return () => clearTimeout(timer);
-  }, [jobId, navigation]);
-
-  const setDuty = (wanted) => {
-    setIsLeaving(false);
-    driverApp.setDuty(wanted);
-  };
-
-  const toggleDuty = () => {
-    if (onDuty && job) setIsLeaving(true);
-    else if (onDuty || access === "granted") setDuty(!onDuty);
-    else if (access === "undetermined") navigation.navigate("LocationPermission");
-    else showToast(WORDS.location.neededForDuty);
-  };
+  const isIdle = !job && offers.length === 0;
+  // "No jobs" would be half the truth while dispatch still has the driver on the last one.
+  const isHeldUp = isIdle && unsentBanner?.id === "stuck";
+  const dutyHint = duty.onDuty ? words.waitHint : words.dutyHint;
 
   return {
     state: {
-      truck,
-      onDuty,
+      truck: useSelector((state) => state.persisted.shift.truck),
+      duty,
+      sharing: useSelector((state) => selectSharing(state, now)),
       job,
-      estimate,
-      banners,
-      isLeaving,
-      offers: offers
-        .map((offer) => ({ offer, countdown: countdownOf(offer, now) }))
-        .filter(({ countdown }) => !countdown.isOver),
+      eta: useSelector((state) => job && selectEta(state, job, now), shallowEqual),
+      offers: offers.map((offer) => ({ offer, countdown: countdownOf(offer, now) })),
+      idle: isIdle && {
+        icon: isHeldUp && unsentBanner.icon,
+        text: isHeldUp ? unsentBanner.title : words.empty,
+        hint: hasWaitingSteps ? words.busyHint : dutyHint,
+      },
+      notices: useNotices({ except: "offer" }),
+      banners: [useTrackingBanner(now), !isHeldUp && unsentBanner].filter(Boolean),
+      phoneWarnings: usePhoneWarnings(),
     },
     actions: {
-      toggleDuty,
-      goOffDuty: () => setDuty(false),
-      stayOnDuty: () => setIsLeaving(false),
-      openOffer: (offer) => navigation.navigate("JobOffer", { jobId: offer.id }),
+      callDispatch: useSystemApps().callDispatch,
+      openOffer: (offer) => navigation.navigate("JobOffer", { offer }),
       open: (screen) => navigation.navigate(screen),
     },
   };

@@ -1,68 +1,79 @@
 import { useNavigation } from "@react-navigation/native";
+import { hasOfferExpired } from "@tow/rules";
 import { useState } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { isSuccess, isFinal } from "../../services/api/outcomes.js";
-import { selectJob } from "../../store/selectors/index.js";
-import { countdownOf } from "../../times.js";
-import { WORDS } from "../../words.js";
-import { selectEstimateText } from "../common/estimateText.js";
-import { explain, showToast } from "../common/messages.js";
-import { useBanners } from "../common/useBanners.js";
+import { selectJob, selectTow } from "../../store/selectors/index.js";
+import { useNotices } from "../banners/useNotices.js";
+import { useOfflineBanner } from "../banners/useOfflineBanner.js";
+import { selectEta } from "../common/selectEta.js";
+import { explain, showToast } from "../common/toasts.js";
 import { useBusy } from "../common/useBusy.js";
 import { useNow } from "../common/useNow.js";
+import { useWords } from "../common/useWords.js";
 import { useReason } from "../modals/Reason/useReason.js";
+import { countdownOf } from "./countdown.js";
+
+const closedAsOf = (job, now) => {
+  if (job.status === "cancelled") return "cancelled";
+  return job.closedAs ?? (hasOfferExpired(job, now) ? "expired" : null);
+};
 
 /** The page stays put when its offer closes: a page that vanished would misdirect the next tap. */
-export const useJobOffer = (jobId) => {
+export const useJobOffer = (opened) => {
   const navigation = useNavigation();
+  const words = useWords();
   const now = useNow(250);
-  const stored = useSelector((state) => selectJob(state, jobId));
-  const [lastSeen, setLastSeen] = useState(stored);
+  const stored = useSelector((state) => selectJob(state, opened.id));
+  const [lastSeen, setLastSeen] = useState(opened);
   if (stored && stored !== lastSeen) setLastSeen(stored);
   const job = stored ?? lastSeen;
-
-  const estimate = useSelector((state) => job && selectEstimateText(state, job, now), shallowEqual);
-  const banners = useBanners(now);
+  const closedAs = closedAsOf(job, now) ?? (stored ? null : "closed");
   const [isAccepting, run] = useBusy();
-  const countdown = job && countdownOf(job, now);
-  const closedAs = job?.closedAs ?? (countdown?.isOver ? "expired" : null);
 
   const back = () => navigation.isFocused() && navigation.goBack();
-  const leaveWith = (text) => {
+  const leave = (why) => {
     back();
-    showToast(text);
+    showToast(words.offer.closed[why]);
   };
 
   const accept = async () => {
-    const outcome = await driverApp.accept(jobId);
-    // On success, Home opens the job.
-    if (isSuccess(outcome)) return;
-    if (isFinal(outcome) || closedAs)
-      leaveWith(WORDS.refusals[outcome.code] ?? WORDS.offer.closed[closedAs ?? "withdrawn"]);
-    else showToast(explain(outcome));
+    const { result, ...outcome } = await driverApp.accept(job.id);
+    // Home opens the job.
+    if (result === "accepted") return;
+    if (result ?? closedAs) leave(result ?? closedAs);
+    else showToast(explain(words, outcome));
   };
 
   const decline = useReason(async (reason) => {
-    const outcome = await driverApp.decline(jobId, reason);
-    return isFinal(outcome) ? leaveWith(WORDS.offer.closed.declined) : explain(outcome);
+    const { result, ...outcome } = await driverApp.decline(job.id, reason);
+    if (!result) return explain(words, outcome);
+    if (result === "accepted") showToast(words.offer.alreadyYours);
+    else leave(result);
+    return null;
   });
 
   const closedBanner = closedAs && {
     id: "closed",
     icon: "timer-off",
-    title: WORDS.offer.closed[closedAs],
+    title: words.offer.closed[closedAs],
   };
 
   return {
     state: {
       job,
-      countdown,
-      estimate: closedAs ? null : (estimate?.time ?? estimate?.why),
-      banners: closedBanner ? [closedBanner, ...banners] : banners,
+      countdown: closedAs ? null : countdownOf(job, now),
+      eta: useSelector((state) => selectEta(state, job, now), shallowEqual),
+      tow: useSelector((state) => selectTow(state, job), shallowEqual),
+      notices: useNotices({ jobId: job.id, except: "cancelled" }),
+      banners: [closedBanner, useOfflineBanner(now)].filter(Boolean),
       isAccepting,
-      decline,
+      decline: { ...decline, isOpen: decline.isOpen && !closedAs },
     },
-    actions: { accept: () => run(accept), back },
+    actions: {
+      accept: () => run(accept),
+      askDecline: () => (closedAs ? leave(closedAs) : decline.open()),
+      back,
+    },
   };
 };

@@ -1,6 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { isIos } from "../../services/phone/host";
 import { driverApp } from "../../services/phone/index.js";
+import { useNotices } from "../banners/useNotices.js";
 import { useBusy } from "../common/useBusy.js";
+import { useSystemApps } from "../common/useSystemApps.js";
 
 export const useLocationPermission = () => {
   const navigation = useNavigation();
@@ -13,7 +16,12 @@ export const useLocationPermission = () => {
   };
 
   return {
-    state: { isBusy },
-    actions: { allow: () => run(() => driverApp.askForLocation().then(leave)), skip: leave },
+    // Apple wants one button before its prompt, where the driver can still say no.
+    state: { isBusy, canSkip: !isIos, notices: useNotices() },
+    actions: {
+      allow: () => run(() => driverApp.askForLocation().then(leave)),
+      skip: leave,
+      openPrivacyPolicy: useSystemApps().openPrivacyPolicy,
+    },
   };
 };

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, PROVIDER_GOOGLE, Polyline } from "react-native-maps";
 import { BORDER, SPACE, TARGET, useColors } from "../../theme.js";
-import { WORDS } from "../../words.js";
 import TruckArt from "../cards/TruckArt.js";
+import { useWords } from "../common/useWords.js";
 import { mapStyleOf } from "./mapStyle.js";
 import StopPin from "./StopPin.js";
 
@@ -18,6 +18,7 @@ const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
 const JobMap = ({ stops, truck, route, padding, fitKey }) => {
   const colors = useColors();
+  const words = useWords();
   const map = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const line = useMemo(() => route.map(toCoordinate), [route]);
@@ -38,7 +39,7 @@ const JobMap = ({ stops, truck, route, padding, fitKey }) => {
   return (
     <MapView
       ref={map}
-      aria-label={WORDS.job.map}
+      aria-label={words.job.map}
       style={StyleSheet.absoluteFill}
       provider={hasKey ? PROVIDER_GOOGLE : undefined}
       customMapStyle={mapStyle}

@@ -1,18 +1,20 @@
 import { View } from "react-native";
 import { BORDER, RADIUS, SPACE, themed, useColors } from "../../theme.js";
+import { useWords } from "../common/useWords.js";
 import AppText from "../ui/AppText.js";
 
 /** A disc on a stem, under a pill that names the stop. */
-const StopPin = ({ stop: { kind, label } }) => {
+const StopPin = ({ stop: { kind } }) => {
   const styles = useStyles();
   const colors = useColors();
+  const words = useWords();
   const [pin, pill] =
     kind === "pickup" ? [colors.brand, colors.action] : [colors.dropoffPin, colors.dropoff];
   return (
     <View style={styles.pin}>
       <View style={[styles.pill, { backgroundColor: pill }]}>
-        <AppText type="tag" color="onAction">
-          {label}
+        <AppText type="badge" color="onAction">
+          {words.stop[kind]}
         </AppText>
       </View>
       <View style={[styles.disc, { borderColor: pin }]} />

@@ -1,7 +1,8 @@
 import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACE, TARGET, themed } from "../../theme.js";
+import { RADIUS, SPACE, TARGET, themed, useIsLargeText } from "../../theme.js";
 import AppText from "../ui/AppText.js";
+import TapShield from "../ui/TapShield.js";
 
 /**
  * A dialog on a scrim that ignores taps. It keeps clear of the page's pinned button, so the second
@@ -10,6 +11,8 @@ import AppText from "../ui/AppText.js";
 const Dialog = ({ title, buttons, hasField, onClose, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // Large text leaves no room to pin the buttons.
+  const isLargeText = useIsLargeText();
   const clearance = {
     marginTop: top + SPACE.m,
     marginBottom: bottom + (hasField ? SPACE.m : TARGET.main + SPACE.xl),
@@ -18,15 +21,21 @@ const Dialog = ({ title, buttons, hasField, onClose, children }) => {
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.dialog, clearance]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stack}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.stack}
+          >
             <AppText role="heading" type="title" color="action">
               {title}
             </AppText>
             {children}
+            {isLargeText && buttons}
           </ScrollView>
-          <View style={styles.stack}>{buttons}</View>
+          {!isLargeText && <View style={styles.stack}>{buttons}</View>}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 };

@@ -2,38 +2,47 @@ import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 import { useState } from "react";
 import { useSelector } from "react-redux";
-import { driverApp } from "../../services/phone/index.js";
 import { isSuccess } from "../../services/api/outcomes.js";
+import { driverApp } from "../../services/phone/index.js";
 import { selectActiveJob, selectUnsent } from "../../store/selectors/index.js";
-import { WORDS } from "../../words.js";
-import { explain, showToast } from "../common/messages.js";
+import { useNotices } from "../banners/useNotices.js";
+import { explain, showToast } from "../common/toasts.js";
 import { useBusy } from "../common/useBusy.js";
+import { usePhoneLinks } from "../common/usePhoneLinks.js";
+import { useWords } from "../common/useWords.js";
 
 export const useSettings = () => {
   const navigation = useNavigation();
+  const words = useWords();
   const truck = useSelector((state) => state.persisted.shift.truck);
-  const hasJob = useSelector((state) => Boolean(selectActiveJob(state)));
-  const unsent = useSelector(selectUnsent);
-  const [dialog, setDialog] = useState(null);
+  const jobId = useSelector((state) => selectActiveJob(state)?.id);
+  const [opened, setOpened] = useState(null);
   const [isBusy, run] = useBusy();
+  // Both dialogs speak of the job, and offer other choices without it.
+  const open = (name, error) => setOpened({ name, error, jobId });
 
   const detach = async () => {
-    if (hasJob) return setDialog({ name: "blocked" });
+    if (jobId) return open("blocked");
     const outcome = await driverApp.detach(truck.id);
-    if (outcome.code === "job_active") setDialog({ name: "blocked" });
-    else if (!isSuccess(outcome)) showToast(explain(outcome));
+    if (!isSuccess(outcome)) showToast(explain(words, outcome));
   };
 
-  const signOut = (options) =>
-    driverApp.signOut(options).catch(() => setDialog({ name: "signOut", error: WORDS.notSaved }));
-
   return {
-    state: { truck, hasJob, unsent, dialog, isBusy, version: Constants.expoConfig.version },
+    state: {
+      truck,
+      hasJob: Boolean(jobId),
+      unsent: useSelector(selectUnsent),
+      dialog: opened?.jobId === jobId ? opened : null,
+      isBusy,
+      notices: useNotices(),
+      version: Constants.expoConfig.version,
+    },
     actions: {
+      links: usePhoneLinks(),
       detach: () => run(detach),
-      askSignOut: () => setDialog({ name: "signOut" }),
-      signOut,
-      closeDialog: () => setDialog(null),
+      askSignOut: () => open("signOut"),
+      signOut: (options) => driverApp.signOut(options).catch(() => open("signOut", words.notSaved)),
+      closeDialog: () => setOpened(null),
       back: navigation.goBack,
     },
   };

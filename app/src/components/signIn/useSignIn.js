@@ -1,18 +1,22 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectUnsent } from "../../store/selectors/index.js";
-import { WORDS } from "../../words.js";
+import { selectCanErase, selectLeftBehind } from "../../store/selectors/index.js";
 import { useBusy } from "../common/useBusy.js";
+import { usePhoneLinks } from "../common/usePhoneLinks.js";
+import { useWords } from "../common/useWords.js";
+
+const FIELD_FAULTS = ["no_username", "no_password"];
 
 export const useSignIn = () => {
-  const { reason, handover } = useSelector((state) => state.session);
+  const { signIn: words } = useWords();
+  const { reason, lastDriver, handover, waitingFor } = useSelector((state) => state.session);
   const hasRadio = useSelector((state) => state.device.hasRadio);
-  const unsent = useSelector(selectUnsent);
-  const [username, setUsername] = useState("");
+  // A session that the server ended is explained under its driver's username, and no other.
+  const [username, setUsername] = useState(reason ? lastDriver.username : "");
   const [password, setPassword] = useState("");
   const [isPasswordShown, setIsPasswordShown] = useState(false);
-  const [fault, setFault] = useState(reason);
+  const [fault, setFault] = useState(null);
   const [isBusy, run] = useBusy();
 
   const submit = async () => {
@@ -23,8 +27,14 @@ export const useSignIn = () => {
     setFault(await driverApp.signIn(username, password));
   };
 
-  const errorIf = (applies) => (applies ? WORDS.signIn.faults[fault] : null);
-  const isOfField = ["no_username", "no_password"].includes(fault);
+  const statusOf = () => {
+    if (handover) return {};
+    if (!hasRadio) return { isError: true, icon: "cloud-off", text: words.offline };
+    if (waitingFor) return { icon: "hourglass-top", text: words.waitingFor[waitingFor] };
+    if (fault && !FIELD_FAULTS.includes(fault)) return { isError: true, text: words.faults[fault] };
+    if (!reason || username !== lastDriver.username) return {};
+    return { isError: true, title: words.whose(lastDriver), text: words.faults[reason] };
+  };
 
   return {
     state: {
@@ -34,17 +44,21 @@ export const useSignIn = () => {
       hasRadio,
       isBusy,
       handover,
-      usernameError: errorIf(fault === "no_username" && !username.trim()),
-      passwordError: errorIf(fault === "no_password" && !password),
-      error: errorIf(!isOfField),
-      keptNote: unsent.total > 0 ? WORDS.signIn.kept(unsent) : null,
+      unsent: useSelector(selectLeftBehind),
+      usernameError: fault === "no_username" && words.faults[fault],
+      passwordError: fault === "no_password" && !password && words.faults[fault],
+      status: statusOf(),
     },
     actions: {
-      setUsername,
+      links: usePhoneLinks(),
+      setUsername: (text) => {
+        setUsername(text);
+        setFault(null);
+      },
       setPassword,
       togglePassword: () => setIsPasswordShown(!isPasswordShown),
       submit: () => run(submit),
-      confirmHandover: () => run(async () => setFault(await driverApp.confirmHandover())),
+      erase: useSelector(selectCanErase) ? driverApp.confirmHandover : null,
       abandonHandover: driverApp.abandonHandover,
     },
   };

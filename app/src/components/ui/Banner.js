@@ -1,19 +1,24 @@
 import { View } from "react-native";
-import { BORDER, RADIUS, SPACE, themed } from "../../theme.js";
-import { WORDS } from "../../words.js";
+import { BORDER, RADIUS, SPACE, themed, useIsLargeText } from "../../theme.js";
+import { useWords } from "../common/useWords.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 import IconButton from "./IconButton.js";
 import Tappable from "./Tappable.js";
 
+// With less room than this for the words, a button goes under them.
+const LEAST_WORDS_WIDTH = 170;
+
 /** Amber, or grey when its `tone` is quiet. `action` is `{label, onPress}`. */
 const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }) => {
   const styles = useStyles();
+  const words = useWords();
+  const isLargeText = useIsLargeText();
   const ink = tone === "quiet" ? "text" : "onWarning";
   return (
     <View role={tone === "quiet" ? "status" : "alert"} style={[styles.banner, styles[tone]]}>
-      <View style={styles.line}>
-        <Icon name={icon} color={ink} />
+      <View style={[styles.message, isLargeText && styles.wholeLine]}>
+        {!isLargeText && <Icon name={icon} color={ink} />}
         <View style={styles.words}>
           {title && (
             <AppText type="bold" color={ink}>
@@ -26,16 +31,16 @@ const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }
             </AppText>
           )}
         </View>
-        {onDismiss && (
-          <IconButton label={WORDS.dismiss} icon="close" color={ink} onPress={onDismiss} />
-        )}
       </View>
       {action && (
-        <Tappable style={styles.action} onPress={() => action.onPress()}>
-          <AppText type="strong" color={ink} center>
+        <Tappable style={styles.action} onPress={action.onPress}>
+          <AppText type="bold" color={ink} center>
             {action.label}
           </AppText>
         </Tappable>
+      )}
+      {onDismiss && (
+        <IconButton label={words.dismiss} icon="close" color={ink} onPress={onDismiss} />
       )}
     </View>
   );
@@ -43,16 +48,32 @@ const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }
 
 const useStyles = themed((colors) => ({
   banner: {
-    padding: SPACE.s,
-    gap: SPACE.s,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: SPACE.xs,
+    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.s,
     borderRadius: RADIUS.control,
     backgroundColor: colors.warning,
   },
   quiet: { backgroundColor: colors.bubble },
-  line: { flexDirection: "row", alignItems: "center", gap: SPACE.s },
+  message: {
+    flexGrow: 100,
+    flexBasis: LEAST_WORDS_WIDTH,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s,
+  },
+  wholeLine: { flexBasis: "100%" },
   words: { flex: 1 },
   action: {
+    flexGrow: 1,
+    maxWidth: "100%",
     justifyContent: "center",
+    marginVertical: SPACE.xs / 2,
+    paddingHorizontal: SPACE.s,
     borderWidth: BORDER.tile,
     borderColor: colors.onWarning,
     borderRadius: RADIUS.control,

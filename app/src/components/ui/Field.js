@@ -19,6 +19,7 @@ const Field = ({ label, isLabelInside, error, children, ...input }) => {
           aria-label={label}
           placeholder={isLabelInside ? label : undefined}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={TYPE.body.maxFontSizeMultiplier}
           style={styles.input}
           {...input}
         />
@@ -40,7 +41,7 @@ const useStyles = themed((colors) => ({
   },
   wrong: { borderColor: colors.danger },
   input: {
-    ...TYPE.body,
+    ...TYPE.body.style,
     flex: 1,
     minWidth: 0,
     maxHeight: 2 * TARGET.button,

@@ -3,8 +3,8 @@ import { ICON } from "../../theme.js";
 import Icon from "./Icon.js";
 import Tappable from "./Tappable.js";
 
-const IconButton = ({ icon, color, style, onPress, ...props }) => (
-  <Tappable style={[styles.centred, style]} onPress={() => onPress()} {...props}>
+const IconButton = ({ icon, color, style, ...props }) => (
+  <Tappable style={[styles.centred, style]} {...props}>
     <Icon name={icon} size={ICON.large} color={color} />
   </Tappable>
 );

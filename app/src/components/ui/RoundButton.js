@@ -1,37 +1,36 @@
 import { View } from "react-native";
-import { RADIUS, SPACE, TARGET, themed } from "../../theme.js";
-import { WORDS } from "../../words.js";
+import { BORDER, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 import Tappable from "./Tappable.js";
 
-const RoundButton = ({ label, icon, unread = 0, onPress }) => {
+/** A disc over its label. It is as wide as its longest line, so no word is ever broken. */
+const RoundButton = ({ label, icon, badge = 0, style, ...tappable }) => {
   const styles = useStyles();
-  const hint = unread > 0 ? WORDS.job.unread(unread) : undefined;
   return (
-    <Tappable label={label} accessibilityHint={hint} style={styles.button} onPress={onPress}>
+    <Tappable label={label} style={[styles.button, style]} {...tappable}>
       <View style={styles.disc}>
         <Icon name={icon} color="onAction" />
-        {unread > 0 && (
+        {badge > 0 && (
           <View style={styles.badge}>
-            <AppText type="tag" color="onWarning">
-              {unread}
+            <AppText type="badge" color="onWarning">
+              {badge}
             </AppText>
           </View>
         )}
       </View>
-      <AppText type="secondary" center>
-        {label}
+      <AppText type="caption" center>
+        {label.replace(" ", "\n")}
       </AppText>
     </Tappable>
   );
 };
 
 const useStyles = themed((colors) => ({
-  button: { flex: 1, alignItems: "center", gap: SPACE.xs },
+  button: { alignItems: "center", gap: BORDER.tile },
   disc: {
-    width: TARGET.button,
-    height: TARGET.button,
+    width: TARGET.least,
+    height: TARGET.least,
     borderRadius: RADIUS.round,
     alignItems: "center",
     justifyContent: "center",
@@ -41,9 +40,9 @@ const useStyles = themed((colors) => ({
     position: "absolute",
     top: -SPACE.xs,
     right: -SPACE.s,
-    minWidth: SPACE.xl,
+    minWidth: SPACE.l + SPACE.xs,
     alignItems: "center",
-    padding: SPACE.xs,
+    padding: BORDER.card,
     borderRadius: RADIUS.round,
     backgroundColor: colors.warning,
   },

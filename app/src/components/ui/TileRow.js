@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { BORDER, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
+import { BORDER, RADIUS, SPACE, TARGET, themed, useIsLargeText } from "../../theme.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 import Tappable from "./Tappable.js";
@@ -7,11 +7,14 @@ import Tappable from "./Tappable.js";
 /** A ruled row: an outlined icon tile, a bold line, whatever else, and a chevron. */
 const TileRow = ({ icon, color = "brand", title, children, ...tappable }) => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Tappable style={styles.row} {...tappable}>
-      <View style={styles.tile}>
-        <Icon name={icon} color={color} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.tile}>
+          <Icon name={icon} color={color} />
+        </View>
+      )}
       <View style={styles.words}>
         <AppText type="strong">{title}</AppText>
         {children}

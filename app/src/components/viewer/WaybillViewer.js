@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Platform } from "react-native";
 import { WebView } from "react-native-webview";
+import { useWords } from "../common/useWords.js";
 import { locateViewerPage } from "./viewerPage.js";
 
 // A multiple of 4, so that each part is whole base64. Android copies a message several times.
@@ -34,7 +35,8 @@ const LocalWebView = ({ uri, onFail, ...props }) => {
 };
 
 /** Android's WebView cannot show a PDF, so it gets our pdf.js page and then the file's bytes. */
-const PageViewer = ({ file, mimeType, onFail }) => {
+const PageViewer = ({ file, mimeType, onFail, onTextMissing }) => {
+  const { language } = useWords();
   const webView = useRef(null);
   const [pageUri, setPageUri] = useState(null);
   const [shown, setShown] = useState(false);
@@ -59,13 +61,14 @@ const PageViewer = ({ file, mimeType, onFail }) => {
     for (let start = 0; start < base64.length; start += PART_CHARACTERS) {
       send({ part: base64.slice(start, start + PART_CHARACTERS) });
     }
-    send({ mimeType });
+    send({ mimeType, language });
   };
 
   const onMessage = ({ nativeEvent: { data } }) => {
     setShown(data !== "ready");
     if (data === "ready") sendFile().catch(onFail);
     if (data === "failed") onFail();
+    if (data === "textMissing") onTextMissing();
   };
 
   if (!pageUri) return null;
@@ -81,18 +84,25 @@ const PageViewer = ({ file, mimeType, onFail }) => {
 };
 
 /**
- * Fills its parent with a saved waybill, an expo-file-system `File`. When it cannot be shown,
- * `onFail` gets a function that opens the phone's own viewer, or null when there is none.
+ * Fills its parent with a saved waybill, an expo-file-system `File`. `onTrouble` gets "failed" or
+ * "textMissing", and a function that opens the phone's own viewer, or null when there is none.
  */
-export const WaybillViewer = ({ file, mimeType, onFail }) => {
-  const fail = async () => {
+const WaybillViewer = ({ file, mimeType, onTrouble }) => {
+  const report = async (trouble) => {
     const canPreview = await file.canPreview({ mimeType }).catch(() => false);
-    onFail(canPreview ? () => file.preview({ mimeType }) : null);
+    onTrouble(trouble, canPreview ? () => file.preview({ mimeType }) : null);
   };
+  const fail = () => report("failed");
   return Platform.OS === "ios" ? (
     <LocalWebView key={file.uri} uri={file.uri} onFail={fail} />
   ) : (
-    <PageViewer key={file.uri} file={file} mimeType={mimeType} onFail={fail} />
+    <PageViewer
+      key={file.uri}
+      file={file}
+      mimeType={mimeType}
+      onFail={fail}
+      onTextMissing={() => report("textMissing")}
+    />
   );
 };
 

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from "react";
+import { useWords } from "../common/useWords.js";
 import { locateViewerPage } from "./viewerPage.js";
 
 const FILL = { flex: 1, width: "100%", height: "100%", border: 0 };
@@ -10,29 +11,40 @@ const fetchViewerPage = async (signal) => {
   return response.text();
 };
 
+/** In a browser, the way to another app is a download. */
+const download = async (file, name) => {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+};
+
 /** Fills its parent with a waybill, a `Blob`, in a frame that cannot reach the app's storage. */
-export const WaybillViewer = ({ file, mimeType, onFail }) => {
+const WaybillViewer = ({ file, mimeType, onTrouble }) => {
+  const { language, viewer } = useWords();
   const frameRef = useRef(null);
-  const fail = useEffectEvent(() => onFail(null));
+  const report = useEffectEvent((trouble, typed) =>
+    onTrouble(trouble, () => download(typed, viewer.title)),
+  );
 
   useEffect(() => {
     const frame = frameRef.current;
+    const typed = new Blob([file], { type: mimeType });
     const controller = new AbortController();
     const { signal } = controller;
     const onMessage = ({ source, data }) => {
       if (source !== frame.contentWindow) return;
-      if (data === "ready") source.postMessage(new Blob([file], { type: mimeType }), "*");
-      if (data === "failed") fail();
+      if (data === "ready") source.postMessage({ file: typed, language }, "*");
+      if (data === "failed" || data === "textMissing") report(data, typed);
     };
     window.addEventListener("message", onMessage, { signal });
     fetchViewerPage(signal).then(
       (page) => frame.setAttribute("srcdoc", page),
-      () => signal.aborted || fail(),
+      () => signal.aborted || report("failed", typed),
     );
     return () => controller.abort();
-  }, [file, mimeType]);
+  }, [file, mimeType, language]);
 
-  return <iframe ref={frameRef} title="Waybill" sandbox="allow-scripts" style={FILL} />;
+  return <iframe ref={frameRef} title={viewer.title} sandbox="allow-scripts" style={FILL} />;
 };
 
 export default WaybillViewer;

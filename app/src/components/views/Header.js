@@ -1,30 +1,28 @@
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, TARGET } from "../../theme.js";
-import { WORDS } from "../../words.js";
+import { useWords } from "../common/useWords.js";
 import AppText from "../ui/AppText.js";
 import IconButton from "../ui/IconButton.js";
 
-const Header = ({ title, subtitle, color = "action", onBack, right }) => {
-  const { top } = useSafeAreaInsets();
+const Header = ({ title, subtitle, onBack }) => {
+  const words = useWords();
   return (
-    <View style={[styles.header, { paddingTop: top + SPACE.xs }]}>
+    <View style={styles.header}>
       <View style={styles.side}>
         {onBack && (
-          <IconButton label={WORDS.back} icon="arrow-back" color={color} onPress={onBack} />
+          <IconButton label={words.back} icon="arrow-back" color="action" onPress={onBack} />
         )}
       </View>
       <View style={styles.words}>
-        <AppText role="heading" type="title" color={color} center>
+        <AppText role="heading" type="title" color="action" center>
           {title}
         </AppText>
         {subtitle && (
-          <AppText type="secondary" color="muted" center numberOfLines={1}>
+          <AppText type="caption" color="muted" center>
             {subtitle}
           </AppText>
         )}
       </View>
-      <View style={styles.side}>{right}</View>
     </View>
   );
 };
@@ -32,7 +30,7 @@ const Header = ({ title, subtitle, color = "action", onBack, right }) => {
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", padding: SPACE.xs },
   side: { width: TARGET.least, minHeight: TARGET.least },
-  words: { flex: 1 },
+  words: { flex: 1, marginRight: TARGET.least },
 });
 
 export default Header;

@@ -1,17 +1,14 @@
-import { WORDS } from "../../words.js";
+import { useWords } from "../common/useWords.js";
 import Placeholder from "./Placeholder.js";
 
 /** What stands in for a list that is loading, could not be loaded, or is empty. */
 const ListState = ({ items, hasFailed, words, icon, onRetry }) => {
+  const { retry } = useWords();
   if (items?.length > 0) return null;
   if (items) return <Placeholder icon={icon} text={words.empty} />;
   if (!hasFailed) return <Placeholder />;
   return (
-    <Placeholder
-      icon="cloud-off"
-      text={words.failed}
-      action={{ label: WORDS.retry, onPress: onRetry }}
-    />
+    <Placeholder icon="cloud-off" text={words.failed} action={{ label: retry, onPress: onRetry }} />
   );
 };
 

@@ -1,32 +1,26 @@
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACE, themed } from "../../theme.js";
-import { WORDS } from "../../words.js";
+import { RADIUS, SPACE, TARGET, themed } from "../../theme.js";
+import { useWords } from "../common/useWords.js";
 import JobMap, { canShowMap } from "../map/JobMap";
 import IconButton from "../ui/IconButton.js";
-import Header from "./Header.js";
 
-// The panel needs this much for the estimate, the stepper and the buttons; the map gets the rest.
-const PANEL_HEIGHT = 470;
-const LEAST_MAP_HEIGHT = 220;
+const LEAST_MAP_HEIGHT = 2 * TARGET.least;
 
-/** Active Job's top: the map with Back floating on it, or a plain header where there is no map. */
-const MapHead = ({ title, map, onBack }) => {
+/** Active Job's top: the map in whatever room the panel leaves, with Back floating on it. */
+const MapHead = ({ map, onBack }) => {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  if (!canShowMap) return <Header title={title} onBack={onBack} />;
-  const mapHeight = Math.max(
-    top + LEAST_MAP_HEIGHT,
-    Math.min(height * 0.42, height - bottom - PANEL_HEIGHT),
-  );
+  const words = useWords();
+  const { top } = useSafeAreaInsets();
   return (
-    <View style={{ height: mapHeight }}>
+    <View style={[canShowMap && styles.growing, { minHeight: top + LEAST_MAP_HEIGHT }]}>
       <View style={styles.map}>
-        <JobMap {...map} padding={{ top, right: 0, bottom: RADIUS.panel, left: SPACE.xl }} />
+        {canShowMap && (
+          <JobMap {...map} padding={{ top, right: 0, bottom: RADIUS.panel, left: SPACE.xl }} />
+        )}
       </View>
       <IconButton
-        label={WORDS.back}
+        label={words.back}
         icon="arrow-back"
         style={[styles.back, { top: top + SPACE.s }]}
         onPress={onBack}
@@ -37,6 +31,7 @@ const MapHead = ({ title, map, onBack }) => {
 };
 
 const useStyles = themed((colors) => ({
+  growing: { flexGrow: 100, maxHeight: "45%" },
   map: { flex: 1, zIndex: 0, backgroundColor: colors.mapLand },
   back: {
     position: "absolute",
@@ -46,8 +41,8 @@ const useStyles = themed((colors) => ({
     boxShadow: colors.shadow,
   },
   lip: {
-    height: RADIUS.panel,
-    marginTop: -RADIUS.panel,
+    height: SPACE.m,
+    marginTop: -SPACE.m,
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
     backgroundColor: colors.page,

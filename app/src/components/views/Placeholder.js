@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { ICON, SPACE, useColors } from "../../theme.js";
-import { WORDS } from "../../words.js";
 import TruckArt from "../cards/TruckArt.js";
+import { useWords } from "../common/useWords.js";
 import AppText from "../ui/AppText.js";
 import Button from "../ui/Button.js";
 import Icon from "../ui/Icon.js";
@@ -9,10 +9,11 @@ import Icon from "../ui/Icon.js";
 /** A screen's empty or failed state; with no `text`, its loading state. */
 const Placeholder = ({ icon, text, hint, action }) => {
   const { brand } = useColors();
+  const words = useWords();
   if (!text) {
     return (
       <ActivityIndicator
-        aria-label={WORDS.loading}
+        aria-label={words.loading}
         size="large"
         color={brand}
         style={styles.middle}

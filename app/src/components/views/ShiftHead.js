@@ -1,8 +1,7 @@
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BORDER, RADIUS, SPACE, TARGET, themed } from "../../theme.js";
-import { WORDS } from "../../words.js";
+import { BORDER, RADIUS, SPACE, TARGET, themed, useIsLargeText } from "../../theme.js";
 import TruckArt from "../cards/TruckArt.js";
+import { useWords } from "../common/useWords.js";
 import AppText from "../ui/AppText.js";
 import Chip from "../ui/Chip.js";
 import Row from "../ui/Row.js";
@@ -10,18 +9,21 @@ import Row from "../ui/Row.js";
 /** Home's blue top: who is driving what. */
 const ShiftHead = ({ driver, truck }) => {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const words = useWords();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.head, { marginTop: top }]}>
-      <View style={styles.ring}>
-        <TruckArt kind={truck.type} size={TARGET.main * 0.65} color="onAction" behind="action" />
-      </View>
+    <View style={styles.head}>
+      {!isLargeText && (
+        <View style={styles.ring}>
+          <TruckArt kind={truck.type} size={TARGET.main * 0.65} color="onAction" behind="action" />
+        </View>
+      )}
       <View style={styles.words}>
-        <AppText role="heading" type="strong" color="onAction" numberOfLines={2}>
+        <AppText role="heading" type="strong" color="onAction">
           {driver.displayName}
         </AppText>
         <Row>
-          <AppText color="onAction">{WORDS.unit(truck)}</AppText>
+          <AppText color="onAction">{words.unit(truck)}</AppText>
           <Chip isPlate text={truck.plate} />
         </Row>
       </View>

@@ -1,6 +1,3 @@
-import Toast from "react-native-toast-message";
-import { WORDS } from "../../words.js";
-
 export const serverUrl = window.location.origin;
 
 /** Over plain HTTP a browser gives a page no location, locks or offline cache. */
@@ -15,9 +12,6 @@ export const claimStorage = (onLost) =>
     const holdForEver = () => new Promise(() => resolve());
     navigator.locks.request("tow-storage", { steal: true }, holdForEver).catch(onLost);
   });
-
-/** A page cannot open the browser's settings, only say where they are. */
-export const openSettings = async () => Toast.show({ text1: WORDS.location.browserSettings });
 
 /** The App Store's rules do not bind a page, even on an iPhone. */
 export const isIos = false;

@@ -5,7 +5,16 @@ import StatusText from "../../ui/StatusText.js";
 import Dialog from "../Dialog.js";
 
 /** One sentence, `choices` (props for a Button each), and a text-only way out. */
-const QuestionDialog = ({ title, text, warning, error, choices = [], closeLabel, onClose }) => (
+const QuestionDialog = ({
+  title,
+  text,
+  warnings = [],
+  error,
+  choices = [],
+  closeLabel,
+  onClose,
+  children,
+}) => (
   <Dialog
     title={title}
     onClose={onClose}
@@ -19,7 +28,10 @@ const QuestionDialog = ({ title, text, warning, error, choices = [], closeLabel,
     }
   >
     <AppText>{text}</AppText>
-    {warning && <Banner text={warning} />}
+    {children}
+    {warnings.filter(Boolean).map((warning) => (
+      <Banner key={warning} text={warning} />
+    ))}
     <StatusText isError text={error} />
   </Dialog>
 );

@@ -1,9 +1,8 @@
-import { WORDS } from "../../../words.js";
+import { useWords } from "../../common/useWords.js";
 import QuestionDialog from "./QuestionDialog.js";
 
-const words = WORDS.settings;
-
 const SignOutDialog = ({ hasTruck, hasJob, unsent, error, onSignOut, onClose }) => {
+  const { settings: words } = useWords();
   const canDetach = hasTruck && !hasJob;
   const detachToo = { label: words.signOutAndDetach, onPress: () => onSignOut({ detach: true }) };
   const signOutOnly = {
@@ -15,7 +14,7 @@ const SignOutDialog = ({ hasTruck, hasJob, unsent, error, onSignOut, onClose }) 
     <QuestionDialog
       title={words.signOutTitle}
       text={hasJob ? words.signOutOnJob : words.signOutText}
-      warning={unsent.total > 0 ? words.signOutUnsent(unsent) : null}
+      warnings={[unsent.total > 0 && words.signOutUnsent(unsent)]}
       error={error}
       choices={canDetach ? [detachToo, signOutOnly] : [signOutOnly]}
       closeLabel={words.stay}

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { BORDER, SPACE, themed } from "../../../theme.js";
-import { WORDS } from "../../../words.js";
+import { useWords } from "../../common/useWords.js";
 import AppText from "../../ui/AppText.js";
 import Button from "../../ui/Button.js";
 import CharacterCounter from "../../ui/CharacterCounter.js";
@@ -13,6 +13,7 @@ import Dialog from "../Dialog.js";
 /** Preset reasons, since gloves type badly, over a field for any other. `form` is from `useReason`. */
 const ReasonDialog = ({ form, title, presets, fieldLabel, submitLabel }) => {
   const styles = useStyles();
+  const words = useWords();
   if (!form.isOpen) return null;
   const buttons = (
     <>
@@ -24,7 +25,7 @@ const ReasonDialog = ({ form, title, presets, fieldLabel, submitLabel }) => {
         disabled={form.left < 0}
         onPress={form.submit}
       />
-      <Button label={WORDS.notNow} look="plain" onPress={form.close} />
+      <Button label={words.notNow} look="plain" onPress={form.close} />
     </>
   );
   return (
@@ -45,7 +46,7 @@ const ReasonDialog = ({ form, title, presets, fieldLabel, submitLabel }) => {
           </Tappable>
         ))}
       </View>
-      <Field isLabelInside label={fieldLabel} value={form.reason} onChangeText={form.type} />
+      <Field label={fieldLabel} value={form.reason} onChangeText={form.type} />
     </Dialog>
   );
 };

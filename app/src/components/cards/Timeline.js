@@ -1,0 +1,26 @@
+import { View } from "react-native";
+import { useWords } from "../common/useWords.js";
+import AppText from "../ui/AppText.js";
+import Row from "../ui/Row.js";
+import StatusText from "../ui/StatusText.js";
+
+/** The steps taken so far, each with its time. */
+const Timeline = ({ steps }) => {
+  const words = useWords();
+  return steps
+    .filter(({ at }) => at)
+    .map(({ status, at, state, isByDispatch }) => (
+      <View key={status}>
+        <Row isSpread>
+          <AppText type="bold">{words.status[status]}</AppText>
+          <AppText type="secondary" color="muted">
+            {words.timeOf(at)}
+          </AppText>
+        </Row>
+        {state === "waiting" && <StatusText icon="schedule" text={words.job.waiting} />}
+        {isByDispatch && <StatusText icon="headset-mic" text={words.job.byDispatch} />}
+      </View>
+    ));
+};
+
+export default Timeline;

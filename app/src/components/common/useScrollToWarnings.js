@@ -1,0 +1,21 @@
+import { useEffect, useRef } from "react";
+
+// A closing dialog hands focus back to its button, which would scroll a new banner away again.
+const DIALOG_CLOSES_MS = 200;
+
+/** A ref for the ScrollView that `banners` lead, so that a new warning comes into view. */
+export const useScrollToWarnings = (banners) => {
+  const scroller = useRef(null);
+  const warnings = banners
+    .filter(({ tone }) => tone !== "quiet")
+    .map(({ id }) => id)
+    .join();
+
+  useEffect(() => {
+    if (!warnings) return undefined;
+    const timer = setTimeout(() => scroller.current?.scrollTo({ y: 0 }), DIALOG_CLOSES_MS);
+    return () => clearTimeout(timer);
+  }, [warnings]);
+
+  return scroller;
+};

@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useSelector } from "react-redux";
+import { driverApp } from "../../services/phone/index.js";
+import { selectEndedJob, selectThread } from "../../store/selectors/index.js";
+import { useNotices } from "../banners/useNotices.js";
+import { stepsOf } from "../common/stepsOf.js";
+import { useReload } from "../common/useReload.js";
+
+/** `opened` is the job as History listed it. Its waiting steps may arrive while it is read. */
+export const useJobSummary = (opened) => {
+  const navigation = useNavigation();
+  const job = useSelector((state) => selectEndedJob(state, opened.id)) ?? opened;
+  const thread = useSelector((state) => selectThread(state, job.id));
+  const { hasFailed, reload } = useReload(
+    useCallback(() => driverApp.loadThread(job.id), [job.id]),
+  );
+
+  return {
+    state: {
+      job,
+      steps: stepsOf(job),
+      thread,
+      hasThreadFailed: hasFailed && thread.length === 0,
+      driverId: useSelector((state) => state.session.driver?.id),
+      notices: useNotices(),
+    },
+    actions: { reload, retryComments: driverApp.retryComments, back: navigation.goBack },
+  };
+};

@@ -1,0 +1,28 @@
+import { ActivityIndicator } from "react-native";
+import { useColors } from "../../../theme.js";
+import { useWords } from "../../common/useWords.js";
+import AppText from "../../ui/AppText.js";
+import QuestionDialog from "./QuestionDialog.js";
+
+/** The last driver's work on its way to dispatch. It closes by itself once that has gone. */
+const HandoverDialog = ({ handover: { name, blockedBy }, unsent, onErase, onClose }) => {
+  const { handover: words } = useWords();
+  const { brand } = useColors();
+  return (
+    <QuestionDialog
+      title={words.title}
+      text={unsent.total > 0 ? words.left(name, unsent) : words.finishing(name)}
+      warnings={[onErase && words.loss(name, unsent)]}
+      choices={onErase ? [{ label: words.erase, look: "danger", onPress: onErase }] : []}
+      closeLabel={words.backOut}
+      onClose={onClose}
+    >
+      {!blockedBy && <ActivityIndicator aria-hidden size="large" color={brand} />}
+      <AppText role="status" type="secondary">
+        {blockedBy ? words.blocked[blockedBy](name) : words.sending}
+      </AppText>
+    </QuestionDialog>
+  );
+};
+
+export default HandoverDialog;

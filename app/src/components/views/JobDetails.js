@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { BORDER, SPACE, TARGET, themed } from "../../theme.js";
+import Facts from "../cards/Facts.js";
+import Stop from "../cards/Stop.js";
+import Timeline from "../cards/Timeline.js";
+import { useWords } from "../common/useWords.js";
+import AppText from "../ui/AppText.js";
+import Button from "../ui/Button.js";
+import Icon from "../ui/Icon.js";
+import Tappable from "../ui/Tappable.js";
+
+/** What Active Job keeps under its fold. `stop` is the one that is not next. */
+const JobDetails = ({ job, stop, steps, onCancelRequest }) => {
+  const styles = useStyles();
+  const { job: words } = useWords();
+  const [showsTimes, setShowsTimes] = useState(false);
+  const contact = [job.contactName, job.contactPhone].filter(Boolean).join(" · ");
+  return (
+    <View style={styles.details}>
+      <Tappable style={styles.cancel} onPress={onCancelRequest}>
+        <Icon name="highlight-off" color="danger" />
+        <AppText color="danger">{words.cancelRequest}</AppText>
+      </Tappable>
+      {stop && <Stop stop={stop} />}
+      <Facts facts={[[words.customer, contact]]} />
+      <Button
+        label={words.stepTimes}
+        icon={showsTimes ? "expand-less" : "expand-more"}
+        look="plain"
+        size="small"
+        aria-expanded={showsTimes}
+        onPress={() => setShowsTimes(!showsTimes)}
+      />
+      {showsTimes && <Timeline steps={steps} />}
+    </View>
+  );
+};
+
+const useStyles = themed((colors) => ({
+  details: {
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingBottom: SPACE.s,
+    borderTopWidth: BORDER.card,
+    borderColor: colors.bubble,
+  },
+  cancel: {
+    minHeight: TARGET.least,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s,
+    borderBottomWidth: BORDER.rule,
+    borderColor: colors.rule,
+  },
+}));
+
+export default JobDetails;

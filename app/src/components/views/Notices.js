@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { SPACE } from "../../theme.js";
+import { useWords } from "../common/useWords.js";
+import Button from "../ui/Button.js";
+import Banners from "./Banners.js";
+
+/** The newest notice in full, and the rest folded into one line. They never take the whole screen. */
+const Notices = ({ notices }) => {
+  const { warnings } = useWords();
+  const [unfoldedUnder, setUnfoldedUnder] = useState(null);
+  const [newest, ...older] = notices;
+  if (!newest) return null;
+  const isUnfolded = unfoldedUnder === newest.id;
+  return (
+    <ScrollView
+      key={newest.id}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stack}
+    >
+      <Banners banners={isUnfolded ? notices : [newest]} />
+      {older.length > 0 && (
+        <Button
+          label={isUnfolded ? warnings.fewer : warnings.more(older.length)}
+          icon={isUnfolded ? "expand-less" : "expand-more"}
+          look="plain"
+          size="small"
+          aria-expanded={isUnfolded}
+          onPress={() => setUnfoldedUnder(isUnfolded ? null : newest.id)}
+        />
+      )}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, maxHeight: "38%" },
+  stack: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingTop: SPACE.xs },
+});
+
+export default Notices;

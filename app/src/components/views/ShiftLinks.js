@@ -1,0 +1,36 @@
+import { StyleSheet } from "react-native";
+import { useIsLargeText } from "../../theme.js";
+import { useWords } from "../common/useWords.js";
+import Button from "../ui/Button.js";
+import Row from "../ui/Row.js";
+
+/** The foot of Home and of Truck Select. */
+const ShiftLinks = ({ onOpen, onCallDispatch }) => {
+  const words = useWords();
+  const isLargeText = useIsLargeText();
+  const links = [
+    { label: words.history.title, icon: "history", onPress: () => onOpen("History") },
+    { label: words.settings.title, icon: "settings", onPress: () => onOpen("Settings") },
+    { label: words.callDispatch, icon: "headset-mic", onPress: onCallDispatch },
+  ];
+  return (
+    <Row>
+      {links
+        .filter(({ onPress }) => onPress)
+        .map(({ icon, ...link }) => (
+          <Button
+            key={icon}
+            icon={!isLargeText && icon}
+            look="outline"
+            size="tile"
+            style={styles.link}
+            {...link}
+          />
+        ))}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({ link: { flexGrow: 1 } });
+
+export default ShiftLinks;

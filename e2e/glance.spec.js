@@ -1,0 +1,104 @@
+import { expect, test } from "./phone.js";
+import { PICKUP } from "./town.js";
+
+const JOB = {
+  reference: "AT-1042",
+  pickupAddress: "Av. Insurgentes Sur 1602, Col. Crédito Constructor",
+  dropAddress: "Taller Ortega, Calzada de Tlalpan 1500, Col. Portales",
+  vehicleDesc: "Nissan Versa gris, placas ABC-123-D",
+  notes: "La llanta delantera está trabada. El encargado tiene las llaves.",
+  contactPhone: "55 5555 0142",
+};
+
+const expectInSight = async (...parts) => {
+  for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
+};
+
+for (const locale of ["en-GB", "es-MX"]) {
+  test.describe(locale, () => {
+    test.use({ locale, viewport: { width: 360, height: 640 } });
+
+    test("an offer and a job read at 360 by 640 with no scrolling", async ({
+      phone,
+      dispatch,
+      page,
+    }, info) => {
+      const { words, text, button } = phone;
+      const look = (name) => page.screenshot({ path: info.outputPath(`${name}.png`) });
+      await dispatch.patch("/dispatch/company", { phone: "55 5555 0100" });
+      await phone.openOffer(await dispatch.offer(await phone.startShift(dispatch), JOB));
+      const distances = text(/^[\d.]+ k?m$/);
+      await expect(distances).toHaveCount(2);
+      await look("offer");
+      await expectInSight(
+        ...[JOB.pickupAddress, JOB.dropAddress, JOB.vehicleDesc, /^\d+ min$/].map(text),
+        ...(await distances.all()),
+      );
+
+      await phone.tap(words.offer.accept);
+      await phone.advance(words.status.en_route);
+      const always = [JOB.reference, JOB.vehicleDesc, words.notes].map(text);
+      const heading = (status) => page.getByRole("heading", { name: words.status[status] });
+      await expectInSight(
+        ...always,
+        heading("en_route"),
+        text(JOB.pickupAddress),
+        text(/^\d+ min$/),
+      );
+      await expectInSight(button(words.job.callCustomer), button(words.callDispatch));
+      await look("en-route");
+
+      await phone.loseSignal();
+      await phone.advance(
+        ...["on_scene", "loaded", "in_transit"].map((step) => words.status[step]),
+      );
+      await expect(text(words.offline.title)).toBeVisible();
+      await look("in-transit");
+      await expectInSight(
+        ...always,
+        heading("in_transit"),
+        text(JOB.dropAddress),
+        text(/^\d+ min /),
+      );
+    });
+  });
+}
+
+test("calls and Navigate hand over to the phone's own apps, and a far step is warned of", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.open = (url) => (window.opened = url);
+    navigation.addEventListener("navigate", (event) => {
+      window.opened = event.destination.url;
+      if (window.opened.startsWith("tel:")) event.preventDefault();
+    });
+  });
+  const opened = () => page.evaluate(() => window.opened);
+  const { job } = await phone.startJob(dispatch);
+  await expect(phone.button(/^Call/)).toHaveCount(0);
+  await dispatch.patch("/dispatch/company", { phone: "(55) 5555-0100" });
+  await dispatch.patch(`/dispatch/jobs/${job.id}`, { contactPhone: "+52 55 5555 0142" });
+  await phone.tap("Call customer");
+  await expect.poll(opened).toBe("tel:+525555550142");
+  await phone.tap("Call dispatch");
+  await expect.poll(opened).toBe("tel:5555550100");
+
+  await phone.advance("En route");
+  await phone.tap("Advance to On scene");
+  await expect(phone.dialog).toContainText(/You are \d\.?\d? km from the pickup/);
+  await phone.tap("Confirm");
+  await phone.tap("Navigate");
+  expect(await opened()).toContain(`${job.pickupLat},${job.pickupLng}`);
+  await phone.jumpTo(PICKUP);
+  await expect(phone.button("Navigate")).toBeHidden();
+  await phone.advance("Loaded");
+  await phone.tap("Navigate");
+  expect(await opened()).toContain(`${job.dropLat},${job.dropLng}`);
+
+  await phone.tap("Back");
+  await phone.tap("Call dispatch");
+  await expect.poll(opened).toBe("tel:5555550100");
+});

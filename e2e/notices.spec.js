@@ -1,0 +1,156 @@
+import { textPdf } from "./documents.js";
+import { expect, expectAtDispatch, test } from "./phone.js";
+
+const WHOLE_JOB = ["En route", "On scene", "Loaded", "In transit", "Delivered", "Completed"];
+
+test("what dispatch says shows on any screen, folds, and never heads another job", async ({
+  phone,
+  dispatch,
+}) => {
+  const { driver, job } = await phone.startJob(dispatch, { reference: "M1" });
+  const path = `/dispatch/jobs/${job.id}`;
+  await phone.tap("Comments");
+  for (let edit = 1; edit <= 8; edit += 1)
+    await dispatch.patch(path, { dropAddress: `Yard ${edit}` });
+  await expect(phone.text(/^Dispatch changed/)).toHaveText([
+    "Dispatch changed the drop-off of job M1: Yard 8",
+  ]);
+  await expect(phone.button(/more notice/)).toBeHidden();
+
+  await phone.tap("Back");
+  await phone.tap("Back");
+  await phone.tap("Settings");
+  await dispatch.post(`${path}/waybills`, await textPdf(), { "content-type": "application/pdf" });
+  await expect(phone.text("Dispatch sent the waybill of job M1.")).toBeInViewport();
+  await phone.tap("1 more notice");
+  await expect(phone.text(/Yard 8/).first()).toBeVisible();
+
+  await phone.tap("Detach truck");
+  await phone.loseSignal();
+  await dispatch.post(`${path}/comments`, { body: "Take it back to 35 Mason St" });
+  await dispatch.post(`${path}/cancel`, { reason: "Wrong car" });
+  await phone.regainSignal();
+  await expect(phone.dialog).toBeHidden();
+  await phone.tap("1 more notice");
+  const kept = [
+    phone.text(/Take it back to 35 Mason St/),
+    phone.text(/cancelled job M1: Wrong car/),
+  ];
+  for (const notice of kept) await expect(notice).toBeVisible();
+
+  await phone.tap("Back");
+  await phone.openOffer(await dispatch.offer(driver));
+  await phone.tap("Accept");
+  await expect(phone.button("Advance to En route")).toBeVisible();
+  await expect(phone.text(/M1/)).toBeHidden();
+
+  await phone.tap("Back");
+  const fetchComment = async () => (await dispatch.get(`${path}/comments`))[0];
+  await expectAtDispatch(fetchComment, { deliveredAt: expect.any(String), readAt: null });
+  await phone.tap("Dismiss");
+  await phone.tap("Dismiss");
+  await expectAtDispatch(fetchComment, { readAt: expect.any(String) });
+});
+
+test("a new comment leaves the reader where they are, and is not read until seen", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const { job } = await phone.startJob(dispatch);
+  const path = `/dispatch/jobs/${job.id}/comments`;
+  for (let line = 1; line <= 15; line += 1) await dispatch.post(path, { body: `Line ${line}` });
+  await phone.tap("Comments");
+  await expect(phone.text("Line 15")).toBeInViewport();
+  await phone.field("Message").fill("Half typed");
+  await phone.text("Line 15").hover();
+  await page.mouse.wheel(0, -2000);
+  await expect(phone.text("Line 1")).toBeInViewport();
+
+  await dispatch.post(path, { body: "The newest" });
+  await expect(phone.button("New comment below")).toBeVisible();
+  await expect(phone.text("Line 1")).toBeInViewport();
+  const fetchNewest = async () => (await dispatch.get(path)).at(-1);
+  await expectAtDispatch(fetchNewest, { deliveredAt: expect.any(String), readAt: null });
+  await phone.tap("New comment below");
+  await expect(phone.text("The newest")).toBeInViewport();
+  await expectAtDispatch(fetchNewest, { readAt: expect.any(String) });
+
+  await page.reload();
+  await phone.tap("Comments");
+  await expect(phone.field("Message")).toHaveValue("Half typed");
+  await phone.field("Message").fill("\u200b\u2060");
+  await expect(phone.button("Send")).toBeDisabled();
+  await phone.field("Message").fill("");
+  await phone.button("Got it").dblclick();
+  await expect(phone.text("Sent")).toHaveCount(1);
+  expect((await dispatch.get(path)).slice(16)).toMatchObject([{ body: "Got it" }]);
+});
+
+test("a job completed offline is in History at once, whole and with its thread", async ({
+  phone,
+  dispatch,
+}) => {
+  const notes = `${"Mind the low gate. ".repeat(40)}The end.`;
+  const { job } = await phone.startJob(dispatch, { notes });
+  await dispatch.post(`/dispatch/jobs/${job.id}/comments`, { body: "Ask for Rosa" });
+  await phone.tap("Open");
+  await phone.tap("Back");
+  await phone.loseSignal();
+  await phone.advance(...WHOLE_JOB);
+  await phone.tap("History");
+  await expect(phone.button(new RegExp(job.reference))).toContainText("Waiting to send");
+  await phone.tap(new RegExp(job.reference));
+  await expect(phone.text(notes)).toBeVisible();
+  await expect(phone.text("Ask for Rosa")).toBeVisible();
+  await phone.regainSignal();
+  await expect(phone.text("Waiting to send")).toHaveCount(0);
+  await expect(phone.text("In transit")).toBeVisible();
+});
+
+test("steps that the server keeps failing are counted on Home", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  await phone.startJob(dispatch);
+  await phone.advance("En route");
+  await expect(phone.text("Dispatch has it")).toBeVisible();
+  await page.route("**/status", (route) =>
+    route.fulfill({
+      status: 500,
+      headers: { "Towing-Time": new Date().toISOString() },
+      json: { code: "internal", message: "It broke" },
+    }),
+  );
+  await phone.advance(...WHOLE_JOB.slice(1));
+  await expect(phone.text("5 updates waiting")).toBeVisible();
+  await expect(phone.text("No jobs right now")).toBeHidden();
+  await page.unrouteAll();
+  await expect(phone.text("No jobs right now")).toBeVisible({ timeout: 40_000 });
+});
+
+test("a driver whose job is handed over is told, is free, and finds it in History", async ({
+  phone,
+  dispatch,
+}) => {
+  const { driver, job } = await phone.startJob(dispatch, { reference: "M1" });
+  const path = `/dispatch/jobs/${job.id}`;
+  await dispatch.post(`${path}/steps`, { toStatus: "en_route", reason: "Phoned in" });
+  await expect(phone.text("Recorded by dispatch")).toBeVisible();
+  await phone.tap("Cancel request");
+  const other = await dispatch.driverOnDuty();
+  await dispatch.post(`${path}/reassign`, { reason: "Flat tyre", offerTo: [other.id] });
+  await expect(phone.dialog).toBeHidden();
+  await expect(phone.text("Dispatch handed job M1 over to another truck: Flat tyre")).toBeVisible();
+  await other.post(`/jobs/${job.id}/accept`);
+  await other.post(`/jobs/${job.id}/comments`, { id: crypto.randomUUID(), body: "Mine now" });
+
+  await phone.tap("History");
+  await expect(phone.button(/^.?M1/)).toContainText("Handed over");
+  await phone.tap(/^.?M1/);
+  await expect(phone.text("Why it was handed over")).toBeVisible();
+  await expect(phone.text("Mine now")).toBeHidden();
+  const next = await dispatch.offer(driver);
+  await expect(phone.text(`New offer ${next.reference}`)).toBeVisible();
+});
