@@ -1,7 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { cancelRequestBody } from "@tow/rules";
-import { selectCancelRequest, selectThread, selectUnread } from "../src/store/selectors/index.js";
+import {
+  selectCancelRequest,
+  selectDraft,
+  selectThread,
+  selectUnread,
+} from "../src/store/selectors/index.js";
 import { ANSWER_LOST, answered, slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
 import { loseSignal, switchNetwork, unsent } from "./support/world.js";
@@ -11,7 +16,6 @@ const { server } = world;
 
 const statesOf = (phone, job) => selectThread(phone.state(), job.id).map(({ state }) => state);
 const received = async (job) => (await server.comments(job)).map(({ body }) => body);
-const reply = (job, body) => server.dispatch(`POST /dispatch/jobs/${job.id}/comments`, { body });
 
 test("a comment goes by the socket, trimmed, and turns from pending to sent", async () => {
   const { phone, job } = await world.onJob();
@@ -108,12 +112,12 @@ test("a comment that cannot be sent holds up no step", async () => {
 test("dispatch's comments arrive live, and count as unread until read, through a restart", async () => {
   const { phone, job } = await world.onJob();
   const unread = () => selectUnread(phone.state(), job.id).map(({ body }) => body);
-  await reply(job, "Call the client");
+  await world.write(job, "Call the client");
   await world.pass(100);
   assert.deepEqual(unread(), ["Call the client"]);
   await phone.app.markRead(job.id);
   phone.kill();
-  await reply(job, "Never mind");
+  await world.write(job, "Never mind");
   await phone.launch();
   await world.moment();
   assert.deepEqual(unread(), ["Never mind"]);
@@ -125,7 +129,7 @@ test("a cancel request waits for dispatch until dispatch answers", async () => {
   await world.moment();
   assert.equal(selectCancelRequest(phone.state(), job.id).state, "sent");
   assert.deepEqual(await received(job), ["[CANCEL REQUEST] Truck broke down"]);
-  await reply(job, "Stay there");
+  await world.write(job, "Stay there");
   await world.moment();
   assert.equal(selectCancelRequest(phone.state(), job.id), null);
 });
@@ -135,11 +139,31 @@ test("what dispatch wrote after cancelling reaches a driver who had no signal", 
   loseSignal(phone);
   await world.advanceTo(phone, job, "loaded");
   await server.cancel(job);
-  await reply(job, "Leave the car at the yard");
+  await world.write(job, "Leave the car at the yard");
   // The refused step brings the cancellation before any refetch gets through.
   phone.link.mend();
   phone.link.when(/GET \/me/, answered(503), 3);
   switchNetwork(phone);
   await world.pass(30_000);
   assert.match(noticesOn(phone).join(), /cancelled job.*Leave the car at the yard/);
+});
+
+test("a cancel request still waits after dispatch writes about something else", async () => {
+  const { phone, job } = await world.onJob();
+  await phone.app.sendComment(job.id, cancelRequestBody("Truck broke down"));
+  await world.moment();
+  await server.dispatch(`POST /dispatch/jobs/${job.id}/comments`, { body: "Hi", settles: [] });
+  await phone.launch();
+  await world.moment();
+  assert.equal(selectCancelRequest(phone.state(), job.id).state, "sent");
+});
+
+test("a half-typed comment survives a restart and a one-tap reply, and goes when it is sent", async () => {
+  const { phone, job } = await world.onJob();
+  await phone.app.saveDraft(job.id, "The gate is ");
+  await phone.app.sendComment(job.id, "Got it");
+  await phone.launch();
+  assert.equal(selectDraft(phone.state(), job.id), "The gate is ");
+  await phone.app.sendComment(job.id, "The gate is ");
+  assert.equal(selectDraft(phone.state(), job.id), "");
 });

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { dropoffOf, pickupOf, straightLineSeconds } from "@tow/rules";
 import { corner, importWays } from "../../testing/smallMap.js";
 import { NEEDS_ENGINE, stopsAt } from "../../testing/routing.js";
-import { selectEstimate, selectJob, selectRoute } from "../src/store/selectors/index.js";
+import { selectEstimate, selectJob, selectRoute, selectTow } from "../src/store/selectors/index.js";
 import { REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
 import { MINUTE, fixAt, loseSignal, switchNetwork } from "./support/world.js";
@@ -156,3 +156,60 @@ for (const [status, metresPerFix, expected] of DRIVES) {
     assert.equal(phone.link.sent(ROUTING).length, expected);
   });
 }
+
+test("on a slow link the straight line shows after 3 s, and the road's time when it comes", async () => {
+  const { phone, job } = await world.onJob();
+  phone.link.when(ROUTING, { ...road(900), ...slow(2500) });
+  await move(phone, 0);
+  await world.pass(3100);
+  assert.deepEqual(shown(phone, job), straight(phone, pickupOf(job)));
+  await world.pass(MINUTE);
+  assert.deepEqual([await atDispatch(job), phone.link.sent(ROUTING).length], [[900, false], 1]);
+});
+
+test("routing is told the truck's heading and speed, and whether it has set off", async () => {
+  const { phone, job } = await world.onJob();
+  await move(phone, 0);
+  await world.pass(100_000);
+  await world.advanceTo(phone, job, "en_route");
+  const asks = phone.link.sent(ROUTING).map(({ body }) => JSON.parse(body));
+  assert.deepEqual(
+    [asks[0], asks.at(-1)].map(({ heading, speed, underWay }) => [heading, speed, underWay]),
+    [
+      [12, 8.5, false],
+      [12, 8.5, true],
+    ],
+  );
+});
+
+test("dispatch has an estimate after it moves a stop and moves it back, unseen by the phone", async () => {
+  const { phone, job } = await world.onJob({ status: "loaded" });
+  await world.locate(phone);
+  loseSignal(phone);
+  for (const dropLat of [19.6, job.dropLat]) {
+    await server.dispatch(`PATCH /dispatch/jobs/${job.id}`, { dropLat });
+  }
+  await world.regainSignal(phone);
+  assert.deepEqual(await atDispatch(job), shown(phone, job));
+});
+
+test("an offer's tow is a straight line until the road's length is known", async () => {
+  const { driver, phone } = await world.onDuty();
+  phone.link.when(ROUTING, { ...answered(200, { etaSeconds: 1, distanceM: 4200 }), ...slow(900) });
+  const job = await server.offer(driver);
+  await world.moment();
+  assert.deepEqual(selectTow(phone.state(), job), { distanceM: 3057, approximate: true });
+  await world.moment();
+  assert.deepEqual(selectTow(phone.state(), job), { distanceM: 4200, approximate: false });
+});
+
+test("the route is fetched without the way driven, and at most once a minute", async () => {
+  const { phone } = await world.onJob({ status: "en_route" });
+  phone.gps.drive(100);
+  await world.pass(10_000);
+  phone.link.requests.length = 0;
+  await world.pass(5 * MINUTE);
+  const lines = phone.link.sent(/GET .*route/).map(({ line }) => line.split("/").at(-1));
+  assert.ok(lines.length >= 4 && lines.length <= 5, `${lines}`);
+  assert.deepEqual([...new Set(lines)], ["route?track=false"]);
+});

@@ -5,7 +5,7 @@ import { PASSWORD, PDF } from "../../testing/client.js";
 import * as select from "../src/store/selectors/index.js";
 import { NO_SIGNAL } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
-import { unsent } from "./support/world.js";
+import { MINUTE, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -74,3 +74,30 @@ for (const name of readdirSync(FOLDER).filter((file) => file.endsWith(".json")))
     assert.equal((await server.track(driver)).length, 3);
   });
 }
+
+test("the first release's notices, read marks and clock mean what they did", async () => {
+  const sample = JSON.parse(readFileSync(new URL("format-1.json", FOLDER)));
+  const rewrite = (name, change) => {
+    const key = `tow/${sample.ids.driver}/${name}`;
+    const { data } = JSON.parse(sample.storage[key]);
+    change(data);
+    sample.storage[key] = JSON.stringify({ format: 1, data });
+  };
+  const changed = "Dispatch changed the notes of job J-4.";
+  rewrite("notices", (notices) => {
+    notices[0] = { id: notices[0].id, isDismissed: true };
+    notices.push({ id: `changed ${sample.ids.job} 3`, text: changed, isUrgent: true });
+  });
+  rewrite("threads", ({ [sample.ids.job]: thread }) => {
+    thread.readUntil = thread.comments[0].receivedAt;
+  });
+  rewrite("clock", (clock) => (clock.offsetMs = -10 * MINUTE));
+
+  const { phone, job } = await restore(sample);
+  phone.setClockError(10 * MINUTE);
+  phone.link.weather = NO_SIGNAL;
+  await phone.launch();
+  assert.deepEqual([noticesOn(phone), phone.app.now()], [[changed], world.now()]);
+  await world.advanceTo(phone, job, "completed");
+  assert.deepEqual(noticesOn(phone), []);
+});

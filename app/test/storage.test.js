@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { LIMITS } from "@tow/rules";
+import { NO_ANSWER } from "../src/services/api/outcomes.js";
+import { locationAsked } from "../src/store/persisted/shift.js";
 import { selectThread } from "../src/store/selectors/index.js";
 import { answered } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
@@ -156,4 +158,19 @@ test("what the phone keeps stops growing once its history spans 30 days", async 
   assert.ok(sizes.at(-1) - sizes[2] < 100, `${sizes}`);
   const { jobs, threads, estimates, waybills, receipts } = phone.state().persisted;
   assert.deepEqual({ ...jobs, ...threads, ...estimates, ...waybills, ...receipts }, {});
+});
+
+test("dispatching an action of a stored slice throws, since it would never be written", async () => {
+  const { phone } = await world.signedIn();
+  assert.throws(() => phone.app.store.dispatch(locationAsked()), /must be committed/);
+});
+
+test("with nobody signed in, every command does nothing and says so", async () => {
+  const phone = world.newPhone();
+  await phone.launch();
+  const { accept, advance, attach, markRead, openWaybill, sendComment, setDuty } = phone.app;
+  const results = await Promise.all([advance("a", "en_route"), openWaybill({}), accept("a")]);
+  assert.deepEqual(results, [false, null, NO_ANSWER]);
+  await Promise.all([attach("a"), markRead("a"), sendComment("a", "Hi"), setDuty(true)]);
+  assert.deepEqual([phone.link.requests, phone.storage.size()], [[], 0]);
 });

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { selectOffers } from "../src/store/selectors/index.js";
 import { slow } from "./support/link.js";
 import { assertTime, noticesOn, sharedWorld } from "./support/stories.js";
-import { MINUTE, loseSignal } from "./support/world.js";
+import { MINUTE, loseSignal, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -143,4 +143,92 @@ test("duty that began while the clock was ahead still records once it is put rig
   await world.regainSignal(phone);
   await world.locate(phone);
   assert.equal((await server.track(driver)).length, 1);
+});
+
+const tapAfter = async (happen, { phone, job }) => {
+  loseSignal(phone);
+  await happen.before?.(phone);
+  const tappedAt = world.now();
+  await world.advance(phone, job, "en_route");
+  await happen.after?.(phone);
+  await world.regainSignal(phone);
+  await world.until(() => unsent(phone).steps === 0);
+  const [{ at, timeUncertain }] = await world.stepsOf(job);
+  return { errorMs: Date.parse(at) - tappedAt, timeUncertain };
+};
+
+const setClock = (ms) => async (phone) => {
+  phone.setClockError(ms);
+  await world.pass(10_000);
+};
+const switchOffFor = (ms) => async (phone) => {
+  phone.kill();
+  await world.pass(ms);
+  phone.reboot();
+  await phone.launch();
+};
+const inTurn =
+  (...steps) =>
+  async (phone) => {
+    for (const step of steps) await step(phone);
+  };
+const withFixes = (phone) => {
+  phone.gps.clock = "satellites";
+  phone.gps.park();
+  return world.pass(10_000);
+};
+const setWhileAsleep = (ms) => (phone) => {
+  world.after(MINUTE, () => phone.setClockError(ms));
+  return phone.sleep(40 * MINUTE);
+};
+
+const KNOWABLE = {
+  "is set forward, and the app restarts after the tap": {
+    before: setClock(30 * MINUTE),
+    after: (phone) => phone.launch(),
+  },
+  "is set back, and the phone restarts after the tap": {
+    before: setClock(-30 * MINUTE),
+    after: switchOffFor(5 * MINUTE),
+  },
+  "is set forward, and the phone is off for longer than that after the tap": {
+    before: setClock(30 * MINUTE),
+    after: switchOffFor(60 * MINUTE),
+  },
+  "is set forward twice, around the tap": {
+    before: setClock(10 * MINUTE),
+    after: setClock(25 * MINUTE),
+  },
+  "is set in one of two long sleeps, and the fixes show that it was the first": {
+    before: inTurn(withFixes, setWhileAsleep(30 * MINUTE), withFixes),
+    after: (phone) => phone.sleep(40 * MINUTE),
+  },
+  "is set in one of two long sleeps, and the fixes show that it was the second": {
+    before: inTurn(withFixes, (phone) => phone.sleep(40 * MINUTE), withFixes),
+    after: inTurn(setWhileAsleep(-30 * MINUTE), withFixes),
+  },
+};
+for (const [name, happen] of Object.entries(KNOWABLE)) {
+  test(`a step has its true time when, with no signal, the clock ${name}`, async () => {
+    const { errorMs, timeUncertain } = await tapAfter(happen, await world.onJob());
+    assert.ok(Math.abs(errorMs) <= 300 && !timeUncertain, `${errorMs} ms off, ${timeUncertain}`);
+  });
+}
+
+test("a step between two long sleeps, either of which could hide a change, is marked uncertain", async () => {
+  const happen = {
+    before: setWhileAsleep(30 * MINUTE),
+    after: (phone) => phone.sleep(40 * MINUTE),
+  };
+  assert.equal((await tapAfter(happen, await world.onJob())).timeUncertain, true);
+});
+
+test("a changed clock is put right exactly, on a link that is slow and lopsided too", async () => {
+  const scene = await world.onJob();
+  const after = (phone) => {
+    phone.link.mend = () => {};
+    phone.link.weather = slow(500, 5000);
+  };
+  const { errorMs } = await tapAfter({ before: setClock(30 * MINUTE), after }, scene);
+  assert.equal(errorMs, 0);
 });

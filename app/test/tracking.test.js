@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { isSystemComment } from "@tow/rules";
-import { selectOnDuty, selectTrackingFault } from "../src/store/selectors/index.js";
+import { selectOnDuty, selectSharing, selectTrackingFault } from "../src/store/selectors/index.js";
 import { slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, switchNetwork, unsent } from "./support/world.js";
@@ -105,3 +105,42 @@ test("killed at any await after permission is revoked, dispatch gets that commen
     await world.pass(11_000);
     assert.equal(await reportsOn(job), 1);
   }));
+
+test("a second job with location still lost gets its own comment", async () => {
+  const { driver, phone, job } = await world.onJob();
+  phone.location.access = "servicesOff";
+  await world.pass(6000);
+  await world.advanceTo(phone, job, "completed");
+  const second = await server.offer(driver);
+  await phone.finish(phone.app.accept(second.id));
+  await world.pass(MINUTE);
+  assert.deepEqual([await reportsOn(job), await reportsOn(second)], [1, 1]);
+});
+
+test("a second phone with no permission tells dispatch nothing while the first one tracks", async () => {
+  const { driver, job } = await world.onJob();
+  const phone = world.newPhone();
+  phone.location.access = "denied";
+  await world.signedIn({ driver, phone });
+  assert.equal(await reportsOn(job), 0);
+});
+
+test("the driver reads that dispatch sees them only while that is so", async () => {
+  const { driver, phone } = await world.onDuty();
+  const seen = [];
+  const after = async (happen) => {
+    await happen();
+    await world.pass(6000);
+    seen.push(selectSharing(phone.state(), phone.app.now()));
+  };
+  await after(() => {});
+  await after(phone.gps.park);
+  await after(() => loseSignal(phone));
+  await after(() => setDuty(phone, false));
+  await after(() => world.regainSignal(phone));
+  await after(() => setDuty(phone, true));
+  await after(() => (phone.location.access = "denied"));
+  await after(async () => setDuty((await world.signedIn({ driver })).phone, true));
+  assert.equal(seen.join(" "), "starting seen offline leaving offDuty seen untracked otherPhone");
+  assert.equal(phone.location.isRunning, false);
+});

@@ -88,3 +88,18 @@ test("the same points come of fixes in any order, one at a time, or delivered tw
   });
   fc.assert(property, { seed: 1, numRuns: 200 });
 });
+
+test("a fix that no truck could have reached is dropped, whether it comes in a batch or alone", () => {
+  const fixes = [fix(0), fix(2000, 60), fix(4000, 30_000), fix(6000, 180), fix(8000, 900)];
+  assert.deepEqual(keptTimes(fixes), [0, 2000, 6000]);
+  const { newest, suspects } = filter([fixes[2]], { lastKept: fixes[1] });
+  assert.equal(newest, null);
+  assert.deepEqual(filter([fixes[3]], { lastKept: fixes[1], suspects }).suspects, []);
+});
+
+test("a move is followed, from its first fix, once two more stay with it", () => {
+  const fixes = [fix(0), fix(1000, 5000), fix(2000, 5420), fix(3000, 5840)];
+  assert.deepEqual(keptTimes(fixes.slice(0, 3)), [0]);
+  assert.deepEqual(keptTimes(fixes), [0, 1000, 2000, 3000]);
+  assert.deepEqual(keptTimes([fix(0), fix(1000, 5000), fix(2000, -5000), fix(3000, 5000)]), [0]);
+});

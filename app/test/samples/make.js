@@ -2,7 +2,7 @@
 // Make one whenever the stored format changes, and keep the old ones: a test opens them all.
 // Usage: node app/test/samples/make.js NAME
 import { writeFileSync } from "node:fs";
-import { AS_PDF, PDF } from "../../../testing/client.js";
+import { AS_PDF, PDF } from "../../../testing/files.js";
 import { loseSignal, openWorld, queuePoints } from "../support/world.js";
 
 const [name] = process.argv.slice(2);
@@ -16,7 +16,9 @@ const job = await server.offer(driver);
 await world.moment();
 await phone.finish(phone.app.accept(job.id));
 await server.dispatch(`POST /dispatch/jobs/${job.id}/comments`, { body: "Use the north gate" });
-await server.dispatch(`POST /dispatch/jobs/${job.id}/waybills`, PDF, AS_PDF);
+const waybill = await server.dispatch(`POST /dispatch/jobs/${job.id}/waybills`, PDF, AS_PDF);
+await world.moment();
+await phone.finish(phone.app.openWaybill(waybill));
 await world.locate(phone);
 await world.advanceTo(phone, job, "en_route");
 await phone.finish(Promise.all([phone.app.loadHistory(), phone.app.loadTrucks()]));

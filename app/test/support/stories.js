@@ -14,6 +14,10 @@ export const sharedWorld = async (options) => {
   const stepsOf = async (job) => (await world.server.job(job)).events.slice(1);
   const statusesOf = async (job) => (await stepsOf(job)).map((event) => event.toStatus);
 
+  /** Dispatch comments on the job. */
+  const write = ({ id }, body) =>
+    world.server.dispatch(`POST /dispatch/jobs/${id}/comments`, { body });
+
   /** Runs `story(interrupt)` again and again; `interrupt(phone, work)` kills one await later each time. */
   const atEveryAwait = async (story) => {
     let awaits = 0;
@@ -31,7 +35,7 @@ export const sharedWorld = async (options) => {
     assert.ok(awaits > 2, "the app was never killed");
   };
 
-  return { ...world, stepsOf, statusesOf, atEveryAwait };
+  return { ...world, stepsOf, statusesOf, write, atEveryAwait };
 };
 
 export const noticesOn = (phone) => selectNotices(phone.state()).map(wordsFor("en").notice);
