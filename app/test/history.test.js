@@ -5,7 +5,6 @@ import { sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal } from "./support/world.js";
 
 const world = await sharedWorld();
-const { server } = world;
 
 const threadOf = (phone, job) => selectThread(phone.state(), job.id).map(({ body }) => body);
 

@@ -43,7 +43,7 @@ test("an edit to an open offer is told, and goes when the offer closes", async (
 
 test("a new waybill is told until it is opened", async () => {
   const { phone, job } = await world.onJob();
-  for (const _ of [1, 2]) {
+  for (let version = 1; version <= 2; version += 1) {
     await server.dispatch(`POST /dispatch/jobs/${job.id}/waybills`, PNG, AS_PNG);
     await world.moment();
   }

@@ -4,15 +4,21 @@ import { test } from "node:test";
 import { PASSWORD, PDF } from "../../testing/client.js";
 import * as select from "../src/store/selectors/index.js";
 import { NO_SIGNAL } from "./support/link.js";
-import { noticesOn, sharedWorld } from "./support/stories.js";
-import { MINUTE, unsent } from "./support/world.js";
+import { noticesOn } from "./support/stories.js";
+import { MINUTE, openWorld, unsent } from "./support/world.js";
 
-const world = await sharedWorld();
-const { server } = world;
 const FOLDER = new URL("samples/", import.meta.url);
 
-/** Brings the server to where the sample's was, and gives a phone the sample with this server's ids. */
-const restore = async ({ savedAt, ids, storage, files }) => {
+const readSample = (name) => JSON.parse(readFileSync(new URL(name, FOLDER)));
+
+/** Brings a new server to where the sample's was, and gives a phone the sample with its ids. */
+const restore = async (t, { savedAt, ids, storage, files }) => {
+  const world = await openWorld();
+  const { server } = world;
+  t.after(async () => {
+    assert.deepEqual(world.reset(), []);
+    await server.close();
+  });
   const driver = await server.addDriver();
   const credentials = { username: driver.username, password: PASSWORD };
   const { driver: _, ...tokens } = await server.callAs()("POST /auth/login", credentials);
@@ -28,12 +34,12 @@ const restore = async ({ savedAt, ids, storage, files }) => {
   for (const [key, text] of Object.entries(storage)) phone.storage.put(adopt(key), adopt(text));
   for (const name of files) phone.files.saved.set(name, PDF);
   phone.tokenStore.text = JSON.stringify({ ...tokens, driverId: driver.id });
-  return { driver, phone, job };
+  return { world, server, driver, phone, job };
 };
 
 for (const name of readdirSync(FOLDER).filter((file) => file.endsWith(".json"))) {
-  test(`the storage in ${name} opens whole, and what waits in it reaches dispatch`, async () => {
-    const { driver, phone, job } = await restore(JSON.parse(readFileSync(new URL(name, FOLDER))));
+  test(`the storage in ${name} opens whole, and what waits in it reaches dispatch`, async (t) => {
+    const { world, server, driver, phone, job } = await restore(t, readSample(name));
     phone.link.weather = NO_SIGNAL;
     await phone.launch();
     await world.moment();
@@ -61,7 +67,7 @@ for (const name of readdirSync(FOLDER).filter((file) => file.endsWith(".json")))
 
     await world.regainSignal(phone);
     await world.until(() => unsent(phone).total === 0);
-    const steps = (await world.stepsOf(job)).slice(1).map(({ toStatus, at }) => [toStatus, at]);
+    const steps = (await server.job(job)).events.slice(2).map(({ toStatus, at }) => [toStatus, at]);
     assert.deepEqual(
       steps,
       shown.waiting.map(({ toStatus, at }) => [toStatus, at]),
@@ -75,8 +81,8 @@ for (const name of readdirSync(FOLDER).filter((file) => file.endsWith(".json")))
   });
 }
 
-test("the first release's notices, read marks and clock mean what they did", async () => {
-  const sample = JSON.parse(readFileSync(new URL("format-1.json", FOLDER)));
+test("the first release's notices, read marks and clock mean what they did", async (t) => {
+  const sample = readSample("format-1.json");
   const rewrite = (name, change) => {
     const key = `tow/${sample.ids.driver}/${name}`;
     const { data } = JSON.parse(sample.storage[key]);
@@ -93,7 +99,7 @@ test("the first release's notices, read marks and clock mean what they did", asy
   });
   rewrite("clock", (clock) => (clock.offsetMs = -10 * MINUTE));
 
-  const { phone, job } = await restore(sample);
+  const { world, phone, job } = await restore(t, sample);
   phone.setClockError(10 * MINUTE);
   phone.link.weather = NO_SIGNAL;
   await phone.launch();
