@@ -27,13 +27,10 @@ export const isTrackLongerThan = async (tx, scope, span, count) =>
     await pointsOf(tx, scope, span).select("recordedAt").limit(1).offset(count).executeTakeFirst(),
   );
 
-const gather = async (pages, limit = Infinity) => {
+export const driverTrack = async (tx, driverId, from, to, limit) => {
   const points = [];
-  for await (const page of pages) if (points.push(...page) >= limit) break;
+  for await (const page of trackPages(tx, { driverId }, { from, to })) {
+    if (points.push(...page) >= limit) break;
+  }
   return points.slice(0, limit);
 };
-
-export const jobTrack = (tx, jobId) => gather(trackPages(tx, { jobId }));
-
-export const driverTrack = (tx, driverId, from, to, limit) =>
-  gather(trackPages(tx, { driverId }, { from, to }), limit);

@@ -6,6 +6,7 @@ import pLimit from "p-limit";
 import { Refusal } from "../http/refusal.js";
 
 const PROGRAM = fileURLToPath(new URL("openPdf.js", import.meta.url));
+const MOST_WAITING = 100;
 const MOST_SECONDS = 15;
 const MOST_MEGABYTES = 128;
 const WASM_PAGES_A_MEGABYTE = 16;
@@ -35,6 +36,9 @@ const oneAtATime = pLimit(1);
 
 /** Refuses a PDF that a driver could not open. */
 export const checkPdf = async (chunks, sizeBytes, withinMs = MOST_SECONDS * 1000) => {
+  if (oneAtATime.pendingCount >= MOST_WAITING) {
+    throw new Refusal(503, "busy", "Too many PDFs at once", { headers: { "Retry-After": 30 } });
+  }
   const reason = await oneAtATime(openPdf, chunks, sizeBytes, withinMs);
   if (reason === "readable") return;
   throw new Refusal(422, "unreadable", MESSAGES[reason], { details: { reason } });

@@ -49,11 +49,11 @@ const isOfType = async (head, mimeType) =>
 /** Stores the request's file, checks that a driver could open it, and issues it. */
 export const uploadWaybill = async ({ waybillFiles, idempotent, readCtx }, request) => {
   const { caller, params, mediaType: mimeType, raw } = request;
+  await findJob(readCtx(caller), params.id);
   return waybillFiles.withUpload(withinLimit(raw), async ({ id, sizeBytes }) => {
     const firstBytes = (count) => waybillFiles.read(id, { start: 0, end: count - 1 });
     const head = await buffer(firstBytes(Math.min(sizeBytes, HEAD_BYTES)));
     if (!(await isOfType(head, mimeType))) throw unsupportedType();
-    await findJob(readCtx(caller), params.id);
     if (mimeType === PDF) await checkPdf(firstBytes(sizeBytes), sizeBytes);
     return idempotent(request, (ctx) => issueWaybill(ctx, params.id, { id, mimeType, sizeBytes }));
   });

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { deflateSync } from "node:zlib";
 import { PDFDocument } from "pdf-lib";
 import { AS_PDF, PDF, onePagePdf, pdfOfSize, pdfStream } from "../../../testing/files.js";
-import { sharedServer } from "../../test/checks.js";
+import { sharedServer, times } from "../../test/checks.js";
 import { checkPdf } from "../checkPdf.js";
 
 const { dispatch } = await sharedServer();
@@ -60,4 +60,12 @@ test("a PDF that is not open in time is given up, and the next has its turn", as
   const tooComplex = ({ body }) => body.reason === "too_complex";
   await assert.rejects(checkPdf([PDF], PDF.length, 1), tooComplex);
   await checkPdf([PDF], PDF.length);
+});
+
+test("with a hundred PDFs waiting, the next is told to come back", async () => {
+  const tries = await Promise.allSettled(times(102, () => checkPdf([PDF], PDF.length, 1)));
+  assert.deepEqual(
+    tries.slice(-2).map(({ reason }) => reason.code),
+    ["unreadable", "busy"],
+  );
 });
