@@ -13,18 +13,6 @@ export const STATUSES = ["offered", ...STEPS, "cancelled"];
 export const ACTIVE_STATUSES = STEPS.slice(0, -1);
 export const ENDED_STATUSES = ["completed", "cancelled"];
 
-export const STATUS_NAMES = {
-  offered: "Offered",
-  accepted: "Accepted",
-  en_route: "En route",
-  on_scene: "On scene",
-  loaded: "Loaded",
-  in_transit: "In transit",
-  delivered: "Delivered",
-  completed: "Completed",
-  cancelled: "Cancelled",
-};
-
 export const isActive = (status) => ACTIVE_STATUSES.includes(status);
 export const hasEnded = (status) => ENDED_STATUSES.includes(status);
 

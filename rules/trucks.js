@@ -1,3 +1,1 @@
-export const TRUCK_TYPE_NAMES = { flatbed: "Flatbed", wheel_lift: "Wheel-lift", heavy: "Heavy" };
-
-export const TRUCK_TYPES = Object.keys(TRUCK_TYPE_NAMES);
+export const TRUCK_TYPES = ["flatbed", "wheel_lift", "heavy"];

@@ -4,7 +4,7 @@ import { PASSWORD } from "../../testing/client.js";
 import { selectActiveJob } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, NO_SIGNAL, PORTAL, REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
-import { MINUTE, fixAt, loseSignal, shownStatus, unsent } from "./support/world.js";
+import { MINUTE, loseSignal, shownStatus, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -155,7 +155,7 @@ test("no token or password reaches plain storage, the store, an address or a rep
   const { job } = await world.onJob({ phone });
   const { accessToken: first } = phone.tokenStore.tokens();
   await server.expireTokens();
-  await phone.finish(phone.deliver([fixAt(phone)]));
+  await world.locate(phone);
   phone.link.weather = NO_SIGNAL;
   await world.advanceTo(phone, job, "loaded");
   const { accessToken, refreshToken, dataToken } = phone.tokenStore.tokens();

@@ -4,7 +4,14 @@ import { AS_PDF, PASSWORD, PDF } from "../../testing/client.js";
 import { selectCanErase, selectLeftBehind } from "../src/store/selectors/session.js";
 import { CLEAR, REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
-import { MINUTE, loseSignal, queuePoints, unsent } from "./support/world.js";
+import {
+  MINUTE,
+  loseSignal,
+  queuePoints,
+  sentBatches,
+  switchNetwork,
+  unsent,
+} from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -114,7 +121,10 @@ test("on a slow link the next driver watches the work go, the detach before the 
   assert.ok(totals.size > 6, `the count went ${[...totals]}`);
   assert.equal((await server.job(job)).status, "completed");
   assert.equal((await server.track(driver)).length, 200);
-  const lines = phone.link.requests.map(({ line }) => line);
+  // An upload with no points only asks the time.
+  const lines = phone.link.requests
+    .filter(({ body }) => body !== '{"points":[]}')
+    .map(({ line }) => line);
   const lastUrgent = lines.findLastIndex((line) => /POST .*(status|comments|detach)/.test(line));
   assert.ok(lastUrgent < lines.indexOf("POST /locations/batch"), lines.join("\n"));
   assert.equal((await phone.finish(phone.app.attach(truck.id))).kind, "success");
@@ -190,7 +200,7 @@ test("killed at any await of a handover, one driver's work is never sent as anot
     await interrupt(phone, () => phone.app.confirmHandover().then(() => signingIn));
     await phone.launch();
     await world.pass(15_000);
-    assert.deepEqual(phone.link.sent(/status|comments|locations/), []);
+    assert.deepEqual([...phone.link.sent(/status|comments/), ...sentBatches(phone)], []);
     assert.notEqual(whoIsIn(phone), driver.id);
     // Her work is all there or all gone, and gone once he is in.
     assert.equal(unsent(phone).total, holds(phone, job) ? 3 : 0);
@@ -219,7 +229,8 @@ for (const [name, [pattern, fate]] of Object.entries(LATE_ANSWERS)) {
     const { driver, phone, job } = await world.onJob();
     if (pattern.test("refresh")) await server.expireTokens();
     phone.link.when(pattern, { ...fate, ...slow(20, 9000) }, 1);
-    const late = Promise.all([phone.app.loadHistory(), phone.app.radioChanged(true)]);
+    switchNetwork(phone);
+    const late = phone.app.loadHistory();
     await world.moment();
     // The old session is cut short here, while its answer is on the way.
     await phone.finish(phone.app.yieldStorage());

@@ -4,6 +4,7 @@ import { FAKE_DRIVER, FAKE_SESSION, createFakeLogin } from "./fakes/fakeLogin.js
 import { createFakePhone } from "./fakes/fakePhone.js";
 import { createFakeSocket } from "./fakes/fakeSocket.js";
 import { createTimeline } from "./fakes/timeline.js";
+import { switchNetwork } from "./support/world.js";
 
 /** No server at all: the fake login and the in-memory emitter stand in for it. */
 const openApp = async () => {
@@ -20,7 +21,7 @@ const openApp = async () => {
   return { timeline, login, sockets, phone, signIn, phase: () => phone.state().session.phase };
 };
 
-test("signing in keeps the tokens in the vault, and opens the socket with the data token", async () => {
+test("signing in keeps the tokens in the token store, and opens the socket with the data token", async () => {
   const { phone, sockets, signIn, phase } = await openApp();
   assert.equal(phase(), "signedOut");
   assert.equal(await signIn(), null);
@@ -65,7 +66,7 @@ test("a sign-in that cannot be stored says so, and works once it can", async () 
   assert.deepEqual([await signIn(), phase()], [null, "signedIn"]);
 });
 
-test("a locked vault means try later, and never signed out", async () => {
+test("a locked token store means try later, and never signed out", async () => {
   const { phone, signIn, phase } = await openApp();
   await signIn();
   phone.tokenStore.isLocked = true;
@@ -94,7 +95,7 @@ test("a refused socket is opened again, with a wait that grows to a limit", asyn
     await timeline.until(() => sockets.length > opened);
     waits.push(timeline.now() - refusedAt);
   }
-  assert.ok(waits[0] <= 1500 && waits.at(-1) >= 10_000 && Math.max(...waits) <= 20_500, `${waits}`);
+  assert.ok(waits[0] <= 1500 && waits.at(-1) >= 7000 && Math.max(...waits) <= 14_500, `${waits}`);
 });
 
 test("an event from a socket that has been replaced changes nothing", async () => {
@@ -102,7 +103,7 @@ test("an event from a socket that has been replaced changes nothing", async () =
   await signIn();
   const old = sockets.at(-1);
   old.open();
-  phone.app.radioChanged(true);
+  switchNetwork(phone);
   await timeline.pass(100);
   const job = { status: "accepted", revision: 2 };
   old.emit("job:updated", { ...job, id: "old" });

@@ -10,6 +10,13 @@ const status = {
   cancelled: "Cancelled",
 };
 
+const trackingLost = {
+  servicesOff: "Location was switched off on the driver's phone, so the truck is not tracked.",
+  stopped: "Tracking stopped on the driver's phone, as after a restart, until they open the app.",
+  permission:
+    "Background location was turned off on the driver's phone, so the truck may not be tracked.",
+};
+
 export default {
   locale: "en",
   languageName: "English",
@@ -19,9 +26,7 @@ export default {
   approximately: (time) => `${time} approx.`,
   systemComments: {
     tracking_lost: ({ cause }) =>
-      cause === "servicesOff"
-        ? "Location was switched off on the driver's phone, so the truck is not tracked."
-        : "Background location was turned off on the driver's phone, so the truck may not be tracked.",
+      Object.hasOwn(trackingLost, cause) ? trackingLost[cause] : trackingLost.permission,
     late_steps: ({ toStatus, after }) =>
       `Before hearing of the ${after === "handover" ? "hand-over" : "cancellation"}, the driver reported: ${status[toStatus]}`,
   },

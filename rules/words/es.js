@@ -10,6 +10,15 @@ const status = {
   cancelled: "Cancelado",
 };
 
+const trackingLost = {
+  servicesOff:
+    "Se apagó la ubicación en el teléfono del operador, así que la grúa no se está rastreando.",
+  stopped:
+    "El rastreo se detuvo en el teléfono del operador, como tras un reinicio, hasta que abra la app.",
+  permission:
+    "Se quitó la ubicación en segundo plano en el teléfono del operador; puede que la grúa no se esté rastreando.",
+};
+
 export default {
   locale: "es-MX",
   languageName: "Español",
@@ -19,9 +28,7 @@ export default {
   approximately: (time) => `${time} aprox.`,
   systemComments: {
     tracking_lost: ({ cause }) =>
-      cause === "servicesOff"
-        ? "Se apagó la ubicación en el teléfono del operador, así que la grúa no se está rastreando."
-        : "Se quitó la ubicación en segundo plano en el teléfono del operador; puede que la grúa no se esté rastreando.",
+      Object.hasOwn(trackingLost, cause) ? trackingLost[cause] : trackingLost.permission,
     late_steps: ({ toStatus, after }) =>
       `Antes de enterarse de la ${after === "handover" ? "reasignación" : "cancelación"}, el operador reportó: ${status[toStatus]}`,
   },
