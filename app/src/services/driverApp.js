@@ -39,7 +39,7 @@ export const createDriverApp = (phone) => {
 
   const readAccess = () => {
     accessReadAt = phone.uptime();
-    return Promise.all([tracking.readAccess(), settings.readAllowances()]);
+    return Promise.all([tracking.readAccess(), device().isInFront && settings.readAllowances()]);
   };
 
   const load = async () => {
@@ -104,8 +104,7 @@ export const createDriverApp = (phone) => {
 
     /** One run of the location task. Android counts its time against a quota. */
     runInBackground: async (fixes) => {
-      if (!device().hasScreens) await load();
-      else await sessions.open();
+      await load();
       // The fixes go in first, so that an estimate that has fallen due starts from the newest.
       await recordFixes(fixes);
       if (!device().isInFront) await tracking.readAccess().then(tracking.review);

@@ -8,6 +8,7 @@ const LANGUAGE_KEY = "tow.language";
 /** What belongs to the phone and not to a driver: its language, and what its system allows the app. */
 export const createPhoneSettings = ({ store, storage, locale, alerts, battery, report }) => {
   const set = (facts) => store.dispatch(deviceChanged(facts));
+  let isLanguageKnown = false;
 
   const readLocale = () => {
     const { tags, hour12 } = locale();
@@ -27,13 +28,16 @@ export const createPhoneSettings = ({ store, storage, locale, alerts, battery, r
 
     /** Storage that is still locked leaves the system's language, until the next try. */
     loadLanguage: async () => {
-      const isChosen = () => store.getState().device.chosenLanguage !== null;
-      const stored = isChosen() ? null : await storage.getItem(LANGUAGE_KEY).catch(() => null);
-      if (LANGUAGES.includes(stored) && !isChosen()) set({ chosenLanguage: stored });
+      if (isLanguageKnown) return;
+      const stored = await storage.getItem(LANGUAGE_KEY).catch(() => undefined);
+      if (isLanguageKnown || stored === undefined) return;
+      isLanguageKnown = true;
+      if (LANGUAGES.includes(stored)) set({ chosenLanguage: stored });
     },
 
     /** It shows at once, even if it cannot be stored. */
     setLanguage: async (language) => {
+      isLanguageKnown = true;
       set({ chosenLanguage: language });
       await storage.setItem(LANGUAGE_KEY, language).catch(() => {});
     },

@@ -25,10 +25,16 @@ const nextPieceBytes = (bytes, tookMs) => {
 export const downloadWaybills = ({ api, store, clock, files, wantedWaybills }) => {
   const next = () => wantedWaybills.next() ?? selectNewestUnsaved(store.getState());
   let pieceBytes = PIECE_BYTES.first;
+  let unfinishedId = null;
 
   const run = async () => {
     const waybill = next();
     const { id, sizeBytes } = waybill;
+    // One that a newer or a wanted one has overtaken no longer counts as running.
+    if (unfinishedId && unfinishedId !== id) {
+      store.dispatch(downloadChanged({ id: unfinishedId, progress: null }));
+    }
+    unfinishedId = null;
     const show = (progress) => store.dispatch(downloadChanged({ id, progress }));
     const share = selectDownload(store.getState(), id)?.share ?? 0;
     show({ state: "running", share });
@@ -43,8 +49,8 @@ export const downloadWaybills = ({ api, store, clock, files, wantedWaybills }) =
     }
     if (heldBytes < sizeBytes) {
       pieceBytes = nextPieceBytes(pieceBytes, clock.now() - startedAt);
-      // Only the one that is next goes on by itself.
-      show(next()?.id === id ? { state: "running", share: heldBytes / sizeBytes } : null);
+      unfinishedId = id;
+      show({ state: "running", share: heldBytes / sizeBytes });
       return true;
     }
     pieceBytes = PIECE_BYTES.first;
