@@ -46,7 +46,7 @@ export const demoRoutes = async (app, { roads, estimator }, setup) => {
   const Leg = record({ jobId: id, from: Place, to: Place });
   app.post("/demo/road", { schema: { body: Leg } }, ({ body: { jobId, from, to } }) => {
     simulatedJobs.add(jobId);
-    return roads.route({ stops: [from, to], withPoints: true }).then(
+    return roads.route({ stops: [from, to] }).then(
       ({ points }) => [...points, to],
       // With no engine, or off the map, the truck drives straight.
       () => [to],

@@ -78,6 +78,7 @@ test("a newcomer follows the demo page through a whole job, part of it with no s
   await guideSays("On duty");
   await phone.getByRole("switch", { name: "On duty" }).click();
   await guideSays("Send a sample job");
+  await expect(desk.getByText(/typical estimate was off by/)).toBeVisible();
   await page.getByRole("button", { name: "Send a sample job" }).click();
   await guideSays("AT-1001 is on offer");
   await expect(desk.getByText("AT-1001").first()).toBeVisible();
@@ -89,7 +90,7 @@ test("a newcomer follows the demo page through a whole job, part of it with no s
   await expect.poll(async () => (await jobAtDesk()).etaSeconds).toBeGreaterThan(120);
   const atYard = await jobAtDesk();
   await advanceTo("En route");
-  await guideSays("driving to the pickup");
+  await guideSays("The truck is driving");
   await expect
     .poll(async () => (await jobAtDesk()).etaSeconds, { timeout: 30_000 })
     .toBeLessThan(atYard.etaSeconds - 20);
@@ -97,7 +98,8 @@ test("a newcomer follows the demo page through a whole job, part of it with no s
   await expect
     .poll(
       async () => {
-        const [{ position }] = await demo.dispatch.get("/dispatch/drivers");
+        const drivers = await demo.dispatch.get("/dispatch/drivers");
+        const { position } = drivers.find(({ username }) => username === demo.username);
         return distanceM(position, pickupOf(atYard));
       },
       { timeout: 30_000 },
@@ -122,7 +124,7 @@ test("a newcomer follows the demo page through a whole job, part of it with no s
   await noSignal.uncheck();
   await expect.poll(async () => (await jobAtDesk()).status).toBe("in_transit");
 
-  await guideSays("drop-off");
+  await guideSays("Advance to Delivered");
   await advanceTo("Delivered");
   await guideSays("Advance to Completed");
   await advanceTo("Completed");
@@ -186,4 +188,37 @@ test("No signal cuts every kind of connection from the phone, and only from the 
   expect(await reachFrom("Dispatch desk")).toEqual([true, true, true, true]);
   await noSignal.uncheck();
   expect(await reachFrom("Driver's phone")).toEqual([true, true, true, true]);
+});
+
+test("the page and the desk follow the phone into Spanish, and the guide names real controls", async ({
+  page,
+  demo,
+}) => {
+  await page.goto("/");
+  const [phone, desk] = ["#phone", "#desk"].map((frame) => page.frameLocator(frame));
+  /** Waits for the guide to name a control, and presses the one of that name. */
+  const follow = async (name, within = phone, role = "button") => {
+    await expect(page.getByRole("status").locator("b", { hasText: name })).toBeVisible();
+    await within.getByRole(role, { name }).click();
+  };
+  await phone.getByRole("button", { name: "Español" }).click();
+  await expect(page.getByRole("status")).toContainText("Inicia sesión");
+  await phone.getByLabel("Usuario").fill(demo.username);
+  await phone.getByLabel("Contraseña", { exact: true }).fill(demo.password);
+  await phone.getByRole("button", { name: "Iniciar sesión" }).click();
+  await follow("Permitir ubicación");
+  await phone.getByRole("button", { name: "T-11" }).click();
+  await follow("En servicio", phone, "switch");
+
+  await follow("Nuevo servicio", desk);
+  await desk.getByRole("combobox").first().fill("market hal");
+  await desk.getByRole("option", { name: "Market Hall" }).click();
+  await expect(desk.getByRole("dialog")).toContainText(/T-11.*T-1[68].*T-1[68]/s);
+
+  await follow("Enviar un servicio de prueba", page);
+  await follow("AT-1001");
+  await follow("Aceptar");
+  await follow("Avanzar a En camino");
+  await phone.getByRole("button", { name: "Confirmar" }).click();
+  await expect(page.getByRole("status")).toContainText("La grúa va avanzando");
 });

@@ -25,6 +25,8 @@ export const say = (line) => {
 /** Changes the desk's address as a link to it would, such as `{job}` to open that job. */
 export const steerDesk = (changes) => {
   const { location } = part("desk").contentWindow;
-  const now = Object.fromEntries(new URLSearchParams(location.hash.slice(1)));
+  // Until the desk has loaded, the address that holds its key is only the frame's.
+  const { hash } = location.protocol === "about:" ? new URL(part("desk").src) : location;
+  const now = Object.fromEntries(new URLSearchParams(hash.slice(1)));
   location.replace(`/desk/#${new URLSearchParams({ ...now, ...changes })}`);
 };
