@@ -211,9 +211,10 @@ test("the page and the desk follow the phone into Spanish, and the guide names r
   await follow("En servicio", phone, "switch");
 
   await follow("Nuevo servicio", desk);
-  await desk.getByRole("combobox").first().fill("market hal");
+  await desk.getByLabel("Dirección de origen").fill("market hal");
   await desk.getByRole("option", { name: "Market Hall" }).click();
-  await expect(desk.getByRole("dialog")).toContainText(/T-11.*T-1[68].*T-1[68]/s);
+  const ranked = desk.getByRole("group", { name: "Ofrecer a" }).getByRole("listitem");
+  await expect(ranked).toHaveText([/T-11.*\d min/, /T-1[68].*\d min/, /T-1[68].*\d min/]);
 
   await follow("Enviar un servicio de prueba", page);
   await follow("AT-1001");

@@ -35,6 +35,11 @@
       ? Object.assign(new EventTarget(), { state: phone.isLocationAllowed ? "granted" : "prompt" })
       : query(asked);
 
+  // The simulated phone has allowed notifications, so the real browser is never asked to.
+  window.Notification = { permission: "granted", requestPermission: async () => "granted" };
+  if (navigator.serviceWorker)
+    ServiceWorkerRegistration.prototype.showNotification = async () => {};
+
   // The app's own files are on a real phone already, so they need no signal.
   const isCutOff = (address) => {
     const { protocol, pathname } = new URL(address, location.href);
