@@ -5,6 +5,7 @@ import { importTown } from "./town.js";
 const PICKUP = { kind: "pickup", lat: 39.504, lng: -98.496, label: "Market Hall", time: "4 min" };
 const TRUCK = { id: "t", lat: 39.495, lng: -98.51, heading: 350, label: "T-11" };
 const [ROUTE_BLUE, WATER, NIGHT_WATER] = ["0,137,255", "179,208,232", "18,48,74"];
+const TRACK_GREY = "109,130,153";
 
 test.use({
   viewport: { width: 600, height: 500 },
@@ -121,6 +122,15 @@ test("keeps everything in view until someone moves the map, and again on a new f
   await expect(page.getByText("T-11")).not.toBeInViewport();
   await at(39.481, "second");
   await expect(page.getByText("T-11")).toBeInViewport();
+});
+
+test("a track is never drawn from one driver's point to another's", async ({ page }) => {
+  const show = await openMap(page);
+  const trackOf = (...drivers) => [TRUCK, PICKUP].map((at, n) => ({ ...at, driverId: drivers[n] }));
+  await show({ track: trackOf("ana", "ana") });
+  await expectPainted(page, TRACK_GREY);
+  await show({ track: trackOf("ana", "ben") });
+  await expectPainted(page, TRACK_GREY, false);
 });
 
 test("credits OpenStreetMap on an imported map", async ({ page, server }) => {

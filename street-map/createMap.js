@@ -1,6 +1,6 @@
 import L from "leaflet";
 import { drawNames } from "./drawNames.js";
-import { drawRoute, drawStreets, drawTrack, featuresInView } from "./drawStreets.js";
+import { drawRoute, drawStreets, drawTracks, featuresInView } from "./drawStreets.js";
 import { createFraming } from "./framing.js";
 import { splitRoute } from "./splitRoute.js";
 import { coloursFor } from "./look.js";
@@ -24,6 +24,12 @@ const stopOutline = ({ x, y }, { width, shift }) => {
     [x, 56],
   ].map(([across, up]) => ({ x: across, y: y - up }));
 };
+
+/** A job that was handed over has two trucks' points in its track, and no line may join them. */
+const linesByDriver = (track) =>
+  [...new Set(track.map(({ driverId }) => driverId))].map((id) =>
+    track.filter(({ driverId }) => driverId === id),
+  );
 
 /** The map itself, free of React: `show` takes the component's props. */
 export const createMap = (element, { fetchJson, onAbout }) => {
@@ -55,12 +61,12 @@ export const createMap = (element, { fetchJson, onAbout }) => {
     },
     names: (colours) => {
       const { context, zoom, view, pixelOf } = nameSheet.begin();
-      const track = shown.track.map(pixelOf);
+      const tracks = linesByDriver(shown.track).map((line) => line.map(pixelOf));
       // Drawn here because a track is long, and the route's sheet is painted at every move.
-      drawTrack(context, track, colours);
+      drawTracks(context, tracks, colours);
       const keepClear = [
         shown.route.map(pixelOf),
-        track,
+        ...tracks,
         ...markers.stopPills().map((pill) => stopOutline(pixelOf(pill.at), pill)),
       ];
       drawNames(context, { featuresOf, zoom, colours, view, keepClear });
@@ -69,7 +75,7 @@ export const createMap = (element, { fetchJson, onAbout }) => {
       const { context, pixelOf } = routeSheet.begin();
       const truck = shown.trucks.length === 1 && markers.truckPosition();
       const { passed, ahead } = splitRoute(shown.route, truck);
-      drawTrack(context, passed.map(pixelOf), colours);
+      drawTracks(context, [passed.map(pixelOf)], colours);
       drawRoute(context, ahead.map(pixelOf), colours);
     },
     pills: () => markers.arrange(),

@@ -72,9 +72,9 @@ export const drawStreets = (context, { featuresOf, zoom, colours }) => {
   }
 };
 
-export const drawTrack = (context, line, colours) => {
-  stroke(context, [{ lines: [line] }], colours.halo, 7);
-  stroke(context, [{ lines: [line] }], colours.track, 4.5);
+export const drawTracks = (context, lines, colours) => {
+  stroke(context, [{ lines }], colours.halo, 7);
+  stroke(context, [{ lines }], colours.track, 4.5);
 };
 
 export const drawRoute = (context, line, colours) => {
