@@ -22,71 +22,77 @@ const beside = (query, order, side, job, refer = sql.ref) => {
   return query.where(sql`(${sql.join(order.map(refer))})`, side, sql`(${sql.join(values)})`);
 };
 
-const filtered = (jobs, { companyId }, search) => {
-  const { q, status, updatedSince, attention } = search;
+const filtered = (jobs, search) => {
+  const { q, status, updatedSince } = search;
   let query = jobs.selectAll();
   if (q) query = query.where(mentions(q));
   if (status) query = query.where("status", "in", status.split(","));
   if (updatedSince) query = query.where("updatedAt", ">=", Date.parse(updatedSince));
-  if (attention) {
-    query = query.where("id", "in", (eb) =>
-      eb.selectFrom("flags").select("jobId").where("flags.companyId", "=", companyId),
-    );
-  }
   const { from, to } = spanOf(search);
   return search.from || search.to
     ? query.where(unindexed("createdAt"), ">=", from).where(unindexed("createdAt"), "<=", to)
     : query;
 };
 
-/** Narrows a scan to the stretch in which jobs were created within the search's span. */
-const withinSpan = async (jobs, search) => {
-  if (!search.from && !search.to) return jobs;
+// Flagged jobs are reached from their flags alone, so that no index of jobs is walked.
+const companyJobs = ({ tx, companyId }, { attention }) => {
+  const ofCompany = (table) => tx.selectFrom(table).where("companyId", "=", companyId);
+  return attention
+    ? tx.selectFrom("jobs").where("id", "in", ofCompany("flags").select("jobId"))
+    : ofCompany("jobs");
+};
+
+/** Where a scan by creation starts and ends: just above the span's last job, and at its first. */
+const endsOfSpan = async (jobs, search, cursor) => {
   const { from, to } = spanOf(search);
+  const seq = unindexed("seq");
   const { first, last } = await jobs
-    .select((eb) => [
-      eb.fn.min(unindexed("seq")).as("first"),
-      eb.fn.max(unindexed("seq")).as("last"),
-    ])
+    .select((eb) => [eb.fn.min(seq).as("first"), eb.fn.max(seq).as("last")])
     .where("createdAt", ">=", from)
     .where("createdAt", "<=", to)
     .executeTakeFirst();
-  return jobs.where("seq", ">=", first).where("seq", "<=", last);
+  return { start: { seq: Math.min(last + 1, cursor?.seq ?? Infinity) }, end: { seq: first } };
 };
 
 /** Goes back through the company's jobs a stretch at a time, so that a long search stalls nothing. */
-const scan = async (jobs, matching, order, cursor, limit) => {
+const scan = async (jobs, search, { start, end }) => {
+  const order = ORDERS[search.sort];
   const found = [];
-  for (let top = cursor; ; await nextTurn()) {
-    const below = lastFirst(beside(jobs, order, "<", top), order);
-    const bottom = await below.select(order).limit(1).offset(JOBS_A_SCAN).executeTakeFirst();
-    const stretch = matching(beside(below, order, ">=", bottom));
-    found.push(...(await stretch.limit(limit - found.length).execute()));
-    if (!bottom || found.length === limit) return found;
+  for (let top = start; ; await nextTurn()) {
+    const downTo = (job) =>
+      lastFirst(beside(beside(jobs, order, "<", top), order, ">=", job), order);
+    const bottom = await downTo(end).select(order).limit(1).offset(JOBS_A_SCAN).executeTakeFirst();
+    const stretch = filtered(downTo(bottom ?? end), search);
+    found.push(...(await stretch.limit(search.limit - found.length).execute()));
+    if (!bottom || found.length === search.limit) return found;
     top = bottom;
   }
 };
 
+const isForFewJobs = ({ attention, updatedSince, status }) =>
+  attention || updatedSince || status?.split(",").every((wanted) => !hasEnded(wanted));
+
 export const searchJobs = async (ctx, search) => {
-  const { status, updatedSince, attention, sort, before, limit } = search;
-  const order = ORDERS[sort];
-  const cursor = before && (await findJob(ctx, before));
-  if (cursor && cursor[order[0]] === null) {
+  const isByEnd = search.sort === "ended";
+  const cursor = search.before && (await findJob(ctx, search.before));
+  if (isByEnd && cursor?.endedAt === null) {
     throw invalid("before must be a job that has ended", {
       field: "before",
       reason: "not_allowed",
     });
   }
-  const company = ctx.tx.selectFrom("jobs").where("companyId", "=", ctx.companyId);
-  const matching = (jobs) => filtered(jobs, ctx, search);
-  const ended = (jobs, refer) =>
-    sort === "ended" ? jobs.where(refer("endedAt"), "is not", null) : jobs;
+  const jobs = companyJobs(ctx, search);
 
-  // Open, recent or flagged jobs are few, so they are found by their own index and then sorted.
-  if (attention || updatedSince || status?.split(",").every((wanted) => !hasEnded(wanted))) {
-    const jobs = beside(ended(company, unindexed), order, "<", cursor, unindexed);
-    return lastFirst(matching(jobs), order.map(unindexed)).limit(limit).execute();
+  // Open, recent or flagged jobs are found by their own index, and then sorted.
+  if (isForFewJobs(search)) {
+    const order = ORDERS[search.sort];
+    const page = beside(filtered(jobs, search), order, "<", cursor, unindexed);
+    return lastFirst(page, order.map(unindexed))
+      .$if(isByEnd, (query) => query.where(unindexed("endedAt"), "is not", null))
+      .limit(search.limit)
+      .execute();
   }
-  const jobs = sort === "ended" ? ended(company, sql.ref) : await withinSpan(company, search);
-  return scan(jobs, matching, order, cursor, limit);
+  if (isByEnd) return scan(jobs.where("endedAt", "is not", null), search, { start: cursor });
+  const hasSpan = search.from || search.to;
+  return scan(jobs, search, hasSpan ? await endsOfSpan(jobs, search, cursor) : { start: cursor });
 };

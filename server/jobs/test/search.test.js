@@ -45,6 +45,7 @@ test("from and to bound creation, as times or as whole days", async () => {
   assert.deepEqual(await find({ from: createdAt }), ["c", "b"]);
   assert.deepEqual(await find({ to: createdAt, status: "offered" }), ["b", "a"]);
   assert.deepEqual(await find({ from: day, to: day }), ["b"]);
+  assert.deepEqual(await find({ from: createdAt, before: jobs[2].id }), ["b"]);
   assert.deepEqual(await find({ from: toIso(server.now()) }), []);
   await expectInvalid(ask({ from: createdAt, to: jobs[0].createdAt }), "from");
   for (const to of ["yesterday", "2027-13-01"]) await expectInvalid(ask({ to }), "to");

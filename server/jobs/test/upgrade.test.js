@@ -3,14 +3,10 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { after, test } from "node:test";
 import { gunzipSync } from "node:zlib";
-import { Kysely, Migrator } from "kysely";
 import { TRIP, clientFor } from "../../../testing/client.js";
+import { storeAsReleased } from "../../../testing/released.js";
 import { startTestServer } from "../../../testing/server.js";
 import { scratchStore } from "../../../testing/stores.js";
-import * as first from "../../db/migrations/001-dispatch.js";
-import * as second from "../../db/migrations/002-legs.js";
-import { postgresEngine } from "../../db/postgres.js";
-import { sqliteEngine } from "../../db/sqlite.js";
 import { expectFields, pluck } from "../../test/checks.js";
 
 const sample = JSON.parse(
@@ -18,19 +14,8 @@ const sample = JSON.parse(
   (_key, value) => (value?.type === "Buffer" ? Buffer.from(value) : value),
 );
 
-const storeAsReleased = async ({ dataDir, databaseUrl }) => {
-  const engine = databaseUrl ? postgresEngine(databaseUrl, console) : sqliteEngine(dataDir);
-  const db = new Kysely({ dialect: engine.dialect });
-  const getMigrations = async () => ({ "001-dispatch": first, "002-legs": second });
-  await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  for (const [table, rows] of Object.entries(sample.tables)) {
-    await db.insertInto(table).values(rows).execute();
-  }
-  await db.destroy();
-};
-
 const { dataDir, databaseUrl, remove } = await scratchStore();
-await storeAsReleased({ dataDir, databaseUrl });
+await storeAsReleased({ dataDir, databaseUrl }, sample.tables);
 const server = await startTestServer({ dataDir, databaseUrl, now: () => sample.madeAt });
 after(() => server.close().then(remove));
 
