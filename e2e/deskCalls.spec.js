@@ -127,6 +127,23 @@ test("a job sent again after a lost answer is one job, as the form now has it", 
   expect(await dispatch.get("/dispatch/jobs")).toHaveLength(2);
 });
 
+test("a job that a colleague has just reassigned is not taken from its next driver", async ({
+  desk,
+  dispatch,
+}) => {
+  const { job } = await dispatch.driverOnJob();
+  const next = await dispatch.driverOnDuty({ displayName: "Bo Chen" });
+  await desk.open(job);
+  await desk.button("Reassign").click();
+  await desk.fill({ Reason: "Flat tyre" });
+  await dispatch.post(`/dispatch/jobs/${job.id}/reassign`, { reason: "Tyre", offerTo: [next.id] });
+  await next.post(`/jobs/${job.id}/accept`);
+  await expect(desk.dialog.getByRole("listitem").first()).toContainText("On a job");
+  await desk.button("Offer later").click();
+  await expect(desk.dialog.getByRole("alert")).toContainText("The job has moved on");
+  expect(await next.get("/jobs")).toMatchObject([{ id: job.id, status: "accepted" }]);
+});
+
 test("of two desks that edit one job, the second is shown what changed", async ({
   desk,
   dispatch,

@@ -104,7 +104,7 @@ test("the desk speaks the browser's language, or the one chosen, refusals includ
   await page.close();
 });
 
-test("countdowns and ages follow the server's clock", async ({
+test("countdowns and ages follow the server's clock, even when it steps back", async ({
   page,
   desk,
   dispatch,
@@ -118,6 +118,11 @@ test("countdowns and ages follow the server's clock", async ({
   await desk.open();
   await expect(desk.card("In progress", job)).toContainText(/1:\d\d left/);
   await expect(desk.region("On duty")).toContainText("Position 2 min ago");
+
+  server.travel(-3_600_000);
+  await phone.locate(driver, null, 65_000);
+  await expect(desk.region("On duty: 1 free")).toContainText("Position 1 min ago");
+  server.travel(3_600_000);
 });
 
 for (const width of [360, 800]) {

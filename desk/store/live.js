@@ -1,5 +1,6 @@
-import { stopsOf } from "@tow/rules";
+import { isSilent, stopsOf } from "@tow/rules";
 import { io } from "socket.io-client";
+import { serverNow } from "../clock.js";
 import { currentRoute } from "../hashRoute.js";
 import { api, TAGS } from "./api.js";
 import { connected, cutOff, ticked } from "./connection.js";
@@ -11,13 +12,14 @@ const RETRY_MS = 5000;
 // The map itself shortens the road ahead as the truck follows it.
 const ROUTE_EVERY_MS = 30_000;
 
+const isShown = (jobId) => jobId !== null && jobId === currentRoute().jobId;
 const courseOf = (job) => JSON.stringify(job && [job.status, stopsOf(job)]);
 
 /** Keeps the store up to date from the socket. Returns a function that stops it. */
 export const followServer = ({ dispatch, getState }, { dispatchKey, tracks }) => {
   const socket = io({ transports: ["websocket"], auth: { token: dispatchKey }, forceNew: true });
   const refetch = (...tags) => dispatch(api.util.invalidateTags(tags));
-  const refetchIfShown = (jobId, ...tags) => jobId === currentRoute().jobId && refetch(...tags);
+  const refetchIfShown = (jobId, ...tags) => isShown(jobId) && refetch(...tags);
   const refetchAll = () => {
     tracks.forget();
     refetch(...TAGS);
@@ -36,12 +38,16 @@ export const followServer = ({ dispatch, getState }, { dispatchKey, tracks }) =>
   const onMove = ({ position }) => {
     const asOf = performance.now();
     moves.push({ ...position, asOf });
-    if (!refetchIfShown(position.jobId ?? undefined, "Track")) return;
+    if (!isShown(position.jobId)) return;
+    tracks.markStale(position.jobId, Date.parse(position.recordedAt));
+    refetch("Track");
     if (asOf - routedAt < ROUTE_EVERY_MS) return;
     routedAt = asOf;
     refetch("Route");
   };
   const tick = () => {
+    // News that seems old may mean that the server's clock has stepped back. Any answer tells.
+    if (moves.some((move) => isSilent(move, serverNow()))) refetch("Company");
     dispatch(receive("positions", moves.splice(0)));
     dispatch(ticked());
   };

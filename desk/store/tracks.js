@@ -1,4 +1,9 @@
-const timeOf = (point) => Date.parse(point.recordedAt);
+const trackPointOf = ({ driverId, lat, lng, recordedAt }) => ({
+  driverId,
+  lat,
+  lng,
+  at: Date.parse(recordedAt),
+});
 
 /** Fetches each job's way driven once, and after that only the part that may have changed. */
 export const createTracks = () => {
@@ -20,7 +25,7 @@ export const createTracks = () => {
         markStale(jobId, from);
         return { error };
       }
-      const fresh = data.map((point) => ({ lat: point.lat, lng: point.lng, at: timeOf(point) }));
+      const fresh = data.map(trackPointOf);
       const track = [...(held ?? []).filter(({ at }) => at < from), ...fresh];
       markStale(jobId, track.at(-1)?.at ?? 0);
       return { data: track };

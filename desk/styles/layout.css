@@ -83,6 +83,11 @@ main > .pending {
   justify-content: space-between;
 }
 
+.line > .form-end {
+  flex: none;
+  max-width: 50%;
+}
+
 .sections {
   display: flex;
   flex-direction: column;

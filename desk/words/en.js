@@ -48,7 +48,7 @@ export default {
     flagged: "Needs attention",
     noneFlagged: "Nothing right now.",
     chime: "Chime",
-    chimeWaits: "after a click",
+    chimeWaits: "Silent until a click",
     open: "In progress",
     noneOpen: "No jobs right now.",
     ended: "Ended",

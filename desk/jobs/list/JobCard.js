@@ -6,7 +6,7 @@ import { selectFleet } from "../../store/selectors.js";
 import Icon from "../../ui/Icon.js";
 import State from "../../ui/State.js";
 import { useWords } from "../../words/useWords.js";
-import { holderOf, uninformedOf } from "../holder.js";
+import { holderOf, nameOf, uninformedOf } from "../holder.js";
 import { useFlags } from "../useFlags.js";
 
 const figureOf = (job, { positions, now }, words) => {
@@ -23,6 +23,8 @@ const JobCard = ({ id, isCurrent }) => {
   const words = useWords();
   const job = useSelector((state) => state.jobs[id]);
   const figure = useSelector((state) => figureOf(job, selectFleet(state), words));
+  const holder = holderOf(job);
+  const name = useSelector(({ drivers }) => holder && nameOf(holder, drivers));
   const kinds = [...new Set(useFlags(job).map(({ kind }) => kind))];
   return (
     <a className="job-card" href={jobLink(job)} aria-current={isCurrent}>
@@ -31,7 +33,7 @@ const JobCard = ({ id, isCurrent }) => {
         <State of={job.status} />
       </span>
       <span className="line muted">
-        <span className="clipped">{holderOf(job)?.driverName ?? job.pickupAddress}</span>
+        <span className="clipped">{name ?? job.pickupAddress}</span>
         <span className="figure">{figure}</span>
       </span>
       {kinds.map((kind) => (

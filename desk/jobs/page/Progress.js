@@ -4,7 +4,7 @@ import { describePosition } from "../../fleet/describe.js";
 import { selectFleet } from "../../store/selectors.js";
 import PhoneLink from "../../ui/PhoneLink.js";
 import { useWords } from "../../words/useWords.js";
-import { holderOf } from "../holder.js";
+import { holderOf, nameOf } from "../holder.js";
 
 const Estimate = ({ job, target, position, now }) => {
   const words = useWords();
@@ -37,7 +37,7 @@ const Progress = ({ job }) => {
   return (
     <div className="row spread progress">
       <p className="grows">
-        <strong>{holder.driverName}</strong> · {holder.unitNumber}, {holder.plate}{" "}
+        <strong>{nameOf(holder, drivers)}</strong> · {holder.unitNumber}, {holder.plate}{" "}
         {phone && <PhoneLink phone={phone} />}{" "}
         {isActive(job.status) && (
           <small className="muted">{describePosition(position, now, words)}</small>

@@ -1,8 +1,9 @@
+import { useSelector } from "react-redux";
 import { api } from "../../store/api.js";
-import { useNow } from "../../store/selectors.js";
+import { selectFleet } from "../../store/selectors.js";
 import State from "../../ui/State.js";
 import { useWords } from "../../words/useWords.js";
-import { holderOf } from "../holder.js";
+import { holderOf, nameOf } from "../holder.js";
 
 const wasChanged = (job, held, log) =>
   held.handedOverAt ||
@@ -17,13 +18,14 @@ const changeFor = (job, held) => {
 /** Whether the job's edits, hand-overs and cancellation have reached each driver's phone. */
 const Receipts = ({ job }) => {
   const words = useWords();
-  const now = useNow();
+  const { drivers, now } = useSelector(selectFleet);
   const { data: log = [] } = api.useLogQuery(job.id);
   const isShown = (held) =>
     held.undeliveredSince || (held === holderOf(job) && wasChanged(job, held, log));
 
   return job.assignments.filter(isShown).map((held) => {
-    const { seq, driverName, undeliveredSince } = held;
+    const { seq, undeliveredSince } = held;
+    const driverName = nameOf(held, drivers);
     const change = words.receipts.changes[changeFor(job, held)];
     return undeliveredSince ? (
       <State key={seq} of="undelivered">
