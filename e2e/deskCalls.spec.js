@@ -34,7 +34,7 @@ townTest(
       /Al Far/,
     ]);
     await expect(desk.dialog.getByLabel("Zoe Near")).toBeChecked();
-    await expect(page.getByLabel("Pick a stop")).toContainText(/T-1.*T-2|T-2.*T-1/);
+    await expect(page.getByLabel("Pick a stop")).toContainText(/T-1.*T-2|T-2.*T-1/s);
 
     await page.getByLabel("Drop-off address").fill("grand av esquina mill");
     await expect(page.getByRole("option", { selected: true })).toContainText("Crossing");

@@ -1,14 +1,14 @@
 import { api } from "../store/api.js";
 import DialogButton from "../ui/DialogButton.js";
 import Facts from "../ui/Facts.js";
-import Field from "../ui/Field.js";
 import FormDialog from "../ui/FormDialog.js";
 import Section from "../ui/Section.js";
 import { useWords } from "../words/useWords.js";
+import NameAndPhone from "./NameAndPhone.js";
 import { useSaveChanges } from "./useSaveChanges.js";
 
 const CompanyDialog = ({ company, onClose }) => {
-  const { fleet: words, form } = useWords();
+  const { form } = useWords();
   return (
     <FormDialog
       title={form.editOf(company.name)}
@@ -16,14 +16,7 @@ const CompanyDialog = ({ company, onClose }) => {
       onSubmit={useSaveChanges("changeCompany", company)}
       onClose={onClose}
     >
-      <Field label={words.name} name="name" defaultValue={company.name} />
-      <Field
-        label={form.optional(words.phone)}
-        name="phone"
-        type="tel"
-        required={false}
-        defaultValue={company.phone}
-      />
+      <NameAndPhone record={company} nameField="name" />
     </FormDialog>
   );
 };

@@ -2,24 +2,9 @@ import { useChange } from "../store/api.js";
 import Field from "../ui/Field.js";
 import FormDialog from "../ui/FormDialog.js";
 import { useWords } from "../words/useWords.js";
+import NameAndPhone from "./NameAndPhone.js";
 import PasswordField, { CREDENTIAL } from "./PasswordField.js";
 import { useSaveChanges } from "./useSaveChanges.js";
-
-const NameAndPhone = ({ driver }) => {
-  const { fleet: words, form } = useWords();
-  return (
-    <>
-      <Field label={words.name} name="displayName" defaultValue={driver?.displayName} />
-      <Field
-        label={form.optional(words.phone)}
-        name="phone"
-        type="tel"
-        required={false}
-        defaultValue={driver?.phone}
-      />
-    </>
-  );
-};
 
 export const NewDriverDialog = ({ onClose }) => {
   const { drivers: words } = useWords();
@@ -27,7 +12,7 @@ export const NewDriverDialog = ({ onClose }) => {
   const add = (body, { idempotencyKey }) => addDriver({ body, idempotencyKey });
   return (
     <FormDialog title={words.new} submitLabel={words.add} onSubmit={add} onClose={onClose}>
-      <NameAndPhone />
+      <NameAndPhone nameField="displayName" />
       <Field label={words.username} name="username" {...CREDENTIAL} />
       <PasswordField label={words.password} hint={words.passwordHint} />
     </FormDialog>
@@ -43,7 +28,7 @@ export const EditDriverDialog = ({ driver, onClose }) => {
       onSubmit={useSaveChanges("changeDriver", driver)}
       onClose={onClose}
     >
-      <NameAndPhone driver={driver} />
+      <NameAndPhone record={driver} nameField="displayName" />
     </FormDialog>
   );
 };
