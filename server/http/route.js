@@ -15,12 +15,23 @@ const withNothingRequired = (schema) =>
 /**
  * Declares routes for one kind of caller: "driver", "dispatch" or "public".
  * One description both validates a request and documents it. A handler that checks part of the
- * body itself gives the looser schema as `checkedAs`.
+ * body itself gives the looser schema as `checkedAs`. A route is `repeatable` if it honours an
+ * Idempotency-Key, as all that create for dispatch do.
  */
 export const routesFor = (app, access, tag) => (line, description, handler) => {
   const [method, url] = line.split(" ");
-  const { summary, body, checkedAs, query, answer, refusals, creates, schema, ...options } =
-    description;
+  const {
+    summary,
+    body,
+    checkedAs,
+    query,
+    answer,
+    refusals,
+    creates,
+    repeatable = creates && access === "dispatch",
+    schema,
+    ...options
+  } = description;
   const status = creates ? 201 : answer ? 200 : 204;
   const done = { description: "Done", ...(answer ?? { type: "null" }) };
   app.route({
@@ -34,8 +45,8 @@ export const routesFor = (app, access, tag) => (line, description, handler) => {
       ...paramsOf(url),
       ...(body && { body }),
       ...(query && { querystring: query }),
-      ...(creates && access === "dispatch" && { headers: IDEMPOTENCY }),
-      response: { [status]: creates ? withNothingRequired(done) : done },
+      ...(repeatable && { headers: IDEMPOTENCY }),
+      response: { [status]: repeatable ? withNothingRequired(done) : done },
       ...schema,
     },
     validatorCompiler: (part) =>
