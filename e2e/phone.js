@@ -31,7 +31,9 @@ export const phoneOn = (page, language = "en") => {
     await duty.click();
     const listed = async () =>
       (await dispatch.get("/dispatch/drivers")).find(({ id }) => id === driver.id);
-    await expect.poll(listed).toMatchObject({ onDuty: true, position: expect.any(Object) });
+    await expect
+      .poll(listed)
+      .toMatchObject({ onDuty: true, position: { lat: expect.any(Number) } });
     return { ...driver, truck };
   };
 

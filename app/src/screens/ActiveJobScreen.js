@@ -45,7 +45,7 @@ const ActiveJobScreen = ({ job }) => {
       notices={state.notices}
       foot={<Button size="main" label={words.advance(advance.next)} onPress={advance.ask} />}
     >
-      <JobPanel banners={state.banners} glance={glance}>
+      <JobPanel status={job.status} banners={state.banners} glance={glance}>
         <JobDetails
           job={job}
           stop={stops.other}

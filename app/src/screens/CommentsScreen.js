@@ -66,7 +66,7 @@ const CommentsScreen = ({ job }) => {
 };
 
 const useStyles = themed((colors) => ({
-  scroller: { flex: 1, marginTop: SPACE.xs, backgroundColor: colors.ground },
+  scroller: { flex: 1, backgroundColor: colors.ground },
   thread: {
     flexGrow: 1,
     justifyContent: "flex-end",

@@ -6,7 +6,6 @@ import Frame from "../components/views/Frame.js";
 import Header from "../components/views/Header.js";
 import Notices from "../components/views/Notices.js";
 import Placeholder from "../components/views/Placeholder.js";
-import { SPACE } from "../theme.js";
 
 const WaybillScreen = ({ job, route }) => {
   const { documents: words } = useWords();
@@ -34,6 +33,6 @@ const WaybillScreen = ({ job, route }) => {
   );
 };
 
-const styles = StyleSheet.create({ sheet: { flex: 1, marginTop: SPACE.xs } });
+const styles = StyleSheet.create({ sheet: { flex: 1 } });
 
 export default WaybillScreen;

@@ -217,7 +217,7 @@ export default {
   },
 
   offer: {
-    title: "Oferta de servicio",
+    title: "Oferta",
     timeToPickup: "Al origen",
     towLength: "Traslado",
     straightLine: "En línea recta",

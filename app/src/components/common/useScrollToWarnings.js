@@ -3,8 +3,8 @@ import { useEffect, useRef } from "react";
 // A closing dialog hands focus back to its button, which would scroll a new banner away again.
 const DIALOG_CLOSES_MS = 200;
 
-/** A ref for the ScrollView that `banners` lead, so that a new warning comes into view. */
-export const useScrollToWarnings = (banners) => {
+/** A ref for the ScrollView that `banners` lead, so that a new warning, or `news`, comes into view. */
+export const useScrollToWarnings = (banners, news) => {
   const scroller = useRef(null);
   const warnings = banners
     .filter(({ tone }) => tone !== "quiet")
@@ -12,10 +12,10 @@ export const useScrollToWarnings = (banners) => {
     .join();
 
   useEffect(() => {
-    if (!warnings) return undefined;
+    if (!warnings && !news) return undefined;
     const timer = setTimeout(() => scroller.current?.scrollTo({ y: 0 }), DIALOG_CLOSES_MS);
     return () => clearTimeout(timer);
-  }, [warnings]);
+  }, [warnings, news]);
 
   return scroller;
 };

@@ -22,6 +22,7 @@ const Dialog = ({ title, buttons, hasField, onClose, children }) => {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.dialog, clearance]}>
           <ScrollView
+            persistentScrollbar
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.stack}

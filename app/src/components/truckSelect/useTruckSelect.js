@@ -7,11 +7,11 @@ import { useOfflineBanner } from "../banners/useOfflineBanner.js";
 import { useTrackingBanner } from "../banners/useTrackingBanner.js";
 import { explain, showToast } from "../common/toasts.js";
 import { useBusy } from "../common/useBusy.js";
+import { useHasJustChanged } from "../common/useHasJustChanged.js";
 import { useNow } from "../common/useNow.js";
 import { useReload } from "../common/useReload.js";
 import { useSystemApps } from "../common/useSystemApps.js";
 import { useWords } from "../common/useWords.js";
-import { useHasJustChanged } from "./useHasJustChanged.js";
 
 const RELOAD_MS = 5000;
 

@@ -17,28 +17,30 @@ const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }
   const ink = tone === "quiet" ? "text" : "onWarning";
   return (
     <View role={tone === "quiet" ? "status" : "alert"} style={[styles.banner, styles[tone]]}>
-      <View style={[styles.message, isLargeText && styles.wholeLine]}>
-        {!isLargeText && <Icon name={icon} color={ink} />}
-        <View style={styles.words}>
-          {title && (
-            <AppText type="bold" color={ink}>
-              {title}
-            </AppText>
-          )}
-          {text && (
-            <AppText type="secondary" color={ink}>
-              {text}
-            </AppText>
-          )}
+      <View style={styles.body}>
+        <View style={[styles.message, isLargeText && styles.wholeLine]}>
+          {!isLargeText && <Icon name={icon} color={ink} />}
+          <View style={styles.words}>
+            {title && (
+              <AppText type="bold" color={ink}>
+                {title}
+              </AppText>
+            )}
+            {text && (
+              <AppText type="secondary" color={ink}>
+                {text}
+              </AppText>
+            )}
+          </View>
         </View>
+        {action && (
+          <Tappable style={styles.action} onPress={action.onPress}>
+            <AppText type="bold" color={ink} center>
+              {action.label}
+            </AppText>
+          </Tappable>
+        )}
       </View>
-      {action && (
-        <Tappable style={styles.action} onPress={action.onPress}>
-          <AppText type="bold" color={ink} center>
-            {action.label}
-          </AppText>
-        </Tappable>
-      )}
       {onDismiss && (
         <IconButton label={words.dismiss} icon="close" color={ink} onPress={onDismiss} />
       )}
@@ -49,16 +51,21 @@ const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }
 const useStyles = themed((colors) => ({
   banner: {
     flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "flex-end",
-    gap: SPACE.xs,
+    alignItems: "flex-start",
     paddingVertical: SPACE.xs,
     paddingHorizontal: SPACE.s,
     borderRadius: RADIUS.control,
     backgroundColor: colors.warning,
   },
   quiet: { backgroundColor: colors.bubble },
+  body: {
+    flex: 1,
+    alignSelf: "center",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACE.xs,
+  },
   message: {
     flexGrow: 100,
     flexBasis: LEAST_WORDS_WIDTH,
@@ -67,7 +74,7 @@ const useStyles = themed((colors) => ({
     gap: SPACE.s,
   },
   wholeLine: { flexBasis: "100%" },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: BORDER.tile },
   action: {
     flexGrow: 1,
     maxWidth: "100%",

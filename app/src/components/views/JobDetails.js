@@ -50,8 +50,6 @@ const useStyles = themed((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.s,
-    borderBottomWidth: BORDER.rule,
-    borderColor: colors.rule,
   },
 }));
 

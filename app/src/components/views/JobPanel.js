@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SPACE, TARGET } from "../../theme.js";
+import { SPACE } from "../../theme.js";
 import { useScrollToWarnings } from "../common/useScrollToWarnings.js";
 import Banners from "./Banners.js";
 
-// The first row of the details shows too.
-const PEEK = TARGET.least;
+// Enough of the details shows to say that the panel scrolls.
+const PEEK = SPACE.xl;
 
 /** The panel under the map. It claims the room to show its `glance` whole; `children` scroll. */
-const JobPanel = ({ banners, glance, children }) => {
-  const scroller = useScrollToWarnings(banners);
+const JobPanel = ({ status, banners, glance, children }) => {
+  const scroller = useScrollToWarnings(banners, status);
   const [glanceHeight, setGlanceHeight] = useState(null);
   return (
     <ScrollView
@@ -30,7 +30,7 @@ const JobPanel = ({ banners, glance, children }) => {
 };
 
 const styles = StyleSheet.create({
-  glance: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+  glance: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingBottom: SPACE.xs },
 });
 
 export default JobPanel;

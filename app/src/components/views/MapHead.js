@@ -16,7 +16,7 @@ const MapHead = ({ map, onBack }) => {
     <View style={[canShowMap && styles.growing, { minHeight: top + LEAST_MAP_HEIGHT }]}>
       <View style={styles.map}>
         {canShowMap && (
-          <JobMap {...map} padding={{ top, right: 0, bottom: RADIUS.panel, left: SPACE.xl }} />
+          <JobMap {...map} padding={{ top, right: 0, bottom: SPACE.m, left: SPACE.xl }} />
         )}
       </View>
       <IconButton

@@ -15,6 +15,7 @@ const Notices = ({ notices }) => {
   return (
     <ScrollView
       key={newest.id}
+      persistentScrollbar
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
@@ -37,7 +38,7 @@ const Notices = ({ notices }) => {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, maxHeight: "38%" },
-  stack: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingTop: SPACE.xs },
+  stack: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
 });
 
 export default Notices;

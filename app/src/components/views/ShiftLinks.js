@@ -11,10 +11,10 @@ const ShiftLinks = ({ onOpen, onCallDispatch }) => {
   const links = [
     { label: words.history.title, icon: "history", onPress: () => onOpen("History") },
     { label: words.settings.title, icon: "settings", onPress: () => onOpen("Settings") },
-    { label: words.callDispatch, icon: "headset-mic", onPress: onCallDispatch },
+    { label: words.callDispatch, icon: "headset-mic", onPress: onCallDispatch, style: styles.call },
   ];
   return (
-    <Row>
+    <Row style={!isLargeText && styles.oneLine}>
       {links
         .filter(({ onPress }) => onPress)
         .map(({ icon, ...link }) => (
@@ -31,6 +31,10 @@ const ShiftLinks = ({ onOpen, onCallDispatch }) => {
   );
 };
 
-const styles = StyleSheet.create({ link: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  oneLine: { flexWrap: "nowrap", alignItems: "stretch" },
+  link: { flexGrow: 1 },
+  call: { flexGrow: 1, flexShrink: 1 },
+});
 
 export default ShiftLinks;

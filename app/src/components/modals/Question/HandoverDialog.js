@@ -1,5 +1,6 @@
 import { ActivityIndicator } from "react-native";
 import { useColors } from "../../../theme.js";
+import { useHasJustChanged } from "../../common/useHasJustChanged.js";
 import { useWords } from "../../common/useWords.js";
 import AppText from "../../ui/AppText.js";
 import QuestionDialog from "./QuestionDialog.js";
@@ -8,12 +9,14 @@ import QuestionDialog from "./QuestionDialog.js";
 const HandoverDialog = ({ handover: { name, blockedBy }, unsent, onErase, onClose }) => {
   const { handover: words } = useWords();
   const { brand } = useColors();
+  // Erase comes by itself, about where Go back was.
+  const disabled = useHasJustChanged(blockedBy ?? "nothing");
   return (
     <QuestionDialog
       title={words.title}
       text={unsent.total > 0 ? words.left(name, unsent) : words.finishing(name)}
       warnings={[onErase && words.loss(name, unsent)]}
-      choices={onErase ? [{ label: words.erase, look: "danger", onPress: onErase }] : []}
+      choices={onErase ? [{ label: words.erase, look: "danger", disabled, onPress: onErase }] : []}
       closeLabel={words.backOut}
       onClose={onClose}
     >
