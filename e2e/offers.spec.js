@@ -71,7 +71,7 @@ test("the second half of a double tap lands on nothing that the first uncovered"
   dispatch,
   page,
 }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize({ width: 320, height: 520 });
   const job = await dispatch.offer(await phone.startShift(dispatch));
   await phone.openOffer(job);
   const accept = await phone.button("Accept").boundingBox();

@@ -55,6 +55,11 @@ const textsOn = (page) =>
     ),
   );
 
+const foreignWordsOn = async (page) => {
+  const text = (await textsOn(page)).join(" ").replaceAll(/https?:\S+/g, "");
+  return [...new Set(wordsIn(text))].filter((word) => !KNOWN.has(word));
+};
+
 test.use({ locale: "es-MX" });
 
 test("a whole job in Spanish leaves no English in the app, on the desk or for the customer", async ({
@@ -66,12 +71,7 @@ test("a whole job in Spanish leaves no English in the app, on the desk or for th
   const [desk, customer] = [await context.newPage(), await context.newPage()];
   const expectSpanish = async (moment) => {
     for (const shown of [page, desk, customer]) {
-      const text = (await textsOn(shown))
-        .flat()
-        .join(" ")
-        .replaceAll(/https?:\S+/g, "");
-      const foreign = new Set(wordsIn(text).filter((word) => !KNOWN.has(word)));
-      expect.soft([...foreign], `${moment}, at ${shown.url()}`).toEqual([]);
+      expect.soft(await foreignWordsOn(shown), `${moment}, at ${shown.url()}`).toEqual([]);
     }
   };
 
@@ -136,7 +136,8 @@ test("a whole job in Spanish leaves no English in the app, on the desk or for th
     await expectSpanish(`before ${status}`);
     await phone.tap("Confirmar");
     await expect(desk.getByRole("article")).toContainText(status);
-    await customer.reload({ waitUntil: "networkidle" });
+    await customer.reload();
+    await expect(customer.getByText(TYPED.company).first()).toBeVisible();
   }
   await phone.tap("Historial");
   await phone.tap(/AT-1042/);
@@ -158,6 +159,7 @@ test("the language changes at once with no signal, and stays with the phone", as
   await phone.tap("English");
   await expect(phone.text(`Dispatch cancelled job ${job.reference}: Ya arrancó`)).toBeVisible();
   await expect(page.locator("html")).toHaveAttribute("lang", "en");
+  expect(await foreignWordsOn(page)).toEqual(expect.arrayContaining(["settings", "back", "job"]));
 
   await phone.tap("Sign out");
   await phone.choose("Sign out");

@@ -5,21 +5,19 @@ const NEAR_END_PX = 80;
 /** Keeps a ScrollView at its end as it grows, unless the reader has scrolled back. */
 export const useStayAtEnd = () => {
   const scroller = useRef(null);
-  const lastTop = useRef(0);
+  // State alone would come too late for a comment that arrives in mid-scroll.
+  const view = useRef({ top: 0, isAtEnd: true });
   const [isAtEnd, setIsAtEnd] = useState(true);
 
-  const showEnd = () => {
-    setIsAtEnd(true);
-    scroller.current?.scrollToEnd({ animated: false });
-  };
-  const follow = () => isAtEnd && showEnd();
+  const showEnd = () => scroller.current?.scrollToEnd({ animated: false });
+  const follow = () => view.current.isAtEnd && showEnd();
 
   const onScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-    const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const top = contentOffset.y;
+    const isNearEnd = contentSize.height - layoutMeasurement.height - top < NEAR_END_PX;
     // Growth puts the end out of view too, but only the reader moves the view up.
-    if (below < NEAR_END_PX) setIsAtEnd(true);
-    else if (contentOffset.y < lastTop.current) setIsAtEnd(false);
-    lastTop.current = contentOffset.y;
+    view.current = { top, isAtEnd: isNearEnd || (view.current.isAtEnd && top >= view.current.top) };
+    setIsAtEnd(view.current.isAtEnd);
   };
 
   return {
@@ -27,7 +25,7 @@ export const useStayAtEnd = () => {
     showEnd,
     scrolling: {
       ref: scroller,
-      scrollEventThrottle: 50,
+      scrollEventThrottle: 1,
       onScroll,
       onContentSizeChange: follow,
       onLayout: follow,
