@@ -55,12 +55,13 @@ const SUBJECTS = [
 
 const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now }) => {
   const { log } = app;
-  const { db, lock } = await openDatabase({ dataDir, databaseUrl, log });
+  const { db, lock, freeBytes } = await openDatabase({ dataDir, databaseUrl, log });
   app.addHook("onClose", () => db.destroy());
   const io = createSocketServer(app);
   const inCompanyTx = createCompanyTx({ db, lock, io, now });
   const services = {
     db,
+    freeBytes,
     io,
     log,
     now,
@@ -70,7 +71,7 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
     idempotent: createIdempotent(inCompanyTx),
     /** The context for queries that only read, and so need no transaction. */
     readCtx: ({ companyId }) => ({ tx: db, companyId, now: now() }),
-    waybillFiles: createWaybillFiles({ db, now }),
+    waybillFiles: createWaybillFiles({ db, now, freeBytes }),
     roads: await openRoads({ dataDir, log }),
     jobs: createJobListeners(log),
   };
@@ -107,7 +108,7 @@ export const buildApp = async ({
   await applyConventions(app, stamp);
   guardRoutes(app, services);
   await registerReference(app);
-  registerHealth(app, { db: services.db, localFolder: databaseUrl ? null : dataDir });
+  registerHealth(app, services);
   registerPages(app);
   const catchUp = serveSockets(app, services);
   if (databaseUrl) app.register(joinServers, { io: services.io, databaseUrl, catchUp });

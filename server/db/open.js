@@ -14,5 +14,5 @@ export const openDatabase = async ({ dataDir, databaseUrl, log }) => {
     await db.destroy();
     throw new Error(`Cannot use the database ${engine.place}: ${reasonFor(cause)}`, { cause });
   }
-  return { db, lock: engine.lock };
+  return { db, lock: engine.lock, freeBytes: engine.freeBytes };
 };

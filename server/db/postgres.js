@@ -36,5 +36,7 @@ export const postgresEngine = (databaseUrl, log) => {
     place: `"${database}" at ${host}:${port}`,
     dialect: new PostgresDialect({ pool: createPool(databaseUrl, 10, log) }),
     lock: (tx, key) => sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(tx),
+    // Its disk cannot be seen from here.
+    freeBytes: () => Infinity,
   };
 };

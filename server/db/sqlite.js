@@ -1,4 +1,4 @@
-import { mkdirSync } from "node:fs";
+import { mkdirSync, statfsSync } from "node:fs";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
@@ -56,6 +56,10 @@ export const sqliteEngine = (dataDir) => {
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new WriteFirstDriver(config);
   dialect.createAdapter = () => new WholeMigrationsAdapter();
+  const freeBytes = () => {
+    const { bavail, bsize } = statfsSync(dataDir);
+    return bavail * bsize;
+  };
   // SQLite has one writer at a time, so there is nothing more to lock.
-  return { place: sqliteFile(dataDir), dialect, lock: async () => {} };
+  return { place: sqliteFile(dataDir), dialect, lock: async () => {}, freeBytes };
 };

@@ -1,5 +1,4 @@
 import { randomBytes } from "node:crypto";
-import { statfs } from "node:fs/promises";
 import { sql } from "kysely";
 import { isDiskFull } from "../db/faults.js";
 import { diskFull } from "./refusal.js";
@@ -18,11 +17,10 @@ const writeProbe = async (db) => {
 };
 
 /**
- * Register it before the other routes. It looks at the free room of `localFolder`, if the database
- * is there. A disk elsewhere is known to be full only by a write that fails, and is then tried
- * with a write of its own until one succeeds.
+ * Register it before the other routes. Once a write has failed for lack of room, the check makes a
+ * write of its own until one succeeds, since `freeBytes` sees neither quotas nor PostgreSQL's disk.
  */
-export const registerHealth = (app, { db, localFolder }) => {
+export const registerHealth = (app, { db, freeBytes }) => {
   let hasWriteFailed = false;
   app.addHook("onError", async (_request, _reply, error) => {
     hasWriteFailed ||= isDiskFull(error);
@@ -33,8 +31,7 @@ export const registerHealth = (app, { db, localFolder }) => {
     { summary: "200 when the database answers and has room", answer: record({ ok: boolean }) },
     async () => {
       await sql`select 1`.execute(db);
-      const disk = localFolder && (await statfs(localFolder));
-      if (disk && disk.bavail * disk.bsize < ROOM_BYTES) throw diskFull();
+      if (freeBytes() < ROOM_BYTES) throw diskFull();
       if (hasWriteFailed) await writeProbe(db);
       hasWriteFailed = false;
       return { ok: true };

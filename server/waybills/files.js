@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import pLimit from "p-limit";
+import { diskFull } from "../http/refusal.js";
 
 const PIECE_BYTES = 256 * 1024;
+// A file never takes the last of the disk, which steps and points need more.
+const SPARE_BYTES = 16 * 1024 * 1024;
 
 /** Every piece is the same buffer, so each must be used before the next is asked for. */
 async function* inPieces(chunks) {
@@ -24,7 +27,7 @@ async function* inPieces(chunks) {
  * time, with other requests between the pieces, so many large ones take little memory and stall
  * nothing. A file is an upload until `keepUpload`, and uploads that are left over are discarded.
  */
-export const createWaybillFiles = ({ db, now }) => {
+export const createWaybillFiles = ({ db, now, freeBytes }) => {
   const oneAtATime = pLimit(1);
   const inTurn = (query) => oneAtATime(() => nextTurn().then(() => query.executeTakeFirst()));
   const piecesOf = (waybillId) => db.selectFrom("waybillPieces").where("waybillId", "=", waybillId);
@@ -46,6 +49,7 @@ export const createWaybillFiles = ({ db, now }) => {
       try {
         let start = 0;
         for await (const bytes of inPieces(chunks)) {
+          if (freeBytes() < SPARE_BYTES) throw diskFull();
           await inTurn(db.insertInto("waybillPieces").values({ waybillId, start, bytes }));
           start += bytes.length;
         }

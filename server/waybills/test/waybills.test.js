@@ -8,6 +8,7 @@ import { expectFields, expectOutcome, pluck, sharedServer, times } from "../../t
 import { announceBody } from "../../../testing/client.js";
 import { AS_PDF, AS_PNG, PDF, PNG, pdfOfSize } from "../../../testing/files.js";
 import { eventually, listen } from "../../../testing/socket.js";
+import { createWaybillFiles } from "../files.js";
 
 const { app, url, dispatch } = await sharedServer();
 
@@ -177,4 +178,15 @@ test("an upload that a dead server left is cleared after a day, and waybills sta
   assert.equal(await countPieces(), before + 1);
   await sweepExpired(app.services, Date.now() + 60_000);
   assert.equal(await countPieces(), before);
+});
+
+test("a file that would take the last of the disk is refused, and gives its room back", async () => {
+  const megabytesLeft = [17, 16, 15];
+  const freeBytes = () => megabytesLeft.shift() * 1024 * 1024;
+  const files = createWaybillFiles({ ...app.services, freeBytes });
+  const before = await countPieces();
+  await assert.rejects(files.withUpload([Buffer.alloc(1_000_000)], assert.fail), {
+    code: "disk_full",
+  });
+  assert.deepEqual([megabytesLeft, await countPieces()], [[], before]);
 });
