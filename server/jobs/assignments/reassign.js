@@ -1,4 +1,4 @@
-import { hasEnded, hasReached } from "@tow/rules";
+import { hasEnded } from "@tow/rules";
 import { announceDriver } from "../../fleet/roster.js";
 import { conflict, invalid } from "../../http/refusal.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
@@ -34,7 +34,8 @@ const takeFromDriver = async (ctx, job, reason) => {
 export const reassignJob = async (ctx, jobId, { reason, offerTo, offerSeconds, ...pickup }) => {
   requireWholePickup(pickup);
   const job = await findJob(ctx, jobId);
-  if (hasEnded(job.status) || hasReached(job.status, "delivered")) throw jobEnded();
+  if (hasEnded(job.status)) throw jobEnded();
+  if (job.status === "delivered") throw conflict("job_ended", "The vehicle has been delivered");
   if (!job.assignedDriverId) throw conflict("not_assigned", "No driver has this job");
 
   const frozen = await takeFromDriver(ctx, job, reason);

@@ -17,8 +17,12 @@ export const spanFields = {
 
 const momentOf = (text, field) => {
   const ms = Date.parse(text);
-  if (Number.isNaN(ms)) throw invalid(`${field} is not a date`, { field, reason: "bad_format" });
-  return field === "to" && DAY.test(text) ? ms + DAY_MS - 1 : ms;
+  if (!DAY.test(text)) return ms;
+  // Date.parse would take the 31st of February for a day in March.
+  if (!new Date(ms).toJSON()?.startsWith(text)) {
+    throw invalid(`${field} is not a date`, { field, reason: "bad_format" });
+  }
+  return field === "to" ? ms + DAY_MS - 1 : ms;
 };
 
 /** A query's `from` and `to`, as the first and last millisecond. */

@@ -30,7 +30,7 @@ test("each cause has its own flag, which stands until it is settled", async () =
 
   await reply({ settles: [] });
   await reply({ settles: [lost.id] });
-  for (const _ of [1, 2]) await expectOutcome(settle(question), "204");
+  for (let sent = 0; sent < 2; sent++) await expectOutcome(settle(question), "204");
   expectFields(await dispatch.get(path), { attention: [request], unanswered: comments[0] });
   expectFields(await driver.get(own), { cancelRequestId: comments[0].id });
 

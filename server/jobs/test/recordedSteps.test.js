@@ -54,7 +54,8 @@ test("taps that arrive after dispatch's steps double nothing, and keep their own
   server.travel(60 * MINUTE_MS);
   for (const status of ["en_route", "on_scene"]) await record(status);
   for (const [index, status] of ["en_route", "on_scene", "loaded"].entries()) {
-    for (const _ of [1, 2]) await expectOutcome(tap(status, { at: minute(index + 1) }), "200");
+    for (let sent = 0; sent < 2; sent++)
+      await expectOutcome(tap(status, { at: minute(index + 1) }), "200");
   }
   await expectOutcome(tap("on_scene", { clientEventId: "from another phone" }), "200");
 

@@ -48,7 +48,8 @@ test("from and to bound creation, as times or as whole days", async () => {
   assert.deepEqual(await find({ from: createdAt, before: jobs[2].id }), ["b"]);
   assert.deepEqual(await find({ from: toIso(server.now()) }), []);
   await expectInvalid(ask({ from: createdAt, to: jobs[0].createdAt }), "from");
-  for (const to of ["yesterday", "2027-13-01"]) await expectInvalid(ask({ to }), "to");
+  for (const to of ["yesterday", "2027-13-01", "2027-02-31"])
+    await expectInvalid(ask({ to }), "to");
 });
 
 test("ended jobs can be listed by when they ended, a page at a time", async () => {
