@@ -11,6 +11,7 @@ export default async (app, { idempotent, jobs }) => {
     "POST /dispatch/jobs/:id/reassign",
     {
       summary: "Take a job from its driver before Delivered, and offer it again",
+      repeatable: true,
       body: record({ reason: message }, { ...offerFields, ...pickupFields }),
       answer: DispatchJob,
       refusals: { 409: "job_ended, not_assigned" },

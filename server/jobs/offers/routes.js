@@ -24,6 +24,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
     "POST /dispatch/jobs/:id/offer",
     {
       summary: "Offer a job afresh; open offers to other drivers close",
+      repeatable: true,
       body: record({ offerTo: { ...offerTo, minItems: 1 } }, { offerSeconds }),
       answer: DispatchJob,
       refusals: { 409: "job_taken, job_cancelled" },

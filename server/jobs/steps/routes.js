@@ -56,6 +56,7 @@ export default async (app, { inCompanyTx, idempotent, jobs }) => {
     "POST /dispatch/jobs/:id/steps",
     {
       summary: "Record the next step for a driver who phones it in",
+      repeatable: true,
       body: RecordedStep,
       answer: DispatchJob,
       refusals,
