@@ -27,29 +27,23 @@ export const createFakeFiles = () => {
   const files = {
     saved,
     isFull: false,
-    open: (native) => {
-      const calls = {
-        partSize: native((name) => partOf(name).length),
-        append: native((name, bytes) => {
-          const written = files.isFull ? bytes.slice(0, 1) : bytes;
-          saved.set(`${name}.part`, new Uint8Array(Buffer.concat([partOf(name), written])));
-          if (files.isFull) throw new Error("No space left on device");
-        }),
-        finish: native((name) => {
-          if (!saved.has(`${name}.part`)) throw new Error("No such file");
-          saved.set(name, partOf(name)).delete(`${name}.part`);
-        }),
-        save: async (name, bytes) => {
-          saved.delete(`${name}.part`);
-          await calls.append(name, bytes);
-          await calls.finish(name);
-        },
-        list: native(() => [...saved.keys()]),
-        remove: native((name) => saved.delete(name)),
-        open: native((name) => saved.get(name) ?? null),
-      };
-      return calls;
-    },
+    onFinish: () => {},
+    open: (native) => ({
+      partSize: native((name) => partOf(name).length),
+      append: native((name, bytes) => {
+        const written = files.isFull ? bytes.slice(0, 1) : bytes;
+        saved.set(`${name}.part`, new Uint8Array(Buffer.concat([partOf(name), written])));
+        if (files.isFull) throw new Error("No space left on device");
+      }),
+      finish: native((name) => {
+        if (!saved.has(`${name}.part`)) throw new Error("No such file");
+        saved.set(name, partOf(name)).delete(`${name}.part`);
+        files.onFinish(name, saved.get(name));
+      }),
+      list: native(() => [...saved.keys()]),
+      remove: native((name) => saved.delete(name)),
+      open: native((name) => saved.get(name) ?? null),
+    }),
   };
   return files;
 };

@@ -48,6 +48,7 @@ export const createFakeGps = ({ timeline, clock, batchMs, deliver, unknownHeadin
       speed = kmPerHour / 3.6;
       next ??= timeline.after(FIX_EVERY_MS, takeFix);
     },
+    isOn: () => next !== null,
     park: () => gps.drive(0),
     /** An unplugged Android that stands still switches its receiver off. */
     idle: () => {

@@ -167,6 +167,8 @@ export const createFakePhone = ({
     state: () => phone.app.store.getState(),
     isRunning: () => running !== null,
     isInFront,
+    hasScreens: () => hasScreens,
+    isSleeping: () => isSleeping,
     start,
     kill,
     killAfter: (awaits) => void (awaitsLeft = awaits),
@@ -178,7 +180,7 @@ export const createFakePhone = ({
     launch: () => {
       const app = start();
       mountScreens();
-      if (!network.state.isConnected) app.networkChanged({ ...network.state });
+      app.networkChanged({ ...network.state });
       return phone.finish(app.open().then(app.cameToFront));
     },
     lock: () => {

@@ -1,80 +1,31 @@
-import { STATUSES } from "@tow/rules";
-import {
-  selectJob,
-  selectJobs,
-  selectNotices,
-  selectPoints,
-} from "../../src/store/selectors/index.js";
+const TOKEN = /~\d+~/g;
 
-const rankOf = (status) => STATUSES.indexOf(status);
-
-/** What the driver did and saw, kept apart from the app: the truth that a shift is checked against. */
-export const createLedger = (phone) => {
-  const furthest = new Map();
-  const held = new Set();
-
-  // What the phone heard while its storage was failing may be forgotten when it is killed. A step
-  // that the driver confirmed may not.
-  const mayForget = (jobId, status) =>
-    ledger.hadFailedWrite &&
-    !ledger.steps.some(
-      (step) => step.jobId === jobId && step.wasShown && rankOf(step.toStatus) > rankOf(status),
-    );
-
-  const look = (state, isFirstLook) => {
-    const shown = new Map(selectJobs(state).map((job) => [job.id, job.status]));
-    for (const [jobId, before] of furthest) {
-      const status = shown.get(jobId) ?? "offered";
-      if (rankOf(status) >= rankOf(before)) continue;
-      if (!(isFirstLook && mayForget(jobId, status))) {
-        ledger.wrongs.push(`The screen went back from ${before} to ${status}`);
-      }
-      furthest.delete(jobId);
-    }
-    for (const [jobId, status] of shown) {
-      furthest.set(jobId, status);
-      if (status !== "offered") held.add(jobId);
-    }
-    for (const { id, text } of selectNotices(state)) ledger.notices.set(id, text);
-    const newest = selectPoints(state).at(-1);
-    const point = ledger.points.find(({ lat }) => lat === newest?.lat);
-    if (point) point.wasShown = true;
-  };
-
-  phone.onStart = ({ store }) => {
-    let seen = null;
-    ledger.starts += 1;
-    store.subscribe(() => {
-      const state = store.getState();
-      if (state.session.phase !== "signedIn" || state.persisted === seen) return;
-      look(state, seen === null);
-      seen = state.persisted;
-    });
-  };
-
+/** What everyone did and saw, kept apart from the app: the truth that a shift is checked against. */
+export const createLedger = () => {
   const ledger = {
     jobs: [],
+    /** The driver's work. An entry `wasShown` once the app has shown it as taken. */
     steps: [],
     comments: [],
     points: [],
+    /** What dispatch did. */
+    recordedSteps: [],
+    messages: [],
+    /** Text that no phone of the shift may be sent, and the job that it belongs to. */
+    secrets: new Map(),
     notices: new Map(),
+    /** Each job and assignment that a screen has shown as the driver's. */
+    heldTurns: new Set(),
+    signOut: null,
     wrongs: [],
-    starts: 0,
-    hadFailedWrite: false,
 
-    /** `work` resolves to true once the app shows it as taken. After a kill, it may go either way. */
-    attempt: async (lane, entry, work) => {
-      ledger[lane].push(entry);
-      if (await phone.finish(work.catch(() => false))) entry.wasShown = true;
+    /** Each of dispatch's messages holds a token, by which it is found wherever it turns up. */
+    addMessage: (message) => {
+      ledger.messages.push({ ...message, token: `~${ledger.messages.length}~` });
+      return ledger.messages.at(-1);
     },
-
-    agreesWith: (jobs) =>
-      jobs.every(({ id, status, assignedDriverId }) => {
-        const shown = selectJob(phone.state(), id)?.status ?? "offered";
-        // An accept whose answer was lost, and then a cancellation: the driver never had the job.
-        const wasNeverShown = status === "cancelled" && shown === "offered" && !held.has(id);
-        return !assignedDriverId || shown === status || wasNeverShown;
-      }),
+    messagesIn: (text) =>
+      (text.match(TOKEN) ?? []).map((token) => ledger.messages[token.slice(1, -1)]),
   };
   return ledger;
 };

@@ -6,6 +6,8 @@ import { openWorld } from "../support/world.js";
 import { simulateShift } from "./shift.js";
 
 const PROCESSES = 2;
+// Every shift adds drivers and trucks, and a long run should not end in a company of thousands.
+const SHIFTS_A_COMPANY = 250;
 const WORK = ["shifts", "steps", "comments", "points", "jobsEnded"];
 
 const [shifts, firstSeed = 1] = process.argv.slice(2).map(Number);
@@ -13,8 +15,9 @@ const counts = {};
 const count = (name, number = 1) => void (counts[name] = (counts[name] ?? 0) + number);
 
 const simulate = async () => {
-  const world = await openWorld();
+  let world = await openWorld();
   for (let seed = firstSeed; seed < firstSeed + shifts; seed += 1) {
+    if (seed % SHIFTS_A_COMPANY === 0) world = await world.server.close().then(() => openWorld());
     const wrongs = await simulateShift(world, seed, { count });
     count("shifts");
     count("failures", wrongs.length > 0 ? 1 : 0);
@@ -33,14 +36,10 @@ const share = async (_, index) => {
 };
 
 const report = () => {
-  const faults = Object.keys(counts).filter((name) => ![...WORK, "failures"].includes(name));
-  const list = (names) => names.map((name) => `${name} ${counts[name] ?? 0}`).join(", ");
-  console.log(list(WORK));
-  console.log(
-    `faults ${faults.reduce((total, name) => total + counts[name], 0)}:`,
-    list(faults.sort()),
-  );
-  console.log(list(["failures"]));
+  const others = Object.keys(counts).filter((name) => ![...WORK, "failures"].includes(name));
+  for (const names of [WORK, others.sort(), ["failures"]]) {
+    console.log(names.map((name) => `${name} ${counts[name] ?? 0}`).join(", "));
+  }
   process.exitCode = counts.failures > 0 ? 1 : 0;
 };
 

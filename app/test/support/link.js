@@ -45,6 +45,8 @@ export const createLink = (timeline, server) => {
     requests: [],
     /** Every socket that the phone has tried to open. */
     sockets: [],
+    onSend: () => {},
+    onReceive: () => {},
     up: createPipe(timeline),
     down: createPipe(timeline),
     /** All that has crossed the link, either way, with its packets' headers. */

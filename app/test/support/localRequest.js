@@ -35,7 +35,10 @@ const bodyOf = ({ headers, data }, { responseType }) => {
   return responseType === "arraybuffer" ? new Uint8Array(bytes).buffer : bytes.toString();
 };
 
-/** Carries one of axios's requests to the local server and back. Its timeout covers the whole call. */
+/**
+ * Carries one of axios's requests to the local server and back. Its timeout covers the whole call.
+ * Only the answer shows progress: a phone counts a small body as sent once its own buffers have it.
+ */
 export const sendLocalRequest = ({ timeline, server, link, fateOf }, config) =>
   new Promise((resolve, reject) => {
     const request = requestOf(config);
@@ -43,6 +46,7 @@ export const sendLocalRequest = ({ timeline, server, link, fateOf }, config) =>
     const { Authorization: token, Range: range } = request.headers;
     const record = { line, body: config.data, token, range, at: timeline.now(), bytes: 0 };
     link.requests.push(record);
+    link.onSend(record);
     const fate = fateOf(line);
     const { bitsPerSecond } = fate;
     let isOver = false;
@@ -67,6 +71,7 @@ export const sendLocalRequest = ({ timeline, server, link, fateOf }, config) =>
         arrive(() => {
           timeline.cancel(deadline);
           const data = bodyOf(answer, config);
+          link.onReceive(data);
           resolve({ ...answer, data: fate.alter?.(data) ?? data, config });
         });
       record.bytes += bytes;
@@ -83,6 +88,7 @@ export const sendLocalRequest = ({ timeline, server, link, fateOf }, config) =>
       const given = fate.forged
         ? { headers: { ...stamp }, ...fate.forged }
         : await serve(server, request);
+      record.status = given.status;
       if (fate.copyAfterMs >= 0) timeline.after(fate.copyAfterMs, () => serve(server, request));
       if (!fate.losesAnswer && !isOver) download(given);
     };

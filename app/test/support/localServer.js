@@ -3,6 +3,8 @@ import { hash } from "@node-rs/argon2";
 import { sql } from "kysely";
 import { buildApp } from "../../../server/app.js";
 import { addCompany } from "../../../server/auth/companyKeys.js";
+import { endSessions } from "../../../server/auth/sessions.js";
+import { findDriver } from "../../../server/fleet/roster.js";
 import { PASSWORD, TRIP } from "../../../testing/client.js";
 import { scratchStore } from "../../../testing/stores.js";
 
@@ -21,7 +23,7 @@ export const openLocalServer = async (timeline, { prepare, ...options } = {}) =>
     return app;
   };
   let app = await boot();
-  const { dispatchKey } = await addCompany(app.services.db, "Harbour Towing");
+  const { id: companyId, dispatchKey } = await addCompany(app.services.db, "Harbour Towing");
 
   const callAs = (token) => async (line, payload, headers) => {
     const [method, url] = line.split(" ");
@@ -85,10 +87,15 @@ export const openLocalServer = async (timeline, { prepare, ...options } = {}) =>
       return dispatch(`GET /dispatch/drivers/${id}/track?from=${from}`);
     },
     driver: async ({ id }) => (await dispatch("GET /dispatch/drivers")).find((it) => it.id === id),
+    /** As `driver`, without listing the whole company. */
+    shiftOf: ({ id }) => findDriver({ tx: app.services.db, companyId }, id),
     cancel: ({ id }, reason = "Customer left") =>
       dispatch(`POST /dispatch/jobs/${id}/cancel`, { reason }),
 
     expireTokens: () => app.services.db.deleteFrom("accessTokens").execute(),
+
+    endSessions: ({ id }) =>
+      app.services.inCompanyTx(companyId, (ctx) => endSessions(ctx, { driverId: id })),
 
     /** Sockets close, and a proxy answers in the server's place. */
     goDown: (downMs) => {

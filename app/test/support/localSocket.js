@@ -1,13 +1,13 @@
 import { EventEmitter } from "node:events";
 import { randomUUID } from "node:crypto";
+import { PHONE_HEARTBEAT } from "../../../server/live/socketServer.js";
+import { CONNECT_TIMEOUT_MS } from "../../src/services/api/socket.js";
 import { createFakeSocket } from "../fakes/fakeSocket.js";
 
 const [CONNECT, EVENT, ACK] = ["0", "2", "3"];
 const FRAME_BYTES = 7;
 // TCP, TLS with its certificates, and the upgrade to a WebSocket.
 const HANDSHAKE = { roundTrips: 3, upBytes: 900, downBytes: 4500 };
-const PHONE_HEARTBEAT = { pingInterval: 25_000, pingTimeout: 60_000 };
-const GIVES_UP_OPENING_MS = 20_000;
 
 const isLost = (fate, way) =>
   fate.failsAtOnce || fate.losesRequest || fate.forged || (way === "down" && fate.losesAnswer);
@@ -52,6 +52,7 @@ export const openLocalSocket = ({ timeline, server, link, fateOf, token, timers 
 
   const receive = (packet) => {
     const [, type, id, json] = packet.match(/^(\d)(\d*)(.*)$/s);
+    link.onReceive(packet);
     expectWordWithin(pingInterval + pingTimeout);
     if (type === CONNECT) socket.open();
     else if (type === EVENT) socket.emit(...JSON.parse(json));
@@ -120,6 +121,6 @@ export const openLocalSocket = ({ timeline, server, link, fateOf, token, timers 
   const upgrade = () =>
     carry("up", HANDSHAKE.upBytes, accept, { ...fate, upMs: fate.upMs + earlierTripsMs });
   carry("down", HANDSHAKE.downBytes, upgrade, { ...fate, downMs: 0 });
-  expectWordWithin(GIVES_UP_OPENING_MS);
-  return socket;
+  expectWordWithin(CONNECT_TIMEOUT_MS);
+  return Object.assign(socket, { isCut: () => isCut });
 };

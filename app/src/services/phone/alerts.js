@@ -50,13 +50,13 @@ export const alerts = {
     return (await areOffersSilenced(permission)) ? "denied" : "granted";
   },
 
-  requestAccess: async (language = "en") => {
+  requestAccess: async (language) => {
     // Android shows no prompt until a channel exists.
     await makeChannels(language);
     await requestPermissionsAsync();
   },
 
-  show: async ({ id, title, body, isOffer }, language = "en") => {
+  show: async ({ id, title, body, isOffer }, language) => {
     // After an update, the first alert may come before the app has been opened.
     await makeChannels(language);
     const { channelId, sound } = isOffer ? OFFER : MESSAGE;

@@ -21,10 +21,6 @@ export const files = {
     if (whole.exists) whole.delete();
     partOf(name).rename(name);
   },
-  save: async (name, bytes) => {
-    await partOf(name).write(bytes);
-    await files.finish(name);
-  },
   list: async () =>
     folder()
       .list()

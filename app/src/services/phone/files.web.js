@@ -23,7 +23,6 @@ export const files = {
     await cache.put(addressOf(name), new Response(whole));
     await cache.delete(partOf(name), ALL_PIECES);
   },
-  save: async (name, bytes) => (await openCache()).put(addressOf(name), new Response(bytes)),
   list: async () => {
     const requests = await (await openCache()).keys();
     return [...new Set(requests.map(({ url }) => new URL(url).pathname.split("/").pop()))];

@@ -33,7 +33,7 @@ export const location = {
   readAccess,
   requestAccess,
   /** Fixes arrive through the task, in front as well as behind. */
-  start: (_onFixes, language = "en") => {
+  start: (_onFixes, language) => {
     const { trackingTitle, trackingBody } = wordsFor(language).phone;
     const foregroundService = { notificationTitle: trackingTitle, notificationBody: trackingBody };
     return Location.startLocationUpdatesAsync(TASK, { ...UPDATES, foregroundService });

@@ -1,0 +1,81 @@
+// The real app with one fault put into it, each a `createApp`, to show that the checks find it.
+import { withTimeout } from "../../src/services/concurrency.js";
+import { createDriverApp } from "../../src/services/driverApp.js";
+import { selectNotices } from "../../src/store/selectors/index.js";
+import { createFakeSocket } from "../fakes/fakeSocket.js";
+
+const withWrites = (phone, setItem) =>
+  createDriverApp({ ...phone, storage: { ...phone.storage, setItem } });
+
+export const showsStepBeforeStoring = (phone) =>
+  withWrites(phone, async (key, text) => {
+    const write = () => phone.storage.setItem(key, text);
+    if (!key.includes("/steps/")) return write();
+    phone.timers.setTimeout(() => void write().catch(() => {}), 0);
+  });
+
+export const startsOverAtEachNetworkEvent = (phone) => {
+  const app = createDriverApp(phone);
+  const networkChanged = (state) => {
+    app.networkChanged({ isConnected: false, type: "NONE" });
+    app.networkChanged(state);
+  };
+  return { ...app, networkChanged };
+};
+
+export const opensSocketOnlyInFront = (phone) => {
+  const openSocket = (token) =>
+    app.store.getState().device.isInFront ? phone.openSocket(token) : createFakeSocket(phone);
+  const app = createDriverApp({ ...phone, openSocket });
+  return app;
+};
+
+export const waitsForNetworkInEachRun = (phone) => {
+  let latest;
+  const app = createDriverApp({ ...phone, adapter: (config) => (latest = phone.adapter(config)) });
+  const runInBackground = async (fixes) => {
+    await app.runInBackground(fixes);
+    await new Promise((resolve) => phone.timers.setTimeout(resolve, 0));
+    await withTimeout(Promise.allSettled([latest]), 10_000, phone.timers);
+  };
+  return { ...app, runInBackground };
+};
+
+export const neverStoresThreads = (phone) =>
+  withWrites(
+    phone,
+    async (key, text) => key.includes("thread") || phone.storage.setItem(key, text),
+  );
+
+export const dismissesNoticesWhileLocked = (phone) => {
+  const app = createDriverApp(phone);
+  const wentBehind = async () => {
+    app.wentBehind();
+    const stop = app.store.subscribe(() => {
+      const state = app.store.getState();
+      if (state.device.isInFront) return stop();
+      selectNotices(state).forEach(({ id }) => app.dismissNotice(id));
+    });
+  };
+  return { ...app, wentBehind };
+};
+
+export const takesSlowLinkForRefusal = (phone) => {
+  const isHandingOver = () => Boolean(app.store.getState().session.handover);
+  const adapter = async (config) => {
+    if (config.url !== "/health") return phone.adapter(config);
+    const headers = { "towing-time": new Date(app.now()).toISOString() };
+    return { status: 200, data: "{}", headers, config };
+  };
+  const setTimeout = (fire, ms) => phone.timers.setTimeout(fire, isHandingOver() ? ms / 100 : ms);
+  const app = createDriverApp({ ...phone, adapter, timers: { ...phone.timers, setTimeout } });
+  return app;
+};
+
+export const takesJobThatCameBackForTheSameTurn = (phone) => {
+  const adapter = (config) => {
+    const data = config.data?.replace(/"assignmentSeq":\d+/, '"assignmentSeq":1');
+    return phone.adapter({ ...config, data });
+  };
+  return createDriverApp({ ...phone, adapter });
+};

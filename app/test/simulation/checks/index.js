@@ -1,0 +1,80 @@
+import { isActive } from "@tow/rules";
+import {
+  selectActiveJob,
+  selectIsTracking,
+  selectOffers,
+} from "../../../src/store/selectors/index.js";
+import { unsent } from "../../support/world.js";
+import { checkComments, checkPoints } from "./lanes.js";
+import { checkMessages } from "./messages.js";
+import { checkSteps } from "./steps.js";
+
+// A truthful server gives a driver with one phone nothing else to be told.
+const EXPECTED_NOTICES = [
+  "cancelled",
+  "handedOver",
+  "changed",
+  "waybill",
+  "comment",
+  "completedByDispatch",
+];
+
+const agreesWithServer = ({ handset, driver }, jobs) => {
+  const describe = (job) => job && `${job.id} ${job.assignmentSeq} ${job.status}`;
+  const held = jobs.find((job) => job.assignedDriverId === driver.id && isActive(job.status));
+  return describe(selectActiveJob(handset.phone.state())) === describe(held);
+};
+
+/** Work may be erased only once its driver's session has ended, when nothing can send it. */
+function* checkErasing({ ledger }) {
+  const { signOut, steps, comments, points } = ledger;
+  if (!signOut?.wasErased) return;
+  if (!signOut.wasSessionEnded) yield "Work could be erased while it could still be sent";
+  for (const entry of [...steps, ...comments, ...points]) {
+    entry.mayBeLost ||= entry.driver === signOut.driver;
+  }
+}
+
+function* checkShifts({ ledger: { signOut }, driver, handset, stage }, shifts) {
+  if (stage !== "working") return yield "The next shift never began";
+  const current = shifts.get(driver);
+  if (!current.onDutySince || !current.truckId || !selectIsTracking(handset.phone.state())) {
+    yield signOut ? "A late sign-out changed a newer shift" : "The driver was taken off duty";
+  }
+  if (!signOut || signOut.driver === driver || signOut.wasSessionEnded) return;
+  const left = shifts.get(signOut.driver);
+  if (left.onDutySince) yield "A driver who signed out is still on duty";
+  // The server keeps the truck with a driver whose accept arrived without their knowing.
+  const wasRefused = handset.phone.link.sent(/detach/).some(({ status }) => status === 409);
+  if (signOut.detach && left.truckId && !wasRefused) yield "A detach was lost";
+}
+
+function* checkPhone(shift, jobs) {
+  const { ledger, handsets, handset, cast } = shift;
+  const expected = [...EXPECTED_NOTICES, ...(cast === "twoPhones" ? ["stepTakenElsewhere"] : [])];
+  for (const { code } of ledger.notices.values()) {
+    if (!expected.includes(code)) yield `The driver was told: ${code}`;
+  }
+  if (handsets.some(({ phone }) => unsent(phone).total > 0)) yield "The queue is not empty";
+  if (!agreesWithServer(shift, jobs)) yield "The screen disagrees with the server";
+  const { ringer, state } = handset.phone;
+  const hasOffer = selectOffers(state()).length > 0;
+  if (ringer.isRinging !== hasOffer)
+    yield hasOffer ? "An offer is silent" : "It rings with no offer";
+}
+
+/** Everything that broke the promise in one shift, in words. */
+export const checkShift = (shift, { jobs, track, shifts }) => [
+  ...new Set([
+    ...shift.ledger.wrongs,
+    ...checkErasing(shift),
+    ...jobs.flatMap((job) => [
+      ...checkSteps(job, shift),
+      ...checkComments(job, shift),
+      ...checkMessages(job, shift),
+    ]),
+    ...checkPoints(track, shift),
+    ...checkShifts(shift, shifts),
+    ...checkPhone(shift, jobs),
+  ]),
+];

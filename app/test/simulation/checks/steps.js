@@ -1,0 +1,77 @@
+import { STEPS, hasReached } from "@tow/rules";
+import { isTimeOf } from "./times.js";
+
+function* checkEvent(event, taps, { ledger }) {
+  const { jobId, assignmentSeq, toStatus, recordedBy, timeUncertain } = event;
+  const shown = taps.filter((tap) => tap.wasShown);
+  if (new Set(shown.map((tap) => tap.handset)).size < shown.length) {
+    yield `Step ${toStatus} had to be confirmed twice`;
+  }
+  const wasRecorded = ledger.recordedSteps.some(
+    (step) =>
+      step.jobId === jobId && step.assignmentSeq === assignmentSeq && step.toStatus === toStatus,
+  );
+  if (wasRecorded !== (recordedBy === "dispatch")) yield `Step ${toStatus} has the wrong author`;
+
+  const time = wasRecorded ? event.tappedAt : event.at;
+  if (wasRecorded && !time) {
+    if (shown.some((tap) => !tap.mayBeLost)) yield `The tap for recorded step ${toStatus} was lost`;
+  } else if (taps.length === 0) yield `Step ${toStatus} came from nowhere`;
+  else if (timeUncertain) {
+    if (!taps.some((tap) => tap.handset?.hadClockChanged))
+      yield `Step ${toStatus} is uncertain for no reason`;
+  } else if (!taps.some((tap) => isTimeOf(time, tap))) {
+    yield `Step ${toStatus} does not have the time of its tap`;
+  }
+}
+
+/** A step that came too late must be told to both sides. */
+function* checkLateStep({ toStatus }, job, { handedOverAt, driverId }, shift) {
+  if (!handedOverAt && job.status !== "cancelled") return yield `Step ${toStatus} was lost`;
+  const isReported = job.comments.some(
+    ({ system, authorId }) =>
+      authorId === driverId &&
+      system?.code === "late_steps" &&
+      hasReached(system.toStatus, toStatus),
+  );
+  if (!isReported) yield `Dispatch never heard of late step ${toStatus}`;
+  const isTold = [...shift.ledger.notices.values()].some(
+    ({ code, jobId }) => jobId === job.id && ["cancelled", "handedOver"].includes(code),
+  );
+  if (!isTold && !shift.ledger.signOut) yield `The driver was not told why ${toStatus} was dropped`;
+}
+
+function* checkAssignment(job, assignment, shift) {
+  const isOwn = ({ assignmentSeq }) => assignmentSeq === assignment.seq;
+  const events = job.events.filter((event) => isOwn(event) && STEPS.includes(event.toStatus));
+  const taps = shift.ledger.steps.filter((tap) => tap.jobId === job.id && isOwn(tap));
+
+  for (const [index, event] of events.entries()) {
+    const { toStatus } = event;
+    if (toStatus !== STEPS[index]) yield `Step ${toStatus} is out of order or doubled`;
+    if (event.driverId !== assignment.driverId) yield `Step ${toStatus} is under another's name`;
+    if (index > 0)
+      yield* checkEvent(
+        event,
+        taps.filter((tap) => tap.toStatus === toStatus),
+        shift,
+      );
+  }
+  for (const tap of taps) {
+    if (tap.driver.id !== assignment.driverId) yield "A job had two drivers";
+    if (!tap.wasShown || tap.mayBeLost || events.some(({ toStatus }) => toStatus === tap.toStatus))
+      continue;
+    yield* checkLateStep(tap, job, assignment, shift);
+  }
+}
+
+/** Each driver's turn on the job has its steps once, in order, and at the times of their taps. */
+export function* checkSteps(job, shift) {
+  for (const [index, assignment] of job.assignments.entries()) {
+    const next = job.assignments[index + 1];
+    if (next && !(assignment.handedOverAt && assignment.handedOverAt <= next.acceptedAt)) {
+      yield "A job had two drivers";
+    }
+    yield* checkAssignment(job, assignment, shift);
+  }
+}

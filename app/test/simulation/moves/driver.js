@@ -1,0 +1,51 @@
+import {
+  selectActiveJob,
+  selectNotices,
+  selectOffers,
+  selectThread,
+} from "../../../src/store/selectors/index.js";
+import { confirmStep, writeComment } from "./jobWork.js";
+import { changeShift } from "./shiftChange.js";
+
+const drive = ({ dice, handset }) => handset.phone.gps.drive(dice.pick([0, 50, 90]));
+
+const noteRead = ({ ledger, handset }, jobId) => {
+  const thread = JSON.stringify(selectThread(handset.phone.state(), jobId));
+  for (const comment of ledger.messagesIn(thread)) comment.wasRead = true;
+};
+
+const readNotice = (shift, { id, code, jobId }) => {
+  const { phone } = shift.handset;
+  if (code !== "comment") return phone.finish(phone.app.dismissNotice(id));
+  noteRead(shift, jobId);
+  return phone.finish(
+    shift.dice.chance(0.5) ? phone.app.markRead(jobId) : phone.app.dismissNotice(id),
+  );
+};
+
+/** Resolves to whether the app is now in front, with its storage read. */
+export const takePhoneOut = async ({ phone }) => {
+  if (!phone.isInFront()) await phone.unlock();
+  return phone.isInFront() && ["signedIn", "signedOut"].includes(phone.state().session.phase);
+};
+
+/** The driver does one thing that the screen offers. */
+export const work = async (shift) => {
+  const { dice, handset } = shift;
+  const { phone } = handset;
+  if (!phone.isInFront() && dice.chance(0.3)) return drive(shift);
+  if (!(await takePhoneOut(handset))) return;
+  if (shift.stage !== "working") return changeShift(shift);
+
+  const state = phone.state();
+  const [[notice], [offer], job] = [
+    selectNotices(state),
+    selectOffers(state),
+    selectActiveJob(state),
+  ];
+  if (notice && dice.chance(0.2)) return readNotice(shift, notice);
+  if (job)
+    return dice.pick([confirmStep, confirmStep, confirmStep, writeComment, drive])(shift, job);
+  // The answer is not waited for, so that faults meet it on its way.
+  if (offer) phone.app.accept(offer.id);
+};

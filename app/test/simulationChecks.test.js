@@ -1,0 +1,92 @@
+// A check that cannot fail shows nothing, so each kind is tried on a product with its fault put in.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { sql } from "kysely";
+import * as broken from "./simulation/brokenApps.js";
+import { simulateShift } from "./simulation/shift.js";
+import { openWorld } from "./support/world.js";
+
+const MOST_SHIFTS = 40;
+
+const catches = (what, wrong, { breakServer, ...options }) =>
+  test(`the simulation catches ${what}`, async (t) => {
+    const world = await openWorld();
+    t.after(world.server.close);
+    await breakServer?.(world.server);
+    for (let seed = 1; seed <= MOST_SHIFTS; seed += 1) {
+      const wrongs = await simulateShift(world, seed, options);
+      if (wrongs.some((text) => wrong.test(text))) return t.diagnostic(`seed ${seed}`);
+    }
+    assert.fail(`No shift failed with ${wrong}`);
+  });
+
+catches("an app that shows a step before it is stored", /screen went back|was lost/, {
+  createApp: broken.showsStepBeforeStoring,
+});
+catches("an app that starts over at each network event", /sockets were opened/, {
+  createApp: broken.startsOverAtEachNetworkEvent,
+  spell: "restlessNetwork",
+});
+catches("an app that opens its socket only in front", /did not sound on a locked phone/, {
+  createApp: broken.opensSocketOnlyInFront,
+  spell: "parkedAndLocked",
+});
+catches("an app that waits for the network in each run", /job quota/, {
+  createApp: broken.waitsForNetworkInEachRun,
+  spell: "lockedDrive",
+});
+catches("an app that sends receipts for what it has not stored", /receipt is false/, {
+  createApp: broken.neverStoresThreads,
+});
+catches("an app that drops what arrives while it is locked", /never shown/, {
+  createApp: broken.dismissesNoticesWhileLocked,
+});
+catches("an app that offers to erase work that is still being sent", /could be erased/, {
+  createApp: broken.takesSlowLinkForRefusal,
+  cast: "sharedPhone",
+});
+catches("an app that takes a job that came back for the same turn", /Step \w+ was lost/, {
+  createApp: broken.takesJobThatCameBackForTheSameTurn,
+  spell: "outOfReach",
+  cast: "alone",
+});
+
+const withTrigger = (trigger) => ({
+  breakServer: (server) =>
+    sql.raw(`create trigger fault ${trigger}`).execute(server.app().services.db),
+});
+
+// Each makes the server forget the phone's id as it stores a row, so that it knows no duplicates.
+const FORGETFUL = {
+  events: ["clientEventId", /told: stepTakenElsewhere/],
+  comments: ["id", /comment was doubled/],
+  points: ["id", /point was doubled/],
+};
+for (const [table, [column, wrong]] of Object.entries(FORGETFUL)) {
+  const forget = `after insert on ${table} begin
+    update ${table} set ${column} = hex(randomblob(8)) where ${column} = new.${column}; end`;
+  catches(`a server that has no duplicate check for ${table}`, wrong, withTrigger(forget));
+}
+
+catches("a server that forgets when a shift was begun", /late sign-out changed a newer shift/, {
+  ...withTrigger(`after update of shiftChosenAt on drivers begin
+    update drivers set shiftChosenAt = null where id = new.id; end`),
+  cast: "twoPhones",
+});
+
+catches("a server that drops the tap for a step that dispatch recorded", /tap for recorded step/, {
+  ...withTrigger(`after update of tappedAt on events begin
+    update events set tappedAt = null where id = new.id; end`),
+  spell: "outOfReach",
+});
+
+catches("a server that tells every driver of a job's changes", /learned what followed/, {
+  breakServer: (server) => {
+    const { dispatch } = server;
+    server.dispatch = async (line, ...rest) => {
+      const answer = await dispatch(line, ...rest);
+      if (line.startsWith("PATCH")) server.app().services.io.emit("job:edited", answer);
+      return answer;
+    };
+  },
+});
