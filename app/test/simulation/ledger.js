@@ -14,8 +14,6 @@ export const createLedger = () => {
     /** Text that no phone of the shift may be sent, and the job that it belongs to. */
     secrets: new Map(),
     notices: new Map(),
-    /** Each job and assignment that a screen has shown as the driver's. */
-    heldTurns: new Set(),
     signOut: null,
     wrongs: [],
 
@@ -24,6 +22,12 @@ export const createLedger = () => {
       ledger.messages.push({ ...message, token: `~${ledger.messages.length}~` });
       return ledger.messages.at(-1);
     },
+    /** Whether a later edit or waybill has replaced it, or its job has since been handed over. */
+    isOutdated: (message) =>
+      message.wasHandedOver ||
+      ledger.messages
+        .slice(ledger.messages.indexOf(message) + 1)
+        .some((later) => ["jobId", "kind", "field"].every((key) => later[key] === message[key])),
     messagesIn: (text) =>
       (text.match(TOKEN) ?? []).map((token) => ledger.messages[token.slice(1, -1)]),
   };

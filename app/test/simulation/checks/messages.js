@@ -1,7 +1,7 @@
 import { hasEnded } from "@tow/rules";
 
-const undeliveredSince = (job, { assignmentSeq }) =>
-  job.assignments.find(({ seq }) => seq === assignmentSeq).undeliveredSince;
+const hasRevisionArrived = (job, { assignmentSeq }) =>
+  !job.assignments.find(({ seq }) => seq === assignmentSeq).undeliveredSince;
 
 /** For each kind: whether the driver was shown it, and whether the desk says that it has arrived. */
 const KINDS = {
@@ -10,56 +10,38 @@ const KINDS = {
     isDelivered: (job, { id }) => job.comments.find((comment) => comment.id === id).deliveredAt,
   },
   edit: {
-    // A job that the phone first sees with the change in it, or that has ended, has no notice.
-    isShown: (edit, job, { messages }) =>
+    // A job that a phone first sees with the change in it, or that has ended, has no notice of it.
+    isShown: (edit, job, ledger) =>
       edit.wasNoticed ||
-      (edit.wasOnJob && (!edit.wasHeld || hasEnded(job.status))) ||
-      edit.wasOvertaken ||
-      messages.some(
-        (it) => it.jobId === job.id && it.field === edit.field && it.revision > edit.revision,
-      ),
-    isDelivered: (job, edit) => !undeliveredSince(job, edit),
+      (edit.wasOnJob && (edit.cameWithJob || hasEnded(job.status))) ||
+      ledger.isOutdated(edit),
+    isDelivered: hasRevisionArrived,
   },
-  cancellation: {
-    isShown: ({ wasNoticed, wasHeld, wasOnJob }) => wasNoticed || (wasOnJob && !wasHeld),
-    isDelivered: (job, cancellation) => !undeliveredSince(job, cancellation),
-  },
+  cancellation: { isShown: ({ wasNoticed }) => wasNoticed, isDelivered: hasRevisionArrived },
   waybill: {
-    // Only the newest is announced and fetched, and only while the job is the driver's.
-    isShown: ({ jobId, version, wasHeld, wasOvertaken }, job, { notices, messages }) =>
-      !wasHeld ||
-      wasOvertaken ||
-      hasEnded(job.status) ||
-      messages.some((it) => it.jobId === jobId && it.version > version) ||
-      [...notices.values()].some((it) => it.jobId === jobId && it.version === version),
+    isShown: ({ id }, _job, { notices }) => notices.has(id),
     isDelivered: (job, { id }) => job.waybills.find((waybill) => waybill.id === id).savedAt,
+    // Only the newest is announced and fetched, and only while the job is the driver's.
+    isMoot: (waybill, job, ledger) => hasEnded(job.status) || ledger.isOutdated(waybill),
   },
 };
 
-const isOwed = ({ kind, jobId, version, wasOvertaken }, job, { messages }) =>
-  kind !== "waybill" ||
-  !(
-    wasOvertaken ||
-    hasEnded(job.status) ||
-    messages.some((it) => it.jobId === jobId && it.version > version)
-  );
-
 /**
- * What dispatch said was shown, or is marked as undelivered. A driver who is still on the phone at
- * the end, with a good link, has been shown everything, and the desk knows it.
+ * What dispatch said was shown, or is marked as undelivered. A driver who is still on a phone at the
+ * end, with a good link, has been shown everything, and the desk knows it.
  */
 export function* checkMessages(job, { ledger, driver }) {
   for (const message of ledger.messages) {
     if (message.jobId !== job.id || !message.driverId) continue;
-    const { kind } = message;
-    const isShown = KINDS[kind].isShown(message, job, ledger);
-    const isDelivered = KINDS[kind].isDelivered(job, message);
-    if (isDelivered && !isShown)
-      yield `A ${kind} was never shown, and the desk says that it arrived`;
-    if (isDelivered && message.id && !message.wasReceipted)
-      yield `A ${kind} has a receipt from nowhere`;
-    if (message.driverId === driver.id && !isDelivered && isOwed(message, job, ledger)) {
-      yield `A ${kind} is still undelivered, on a good link`;
+    const { isShown, isDelivered, isMoot } = KINDS[message.kind];
+    const what = `Dispatch's ${message.kind}`;
+    const hasArrived = isDelivered(job, message);
+    if (hasArrived && message.id && !message.wasReceipted) yield `${what} has a false receipt`;
+    if (isMoot?.(message, job, ledger)) continue;
+    if (hasArrived && !isShown(message, job, ledger)) {
+      yield `${what} was never shown, and the desk says that it arrived`;
     }
+    if (!hasArrived && message.driverId === driver.id)
+      yield `${what} is undelivered on a good link`;
   }
 }

@@ -1,8 +1,19 @@
 import { STEPS, hasReached } from "@tow/rules";
 import { isTimeOf } from "./times.js";
 
-function* checkEvent(event, taps, { ledger }) {
+const takenAt = ({ at, tappedAt }) => (tappedAt && tappedAt < at ? tappedAt : at);
+
+/** A timeline never runs backwards, so a tap from before another phone's earlier step takes its time. */
+const isHeldBack = (time, tap, previous, allTaps) =>
+  time === takenAt(previous) &&
+  tap.at < Date.parse(time) &&
+  allTaps.some(
+    (other) => other.handset !== tap.handset && !hasReached(other.toStatus, tap.toStatus),
+  );
+
+function* checkEvent(event, previous, allTaps, { ledger }) {
   const { jobId, assignmentSeq, toStatus, recordedBy, timeUncertain } = event;
+  const taps = allTaps.filter((tap) => tap.toStatus === toStatus);
   const shown = taps.filter((tap) => tap.wasShown);
   if (new Set(shown.map((tap) => tap.handset)).size < shown.length) {
     yield `Step ${toStatus} had to be confirmed twice`;
@@ -20,7 +31,7 @@ function* checkEvent(event, taps, { ledger }) {
   else if (timeUncertain) {
     if (!taps.some((tap) => tap.handset?.hadClockChanged))
       yield `Step ${toStatus} is uncertain for no reason`;
-  } else if (!taps.some((tap) => isTimeOf(time, tap))) {
+  } else if (!taps.some((tap) => isTimeOf(time, tap) || isHeldBack(time, tap, previous, allTaps))) {
     yield `Step ${toStatus} does not have the time of its tap`;
   }
 }
@@ -50,12 +61,7 @@ function* checkAssignment(job, assignment, shift) {
     const { toStatus } = event;
     if (toStatus !== STEPS[index]) yield `Step ${toStatus} is out of order or doubled`;
     if (event.driverId !== assignment.driverId) yield `Step ${toStatus} is under another's name`;
-    if (index > 0)
-      yield* checkEvent(
-        event,
-        taps.filter((tap) => tap.toStatus === toStatus),
-        shift,
-      );
+    if (index > 0) yield* checkEvent(event, events[index - 1], taps, shift);
   }
   for (const tap of taps) {
     if (tap.driver.id !== assignment.driverId) yield "A job had two drivers";

@@ -18,8 +18,7 @@ const tell = async ({ ledger, count, rivals }, job, fields, say) => {
   const isSecret = rivals.has(job.id);
   const driverId = isSecret ? null : job.assignedDriverId;
   const { id: jobId, assignmentSeq } = job;
-  const wasHeld = ledger.heldTurns.has(`${jobId} ${assignmentSeq}`);
-  const message = ledger.addMessage({ ...fields, jobId, assignmentSeq, driverId, wasHeld });
+  const message = ledger.addMessage({ ...fields, jobId, assignmentSeq, driverId });
   if (isSecret) ledger.secrets.set(message.token, job.id);
   count(`${fields.kind}sByDispatch`);
   const { id, revision, version } = await say(message.token);
@@ -73,7 +72,7 @@ const reassign = async (shift, job) => {
   shift.turns += 1;
   shift.count(isToDriver ? "reassignedToDriver" : "reassignedAway");
   // The phone may now learn of the job's next turn without ever seeing the end of this one.
-  for (const message of ledger.messages) message.wasOvertaken ||= message.jobId === job.id;
+  for (const message of ledger.messages) message.wasHandedOver ||= message.jobId === job.id;
   const offered = await world.server.dispatch(`POST /dispatch/jobs/${job.id}/reassign`, {
     reason: "Truck broke down",
     offerTo: [(rival ?? shift.driver).id],

@@ -33,10 +33,12 @@ export const watchScreen = ({ ledger }, handset) => {
       if (isFirstLook && mayForget(before, status)) continue;
       ledger.wrongs.push(`The screen went back from ${before.status} to ${status}`);
     }
-    for (const job of jobs) {
-      furthest.set(job.id, job);
-      if (job.status !== "offered") ledger.heldTurns.add(`${job.id} ${job.assignmentSeq}`);
-    }
+    for (const job of jobs) furthest.set(job.id, job);
+  };
+
+  const noteFirstSights = (jobs) => {
+    const fresh = jobs.filter((job) => furthest.get(job.id)?.assignmentSeq !== job.assignmentSeq);
+    for (const message of ledger.messagesIn(JSON.stringify(fresh))) message.cameWithJob = true;
   };
 
   const read = (state, jobs) => {
@@ -58,7 +60,10 @@ export const watchScreen = ({ ledger }, handset) => {
         select(state),
       );
       const { isInFront } = state.device;
-      if (jobs !== seen.jobs) followJobs(jobs, !seen.jobs);
+      if (jobs !== seen.jobs) {
+        noteFirstSights(jobs);
+        followJobs(jobs, !seen.jobs);
+      }
       const isNews = jobs !== seen.jobs || notices !== seen.notices || !seen.isInFront;
       if (isInFront && isNews) read(state, jobs);
       for (const { lng } of points === seen.points ? [] : points) {

@@ -12,12 +12,6 @@ export const watchTraffic = ({ ledger }, { phone }) => {
     else ledger.wrongs.push("A waybill was saved with the wrong bytes");
   };
 
-  const isReplaced = (edit) =>
-    ledger.messages.some(
-      ({ jobId, field, revision }) =>
-        jobId === edit.jobId && field === edit.field && revision > edit.revision,
-    );
-
   function* checkReceipt(jobId, receipt) {
     const { revision, storedCommentIds = [], readCommentIds = [], savedWaybillIds = [] } = receipt;
     const changes = ledger.messages.filter(
@@ -25,8 +19,7 @@ export const watchTraffic = ({ ledger }, { phone }) => {
         message.jobId === jobId &&
         ["edit", "cancellation"].includes(message.kind) &&
         message.revision <= revision &&
-        !message.wasOvertaken &&
-        !isReplaced(message),
+        !ledger.isOutdated(message),
     );
     const named = [...storedCommentIds, ...readCommentIds, ...savedWaybillIds].map(find);
     for (const message of [...changes, ...named].filter(Boolean)) {
