@@ -1,17 +1,19 @@
 // Works out where among the clock's jumps an error began. A span is `{id, jumpMs, isShort, offsetMs,
 // skewMs}`: the jump that began it, the offset assumed in it, and the skew of its fixes if it had any.
 
+const JITTER_MS = 250;
 const TOLERANCE_MS = 2000;
 // Less than this is drift, and not worth a warning to dispatch.
 const HARMLESS_MS = 5000;
-const LONGEST_SHORT_JUMP_MS = 90_000;
+// A phone sleeps this long between two runs of the location task as a matter of course.
+export const SHORT_SLEEP_MS = 90_000;
 
 const sumForwards = (spans) => spans.reduce((sum, { jumpMs }) => sum + Math.max(jumpMs, 0), 0);
 
 /** A slow round trip only bounds the offset, so one that the jumps explain exactly is preferred. */
-export const offsetWithin = (least, most, jitterMs, assumed, spans) => {
+export const offsetWithin = (least, most, assumed, spans) => {
   const explained = [0, ...spans.map((span) => sumForwards([span])), sumForwards(spans)];
-  const fits = (offset) => least - jitterMs <= offset && offset <= most + jitterMs;
+  const fits = (offset) => least - JITTER_MS <= offset && offset <= most + JITTER_MS;
   return explained.map((ms) => assumed - ms).find(fits) ?? Math.round((least + most) / 2);
 };
 
@@ -32,18 +34,20 @@ const witnessedErrors = (spans, errorMs, biasMs, boundsOf) => {
 };
 
 /** The jumps at which one change of the clock would explain the whole error. */
-const possibleCauses = (spans, errorMs, toleranceMs) => {
+const possibleCauses = (spans, errorMs, tripMs) => {
   const where = (isCause) => [...spans.keys()].filter((index) => isCause(spans[index]));
   const firstOf = (...choices) => choices.find((indexes) => indexes.length > 0) ?? [];
-  const fitsIn = ({ isShort }) => !isShort || Math.abs(errorMs) < LONGEST_SHORT_JUMP_MS;
+  const fitsIn = ({ isShort }) => !isShort || Math.abs(errorMs) < SHORT_SLEEP_MS;
   if (errorMs < 0) {
-    const exact = where((span) => fitsIn(span) && Math.abs(span.jumpMs + errorMs) <= toleranceMs);
-    const longEnough = where((span) => fitsIn(span) && span.jumpMs + errorMs > 0);
+    // A sleep that happens to last just as long as the error is too unlikely to allow for.
+    const isExact = ({ jumpMs }) => Math.abs(jumpMs + errorMs) <= tripMs + 2 * JITTER_MS;
+    const exact = where((span) => fitsIn(span) && isExact(span));
+    const longEnough = where((span) => fitsIn(span) && span.jumpMs + errorMs > -TOLERANCE_MS);
     return { causes: firstOf(exact, longEnough), isExact: exact.length > 0 };
   }
   // Set back, which a sleep at the same time hides in part or in whole.
-  const [backwards, long] = [where(({ jumpMs }) => jumpMs < 0), where(({ isShort }) => !isShort)];
-  return { causes: firstOf(backwards, long, [...spans.keys()]), isExact: false };
+  const backwards = where(({ jumpMs }) => jumpMs < 0);
+  return { causes: firstOf(backwards, [...spans.keys()]), isExact: false };
 };
 
 const correctEach = ({ spans, errorMs, tripMs, biasMs }) => {
@@ -54,25 +58,25 @@ const correctEach = ({ spans, errorMs, tripMs, biasMs }) => {
     return [least, least + sleptMs];
   };
   const witnessed = witnessedErrors(spans, errorMs, biasMs, boundsOf);
-  const possible = possibleCauses(spans, errorMs, toleranceMs);
+  const possible = possibleCauses(spans, errorMs, tripMs);
   const errorIf = (cause, index) => (index >= cause ? errorMs : 0);
   const causes = possible.causes.filter((cause) =>
     witnessed.every((ms, index) => ![0, errorMs].includes(ms) || ms === errorIf(cause, index)),
   );
+  const likeliestCause =
+    causes.findLast((index) => !spans[index].isShort) ?? causes.at(-1) ?? spans.length - 1;
   const backwards = [...spans.keys()].filter((index) => spans[index].jumpMs < 0);
   const suspects = possible.isExact ? causes : [...causes, ...backwards];
 
-  return spans.map(({ isShort }, index) => {
+  return spans.map((_span, index) => {
     const [least, most] = boundsOf(index);
     const isLast = index === spans.length - 1;
     if (errorMs === 0) return { errorMs: witnessed[index] ?? 0 };
     if (sleptMs <= toleranceMs) return { errorMs: isLast ? errorMs : least };
     if (witnessed[index] !== undefined) return { errorMs: witnessed[index] };
-    const likeliest = errorIf(causes.at(-1) ?? spans.length - 1, index);
+    const likeliest = errorIf(likeliestCause, index);
     const isBetween = Math.min(...suspects) <= index && index < Math.max(...suspects);
-    // Short sleeps share a span, so a change among them may be on either side of a tap.
-    const isWithin = isShort && !possible.isExact && causes.includes(index);
-    const isUnsure = isBetween || isWithin || (causes.length === 0 && !isLast);
+    const isUnsure = isBetween || (causes.length === 0 && !isLast);
     if (!isUnsure || Math.abs(errorMs) <= HARMLESS_MS) return { errorMs: likeliest };
     const guess = Math.min(most, Math.max(least, likeliest));
     return { errorMs: guess, leastErrorMs: least, isUncertain: true };

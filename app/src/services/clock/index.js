@@ -1,9 +1,6 @@
-import { correctSpans, offsetWithin } from "./corrections.js";
+import { SHORT_SLEEP_MS, correctSpans, offsetWithin } from "./corrections.js";
 
-const JITTER_MS = 250;
 const JUMP_MS = 2000;
-// A phone sleeps this long between two runs of the location task as a matter of course.
-const SHORT_SLEEP_MS = 90_000;
 const CORRECTIONS_KEPT = 20;
 
 const UNSET = {
@@ -36,17 +33,17 @@ export const createClock = ({ now, uptime }) => {
   };
 
   const jump = (jumpMs) => {
-    if (Math.abs(jumpMs) < JUMP_MS) return;
     const { spans, fixes } = state;
-    const isShort = jumpMs > 0 && jumpMs < SHORT_SLEEP_MS;
+    const isShort = jumpMs >= 0 && jumpMs < SHORT_SLEEP_MS;
     const last = spans.at(-1);
-    if (isShort && last?.isShort) {
+    // Short sleeps share a span, until a tap is timed in it.
+    if (isShort && last?.isShort && last.id !== stampedSpanId) {
       change({ spans: [...spans.slice(0, -1), { ...last, jumpMs: last.jumpMs + jumpMs }] }, false);
       return;
     }
     // Forwards is taken for sleep. Backwards can only be the clock being set.
     const offsetMs = state.offsetMs - Math.min(jumpMs, 0);
-    const startsAt = jumpMs > 0 ? now() + offsetMs - jumpMs : 0;
+    const startsAt = jumpMs >= 0 ? now() + offsetMs - jumpMs : 0;
     const span = { id: state.lastSpanId + 1, jumpMs, isShort, offsetMs, startsAt };
     const isCurrent = fixes.isCurrent && isShort;
     change(
@@ -58,14 +55,14 @@ export const createClock = ({ now, uptime }) => {
   const current = () => {
     const jumpMs = Math.round(now() - uptime() - bootTime);
     bootTime += jumpMs;
-    jump(jumpMs);
+    if (Math.abs(jumpMs) >= JUMP_MS) jump(jumpMs);
     return state;
   };
 
   /** The true offset lies between `least` and `most`. */
   const measure = (least, most) => {
     const { spans, fixes, corrections, offsetMs: assumed } = current();
-    const offsetMs = offsetWithin(least, most, JITTER_MS, assumed, spans);
+    const offsetMs = offsetWithin(least, most, assumed, spans);
     const errorMs = offsetMs - assumed;
     if (errorMs === 0 && spans.length === 0) return;
     const found = correctSpans({ spans, errorMs, tripMs: most - least, biasMs: fixes.biasMs });
@@ -95,9 +92,11 @@ export const createClock = ({ now, uptime }) => {
       isRestored = true;
       if (!isNews) return;
       state = { ...UNSET, ...stored };
+      stampedSpanId = state.lastSpanId;
       bootTime = now() - uptime();
       // Each is the change of the clock plus some time that passed, so the lesser says more.
-      jump(Math.round(Math.min(now() - seenAt, bootTime - (storedBootTime ?? -Infinity))));
+      const jumpMs = Math.min(now() - seenAt, bootTime - (storedBootTime ?? -Infinity));
+      jump(Math.abs(jumpMs) < JUMP_MS ? 0 : Math.round(jumpMs));
     },
 
     /** The time of a tap, as `{at, doubt}`. */
