@@ -90,11 +90,6 @@ export const createDriverApp = (phone) => {
       else currentSync()?.tick();
     },
 
-    radioChanged: (hasRadio) => {
-      set({ hasRadio });
-      currentSync()?.changeNetwork(hasRadio);
-    },
-
     /** Resolves to the access that the phone then reports. */
     askForLocation: async () => {
       await location.requestAccess().catch(() => {});
