@@ -32,7 +32,8 @@ const UPGRADES = {
       isTrackingStopped: false,
       trackingLoss: null,
     }),
-    jobs: (jobs) => mapValues(jobs, inFirstAssignment),
+    jobs: (jobs) =>
+      mapValues(jobs, (job) => inFirstAssignment({ offeredAt: job.updatedAt, ...job })),
     steps: inFirstAssignments,
     comments: inFirstAssignments,
     threads: (threads) =>
