@@ -242,6 +242,7 @@ export default {
   },
 
   job: {
+    title: "Active job",
     advance: (step) => `Advance to ${status[step]}`,
     confirmTitle: (step) => `${status[step]}?`,
     confirmText: ({ reference }, step) =>

@@ -244,6 +244,7 @@ export default {
   },
 
   job: {
+    title: "Servicio",
     advance: (step) => `Avanzar a ${status[step]}`,
     confirmTitle: (step) => `¿${status[step]}?`,
     confirmText: ({ reference }, step) =>

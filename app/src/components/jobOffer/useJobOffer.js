@@ -14,9 +14,10 @@ import { useWords } from "../common/useWords.js";
 import { useReason } from "../modals/Reason/useReason.js";
 import { countdownOf } from "./countdown.js";
 
-const closedAsOf = (job, now) => {
-  if (job.status === "cancelled") return "cancelled";
-  return job.closedAs ?? (hasOfferExpired(job, now) ? "expired" : null);
+const closedAsOf = (job, now, isAccepting) => {
+  if (job.status !== "offered") return job.status === "cancelled" ? "cancelled" : null;
+  // An Accept that left in time may still win.
+  return job.closedAs ?? (hasOfferExpired(job, now) && !isAccepting ? "expired" : null);
 };
 
 /** The page stays put when its offer closes: a page that vanished would misdirect the next tap. */
@@ -28,8 +29,8 @@ export const useJobOffer = (opened) => {
   const [lastSeen, setLastSeen] = useState(opened);
   if (stored && stored !== lastSeen) setLastSeen(stored);
   const job = stored ?? lastSeen;
-  const closedAs = closedAsOf(job, now) ?? (stored ? null : "closed");
   const [isAccepting, run] = useBusy();
+  const closedAs = closedAsOf(job, now, isAccepting) ?? (stored ? null : "closed");
 
   const back = () => navigation.isFocused() && navigation.goBack();
   const leave = (why) => {

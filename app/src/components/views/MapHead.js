@@ -4,6 +4,7 @@ import { RADIUS, SPACE, TARGET, themed } from "../../theme.js";
 import { useWords } from "../common/useWords.js";
 import JobMap, { canShowMap } from "../map/JobMap";
 import IconButton from "../ui/IconButton.js";
+import Header from "./Header.js";
 
 const LEAST_MAP_HEIGHT = 2 * TARGET.least;
 
@@ -12,12 +13,17 @@ const MapHead = ({ map, onBack }) => {
   const styles = useStyles();
   const words = useWords();
   const { top } = useSafeAreaInsets();
+  if (!canShowMap) {
+    return (
+      <View style={{ paddingTop: top }}>
+        <Header title={words.job.title} onBack={onBack} />
+      </View>
+    );
+  }
   return (
-    <View style={[canShowMap && styles.growing, { minHeight: top + LEAST_MAP_HEIGHT }]}>
+    <View style={[styles.growing, { minHeight: top + LEAST_MAP_HEIGHT }]}>
       <View style={styles.map}>
-        {canShowMap && (
-          <JobMap {...map} padding={{ top, right: 0, bottom: SPACE.m, left: SPACE.xl }} />
-        )}
+        <JobMap {...map} padding={{ top, right: 0, bottom: SPACE.m, left: SPACE.xl }} />
       </View>
       <IconButton
         label={words.back}
