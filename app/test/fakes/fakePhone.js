@@ -13,12 +13,10 @@ import {
 } from "./fakeDevices.js";
 import { createFakeGps } from "./fakeGps.js";
 import { createFakeNetwork } from "./fakeNetwork.js";
-import { createFakeProcess } from "./fakeProcess.js";
-import { createFakeRuns } from "./fakeRuns.js";
 import { createFakeStorage } from "./fakeStorage.js";
+import { createFakeSystem } from "./fakeSystem.js";
 
 const BATCH_MS = { behind: BATCH_EVERY_MS, withoutService: 20 * 60_000 };
-const COLD_RUNTIME_LINGERS_MS = 2000;
 const BOOT_MS = 40_000;
 
 /**
@@ -37,14 +35,7 @@ export const createFakePhone = ({
 }) => {
   const isAndroid = platform === "android";
   const clock = createFakeClock(timeline);
-  let running = null;
-  let hasScreens = false;
-  let isLocked = false;
-  let isSleeping = false;
-  let awaitsLeft = Infinity;
-  let teardown = null;
-
-  const isInFront = () => running !== null && hasScreens && !isLocked;
+  const isInFront = () => system.isInFront();
   const devices = {
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
@@ -57,59 +48,37 @@ export const createFakePhone = ({
   };
   const { location, battery } = devices;
 
-  /** Brings the timers, the processor's sleep and a cold runtime's life into line with the rest. */
-  const applyPowerRules = () => {
-    const isAtWork = isInFront() || runs.isPending() || (!isAndroid && location.isRunning);
-    running?.timers.setRunning(isAtWork && !isSleeping);
-    clock.setAwake(!isSleeping && (isAtWork || !isLocked || battery.isCharging));
-    timeline.cancel(teardown);
-    const isSpent = isAndroid && running && !hasScreens && !runs.isPending();
-    teardown = isSpent ? timeline.after(COLD_RUNTIME_LINGERS_MS, kill) : null;
-  };
-
-  const runs = createFakeRuns({
-    timeline,
-    isCounted: () => isAndroid && !isInFront() && !battery.isCharging,
-    onChange: applyPowerRules,
-  });
-
-  const kill = () => {
-    running?.kill();
-    [running, hasScreens, awaitsLeft] = [null, false, Infinity];
+  const onKill = () => {
     [devices.ringer.isRinging, devices.display.isKeptAwake] = [false, false];
     gps.forgetBatch();
-    runs.endAll();
   };
+  const system = createFakeSystem({ timeline, isAndroid, clock, location, battery, onKill });
+  const { runs, kill } = system;
 
   const mountScreens = () => {
-    const [{ timers }, { app }] = [running, phone];
+    const [{ timers }, { app }] = [system.process, phone];
     const tick = () => {
       app.tick();
       timers.setTimeout(tick, tickMs);
     };
-    if (!hasScreens) timers.setTimeout(tick, tickMs);
-    [hasScreens, isLocked] = [true, false];
-    applyPowerRules();
+    if (!system.hasScreens) timers.setTimeout(tick, tickMs);
+    system.change({ hasScreens: true, isLocked: false });
   };
 
   /** The phone follows the app, so that a test may call `wentBehind` and `cameToFront` itself. */
   const followScreens = (own, { store }) => {
     let wasInFront = false;
     store.subscribe(() => {
-      if (running !== own || store.getState().device.isInFront === wasInFront) return;
+      if (system.process !== own || store.getState().device.isInFront === wasInFront) return;
       wasInFront = !wasInFront;
-      isLocked = !wasInFront;
       if (wasInFront) mountScreens();
-      else applyPowerRules();
+      else system.change({ isLocked: true });
     });
   };
 
   /** Starts the process and nothing else, as the system does for the location task. */
   const start = () => {
-    kill();
-    const atEachAwait = () => (awaitsLeft -= 1) < 0 && kill();
-    running = createFakeProcess({ timeline, link, nativeMs, atEachAwait });
-    const { native, adapter, openSocket, timers } = running;
+    const { native, adapter, openSocket, timers } = system.startProcess({ link, nativeMs });
     phone.app = createApp({
       ...Object.fromEntries(Object.entries(devices).map(([name, it]) => [name, it.open(native)])),
       serverUrl: link.serverUrl,
@@ -123,24 +92,24 @@ export const createFakePhone = ({
       random,
       report: (error) => void phone.reports.push(error),
     });
-    followScreens(running, phone.app);
+    followScreens(system.process, phone.app);
     phone.onStart(phone.app);
     return phone.app;
   };
 
   const deliver = async (fixes) => {
     if (!runs.isAllowed()) return;
-    const app = running ? phone.app : start();
+    const app = system.process ? phone.app : start();
     await runs.start(() => app.runInBackground(fixes));
   };
 
   const batchMs = () => {
-    if (!location.isRunning || location.access !== "granted" || isSleeping) return null;
+    if (!location.isRunning || location.access !== "granted" || system.isSleeping) return null;
     // Nothing shows that iOS runs any JavaScript of an app that has died.
-    if (!isAndroid && !running) return null;
+    if (!isAndroid && !system.process) return null;
     if (!location.hasService) return BATCH_MS.withoutService;
     // Android only batches for a screen that it has seen go behind.
-    return hasScreens && isLocked ? BATCH_MS.behind : 0;
+    return system.hasScreens && system.isLocked ? BATCH_MS.behind : 0;
   };
   const gps = createFakeGps({
     timeline,
@@ -150,7 +119,7 @@ export const createFakePhone = ({
     unknownHeading: isAndroid ? 0 : -1,
   });
   const network = createFakeNetwork(timeline, (state) => {
-    if (hasScreens) phone.app.networkChanged(state);
+    if (system.hasScreens) phone.app.networkChanged(state);
   });
 
   const phone = {
@@ -165,16 +134,15 @@ export const createFakePhone = ({
     reports: [],
     onStart: () => {},
     state: () => phone.app.store.getState(),
-    isRunning: () => running !== null,
+    isRunning: () => system.process !== null,
     isInFront,
-    hasScreens: () => hasScreens,
-    isSleeping: () => isSleeping,
+    isSleeping: () => system.isSleeping,
     start,
     kill,
-    killAfter: (awaits) => void (awaitsLeft = awaits),
+    killAfter: system.killAfter,
 
     /** Lets time pass until the app has done `work`, or has been killed, which gives undefined. */
-    finish: (work) => timeline.finish(work, () => !running),
+    finish: (work) => timeline.finish(work, () => !system.process),
 
     /** The driver opens the app, in a new process. */
     launch: () => {
@@ -184,13 +152,12 @@ export const createFakePhone = ({
       return phone.finish(app.open().then(app.cameToFront));
     },
     lock: () => {
-      isLocked = true;
-      if (hasScreens) phone.app.wentBehind();
-      applyPowerRules();
+      if (system.hasScreens) phone.app.wentBehind();
+      system.change({ isLocked: true });
     },
     /** The driver goes back to the app, in the process that there is, if any. */
     unlock: () => {
-      if (!running) return phone.launch();
+      if (!system.process) return phone.launch();
       mountScreens();
       return phone.finish(phone.app.open().then(phone.app.cameToFront));
     },
@@ -199,7 +166,7 @@ export const createFakePhone = ({
     deliver,
 
     reboot: () => {
-      isLocked = true;
+      system.change({ isLocked: true });
       kill();
       clock.boot(BOOT_MS);
       devices.alerts.showing.clear();
@@ -218,11 +185,9 @@ export const createFakePhone = ({
 
     /** Nothing of the app's runs by itself for `ms`, wherever it is. */
     sleep: async (ms) => {
-      isSleeping = true;
-      applyPowerRules();
+      system.change({ isSleeping: true });
       await timeline.pass(ms);
-      isSleeping = false;
-      applyPowerRules();
+      system.change({ isSleeping: false });
     },
   };
   return phone;

@@ -1,5 +1,6 @@
 import "./mockModules.js";
-import { device, runLocationTask } from "./device.js";
+import { BATCH_EVERY_MS } from "../../src/services/phone/fixRate.js";
+import { device, isIos, reboot, runLocationTask } from "./device.js";
 import { startDispatch } from "./dispatch.js";
 
 let dispatch;
@@ -11,6 +12,11 @@ const coldStart = () => {
   return require("../../src/services/phone/index.js").driverApp;
 };
 
+const sleepUntilNextRun = () => {
+  const { now } = Date;
+  Date.now = () => now() + BATCH_EVERY_MS;
+};
+
 beforeAll(async () => {
   dispatch = await startDispatch();
   Object.assign(device.permission, { foreground: true, background: true, notifications: true });
@@ -20,7 +26,8 @@ beforeAll(async () => {
   await app.attach(dispatch.truck.id);
   await app.setDuty(true);
   await app.tick();
-  Object.assign(device, { isLocked: true, updates: { taskName: "tow-location" } });
+  const updates = { taskName: "tow-location" };
+  Object.assign(device, { isLocked: true, updates, hasService: !isIos });
 });
 
 afterAll(() => dispatch.stop());
@@ -43,9 +50,19 @@ test("run cold and twice at once, it stores each point once and sounds an offer 
   expect([...device.notifications.values()]).toMatchObject([{ identifier: job.id }]);
 
   await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "The car started" });
+  sleepUntilNextRun();
   coldStart();
   await runLocationTask();
   expect(device.notifications.size).toBe(0);
+});
+
+test("after Android restarts on duty, its first runs raise one notification to open the app", async () => {
+  reboot();
+  for (const lat of [19.402, 19.403]) {
+    coldStart();
+    await runLocationTask({ lat, lng: -99.1 });
+    expect([...device.notifications.keys()]).toEqual(isIos ? [] : ["reopen"]);
+  }
 });
 
 test("after a reinstall, the tokens that the keychain kept are gone and the task stops itself", async () => {

@@ -7,7 +7,7 @@ import { createLedger } from "./ledger.js";
 import { dispatch, offerJob } from "./moves/dispatcher.js";
 import { takePhoneOut, work } from "./moves/driver.js";
 import { createFaults, endFaults } from "./moves/faults.js";
-import { SPELL_NAMES, holdSpell } from "./moves/spells.js";
+import { SPELLS } from "./moves/spells.js";
 import { LONGEST_DELAY_MS } from "./weather.js";
 
 const MOVES = 30;
@@ -21,7 +21,7 @@ const begin = async (world, seed, { count, createApp, ...chosen }) => {
     ...{ world, dice, count, createApp, driver },
     ledger: createLedger(),
     cast: dice.pick(CASTS),
-    spell: dice.pick(SPELL_NAMES),
+    spell: dice.pick(Object.keys(SPELLS)),
     ...chosen,
     /** "working", or "leaving" and then "arriving" while the driver or the phone changes. */
     stage: "working",
@@ -49,7 +49,7 @@ const play = async (shift) => {
   const moves = [work, work, work, work, work, strike, strike, strike, dispatch, dispatch];
   for (let move = 0; move < MOVES; move += 1) {
     if (move === changeAt) shift.stage = "leaving";
-    await (move === spellAt ? holdSpell : dice.pick(moves))(shift);
+    await (move === spellAt ? SPELLS[shift.spell] : dice.pick(moves))(shift);
     await world.pass(dice.pick(PAUSES_MS));
   }
 };

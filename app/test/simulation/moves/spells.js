@@ -1,36 +1,15 @@
 // Longer stretches in which one condition holds and nothing else goes wrong. They begin wherever
 // the faults have left the app.
-import { hasEnded } from "@tow/rules";
-import {
-  selectActiveJob,
-  selectIsTracking,
-  selectOffers,
-  selectSteps,
-} from "../../../src/store/selectors/index.js";
+import { selectActiveJob, selectIsTracking } from "../../../src/store/selectors/index.js";
 import { slow } from "../../support/link.js";
-import { MINUTE } from "../../support/world.js";
-import { cancel, offerJob, rescue } from "./dispatcher.js";
+import { calmDown, isFree } from "./calm.js";
+import { offerJob, rescue } from "./dispatcher.js";
 import { takePhoneOut } from "./driver.js";
-import { endFaults } from "./faults.js";
 import { confirmStep, workOffline } from "./jobWork.js";
+import { offerInOutage, parkedAndLocked } from "./offerSpells.js";
 
 // Ten minutes in ten hours.
 const QUOTA_SHARE = 1 / 60;
-
-const isFree = (state) => !selectActiveJob(state) && selectOffers(state).length === 0;
-
-const calmDown = async ({ world, handset }) => {
-  const { phone } = handset;
-  const isCalm = () =>
-    !world.server.isDown &&
-    phone.link.sockets.at(-1)?.connected &&
-    selectSteps(phone.state()).length === 0;
-  endFaults(handset);
-  await takePhoneOut(handset);
-  await world.pass(2 * MINUTE, isCalm);
-  await world.moment();
-  return isCalm();
-};
 
 /** Android repeats "connected" every 3 s, on 4 s round trips. */
 const restlessNetwork = async (shift) => {
@@ -51,24 +30,6 @@ const restlessNetwork = async (shift) => {
   if (opened > 1) ledger.wrongs.push(`${opened} sockets were opened on a steady link`);
   if (sends.length > 1)
     ledger.wrongs.push(`A step was sent ${sends.length} times on a steady link`);
-};
-
-/** Locked and still, so that no run comes. The socket drops once, and an offer is sent. */
-const parkedAndLocked = async (shift) => {
-  const { world, handset } = shift;
-  const { phone } = handset;
-  if (!(await calmDown(shift)) || !isFree(phone.state())) return;
-  if (phone.link.sockets.at(-1).isCut()) return;
-  shift.count("parkedSpells");
-  phone.lock();
-  if (phone.platform === "android") phone.gps.idle();
-  await world.pass(shift.dice.pick([100, 5000]));
-  handset.mustReconnect = true;
-  world.server.connections.forEach((connection) => connection.close());
-  await world.pass(shift.dice.pick([0, 2000]));
-  await offerJob(shift);
-  await world.pass(23_000);
-  handset.mustReconnect = false;
 };
 
 /** Locked and unplugged, on whatever link there is, with an offer for a driver who is free. */
@@ -96,30 +57,6 @@ const lockedDrive = async (shift) => {
   if (!ledger.points.slice(points).some(isOwn)) ledger.wrongs.push("50 s of fixes gave no point");
 };
 
-/** An offer is sent while the link is bad. It comes back, perhaps with no word from the system. */
-const offerInOutage = async (shift) => {
-  const { world, dice, handset } = shift;
-  const { phone, weather } = handset;
-  if (!(await calmDown(shift)) || !isFree(phone.state())) return;
-  shift.count("outageSpells");
-  phone.gps.park();
-  dice.pick([() => {}, phone.lock, phone.lock, phone.kill])();
-  dice.pick([weather.patchy, weather.oneKindOfBad, weather.oneKindOfBad, weather.noSignal])();
-  await world.pass(dice.below(30_000));
-  await offerJob(shift);
-  await world.pass(dice.below(15_000));
-  weather.fair();
-  await world.pass(22_000);
-};
-
-/** Dispatch clears the driver's slate, so that the next offer has to be heard. */
-const freeDriver = async (shift) => {
-  for (const { id } of shift.ledger.jobs) {
-    const job = await shift.world.server.job({ id });
-    if (!hasEnded(job.status) && !shift.rivals.has(id)) await cancel(shift, job);
-  }
-};
-
 /** The driver works on with no signal, while dispatch records their steps or takes the job away. */
 const outOfReach = async (shift) => {
   const { world, dice, handset } = shift;
@@ -133,13 +70,4 @@ const outOfReach = async (shift) => {
   dice.pick([weather.patchy, weather.oneKindOfBad, weather.fair])();
 };
 
-const FOR_OFFERS = { parkedAndLocked, offerInOutage };
-const SPELLS = { ...FOR_OFFERS, restlessNetwork, lockedDrive, outOfReach };
-
-export const SPELL_NAMES = Object.keys(SPELLS);
-
-export const holdSpell = async (shift) => {
-  if (shift.stage !== "working") return;
-  if (shift.spell in FOR_OFFERS) await freeDriver(shift);
-  await SPELLS[shift.spell](shift);
-};
+export const SPELLS = { parkedAndLocked, offerInOutage, restlessNetwork, lockedDrive, outOfReach };
