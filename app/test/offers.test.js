@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { selectJob, selectOffers } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, NO_SIGNAL, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
-import { loseSignal, shownStatus } from "./support/world.js";
+import { MINUTE, loseSignal, shownStatus } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -70,4 +70,12 @@ test("an offer that was out of sight while the driver was off duty comes back", 
     await world.moment();
   }
   assert.equal(selectOffers(phone.state())[0].id, job.id);
+});
+
+test("an offer that a clock set forward made look expired comes back", async () => {
+  const { phone, job } = await offeredToTwo();
+  await world.pass(20_000);
+  phone.setClockError(30 * MINUTE);
+  await world.pass(5000);
+  assert.equal(selectOffers(phone.state())[0]?.id, job.id);
 });

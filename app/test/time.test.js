@@ -142,6 +142,7 @@ test("duty that began while the clock was ahead still records once it is put rig
   await phone.finish(phone.app.setDuty(true));
   await world.regainSignal(phone);
   await world.locate(phone);
+  await world.pass(15_000);
   assert.equal((await server.track(driver)).length, 1);
 });
 

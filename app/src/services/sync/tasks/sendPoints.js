@@ -16,7 +16,8 @@ export const sendPoints = ({ api, store, clock }) => {
     const { shift, lastSentPoint } = state.persisted;
     const waiting = selectPoints(state).length;
     if (waiting === 0) return false;
-    const isFirstOfDuty = !(lastSentPoint?.recordedAt >= shift.trackingSince);
+    const isFirstOfDuty =
+      shift.trackingSince <= clock.now() && !(lastSentPoint?.recordedAt >= shift.trackingSince);
     return (
       isBehind ||
       isFirstOfDuty ||
