@@ -33,7 +33,7 @@ export const useHome = () => {
 
   const isIdle = !job && offers.length === 0;
   // "No jobs" would be half the truth while dispatch still has the driver on the last one.
-  const isHeldUp = isIdle && unsentBanner?.id === "stuck";
+  const isHeldUp = isIdle && hasWaitingSteps && unsentBanner?.id === "stuck";
   const dutyHint = duty.onDuty ? words.waitHint : words.dutyHint;
 
   return {

@@ -1,24 +1,27 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { SPACE } from "../../theme.js";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
+import { SPACE, TARGET } from "../../theme.js";
 import { useScrollToWarnings } from "../common/useScrollToWarnings.js";
 import Banners from "./Banners.js";
 
-// Enough of the details shows to say that the panel scrolls.
-const PEEK = SPACE.xl;
+// `peek` is how much of the details shows: their first row, or enough to say that the panel scrolls.
+const ROOMY = { gap: SPACE.s, peek: TARGET.least };
+const TIGHT = { gap: SPACE.xs, peek: SPACE.xl };
+const ROOMY_FROM_HEIGHT = 760;
 
 /** The panel under the map. It claims the room to show its `glance` whole; `children` scroll. */
 const JobPanel = ({ status, banners, glance, children }) => {
   const scroller = useScrollToWarnings(banners, status);
   const [glanceHeight, setGlanceHeight] = useState(null);
+  const { gap, peek } = useWindowDimensions().height >= ROOMY_FROM_HEIGHT ? ROOMY : TIGHT;
   return (
     <ScrollView
       ref={scroller}
       tabIndex={0}
-      style={{ flexBasis: glanceHeight ? glanceHeight + PEEK : "55%" }}
+      style={{ flexBasis: glanceHeight ? glanceHeight + peek : "55%" }}
     >
       <View
-        style={styles.glance}
+        style={[styles.glance, { gap, paddingBottom: gap }]}
         onLayout={({ nativeEvent }) => setGlanceHeight(nativeEvent.layout.height)}
       >
         <Banners banners={banners} />
@@ -30,7 +33,7 @@ const JobPanel = ({ status, banners, glance, children }) => {
 };
 
 const styles = StyleSheet.create({
-  glance: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingBottom: SPACE.xs },
+  glance: { paddingHorizontal: SPACE.l },
 });
 
 export default JobPanel;
