@@ -71,6 +71,7 @@ export const sendLocalRequest = ({ timeline, server, link, fateOf }, config) =>
         arrive(() => {
           timeline.cancel(deadline);
           const data = bodyOf(answer, config);
+          if (answer.headers["towing-time"]) record.tripMs = timeline.now() - record.at;
           link.onReceive(data);
           resolve({ ...answer, data: fate.alter?.(data) ?? data, config });
         });

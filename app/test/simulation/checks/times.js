@@ -1,7 +1,15 @@
 import { LONGEST_DELAY_MS } from "../weather.js";
 
-const TIME_ERROR_MS = 300;
+// With the 40 ms round trips on which every shift begins, this makes 0.3 s.
+const JITTER_MS = 260;
 
-/** A time that was put right after the clock changed is good to half of the slowest round trip. */
-export const isTimeOf = (time, { at, handset }) =>
-  Math.abs(Date.parse(time) - at) <= (handset?.hadClockChanged ? LONGEST_DELAY_MS : TIME_ERROR_MS);
+/** A phone knows the server's time only as well as its quickest round trip so far has told it. */
+const allowedErrorMs = ({ at, handset }) => {
+  if (!handset) return 0;
+  if (handset.hadClockChanged) return LONGEST_DELAY_MS;
+  const earlier = handset.phone.link.requests.filter((it) => it.at + it.tripMs <= at);
+  return JITTER_MS + Math.min(LONGEST_DELAY_MS, ...earlier.map(({ tripMs }) => tripMs));
+};
+
+export const isTimeOf = (time, entry) =>
+  Math.abs(Date.parse(time) - entry.at) <= allowedErrorMs(entry);
