@@ -24,7 +24,7 @@ const asKnownThen = (now, then) => {
 
 for (const release of releases) {
   test(`the data of release ${release} opens whole, and work goes on`, async (t) => {
-    const { madeAt, dispatchKey, driver, jobId, waybillId, answers } = JSON.parse(
+    const { madeAt, dispatchKey, driver, otherTokens, jobId, waybillId, answers } = JSON.parse(
       read(`${release}.json`),
     );
     const server = await startTestServer({
@@ -35,7 +35,7 @@ for (const release of releases) {
     });
     t.after(server.close);
 
-    const tokens = { driver: driver.accessToken, dispatch: dispatchKey };
+    const tokens = { driver: driver.accessToken, dispatch: dispatchKey, ...otherTokens };
     for (const [caller, byPath] of Object.entries(answers)) {
       for (const [path, then] of Object.entries(byPath)) {
         const now = await clientFor(server.url, tokens[caller]).get(path);

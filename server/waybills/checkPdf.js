@@ -18,18 +18,20 @@ const MESSAGES = {
 };
 
 // A process, because a worker thread's limits do not cover WebAssembly's memory.
-const openPdf = async (chunks, sizeBytes, timeout) => {
+const openPdf = async (chunks, sizeBytes, withinMs) => {
   const memory = `--wasm-max-mem-pages=${MOST_MEGABYTES * WASM_PAGES_A_MEGABYTE}`;
-  const run = promisify(execFile)(process.execPath, [memory, PROGRAM, sizeBytes], {
-    env: {},
-    timeout,
-    killSignal: "SIGKILL",
+  const run = promisify(execFile)(process.execPath, [memory, PROGRAM, sizeBytes], { env: {} });
+  let timer;
+  // The time counts from the last byte: a busy server is slow to send them, at no fault of the file.
+  const feed = pipeline(chunks, run.child.stdin).finally(() => {
+    timer = setTimeout(() => run.child.kill("SIGKILL"), withinMs);
   });
-  const [opened, fed] = await Promise.allSettled([run, pipeline(chunks, run.child.stdin)]);
-  if (opened.reason?.killed) return "too_complex";
+  const [opened, fed] = await Promise.allSettled([run, feed]);
+  clearTimeout(timer);
   const failure = fed.reason ?? opened.reason;
-  if (failure) throw failure;
-  return opened.value.stdout;
+  if (!failure) return opened.value.stdout;
+  if (failure.killed) return "too_complex";
+  throw failure;
 };
 
 const oneAtATime = pLimit(1);

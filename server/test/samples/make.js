@@ -1,6 +1,7 @@
 // Saves a small database made by this release, with what its API answered. Run it once a release
 // and keep the earlier samples: samples.test.js opens them all.
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
@@ -46,7 +47,14 @@ await colleague.post(`/jobs/${dropped.id}/decline`, { reason: "Too far" });
 await dispatch.post(`/dispatch/jobs/${dropped.id}/cancel`, { reason: "Car started" });
 await dispatch.patch(`/dispatch/drivers/${colleague.id}`, { active: false });
 
-const { id } = await driver.post(`/jobs/${(await dispatch.offer(driver)).id}/accept`);
+await dispatch.patch("/dispatch/company", { phone: "55 5555 0100" });
+const contact = { contactName: "Sra. Núñez", contactPhone: "55 5555 0142" };
+const { driver: stranded, job: handedOver } = await dispatch.driverOnJob(contact);
+const { id } = handedOver;
+await dispatch.post(`/dispatch/jobs/${id}/steps`, { toStatus: "en_route", reason: "Phoned in" });
+await dispatch.post(`/dispatch/jobs/${id}/reassign`, { reason: "Flat tyre", offerTo: [driver.id] });
+await driver.post(`/jobs/${id}/accept`);
+await dispatch.patch(`/dispatch/jobs/${id}`, { notes: "Keys at the gate" });
 await driver.post(`/jobs/${id}/eta`, { etaSeconds: 600, approximate: true });
 await driver.post("/locations/batch", { points: [pointAt(server.now(), { jobId: id })] });
 await dispatch.post(
@@ -56,32 +64,40 @@ await dispatch.post(
 );
 await driver.post(`/jobs/${id}/comments`, { id: "c1", body: "[CANCEL REQUEST] Grúa averiada 🚚" });
 const waybill = await dispatch.post(`/dispatch/jobs/${id}/waybills`, PDF, AS_PDF);
+await driver.post(`/jobs/${id}/receipts`, { savedWaybillIds: [waybill.id] });
 const link = await dispatch.post(`/dispatch/jobs/${id}/share`);
-await anyone.send("POST", "/auth/login", { username: driver.username, password: "wrong" });
+const logIn = { username: driver.username, password: driver.password, deviceKey: randomUUID() };
+await anyone.post("/auth/login", logIn);
+await anyone.send("POST", "/auth/login", { ...logIn, password: "wrong" });
 
 const answersTo = async (client, paths) =>
   Object.fromEntries(await Promise.all(paths.map(async (at) => [at, await client.get(at)])));
 const papers = [`/jobs/${id}/comments`, `/jobs/${id}/waybills`];
-const lists = ["/jobs", "/drivers", "/trucks", "/estimates/accuracy"];
+const records = [`/jobs/${id}/log`, `/jobs/${done.id}/report`];
+const lists = ["/company", "/jobs", "/drivers", "/trucks", "/estimates/accuracy"];
 const tracks = [`/jobs/${done.id}/track`, `/drivers/${driver.id}/track`];
 const { username, password, accessToken, refreshToken, dataToken } = driver;
 const sample = {
   madeAt: server.now(),
   dispatchKey: dispatch.dispatchKey,
   driver: { username, password, accessToken, refreshToken, dataToken },
+  otherTokens: { stranded: stranded.accessToken },
   jobId: id,
   waybillId: waybill.id,
   answers: {
     anyone: await answersTo(anyone, [`${link.path}/state`]),
     driver: await answersTo(driver, ["/me", "/trucks", "/jobs", "/jobs?scope=history", ...papers]),
+    stranded: await answersTo(stranded, ["/jobs?scope=history", "/jobs?scope=undelivered"]),
     dispatch: await answersTo(
       dispatch,
-      [...lists, ...tracks, ...papers].map((at) => `/dispatch${at}`),
+      [...lists, ...records, ...tracks, ...papers].map((at) => `/dispatch${at}`),
     ),
   },
 };
 
+const EMPTY_AT_REST = ["diskProbes", "waybillUploads"];
 for (const { name } of await db.introspection.getTables()) {
+  if (EMPTY_AT_REST.includes(name)) continue;
   assert.ok(await db.selectFrom(name).selectAll().executeTakeFirst(), `Put something in ${name}`);
 }
 const copy = path.join(dataDir, "copy.sqlite");

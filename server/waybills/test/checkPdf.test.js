@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
 import { deflateSync } from "node:zlib";
 import { PDFDocument } from "pdf-lib";
 import { AS_PDF, PDF, onePagePdf, pdfOfSize, pdfStream } from "../../../testing/files.js";
@@ -60,6 +61,13 @@ test("a PDF that is not open in time is given up, and the next has its turn", as
   const tooComplex = ({ body }) => body.reason === "too_complex";
   await assert.rejects(checkPdf([PDF], PDF.length, 1), tooComplex);
   await checkPdf([PDF], PDF.length);
+});
+
+test("the time that a busy server takes to hand over the file is not held against it", async () => {
+  async function* slowly() {
+    yield await sleep(5100, PDF);
+  }
+  await checkPdf(slowly(), PDF.length, 5000);
 });
 
 test("with a hundred PDFs waiting, the next is told to come back", async () => {
