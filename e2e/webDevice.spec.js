@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import { expect, test } from "./fixtures.js";
+import { expect, test } from "./phone.js";
 
 const FILES = new URL("../app/src/services/phone/files.web.js", import.meta.url);
 
@@ -37,4 +37,31 @@ test("the browser keeps a download's pieces over a reload, and joins them in ord
     return [[...new Uint8Array(bytes)], await files.list()];
   });
   expect(finished).toEqual([[1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11], ["a.pdf"]]);
+});
+
+test("an offer's sound loops until it is answered, and then the screen is kept on", async ({
+  page,
+  phone,
+  dispatch,
+}) => {
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      window.sound = this;
+      return play.call(this);
+    };
+    // A browser with no screen has none to keep on.
+    navigator.wakeLock.request = async (type) => void (window.keptOn = type);
+  });
+  const heard = () =>
+    page.evaluate(() => {
+      const { loop, paused, currentTime } = window.sound ?? {};
+      return { loop, isPlaying: !paused && currentTime > 0, keptOn: window.keptOn ?? null };
+    });
+
+  const job = await dispatch.offer(await phone.startShift(dispatch));
+  await expect.poll(heard).toEqual({ loop: true, isPlaying: true, keptOn: null });
+  await phone.openOffer(job);
+  await phone.tap("Accept");
+  await expect.poll(heard).toEqual({ loop: true, isPlaying: false, keptOn: "screen" });
 });

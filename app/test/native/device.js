@@ -10,6 +10,7 @@ export const device = (global.device ??= {
   files: new Map(),
   channels: new Map(),
   notifications: new Map(),
+  scheduled: new Map(),
   tasks: new Map(),
   players: [],
   awakeTags: new Set(),

@@ -3,11 +3,12 @@ import { AppState, Linking } from "react-native";
 import { alerts } from "../../src/services/phone/alerts";
 import { files } from "../../src/services/phone/files";
 import { locale } from "../../src/services/phone/locale.js";
-import { location } from "../../src/services/phone/location";
+import { defineLocationTask, location } from "../../src/services/phone/location";
 import { ringer } from "../../src/services/phone/ringer.js";
 import { openSettings } from "../../src/services/phone/settings";
 import { openDialler } from "../../src/services/phone/systemApps.js";
-import { device, isIos, reboot } from "./device.js";
+import { wordsFor } from "../../src/words/index.js";
+import { device, isIos, reboot, runLocationTask } from "./device.js";
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -53,6 +54,23 @@ test("tracking is announced in the driver's language, and is known to be lost af
   reboot();
   await alerts.show({ id: "comment", title: "T", body: "B" }, "es");
   expect(await location.isTracking()).toBe(isIos);
+});
+
+test("an iPhone holds a notification for when its fixes stop, until the driver goes off duty", async () => {
+  jest.useFakeTimers({ now: 0 });
+  const dueMinutes = () => [...device.scheduled.values()].map(({ dueAt }) => dueAt / 60_000);
+  defineLocationTask(async () => {});
+  await location.start(null, "es");
+  expect(dueMinutes()).toEqual(isIos ? [5] : []);
+  jest.setSystemTime(4 * 60_000);
+  await runLocationTask({ lat: 19.4, lng: -99.1 });
+  expect(dueMinutes()).toEqual(isIos ? [9] : []);
+  const titles = [...device.scheduled.values()].map(({ content }) => content.title);
+  expect(titles).toEqual(isIos ? [wordsFor("es").alerts.reopenTitle] : []);
+  jest.setSystemTime(8 * 60_000);
+  await Promise.all([runLocationTask(), location.stop(), runLocationTask()]);
+  expect(dueMinutes()).toEqual([]);
+  jest.useRealTimers();
 });
 
 test("tracking is not taken for lost when notifications are refused", async () => {

@@ -9,18 +9,16 @@ import {
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from "expo-notifications";
-import { Platform } from "react-native";
 import { wordsFor } from "../../words/index.js";
+import { isIos } from "./host";
 
 const OFFER = { channelId: "offers", sound: "offer.wav" };
 const MESSAGE = { channelId: "messages", sound: true };
 // The first release's channel did not vibrate, and only a channel's name can be changed.
 const RETIRED_CHANNEL = "dispatch";
 
-const hasChannels = Platform.OS === "android";
-
 const makeChannels = async (language) => {
-  if (!hasChannels) return;
+  if (isIos) return;
   const { offersChannel, dispatchChannel } = wordsFor(language).phone;
   const urgent = { importance: AndroidImportance.MAX, enableVibrate: true };
   await setNotificationChannelAsync(OFFER.channelId, {
@@ -37,7 +35,7 @@ const makeChannels = async (language) => {
 
 /** A driver can allow the app's notifications and still switch off, or silence, those of offers. */
 const areOffersSilenced = async ({ ios }) => {
-  if (!hasChannels) return ios.allowsSound === false;
+  if (isIos) return ios.allowsSound === false;
   const channel = await getNotificationChannelAsync(OFFER.channelId);
   return channel?.importance < AndroidImportance.DEFAULT;
 };

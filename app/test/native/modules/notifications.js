@@ -24,6 +24,7 @@ const onAndroid = (call) => async (id, options) => {
 export const notifications = {
   AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, MAX: 7 },
   AndroidAudioUsage: { ALARM: 4 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
   getPermissionsAsync,
   requestPermissionsAsync: () => {
     if (isIos || device.channels.size > 0) {
@@ -42,11 +43,17 @@ export const notifications = {
 
   scheduleNotificationAsync: async ({ trigger, ...request }) => {
     if (!device.permission.notifications) return;
+    if (trigger?.seconds) {
+      const dueAt = Date.now() + trigger.seconds * 1000;
+      return void device.scheduled.set(request.identifier, { ...request, dueAt });
+    }
     const channelId = device.channels.has(trigger?.channelId)
       ? trigger.channelId
       : FALLBACK_CHANNEL;
     device.notifications.set(request.identifier, { ...request, ...(!isIos && { channelId }) });
   },
+  getAllScheduledNotificationsAsync: async () => [...device.scheduled.values()],
+  cancelScheduledNotificationAsync: async (id) => void device.scheduled.delete(id),
   getPresentedNotificationsAsync: async () => {
     const hasService = device.hasService && device.permission.notifications;
     const requests = [...device.notifications.values(), ...(hasService ? [SERVICE] : [])];
