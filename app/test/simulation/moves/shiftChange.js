@@ -48,7 +48,7 @@ const signIn = async ({ world, dice, ledger, count, handset: { phone, weather },
   await world.pass(10_000, () => session().handover || !session().waitingFor);
   if (!phone.isInFront() || !session().handover) return;
   count("waitsForHandover");
-  if (selectCanErase(phone.state())) ledger.signOut.wasErased = true;
+  if (selectCanErase(phone.state())) ledger.signOut.erasedFor = session().handover.blockedBy;
   phone.app.confirmHandover();
 };
 
