@@ -47,12 +47,14 @@ export const isEstimateDue = ({ job, position, last, now }) => {
 /** Slower than this, a fix's heading is noise. */
 export const isMoving = ({ speed }) => speed >= MOVING_METRES_PER_SECOND;
 
+export const hasSetOff = (from, position) =>
+  isMoving(position) || distanceM(from, position) > SET_OFF_M;
+
 /** A truck that has set off stays under way at a red light, and is not charged for starting again. */
-const hasSetOff = ({ job, position, last }) => {
+const isDriving = ({ job, position, last }) => {
   if (!isUnderWay(job.status)) return false;
-  if (isMoving(position)) return true;
-  if (!isSameStop(last?.stop, nextStop(job))) return false;
-  return Boolean(last.underWay) || distanceM(last.from, position) > SET_OFF_M;
+  if (!isSameStop(last?.stop, nextStop(job))) return isMoving(position);
+  return Boolean(last.underWay) || hasSetOff(last.from, position);
 };
 
 /** The body of `POST /route/eta`. `position` is a fix, with its speed and heading if it has them. */
@@ -65,7 +67,7 @@ export const estimateRequest = ({ job, position, last }) => {
     toLng: stop.lng,
     speed: position.speed ?? null,
     heading: position.heading ?? null,
-    underWay: hasSetOff({ job, position, last }),
+    underWay: isDriving({ job, position, last }),
   };
 };
 
@@ -77,7 +79,7 @@ export const makeEstimate = ({ job, position, last, now, road }) => {
     from,
     computedAt: now,
     isBeforeStep: !isUnderWay(job.status),
-    underWay: hasSetOff({ job, position, last }),
+    underWay: isDriving({ job, position, last }),
     etaSeconds: road ? road.etaSeconds : straightLineSeconds(from, stop),
     lowSeconds: road?.lowSeconds ?? null,
     highSeconds: road?.highSeconds ?? null,
@@ -120,11 +122,4 @@ export const expectedArrival = ({ job, position, now }) => {
     earliestAt: after(etaLowSeconds ?? null),
     latestAt: after(etaHighSeconds ?? null),
   };
-};
-
-/** Reads like "12 min", "1 h 5 min" or "12 min approx.". */
-export const formatEstimate = (etaSeconds, approximate) => {
-  const total = Math.max(1, Math.round(etaSeconds / 60));
-  const time = total < 60 ? `${total} min` : `${Math.floor(total / 60)} h ${total % 60} min`;
-  return approximate ? `${time} approx.` : time;
 };

@@ -5,7 +5,10 @@ import { toIso } from "../http/times.js";
 import { unroutedAs } from "./refusals.js";
 
 // Trucks routed beyond those asked for, since the nearest as the crow flies may be across a river.
-const SPARE_TRUCKS = 5;
+const SPARE_TRUCKS = 3;
+const MOST_SPARE_TRUCKS = 24;
+// Few trucks close on a place faster than this share of the speed that they drive at.
+const STRAIGHTEST = 0.9;
 
 const freeTrucks = async ({ tx, companyId, now }, type) => {
   const ofCompany = (query) => query.where("drivers.companyId", "=", companyId);
@@ -32,6 +35,13 @@ const fallback = (from, to) => ({
   approximate: true,
 });
 
+/** Whether a truck this far off could be first, on a straight road as fast as the best seen. */
+const mayBeat = (timed, lineM) => {
+  const soonest = Math.min(...timed.map(({ etaSeconds }) => etaSeconds));
+  const fastest = Math.max(...timed.map((it) => it.distanceM / Math.max(1, it.etaSeconds)));
+  return lineM / (STRAIGHTEST * fastest) < soonest;
+};
+
 /** The free trucks that would reach `to` soonest, each timed as its own type. */
 export const nearestTrucks = async (ctx, estimator, { to, type, limit }) => {
   const time = async ({ driverId, truck, position }) => {
@@ -46,9 +56,13 @@ export const nearestTrucks = async (ctx, estimator, { to, type, limit }) => {
       positionAt: toIso(position.recordedAt),
     };
   };
-  const shortlist = (await freeTrucks(ctx, type))
-    .sort((a, b) => distanceM(a.position, to) - distanceM(b.position, to))
-    .slice(0, limit + SPARE_TRUCKS);
-  const timed = await Promise.all(shortlist.map(time));
+  const untimed = (await freeTrucks(ctx, type))
+    .map((free) => ({ ...free, lineM: distanceM(free.position, to) }))
+    .sort((a, b) => a.lineM - b.lineM)
+    .slice(0, limit + MOST_SPARE_TRUCKS);
+  const timed = await Promise.all(untimed.splice(0, limit + SPARE_TRUCKS).map(time));
+  while (untimed.length > 0 && mayBeat(timed, untimed[0].lineM)) {
+    timed.push(...(await Promise.all(untimed.splice(0, SPARE_TRUCKS).map(time))));
+  }
   return timed.sort((a, b) => a.etaSeconds - b.etaSeconds).slice(0, limit);
 };

@@ -1,12 +1,13 @@
+import { isRealPlace } from "@tow/rules";
+import { invalid } from "../http/refusal.js";
 import { routesFor } from "../http/route.js";
 import { listOf } from "../http/schemas.js";
 import { streamListIn } from "../http/streamList.js";
 import { findVisibleJob } from "../jobs/queries.js";
 import { trackPages } from "../locations/tracks.js";
-import { finishedLeg } from "./finishedLeg.js";
 import { roadAhead } from "./jobRoute.js";
+import { followSteps } from "./learning/followSteps.js";
 import { nearestTrucks } from "./nearest.js";
-import { unroutedAs } from "./refusals.js";
 import {
   Accuracy,
   Estimate,
@@ -15,6 +16,7 @@ import {
   NearTruck,
   RouteQuery,
   Trip,
+  tripOf,
 } from "./schemas.js";
 import { truckOfDriver } from "./trucks.js";
 
@@ -25,26 +27,11 @@ const JOB_ROUTE = {
   answer: JobRoute,
 };
 
-const learnFromSteps = (app, { db, jobs }, estimator) => {
-  const learning = new Set();
-  const learnFrom = async (job) => {
-    const leg = !estimator.ignores(job) && (await finishedLeg(db, job));
-    if (leg) await estimator.learnFrom(leg).catch(unroutedAs(null));
-  };
-  jobs.onStep((job) => {
-    const work = learnFrom(job).finally(() => learning.delete(work));
-    learning.add(work);
-    return work;
-  });
-  // Runs before the database closes, so a leg that ends during a shutdown is still stored.
-  app.addHook("onClose", () => Promise.allSettled(learning));
-};
-
 export default async (app, services) => {
   const { db, readCtx, estimator } = services;
   const driverRoute = routesFor(app, "driver", "Driver: estimates");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: estimates");
-  learnFromSteps(app, services, estimator);
+  followSteps(app, services);
 
   driverRoute(
     "POST /route/eta",
@@ -57,9 +44,7 @@ export default async (app, services) => {
     async ({ caller, body }) =>
       estimator.estimate({
         companyId: caller.companyId,
-        from: { lat: body.fromLat, lng: body.fromLng, heading: body.heading, speed: body.speed },
-        underWay: body.underWay,
-        to: { lat: body.toLat, lng: body.toLng },
+        ...tripOf(body),
         truck: await truckOfDriver(db, caller.driverId),
       }),
   );
@@ -92,7 +77,11 @@ export default async (app, services) => {
       query: NearestQuery,
       answer: listOf(NearTruck),
     },
-    ({ caller, query: { lat, lng, type, limit } }) =>
-      nearestTrucks(readCtx(caller), estimator, { to: { lat, lng }, type, limit }),
+    ({ caller, query: { lat, lng, type, limit } }) => {
+      const to = { lat, lng };
+      if (!isRealPlace(to))
+        throw invalid("lat and lng must not both be 0", { field: "lat", reason: "not_allowed" });
+      return nearestTrucks(readCtx(caller), estimator, { to, type, limit });
+    },
   );
 };

@@ -31,6 +31,13 @@ export const Trip = record(
   },
 );
 
+/** A `Trip` as the estimator takes it. */
+export const tripOf = ({ fromLat, fromLng, toLat, toLng, heading, speed, underWay }) => ({
+  from: { lat: fromLat, lng: fromLng, heading, speed },
+  to: { lat: toLat, lng: toLng },
+  underWay,
+});
+
 export const Estimate = record(estimateFields);
 
 export const RouteQuery = record({}, { track: { ...boolean, default: true } });

@@ -2,8 +2,10 @@ import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import fc from "fast-check";
 import { DAY_MS, HOUR_MS } from "../../http/times.js";
-import { expectedSeconds, learn } from "../learn.js";
-import { outlineOf } from "../outline.js";
+import { expectedSeconds, learn } from "../learning/learn.js";
+import { openLesson } from "../learning/lesson.js";
+import { outlineOf } from "../learning/outline.js";
+import { rangeOf } from "../learning/range.js";
 import { assertNear } from "../../../testing/routing.js";
 
 const MONDAY = Date.parse("2026-03-02T00:00:00Z");
@@ -13,9 +15,17 @@ const chances = (count, seed) =>
 
 /** A road due north, which the engine drives at `kmh`. */
 const road = ({ minutes = 8, kmh = 30, highwayShare = 0, lng = 0.1, isLoaded = false } = {}) => {
-  const points = [0, (kmh * minutes) / 60 / 111].map((north) => ({ lat: 10 + north, lng }));
-  const route = { seconds: minutes * 60, highwaySeconds: minutes * 60 * highwayShare, points };
-  return outlineOf(route, { type: "flatbed", isLoaded });
+  const [seconds, metres] = [minutes * 60, (kmh * minutes * 1000) / 60];
+  const place = (share) => ({ lat: 10 + (share * metres) / 111_195, lng });
+  const segments = Array.from({ length: 20 }, (_, index) => ({
+    from: place(index / 20),
+    to: place((index + 1) / 20),
+    metres: metres / 20,
+    seconds: seconds / 20,
+    speed: (index < 20 * highwayShare ? 100 : Math.min(kmh, 60)) / 3.6,
+  }));
+  const trip = { from: place(0), to: place(1), truck: { type: "flatbed", isLoaded } };
+  return outlineOf({ seconds, distanceM: metres, segments }, trip);
 };
 
 /** City legs at all hours over some weeks, each `factor` times the engine's, give or take 15%. */
@@ -34,8 +44,20 @@ const history = ({ count = 200, days = 28, factor = () => 1.5, shape = () => ({}
   });
 };
 
+const lessonOf = (legs) => {
+  const lesson = openLesson();
+  for (const { endedAt, ...leg } of legs.toSorted((a, b) => a.endedAt - b.endedAt)) {
+    learn(lesson, {
+      endedAt,
+      examples: [{ ...leg, tookSeconds: leg.drivenSeconds }],
+      roadTimes: [],
+    });
+  }
+  return lesson;
+};
+
 const factorFor = (legs, outline = road(), at = MONDAY) =>
-  expectedSeconds(learn(legs), outline, at) / outline.seconds;
+  expectedSeconds(lessonOf(legs), { outline, at }) / outline.seconds;
 
 describe("learning from legs", () => {
   it("keeps to the engine until five legs are known", () => {
@@ -55,9 +77,13 @@ describe("learning from legs", () => {
     assertNear(factorFor(history({ factor: late })), factorFor(history()), 0.06);
   });
 
-  it("is not moved by a lunch stop in the newest leg, even among few", () => {
-    const lunch = ({ index, outline }) => 1.5 + (index === 0 ? 2700 / outline.seconds : 0);
-    for (const count of [5, 200]) {
+  it("is not moved by a lunch stop in the first leg or the newest, even among few", () => {
+    for (const [count, odd] of [
+      [5, 0],
+      [5, 4],
+      [200, 0],
+    ]) {
+      const lunch = ({ index, outline }) => 1.5 + (index === odd ? 2700 / outline.seconds : 0);
       const clean = factorFor(history({ count, days: 1 }));
       assertNear(factorFor(history({ count, days: 1, factor: lunch })), clean, 0.05);
     }
@@ -110,11 +136,43 @@ describe("learning from legs", () => {
     assertNear(factorFor(legs, road({ isLoaded: true })) / factorFor(legs), 1.8 / 1.4, 0.06);
   });
 
+  it("finds one road that is always three times as slow, and leaves the next street alone", () => {
+    const [jammed, next] = [0.1, 0.106].map((lng) => road({ lng }));
+    const legs = history({
+      shape: (index) => (index % 10 === 0 ? { minutes: 8, lng: 0.1 } : {}),
+      factor: ({ index }) => (index % 10 === 0 ? 4.5 : 1.5),
+    });
+    assertNear(factorFor(legs, jammed), 4.5, 0.2);
+    assertNear(factorFor(legs, next), 1.5, 0.2);
+  });
+
+  it("follows a lasting change in the whole company's pace", () => {
+    const legs = history({ count: 600, days: 60, factor: ({ index }) => (index < 200 ? 2 : 1.5) });
+    assertNear(factorFor(legs), 2, 0.1);
+  });
+
+  it("gives a range that holds 80% of later legs, once it has seen enough of like length", () => {
+    const luck = chances(900, SEED + 3);
+    const legs = history({ count: 900, factor: ({ index }) => 1.2 + luck[index] ** 2 });
+    const rangeFor = (lesson, outline) =>
+      rangeOf(lesson.misses, { etaSeconds: expectedSeconds(lesson, { outline, at: MONDAY }) });
+    const lesson = lessonOf(legs.slice(400));
+    const covered = legs.slice(0, 400).filter(({ outline, drivenSeconds }) => {
+      const { lowSeconds, highSeconds } = rangeFor(lesson, outline);
+      return drivenSeconds >= lowSeconds && drivenSeconds <= highSeconds;
+    });
+    assertNear(covered.length / 400, 0.8, 0.08);
+
+    const none = { lowSeconds: null, highSeconds: null };
+    assert.deepEqual(rangeFor(lessonOf(legs.slice(0, 24)), road()), none);
+    assert.deepEqual(rangeFor(lesson, road({ minutes: 180, kmh: 95, highwayShare: 1 })), none);
+  });
+
   it("gives a whole, bounded time whatever the history", () => {
     const factors = fc.array(fc.double({ min: 0.3, max: 500, noNaN: true }), { maxLength: 30 });
     const isSound = (list, minutes) => {
       const legs = history({ count: list.length + 1, factor: ({ index }) => list[index] ?? 1 });
-      const seconds = expectedSeconds(learn(legs), road({ minutes }), MONDAY);
+      const seconds = expectedSeconds(lessonOf(legs), { outline: road({ minutes }), at: MONDAY });
       return Number.isInteger(seconds) && seconds >= minutes * 10 && seconds <= minutes * 360;
     };
     fc.assert(fc.property(factors, fc.nat(600), isSound), { seed: SEED, numRuns: 50 });

@@ -6,6 +6,7 @@ import {
   BETWEEN_CARRIAGEWAYS,
   CLOSED_TO_LORRIES,
   corner,
+  FAR_EXIT,
   importWays,
   ISLAND,
   ACROSS_LOW_BRIDGE,
@@ -117,6 +118,12 @@ describe("with a map", NEEDS_ENGINE, () => {
       assert.ok(passes(setOff.points, PICKUP));
       assert.deepEqual(setOff.track, [corner(2, 1), YARD]);
       assert.deepEqual(await server.dispatch.get(`/dispatch/jobs/${job.id}/route`), setOff);
+      const lean = { points: setOff.points };
+      assert.deepEqual(await driver.get(`/jobs/${job.id}/route?track=false`), lean);
+      assert.deepEqual(
+        await server.dispatch.get(`/dispatch/jobs/${job.id}/route?track=false`),
+        lean,
+      );
 
       for (const step of STEPS.slice(1, 5)) await driver.step(job.id, step);
       await uploadTrack(driver, job.id, [[corner(4, 4), start + 15_000]]);
@@ -126,6 +133,14 @@ describe("with a map", NEEDS_ENGINE, () => {
 
       await driver.step(job.id, "delivered");
       assert.deepEqual(await look(), { points: [], track: towing.track });
+    });
+
+    it("gives a straight road as its two ends", async () => {
+      const { driver, job } = await server.dispatch.driverOnJob(stopsAt(corner(9, 9), FAR_EXIT));
+      assert.deepEqual((await driver.get(`/jobs/${job.id}/route`)).points, [
+        corner(9, 9),
+        FAR_EXIT,
+      ]);
     });
 
     it("starts from each driver offered the job, only while the offer is open", async () => {
