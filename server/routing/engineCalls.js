@@ -27,6 +27,9 @@ const toSegments = ({ routes: [{ duration, geometry, legs }] }) => {
   }));
 };
 
+export const metresOf = (segments) => sumOf(segments, ({ metres }) => metres);
+export const secondsOf = (segments) => sumOf(segments, ({ seconds }) => seconds);
+
 /** The two things that are asked of the engine. Locations are in its own form. */
 export const engineCalls = (engine) => ({
   /** For each location, `{edges}`: the roads there, with all that the map says of them. */

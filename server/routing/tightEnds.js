@@ -1,10 +1,8 @@
-import { noRoute } from "./refusals.js";
+import { metresOf } from "./engineCalls.js";
 import { fits, SMALL_CAR } from "./truckSizes.js";
 
 const LONGEST_END_M = 3000;
 const MOST_TRIES = 8;
-
-const sum = (segments, field) => segments.reduce((total, segment) => total + segment[field], 0);
 
 const middleOf = ({ from, to }) => ({
   lat: (from.lat + to.lat) / 2,
@@ -30,18 +28,18 @@ const locationOf = ({ lat, lng }) => ({ lat, lon: lng, minimum_reachability: 0 }
 
 /**
  * The segments of a route with an end behind a limit, as in a low car park. The truck keeps to every
- * limit up to that one, and the least that it must is timed as a car would drive it.
+ * limit up to that one, and the least that it must is timed as a car would drive it. Null if none.
  */
 export const routeWithTightEnds = async ({ drive, locate }, [start, end], size) => {
   const byCar = await drive([start, end], SMALL_CAR);
-  if (!byCar) throw noRoute();
+  if (!byCar) return null;
   const heads = await cutsInto(byCar, size, locate);
   const tails = await cutsInto(byCar.toReversed(), size, locate);
   const tries = heads
     .flatMap((head) =>
       tails.map((tail) => [byCar.slice(0, head), byCar.slice(byCar.length - tail)]),
     )
-    .sort((a, b) => sum(a.flat(), "metres") - sum(b.flat(), "metres"))
+    .sort((a, b) => metresOf(a.flat()) - metresOf(b.flat()))
     .slice(1, 1 + MOST_TRIES);
 
   for (const [head, tail] of tries) {
@@ -51,5 +49,5 @@ export const routeWithTightEnds = async ({ drive, locate }, [start, end], size) 
     const byTruck = await drive([from, to], size);
     if (byTruck) return [...head, ...byTruck, ...tail];
   }
-  throw noRoute();
+  return null;
 };

@@ -79,6 +79,14 @@ describe("the road that a truck or a stop is on", NEEDS_ENGINE, () => {
     await assertMetres([1500, -1000], [1000, -1000], 500, { heading: 270, speed: 8 });
   });
 
+  it("is the two-way road that a truck can turn round on, for a stop that it has passed", async () => {
+    await assertMetres([0, -2000], [0, -1800], 200, { heading: 180, speed: 8 });
+  });
+
+  it("is the lane for a truck parked there, a few metres from the motorway", async () => {
+    await assertMetres([2000, -9], [3000, 300], 1316, { speed: 0 });
+  });
+
   it("is the street for an address over a tunnel, under a flyover or behind a motorway", async () => {
     await assertMetres([0, -1000], [1000, -1029], 1000);
     await assertMetres([1000, -1029], [0, -1000], 1000);
