@@ -40,6 +40,7 @@ for (const [n, { lat, lng }] of [yard, pickup, pickup, pickup, drop, drop].entri
   await driver.step(done.id, STEPS[n + 1], { lat, lng });
 }
 await eventually(async () => (await dispatch.get("/dispatch/estimates/accuracy")).legs === 2);
+await eventually(() => db.selectFrom("lessons").selectAll().executeTakeFirst());
 
 const colleague = await dispatch.driverOnDuty({ displayName: "Luis Peña" }, { type: "heavy" });
 const dropped = await dispatch.offer([driver, colleague]);
