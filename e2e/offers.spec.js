@@ -25,11 +25,19 @@ test("an offer that another driver takes leaves Home, and answers Job taken when
   await expect(phone.text("Job taken")).toBeVisible();
 });
 
-test("an open offer says what changed, keeps its bar, and stops when it closes", async ({
+test("an open offer sounds, says what changed, keeps its bar, and stops when it closes", async ({
   phone,
   dispatch,
   page,
 }) => {
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      window.sound = this;
+      return play.call(this);
+    };
+  });
+  const isSounding = () => page.evaluate(() => window.sound?.loop && !window.sound.paused);
   const [driver, rival] = [await phone.startShift(dispatch), await dispatch.driverOnDuty()];
   const job = await dispatch.offer([driver, rival], { offerSeconds: 30 });
   const path = `/dispatch/jobs/${job.id}`;
@@ -39,12 +47,14 @@ test("an open offer says what changed, keeps its bar, and stops when it closes",
   await dispatch.patch(path, { vehicleDesc: "Red van" });
   await expect(phone.text(/changed the vehicle of job .*: Red van$/)).toBeVisible();
   expect(await page.getByRole("progressbar").getAttribute("aria-valuenow")).toMatch(/^[1-8]\d$/);
+  expect(await isSounding()).toBe(true);
 
   await phone.tap("Decline");
   await dispatch.post(`${path}/offer`, { offerTo: [rival.id] });
   await expect(phone.text("Dispatch withdrew this offer")).toBeVisible();
   await expect(phone.dialog).toBeHidden();
   await expect(page.getByRole("timer")).toBeHidden();
+  await expect.poll(isSounding).toBe(false);
 });
 
 test("a decline that arrives too late says what happened instead", async ({

@@ -80,6 +80,11 @@ const thePapers = async ({ phone, dispatch, job, story, see }) => {
   await dispatch.post(`${path}/waybills`, await absentFontPdf("STSong by Unicode"), PDF);
   await tap(new RegExp(words.documents.version({ version: 1 })));
   await see("waybill-text-missing", button(words.documents.openElsewhere));
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    tap(words.documents.openElsewhere),
+  ]);
+  expect(download.suggestedFilename()).toBe(`${words.viewer.title}.pdf`);
   await dispatch.post(`${path}/waybills`, await textPdf({ pages: 2 }), PDF);
   await see("waybill-replaced", button(words.documents.openNewest));
   await tap(words.documents.openNewest);
