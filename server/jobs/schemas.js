@@ -30,3 +30,8 @@ export const assignmentSeq = {
   minimum: 1,
   description: "The job's `assignmentSeq` when the driver did this",
 };
+
+export const seenAssignmentSeq = {
+  ...assignmentSeq,
+  description: "The job's `assignmentSeq` as you saw it. If it has changed hands, nothing changes",
+};

@@ -4,7 +4,7 @@ import { conflict, invalid } from "../../http/refusal.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
 import { endFlagsOfKind } from "../attention/flags.js";
 import { offerJob, setOffer } from "../offers/offering.js";
-import { applyDetails } from "../orders/details.js";
+import { applyDetails, requireUnchanged } from "../orders/details.js";
 import { findJob } from "../queries.js";
 import { jobEnded } from "../refusals.js";
 import { pickupFields } from "../schemas.js";
@@ -31,11 +31,13 @@ const takeFromDriver = async (ctx, job, reason) => {
   return frozen;
 };
 
-export const reassignJob = async (ctx, jobId, { reason, offerTo, offerSeconds, ...pickup }) => {
+export const reassignJob = async (ctx, jobId, order) => {
+  const { reason, offerTo, offerSeconds, assignmentSeq, ...pickup } = order;
   requireWholePickup(pickup);
   const job = await findJob(ctx, jobId);
   if (hasEnded(job.status)) throw jobEnded();
   if (job.status === "delivered") throw conflict("job_ended", "The vehicle has been delivered");
+  await requireUnchanged(ctx, job, { assignmentSeq });
   if (!job.assignedDriverId) throw conflict("not_assigned", "No driver has this job");
 
   const frozen = await takeFromDriver(ctx, job, reason);

@@ -1,6 +1,6 @@
 import { routesFor } from "../../http/route.js";
 import { message, record } from "../../http/schemas.js";
-import { offerFields, pickupFields } from "../schemas.js";
+import { offerFields, pickupFields, seenAssignmentSeq } from "../schemas.js";
 import { DispatchJob } from "../views/schemas.js";
 import { reassignJob } from "./reassign.js";
 
@@ -12,9 +12,12 @@ export default async (app, { idempotent, jobs }) => {
     {
       summary: "Take a job from its driver before Delivered, and offer it again",
       repeatable: true,
-      body: record({ reason: message }, { ...offerFields, ...pickupFields }),
+      body: record(
+        { reason: message },
+        { ...offerFields, ...pickupFields, assignmentSeq: seenAssignmentSeq },
+      ),
       answer: DispatchJob,
-      refusals: { 409: "job_ended, not_assigned" },
+      refusals: { 409: "job_ended, not_assigned, job_changed" },
     },
     (request) =>
       idempotent(request, async (ctx) => {

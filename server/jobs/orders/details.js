@@ -1,8 +1,9 @@
 import { isRealPlace, isSameStop, nextStop, stopsOf } from "@tow/rules";
-import { invalid } from "../../http/refusal.js";
+import { conflict, invalid } from "../../http/refusal.js";
 import { searchTextOf } from "../lists/searchText.js";
 import { addToLog } from "../log.js";
 import { dropoffFields, pickupFields } from "../schemas.js";
+import { dispatchView } from "../views/dispatchJob.js";
 
 const STOP_FIELDS = { pickup: Object.keys(pickupFields), dropoff: Object.keys(dropoffFields) };
 const WHEN_EMPTY = { notes: "", contactName: null, contactPhone: null };
@@ -18,9 +19,18 @@ export const tidyDetails = (details) =>
 
 /** The fields in which the job differs from `details`. A stop is one value, so it is named whole. */
 export const differingFields = (job, details) => {
-  const fields = Object.keys(details).filter((field) => details[field] !== job[field]);
+  const differs = (field) => details[field] !== undefined && details[field] !== job[field];
+  const fields = Object.keys(details).filter(differs);
   const wholeOf = (field) => Object.values(STOP_FIELDS).find((stop) => stop.includes(field));
   return [...new Set(fields.flatMap((field) => wholeOf(field) ?? field))];
+};
+
+/** Refuses a dispatcher who has `seen` values that the job no longer has. */
+export const requireUnchanged = async (ctx, job, seen) => {
+  const fields = differingFields(job, seen);
+  if (fields.length === 0) return;
+  const current = { job: await dispatchView(ctx, job), fields };
+  throw conflict("job_changed", `Someone else has changed ${fields.join(", ")}`, current);
 };
 
 /** Refuses 0,0 for a stop that `details` place: it is what a program sends when it has no place. */

@@ -10,7 +10,13 @@ import { reviseJob } from "../revise.js";
 import { moveJob } from "../steps/timeline.js";
 import { awaitReceipt } from "../undelivered.js";
 import { dispatchView } from "../views/dispatchJob.js";
-import { applyDetails, differingFields, requireRealStops, tidyDetails } from "./details.js";
+import {
+  applyDetails,
+  differingFields,
+  requireRealStops,
+  requireUnchanged,
+  tidyDetails,
+} from "./details.js";
 
 const requireFreeReference = async ({ tx, companyId }, reference) => {
   const open = await tx
@@ -54,11 +60,7 @@ export const editJob = async (ctx, jobId, given, expected = {}) => {
   const details = tidyDetails(given);
   // A repeat after a lost answer has nothing to change, and so overwrites nobody.
   if (differingFields(job, details).length === 0) return dispatchView(ctx, job);
-  const fields = differingFields(job, tidyDetails(expected));
-  if (fields.length > 0) {
-    const current = { job: await dispatchView(ctx, job), fields };
-    throw conflict("job_changed", `Someone else has changed ${fields.join(", ")}`, current);
-  }
+  await requireUnchanged(ctx, job, tidyDetails(expected));
   const changes = await applyDetails(ctx, job, details);
   await awaitReceipt(ctx, job);
   return tellOffered(ctx, await reviseJob(ctx, job, changes), "job:updated");

@@ -9,7 +9,7 @@ import {
   record,
   time,
 } from "../../http/schemas.js";
-import { assignmentSeq, status } from "../schemas.js";
+import { assignmentSeq, seenAssignmentSeq, status } from "../schemas.js";
 import { DispatchJob, Job } from "../views/schemas.js";
 import { recordStep, takeStep } from "./steps.js";
 
@@ -26,13 +26,15 @@ const Step = record(
 
 const RecordedStep = record(
   { toStatus: status, reason: message },
-  { at: { ...time, description: "Now by default, and kept between the step before and now" } },
+  {
+    at: { ...time, description: "Now by default, and kept between the step before and now" },
+    assignmentSeq: seenAssignmentSeq,
+  },
 );
 
 export default async (app, { inCompanyTx, idempotent, jobs }) => {
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
-  const refusals = { 409: "wrong_step, job_cancelled" };
 
   driverRoute(
     "POST /jobs/:id/status",
@@ -40,7 +42,7 @@ export default async (app, { inCompanyTx, idempotent, jobs }) => {
       summary: "Take the next step. A known clientEventId changes nothing",
       body: Step,
       answer: Job,
-      refusals,
+      refusals: { 409: "wrong_step, job_cancelled" },
     },
     async ({ caller, params, body }) => {
       const { job, isNew, refusal } = await inCompanyTx(caller.companyId, (ctx) =>
@@ -59,7 +61,7 @@ export default async (app, { inCompanyTx, idempotent, jobs }) => {
       repeatable: true,
       body: RecordedStep,
       answer: DispatchJob,
-      refusals,
+      refusals: { 409: "wrong_step, job_cancelled, job_changed" },
     },
     (request) => idempotent(request, (ctx) => recordStep(ctx, request.params.id, request.body)),
   );

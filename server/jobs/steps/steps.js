@@ -1,6 +1,7 @@
 import { STEPS, nextStatus } from "@tow/rules";
 import { prepared } from "../../db/prepared.js";
 import { reportedTime } from "../../http/times.js";
+import { requireUnchanged } from "../orders/details.js";
 import { findJob, findOwnJob } from "../queries.js";
 import { jobCancelled, wrongStep } from "../refusals.js";
 import { reviseJob } from "../revise.js";
@@ -50,9 +51,10 @@ export const takeStep = async (ctx, caller, jobId, step) => {
 };
 
 /** Dispatch records the next step, for a driver who phoned it in. */
-export const recordStep = async (ctx, jobId, { toStatus, reason, at }) => {
+export const recordStep = async (ctx, jobId, { toStatus, reason, at, assignmentSeq }) => {
   const job = await findJob(ctx, jobId);
   if (job.status === "cancelled") throw jobCancelled();
+  await requireUnchanged(ctx, job, { assignmentSeq });
   if (toStatus !== nextStatus(job.status)) throw wrongStep(job);
   const { forDispatch } = await moveJob(ctx, job, {
     toStatus,

@@ -192,6 +192,21 @@ test("only a job that a driver holds, and has not delivered, can be reassigned",
   await expectOutcome(reassign([first]), "409 job_ended");
 });
 
+test("a desk that has not seen a hand-over neither takes nor advances the next driver's job", async () => {
+  const { second, job, path, reassign, handTo } = await scene("accepted");
+  const record = (fields) =>
+    dispatch.send("POST", `${path}/steps`, { toStatus: "en_route", reason: "Phoned", ...fields });
+  const { assignmentSeq } = await handTo(second);
+  const before = await dispatch.get(path);
+  const stale = { assignmentSeq: job.assignmentSeq };
+  for (const call of [reassign([], stale), record(stale)]) {
+    const { body } = await expectOutcome(call, "409 job_changed");
+    assert.deepEqual([body.job, body.fields], [before, ["assignmentSeq"]]);
+  }
+  await expectOutcome(record({ assignmentSeq }), "200");
+  await expectOutcome(reassign([], { assignmentSeq }), "200");
+});
+
 test("two desks that reassign during a step leave one hand-over and no driver", async () => {
   const { second, path, reassign, tap } = await scene();
   const step = tap("in_transit");
