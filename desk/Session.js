@@ -3,6 +3,7 @@ import { Provider } from "react-redux";
 import Desk from "./Desk.js";
 import SignIn from "./SignIn.js";
 import { takeFromAddress } from "./hashRoute.js";
+import { forgetDrafts } from "./store/drafts.js";
 import { createDeskStore } from "./store/index.js";
 import DialogHost from "./ui/DialogHost.js";
 
@@ -16,11 +17,15 @@ const SignedIn = ({ dispatchKey, setSession }) => {
     return createDeskStore({ dispatchKey, onRefused });
   }, [dispatchKey, setSession]);
   useEffect(follow, [follow]);
+  const signOut = () => {
+    forgetDrafts();
+    setSession({});
+  };
 
   return (
     <Provider store={store}>
       <DialogHost>
-        <Desk onSignOut={() => setSession({})} />
+        <Desk onSignOut={signOut} />
       </DialogHost>
     </Provider>
   );

@@ -1,5 +1,8 @@
+import { rm } from "node:fs/promises";
+import { placesFileIn } from "../server/places/placesFile.js";
+import { mapFolder } from "../server/streets/mapFolder.js";
 import { expect, test, townTest } from "./deskFixtures.js";
-import { PICKUP, YARD } from "./town.js";
+import { importTown, PICKUP, YARD } from "./town.js";
 
 const NEW_JOB = {
   Reference: "TOW-77",
@@ -9,6 +12,17 @@ const NEW_JOB = {
   "Drop-off coordinates": "19.45° N, 99.11° W",
   Vehicle: "Grey Versa",
 };
+
+const loseAnswer = (route) => route.fetch().then(() => route.abort());
+
+// Version 1.0.0 listed no places when it imported a map.
+const importWithoutPlaces = async (dataDir) => {
+  await importTown(dataDir);
+  await rm(placesFileIn(mapFolder(dataDir)));
+};
+const oldMapTest = townTest.extend({
+  serverOptions: [{ prepare: importWithoutPlaces }, { scope: "worker" }],
+});
 
 townTest(
   "a call is taken by address, and the soonest truck is proposed",
@@ -58,6 +72,25 @@ townTest(
   },
 );
 
+oldMapTest(
+  "a map with no places says to import it again, and its ranking follows the trucks",
+  async ({ page, desk, dispatch, phone }) => {
+    const first = await dispatch.driverOnDuty({ displayName: "Al First" });
+    await phone.locate(first, null, 0, YARD);
+    await desk.open();
+    await desk.button("New job").click();
+    await expect(desk.dialog).toContainText("the map must be imported again");
+    await desk.fill({ "Pickup coordinates": `${PICKUP.lat}, ${PICKUP.lng}` });
+    const soonest = page.getByRole("group", { name: "Offer to" }).getByRole("listitem").first();
+    await expect(soonest).toContainText(/Al First.*\d+ min/);
+
+    const later = await dispatch.driverOnDuty({ displayName: "Zoe Later" });
+    await phone.locate(later, null, 0, PICKUP);
+    await expect(soonest).toContainText("Zoe Later", { timeout: 25_000 });
+    await expect(soonest.getByRole("checkbox")).toBeChecked();
+  },
+);
+
 test("with no map, a job is saved from pasted places, offered later and cancelled", async ({
   page,
   desk,
@@ -103,7 +136,6 @@ test("a job sent again after a lost answer is one job, as the form now has it", 
   await dispatch.driverOnDuty();
   const bo = await dispatch.driverOnDuty({ displayName: "Bo Chen" });
   await desk.open();
-  const loseAnswer = (route) => route.fetch().then(() => route.abort());
   await page.route("**/dispatch/jobs", loseAnswer, { times: 1 });
   await desk.button("New job").click();
   await desk.fill(NEW_JOB);
@@ -140,8 +172,27 @@ test("a job that a colleague has just reassigned is not taken from its next driv
   await next.post(`/jobs/${job.id}/accept`);
   await expect(desk.dialog.getByRole("listitem").first()).toContainText("On a job");
   await desk.button("Offer later").click();
-  await expect(desk.dialog.getByRole("alert")).toContainText("The job has moved on");
+  await expect(desk.dialog.getByRole("alert")).toContainText("has just been reassigned");
   expect(await next.get("/jobs")).toMatchObject([{ id: job.id, status: "accepted" }]);
+});
+
+test("a hand-over sent again after a lost answer is one, at the pickup that the form now has", async ({
+  page,
+  desk,
+  dispatch,
+}) => {
+  const { driver, job } = await dispatch.driverOnJob();
+  for (const status of ["en_route", "on_scene", "loaded"]) await driver.step(job.id, status);
+  await desk.open(job);
+  await page.route("**/reassign", loseAnswer, { times: 1 });
+  await desk.button("Reassign").click();
+  await desk.fill({ Reason: "Clutch gone" });
+  await desk.button("Offer later").click();
+  await expect(desk.dialog.getByRole("alert")).toContainText("No answer");
+  await desk.fill({ "Pickup address": "Km 4" });
+  await desk.submit("Offer later");
+  const reassigned = await dispatch.get(`/dispatch/jobs/${job.id}`);
+  expect(reassigned).toMatchObject({ assignmentSeq: 2, pickupAddress: "Km 4" });
 });
 
 test("of two desks that edit one job, the second is shown what changed", async ({

@@ -3,6 +3,8 @@ import { dayOf } from "../desk/jobs/list/days.js";
 import { expect, test } from "./deskFixtures.js";
 import { barsPng, textPdf } from "./documents.js";
 
+const LOCKED_PDF = new URL("../server/waybills/test/needsPassword.pdf", import.meta.url);
+
 test("a job is followed live to its report, and a colleague's new job moves nothing", async ({
   desk,
   dispatch,
@@ -40,7 +42,7 @@ test("a job is followed live to its report, and a colleague's new job moves noth
   await expect(desk.job.getByRole("heading", { level: 2 })).toHaveText(job.reference);
 });
 
-test("comments go both ways, and a draft survives a look at something else", async ({
+test("comments go both ways, and a draft survives a look at something else and a reload", async ({
   page,
   desk,
   dispatch,
@@ -59,6 +61,7 @@ test("comments go both ways, and a draft survives a look at something else", asy
   await page.getByLabel("Message").fill("Wait ten minutes");
   await page.getByRole("link", { name: "Trucks" }).click();
   await page.goBack();
+  await page.reload();
   await desk.button("Send").click();
   await expect(page.getByRole("log")).toContainText("Wait ten minutes");
   await expect(page.getByLabel("Message")).toBeEmpty();
@@ -91,10 +94,11 @@ test("a job's line grows as points arrive, even after it ends, and the wheel scr
   await expect(desk.button("Revoke links")).toBeInViewport();
 });
 
-test("waybills are uploaded as versions, and a false or cut PDF is refused with the cause", async ({
+test("waybills are uploaded as versions while the job stays live, and a false, cut or locked PDF is refused with the cause", async ({
   page,
   desk,
   dispatch,
+  phone,
 }) => {
   const { driver, job } = await dispatch.driverOnJob();
   const waybills = desk.region("Waybills");
@@ -109,9 +113,17 @@ test("waybills are uploaded as versions, and a false or cut PDF is refused with 
   const pdf = await textPdf();
   await upload("application/pdf", pdf.subarray(0, pdf.length / 2));
   await expect(page.getByLabel("Waybill file")).toHaveAccessibleDescription(/damaged or cut short/);
+  await upload("application/pdf", await readFile(LOCKED_PDF));
+  await expect(page.getByLabel("Waybill file")).toHaveAccessibleDescription(/needs a password/);
   await upload("application/pdf", pdf);
   await expect(desk.row("Version 1")).toBeVisible();
+  const held = [];
+  await page.route("**/waybills", (route) => held.push(route), { times: 1 });
   await upload("image/png", barsPng());
+  await expect.poll(() => held.length).toBe(1);
+  await phone.say(driver, job, "Still no paper");
+  await expect(page.getByRole("log")).toContainText("Still no paper");
+  await held[0].continue();
   await expect(waybills.getByRole("listitem")).toHaveText([/2 Current/, /1 Replaced/]);
   expect(await driver.get(`/jobs/${job.id}/waybills`)).toHaveLength(2);
 

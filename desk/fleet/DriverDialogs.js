@@ -1,4 +1,4 @@
-import { useChange } from "../store/api.js";
+import { useChange } from "../store/changes.js";
 import Field from "../ui/Field.js";
 import FormDialog from "../ui/FormDialog.js";
 import { useWords } from "../words/useWords.js";

@@ -1,4 +1,4 @@
-import { useChange } from "../store/api.js";
+import { useChange } from "../store/changes.js";
 import { changesTo, isEmpty } from "../ui/formValues.js";
 
 /** A form's `onSubmit` that sends the named change with only the values that differ from `record`. */

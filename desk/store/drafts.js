@@ -1,9 +1,11 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-/** Unsent comments by job, so that looking at another job loses none. */
+const STORED_DRAFTS = "towing.deskDrafts";
+
+/** Unsent comments by job, so that neither a look at another job nor a reload loses one. */
 export const draftsSlice = createSlice({
   name: "drafts",
-  initialState: {},
+  initialState: () => JSON.parse(sessionStorage.getItem(STORED_DRAFTS)) ?? {},
   reducers: {
     draftChanged: (drafts, { payload: { jobId, text } }) => {
       drafts[jobId] = text;
@@ -16,3 +18,14 @@ export const draftsSlice = createSlice({
 });
 
 export const { draftChanged, draftSent } = draftsSlice.actions;
+
+export const keepDrafts = (store) => {
+  let stored = store.getState().drafts;
+  store.subscribe(() => {
+    const { drafts } = store.getState();
+    if (drafts !== stored) sessionStorage.setItem(STORED_DRAFTS, JSON.stringify(drafts));
+    stored = drafts;
+  });
+};
+
+export const forgetDrafts = () => sessionStorage.removeItem(STORED_DRAFTS);

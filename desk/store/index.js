@@ -1,7 +1,7 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { api } from "./api.js";
 import { connectionSlice } from "./connection.js";
-import { draftsSlice } from "./drafts.js";
+import { draftsSlice, keepDrafts } from "./drafts.js";
 import { followServer } from "./live.js";
 import { driversSlice, jobsSlice, positionsSlice, trucksSlice } from "./records.js";
 import { shareLinksSlice } from "./shareLinks.js";
@@ -27,5 +27,6 @@ export const createDeskStore = ({ dispatchKey, onRefused }) => {
       defaults({ thunk: { extraArgument: session } }).concat(api.middleware),
     devTools: false,
   });
+  keepDrafts(store);
   return { store, follow: () => followServer(store, session) };
 };

@@ -1,4 +1,4 @@
-import { useChange } from "../store/api.js";
+import { useChange } from "../store/changes.js";
 import DialogButton from "./DialogButton.js";
 import FormDialog from "./FormDialog.js";
 

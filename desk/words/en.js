@@ -371,7 +371,8 @@ export default {
     job_ended: "This job has been delivered or has ended.",
     not_assigned: "This job has no driver now.",
     wrong_step: "The job has moved on. Close this and check its timeline.",
-    job_changed: ({ lines }) =>
+    job_changed: "The job has just been reassigned. Close this and check its timeline.",
+    edited_meanwhile: ({ lines }) =>
       `Someone else has just changed this job. It now has:\n${lines.join("\n")}\nSave again to replace that with yours.`,
     too_many_links: "This job has too many links. Revoke them, then copy a new one.",
     too_large: "That is too large to send.",

@@ -374,7 +374,8 @@ export default {
     job_ended: "Este servicio ya se entregó o se cerró.",
     not_assigned: "Este servicio ya no tiene operador.",
     wrong_step: "El servicio ya avanzó. Cierra esto y revisa su bitácora.",
-    job_changed: ({ lines }) =>
+    job_changed: "El servicio se acaba de reasignar. Cierra esto y revisa su bitácora.",
+    edited_meanwhile: ({ lines }) =>
       `Alguien más acaba de cambiar este servicio. Ahora tiene:\n${lines.join("\n")}\nGuarda otra vez para reemplazarlo con lo tuyo.`,
     too_many_links: "Este servicio tiene demasiados enlaces. Anúlalos y copia uno nuevo.",
     too_large: "Es demasiado grande para enviarlo.",

@@ -1,7 +1,7 @@
 import { stopsOf } from "@tow/rules";
 import { useRef } from "react";
 import { refusal } from "../../refusal.js";
-import { useChange } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import FormDialog from "../../ui/FormDialog.js";
 import { isEmpty } from "../../ui/formValues.js";
 import { useWords } from "../../words/useWords.js";
@@ -33,7 +33,7 @@ const EditJobDialog = ({ job, onClose }) => {
       const theirs = pick(refused.job, refused.fields);
       seen.current = { ...seen.current, ...theirs };
       const lines = describeDetails(theirs, words).map(([name, text]) => `${name}: ${text}`);
-      throw refusal(refused.code, { lines });
+      throw refusal("edited_meanwhile", { lines });
     });
   };
 

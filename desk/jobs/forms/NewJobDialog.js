@@ -1,22 +1,21 @@
 import { stopsOf } from "@tow/rules";
 import { openJob } from "../../hashRoute.js";
 import { askFirst } from "../../refusal.js";
-import { useChange } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import FormDialog from "../../ui/FormDialog.js";
-import { isEmpty } from "../../ui/formValues.js";
 import { useWords } from "../../words/useWords.js";
 import OfferFields, { WithoutOffer } from "./OfferFields.js";
 import StopPicker from "./StopPicker.js";
 import { useOffMapCheck } from "./stops.js";
-import TripFields, { changesToTrip, readTrip } from "./TripFields.js";
-import { useOffer, useOfferCatchUp } from "./useOffer.js";
+import TripFields, { readTrip } from "./TripFields.js";
+import { useCatchUp } from "./useCatchUp.js";
+import { useOffer } from "./useOffer.js";
 import { useStops } from "./useStops.js";
 
 const NewJobDialog = ({ onClose }) => {
   const words = useWords();
   const addJob = useChange("addJob");
-  const changeJob = useChange("changeJob");
-  const catchUpOffer = useOfferCatchUp();
+  const catchUp = useCatchUp();
   const askIfOffMap = useOffMapCheck();
   const editor = useStops(stopsOf({}));
   const offer = useOffer(editor.stops[0].place);
@@ -33,12 +32,7 @@ const NewJobDialog = ({ onClose }) => {
     const [details, offered] = [Object.assign({}, ...trip), offer.read(values)];
     askIfOffMap(details);
     const job = await add({ ...details, ...offered }, idempotencyKey);
-    // An earlier attempt may have made the job, and the form may have changed since.
-    if (isRepeat) {
-      const changes = changesToTrip(job, trip);
-      if (!isEmpty(changes)) await changeJob({ id: job.id, body: changes });
-      await catchUpOffer(job, offered);
-    }
+    if (isRepeat) await catchUp(job, trip, offered);
     openJob(job);
   };
 

@@ -1,5 +1,5 @@
 import { stopsOf } from "@tow/rules";
-import { useChange } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import DeskMap from "../../ui/DeskMap.js";
 import FormDialog from "../../ui/FormDialog.js";
 import { useWords } from "../../words/useWords.js";

@@ -2,7 +2,8 @@ import { hasReached, stopsOf } from "@tow/rules";
 import { useState } from "react";
 import { useSelector, useStore } from "react-redux";
 import { refusal } from "../../refusal.js";
-import { api, useChange } from "../../store/api.js";
+import { api } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import { useNow } from "../../store/selectors.js";
 import DeskMap from "../../ui/DeskMap.js";
 import FormDialog from "../../ui/FormDialog.js";
@@ -15,36 +16,30 @@ import OfferFields, { WithoutOffer } from "./OfferFields.js";
 import StopFields from "./StopFields.js";
 import StopPicker from "./StopPicker.js";
 import { fieldsOfStop, readStop, useOffMapCheck } from "./stops.js";
-import { useOffer, useOfferCatchUp } from "./useOffer.js";
+import { useCatchUp } from "./useCatchUp.js";
+import { useOffer } from "./useOffer.js";
 import { useStops } from "./useStops.js";
 
 /** Where the truck last was on this job, as it stands when the dialog opens. */
 const useLastPosition = (job) => {
   const store = useStore();
   const [position] = useState(() => store.getState().positions[job.assignedDriverId]);
-  return position?.recordedAt >= holderOf(job).acceptedAt ? position : null;
+  const isOnJob = position?.jobId === job.id || position?.recordedAt >= holderOf(job).acceptedAt;
+  return isOnJob ? position : null;
 };
-
-/** Whether the job has changed hands, or been loaded, since the dialog opened. */
-const useHasMovedOn = (opened) =>
-  useSelector(
-    ({ jobs: { [opened.id]: job } }) =>
-      job.assignmentSeq !== opened.assignmentSeq ||
-      (hasReached(job.status, "loaded") && !hasReached(opened.status, "loaded")),
-  );
 
 const ReassignDialog = ({ job, onClose }) => {
   const { reassign: words, offer: offerWords, form, age } = useWords();
   const now = useNow();
   const reassignJob = useChange("reassignJob");
-  const catchUpOffer = useOfferCatchUp();
+  const catchUp = useCatchUp();
   const askIfOffMap = useOffMapCheck();
   const { data: waybills = [] } = api.useWaybillsQuery(job.id);
   const holder = holderOf(job);
-  const hasMovedOn = useHasMovedOn(job);
 
   // A loaded car is wherever its truck is.
   const isLoaded = hasReached(job.status, "loaded");
+  const isLoadedNow = useSelector(({ jobs }) => hasReached(jobs[job.id].status, "loaded"));
   const position = useLastPosition(job);
   const [pickup] = stopsOf(job);
   const proposed = isLoaded &&
@@ -57,13 +52,13 @@ const ReassignDialog = ({ job, onClose }) => {
   const offer = useOffer(editor.stops[0].place, job);
 
   const reassign = async (values, { idempotencyKey, isRepeat }) => {
-    if (hasMovedOn) throw refusal("wrong_step");
+    if (isLoadedNow && !isLoaded) throw refusal("wrong_step");
     const moved = isLoaded ? fieldsOfStop(readStop(values, "pickup")) : {};
     const offered = offer.read(values);
     askIfOffMap(moved);
-    const body = { reason: values.reason, ...moved, ...offered };
+    const body = { reason: values.reason, assignmentSeq: job.assignmentSeq, ...moved, ...offered };
     const reassigned = await reassignJob({ id: job.id, body, idempotencyKey });
-    if (isRepeat) await catchUpOffer(reassigned, offered);
+    if (isRepeat) await catchUp(reassigned, [moved], offered);
   };
 
   return (

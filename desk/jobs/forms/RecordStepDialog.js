@@ -1,7 +1,7 @@
 import { nextStatus } from "@tow/rules";
 import { serverNow } from "../../clock.js";
 import { refusal } from "../../refusal.js";
-import { useChange } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import Field from "../../ui/Field.js";
 import FormDialog from "../../ui/FormDialog.js";
 import MessageField from "../../ui/MessageField.js";
@@ -20,13 +20,15 @@ const readTime = (job, typed) => {
   return at.toISOString();
 };
 
-/** Records the step that was next when the dialog opened, so it can never be a later one. */
+/** Records the step that was next when the dialog opened, so it is never a later one or another driver's. */
 const RecordStepDialog = ({ job, onClose }) => {
   const words = useWords();
   const recordStep = useChange("recordStep");
   const toStatus = nextStatus(job.status);
-  const record = ({ reason, at }, { idempotencyKey }) =>
-    recordStep({ id: job.id, body: { toStatus, reason, at: readTime(job, at) }, idempotencyKey });
+  const record = ({ reason, at }, { idempotencyKey }) => {
+    const body = { toStatus, reason, at: readTime(job, at), assignmentSeq: job.assignmentSeq };
+    return recordStep({ id: job.id, body, idempotencyKey });
+  };
 
   return (
     <FormDialog

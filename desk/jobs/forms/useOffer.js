@@ -2,16 +2,18 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import { shallowEqual, useSelector, useStore } from "react-redux";
 import { refusal } from "../../refusal.js";
-import { api, useChange } from "../../store/api.js";
+import { api } from "../../store/api.js";
 import { selectDriversByDuty } from "../../store/selectors.js";
 import { useSettled } from "../../ui/useSettled.js";
 
 const NONE = [];
+// Trucks move, and drivers become free, while a call is being taken.
+const KEEP_RANKED = { pollingInterval: 10_000 };
 
 const useRanking = (pickup) => {
   const settled = useSettled(pickup && JSON.stringify([pickup.lat, pickup.lng]));
   const [lat, lng] = settled ? JSON.parse(settled) : [];
-  return api.useNearestQuery(settled ? { lat, lng } : skipToken);
+  return api.useNearestQuery(settled ? { lat, lng } : skipToken, KEEP_RANKED);
 };
 
 /** Whom to offer a job to: free trucks ranked for `pickup`, then every other driver. */
@@ -57,22 +59,5 @@ export const useOffer = (pickup, job) => {
       if (chosen.length === 0) throw refusal("no_driver", { field: "offerTo" });
       return { offerTo: chosen, offerSeconds: Number(offerSeconds) };
     },
-  };
-};
-
-/**
- * After a lost answer, a repeat gets the first attempt's job back. Returns a function that offers
- * that job afresh if it has not been offered to just the drivers who are chosen now.
- */
-export const useOfferCatchUp = () => {
-  const offerJob = useChange("offerJob");
-  return async (job, { offerTo, offerSeconds }) => {
-    const asked = job.offers
-      .filter(({ state }) => state === "open")
-      .map(({ driverId }) => driverId);
-    if (!offerTo || shallowEqual([...asked].sort(), [...offerTo].sort())) return;
-    await offerJob({ id: job.id, body: { offerTo, offerSeconds } }).catch((refused) => {
-      if (refused.code !== "job_taken") throw refused;
-    });
   };
 };

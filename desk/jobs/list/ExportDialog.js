@@ -1,5 +1,5 @@
 import { serverNow } from "../../clock.js";
-import { useChange } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import Field from "../../ui/Field.js";
 import FormDialog from "../../ui/FormDialog.js";
 import { saveFile } from "../../ui/saveFile.js";

@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from "react-redux";
-import { api, useChange } from "../../store/api.js";
+import { api } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import { draftChanged, draftSent } from "../../store/drafts.js";
 import Form from "../../ui/Form.js";
 import Loaded from "../../ui/Loaded.js";

@@ -1,4 +1,4 @@
-import { useChange } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import { useNow } from "../../store/selectors.js";
 import Form from "../../ui/Form.js";
 import Notice from "../../ui/Notice.js";

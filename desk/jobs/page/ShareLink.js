@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from "react-redux";
-import { useChange } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import { linkMade } from "../../store/shareLinks.js";
 import ConfirmButton from "../../ui/ConfirmButton.js";
 import Field from "../../ui/Field.js";

@@ -1,6 +1,7 @@
 import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
 import { refusal } from "../../refusal.js";
-import { api, useChange } from "../../store/api.js";
+import { api } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 import { useNow } from "../../store/selectors.js";
 import FileField from "../../ui/FileField.js";
 import Form from "../../ui/Form.js";

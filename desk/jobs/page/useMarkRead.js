@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { api } from "../../store/api.js";
+import { useChange } from "../../store/changes.js";
 
 const MOSTLY = { threshold: 0.9 };
 
@@ -9,16 +9,16 @@ const MOSTLY = { threshold: 0.9 };
  * `markAllRead`, since a desk may be left alone on a job.
  */
 export const useMarkRead = (job, comments) => {
-  const [settleFlag] = api.useSettleFlagMutation();
+  const settleFlag = useChange("settleFlag");
   const [{ attention: waited }] = useState(job);
   const threadRef = useRef(null);
 
   const markRead = (flags) => {
     const isShown = ({ comment }) => comments?.some(({ id }) => id === comment.id);
     const unread = job.attention.filter((flag) => flag.kind === "comment" && isShown(flag));
-    for (const { id } of unread) {
-      if (flags.some((flag) => flag.id === id)) settleFlag({ id: job.id, flagId: id });
-    }
+    const seen = unread.filter(({ id }) => flags.some((flag) => flag.id === id));
+    // A flag that could not be settled stays on screen, with its own button.
+    return Promise.allSettled(seen.map(({ id }) => settleFlag({ id: job.id, flagId: id })));
   };
 
   const onView = useEffectEvent((entries) => entries.at(-1).isIntersecting && markRead(waited));
