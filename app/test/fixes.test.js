@@ -80,7 +80,6 @@ test("points stay true through a change of the clock with no signal, whoever dat
       const takenAt = new Map();
       phone.gps.clock = clock;
       phone.gps.onFix = ({ lat }) => takenAt.set(Number(lat.toFixed(6)), world.now());
-      phone.battery.isCharging = true;
       phone.gps.drive(100);
       loseSignal(phone);
       phone.lock();

@@ -129,3 +129,26 @@ test("an offer that was ringing when the phone was locked gets its notification"
   await world.moment();
   assert.deepEqual([phone.ringer.isRinging, phone.alerts.sounded[0].isOffer], [false, true]);
 });
+
+const HUNG_CALLS = {
+  refetch: (phone) => {
+    phone.link.when(/GET \/jobs$/, REQUEST_LOST, 1);
+    dropSockets();
+  },
+  tap: (phone) => {
+    phone.link.when(/accept/, REQUEST_LOST, 1);
+    phone.app.accept("gone");
+  },
+};
+for (const [name, hang] of Object.entries(HUNG_CALLS)) {
+  test(`with no runs, an offer made while the socket reopens does not wait behind a hung ${name}`, async () => {
+    const { driver, phone } = await parkedAndLocked();
+    phone.gps.idle();
+    hang(phone);
+    await world.moment();
+    dropSockets();
+    await server.offer(driver);
+    await world.moment();
+    assert.equal(titles(phone).length, 1);
+  });
+}

@@ -155,3 +155,12 @@ test("queueing a point rewrites one chunk of the outbox, however many wait", asy
   await phone.app.recordFixes([fixAt(phone, 2025)]);
   assert.deepEqual(written, [26]);
 });
+
+test("points that were queued with no signal go as soon as it is back", async () => {
+  const { phone } = await world.onDuty();
+  await world.locate(phone);
+  loseSignal(phone);
+  await world.locate(phone, 60);
+  await world.regainSignal(phone);
+  assert.equal(unsent(phone).points, 0);
+});

@@ -35,22 +35,22 @@ export const watchForStalls = (send, now) => {
   /** A probe is what finds out that the link is back, so it never waits long. */
   const watchedSend = async (line, { isProbe, ...options } = {}) => {
     const startedAt = now();
-    const call = { isProbe, movedAt: startedAt, controller: new AbortController() };
-    let firstByteAt;
+    const isRead = line.startsWith("GET");
+    const call = { isProbe, isRead, movedAt: startedAt, controller: new AbortController() };
     calls.add(call);
     const outcome = await send(line, {
       ...options,
-      timeout: line.startsWith("GET") ? NATIVE_TIMEOUT_MS.read : NATIVE_TIMEOUT_MS.write,
+      timeout: isRead ? NATIVE_TIMEOUT_MS.read : NATIVE_TIMEOUT_MS.write,
       signal: call.controller.signal,
       onUploadProgress: () => void (call.movedAt = now()),
       onDownloadProgress: () => {
         call.movedAt = heardAt = now();
-        firstByteAt ??= heardAt;
+        call.firstByteAt ??= heardAt;
       },
     });
     calls.delete(call);
     if (outcome.isAnswered)
-      [tripMs, stalls, heardAt] = [(firstByteAt ?? now()) - startedAt, 0, now()];
+      [tripMs, stalls, heardAt] = [(call.firstByteAt ?? now()) - startedAt, 0, now()];
     return { ...outcome, wasInterrupted: call.wasInterrupted };
   };
 
@@ -62,6 +62,10 @@ export const watchForStalls = (send, now) => {
     /** For when the link is seen to be back: what has hung since before will never be answered. */
     abortHung: () =>
       abortWhere((call) => idleMs(call) > Math.max(HUNG_MS, TRIPS_OF_PATIENCE * tripMs), true),
+    /** For when nothing may run later to find that a read was lost. */
+    abortUnansweredReads: () => abortWhere((call) => call.isRead && !call.firstByteAt, true),
+    /** A round trip that was measured some other way. */
+    noteTrip: (ms) => void (tripMs = ms),
     /** For when the phone has moved to another network. */
     abortAll: () => abortWhere(() => true, true),
   };

@@ -43,7 +43,8 @@ export const createClock = ({ now, uptime }) => {
     }
     // Forwards is taken for sleep. Backwards can only be the clock being set.
     const offsetMs = state.offsetMs - Math.min(jumpMs, 0);
-    const startsAt = jumpMs >= 0 ? now() + offsetMs - jumpMs : 0;
+    // A fix that is dated within the jump was taken on the side that it is nearer to.
+    const startsAt = jumpMs >= 0 ? Math.round(now() + offsetMs - jumpMs / 2) : 0;
     const span = { id: state.lastSpanId + 1, jumpMs, isShort, offsetMs, startsAt };
     const isCurrent = fixes.isCurrent && isShort;
     change(

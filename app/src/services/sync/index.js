@@ -53,13 +53,17 @@ export const startSync = (session) => {
   const store = scopeStore({ store: session.store, persistence, isClosed });
   const link = watchForStalls(send, phone.now);
   const scheduler = createScheduler(phone, { isClosed, heardAt: link.heardAt });
+  const tick = () => {
+    link.abortStalled();
+    scheduler.startDue();
+  };
   const onLinkBack = () => {
     link.abortHung();
     scheduler.retryNow();
   };
   const request = authorize({ send: link.send, tokens, isClosed, onRefreshed, onRefused: onEnded });
   const api = createApiClient({ request, store, clock, onLinkBack });
-  const socket = createSocket({ phone, store, token: tokens.dataToken });
+  const socket = createSocket({ phone, store, token: tokens.dataToken, onHeartbeat: tick });
   const wantedWaybills = createRequestQueue(isClosed);
   const wantedMapData = createRequestQueue(isClosed);
   store.dispatch(liveReset());
@@ -96,7 +100,7 @@ export const startSync = (session) => {
       { fetchMapData: signedIn(fetchMapData({ api, wantedMapData })) },
     ],
     others: {
-      openSocket: signedIn(openSocket({ store, socket, clock, onLinkBack })),
+      openSocket: signedIn(openSocket({ store, socket, clock, link, onLinkBack })),
       checkForNews: signedIn(checkForNews({ api, store, clock })),
       makeEstimates: signedIn(makeEstimates({ api, store, clock, timers })),
       reportTrackingLost: signedIn(reportTrackingLost({ store, clock, scheduler, newId })),
@@ -108,11 +112,6 @@ export const startSync = (session) => {
     },
   });
   const unsubscribe = store.subscribe(scheduler.startDue);
-
-  const tick = () => {
-    link.abortStalled();
-    scheduler.startDue();
-  };
 
   const reconnect = () => {
     socket.close();

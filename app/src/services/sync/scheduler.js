@@ -6,7 +6,7 @@ const HOLDS_LINK_MS = 8000;
 const RESTED = { failures: 0, waitMs: 0 };
 
 /**
- * Runs whatever is due. A task is `{isDue(), run()}`: `run` resolves to true when it
+ * Runs whatever is due. A task is `{isDue(), run(), cannotWait?()}`: `run` resolves to true when it
  * made progress, and otherwise is tried again after a jittered backoff, for ever.
  *
  * Tasks that share the link have a priority. One does not start while a more urgent one is getting
@@ -26,8 +26,9 @@ export const createScheduler = ({ now, random, report }, { isClosed, heardAt }) 
 
   const holdsLink = (slot) => slot.running && slot.failures === 0 && isGettingOn(slot);
 
-  const mustGiveWay = ({ priority }) =>
+  const mustGiveWay = ({ priority, task }) =>
     priority > 0 &&
+    !task.cannotWait?.() &&
     ([...taps].some(isGettingOn) ||
       slotsOf([]).some((other) => other.priority < priority && holdsLink(other)));
 

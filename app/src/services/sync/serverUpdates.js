@@ -71,7 +71,8 @@ export const applyWaybills = (jobId, waybills) => (state) => {
   const [newest] = waybills;
   const isNew = newest?.version > (selectWaybills(state, jobId)[0]?.version ?? 0);
   return [
-    isNew && isActive(job.status) && noticeRaised(waybillNotice(job, newest)),
+    // Also on what still looks like an offer: the answer to its accept may have been lost.
+    isNew && !hasEnded(job.status) && noticeRaised(waybillNotice(job, newest)),
     waybillsReceived({ jobId, waybills }),
   ];
 };

@@ -32,7 +32,7 @@ const eventHandlers = ({ getState, dispatch, commitBestEffort }) => {
 };
 
 /** The one socket. A task opens it, so it comes back by itself however it was lost. */
-export const createSocket = ({ phone, store, token }) => {
+export const createSocket = ({ phone, store, token, onHeartbeat }) => {
   const handlers = eventHandlers(store);
   let socket = null;
   let heardAt = 0;
@@ -68,6 +68,8 @@ export const createSocket = ({ phone, store, token }) => {
         // Whether the link or the session was lost is for HTTP to find out.
         store.dispatch(refetchWanted());
       });
+      // On a parked Android with no fixes, this is the only clock that still runs.
+      opening.io?.on("ping", onHeartbeat);
       for (const [event, handle] of Object.entries(handlers)) on(event, handle);
     });
 

@@ -82,6 +82,8 @@ export const refetch = ({ api, store, clock, socket }) => {
 
   return {
     isDue: () => store.getState().live.isRefetchWanted || selectIsBehind(store.getState()),
+    // Behind other apps, nothing may run again when its turn comes.
+    cannotWait: () => !store.getState().device.isInFront,
     run,
   };
 };

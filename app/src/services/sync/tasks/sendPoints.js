@@ -3,7 +3,7 @@ import { pointSent } from "../../../store/persisted/latest.js";
 import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
 import { refetchWanted } from "../../../store/runtime/live.js";
-import { selectIsTracking, selectPoints } from "../../../store/selectors/index.js";
+import { selectIsOffline, selectIsTracking, selectPoints } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
 import { isTimeForPoints, uploadPoints } from "../uploads.js";
 
@@ -20,6 +20,7 @@ export const sendPoints = ({ api, store, clock }) => {
       shift.trackingSince <= clock.now() && !(lastSentPoint?.recordedAt >= shift.trackingSince);
     return (
       isBehind ||
+      selectIsOffline(state) ||
       isFirstOfDuty ||
       waiting >= LIMITS.pointsPerBatch ||
       !selectIsTracking(state) ||
