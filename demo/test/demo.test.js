@@ -110,11 +110,14 @@ test("every place in town can be driven to and from by road; off the map the way
   assert.deepEqual(await road(yard, { lat: 19.4, lng: -99.1 }), [{ lat: 19.4, lng: -99.1 }]);
 });
 
-test("from the start it finds an address, ranks trucks, and has an accuracy", async () => {
+test("from the start it finds an address, ranks trucks with a range, and has an accuracy", async () => {
   const [place] = await dispatch.get("/dispatch/places?q=35+mason+st");
   assert.deepEqual(spot(place), spot(setup.places.breakdowns[0]));
   const ranked = await dispatch.get(`/dispatch/nearest?${new URLSearchParams(spot(place))}`);
   assert.deepEqual(ranked.map(({ truck }) => truck.unitNumber).sort(), ["T-16", "T-18"]);
+  for (const { lowSeconds, etaSeconds, highSeconds } of ranked) {
+    assert.ok(lowSeconds > 0 && lowSeconds < etaSeconds && etaSeconds < highSeconds);
+  }
   assert.ok((await dispatch.get("/dispatch/estimates/accuracy")).medianErrorPercent > 0);
 });
 
