@@ -10,6 +10,8 @@ export const createFakeSocket = ({ timers, onSend = () => {}, onHangUp = () => {
 
   const socket = Object.assign(new EventEmitter(), {
     connected: false,
+    /** The library's manager, which tells of each "ping" from the server. */
+    io: new EventEmitter(),
 
     open: () => {
       if (isOver) return;

@@ -101,6 +101,7 @@ export const openLocalSocket = ({ timeline, server, link, fateOf, token, timers 
     const answer = () => {
       expectWordWithin(pingInterval + pingTimeout);
       carry("up", 0, pong, fate);
+      if (socket.connected) socket.io.emit("ping");
     };
     carry("down", 0, answer, fate);
   };

@@ -69,7 +69,7 @@ export const createSocket = ({ phone, store, token, onHeartbeat }) => {
         store.dispatch(refetchWanted());
       });
       // On a parked Android with no fixes, this is the only clock that still runs.
-      opening.io?.on("ping", onHeartbeat);
+      opening.io.on("ping", onHeartbeat);
       for (const [event, handle] of Object.entries(handlers)) on(event, handle);
     });
 
