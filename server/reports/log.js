@@ -1,4 +1,5 @@
 import { toIso } from "../http/times.js";
+import { takenAt } from "../jobs/steps/timeline.js";
 import { presentEvent } from "../jobs/views/jobFields.js";
 import { loadTimelines } from "./report.js";
 
@@ -17,7 +18,12 @@ const fromEvent = (event, assignments, names) => {
   const { at, revision, driverId, fromStatus, reason } = event;
   if (event.toStatus !== "offered") {
     const driverName = names.get(driverId) ?? null;
-    return { ...presentEvent(event), at, revision, kind: "step", driverName };
+    // A tap that came before dispatch's record dates the step, which keeps the steps in order.
+    const times = {
+      at: takenAt(event),
+      recordedAt: event.recordedBy === "dispatch" ? toIso(at) : null,
+    };
+    return { ...presentEvent(event), ...times, revision, kind: "step", driverName };
   }
   const lost = assignments.find(({ seq }) => seq === event.assignmentSeq);
   const { driverName, unitNumber, plate } = lost;

@@ -10,6 +10,10 @@ export const LogEntry = record(
   },
   {
     ...stepFields,
+    recordedAt: {
+      ...orNull(time),
+      description: "Dispatch's time for a step. `at` is the tap's, if earlier",
+    },
     driverName: orNull(string),
     drivers: { ...listOf(record({ id: string, name: string })), description: "Who was offered it" },
     expiresAt: time,

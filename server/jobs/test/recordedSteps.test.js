@@ -63,6 +63,10 @@ test("taps that arrive after dispatch's steps double nothing, and keep their own
   assert.deepEqual(pluck(events, "recordedBy"), ["dispatch", "dispatch", "driver"]);
   assert.deepEqual(pluck(events, "tappedAt"), [minute(1), minute(2), null]);
   assert.equal(events[2].at, minute(3));
+  const logged = (await dispatch.get(`${path}/log`)).slice(-3);
+  assert.deepEqual(pluck(logged, "id"), pluck(events, "id"));
+  assert.deepEqual(pluck(logged, "at"), [1, 2, 3].map(minute));
+  assert.deepEqual(pluck(logged, "recordedAt"), [events[0].at, events[1].at, null]);
 });
 
 test("a tap for a recorded step is no error after the job has ended or been taken away", async () => {
