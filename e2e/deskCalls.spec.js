@@ -113,7 +113,7 @@ test("with no map, a job is saved from pasted places, offered later and cancelle
   await expect(page).toHaveURL(/view=jobs/);
   await desk.fill({ "Drop-off coordinates": NEW_JOB["Drop-off coordinates"] });
   await desk.submit("Save without offer");
-  await expect(desk.job).toContainText("Not offered");
+  await expect(desk.job).toContainText(/No driver yet.*Not offered/);
   expect(await driver.get("/jobs")).toEqual([]);
 
   await desk.button("Offer").click();

@@ -166,8 +166,15 @@ fieldset {
 }
 
 .driver-choice {
+  flex-wrap: wrap;
+  justify-content: end;
+  row-gap: 0;
   min-height: 48px;
   padding-right: 5px;
+}
+
+.driver-choice .grows {
+  flex-basis: 8rem;
 }
 
 .password {

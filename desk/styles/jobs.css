@@ -105,7 +105,7 @@
 }
 
 .notice > p {
-  flex: 1 1 200px;
+  flex: 1 1 180px;
 }
 
 .columns {
@@ -130,7 +130,7 @@ dialog .map > * {
 }
 
 .timeline :is(th, td) {
-  padding: 4px 5px 4px 0;
+  padding: 4px 8px 4px 0;
   border-bottom: 1px solid var(--rule);
   text-align: left;
   vertical-align: top;
@@ -140,9 +140,12 @@ dialog .map > * {
   width: 1%;
 }
 
+.timeline tr > :last-child {
+  padding-right: 0;
+}
+
 @media (width >= 500px) {
   .timeline td {
-    padding-right: 10px;
     white-space: nowrap;
   }
 }

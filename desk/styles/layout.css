@@ -83,11 +83,6 @@ main > .pending {
   justify-content: space-between;
 }
 
-.line > .form-end {
-  flex: none;
-  max-width: 50%;
-}
-
 .sections {
   display: flex;
   flex-direction: column;
@@ -103,6 +98,10 @@ main > .pending {
 .grows {
   flex: 1;
   min-width: 0;
+}
+
+form > .grows {
+  flex-basis: 8rem;
 }
 
 .rows .grows {
@@ -124,6 +123,11 @@ main > .pending {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
+}
+
+/* Moves to the next line rather than break at a hyphen or a space. */
+.whole {
+  display: inline-block;
 }
 
 .typed {

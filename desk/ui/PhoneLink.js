@@ -1,5 +1,9 @@
 import { telUrl } from "@tow/rules";
 
-const PhoneLink = ({ phone }) => <a href={telUrl(phone)}>{phone}</a>;
+const PhoneLink = ({ phone }) => (
+  <a className="whole" href={telUrl(phone)}>
+    {phone}
+  </a>
+);
 
 export default PhoneLink;

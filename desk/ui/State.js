@@ -2,6 +2,7 @@ import { useWords } from "../words/useWords.js";
 import Icon from "./Icon.js";
 
 const LOOKS = {
+  saved: { icon: "pause", tone: "muted" },
   offered: { icon: "clock", tone: "muted" },
   completed: { icon: "check", tone: "good" },
   cancelled: { icon: "cross", tone: "error" },

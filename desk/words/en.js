@@ -33,6 +33,7 @@ export default {
     over: (count) => `${count} over the limit`,
   },
   states: {
+    saved: "No driver yet",
     free: "Free",
     busy: "On a job",
     silent: "No signal",
@@ -51,6 +52,7 @@ export default {
     chimeWaits: "Silent until a click",
     open: "In progress",
     noneOpen: "No jobs right now.",
+    noOthers: "No other jobs.",
     ended: "Ended",
     noneEnded: "None yet.",
     showOlder: "Show older",

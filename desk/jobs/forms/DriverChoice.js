@@ -21,8 +21,7 @@ const DriverChoice = ({ id, rank, isChosen, onToggle }) => {
     <label className="choice driver-choice">
       <input type="checkbox" checked={isChosen} onChange={onToggle} />
       <span className="grows">
-        <span className="clipped">{driver.displayName}</span>{" "}
-        <small className="muted">{facts.filter(Boolean).join(" · ")}</small>
+        {driver.displayName} <small className="muted">{facts.filter(Boolean).join(" · ")}</small>
       </span>{" "}
       {rank && duty === "free" ? (
         <span className="figure">

@@ -30,7 +30,12 @@ const DayLists = ({ jobId }) => {
         jobId={jobId}
         whenNone={words.noneFlagged}
       />
-      <JobCards title={words.open} ids={open} jobId={jobId} whenNone={words.noneOpen} />
+      <JobCards
+        title={words.open}
+        ids={open}
+        jobId={jobId}
+        whenNone={flagged.length > 0 ? words.noOthers : words.noneOpen}
+      />
       <JobCards
         title={words.ended}
         ids={ended}

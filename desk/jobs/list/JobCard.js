@@ -7,6 +7,7 @@ import Icon from "../../ui/Icon.js";
 import State from "../../ui/State.js";
 import { useWords } from "../../words/useWords.js";
 import { holderOf, nameOf, uninformedOf } from "../holder.js";
+import JobStatus from "../JobStatus.js";
 import { useFlags } from "../useFlags.js";
 
 const figureOf = (job, { positions, now }, words) => {
@@ -30,7 +31,7 @@ const JobCard = ({ id, isCurrent }) => {
     <a className="job-card" href={jobLink(job)} aria-current={isCurrent}>
       <span className="row spread">
         <strong>{job.reference}</strong>
-        <State of={job.status} />
+        <JobStatus job={job} />
       </span>
       <span className="line muted">
         <span className="clipped">{name ?? job.pickupAddress}</span>

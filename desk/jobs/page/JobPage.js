@@ -1,6 +1,6 @@
 import { hasReached } from "@tow/rules";
 import { useRef, useState } from "react";
-import State from "../../ui/State.js";
+import JobStatus from "../JobStatus.js";
 import { useFlags } from "../useFlags.js";
 import Comments from "./Comments.js";
 import FlagNotice from "./FlagNotice.js";
@@ -33,7 +33,7 @@ const JobPage = ({ job }) => {
         <div>
           <h2 id="job-title">{job.reference}</h2>
           <p role="status">
-            <State of={job.status} />
+            <JobStatus job={job} />
           </p>
         </div>
         <JobActions job={job} isFlagged={flags.length > 0} />

@@ -37,7 +37,10 @@ const Progress = ({ job }) => {
   return (
     <div className="row spread progress">
       <p className="grows">
-        <strong>{nameOf(holder, drivers)}</strong> · {holder.unitNumber}, {holder.plate}{" "}
+        <strong>{nameOf(holder, drivers)}</strong> ·{" "}
+        <span className="whole">
+          {holder.unitNumber}, {holder.plate}
+        </span>{" "}
         {phone && <PhoneLink phone={phone} />}{" "}
         {isActive(job.status) && (
           <small className="muted">{describePosition(position, now, words)}</small>

@@ -21,8 +21,8 @@ const Version = ({ job, waybill: { id, version, issuedAt, mimeType, savedAt }, i
   const download = async () => saveFile(await fetchWaybill({ id }), name);
   return (
     <li>
-      <Form className="line" submitLabel={words.download} look="quiet" onSubmit={download}>
-        <p>
+      <Form className="row" submitLabel={words.download} look="quiet" onSubmit={download}>
+        <p className="grows">
           <strong>{words.version(version)}</strong>{" "}
           <small className="muted">
             {isNewest ? words.current : words.replaced}, {time(issuedAt, now)}{" "}
