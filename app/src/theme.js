@@ -12,7 +12,7 @@ const sized = (sizes) =>
 
 export const SPACE = { xs: 5, s: 10, m: 15, l: 20, xl: 30 };
 export const RADIUS = { chip: 5, control: 7, dialog: 10, bubble: 15, panel: 20, round: 999 };
-export const BORDER = { rule: 1, tile: 2, control: 3, card: 4, bar: 8, band: 10, route: 7 };
+export const BORDER = { rule: 1, tile: 2, control: 3, card: 4, bar: 8, route: 7 };
 export const TARGET = sized({ least: 48, button: 56, main: 64, row: 72 });
 export const ICON = { small: 20, medium: 26, large: 32, ring: 100, hero: 120 };
 
