@@ -1,4 +1,8 @@
+import pLimit from "p-limit";
 import { sumOf } from "./statistics.js";
+
+// Routes run on libuv's four threads, which password hashing and file reads need too.
+export const ROUTES_AT_ONCE = 2;
 
 // A car can break down on a street closed to lorries: avoid those streets, but do not rule them out.
 const LORRY_BAN_PENALTY_SECONDS = 600;
@@ -30,24 +34,29 @@ const toSegments = ({ routes: [{ duration, geometry, legs }] }) => {
 export const metresOf = (segments) => sumOf(segments, ({ metres }) => metres);
 export const secondsOf = (segments) => sumOf(segments, ({ seconds }) => seconds);
 
-/** The two things that are asked of the engine. Locations are in its own form. */
-export const engineCalls = (engine) => ({
-  /** For each location, `{edges}`: the roads there, with all that the map says of them. */
-  locate: (locations) => engine.locate({ locations, verbose: true, ...costingFor() }),
-
-  /** The segments of the quickest way for a vehicle of this size, or null when there is none. */
-  drive: (locations, size) =>
-    engine
-      .route({
-        locations,
-        ...costingFor(size),
-        format: "osrm",
-        shape_format: "geojson",
-        directions_type: "none",
-        filters: { action: "include", attributes: SEGMENT_ATTRIBUTES },
-      })
-      .then(toSegments, (error) => {
-        if (error.name === "ValhallaError" && NO_ROUTE_CODES.includes(error.code)) return null;
-        throw error;
-      }),
+const routeRequest = (locations, size) => ({
+  locations,
+  ...costingFor(size),
+  format: "osrm",
+  shape_format: "geojson",
+  directions_type: "none",
+  filters: { action: "include", attributes: SEGMENT_ATTRIBUTES },
 });
+
+const nullIfNoRoute = (error) => {
+  if (error.name === "ValhallaError" && NO_ROUTE_CODES.includes(error.code)) return null;
+  throw error;
+};
+
+/** The two things that are asked of the engine. Locations are in its own form. */
+export const engineCalls = (engine) => {
+  const onThread = pLimit(ROUTES_AT_ONCE);
+  return {
+    /** For each location, `{edges}`: the roads there, with all that the map says of them. */
+    locate: (locations) => engine.locate({ locations, verbose: true, ...costingFor() }),
+
+    /** The segments of the quickest way for a vehicle of this size, or null when there is none. */
+    drive: (locations, size) =>
+      onThread(() => engine.route(routeRequest(locations, size))).then(toSegments, nullIfNoRoute),
+  };
+};

@@ -1,7 +1,8 @@
+import { ROUTES_AT_ONCE } from "./engineCalls.js";
 import { unavailable } from "./refusals.js";
 
-// Routes run on libuv's four threads, which password hashing and file reads need too.
-export const ROUTES_AT_ONCE = 2;
+// One more than the engine routes, so that the next has its ends placed by the time a thread is free.
+const STARTED_AT_ONCE = ROUTES_AT_ONCE + 1;
 const MOST_WAITING = 200;
 // The phone gives up after 3 s, so a later answer would be work for nobody.
 const LONGEST_WAIT_MS = 2000;
@@ -24,7 +25,7 @@ export const createRouteQueue = () => {
   };
 
   const mayStart = ({ isSlow }) =>
-    running.size < ROUTES_AT_ONCE &&
+    running.size < STARTED_AT_ONCE &&
     !(isSlow && [...running].filter((task) => task.isSlow).length === ROUTES_AT_ONCE - 1);
 
   const startNext = () => {

@@ -28,19 +28,20 @@ test("short routes are answered while long ones run, wait and are refused", asyn
   for (let count = 0; count < 25; count++) ask(`long ${count}`, LONG);
   ask("first", SHORT);
   ask("second", SHORT);
-  assert.deepEqual(running(), ["long 0", "first"]);
+  ask("third", SHORT);
+  assert.deepEqual(running(), ["long 0", "first", "second"]);
   await finish("first");
   t.mock.timers.tick(2000);
   await finish("second");
-  assert.deepEqual([outcomes.first, outcomes.second], ["done", "done"]);
+  await finish("third");
+  assert.deepEqual([outcomes.first, outcomes.second, outcomes.third], Array(3).fill("done"));
   assert.equal(outcomes["long 24"], "routing_unavailable");
 });
 
 test("a full queue refuses its longest route, not the newest", async (t) => {
   const { ask, outcomes } = scene(t);
   for (let count = 0; count < 201; count++) ask(count, { metres: 300_000 - count });
-  ask("running", SHORT);
-  ask("waiting", SHORT);
+  for (const name of ["running", "next", "waiting"]) ask(name, SHORT);
   await nextTurn();
   assert.deepEqual(outcomes, { 1: "routing_unavailable" });
 });
