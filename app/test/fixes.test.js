@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { distanceM } from "@tow/rules";
-import { assertTime, sharedWorld } from "./support/stories.js";
+import { assertTime, noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, fixAt, loseSignal, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
@@ -109,4 +109,30 @@ test("a far move is followed after a long gap, or once the next fixes confirm it
   await world.pass(20 * MINUTE);
   await drive(scene.phone, [30_000, 60_000, 60_060, 60_120], { isCold: true });
   assert.equal((await trackOf(scene)).length, 5);
+});
+
+test("a batch that spans two changes of the clock leaves no point with a wrong time", async () => {
+  for (const endsAfterChange of [true, false]) {
+    const scene = await withClockError(0);
+    const { phone } = scene;
+    await drive(phone, [0]);
+    loseSignal(phone);
+    const takenAt = new Map([[fixAt(phone).lat, world.now() - 200]]);
+    const take = async (northM) => {
+      await world.pass(5000);
+      takenAt.set(fixAt(phone, northM).lat, world.now());
+      return fixAt(phone, northM);
+    };
+    phone.setClockError(60 * MINUTE);
+    const batch = [await take(60)];
+    phone.setClockError(3 * MINUTE);
+    if (endsAfterChange) batch.push(await take(120));
+    await phone.finish(phone.deliver(batch));
+
+    const track = await trackOf(scene);
+    assert.deepEqual([track.length, noticesOn(phone)], [2, []]);
+    for (const { lat, recordedAt } of track) {
+      assertTime(recordedAt, [...takenAt].find(([it]) => Math.abs(it - lat) < 1e-6)[1]);
+    }
+  }
 });

@@ -30,7 +30,8 @@ const witnessedErrors = (spans, errorMs, biasMs, boundsOf) => {
     if (isShort) errors.push(errors.at(-1));
     else errors.push([errorMs, 0].find(isNear) ?? (isTrusted ? Math.round(shown) : undefined));
   }
-  return errors;
+  // Fixes that the server contradicts were dated by a clock that has since been changed.
+  return (errors.at(-1) ?? errorMs) === errorMs ? errors : [];
 };
 
 /** The jumps at which one change of the clock would explain the whole error. */

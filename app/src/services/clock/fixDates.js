@@ -26,7 +26,8 @@ const skewIfAdvancing = (held, aheadMs, now) => {
  */
 export const dateFixes = (given, { held, now, offsetMs, known }) => {
   const fixes = given.filter(({ timestamp }) => Number.isFinite(timestamp));
-  const newest = Math.max(...fixes.map(({ timestamp }) => timestamp));
+  // By its place in the batch: after the clock was set back, the latest date is not the newest.
+  const newest = fixes.at(-1)?.timestamp;
   // A cached fix comes again with the same date.
   if (fixes.length === 0 || newest === held?.newest) return { dated: [], held };
 
