@@ -159,6 +159,25 @@ test("a job sent again after a lost answer is one job, as the form now has it", 
   expect(await dispatch.get("/dispatch/jobs")).toHaveLength(2);
 });
 
+test("an offer sent again after a lost answer reaches a driver who was ticked in between", async ({
+  page,
+  desk,
+  dispatch,
+}) => {
+  await dispatch.driverOnDuty();
+  const bo = await dispatch.driverOnDuty({ displayName: "Bo Chen" });
+  const job = await dispatch.offer([]);
+  await desk.open(job);
+  await page.route("**/offer", loseAnswer, { times: 1 });
+  await desk.button("Offer").click();
+  await desk.dialog.getByLabel("Ana López").check();
+  await desk.button("Send offer").click();
+  await expect(desk.dialog.getByRole("alert")).toContainText("No answer");
+  await desk.dialog.getByLabel("Bo Chen").check();
+  await desk.submit("Send offer");
+  expect(await bo.get("/jobs")).toMatchObject([{ id: job.id }]);
+});
+
 test("a job that a colleague has just reassigned is not taken from its next driver", async ({
   desk,
   dispatch,

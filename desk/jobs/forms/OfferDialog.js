@@ -4,15 +4,20 @@ import DeskMap from "../../ui/DeskMap.js";
 import FormDialog from "../../ui/FormDialog.js";
 import { useWords } from "../../words/useWords.js";
 import OfferFields from "./OfferFields.js";
+import { useCatchUp } from "./useCatchUp.js";
 import { useOffer } from "./useOffer.js";
 
 const OfferDialog = ({ job, onClose }) => {
   const { offer: words } = useWords();
   const offerJob = useChange("offerJob");
+  const catchUp = useCatchUp();
   const [pickup] = stopsOf(job);
   const offer = useOffer(pickup, job);
-  const send = (values, { idempotencyKey }) =>
-    offerJob({ id: job.id, body: offer.read(values), idempotencyKey });
+  const send = async (values, { idempotencyKey, isRepeat }) => {
+    const body = offer.read(values);
+    const offered = await offerJob({ id: job.id, body, idempotencyKey });
+    if (isRepeat) await catchUp(offered, [], body);
+  };
 
   return (
     <FormDialog
