@@ -136,6 +136,7 @@ export const createFakePhone = ({
     state: () => phone.app.store.getState(),
     isRunning: () => system.process !== null,
     isInFront,
+    isInRun: runs.isPending,
     isSleeping: () => system.isSleeping,
     start,
     kill,

@@ -39,6 +39,8 @@ const lockedDrive = async (shift) => {
   phone.killAfter(Infinity);
   if (!(await takePhoneOut(handset)) || !selectIsTracking(phone.state())) return;
   await world.pass(1000);
+  // A cold run from before the app was opened has a ration of its own, and may still be waiting.
+  await world.pass(15_000, () => !phone.isInRun());
   shift.count("lockedSpells");
   const { isSluggish } = handset;
   // The quota's budget counts 50 ms a run for the phone's own work.
