@@ -81,14 +81,16 @@ for (const name of readdirSync(FOLDER).filter((file) => file.endsWith(".json")))
   });
 }
 
+const rewriterOf = (sample) => (name, change) => {
+  const key = `tow/${sample.ids.driver}/${name}`;
+  const { data } = JSON.parse(sample.storage[key]);
+  change(data);
+  sample.storage[key] = JSON.stringify({ format: 1, data });
+};
+
 test("the first release's notices, read marks and clock mean what they did", async (t) => {
   const sample = readSample("format-1.json");
-  const rewrite = (name, change) => {
-    const key = `tow/${sample.ids.driver}/${name}`;
-    const { data } = JSON.parse(sample.storage[key]);
-    change(data);
-    sample.storage[key] = JSON.stringify({ format: 1, data });
-  };
+  const rewrite = rewriterOf(sample);
   const changed = "Dispatch changed the notes of job J-4.";
   rewrite("notices", (notices) => {
     notices[0] = { id: notices[0].id, isDismissed: true };
@@ -106,4 +108,34 @@ test("the first release's notices, read marks and clock mean what they did", asy
   assert.deepEqual([noticesOn(phone), phone.app.now()], [[changed], world.now()]);
   await world.advanceTo(phone, job, "completed");
   assert.deepEqual(noticesOn(phone), []);
+});
+
+test("the first release's automatic comments get their codes, sent or waiting", async (t) => {
+  const sample = readSample("format-1.json");
+  const rewrite = rewriterOf(sample);
+  const lost = "[SYSTEM] Background location was turned off on the driver's phone.";
+  const late = "[SYSTEM] Before hearing of the cancellation, the driver reported: On scene";
+  rewrite("threads", ({ [sample.ids.job]: { comments } }) => {
+    const [first] = comments;
+    comments.push(
+      { ...first, id: "quoted", body: lost },
+      { ...first, id: "lost", authorType: "driver", body: lost },
+      { ...first, id: "after-cancellation-1", authorType: "driver", body: late },
+    );
+  });
+  rewrite("comments/1", ({ items }) => items.push({ ...items[0], id: "waiting", body: lost }));
+
+  const { world, server, phone, job } = await restore(t, sample);
+  phone.link.weather = NO_SIGNAL;
+  await phone.launch();
+  const trackingLost = { code: "tracking_lost", cause: null };
+  const lateSteps = { code: "late_steps", toStatus: "on_scene", after: "cancellation" };
+  const codesOf = (comments) => comments.map(({ system }) => system);
+  assert.deepEqual(codesOf(select.selectThread(phone.state(), job.id)), [
+    ...[null, null, trackingLost, lateSteps],
+    ...[null, trackingLost],
+  ]);
+  await world.regainSignal(phone);
+  await world.until(() => unsent(phone).total === 0);
+  assert.deepEqual(codesOf(await server.comments(job)), [null, trackingLost]);
 });

@@ -11,7 +11,7 @@ const SystemComment = ({ comment: { system, body, sentAt } }) => {
         {`${words.comments.automatic} · ${words.timeOf(sentAt)}`}
       </AppText>
       <AppText type="secondary" color="muted" center>
-        {(system && words.systemComment(system)) ?? body}
+        {words.systemComment(system) ?? body}
       </AppText>
     </View>
   );

@@ -1,12 +1,22 @@
+import { SYSTEM_PREFIX } from "@tow/rules";
+
 const mapValues = (object, map) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value)]));
 
 const inFirstAssignment = (record) => ({ assignmentSeq: 1, ...record });
 
-const inFirstAssignments = ({ items, ...chunk }) => ({
-  ...chunk,
-  items: items.map(inFirstAssignment),
-});
+const eachItem = (map) => (chunk) => ({ ...chunk, items: chunk.items.map(map) });
+
+// Format 1 stored an automatic comment as its English sentence, which ends with a late step's name.
+const systemOf = ({ id, authorType, body }) => {
+  if (authorType === "dispatch" || !body.startsWith(SYSTEM_PREFIX)) return null;
+  if (!id.startsWith("after-cancellation-")) return { code: "tracking_lost", cause: null };
+  const toStatus = body.split(": ").at(-1).toLowerCase().replace(" ", "_");
+  return { code: "late_steps", toStatus, after: "cancellation" };
+};
+
+// The released app also stored the codes that a newer server sent it.
+const withSystemCode = (comment) => ({ system: systemOf(comment), ...comment });
 
 // Format 1 stored a notice as its English sentence, with its job only in its id.
 const asTextNotice = ({ id, text, isDismissed }) => {
@@ -34,11 +44,11 @@ const UPGRADES = {
     }),
     jobs: (jobs) =>
       mapValues(jobs, (job) => inFirstAssignment({ offeredAt: job.updatedAt, ...job })),
-    steps: inFirstAssignments,
-    comments: inFirstAssignments,
+    steps: eachItem(inFirstAssignment),
+    comments: eachItem((comment) => withSystemCode(inFirstAssignment(comment))),
     threads: (threads) =>
       mapValues(threads, ({ comments, readUntil }) => ({
-        comments,
+        comments: comments.map(withSystemCode),
         readIds: comments
           .filter(
             ({ authorType, receivedAt }) => authorType === "dispatch" && receivedAt <= readUntil,
