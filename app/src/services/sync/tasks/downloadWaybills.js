@@ -40,15 +40,19 @@ export const downloadWaybills = ({ api, store, clock, files, wantedWaybills }) =
     show({ state: "running", share });
 
     const startedAt = clock.now();
-    const heldBytes = await fetchPiece({ api, files }, waybill, pieceBytes).catch(() => null);
-    if (heldBytes === null) {
+    const piece = await fetchPiece({ api, files }, waybill, pieceBytes).catch(() => null);
+    if (!piece) {
       pieceBytes = Math.min(pieceBytes, PIECE_BYTES.first);
       show({ state: "failed", share });
       wantedWaybills.answer(id, null);
       return false;
     }
+    const { heldBytes, wasInterrupted } = piece;
     if (heldBytes < sizeBytes) {
-      pieceBytes = nextPieceBytes(pieceBytes, clock.now() - startedAt);
+      // The app itself cuts a call when the link changes. That is no failure, but the pace is unknown.
+      pieceBytes = wasInterrupted
+        ? PIECE_BYTES.first
+        : nextPieceBytes(pieceBytes, clock.now() - startedAt);
       unfinishedId = id;
       show({ state: "running", share: heldBytes / sizeBytes });
       return true;
