@@ -24,7 +24,7 @@ const WaybillScreen = ({ job, route }) => {
           <Placeholder
             icon="broken-image"
             text={hasFailed && words.cannotShow}
-            hint={words.askAgain}
+            hint={hasFailed && words.askAgain}
             action={elsewhere}
           />
         )}

@@ -187,6 +187,7 @@ export default {
     free: "Free",
     held: "In use",
     empty: "No trucks yet. Ask dispatch to add one.",
+    loading: "Loading the trucks…",
     failed: "The trucks could not be loaded.",
   },
 
@@ -319,6 +320,7 @@ export default {
   history: {
     title: "History",
     empty: "No jobs in the last 30 days",
+    loading: "Loading your history…",
     failed: "Your history could not be loaded.",
     endings: {
       completed: status.completed,

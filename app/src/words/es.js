@@ -189,6 +189,7 @@ export default {
     free: "Libre",
     held: "En uso",
     empty: "Todavía no hay grúas. Pide a cabina que agregue una.",
+    loading: "Cargando las grúas…",
     failed: "No se pudieron cargar las grúas.",
   },
 
@@ -320,6 +321,7 @@ export default {
   history: {
     title: "Historial",
     empty: "No hay servicios en los últimos 30 días",
+    loading: "Cargando tu historial…",
     failed: "No se pudo cargar tu historial.",
     endings: { completed: status.completed, cancelled: status.cancelled, handedOver: "Reasignado" },
     reasons: { cancelled: "Por qué se canceló", handedOver: "Por qué se reasignó" },

@@ -6,7 +6,7 @@ const ListState = ({ items, hasFailed, words, icon, onRetry }) => {
   const { retry } = useWords();
   if (items?.length > 0) return null;
   if (items) return <Placeholder icon={icon} text={words.empty} />;
-  if (!hasFailed) return <Placeholder />;
+  if (!hasFailed) return <Placeholder hint={words.loading} />;
   return (
     <Placeholder icon="cloud-off" text={words.failed} action={{ label: retry, onPress: onRetry }} />
   );

@@ -10,26 +10,19 @@ import Icon from "../ui/Icon.js";
 const Placeholder = ({ icon, text, hint, action }) => {
   const { brand } = useColors();
   const words = useWords();
-  if (!text) {
-    return (
-      <ActivityIndicator
-        aria-label={words.loading}
-        size="large"
-        color={brand}
-        style={styles.middle}
-      />
-    );
-  }
+  const picture = icon ? (
+    <Icon name={icon} size={ICON.ring} color="rule" />
+  ) : (
+    <TruckArt kind="flatbed" size={ICON.hero} color="rule" />
+  );
   return (
     <View style={styles.middle}>
-      {icon ? (
-        <Icon name={icon} size={ICON.ring} color="rule" />
-      ) : (
-        <TruckArt kind="flatbed" size={ICON.hero} color="rule" />
+      {text ? picture : <ActivityIndicator aria-label={words.loading} size="large" color={brand} />}
+      {text && (
+        <AppText type="strong" center>
+          {text}
+        </AppText>
       )}
-      <AppText type="strong" center>
-        {text}
-      </AppText>
       {hint && (
         <AppText type="secondary" color="muted" center>
           {hint}
