@@ -9,9 +9,9 @@ const SCREENS = { comment: "Comments", waybill: "Documents" };
 
 /**
  * What dispatch has said, newest first, as props for `Notices`. A job's screen passes its `jobId`,
- * and gets no other job's. `except` names the code of what the screen shows in its own way.
+ * and gets no other job's but the active one's. `except` lists the codes that it does not want.
  */
-export const useNotices = ({ jobId, except } = {}) => {
+export const useNotices = ({ jobId, except = [] } = {}) => {
   const navigation = useNavigation();
   const words = useWords();
   const isFocused = useIsFocused();
@@ -35,6 +35,8 @@ export const useNotices = ({ jobId, except } = {}) => {
     const open = () => navigation.navigate(screen, undefined, { pop: true });
     return {
       id: notice.id,
+      code: notice.code,
+      jobId: notice.jobId,
       icon: ICONS[notice.code] ?? "campaign",
       text: words.notice(notice),
       action: screen && { label: words.warnings.open, onPress: open },
@@ -42,9 +44,10 @@ export const useNotices = ({ jobId, except } = {}) => {
     };
   };
 
-  const belongsHere = (notice) => !jobId || !notice.jobId || notice.jobId === jobId;
+  const belongsHere = (notice) =>
+    !jobId || !notice.jobId || [jobId, activeJobId].includes(notice.jobId);
   return [
-    ...(jobId || except === "offer" ? [] : offers.map(ofOffer).reverse()),
-    ...notices.filter((notice) => belongsHere(notice) && notice.code !== except).map(ofNotice),
+    ...(except.includes("offer") ? [] : offers.map(ofOffer).reverse()),
+    ...notices.filter((it) => belongsHere(it) && !except.includes(it.code)).map(ofNotice),
   ];
 };

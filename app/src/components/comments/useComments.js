@@ -50,7 +50,7 @@ export const useComments = (job) => {
       scrolling,
       hasUnseen: hasUnread && !isAtEnd,
       composer: { draft, error },
-      notices: useNotices({ jobId: job.id, except: "comment" }),
+      notices: useNotices({ jobId: job.id, except: ["comment"] }),
     },
     actions: {
       type,

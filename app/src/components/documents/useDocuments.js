@@ -21,7 +21,7 @@ export const useDocuments = (job) => {
 
   return {
     state: {
-      notices: useNotices({ jobId: job.id, except: "waybill" }),
+      notices: useNotices({ jobId: job.id, except: ["waybill"] }),
       banners: [useOfflineBanner(useNow(10_000))].filter(Boolean),
       rows: waybills.map((waybill, index) => ({
         waybill,

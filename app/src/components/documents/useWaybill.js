@@ -11,7 +11,7 @@ export const useWaybill = (job, waybill) => {
   const navigation = useNavigation();
   const { documents: words, cannotOpen } = useWords();
   const newest = useSelector((state) => selectWaybills(state, job.id)[0]);
-  const notices = useNotices({ jobId: job.id, except: "waybill" });
+  const notices = useNotices({ jobId: job.id, except: ["waybill"] });
   const [file, setFile] = useState(null);
   const [{ trouble, openElsewhere }, setTrouble] = useState({});
 

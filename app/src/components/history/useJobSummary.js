@@ -23,7 +23,7 @@ export const useJobSummary = (opened) => {
       thread,
       hasThreadFailed: hasFailed && thread.length === 0,
       driverId: useSelector((state) => state.session.driver?.id),
-      notices: useNotices(),
+      notices: useNotices({ jobId: job.id }),
     },
     actions: { reload, retryComments: driverApp.retryComments, back: navigation.goBack },
   };

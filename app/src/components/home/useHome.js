@@ -49,7 +49,7 @@ export const useHome = () => {
         text: isHeldUp ? unsentBanner.title : words.empty,
         hint: hasWaitingSteps ? words.busyHint : dutyHint,
       },
-      notices: useNotices({ except: "offer" }),
+      notices: useNotices({ except: ["offer"] }),
       banners: [useTrackingBanner(now), !isHeldUp && unsentBanner].filter(Boolean),
       phoneWarnings: usePhoneWarnings(),
     },

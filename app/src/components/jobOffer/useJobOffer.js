@@ -29,6 +29,7 @@ export const useJobOffer = (opened) => {
   const [lastSeen, setLastSeen] = useState(opened);
   if (stored && stored !== lastSeen) setLastSeen(stored);
   const job = stored ?? lastSeen;
+  const notices = useNotices({ jobId: job.id, except: ["offer", "cancelled"] });
   const [isAccepting, run] = useBusy();
   const closedAs = closedAsOf(job, now, isAccepting) ?? (stored ? null : "closed");
 
@@ -39,6 +40,8 @@ export const useJobOffer = (opened) => {
   };
 
   const accept = async () => {
+    // A job that comes back must not be headed by the word that it has gone to another truck.
+    for (const notice of notices) if (notice.code === "handedOver") notice.onDismiss();
     const { result, ...outcome } = await driverApp.accept(job.id);
     // Home opens the job.
     if (result === "accepted") return;
@@ -66,7 +69,7 @@ export const useJobOffer = (opened) => {
       countdown: closedAs ? null : countdownOf(job, now),
       eta: useSelector((state) => selectEta(state, job, now), shallowEqual),
       tow: useSelector((state) => selectTow(state, job), shallowEqual),
-      notices: useNotices({ jobId: job.id, except: "cancelled" }),
+      notices,
       banners: [closedBanner, useOfflineBanner(now)].filter(Boolean),
       isAccepting,
       decline: { ...decline, isOpen: decline.isOpen && !closedAs },

@@ -5,12 +5,22 @@ import { useWords } from "../common/useWords.js";
 import Button from "../ui/Button.js";
 import Banners from "./Banners.js";
 
+const ENDINGS = ["cancelled", "handedOver"];
+
+const isEndingAndComment = (a, b) => ENDINGS.includes(a.code) && b.code === "comment";
+
+// The comment beside a cancellation may say where to leave the car, so neither hides the other.
+const goTogether = (a, b) =>
+  a.jobId === b.jobId && (isEndingAndComment(a, b) || isEndingAndComment(b, a));
+
 /** The newest notice in full, and the rest folded into one line. They never take the whole screen. */
 const Notices = ({ notices }) => {
   const { warnings } = useWords();
   const [unfoldedUnder, setUnfoldedUnder] = useState(null);
   const [newest, ...older] = notices;
   if (!newest) return null;
+  const inFull = [newest, older.find((notice) => goTogether(newest, notice))].filter(Boolean);
+  const foldedCount = notices.length - inFull.length;
   const isUnfolded = unfoldedUnder === newest.id;
   return (
     <ScrollView
@@ -21,10 +31,10 @@ const Notices = ({ notices }) => {
       style={styles.strip}
       contentContainerStyle={styles.stack}
     >
-      <Banners banners={isUnfolded ? notices : [newest]} />
-      {older.length > 0 && (
+      <Banners banners={isUnfolded ? notices : inFull} />
+      {foldedCount > 0 && (
         <Button
-          label={isUnfolded ? warnings.fewer : warnings.more(older.length)}
+          label={isUnfolded ? warnings.fewer : warnings.more(foldedCount)}
           icon={isUnfolded ? "expand-less" : "expand-more"}
           look="plain"
           size="small"
