@@ -5,6 +5,7 @@ import { guardRoutes } from "./auth/guard.js";
 import authRoutes from "./auth/routes.js";
 import { createCompanyTx } from "./db/companyTx.js";
 import { openDatabase } from "./db/open.js";
+import { createPriority } from "./db/priority.js";
 import fleetDispatchRoutes from "./fleet/dispatchRoutes.js";
 import fleetRoutes from "./fleet/routes.js";
 import { sweepExpired } from "./housekeeping.js";
@@ -58,7 +59,8 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
   const { db, lock, freeBytes } = await openDatabase({ dataDir, databaseUrl, log });
   app.addHook("onClose", () => db.destroy());
   const io = createSocketServer(app);
-  const inCompanyTx = createCompanyTx({ db, lock, io, now });
+  const { urgent, giveWay } = createPriority();
+  const inCompanyTx = urgent(createCompanyTx({ db, lock, io, now }));
   const services = {
     db,
     freeBytes,
@@ -71,7 +73,7 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
     idempotent: createIdempotent(inCompanyTx),
     /** The context for queries that only read, and so need no transaction. */
     readCtx: ({ companyId }) => ({ tx: db, companyId, now: now() }),
-    waybillFiles: createWaybillFiles({ db, now, freeBytes }),
+    waybillFiles: createWaybillFiles({ db, now, freeBytes, giveWay }),
     roads: await openRoads({ dataDir, log }),
     jobs: createJobListeners(log),
   };

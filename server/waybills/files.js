@@ -27,9 +27,14 @@ async function* inPieces(chunks) {
  * time, with other requests between the pieces, so many large ones take little memory and stall
  * nothing. A file is an upload until `keepUpload`, and uploads that are left over are discarded.
  */
-export const createWaybillFiles = ({ db, now, freeBytes }) => {
+export const createWaybillFiles = ({ db, now, freeBytes, giveWay }) => {
   const oneAtATime = pLimit(1);
-  const inTurn = (query) => oneAtATime(() => nextTurn().then(() => query.executeTakeFirst()));
+  const inTurn = (query) =>
+    oneAtATime(async () => {
+      await nextTurn();
+      await giveWay();
+      return query.executeTakeFirst();
+    });
   const piecesOf = (waybillId) => db.selectFrom("waybillPieces").where("waybillId", "=", waybillId);
 
   const discard = async (waybillId) => {

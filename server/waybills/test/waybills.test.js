@@ -183,7 +183,7 @@ test("an upload that a dead server left is cleared after a day, and waybills sta
 test("a file that would take the last of the disk is refused, and gives its room back", async () => {
   const megabytesLeft = [17, 16, 15];
   const freeBytes = () => megabytesLeft.shift() * 1024 * 1024;
-  const files = createWaybillFiles({ ...app.services, freeBytes });
+  const files = createWaybillFiles({ ...app.services, freeBytes, giveWay: () => {} });
   const before = await countPieces();
   await assert.rejects(files.withUpload([Buffer.alloc(1_000_000)], assert.fail), {
     code: "disk_full",
