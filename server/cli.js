@@ -40,8 +40,11 @@ const withDatabase = async ({ data: dataDir, databaseUrl }, work) => {
   await work(db).finally(() => db.destroy());
 };
 
-const stopOnSignal = (server) => {
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => server.close());
+// Takes the start while it is under way: a signal may come as soon as the address is printed.
+const runUntilSignal = async (starting) => {
+  const stop = () => starting.then(({ close }) => close());
+  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, stop);
+  await starting;
 };
 
 const program = new Command("towing").description("The tow-truck dispatch server").version(VERSION);
@@ -53,7 +56,7 @@ program
   .addOption(new Option("--data <folder>", "the demo's own data folder").default("towing-demo"))
   .action(async ({ port, data }) => {
     const { startDemo } = await import("../demo/demo.js");
-    stopOnSignal(await startDemo({ port, dataDir: data }));
+    await runUntilSignal(startDemo({ port, dataDir: data }));
   });
 
 program
@@ -85,7 +88,7 @@ program
     const hops = trustProxy ? (_address, hop) => hop === 0 : false;
     // The logger's own stream would hang the server once its file's disk was full.
     const logger = { level: logLevel, stream: process.stdout.on("error", () => {}) };
-    stopOnSignal(await startServer({ ...options, dataDir: data, trustProxy: hops, logger }));
+    await runUntilSignal(startServer({ ...options, dataDir: data, trustProxy: hops, logger }));
   });
 
 const company = program.command("company").description("manage companies");
