@@ -40,6 +40,15 @@ test("a late sign-out leaves alone a shift begun since on another phone", async 
   expectFields(await second.get("/me"), { onDuty: true, isDutyHere: true, truck });
 });
 
+test("a request of the first phone that was held up on the way does not let its sign-out through", async () => {
+  const { first, second, truck } = await twoPhones();
+  const chosenAt = tap();
+  await second.put("/me/duty", { onDuty: true });
+  await first.post(`/jobs/${(await dispatch.offer(first)).id}/accept`);
+  await signOut(first, truck, chosenAt);
+  expectFields(await second.get("/me"), { onDuty: true, isDutyHere: true, truck });
+});
+
 test("a late sign-out ends its own duty, and leaves a truck taken since on another phone", async () => {
   const { first, second, truck } = await twoPhones();
   const chosenAt = tap();

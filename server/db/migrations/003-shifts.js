@@ -13,6 +13,7 @@ export const up = async (db) => {
   await add("drivers", "phone", "text");
   await add("drivers", "shiftChosenAt", "bigint");
   await add("drivers", "shiftChosenBy", "text");
+  await add("drivers", "otherChoiceAt", "bigint");
   await add("drivers", "dutyEndedAt", "bigint");
   await add("drivers", "truckReleasedAt", "bigint");
 
