@@ -4,15 +4,6 @@ import { hashSecret } from "./secrets.js";
 
 const MOST_DEVICES = 50;
 
-export const isKnownDevice = async (db, driverId, deviceKey) =>
-  Boolean(
-    await db
-      .selectFrom("knownDevices")
-      .select("usedAt")
-      .where((eb) => eb.and({ driverId, keyHash: hashSecret(deviceKey) }))
-      .executeTakeFirst(),
-  );
-
 export const rememberDevice = async ({ tx, now }, driverId, deviceKey) => {
   await tx
     .insertInto("knownDevices")

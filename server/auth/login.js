@@ -1,14 +1,27 @@
+import { prepared } from "../db/prepared.js";
 import { nameKey } from "../fleet/names.js";
 import { findDriver, presentDriver } from "../fleet/roster.js";
 import { Refusal } from "../http/refusal.js";
 import { accountDisabled } from "./callers.js";
-import { isKnownDevice, rememberDevice } from "./devices.js";
+import { rememberDevice } from "./devices.js";
 import { inHashingTurn, passwordMatches } from "./passwords.js";
+import { hashSecret } from "./secrets.js";
 import { openSession } from "./sessions.js";
 import { attemptsFor } from "./throttle.js";
 
 const wrongCredentials = () =>
   new Refusal(401, "invalid_credentials", "Invalid username or password");
+
+// One prepared query, because a whole shift may ask at the same moment.
+const findAccount = prepared((db, [{ usernameKey, keyHash }]) =>
+  db
+    .selectFrom("drivers")
+    .leftJoin("knownDevices", (join) =>
+      join.onRef("driverId", "=", "id").on("keyHash", "=", keyHash),
+    )
+    .select(["id", "companyId", "passwordHash", "keyHash as knownDevice"])
+    .where("usernameKey", "=", usernameKey),
+);
 
 /** Text copied from a message comes with spaces, line ends and direction marks around it. */
 const withoutPadding = (pasted) => pasted.replace(/^[\s\p{Cf}]+|[\s\p{Cf}]+$/gu, "");
@@ -24,17 +37,8 @@ const isRightPassword = async (passwordHash, typed) => {
 export const logIn = async (services, { username, password, deviceKey }, address) => {
   const { db, inCompanyTx, now, accessSeconds } = services;
   const usernameKey = nameKey(withoutPadding(username));
-  // An unknown username costs the same queries and the same hashing as a known one.
-  const {
-    id = "",
-    companyId,
-    passwordHash,
-  } = (await db
-    .selectFrom("drivers")
-    .select(["id", "companyId", "passwordHash"])
-    .where("usernameKey", "=", usernameKey)
-    .executeTakeFirst()) ?? {};
-  const knownDevice = deviceKey && (await isKnownDevice(db, id, deviceKey)) && deviceKey;
+  const [account] = await findAccount(db, [{ usernameKey, keyHash: hashSecret(deviceKey ?? "") }]);
+  const { id, companyId, passwordHash, knownDevice } = account ?? {};
   const attempts = attemptsFor(db, { usernameKey, passwordHash, address, knownDevice });
   await attempts.refuseIfSpent(now());
 
