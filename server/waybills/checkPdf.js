@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import pLimit from "p-limit";
 import { Refusal } from "../http/refusal.js";
+import { unreadable } from "./unreadable.js";
 
 const PROGRAM = fileURLToPath(new URL("openPdf.js", import.meta.url));
 const MOST_WAITING = 100;
@@ -43,5 +44,5 @@ export const checkPdf = async (chunks, sizeBytes, withinMs = MOST_SECONDS * 1000
   }
   const reason = await oneAtATime(openPdf, chunks, sizeBytes, withinMs);
   if (reason === "readable") return;
-  throw new Refusal(422, "unreadable", MESSAGES[reason], { details: { reason } });
+  throw unreadable(reason, MESSAGES[reason]);
 };

@@ -4,6 +4,7 @@ import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
 import { Refusal, invalid, tooLarge } from "../http/refusal.js";
 import { findJob } from "../jobs/queries.js";
 import { checkPdf } from "./checkPdf.js";
+import { checkPicture } from "./checkPicture.js";
 import { issueWaybill } from "./waybills.js";
 
 export const MIME_TYPES = Object.keys(WAYBILL_EXTENSIONS);
@@ -55,6 +56,7 @@ export const uploadWaybill = async ({ waybillFiles, idempotent, readCtx }, reque
     const head = await buffer(firstBytes(Math.min(sizeBytes, HEAD_BYTES)));
     if (!(await isOfType(head, mimeType))) throw unsupportedType();
     if (mimeType === PDF) await checkPdf(firstBytes(sizeBytes), sizeBytes);
+    else await checkPicture(firstBytes(sizeBytes), mimeType);
     return idempotent(request, (ctx) => issueWaybill(ctx, params.id, { id, mimeType, sizeBytes }));
   });
 };

@@ -1,0 +1,4 @@
+import { Refusal } from "../http/refusal.js";
+
+export const unreadable = (reason, message) =>
+  new Refusal(422, "unreadable", message, { details: { reason } });
