@@ -44,9 +44,17 @@ export const CROSSING_WORDS = setOf("& and at corner x y e con esquina esq cruce
 /** What stands before a house number. */
 export const NUMBER_WORDS = setOf("no num numero number");
 
+const FLAT_WORD =
+  "(apt|apartment|flat|unit|suite|ste|int|interior|depto|dpto|local|piso)\\b[.\\s#]*";
+
 /** A part of a building, which no map knows: "Apt 4", "int. 12-B". Also "s/n", for no number. */
-export const FLAT =
-  /\b((apt|unit|suite|ste|int|interior|depto|local|piso)\b[.\s#]*\d[\w-]*|s\/n\b)/gi;
+export const FLAT = new RegExp(`\\b(${FLAT_WORD}\\d[\\w-]*|s/n\\b)`, "gi");
+
+/** What may be a flat before the house's number: "302-1234 Main St", "#4 12 Main", "Apt B, 12 Main". */
+export const LEADING_FLAT = new RegExp(
+  `^\\s*((${FLAT_WORD}|#\\s*)\\w+[-–,/\\s]+|[a-z]{0,2}\\d+[a-z]?\\s*[-–,/]\\s*)(?=\\d+[a-z]?[,\\s]+\\S)`,
+  "i",
+);
 
 /** The endings of 5th and 5ta. */
 export const ORDINAL = /^(\d+)(st|nd|rd|th|a|o|ra|da|ta|ma|va|na|er|ro|do|to)$/;

@@ -1,4 +1,4 @@
-import { CROSSING_WORDS, FLAT, NUMBER_WORDS } from "../vocabulary.js";
+import { CROSSING_WORDS, FLAT, LEADING_FLAT, NUMBER_WORDS } from "../vocabulary.js";
 import { wordsOf } from "../words.js";
 
 const MOST_WORDS = 16;
@@ -16,10 +16,14 @@ const isJoint = (word) => CROSSING_WORDS.has(word);
 const indexesOf = (words, test) => [...words.keys()].filter((at) => test(words[at]));
 
 /** The words of a query, with a house's number as one word and nothing of the flat inside it. */
-export const queryWords = (text) =>
+const queryWords = (text) =>
   wordsOf(REWRITES.reduce((result, [from, to]) => result.replace(from, to), text))
     .filter((word, at, words) => !(NUMBER_WORDS.has(word) && HOUSE_NUMBER.test(words[at + 1])))
     .slice(0, MOST_WORDS);
+
+/** The words of each way to read a query: "302-1234 Main St" is a flat, and "35-37" one house. */
+export const queriesOf = (text) =>
+  [...new Set([text.replace(LEADING_FLAT, ""), text])].map(queryWords);
 
 /** As a name. "Hidalgo y" is a crossing not yet finished, while "Hastings E" means east. */
 export const asName = (words) =>

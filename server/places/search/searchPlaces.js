@@ -1,6 +1,6 @@
 import { distanceM } from "@tow/rules";
 import { createNameIndex } from "./nameIndex.js";
-import { asName, queryWords } from "./readings.js";
+import { asName, queriesOf } from "./readings.js";
 
 const MOST_RESULTS = 8;
 const SAME_PLACE_M = 150;
@@ -38,8 +38,7 @@ export const searchPlaces = ({ text, recents, centre }, searchNear) => {
 
   // A pasted address ends in a state and a postcode that no map has, so its end is let go.
   for (const parts = text.split(","); parts.length > 0; parts.pop()) {
-    const words = queryWords(parts.join(" "));
-    const results = [
+    const results = queriesOf(parts.join(", ")).flatMap((words) => [
       ...findRecent(asName(words)).map(({ entry, score }) => ({
         ...entry,
         kind: "recent",
@@ -47,7 +46,7 @@ export const searchPlaces = ({ text, recents, centre }, searchNear) => {
         score: score + RECENT_BONUS,
       })),
       ...(searchMap?.(words) ?? []),
-    ];
+    ]);
     if (results.length > 0) return bestOf(results);
   }
   return [];
