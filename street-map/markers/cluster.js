@@ -9,9 +9,12 @@ export const createCluster = (map, cluster) => {
   const marker = addMarker(map, cluster, "street-map-cluster", options);
   const element = marker.getElement();
   element.setAttribute("role", "img");
-  marker.on("click", () => map.setView(marker.getLatLng(), map.getZoom() + ZOOM_LEVELS));
+  let shown = cluster;
+  marker.on("click", () => map.setView(shown.middle, map.getZoom() + ZOOM_LEVELS));
 
-  const update = ({ lat, lng, count, free }, { language }) => {
+  const update = (latest, { language }) => {
+    shown = latest;
+    const { lat, lng, count, free } = latest;
     const words = MAP_WORDS[language];
     element.setAttribute("aria-label", words.cluster({ count, free }));
     element.firstElementChild.textContent = count;

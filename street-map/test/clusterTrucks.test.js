@@ -28,3 +28,12 @@ test("a pinned truck is never counted in, and one out of view is not drawn", () 
   const { alone, clusters } = clusterTrucks(fleet, [19.9, 9.9, 20.1, 10.1], 12);
   assert.deepEqual([idsOf(alone), clusters[0].count], [["pinned"], 3]);
 });
+
+test("groups are drawn a label apart, though most of their trucks stand close together", () => {
+  const degreesAPixel = 360 / (256 * 2 ** 12);
+  const fleet = [0, 140, 140, 140, 300, 160, 160, 160].map((px, id) =>
+    truckAt(id, 20 + px * degreesAPixel),
+  );
+  const [west, east] = clusterTrucks(fleet, WORLD, 12).clusters;
+  assert.ok((east.lng - west.lng) / degreesAPixel >= 150);
+});
