@@ -8,8 +8,8 @@ let shownHash = readHash();
 let mayLeave = () => true;
 
 // Back cannot be stopped, so a move that is refused is undone before anything is drawn.
-window.addEventListener("hashchange", () => {
-  if (!mayLeave()) return window.history.pushState(null, "", `#${shownHash}`);
+window.addEventListener("hashchange", async () => {
+  if (!(await mayLeave())) return window.history.pushState(null, "", `#${shownHash}`);
   shownHash = readHash();
   return listeners.forEach((onChange) => onChange());
 });
@@ -27,7 +27,7 @@ const routeOf = (hash) => {
 export const currentRoute = () => routeOf(shownHash);
 export const useHashRoute = () => routeOf(useSyncExternalStore(subscribe, () => shownHash));
 
-/** Lets the route change only when `guard()` agrees. Returns a function that lifts the guard. */
+/** Lets the route change only when `guard()` resolves to true. Returns a function that lifts the guard. */
 export const guardRoute = (guard) => {
   mayLeave = guard;
   return () => {

@@ -3,8 +3,3 @@ export const refusal = (code, details) => Object.assign(new Error(code), { code 
 
 /** Thrown when the dispatcher answers "no" to a question. The form stays, with nothing to show. */
 export const CALLED_OFF = "called_off";
-
-/** Goes on only if the dispatcher says yes. */
-export const askFirst = (question) => {
-  if (!window.confirm(question)) throw refusal(CALLED_OFF);
-};

@@ -60,8 +60,8 @@ townTest(
     await expect(coordinates).not.toHaveValue(crossing);
 
     await coordinates.fill("48.8566, 2.3522");
-    const [question] = await Promise.all([desk.answer(false), desk.button("Send offer").click()]);
-    expect(question).toMatch(/Drop-off is [\d,.]+ km off the map/);
+    await desk.button("Send offer").click();
+    expect(await desk.answer("No")).toMatch(/Drop-off is [\d,.]+ km off the map/);
     await coordinates.fill(crossing);
     await desk.submit("Send offer");
     await expect(desk.job).toContainText("Offered to Zoe Near (waiting)");
@@ -108,8 +108,10 @@ test("with no map, a job is saved from pasted places, offered later and cancelle
   await desk.button("Save without offer").click();
   await expect(desk.dialog.getByRole("alert")).toContainText("Drop-off coordinates cannot be read");
 
-  await Promise.all([desk.answer(false), page.keyboard.press("Escape")]);
-  await Promise.all([desk.answer(false), page.evaluate(() => window.history.back())]);
+  await page.keyboard.press("Escape");
+  await desk.answer("No");
+  await page.goBack();
+  await desk.answer("No");
   await expect(page).toHaveURL(/view=jobs/);
   await desk.fill({ "Drop-off coordinates": NEW_JOB["Drop-off coordinates"] });
   await desk.submit("Save without offer");
@@ -150,13 +152,17 @@ test("a job sent again after a lost answer is one job, as the form now has it", 
 
   await desk.button("New job").click();
   await desk.fill(NEW_JOB);
-  const save = (isYes) =>
-    Promise.all([desk.answer(isYes), desk.button("Save without offer").click()]);
-  expect((await save(false))[0]).toContain("already has the reference TOW-77");
-  expect(await dispatch.get("/dispatch/jobs")).toHaveLength(1);
-  await save(true);
+  await desk.button("Save without offer").click();
+  expect(await desk.answer("No")).toContain("has the reference TOW-77");
+  await desk.fill({ Reference: "TOW-78" });
+  await desk.submit("Save without offer");
+  await expect(desk.job).toContainText("TOW-78");
+  await desk.button("Edit").click();
+  await desk.fill({ Reference: "TOW-77" });
+  await desk.button("Save").click();
+  await desk.answer("Yes");
   await expect(desk.dialog).toHaveCount(0);
-  expect(await dispatch.get("/dispatch/jobs")).toHaveLength(2);
+  expect(await dispatch.get("/dispatch/jobs?q=TOW-77")).toHaveLength(2);
 });
 
 test("an offer sent again after a lost answer reaches a driver who was ticked in between", async ({

@@ -27,11 +27,13 @@ const deskOn = (page, dispatch) => {
       await connected;
       await expect(page.getByRole("search", { includeHidden: true })).toBeAttached();
     },
-    /** Answers the next question that the desk asks, and resolves to its text. */
-    answer: async (isYes) => {
-      const question = await page.waitForEvent("dialog");
-      await (isYes ? question.accept() : question.dismiss());
-      return question.message();
+    /** Answers the question that the desk asks, and resolves to its text. */
+    answer: async (choice) => {
+      const question = page.getByRole("alertdialog");
+      const text = await question.getByRole("paragraph").textContent();
+      await button(choice, question).click();
+      await expect(question).toHaveCount(0);
+      return text;
     },
     fill: async (fields) => {
       for (const [label, text] of Object.entries(fields)) {

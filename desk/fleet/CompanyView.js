@@ -1,25 +1,16 @@
 import { api } from "../store/api.js";
 import DialogButton from "../ui/DialogButton.js";
 import Facts from "../ui/Facts.js";
-import FormDialog from "../ui/FormDialog.js";
 import Section from "../ui/Section.js";
 import { useWords } from "../words/useWords.js";
 import NameAndPhone from "./NameAndPhone.js";
-import { useSaveChanges } from "./useSaveChanges.js";
+import { EditDialog } from "./RecordDialogs.js";
 
-const CompanyDialog = ({ company, onClose }) => {
-  const { form } = useWords();
-  return (
-    <FormDialog
-      title={form.editOf(company.name)}
-      submitLabel={form.save}
-      onSubmit={useSaveChanges("changeCompany", company)}
-      onClose={onClose}
-    >
-      <NameAndPhone record={company} nameField="name" />
-    </FormDialog>
-  );
-};
+const CompanyDialog = ({ company, onClose }) => (
+  <EditDialog change="changeCompany" record={company} name={company.name} onClose={onClose}>
+    <NameAndPhone record={company} nameField="name" />
+  </EditDialog>
+);
 
 const CompanyView = () => {
   const words = useWords();

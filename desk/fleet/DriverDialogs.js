@@ -4,34 +4,24 @@ import FormDialog from "../ui/FormDialog.js";
 import { useWords } from "../words/useWords.js";
 import NameAndPhone from "./NameAndPhone.js";
 import PasswordField, { CREDENTIAL } from "./PasswordField.js";
-import { useSaveChanges } from "./useSaveChanges.js";
+import { AddDialog, EditDialog } from "./RecordDialogs.js";
 
 export const NewDriverDialog = ({ onClose }) => {
   const { drivers: words } = useWords();
-  const addDriver = useChange("addDriver");
-  const add = (body, { idempotencyKey }) => addDriver({ body, idempotencyKey });
   return (
-    <FormDialog title={words.new} submitLabel={words.add} onSubmit={add} onClose={onClose}>
+    <AddDialog change="addDriver" words={words} onClose={onClose}>
       <NameAndPhone nameField="displayName" />
       <Field label={words.username} name="username" {...CREDENTIAL} />
       <PasswordField label={words.password} hint={words.passwordHint} />
-    </FormDialog>
+    </AddDialog>
   );
 };
 
-export const EditDriverDialog = ({ driver, onClose }) => {
-  const { form: words } = useWords();
-  return (
-    <FormDialog
-      title={words.editOf(driver.displayName)}
-      submitLabel={words.save}
-      onSubmit={useSaveChanges("changeDriver", driver)}
-      onClose={onClose}
-    >
-      <NameAndPhone record={driver} nameField="displayName" />
-    </FormDialog>
-  );
-};
+export const EditDriverDialog = ({ driver, onClose }) => (
+  <EditDialog change="changeDriver" record={driver} name={driver.displayName} onClose={onClose}>
+    <NameAndPhone record={driver} nameField="displayName" />
+  </EditDialog>
+);
 
 export const PasswordDialog = ({ driver: { id, displayName }, onClose }) => {
   const { drivers: words } = useWords();

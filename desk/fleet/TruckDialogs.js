@@ -1,9 +1,7 @@
 import { TRUCK_TYPES } from "@tow/rules";
-import { useChange } from "../store/changes.js";
 import Field from "../ui/Field.js";
-import FormDialog from "../ui/FormDialog.js";
 import { useWords } from "../words/useWords.js";
-import { useSaveChanges } from "./useSaveChanges.js";
+import { AddDialog, EditDialog } from "./RecordDialogs.js";
 
 const TruckFields = ({ truck }) => {
   const { trucks: words, truckType } = useWords();
@@ -22,27 +20,14 @@ const TruckFields = ({ truck }) => {
   );
 };
 
-export const NewTruckDialog = ({ onClose }) => {
-  const { trucks: words } = useWords();
-  const addTruck = useChange("addTruck");
-  const add = (body, { idempotencyKey }) => addTruck({ body, idempotencyKey });
-  return (
-    <FormDialog title={words.new} submitLabel={words.add} onSubmit={add} onClose={onClose}>
-      <TruckFields />
-    </FormDialog>
-  );
-};
+export const NewTruckDialog = ({ onClose }) => (
+  <AddDialog change="addTruck" words={useWords().trucks} onClose={onClose}>
+    <TruckFields />
+  </AddDialog>
+);
 
-export const EditTruckDialog = ({ truck, onClose }) => {
-  const { form: words } = useWords();
-  return (
-    <FormDialog
-      title={words.editOf(truck.unitNumber)}
-      submitLabel={words.save}
-      onSubmit={useSaveChanges("changeTruck", truck)}
-      onClose={onClose}
-    >
-      <TruckFields truck={truck} />
-    </FormDialog>
-  );
-};
+export const EditTruckDialog = ({ truck, onClose }) => (
+  <EditDialog change="changeTruck" record={truck} name={truck.unitNumber} onClose={onClose}>
+    <TruckFields truck={truck} />
+  </EditDialog>
+);

@@ -1,18 +1,20 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect, useRef } from "react";
+import { useContext, useEffect, useEffectEvent, useId, useLayoutEffect, useRef } from "react";
 import { guardRoute } from "../hashRoute.js";
 import { useWords } from "../words/useWords.js";
 import Form from "./Form.js";
+import { Ask } from "./Question.js";
 
 /** A form in a modal dialog, which closes once `onSubmit` succeeds and asks before losing text. */
 const FormDialog = ({ title, wide, buttons, onSubmit, onClose, ...form }) => {
   const words = useWords();
+  const ask = useContext(Ask);
   const dialog = useRef(null);
   const isTouched = useRef(false);
   const titleId = useId();
   useLayoutEffect(() => dialog.current.showModal(), []);
 
-  const leave = () => {
-    if (isTouched.current && !window.confirm(words.form.discard)) return false;
+  const leave = async () => {
+    if (isTouched.current && !(await ask(words.form.discard))) return false;
     dialog.current.close();
     return true;
   };

@@ -29,6 +29,9 @@ export default {
     optional: (label) => `${label} (optional)`,
     chooseFile: "Choose file",
     discard: "Discard what you typed?",
+    referenceOpen: (reference) => `Another open job has the reference ${reference}. Use it anyway?`,
+    yes: "Yes",
+    no: "No",
     left: (count) => `${count} left`,
     over: (count) => `${count} over the limit`,
   },
@@ -189,8 +192,6 @@ export default {
   newJob: {
     title: "New job",
     withoutOffer: "Save without offer",
-    referenceOpen: (reference) =>
-      `An open job already has the reference ${reference}. Create another?`,
   },
   stops: {
     address: { pickup: "Pickup address", dropoff: "Drop-off address" },

@@ -29,6 +29,10 @@ export default {
     optional: (label) => `${label} (opcional)`,
     chooseFile: "Elegir archivo",
     discard: "¿Descartar lo que escribiste?",
+    referenceOpen: (reference) =>
+      `Otro servicio abierto tiene la referencia ${reference}. ¿Usarla de todos modos?`,
+    yes: "Sí",
+    no: "No",
     left: (count) => (count === 1 ? "Queda 1" : `Quedan ${count}`),
     over: (count) => (count === 1 ? "Sobra 1" : `Sobran ${count}`),
   },
@@ -191,8 +195,6 @@ export default {
   newJob: {
     title: "Nuevo servicio",
     withoutOffer: "Guardar sin ofrecer",
-    referenceOpen: (reference) =>
-      `Ya hay un servicio abierto con la referencia ${reference}. ¿Crear otro?`,
   },
   stops: {
     address: { pickup: "Dirección de origen", dropoff: "Dirección de destino" },

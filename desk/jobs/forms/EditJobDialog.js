@@ -9,6 +9,7 @@ import { describeDetails } from "../describeDetails.js";
 import StopPicker from "./StopPicker.js";
 import { useOffMapCheck } from "./stops.js";
 import TripFields, { changesToTrip, readTrip } from "./TripFields.js";
+import { useReferenceCheck } from "./useReferenceCheck.js";
 import { useStops } from "./useStops.js";
 
 const pick = (job, fields) => Object.fromEntries(fields.map((field) => [field, job[field]]));
@@ -18,15 +19,17 @@ const EditJobDialog = ({ job, onClose }) => {
   const words = useWords();
   const changeJob = useChange("changeJob");
   const askIfOffMap = useOffMapCheck();
+  const askIfReferenceOpen = useReferenceCheck();
   const editor = useStops(stopsOf(job));
   const seen = useRef(job);
 
   const save = async (values) => {
     const changes = changesToTrip(job, readTrip(values));
     if (isEmpty(changes)) return;
-    askIfOffMap(changes);
+    await askIfOffMap(changes);
     const expected = pick(seen.current, Object.keys(changes));
-    await changeJob({ id: job.id, body: { ...changes, expected } }).catch((refused) => {
+    const change = (body) => changeJob({ id: job.id, body });
+    await askIfReferenceOpen({ ...changes, expected }, change).catch((refused) => {
       if (refused.code !== "job_changed") throw refused;
       // The change may be this dialog's own, whose answer was lost.
       if (isEmpty(changesToTrip(refused.job, [changes]))) return;

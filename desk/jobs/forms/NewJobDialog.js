@@ -1,6 +1,5 @@
 import { stopsOf } from "@tow/rules";
 import { openJob } from "../../hashRoute.js";
-import { askFirst } from "../../refusal.js";
 import { useChange } from "../../store/changes.js";
 import FormDialog from "../../ui/FormDialog.js";
 import { useWords } from "../../words/useWords.js";
@@ -10,6 +9,7 @@ import { useOffMapCheck } from "./stops.js";
 import TripFields, { readTrip } from "./TripFields.js";
 import { useCatchUp } from "./useCatchUp.js";
 import { useOffer } from "./useOffer.js";
+import { useReferenceCheck } from "./useReferenceCheck.js";
 import { useStops } from "./useStops.js";
 
 const NewJobDialog = ({ onClose }) => {
@@ -17,21 +17,16 @@ const NewJobDialog = ({ onClose }) => {
   const addJob = useChange("addJob");
   const catchUp = useCatchUp();
   const askIfOffMap = useOffMapCheck();
+  const askIfReferenceOpen = useReferenceCheck();
   const editor = useStops(stopsOf({}));
   const offer = useOffer(editor.stops[0].place);
-
-  const add = (body, idempotencyKey) =>
-    addJob({ body: { ...body, ifReferenceFree: true }, idempotencyKey }).catch((refused) => {
-      if (refused.code !== "reference_open") throw refused;
-      askFirst(words.newJob.referenceOpen(body.reference));
-      return addJob({ body, idempotencyKey });
-    });
 
   const create = async (values, { idempotencyKey, isRepeat }) => {
     const trip = readTrip(values);
     const [details, offered] = [Object.assign({}, ...trip), offer.read(values)];
-    askIfOffMap(details);
-    const job = await add({ ...details, ...offered }, idempotencyKey);
+    await askIfOffMap(details);
+    const add = (body) => addJob({ body, idempotencyKey });
+    const job = await askIfReferenceOpen({ ...details, ...offered }, add);
     if (isRepeat) await catchUp(job, trip, offered);
     openJob(job);
   };

@@ -55,7 +55,7 @@ const ReassignDialog = ({ job, onClose }) => {
     if (isLoadedNow && !isLoaded) throw refusal("wrong_step");
     const moved = isLoaded ? fieldsOfStop(readStop(values, "pickup")) : {};
     const offered = offer.read(values);
-    askIfOffMap(moved);
+    await askIfOffMap(moved);
     const body = { reason: values.reason, assignmentSeq: job.assignmentSeq, ...moved, ...offered };
     const reassigned = await reassignJob({ id: job.id, body, idempotencyKey });
     if (isRepeat) await catchUp(reassigned, [moved], offered);

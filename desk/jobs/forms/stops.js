@@ -1,6 +1,7 @@
 import { distanceM, stopsOf } from "@tow/rules";
-import { askFirst, refusal } from "../../refusal.js";
+import { refusal } from "../../refusal.js";
 import { api } from "../../store/api.js";
+import { useAskFirst } from "../../ui/Question.js";
 import { useWords } from "../../words/useWords.js";
 import { parseCoordinates } from "./coordinates.js";
 
@@ -31,12 +32,13 @@ const metresOutside = ({ lat, lng }, { west, south, east, north }) =>
 /** Returns a function that asks before `fields` put a stop far off the imported map. */
 export const useOffMapCheck = () => {
   const words = useWords();
+  const askFirst = useAskFirst();
   const { bounds } = api.useMapQuery().data;
-  return (fields) => {
+  return async (fields) => {
     for (const stop of stopsOf(fields).filter(({ address }) => bounds && address)) {
       const metres = metresOutside(stop, bounds);
       if (metres < FAR_OFF_MAP_M) continue;
-      askFirst(words.stops.offMap(words.stop[stop.kind], words.distance(metres)));
+      await askFirst(words.stops.offMap(words.stop[stop.kind], words.distance(metres)));
     }
   };
 };

@@ -18,11 +18,12 @@ import {
   tidyDetails,
 } from "./details.js";
 
-const requireFreeReference = async ({ tx, companyId }, reference) => {
+const requireFreeReference = async ({ tx, companyId }, { id, reference }) => {
   const open = await tx
     .selectFrom("jobs")
     .select("id")
     .where("companyId", "=", companyId)
+    .where("id", "!=", id)
     .where("endedAt", "is", null)
     .where(hasReference(reference))
     .executeTakeFirst();
@@ -36,7 +37,6 @@ export const createJob = async (ctx, { offerTo, offerSeconds, ifReferenceFree, .
   const { tx, companyId, now } = ctx;
   const details = tidyDetails({ notes: "", ...given });
   requireRealStops(details);
-  if (ifReferenceFree) await requireFreeReference(ctx, details.reference);
   const job = {
     ...details,
     id: randomUUID(),
@@ -50,17 +50,22 @@ export const createJob = async (ctx, { offerTo, offerSeconds, ifReferenceFree, .
     createdAt: now,
     updatedAt: now,
   };
+  if (ifReferenceFree) await requireFreeReference(ctx, job);
   await tx.insertInto("jobs").values(job).execute();
   return offerJob(ctx, job, { offerTo, offerSeconds });
 };
 
-export const editJob = async (ctx, jobId, given, expected = {}) => {
+export const editJob = async (ctx, jobId, given, { expected = {}, ifReferenceFree }) => {
   const job = await findJob(ctx, jobId);
   if (hasEnded(job.status)) throw jobEnded();
   const details = tidyDetails(given);
   // A repeat after a lost answer has nothing to change, and so overwrites nobody.
-  if (differingFields(job, details).length === 0) return dispatchView(ctx, job);
+  const fields = differingFields(job, details);
+  if (fields.length === 0) return dispatchView(ctx, job);
   await requireUnchanged(ctx, job, tidyDetails(expected));
+  if (ifReferenceFree && fields.includes("reference")) {
+    await requireFreeReference(ctx, { ...job, ...details });
+  }
   const changes = await applyDetails(ctx, job, details);
   await awaitReceipt(ctx, job);
   return tellOffered(ctx, await reviseJob(ctx, job, changes), "job:updated");

@@ -5,10 +5,15 @@ import { offerFields, optionalDetails, requiredDetails } from "../schemas.js";
 import { DispatchJob } from "../views/schemas.js";
 import { cancelJob, createJob, editJob } from "./orders.js";
 
+const ifReferenceFree = {
+  ...boolean,
+  description: "Refuse if another open job has this reference",
+};
+
 const Order = record(requiredDetails, {
   ...optionalDetails,
   ...offerFields,
-  ifReferenceFree: { ...boolean, description: "Refuse if an open job has this reference" },
+  ifReferenceFree,
 });
 
 const details = { ...requiredDetails, ...optionalDetails };
@@ -17,6 +22,7 @@ const Edit = record(
   {},
   {
     ...details,
+    ifReferenceFree,
     expected: {
       ...record({}, details),
       description: "The values that the editor saw. If one differs now, nothing changes",
@@ -45,11 +51,12 @@ export default async (app, { inCompanyTx, idempotent }) => {
       summary: "Edit a job",
       body: Edit,
       answer: DispatchJob,
-      refusals: { 409: "job_ended, job_changed" },
+      refusals: { 409: "job_ended, job_changed, reference_open" },
     },
-    ({ caller, params, routeOptions, body: { expected, ...body } }) => {
+    ({ caller, params, routeOptions, body: { expected, ifReferenceFree, ...body } }) => {
       const changes = changesIn({ body, routeOptions });
-      return inCompanyTx(caller.companyId, (ctx) => editJob(ctx, params.id, changes, expected));
+      const conditions = { expected, ifReferenceFree };
+      return inCompanyTx(caller.companyId, (ctx) => editJob(ctx, params.id, changes, conditions));
     },
   );
 

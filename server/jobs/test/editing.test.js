@@ -57,3 +57,13 @@ test("on request, a reference that an open job has is refused, however it is typ
   await expectOutcome(ifFree("AXA-100", "second"), "201");
   await expectOutcome(create({ reference: "AXA-100" }), "201");
 });
+
+test("on request, an edit to a reference that another open job has is refused", async () => {
+  const [first, second] = [await dispatch.offer([]), await dispatch.offer([])];
+  const ifFree = (fields) => edit(second, { ...fields, ifReferenceFree: true });
+  const { reference } = first;
+  expectFields((await ifFree({ reference })).body, { code: "reference_open", jobId: first.id });
+  await expectOutcome(ifFree({ reference: second.reference.toLowerCase() }), "200");
+  await expectOutcome(edit(second, { reference }), "200");
+  await expectOutcome(ifFree({ reference, notes: "The reference is as it was" }), "200");
+});
