@@ -4,7 +4,7 @@ import { PASSWORD } from "../../testing/client.js";
 import { selectActiveJob } from "../src/store/selectors/index.js";
 import { REQUEST_LOST, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
-import { MINUTE, loseSignal } from "./support/world.js";
+import { MINUTE, loseSignal, shownStatus } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -85,4 +85,14 @@ test("a stranger's guesses do not lock a driver out of a shared phone that they 
   assert.equal(await guess(PASSWORD), "too_many_attempts");
   await phone.launch();
   assert.equal(await world.signIn(phone, driver), null);
+});
+
+test("a second phone whose socket is dead learns of the first one's step", async () => {
+  const { driver, phone: first, job } = await world.onJob();
+  const { phone: second } = await world.signedIn({ driver });
+  second.link.when(/SOCKET/, REQUEST_LOST);
+  await world.advanceTo(first, job, "en_route");
+  assert.equal(shownStatus(second, job), "accepted");
+  await world.pass(20_000);
+  assert.equal(shownStatus(second, job), "en_route");
 });

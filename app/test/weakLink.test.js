@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
 import { test } from "node:test";
+import { STEPS } from "@tow/rules";
 import { AS_PNG, PNG } from "../../testing/files.js";
 import { selectDownload, selectStuckCount, selectWaybills } from "../src/store/selectors/index.js";
 import { REQUEST_LOST, answered, narrow, slow } from "./support/link.js";
-import { sharedWorld } from "./support/stories.js";
+import { noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, queuePoints, sentBatches, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
@@ -186,3 +187,28 @@ test("steps that the server fails on are counted as waiting, though the app is n
   await world.pass(5000);
   assert.deepEqual([stuck(), phone.state().live.isReachable], [5, true]);
 });
+
+test("on round trips of 3 s, a driver's own steps cause no refetch to hold up the waybill", async () => {
+  const { phone, job } = await world.onJob();
+  await world.pass(MINUTE);
+  phone.link.weather = slow(1500);
+  phone.link.requests.length = 0;
+  for (const step of ["en_route", "on_scene", "loaded"]) {
+    await timeStep(phone, job, step);
+    await world.pass(20_000);
+  }
+  assert.equal(phone.link.sent(/^GET \/me/).length, 0);
+});
+
+for (const [taken, name] of ["before", "between", "after"].entries()) {
+  test(`a comment that the socket loses ${name} two steps still arrives`, async () => {
+    const { phone, job } = await world.onJob();
+    await world.pass(MINUTE);
+    phone.link.when(/SOCKET/, REQUEST_LOST);
+    for (const step of STEPS.slice(1, 1 + taken)) await timeStep(phone, job, step);
+    await world.write(job, "Use the north gate");
+    for (const step of STEPS.slice(1 + taken, 3)) await timeStep(phone, job, step);
+    await world.pass(20_000);
+    assert.match(noticesOn(phone).join(), /north gate/);
+  });
+}

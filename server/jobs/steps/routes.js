@@ -40,16 +40,22 @@ export default async (app, { inCompanyTx, idempotent, jobs }) => {
     "POST /jobs/:id/status",
     {
       summary: "Take the next step. A known clientEventId changes nothing",
+      schema: {
+        description:
+          "A new step's answer has a `Towing-Sync-Version` header: the one `syncVersion` whose only news is this step",
+      },
       body: Step,
       answer: Job,
       refusals: { 409: "wrong_step, job_cancelled" },
     },
-    async ({ caller, params, body }) => {
-      const { job, isNew, refusal } = await inCompanyTx(caller.companyId, (ctx) =>
+    async ({ caller, params, body }, reply) => {
+      const { job, isNew, syncVersion, refusal } = await inCompanyTx(caller.companyId, (ctx) =>
         takeStep(ctx, caller, params.id, body),
       );
       if (refusal) throw refusal;
-      if (isNew) jobs.stepTaken(job);
+      if (!isNew) return job;
+      jobs.stepTaken(job);
+      reply.header("Towing-Sync-Version", syncVersion);
       return job;
     },
   );

@@ -1,5 +1,6 @@
 import { STEPS, nextStatus } from "@tow/rules";
 import { prepared } from "../../db/prepared.js";
+import { findDriver } from "../../fleet/roster.js";
 import { reportedTime } from "../../http/times.js";
 import { requireUnchanged } from "../orders/details.js";
 import { findJob, findOwnJob } from "../queries.js";
@@ -37,8 +38,8 @@ const takeOtherTap = async (ctx, job, tap) => {
 };
 
 /**
- * Resolves to `{job, isNew}`, or to `{refusal}` for a cancelled job: that one is not thrown,
- * because its comment to dispatch must still commit.
+ * Resolves to `{job, isNew, syncVersion}`, or to `{refusal}` for a cancelled job: that one is not
+ * thrown, because its comment to dispatch must still commit.
  */
 export const takeStep = async (ctx, caller, jobId, step) => {
   const { driverId } = caller;
@@ -47,7 +48,9 @@ export const takeStep = async (ctx, caller, jobId, step) => {
   const known = await findTaps(ctx.tx, [{ driverId, clientEventId: tap.clientEventId }]);
   if (known.length > 0) return { job: await driverView(ctx, job) };
   if (tap.toStatus !== nextStatus(job.status)) return takeOtherTap(ctx, job, tap);
-  return { job: (await moveJob(ctx, job, tap)).forDriver, isNew: true };
+  const { forDriver } = await moveJob(ctx, job, tap);
+  const { syncVersion } = await findDriver(ctx, driverId);
+  return { job: forDriver, isNew: true, syncVersion };
 };
 
 /** Dispatch records the next step, for a driver who phoned it in. */

@@ -59,6 +59,15 @@ test("a step whose answer was lost is stored once, whatever has happened since",
   assert.deepEqual(await dispatch.get(`${path}/comments`), []);
 });
 
+test("a new step's answer names the one syncVersion that it made, and a repeat's names none", async () => {
+  const { driver, report } = await onJob();
+  const versionOf = async (step) => (await report(step)).headers.get("towing-sync-version");
+  const { syncVersion } = await driver.get("/me");
+  assert.equal(await versionOf("en_route"), String(syncVersion + 1));
+  assert.equal(await versionOf("en_route"), null);
+  expectFields(await driver.get("/me"), { syncVersion: syncVersion + 1 });
+});
+
 test("two drivers may use the same clientEventId", async () => {
   for (const { report } of [await onJob(), await onJob()]) {
     assert.equal((await report("en_route")).body.status, "en_route");

@@ -11,6 +11,8 @@ export const live = createSlice({
     isRefetchWanted: false,
     /** The `syncVersion` that the server last gave. */
     serverVersion: null,
+    /** Those since the last refetch whose only news was a step that this phone sent. */
+    ownVersions: [],
     /** Whether an answer to an offer is on its way. */
     isAnswering: false,
     fix: null,
@@ -39,9 +41,14 @@ export const live = createSlice({
     },
     refetchStarted: (state) => {
       state.isRefetchWanted = false;
+      // A server restored from a backup gives the same numbers out again.
+      state.ownVersions = [];
     },
     versionHeard: (state, { payload }) => {
       state.serverVersion = payload;
+    },
+    ownVersionHeard: (state, { payload }) => {
+      state.ownVersions.push(payload);
     },
     answeringChanged: (state, { payload }) => {
       state.isAnswering = payload;
@@ -74,6 +81,7 @@ export const {
   serverAnswered,
   serverSilent,
   versionHeard,
+  ownVersionHeard,
   answeringChanged,
   towMeasured,
   fixSeen,

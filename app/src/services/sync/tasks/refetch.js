@@ -6,8 +6,13 @@ import { applyJobList, applyUndelivered } from "../listUpdates.js";
 import { applyComments, applyWaybills, fetchJob } from "../serverUpdates.js";
 import { applyMe } from "../shiftUpdates.js";
 
-const selectIsBehind = ({ live, persisted }) =>
-  live.serverVersion !== null && live.serverVersion !== persisted.syncVersion;
+const selectIsBehind = ({ live: { serverVersion, ownVersions }, persisted: { syncVersion } }) => {
+  if (serverVersion === null) return false;
+  // A step's answer has already brought all that its version stands for.
+  let version = serverVersion;
+  while (version !== syncVersion && ownVersions.includes(version)) version -= 1;
+  return version !== syncVersion;
+};
 
 const areAllDone = async (work) => (await Promise.all(work)).every(Boolean);
 

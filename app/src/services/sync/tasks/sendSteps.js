@@ -1,7 +1,7 @@
 import { hasReached } from "@tow/rules";
 import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
-import { refetchWanted } from "../../../store/runtime/live.js";
+import { ownVersionHeard, refetchWanted } from "../../../store/runtime/live.js";
 import { isSameAssignment, selectSteps } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
 import { applyJob, fetchJob } from "../serverUpdates.js";
@@ -29,6 +29,8 @@ export const sendSteps = ({ api, store, clock }) => ({
 
     if (isSuccess(outcome)) {
       await store.commitBestEffort((state) => [...applyJob(outcome.data)(state), removal]);
+      const ownVersion = Number(outcome.headers["towing-sync-version"]);
+      if (ownVersion) store.dispatch(ownVersionHeard(ownVersion));
       if (toStatus === "completed") store.dispatch(refetchWanted());
       return true;
     }
