@@ -43,7 +43,7 @@ const remember = (dataDir, secrets) => {
 };
 
 /** Makes the folder the demo's own. A real server's folder would lose its map, so it is refused. */
-export const claimFolder = (dataDir) => {
+export const ensureDemoFolder = (dataDir) => {
   if (fs.existsSync(fileIn(dataDir))) return;
   fs.mkdirSync(dataDir, { recursive: true });
   if (fs.readdirSync(dataDir).length > 0) {

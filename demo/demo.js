@@ -4,7 +4,7 @@ import { readMapState } from "../server/places/mapState.js";
 import { importMap } from "../server/routing/importMap.js";
 import { startServer } from "../server/server.js";
 import { startColleagues } from "./colleagues.js";
-import { claimFolder, ensureCompany } from "./company.js";
+import { ensureDemoFolder, ensureCompany } from "./company.js";
 import { ensureHistory } from "./history.js";
 import { demoRoutes } from "./routes.js";
 import { samplePlaces, writeTown } from "./town.js";
@@ -38,7 +38,7 @@ Ctrl+C stops the demo. To start afresh, delete ${path.resolve(dataDir)}
 
 /** A server on loopback with a sample company in a generated town. Resolves as `startServer` does. */
 export const startDemo = async ({ port, dataDir, print = console.log, now }) => {
-  claimFolder(dataDir);
+  ensureDemoFolder(dataDir);
   const places = await ensureTown(dataDir, print);
   let credentials;
   const demo = async (app, services) => {
