@@ -1,6 +1,6 @@
 import { distanceM } from "@tow/rules";
 import { textPdf } from "./documents.js";
-import { expect, expectAtDispatch, test } from "./phone.js";
+import { expect, expectAtDispatch, sendWaybill, test } from "./phone.js";
 import { PICKUP, YARD } from "./town.js";
 
 const statusesOf = (job) => job.events.map((event) => event.toStatus);
@@ -90,9 +90,7 @@ for (const host of ["127.0.0.1", "localhost"]) {
 test("8. Waybill delivery", async ({ phone, dispatch, page }) => {
   const { job } = await phone.startJob(dispatch);
   await phone.tap("Documents");
-  await dispatch.post(`/dispatch/jobs/${job.id}/waybills`, await textPdf({ pages: 3 }), {
-    "content-type": "application/pdf",
-  });
+  await sendWaybill(dispatch, job, textPdf({ pages: 3 }));
   const viewer = page.getByTitle("Waybill").contentFrame();
   await phone.tap(/Version 1/);
   await expect(viewer.getByText("Page 1 of 3")).toBeVisible();

@@ -1,5 +1,4 @@
-import { textPdf } from "./documents.js";
-import { expect, expectAtDispatch, test } from "./phone.js";
+import { expect, expectAtDispatch, sendWaybill, test } from "./phone.js";
 
 const MARKUP = `<img src=x onerror="throw new Error('ran')"><b>bold</b>`;
 
@@ -80,17 +79,13 @@ test("a cut-off download is not marked as available, and can be retried", async 
       body: (await response.body()).subarray(0, 99),
     });
   });
-  const upload = async () =>
-    dispatch.post(`/dispatch/jobs/${job.id}/waybills`, await textPdf(), {
-      "content-type": "application/pdf",
-    });
-  await upload();
+  await sendWaybill(dispatch, job);
   await phone.tap("Documents");
   await expect(phone.text("Download failed")).toBeVisible();
   await expect(phone.text("Available offline")).toBeHidden();
 
   // The newest retries by itself; a replaced one waits for the driver.
-  await upload();
+  await sendWaybill(dispatch, job);
   await expect(phone.button(/Version/)).toHaveText([/Version 2/, /Version 1.*Replaced/]);
   await page.unrouteAll({ behavior: "wait" });
   await expect(phone.button(/Version 2/)).toContainText("Available offline", { timeout: 30_000 });
@@ -109,9 +104,7 @@ test("markup in a name, an address and a comment shows as text", async ({
   const driver = await phone.startShift(dispatch, { displayName: MARKUP });
   await expect(phone.text(MARKUP)).toBeVisible();
   const job = await dispatch.offer(driver, { pickupAddress: `At ${MARKUP}` });
-  await phone.openOffer(job);
-  await phone.tap("Accept");
-  await expect(phone.button("Advance to En route")).toBeVisible();
+  await phone.acceptOffer(job);
   await expect(phone.text(`At ${MARKUP}`)).toBeVisible();
   await dispatch.post(`/dispatch/jobs/${job.id}/comments`, { body: `Say ${MARKUP}` });
   await phone.tap("Comments");

@@ -1,7 +1,4 @@
-import { textPdf } from "./documents.js";
-import { expect, expectAtDispatch, test } from "./phone.js";
-
-const WHOLE_JOB = ["En route", "On scene", "Loaded", "In transit", "Delivered", "Completed"];
+import { WHOLE_JOB, expect, expectAtDispatch, sendWaybill, test } from "./phone.js";
 
 test("what dispatch says shows on any screen, folds, and never heads another job", async ({
   phone,
@@ -20,7 +17,7 @@ test("what dispatch says shows on any screen, folds, and never heads another job
   await phone.tap("Back");
   await phone.tap("Back");
   await phone.tap("Settings");
-  await dispatch.post(`${path}/waybills`, await textPdf(), { "content-type": "application/pdf" });
+  await sendWaybill(dispatch, job);
   await expect(phone.text("Dispatch sent the waybill of job M1.")).toBeInViewport();
   await phone.tap("1 more notice");
   await expect(phone.text(/Yard 8/).first()).toBeVisible();
@@ -38,9 +35,7 @@ test("what dispatch says shows on any screen, folds, and never heads another job
   for (const notice of kept) await expect(notice).toBeInViewport();
 
   await phone.tap("Back");
-  await phone.openOffer(await dispatch.offer(driver, { reference: "M2" }));
-  await phone.tap("Accept");
-  await expect(phone.button("Advance to En route")).toBeVisible();
+  await phone.acceptOffer(await dispatch.offer(driver, { reference: "M2" }));
   await expect(phone.text(/M1/)).toBeHidden();
   await phone.advance(...WHOLE_JOB);
   await phone.tap("History");
@@ -93,15 +88,17 @@ test("a new comment leaves the reader where they are, and is not read until seen
   expect((await dispatch.get(path)).slice(16)).toMatchObject([{ body: "Got it" }]);
 });
 
-test("a job completed offline is in History at once, whole and with its thread", async ({
+test("a job completed offline is in History at once, whole, and its thread is read there", async ({
   phone,
   dispatch,
+  page,
 }) => {
   const notes = `${"Mind the low gate. ".repeat(40)}The end.`;
   const { job } = await phone.startJob(dispatch, { notes });
-  await dispatch.post(`/dispatch/jobs/${job.id}/comments`, { body: "Ask for Rosa" });
-  await phone.tap("Open");
-  await phone.tap("Back");
+  const path = `/dispatch/jobs/${job.id}/comments`;
+  await dispatch.post(path, { body: "Ask for Rosa" });
+  const notice = phone.text(/about job .*Ask for Rosa/);
+  await expect(notice).toBeVisible();
   await phone.loseSignal();
   await phone.advance(...WHOLE_JOB);
   await phone.tap("History");
@@ -112,6 +109,13 @@ test("a job completed offline is in History at once, whole and with its thread",
   await phone.regainSignal();
   await expect(phone.text("Waiting to send")).toHaveCount(0);
   await expect(phone.text("In transit")).toBeVisible();
+
+  const fetchComment = async () => (await dispatch.get(path))[0];
+  await expectAtDispatch(fetchComment, { deliveredAt: expect.any(String), readAt: null });
+  await phone.text("In transit").hover();
+  await page.mouse.wheel(0, 2000);
+  await expectAtDispatch(fetchComment, { readAt: expect.any(String) });
+  await expect(notice).toBeHidden();
 });
 
 test("steps that the server keeps failing are counted on Home", async ({
@@ -163,8 +167,6 @@ test("a driver whose job is handed over is told, finds it in History, and can ge
   await phone.tap("Back");
   await phone.tap("Back");
   await dispatch.post(`${path}/reassign`, { reason: "Tyre mended", offerTo: [driver.id] });
-  await phone.openOffer(job);
-  await phone.tap("Accept");
-  await expect(phone.button("Advance to En route")).toBeVisible();
+  await phone.acceptOffer(job);
   await expect(phone.text(/over to another truck/)).toBeHidden();
 });

@@ -30,13 +30,7 @@ test("an open offer sounds, says what changed, keeps its bar, and stops when it 
   dispatch,
   page,
 }) => {
-  await page.addInitScript(() => {
-    const { play } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function () {
-      window.sound = this;
-      return play.call(this);
-    };
-  });
+  await phone.watchSound();
   const isSounding = () => page.evaluate(() => window.sound?.loop && !window.sound.paused);
   const [driver, rival] = [await phone.startShift(dispatch), await dispatch.driverOnDuty()];
   const job = await dispatch.offer([driver, rival], { offerSeconds: 30 });
@@ -158,8 +152,7 @@ for (const minutes of [10, -10]) {
     await page.clock.setSystemTime(Date.now() + minutes * 60_000);
     const job = await dispatch.offer(await phone.startShift(dispatch));
     await expect(phone.button(`Offer ${job.reference}`)).toContainText(/1:(30|2\d)/);
-    await phone.openOffer(job);
-    await phone.tap("Accept");
+    await phone.acceptOffer(job);
     await page.waitForTimeout(3000);
     const tappedAt = Date.now();
     await phone.advance("En route");

@@ -1,9 +1,21 @@
 import { STEPS, pickLanguage } from "@tow/rules";
 import { wordsFor } from "../app/src/words/index.js";
+import { AS_PDF } from "../testing/files.js";
+import { textPdf } from "./documents.js";
 import { expect, test as base } from "./fixtures.js";
 import { YARD, importTown, inTown } from "./town.js";
 
 const asGeolocation = ({ lat, lng }) => ({ latitude: lat, longitude: lng, accuracy: 8 });
+
+export const WHOLE_JOB = STEPS.slice(1).map((step) => wordsFor("en").status[step]);
+
+const keepLastSound = () => {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    window.sound = this;
+    return play.call(this);
+  };
+};
 
 /** The driver app in one browser page, worked by the names that a screen reader would use. */
 export const phoneOn = (page, language = "en") => {
@@ -39,13 +51,17 @@ export const phoneOn = (page, language = "en") => {
 
   const openOffer = (job) => tap(words.home.offer(job));
 
+  const acceptOffer = async (job) => {
+    await openOffer(job);
+    await tap(words.offer.accept);
+    await expect(button(words.job.advance("en_route"))).toBeVisible();
+  };
+
   /** As `startShift`, and then accepts a job. */
   const startJob = async (dispatch, fields) => {
     const driver = await startShift(dispatch);
     const job = await dispatch.offer(driver, fields);
-    await openOffer(job);
-    await tap(words.offer.accept);
-    await expect(button(words.job.advance("en_route"))).toBeVisible();
+    await acceptOffer(job);
     return { driver, job, fetchJob: () => dispatch.get(`/dispatch/jobs/${job.id}`) };
   };
 
@@ -88,6 +104,7 @@ export const phoneOn = (page, language = "en") => {
     signIn,
     startShift,
     openOffer,
+    acceptOffer,
     startJob,
     advance,
     choose,
@@ -96,6 +113,8 @@ export const phoneOn = (page, language = "en") => {
     jumpTo,
     loseSignal: () => page.context().setOffline(true),
     regainSignal: () => page.context().setOffline(false),
+    /** From the next load, the page's `window.sound` is the last one that it played. */
+    watchSound: () => page.addInitScript(keepLastSound),
     /** Resolves once the app would reopen with no network. */
     installed: () => page.waitForFunction(() => navigator.serviceWorker.controller),
   };
@@ -104,6 +123,9 @@ export const phoneOn = (page, language = "en") => {
 /** Waits until the server's copy of the job is as `expected`. */
 export const expectAtDispatch = (fetchJob, expected) =>
   expect.poll(fetchJob).toMatchObject(expected);
+
+export const sendWaybill = async (dispatch, job, file = textPdf()) =>
+  dispatch.post(`/dispatch/jobs/${job.id}/waybills`, await file, AS_PDF);
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

@@ -1,4 +1,4 @@
-import { expect, expectAtDispatch, test } from "./phone.js";
+import { WHOLE_JOB, expect, expectAtDispatch, test } from "./phone.js";
 import { importTown } from "./town.js";
 
 test("credentials work as people type them, with Enter, and the password can be shown", async ({
@@ -78,15 +78,16 @@ test("sign-in lands on Home with a truck, and on the job with one in progress", 
   page,
 }) => {
   await page.addInitScript(() => {
-    window.screensShown = new Set();
+    window.screensShown = [];
     new MutationObserver(() =>
-      window.screensShown.add(document.querySelector("[data-screen]")?.dataset.screen),
+      window.screensShown.push(document.querySelector("[data-screen]")?.dataset.screen),
     ).observe(document, { subtree: true, attributeFilter: ["data-screen"] });
   });
+  const shownSinceSignIn = () =>
+    page.evaluate(() => window.screensShown.slice(window.screensShown.lastIndexOf("SignIn") + 1));
   await phone.signIn(await dispatch.driverOnDuty());
   await expect(phone.text("No jobs right now")).toBeVisible();
-  const shown = await page.evaluate(() => [...window.screensShown]);
-  expect(shown.slice(shown.indexOf("SignIn"))).toEqual(["SignIn", "Home"]);
+  expect(await shownSinceSignIn()).toEqual(["Home"]);
   await expect(phone.duty).toContainText("This phone is not sharing your location");
   await expect(phone.text("Not tracking")).toBeVisible();
   await phone.tap("Track here");
@@ -95,6 +96,9 @@ test("sign-in lands on Home with a truck, and on the job with one in progress", 
   await phone.signOut();
   await phone.signIn((await dispatch.driverOnJob()).driver);
   await expect(phone.button("Advance to En route")).toBeVisible();
+  expect(await shownSinceSignIn()).toEqual(["ActiveJob"]);
+  await phone.tap("Back");
+  await expect(phone.duty).toBeVisible();
 });
 
 test("a disabled driver is told why, and their unsent step waits for them", async ({
@@ -143,7 +147,7 @@ test("signing out with no signal leaves at once, and the work still arrives", as
 }) => {
   const { fetchJob } = await phone.startJob(dispatch);
   await phone.loseSignal();
-  await phone.advance("En route", "On scene", "Loaded", "In transit", "Delivered", "Completed");
+  await phone.advance(...WHOLE_JOB);
   await phone.signOut("Detach and sign out");
   await expect(phone.text("No connection")).toBeVisible();
   await phone.regainSignal();
@@ -213,14 +217,7 @@ shortLived(
     const { fetchJob } = await phone.startJob(dispatch);
     let refreshes = 0;
     page.on("request", (request) => (refreshes += request.url().endsWith("/auth/refresh")));
-    for (const status of [
-      "En route",
-      "On scene",
-      "Loaded",
-      "In transit",
-      "Delivered",
-      "Completed",
-    ]) {
+    for (const status of WHOLE_JOB) {
       await page.waitForTimeout(2100);
       await expect(phone.button("Sign in")).toBeHidden();
       await phone.advance(status);

@@ -1,6 +1,5 @@
 import fs from "node:fs";
-import { textPdf } from "./documents.js";
-import { expect, expectAtDispatch, test } from "./phone.js";
+import { expect, expectAtDispatch, sendWaybill, test } from "./phone.js";
 
 const PARTS = ["rules", "app/src", "desk", "desk/share", "street-map"];
 const WORD = /\p{L}{3,}/gu;
@@ -115,7 +114,7 @@ test("a whole job in Spanish leaves no English in the app, on the desk or for th
   await expect(phone.text(/^Cabina cambió el destino/)).toBeVisible();
   await expectSpanish("comments");
 
-  await dispatch.post(`${path}/waybills`, await textPdf(), { "content-type": "application/pdf" });
+  await sendWaybill(dispatch, job);
   await phone.tap("Abrir");
   await phone.tap(/Versión 1/);
   await expect(

@@ -1,6 +1,6 @@
-import { SHARED_WORDS, STEPS } from "@tow/rules";
+import { STEPS } from "@tow/rules";
 import { signIn } from "../testing/client.js";
-import { expect, expectAtDispatch, test } from "./phone.js";
+import { WHOLE_JOB, expect, expectAtDispatch, test } from "./phone.js";
 
 test("a whole job offline, reloaded between steps, arrives in order with its tap times", async ({
   phone,
@@ -11,9 +11,9 @@ test("a whole job offline, reloaded between steps, arrives in order with its tap
   await phone.installed();
   await phone.loseSignal();
   const taps = [];
-  for (const status of STEPS.slice(1)) {
+  for (const status of WHOLE_JOB) {
     await page.reload();
-    await phone.tap(`Advance to ${SHARED_WORDS.en.status[status]}`);
+    await phone.tap(`Advance to ${status}`);
     await page.waitForTimeout(1000);
     const before = Date.now();
     await phone.tap("Confirm");
@@ -50,7 +50,7 @@ for (const viewport of [
   }) => {
     await page.setViewportSize(viewport);
     const { fetchJob } = await phone.startJob(dispatch);
-    for (const status of ["En route", "On scene", "Loaded", "In transit", "Delivered"]) {
+    for (const status of WHOLE_JOB.slice(0, -1)) {
       const advance = await phone.button(`Advance to ${status}`).boundingBox();
       await phone.button(`Advance to ${status}`).dblclick({ delay: 30 });
       const dialogBottom = await phone.button("Not yet").boundingBox();

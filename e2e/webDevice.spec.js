@@ -44,12 +44,8 @@ test("an offer's sound loops until it is answered, and then the screen is kept o
   phone,
   dispatch,
 }) => {
+  await phone.watchSound();
   await page.addInitScript(() => {
-    const { play } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function () {
-      window.sound = this;
-      return play.call(this);
-    };
     // A browser with no screen has none to keep on.
     navigator.wakeLock.request = async (type) => void (window.keptOn = type);
   });
@@ -61,7 +57,6 @@ test("an offer's sound loops until it is answered, and then the screen is kept o
 
   const job = await dispatch.offer(await phone.startShift(dispatch));
   await expect.poll(heard).toEqual({ loop: true, isPlaying: true, keptOn: null });
-  await phone.openOffer(job);
-  await phone.tap("Accept");
+  await phone.acceptOffer(job);
   await expect.poll(heard).toEqual({ loop: true, isPlaying: false, keptOn: "screen" });
 });

@@ -24,6 +24,7 @@ import TruckSelectScreen from "../screens/TruckSelectScreen.js";
 import WaybillScreen from "../screens/WaybillScreen.js";
 import { selectActiveJob } from "../store/selectors/index.js";
 import { useColors } from "../theme.js";
+import { openingActiveJob } from "./openingActiveJob.js";
 import { useGate } from "./useGate.js";
 
 const Stack = createStackNavigator();
@@ -97,7 +98,10 @@ const Navigator = () => {
         onReady={onScreenShown}
         onStateChange={onScreenShown}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.filling }}>
+        <Stack.Navigator
+          UNSTABLE_router={openingActiveJob}
+          screenOptions={{ headerShown: false, cardStyle: styles.filling }}
+        >
           {routesOf(STAGES[stage], stage)}
           {stage === "shift" && jobId && routesOf(JOB, jobId)}
         </Stack.Navigator>

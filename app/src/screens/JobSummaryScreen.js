@@ -22,6 +22,7 @@ const JobSummaryScreen = ({ route }) => {
     <Page
       head={<Header title={words.history.endings[endingOf(job)]} onBack={actions.back} />}
       notices={state.notices}
+      scrolling={state.scrolling}
       contentStyle={styles.content}
     >
       <View style={styles.top}>

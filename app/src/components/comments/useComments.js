@@ -1,11 +1,12 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectDraft, selectThread, selectUnread } from "../../store/selectors/index.js";
+import { selectDraft, selectThread } from "../../store/selectors/index.js";
 import { useNotices } from "../banners/useNotices.js";
 import { useBusy } from "../common/useBusy.js";
 import { useWords } from "../common/useWords.js";
+import { useMarkRead } from "./useMarkRead.js";
 import { useStayAtEnd } from "./useStayAtEnd.js";
 
 export const useComments = (job) => {
@@ -13,18 +14,11 @@ export const useComments = (job) => {
   const words = useWords();
   const thread = useSelector((state) => selectThread(state, job.id));
   const driverId = useSelector((state) => state.session.driver?.id);
-  const hasUnread = useSelector((state) => selectUnread(state, job.id).length > 0);
-  const isInFront = useSelector((state) => state.device.isInFront);
   const [draft, setDraft] = useState(useSelector((state) => selectDraft(state, job.id)));
   const [error, setError] = useState(null);
   const [, run] = useBusy();
   const { isAtEnd, showEnd, scrolling } = useStayAtEnd();
-
-  // Dispatch is told that a comment was read, so it must really be in view.
-  const isReading = useIsFocused() && isInFront && isAtEnd && hasUnread;
-  useEffect(() => {
-    if (isReading) driverApp.markRead(job.id);
-  }, [isReading, thread, job.id]);
+  const { hasUnseen } = useMarkRead(job.id, isAtEnd);
 
   const type = (text) => {
     setDraft(text);
@@ -48,7 +42,7 @@ export const useComments = (job) => {
       thread,
       driverId,
       scrolling,
-      hasUnseen: hasUnread && !isAtEnd,
+      hasUnseen,
       composer: { draft, error },
       notices: useNotices({ jobId: job.id, except: ["comment"] }),
     },

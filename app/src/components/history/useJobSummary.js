@@ -4,8 +4,10 @@ import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
 import { selectEndedJob, selectThread } from "../../store/selectors/index.js";
 import { useNotices } from "../banners/useNotices.js";
+import { useMarkRead } from "../comments/useMarkRead.js";
 import { stepsOf } from "../common/stepsOf.js";
 import { useReload } from "../common/useReload.js";
+import { useEndInView } from "./useEndInView.js";
 
 /** `opened` is the job as History listed it. Its waiting steps may arrive while it is read. */
 export const useJobSummary = (opened) => {
@@ -15,12 +17,15 @@ export const useJobSummary = (opened) => {
   const { hasFailed, reload } = useReload(
     useCallback(() => driverApp.loadThread(job.id), [job.id]),
   );
+  const { isEndInView, scrolling } = useEndInView(thread.length);
+  useMarkRead(job.id, isEndInView);
 
   return {
     state: {
       job,
       steps: stepsOf(job),
       thread,
+      scrolling,
       hasThreadFailed: hasFailed && thread.length === 0,
       driverId: useSelector((state) => state.session.driver?.id),
       notices: useNotices({ jobId: job.id }),

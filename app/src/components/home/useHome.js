@@ -17,7 +17,6 @@ import { useSystemApps } from "../common/useSystemApps.js";
 import { useWords } from "../common/useWords.js";
 import { countdownOf } from "../jobOffer/countdown.js";
 import { useDuty } from "./useDuty.js";
-import { useOpenActiveJob } from "./useOpenActiveJob.js";
 
 export const useHome = () => {
   const navigation = useNavigation();
@@ -29,7 +28,6 @@ export const useHome = () => {
   const hasWaitingSteps = useSelector(selectUnsent).steps > 0;
   const unsentBanner = useOfflineBanner(now);
   const duty = useDuty(job?.id);
-  useOpenActiveJob(job?.id);
 
   const isIdle = !job && offers.length === 0;
   // "No jobs" would be half the truth while dispatch still has the driver on the last one.

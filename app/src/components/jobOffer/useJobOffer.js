@@ -43,7 +43,7 @@ export const useJobOffer = (opened) => {
     // A job that comes back must not be headed by the word that it has gone to another truck.
     for (const notice of notices) if (notice.code === "handedOver") notice.onDismiss();
     const { result, ...outcome } = await driverApp.accept(job.id);
-    // Home opens the job.
+    // The navigator opens the job.
     if (result === "accepted") return;
     if (result ?? closedAs) leave(result ?? closedAs);
     else showToast(explain(words, outcome));

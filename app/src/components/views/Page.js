@@ -5,12 +5,13 @@ import Banners from "./Banners.js";
 import Frame from "./Frame.js";
 
 /** A `Frame` whose middle scrolls, led by its `banners`. Large text needs the head's room too. */
-const Page = ({ head, banners = [], contentStyle, children, ...frame }) => {
+const Page = ({ head, banners = [], contentStyle, scrolling, children, ...frame }) => {
   const scroller = useScrollToWarnings(banners);
   const isLargeText = useIsLargeText();
   return (
     <Frame head={!isLargeText && head} {...frame}>
       <ScrollView
+        {...scrolling}
         ref={scroller}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
