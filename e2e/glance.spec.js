@@ -14,6 +14,32 @@ const expectInSight = async (...parts) => {
   for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
 };
 
+test("the map's labels stay whole, and clear of Back, on any phone", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  await phone.moveTo(PICKUP);
+  await phone.startJob(dispatch);
+  await phone.advance("En route", "On scene");
+  const pills = page.locator(".street-map-stop .street-map-pill");
+  const isClearOfBack = async (pill) => {
+    const [box, back] = [await pill.boundingBox(), await phone.button("Back").boundingBox()];
+    return box.x >= back.x + back.width || box.y >= back.y + back.height;
+  };
+  for (const viewport of [
+    { width: 390, height: 844 },
+    { width: 320, height: 500 },
+  ]) {
+    await page.setViewportSize(viewport);
+    await expect(pills).toHaveCount(2);
+    for (const pill of await pills.all()) {
+      await expectInSight(pill);
+      await expect.poll(() => isClearOfBack(pill)).toBe(true);
+    }
+  }
+});
+
 for (const locale of ["en-GB", "es-MX"]) {
   test.describe(locale, () => {
     test.use({ locale, viewport: { width: 360, height: 640 } });

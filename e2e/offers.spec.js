@@ -1,6 +1,6 @@
 import { expect, test } from "./phone.js";
 
-test("an offer that another driver takes leaves Home, and answers Job taken when open", async ({
+test("an offer that another driver takes leaves Home, and answers Job taken, but not over the next", async ({
   phone,
   dispatch,
 }) => {
@@ -23,6 +23,11 @@ test("an offer that another driver takes leaves Home, and answers Job taken when
   await phone.tap("Accept");
   await expect(phone.text("No jobs right now")).toBeVisible();
   await expect(phone.text("Job taken")).toBeVisible();
+
+  await phone.openOffer(await dispatch.offer(driver));
+  await expect(phone.button("Accept")).toBeVisible();
+  // Left alone, it would go by itself after 5 seconds.
+  await expect(phone.text("Job taken")).toBeHidden({ timeout: 1000 });
 });
 
 test("an open offer sounds, says what changed, keeps its bar, and stops when it closes", async ({

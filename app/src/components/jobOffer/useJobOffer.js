@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { hasOfferExpired } from "@tow/rules";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
 import { selectJob, selectTow } from "../../store/selectors/index.js";
 import { useNotices } from "../banners/useNotices.js";
 import { useOfflineBanner } from "../banners/useOfflineBanner.js";
 import { selectEta } from "../common/selectEta.js";
-import { explain, showToast } from "../common/toasts.js";
+import { explain, hideToast, showToast } from "../common/toasts.js";
 import { useBusy } from "../common/useBusy.js";
 import { useNow } from "../common/useNow.js";
 import { useWords } from "../common/useWords.js";
@@ -32,6 +32,9 @@ export const useJobOffer = (opened) => {
   const notices = useNotices({ jobId: job.id, except: ["offer", "cancelled"] });
   const [isAccepting, run] = useBusy();
   const closedAs = closedAsOf(job, now, isAccepting) ?? (stored ? null : "closed");
+
+  // "Job taken", said of the last offer, would be read as this one's.
+  useEffect(() => void hideToast(), []);
 
   const back = () => navigation.isFocused() && navigation.goBack();
   const leave = (why) => {

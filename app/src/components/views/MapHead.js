@@ -7,6 +7,7 @@ import IconButton from "../ui/IconButton.js";
 import Header from "./Header.js";
 
 const LEAST_MAP_HEIGHT = 2 * TARGET.least;
+const CLEAR_OF_CONTROLS = { right: 0, bottom: SPACE.m, left: SPACE.s + TARGET.least };
 
 /** Active Job's top: the map in whatever room the panel leaves, with Back floating on it. */
 const MapHead = ({ map, onBack }) => {
@@ -23,7 +24,7 @@ const MapHead = ({ map, onBack }) => {
   return (
     <View style={[styles.growing, { minHeight: top + LEAST_MAP_HEIGHT }]}>
       <View style={styles.map}>
-        <JobMap {...map} padding={{ top, right: 0, bottom: SPACE.m, left: SPACE.xl }} />
+        <JobMap {...map} padding={{ ...CLEAR_OF_CONTROLS, top: top + SPACE.m }} />
       </View>
       <IconButton
         label={words.back}
