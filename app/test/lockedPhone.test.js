@@ -32,6 +32,21 @@ test("a parked phone that gets no runs opens a dropped socket again, and an offe
   assert.deepEqual(titles(phone), [`New offer ${job.reference}`]);
 });
 
+test("a parked phone whose socket is refused hears no offer until the next network event", async () => {
+  const { driver, phone } = await parkedAndLocked();
+  phone.gps.idle();
+  server.isDown = true;
+  dropSockets();
+  await world.pass(MINUTE);
+  server.isDown = false;
+  const job = await server.offer(driver);
+  await world.pass(MINUTE);
+  assert.deepEqual(titles(phone), []);
+  phone.network.set({ isConnected: true });
+  await world.moment();
+  assert.deepEqual(titles(phone), [`New offer ${job.reference}`]);
+});
+
 test("an offer that a dead socket loses sounds at the next run, and the socket is replaced", async () => {
   const { driver, phone } = await parkedAndLocked();
   phone.link.when(/SOCKET/, REQUEST_LOST, 1);

@@ -4,7 +4,7 @@ const PACKET_OVERHEAD_BYTES = 74;
 const PROGRESS_EVERY_MS = 500;
 
 /** What `bytes` of HTTP or WebSocket come to once they are in packets. */
-export const onTheWire = (bytes) => bytes + Math.ceil(bytes / PACKET_BYTES) * PACKET_OVERHEAD_BYTES;
+const onTheWire = (bytes) => bytes + Math.ceil(bytes / PACKET_BYTES) * PACKET_OVERHEAD_BYTES;
 
 /** One direction of a link. Transfers that overlap share its bandwidth equally, as TCP's do. */
 export const createPipe = (timeline) => {
