@@ -36,10 +36,13 @@ export const ABBREVIATIONS = meaningsOf(`
 /** Words that people add or leave out at will. They rank a name, but no name needs them. */
 export const OPTIONAL_WORDS = setOf(`
   the of at on en de del la las el los da das do dos
-  street avenue road drive boulevard lane calle rua avenida bulevar calzada colonia fraccionamiento`);
+  block street avenue road drive boulevard lane calle rua avenida bulevar calzada colonia fraccionamiento`);
 
 /** What stands between the two streets of a crossing. */
-export const CROSSING_WORDS = setOf("& and at corner x y e con esquina esq cruce entre");
+export const CROSSING_WORDS = setOf("& and at near corner x y e con esquina esq cruce entre");
+
+/** What stands before both: "corner of A and B". */
+export const CORNER_WORDS = setOf("corner esquina esq cruce");
 
 /** What stands before a house number. */
 export const NUMBER_WORDS = setOf("no num numero number");

@@ -1,4 +1,4 @@
-import { CROSSING_WORDS, FLAT, LEADING_FLAT, NUMBER_WORDS } from "../vocabulary.js";
+import { CORNER_WORDS, CROSSING_WORDS, FLAT, LEADING_FLAT, NUMBER_WORDS } from "../vocabulary.js";
 import { wordsOf } from "../words.js";
 
 const MOST_WORDS = 16;
@@ -43,7 +43,12 @@ export const asCrossings = (words) =>
     const [first, rest] = [words.slice(0, at), words.slice(at + 1)];
     if (isJoint(first.at(-1))) return [];
     while (isJoint(rest[0]) && rest.length > 1 && rest[0] !== "e") rest.shift();
-    const firsts = [first, ...asAddresses(first).map(({ street }) => street)];
+    const corners = indexesOf(first, (word) => CORNER_WORDS.has(word));
+    const firsts = [
+      first,
+      ...asAddresses(first).map(({ street }) => street),
+      ...corners.map((corner) => first.slice(corner + 1)),
+    ];
     const seconds = [rest, ...indexesOf(rest, isJoint).map((end) => rest.slice(0, end))];
     return firsts.flatMap((one) => seconds.map((other) => [one, other]));
   });

@@ -48,6 +48,7 @@ const BEST = {
   "address: Calle 5 de Mayo 12, Santa Rosa @11,14.1": ["5 de mayo 12"],
   "address: 202 North Main Street, Mill Town @10.1,503": [
     "202 N. Main St.",
+    "202 block of Main St",
     "202-204 N Main St",
     "202 N Main St Apt 4",
     "302-202 N Main St",
@@ -65,6 +66,7 @@ const BEST = {
     "hidalgo esquina juarez",
     "Hidalgo esq. con Av. Juárez",
     "hidalgo y juarez",
+    "en la esquina de hidalgo y juarez",
     "hidalgo&juar",
     "hidalgo / juarez",
     "hidalgo 35 esquina juarez",
@@ -73,7 +75,11 @@ const BEST = {
   "crossing: Ortega y Gasset & Avenida Benito Juárez, Santa Rosa @10,16": [
     "ortega y gasset y juarez",
   ],
-  "crossing: North Main Street & Calle Miguel Hidalgo, Mill Town @10,510": ["main and hidalgo"],
+  "crossing: North Main Street & Calle Miguel Hidalgo, Mill Town @10,510": [
+    "main and hidalgo",
+    "corner of main and hidalgo",
+    "main near hidalgo",
+  ],
   "place: Pemex, Calzada General Zaragoza, Santa Rosa @20.3,10": ["pemex zaragoza"],
   "place: O'Malley's <Garage>, St. Paul Road, Mill Town @14.2,504": ["omalleys", "O’Malley"],
 };
