@@ -133,13 +133,20 @@ test("a track is never drawn from one driver's point to another's", async ({ pag
   await expectPainted(page, TRACK_GREY, false);
 });
 
-test("credits OpenStreetMap on an imported map", async ({ page, server }) => {
+test("credits OpenStreetMap on an imported map, and keeps a truck clear of the credit", async ({
+  page,
+  server,
+}) => {
   const about = { ...(await server.anyone.get("/map/about")), fromOpenStreetMap: true };
   await page.route("**/map/about", (route) => route.fulfill({ json: about }));
-  await (
-    await openMap(page)
-  )({});
-  await expect(page.getByRole("link", { name: "© OpenStreetMap contributors" })).toBeVisible();
+  const show = await openMap(page);
+  await show({ stops: [PICKUP], trucks: [{ ...TRUCK, lng: PICKUP.lng }] });
+  const credit = page.getByRole("link", { name: "© OpenStreetMap contributors" });
+  const gap = async () => {
+    const [above, below] = [await page.getByText("T-11").boundingBox(), await credit.boundingBox()];
+    return below.y - above.y - above.height;
+  };
+  await expect.poll(gap).toBeGreaterThanOrEqual(0);
 });
 
 test("a blank map says why, in its language, and nothing can be picked on it", async ({ page }) => {

@@ -5,6 +5,8 @@ import { MAP_WORDS } from "./words/index.js";
 
 // No JSX here: the file is read as it is by two bundlers with different rules for it.
 
+const CREDIT_PX = 18;
+
 const useOnGlobe = (places) =>
   useMemo(
     () => (places ?? []).filter((at) => Number.isFinite(at?.lat) && Number.isFinite(at.lng)),
@@ -29,6 +31,8 @@ const StreetMap = ({ label, language = "en", zoomButtons, blankNote, fetchJson, 
   const [map, setMap] = useState(null);
   const [about, setAbout] = useState(null);
   const words = MAP_WORDS[language];
+  const coveredPx = props.padding?.bottom ?? 0;
+  const creditPx = about?.fromOpenStreetMap ? CREDIT_PX : 0;
   const shown = {
     language,
     dark: Boolean(props.dark),
@@ -36,7 +40,7 @@ const StreetMap = ({ label, language = "en", zoomButtons, blankNote, fetchJson, 
     trucks: useOnGlobe(props.trucks),
     route: useOnGlobe(props.route),
     track: useOnGlobe(props.track),
-    padding: props.padding ?? {},
+    padding: { ...props.padding, bottom: coveredPx + creditPx },
     fitKey: props.fitKey,
     onPick: about?.bounds ? props.onPick : undefined,
   };
@@ -57,7 +61,7 @@ const StreetMap = ({ label, language = "en", zoomButtons, blankNote, fetchJson, 
 
   const credit = {
     className: "street-map-credit",
-    style: { bottom: shown.padding.bottom ?? 0 },
+    style: { bottom: coveredPx, lineHeight: `${CREDIT_PX}px` },
     href: "https://www.openstreetmap.org/copyright",
     target: "_blank",
     rel: "noreferrer",

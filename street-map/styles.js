@@ -57,6 +57,6 @@ export const STYLES = `
 .street-map .street-map-zoom button { all: unset; width: 48px; height: 48px; text-align: center; font: 500 26px/1 ${FONT}; background: var(--panel); color: var(--pickup); cursor: pointer; }
 .street-map .street-map-zoom button:active { background: var(--pickup); color: var(--label); }
 .street-map .street-map-zoom button:focus-visible { outline: 3px solid ${brand}; outline-offset: -3px; }
-.street-map .street-map-credit { position: absolute; right: 0; padding: 0 6px; border-radius: 5px 0 0 5px; font: 400 12px/18px ${FONT}; background: var(--panel); color: var(--muted); text-decoration: none; }
+.street-map .street-map-credit { position: absolute; right: 0; padding: 0 6px; border-radius: 5px 0 0 5px; font: 400 12px ${FONT}; background: var(--panel); color: var(--muted); text-decoration: none; }
 .street-map-note { position: absolute; left: 50%; bottom: 15px; translate: -50%; box-sizing: border-box; width: max-content; max-width: calc(100% - 30px); margin: 0; padding: 6px 12px; border-radius: 7px; font-weight: 400; background: var(--panel); color: var(--text); }
 `;
