@@ -177,6 +177,7 @@ test("steps reported after a cancellation show as one comment that grows", async
     await expect(driver.step(job.id, status)).rejects.toThrow("job_cancelled");
   }
   await expect(desk.card(ATTENTION, job)).toContainText("Late steps");
+  await expect(desk.region("Ended")).toContainText("No other jobs");
   await expect(page.getByRole("log")).toContainText(/loaded/i);
   await expect(page.getByRole("log").getByText("the driver reported")).toHaveCount(1);
 });

@@ -1,4 +1,4 @@
-import { rm } from "node:fs/promises";
+import { rename, rm } from "node:fs/promises";
 import { placesFileIn } from "../server/places/placesFile.js";
 import { mapFolder } from "../server/streets/mapFolder.js";
 import { expect, test, townTest } from "./deskFixtures.js";
@@ -13,7 +13,12 @@ const NEW_JOB = {
   Vehicle: "Grey Versa",
 };
 
-const loseAnswer = (route) => route.fetch().then(() => route.abort());
+/** Presses the dialog's button. The server acts on the call to `url`, and its answer is lost. */
+const sendAndLoseAnswer = async ({ page, desk }, url, button) => {
+  await page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await desk.button(button, desk.dialog).click();
+  await expect(desk.dialog.getByRole("alert")).toContainText("No answer");
+};
 
 // Version 1.0.0 listed no places when it imported a map.
 const importWithoutPlaces = async (dataDir) => {
@@ -73,11 +78,21 @@ townTest(
 );
 
 oldMapTest(
-  "a map with no places says to import it again, and its ranking follows the trucks",
-  async ({ page, desk, dispatch, phone }) => {
+  "a map shows without a reload, says if it has no places, and its ranking follows the trucks",
+  async ({ page, desk, dispatch, phone, server }) => {
+    const restartWith = async (from, to) => {
+      await server.stop();
+      await rename(from, to);
+      await server.resume();
+    };
+    const folder = mapFolder(server.dataDir);
+    await restartWith(folder, `${folder}.aside`);
     const first = await dispatch.driverOnDuty({ displayName: "Al First" });
     await phone.locate(first, null, 0, YARD);
     await desk.open();
+    await expect(page.getByText("No map has been imported")).toBeVisible();
+    await restartWith(`${folder}.aside`, folder);
+    await expect(page.getByText("No map has been imported")).toBeHidden();
     await desk.button("New job").click();
     await expect(desk.dialog).toContainText("the map must be imported again");
     await desk.fill({ "Pickup coordinates": `${PICKUP.lat}, ${PICKUP.lng}` });
@@ -111,7 +126,8 @@ test("with no map, a job is saved from pasted places, offered later and cancelle
   await page.keyboard.press("Escape");
   await desk.answer("No");
   await page.goBack();
-  await desk.answer("No");
+  await expect(page.getByRole("alertdialog")).toContainText("Discard");
+  await page.keyboard.press("Escape");
   await expect(page).toHaveURL(/view=jobs/);
   await desk.fill({ "Drop-off coordinates": NEW_JOB["Drop-off coordinates"] });
   await desk.submit("Save without offer");
@@ -138,12 +154,10 @@ test("a job sent again after a lost answer is one job, as the form now has it", 
   await dispatch.driverOnDuty();
   const bo = await dispatch.driverOnDuty({ displayName: "Bo Chen" });
   await desk.open();
-  await page.route("**/dispatch/jobs", loseAnswer, { times: 1 });
   await desk.button("New job").click();
   await desk.fill(NEW_JOB);
   await desk.dialog.getByLabel("Ana López").check();
-  await desk.button("Send offer").click();
-  await expect(desk.dialog.getByRole("alert")).toContainText("No answer");
+  await sendAndLoseAnswer({ page, desk }, "**/dispatch/jobs", "Send offer");
   await desk.dialog.getByLabel("Bo Chen").check();
   await desk.fill({ Vehicle: "Red Golf" });
   await desk.submit("Send offer");
@@ -174,11 +188,9 @@ test("an offer sent again after a lost answer reaches a driver who was ticked in
   const bo = await dispatch.driverOnDuty({ displayName: "Bo Chen" });
   const job = await dispatch.offer([]);
   await desk.open(job);
-  await page.route("**/offer", loseAnswer, { times: 1 });
   await desk.button("Offer").click();
   await desk.dialog.getByLabel("Ana López").check();
-  await desk.button("Send offer").click();
-  await expect(desk.dialog.getByRole("alert")).toContainText("No answer");
+  await sendAndLoseAnswer({ page, desk }, "**/offer", "Send offer");
   await desk.dialog.getByLabel("Bo Chen").check();
   await desk.submit("Send offer");
   expect(await bo.get("/jobs")).toMatchObject([{ id: job.id }]);
@@ -209,11 +221,9 @@ test("a hand-over sent again after a lost answer is one, at the pickup that the 
   const { driver, job } = await dispatch.driverOnJob();
   for (const status of ["en_route", "on_scene", "loaded"]) await driver.step(job.id, status);
   await desk.open(job);
-  await page.route("**/reassign", loseAnswer, { times: 1 });
   await desk.button("Reassign").click();
   await desk.fill({ Reason: "Clutch gone" });
-  await desk.button("Offer later").click();
-  await expect(desk.dialog.getByRole("alert")).toContainText("No answer");
+  await sendAndLoseAnswer({ page, desk }, "**/reassign", "Offer later");
   await desk.fill({ "Pickup address": "Km 4" });
   await desk.submit("Offer later");
   const reassigned = await dispatch.get(`/dispatch/jobs/${job.id}`);

@@ -107,5 +107,6 @@ test("a loaded car whose truck breaks down goes on with the nearest truck", asyn
   await expect(desk.region("Timeline")).toContainText(
     /Accepted Ana López.*Reassigned From Ana López.*Clutch gone.*Accepted Bo Chen.*Completed/,
   );
+  await expect(desk.job.getByRole("row", { name: "Edited" })).toContainText(/→ [^(]+\([^(]+$/);
   expect(await fetchJob()).toMatchObject({ pickupLat: roadside.lat, assignedDriverId: relief.id });
 });

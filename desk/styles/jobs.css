@@ -208,7 +208,7 @@ dialog .map > * {
 
 .jobs {
   display: grid;
-  grid-template: 100% / clamp(270px, 24vw, 360px) minmax(0, 1fr);
+  grid-template: 100% / clamp(280px, 24vw, 360px) minmax(0, 1fr);
   height: 100%;
 }
 

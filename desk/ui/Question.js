@@ -19,16 +19,23 @@ const Question = ({ text, onAnswer }) => {
   const dialog = useRef(null);
   const textId = useId();
   useLayoutEffect(() => dialog.current.showModal(), []);
+  // Left to the browser, one Escape can close the form under the question too.
+  const onKeyDown = (event) => {
+    if (event.key !== "Escape") return;
+    event.preventDefault();
+    dialog.current.close();
+  };
   return (
     <dialog
       ref={dialog}
       role="alertdialog"
       aria-labelledby={textId}
+      onKeyDown={onKeyDown}
       onClose={({ target }) => onAnswer(target.returnValue === "yes")}
     >
       <form method="dialog" className="stack">
         <p id={textId}>{text}</p>
-        <div className="form-end row">
+        <div className="form-end pair">
           <button className="solid">{words.no}</button>
           <button value="yes">{words.yes}</button>
         </div>

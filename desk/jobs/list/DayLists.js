@@ -16,6 +16,7 @@ const DayLists = ({ jobId }) => {
   const listedFrom = pages.hasNextPage ? pages.data.pages.at(-1).at(-1).endedAt : "";
   const flagged = useSelector((state) => selectJobLists(state).flagged, shallowEqual);
   const open = useSelector((state) => selectJobLists(state).open, shallowEqual);
+  const isAnyEnded = useSelector((state) => flagged.some((id) => state.jobs[id].endedAt));
   const ended = useSelector(
     (state) => selectJobLists(state).ended.filter((id) => state.jobs[id].endedAt >= listedFrom),
     shallowEqual,
@@ -40,7 +41,7 @@ const DayLists = ({ jobId }) => {
         title={words.ended}
         ids={ended}
         jobId={jobId}
-        whenNone={words.noneEnded}
+        whenNone={isAnyEnded ? words.noOthers : words.noneEnded}
         pages={pages}
       />
     </>

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { foldText } from "@tow/rules";
 
 /** Text with no case, accents or separators, so that "abc 123" is "ABC-123". */
-export const searchKey = (text) => foldText(text).replace(/[\p{Pd}\p{Cf}\s.,#]/gu, "");
+const searchKey = (text) => foldText(text).replace(/[\p{Pd}\p{Cf}\s.,#]/gu, "");
 
 /** One line a field, and the reference first. */
 export const searchTextOf = (job) =>
