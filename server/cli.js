@@ -135,7 +135,7 @@ program
   .command("map")
   .description("manage the road map")
   .command("import <file>")
-  .description("build the road graph from an OpenStreetMap extract (.osm.pbf)")
+  .description("take roads and addresses from an OpenStreetMap extract (.osm.pbf or .osm)")
   .addOption(data())
   .action(async (file, { data }) => {
     const { importMap } = await import("./routing/importMap.js");
