@@ -1,7 +1,7 @@
 import { createTruck } from "./driving.js";
 import { nextMove } from "./guide.js";
 import { createMemory, Phone } from "./phone.js";
-import { sampleJob } from "./sampleJob.js";
+import { sampleJob, turnAfter } from "./sampleJob.js";
 import { readApp, sceneOf } from "./scene.js";
 import { part, say, showLanguage, steerDesk } from "./view.js";
 import { DEMO_WORDS } from "./words/index.js";
@@ -70,7 +70,8 @@ const tick = async () => {
 
 const sendSampleJob = async () => {
   const { driver, language } = lookAround();
-  const { position, jobsSent: turn = 0 } = memory.values;
+  const { position, jobsSent = 0 } = memory.values;
+  const turn = Math.max(jobsSent, turnAfter(desk.jobs));
   memory.change({ jobsSent: turn + 1 });
   const trip = sampleJob({ places: setup.places, position, turn, language });
   const { id } = await call("/dispatch/jobs", { ...trip, offerTo: [driver.id] });

@@ -2,6 +2,7 @@ import { distanceM } from "@tow/rules";
 import { DEMO_WORDS } from "./words/index.js";
 
 const SHORTEST_LEG_M = 1500;
+const FIRST_NUMBER = 1001;
 
 /** The `turn`-th of the places that are worth a drive from here. */
 const awayFrom = (here, places, turn) => {
@@ -15,13 +16,19 @@ const stopFields = (prefix, { name, address, lat, lng }) => ({
   [`${prefix}Lng`]: lng,
 });
 
+/** The turn after the samples among `jobs`, which another browser may have sent. */
+export const turnAfter = (jobs) => {
+  const numbers = jobs.map(({ reference }) => Number(/^AT-(\d{4})$/.exec(reference)?.[1] ?? 0));
+  return Math.max(FIRST_NUMBER - 1, ...numbers) + 1 - FIRST_NUMBER;
+};
+
 /** The body of `POST /dispatch/jobs`, less `offerTo`. Each `turn` gives another job. */
 export const sampleJob = ({ places, position, turn, language }) => {
   const pickup = awayFrom(position, places.breakdowns, turn);
   const { breakdowns } = DEMO_WORDS[language];
   const [vehicleDesc, notes] = breakdowns[turn % breakdowns.length];
   return {
-    reference: `AT-${1001 + turn}`,
+    reference: `AT-${FIRST_NUMBER + turn}`,
     ...stopFields("pickup", pickup),
     ...stopFields("drop", awayFrom(pickup, places.garages, turn)),
     vehicleDesc,
