@@ -4,7 +4,7 @@ import { conflict } from "../http/refusal.js";
 import { driverRoom } from "../live/rooms.js";
 import { announceShift, clearDuty } from "../fleet/duty.js";
 import { nameKey } from "../fleet/names.js";
-import { announceDriver, findDriver } from "../fleet/roster.js";
+import { announceDriver, findDriver, updateDriver } from "../fleet/roster.js";
 
 export const addDriver = async (ctx, { username, displayName, phone, passwordHash }) => {
   const { id } = await ctx.tx
@@ -29,11 +29,8 @@ export const addDriver = async (ctx, { username, displayName, phone, passwordHas
 
 export const editDriver = async (ctx, driverId, { active, displayName, phone, passwordHash }) => {
   const before = await findDriver(ctx, driverId);
-  await ctx.tx
-    .updateTable("drivers")
-    .set({ displayName, phone, passwordHash, active: Number(active ?? before.active) })
-    .where("id", "=", driverId)
-    .execute();
+  const changes = { displayName, phone, passwordHash, active: Number(active ?? before.active) };
+  await updateDriver(ctx, driverId, changes);
 
   // A disabled driver's sessions stay, so that the phone can be told why it is refused. They end
   // when the account is enabled again, so that a lost phone does not come back to life with it.

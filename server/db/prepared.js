@@ -1,4 +1,7 @@
-export const ROWS_A_STATEMENT = 50;
+import { LRUCache } from "lru-cache";
+
+const ROWS_A_STATEMENT = 50;
+const SHAPES_KEPT = 200;
 
 class Slot {
   constructor(index, field) {
@@ -11,13 +14,15 @@ const slotsFor = (row, index) =>
 
 /**
  * For the queries behind every request and every point, where building one costs more than running
- * it. `build(db, rows)` gets stand-ins for the values, once for each number of rows, and so must not
- * look at them. Returns `run(db, rows)`, which takes rows 50 at a time and resolves to all results.
+ * it. `build(db, rows)` gets stand-ins for the values, once for each number of rows and list of
+ * fields, and so must not look at them. Returns `run(db, rows)`, which takes rows 50 at a time and
+ * resolves to all results.
  */
 export const prepared = (build) => {
-  const queries = new Map();
+  const queries = new LRUCache({ max: SHAPES_KEPT });
   const runOnce = async (db, rows) => {
-    const key = `${db.getExecutor().adapter.constructor.name} ${rows.length}`;
+    const dialect = db.getExecutor().adapter.constructor.name;
+    const key = `${dialect} ${rows.length} ${Object.keys(rows[0])}`;
     if (!queries.has(key)) queries.set(key, build(db, rows.map(slotsFor)).compile());
     const query = queries.get(key);
     const parameters = query.parameters.map((value) =>

@@ -1,7 +1,7 @@
 import { conflict, notFound } from "../http/refusal.js";
 import { announceShift, clearDuty } from "./duty.js";
-import { findDriver } from "./roster.js";
-import { isSuperseded, noteShiftChoice, updateDriver } from "./shiftChoices.js";
+import { findDriver, updateDriver } from "./roster.js";
+import { isSuperseded, noteShiftChoice } from "./shiftChoices.js";
 import { findTruck, truckTaken, updateTruck } from "./trucks.js";
 
 export const attachTruck = async (ctx, caller, truckId) => {

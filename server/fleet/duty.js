@@ -1,8 +1,8 @@
 import { conflict, unauthorized } from "../http/refusal.js";
 import { driverRoom, sessionRoom } from "../live/rooms.js";
 import { moveSyncVersion } from "../live/tellDrivers.js";
-import { announceDriver, findDriver } from "./roster.js";
-import { happenedSince, isSuperseded, noteShiftChoice, updateDriver } from "./shiftChoices.js";
+import { announceDriver, findDriver, updateDriver } from "./roster.js";
+import { happenedSince, isSuperseded, noteShiftChoice } from "./shiftChoices.js";
 
 export const noTruck = () => conflict("no_truck", "Take a truck first");
 

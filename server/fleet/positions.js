@@ -1,3 +1,4 @@
+import { prepared } from "../db/prepared.js";
 import { toIso } from "../http/times.js";
 
 export const presentPoint = (point) => ({
@@ -19,5 +20,8 @@ export const latestPoints = (tx) =>
     .innerJoin("positions as points", "points.driverId", "drivers.id")
     .selectAll("points");
 
-export const driverPosition = (tx, driverId) =>
-  latestPoints(tx).where("drivers.id", "=", driverId).executeTakeFirst();
+const selectPosition = prepared((db, [{ driverId }]) =>
+  db.selectFrom("positions").selectAll().where("driverId", "=", driverId),
+);
+
+export const driverPosition = async (tx, driverId) => (await selectPosition(tx, [{ driverId }]))[0];

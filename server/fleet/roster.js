@@ -1,8 +1,9 @@
+import { prepared } from "../db/prepared.js";
 import { notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { sortedBy } from "./names.js";
-import { latestPoints, presentPoint } from "./positions.js";
+import { driverPosition, latestPoints, presentPoint } from "./positions.js";
 
 export const presentDriver = ({ id, username, displayName, companyId, active }) => ({
   id,
@@ -33,34 +34,42 @@ export const driversAtWork = (tx) =>
 
 export const isAvailable = (driver) => driver.dutySessionId !== null && driver.activeJobId === null;
 
-export const findDriver = ({ tx, companyId }, driverId) =>
-  driversAtWork(tx)
-    .where("drivers.id", "=", driverId)
-    .where("drivers.companyId", "=", companyId)
-    .executeTakeFirstOrThrow(() => notFound("driver"));
+const selectDriver = prepared((db, [{ driverId, companyId }]) =>
+  driversAtWork(db).where("drivers.id", "=", driverId).where("drivers.companyId", "=", companyId),
+);
 
-/** Drivers as dispatch sees them: the whole company's, or one. */
-export const listDrivers = async ({ tx, companyId }, driverId) => {
-  const chosen = (query) =>
-    driverId
-      ? query.where("drivers.id", "=", driverId)
-      : query.where("drivers.companyId", "=", companyId);
-  const drivers = await chosen(driversAtWork(tx)).execute();
-  const points = await chosen(latestPoints(tx)).execute();
-  const positions = new Map(points.map((point) => [point.driverId, presentPoint(point)]));
-  return sortedBy("displayName", drivers).map((driver) => ({
-    ...presentDriver(driver),
-    phone: driver.phone,
-    onDuty: driver.dutySessionId !== null,
-    onDutySince: toIso(driver.onDutySince),
-    truckId: driver.truckId,
-    activeJobId: driver.activeJobId,
-    position: positions.get(driver.id) ?? null,
-  }));
+export const findDriver = async ({ tx, companyId }, driverId) => {
+  const [driver] = await selectDriver(tx, [{ driverId, companyId }]);
+  if (!driver) throw notFound("driver");
+  return driver;
+};
+
+export const updateDriver = ({ tx }, driverId, changes) =>
+  tx.updateTable("drivers").set(changes).where("id", "=", driverId).execute();
+
+const presentToDispatch = (driver, position) => ({
+  ...presentDriver(driver),
+  phone: driver.phone,
+  onDuty: driver.dutySessionId !== null,
+  onDutySince: toIso(driver.onDutySince),
+  truckId: driver.truckId,
+  activeJobId: driver.activeJobId,
+  position: position ? presentPoint(position) : null,
+});
+
+export const listDrivers = async ({ tx, companyId }) => {
+  const ofCompany = (query) => query.where("drivers.companyId", "=", companyId).execute();
+  const drivers = await ofCompany(driversAtWork(tx));
+  const points = await ofCompany(latestPoints(tx));
+  const positions = new Map(points.map((point) => [point.driverId, point]));
+  return sortedBy("displayName", drivers).map((driver) =>
+    presentToDispatch(driver, positions.get(driver.id)),
+  );
 };
 
 export const announceDriver = async (ctx, driverId) => {
-  const [driver] = await listDrivers(ctx, driverId);
-  ctx.emit(dispatchRoom(ctx.companyId), "driver:updated", driver);
-  return driver;
+  const driver = await findDriver(ctx, driverId);
+  const view = presentToDispatch(driver, await driverPosition(ctx.tx, driverId));
+  ctx.emit(dispatchRoom(ctx.companyId), "driver:updated", view);
+  return view;
 };

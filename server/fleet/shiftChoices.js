@@ -2,8 +2,7 @@
 // So the server keeps when, and by which session, each driver's shift was last changed, and when
 // any other session last changed it: a request held up on the way may be the last to arrive.
 
-export const updateDriver = ({ tx }, driverId, changes) =>
-  tx.updateTable("drivers").set(changes).where("id", "=", driverId).execute();
+import { updateDriver } from "./roster.js";
 
 /** Going on or off duty, taking or leaving a truck, and accepting a job are each a choice. */
 export const noteShiftChoice = (ctx, { driverId, sessionId }, chosenAt = ctx.now) =>

@@ -1,8 +1,8 @@
 const WINDOW_MS = 1000;
-const CROWD = 100;
+const CROWD = 20;
 
 /**
- * Returns `canWait(driverId)`, to be asked for each upload. It is true while over 100 drivers a
+ * Returns `canWait(driverId)`, to be asked for each upload. It is true while over 20 drivers a
  * second upload, but not for one who has just done so: that phone is sending a backlog.
  */
 export const watchCrowd = () => {

@@ -8,8 +8,9 @@ import { storePoints } from "./storePoints.js";
 
 // A commit holds up everything else, offers included, so it is kept short.
 const MOST_UPLOADS_A_COMMIT = 25;
-// In a large fleet, a sync for each upload would be much of the server's work.
-const SHARE_WITHIN_MS = 50;
+// In a large fleet, a sync for each upload would be much of the server's work. The phone has
+// already held these points for seconds.
+const SHARE_WITHIN_MS = 200;
 
 const announce = (desks, { position, late }) => {
   if (position) {
@@ -60,7 +61,7 @@ export const createIntake = ({ db, io, now }) => {
     new Promise((resolve, reject) => {
       const screened = screenPoints(points, driverId, now());
       waiting.push({ companyId, driverId, resolve, reject, ...screened });
-      const isPatient = canWait(driverId);
+      const isPatient = canWait(driverId) && waiting.length < MOST_UPLOADS_A_COMMIT;
       if (isDraining) return;
       if (isPatient) timer ??= setTimeout(drain, SHARE_WITHIN_MS);
       else drain();

@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import simplify from "simplify-js";
 import { dropoffOf, hasReached, pickupOf } from "@tow/rules";
 import { driverPosition } from "../fleet/positions.js";
@@ -6,6 +7,7 @@ import { truckOfDriver } from "./trucks.js";
 
 // About 2 m: no map shows the difference, and a phone fetches the line again every 500 m.
 const TOLERANCE_DEGREES = 0.00002;
+const TOW_POINTS_CACHED = 100_000;
 
 const thin = (points) =>
   simplify(
@@ -17,23 +19,27 @@ const thin = (points) =>
     lng: Number(x.toFixed(5)),
   }));
 
-const stopsAhead = (job, position) => {
-  const isPickupAhead = !position || !hasReached(job.status, "on_scene");
-  return [position, isPickupAhead && pickupOf(job), dropoffOf(job)].filter(Boolean);
-};
+/** Returns `roadAhead(job, viewerId)`: that of the job's driver, or of a viewer who is offered it. */
+export const createRoadAhead = ({ db, roads }) => {
+  const lineOf = async (trip) => thin((await roads.route(trip)).points);
+  // From the pickup to the drop-off is the same road each time that the line is fetched.
+  const tows = new LRUCache({
+    maxSize: TOW_POINTS_CACHED,
+    sizeCalculation: (line) => line.length,
+    ignoreFetchAbort: true,
+    fetchMethod: (key) => lineOf(JSON.parse(key)),
+  });
 
-/** The road still ahead of a job's driver, or of `viewerId` who is offered it. */
-export const roadAhead = async ({ db, roads }, job, viewerId) => {
-  if (job.status === "cancelled" || hasReached(job.status, "delivered")) return [];
-  const driverId = job.assignedDriverId ?? viewerId;
-  const position = driverId && (await driverPosition(db, driverId));
-  const truck = driverId && (await truckOfDriver(db, driverId));
-  const stops = stopsAhead(job, position);
-  const legs = stops
-    .slice(1)
-    .map((to, index) => roads.route({ stops: [stops[index], to], truckType: truck?.type }));
-  return Promise.all(legs).then(
-    (routes) => routes.flatMap(({ points }) => thin(points)),
-    unroutedAs([]),
-  );
+  return async (job, viewerId) => {
+    if (job.status === "cancelled" || hasReached(job.status, "delivered")) return [];
+    const driverId = job.assignedDriverId ?? viewerId;
+    const position = driverId && (await driverPosition(db, driverId));
+    const truckType = driverId ? (await truckOfDriver(db, driverId)).type : undefined;
+    const isPickupAhead = !position || !hasReached(job.status, "on_scene");
+    const [pickup, dropoff] = [pickupOf(job), dropoffOf(job)];
+    return Promise.all([
+      position ? lineOf({ stops: [position, isPickupAhead ? pickup : dropoff], truckType }) : [],
+      isPickupAhead ? tows.fetch(JSON.stringify({ stops: [pickup, dropoff], truckType })) : [],
+    ]).then((lines) => lines.flat(), unroutedAs([]));
+  };
 };

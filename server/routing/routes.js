@@ -5,7 +5,7 @@ import { listOf } from "../http/schemas.js";
 import { streamListIn } from "../http/streamList.js";
 import { findVisibleJob } from "../jobs/queries.js";
 import { trackPages } from "../locations/tracks.js";
-import { roadAhead } from "./jobRoute.js";
+import { createRoadAhead } from "./jobRoute.js";
 import { followSteps } from "./learning/followSteps.js";
 import { nearestTrucks } from "./nearest.js";
 import {
@@ -31,6 +31,7 @@ export default async (app, services) => {
   const { db, readCtx, estimator } = services;
   const driverRoute = routesFor(app, "driver", "Driver: estimates");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: estimates");
+  const roadAhead = createRoadAhead(services);
   followSteps(app, services);
 
   driverRoute(
@@ -51,7 +52,7 @@ export default async (app, services) => {
 
   const showRoute = async ({ caller, params, query }, reply) => {
     const job = await findVisibleJob(readCtx(caller), caller, params.id);
-    const points = await roadAhead(services, job, caller.driverId);
+    const points = await roadAhead(job, caller.driverId);
     if (!query.track) return { points };
     // A job can pass through several hands, and a driver sees only their own way.
     const scope = { jobId: job.id, ...(caller.kind === "driver" && { driverId: caller.driverId }) };
