@@ -22,8 +22,11 @@ const surviveLoss = (client, log) =>
 export const createClient = (databaseUrl, log) =>
   surviveLoss(new pg.Client(settingsFor(databaseUrl)), log);
 
+// Left to the kernel, waybills pile up in memory and reach the disk at once, holding up every commit.
+const writeSteadily = (client) => client.query("set backend_flush_after = '256kB'");
+
 export const createPool = (databaseUrl, max, log) =>
-  new pg.Pool({ ...settingsFor(databaseUrl), max })
+  new pg.Pool({ ...settingsFor(databaseUrl), max, onConnect: writeSteadily })
     .on("connect", (client) => surviveLoss(client, log))
     .on("error", () => {});
 

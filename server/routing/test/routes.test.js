@@ -135,6 +135,16 @@ describe("with a map", NEEDS_ENGINE, () => {
       assert.deepEqual(await look(), { points: [], track: towing.track });
     });
 
+    it("follows a stop that dispatch moves", async () => {
+      const { driver, job } = await server.dispatch.driverOnJob(stopsAt(PICKUP, GARAGE));
+      const look = async () => (await driver.get(`/jobs/${job.id}/route`)).points;
+      assertRuns(await look(), PICKUP, GARAGE);
+      await server.dispatch.patch(`/dispatch/jobs/${job.id}`, stopsAt(PICKUP, YARD));
+      assertRuns(await look(), PICKUP, YARD);
+      await server.dispatch.patch(`/dispatch/jobs/${job.id}`, stopsAt(GARAGE, YARD));
+      assertRuns(await look(), GARAGE, YARD);
+    });
+
     it("gives a straight road as its two ends", async () => {
       const { driver, job } = await server.dispatch.driverOnJob(stopsAt(corner(9, 9), FAR_EXIT));
       assert.deepEqual((await driver.get(`/jobs/${job.id}/route`)).points, [
