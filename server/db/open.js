@@ -10,6 +10,7 @@ export const openDatabase = async ({ dataDir, databaseUrl, log }) => {
   const db = new Kysely({ dialect: engine.dialect });
   try {
     await migrate(db);
+    await engine.afterMigrating?.(db);
   } catch (cause) {
     await db.destroy();
     throw new Error(`Cannot use the database ${engine.place}: ${reasonFor(cause)}`, { cause });

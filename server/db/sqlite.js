@@ -2,7 +2,7 @@ import { mkdirSync, statfsSync } from "node:fs";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from "kysely";
 import { LRUCache } from "lru-cache";
 
 export const sqliteFile = (dataDir) => path.join(dataDir, "towing.sqlite");
@@ -60,6 +60,13 @@ export const sqliteEngine = (dataDir) => {
     const { bavail, bsize } = statfsSync(dataDir);
     return bavail * bsize;
   };
-  // SQLite has one writer at a time, so there is nothing more to lock.
-  return { place: sqliteFile(dataDir), dialect, lock: async () => {}, freeBytes };
+  return {
+    place: sqliteFile(dataDir),
+    dialect,
+    // Each insert of many points would open a file for its undo log. A migration's may be too large.
+    afterMigrating: (db) => sql`pragma temp_store = memory`.execute(db),
+    // SQLite has one writer at a time, so there is nothing more to lock.
+    lock: async () => {},
+    freeBytes,
+  };
 };
