@@ -112,11 +112,12 @@ test("the contact is no news at the accept, and leaves the phone when the job en
     assert.deepEqual([codesOn(phone), isStored(phone, "Marta")], [[], true]);
     await edit(job, { contactPhone: "55 8765 4321" });
     assert.match(noticesOn(phone).join(), /contact .*Marta Ruiz, 55 8765 4321$/);
+    assert.ok(isStored(phone, "8765 4321"));
     phone.link.when(/status/, NO_SIGNAL);
     await end(phone, job);
     await phone.launch();
     await world.moment();
-    assert.deepEqual([isStored(phone, "Marta"), isStored(phone, "4321")], [false, false]);
+    assert.deepEqual([isStored(phone, "Marta"), isStored(phone, "8765 4321")], [false, false]);
   }
 });
 
