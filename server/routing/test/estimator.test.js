@@ -25,6 +25,13 @@ describe("estimates that learn from finished jobs", NEEDS_ENGINE, () => {
   const engineMs = async (...stops) =>
     Math.round(1000 * (await server.app.services.roads.route({ stops })).seconds);
 
+  const observationsOf = ({ id }) =>
+    server.app.services.db
+      .selectFrom("observations")
+      .select("seq")
+      .where("companyId", "=", id)
+      .execute();
+
   /** A new company and its one driver, who works jobs from the yard. */
   const newShift = async () => {
     const company = await server.newCompany();
@@ -212,7 +219,12 @@ describe("estimates that learn from finished jobs", NEEDS_ENGINE, () => {
       const { legs } = await shift.accuracy();
       const job = await tap("on_scene", PICKUP);
       await shift.stored(legs + 1);
-      if (arePointsLate) await uploadTrack(shift.driver, id, track);
+      if (arePointsLate) {
+        // As on a real shift, the points are learned before the next leg is driven.
+        const { length } = await observationsOf(shift.company);
+        await uploadTrack(shift.driver, id, track);
+        await eventually(async () => (await observationsOf(shift.company)).length > length);
+      }
       return job;
     });
   };
@@ -229,27 +241,21 @@ describe("estimates that learn from finished jobs", NEEDS_ENGINE, () => {
         await engineMs(corner(3, 4), PICKUP),
       ];
       const moving = { underWay: true, speed: 8, heading: 90 };
-      await eventually(
-        async () => (await secondsFrom(corner(3, 4), moving)) < (1.15 * rest) / 1000,
-      );
+      assert.ok((await secondsFrom(corner(3, 4), moving)) < (1.15 * rest) / 1000);
       assertNear(await secondsFrom(corner(1, 4)), whole / 1000 + 240, 0.1);
     });
   }
 
   it("gives the same estimate and range from a saved lesson, on a map imported again", async () => {
     const shift = await newShift();
-    const { db, estimator } = server.app.services;
+    const { estimator } = server.app.services;
     const [companyId, ms] = [shift.company.id, await engineMs(YARD, CAFE)];
     for (let leg = 0; leg < 610; leg++) {
       const endedAt = server.now() - (610 - leg) * 60 * MINUTE_MS;
       const startedAt = endedAt - Math.round(ms * (1.6 + (leg % 5) / 5));
       await estimator.learnFrom({ companyId, from: YARD, to: CAFE, startedAt, endedAt });
     }
-    const kept = await db
-      .selectFrom("observations")
-      .select("seq")
-      .where("companyId", "=", companyId)
-      .execute();
+    const kept = await observationsOf(shift.company);
     assert.ok(kept.length <= 600 && (await shift.accuracy()).legs === 100);
 
     const ask = async () => (await askEta(shift.driver, YARD, CAFE)).body;
