@@ -94,7 +94,7 @@ test("a job's line grows as points arrive, even after it ends, and the wheel scr
   await expect(desk.button("Revoke links")).toBeInViewport();
 });
 
-test("waybills are uploaded as versions while the job stays live, and a false, cut or locked PDF is refused with the cause", async ({
+test("waybills are uploaded as versions, whatever their names say, while the job stays live, and a false, cut or locked PDF is refused with the cause", async ({
   page,
   desk,
   dispatch,
@@ -119,13 +119,14 @@ test("waybills are uploaded as versions while the job stays live, and a false, c
   await expect(desk.row("Version 1")).toBeVisible();
   const held = [];
   await page.route("**/waybills", (route) => held.push(route), { times: 1 });
-  await upload("image/png", barsPng());
+  await upload("image/jpeg", barsPng());
   await expect.poll(() => held.length).toBe(1);
   await phone.say(driver, job, "Still no paper");
   await expect(page.getByRole("log")).toContainText("Still no paper");
   await held[0].continue();
   await expect(waybills.getByRole("listitem")).toHaveText([/2 Current/, /1 Replaced/]);
-  expect(await driver.get(`/jobs/${job.id}/waybills`)).toHaveLength(2);
+  const types = (await driver.get(`/jobs/${job.id}/waybills`)).map(({ mimeType }) => mimeType);
+  expect(types).toEqual(["image/png", "application/pdf"]);
 
   const download = page.waitForEvent("download");
   await desk.button("Download", desk.row("Version 1")).click();

@@ -2,6 +2,7 @@
 import { Command, InvalidArgumentError, Option } from "commander";
 import { backUp } from "./db/backup.js";
 import { openDatabase } from "./db/open.js";
+import { requireSqliteFile } from "./db/sqlite.js";
 import { addCompany, listCompanies, rotateKey } from "./auth/companyKeys.js";
 import { nameKey } from "./fleet/names.js";
 import { VERSION } from "./version.js";
@@ -108,8 +109,9 @@ company
   .description("replace the dispatch key of the company with this id or name")
   .addOption(data())
   .addOption(databaseUrl())
-  .action((given, options) =>
-    withDatabase(options, async (db) => {
+  .action((given, options) => {
+    if (!options.databaseUrl) requireSqliteFile(options.data);
+    return withDatabase(options, async (db) => {
       const all = await listCompanies(db);
       const matches = all.filter(
         ({ id, name }) => id === given || nameKey(name) === nameKey(given),
@@ -117,8 +119,8 @@ company
       if (matches.length === 1) return printJson(await rotateKey(db, matches[0].id));
       const known = all.map(({ id, name }) => `\n  ${id}  ${name}`).join("") || " there are none";
       throw new Error(`"${given}" does not name one company. Give one of these ids:${known}`);
-    }),
-  );
+    });
+  });
 
 program
   .command("backup <file>")

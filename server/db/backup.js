@@ -1,12 +1,11 @@
 import { existsSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import Database from "better-sqlite3";
 import { reasonFor } from "./faults.js";
-import { sqliteFile } from "./sqlite.js";
+import { requireSqliteFile } from "./sqlite.js";
 
 /** Copies the database as it stands at one moment. `file` appears only once it is whole. */
 export const backUp = (dataDir, file) => {
-  const source = sqliteFile(dataDir);
-  if (!existsSync(source)) throw new Error(`There is no database at ${source}. Check --data.`);
+  const source = requireSqliteFile(dataDir);
   if (existsSync(file)) throw new Error(`${file} already exists. Give a new name.`);
   const unfinished = `${file}.${process.pid}.part`;
   const database = new Database(source, { readonly: true });

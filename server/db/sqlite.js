@@ -1,4 +1,4 @@
-import { mkdirSync, statfsSync } from "node:fs";
+import { existsSync, mkdirSync, statfsSync } from "node:fs";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
@@ -6,6 +6,12 @@ import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from "
 import { LRUCache } from "lru-cache";
 
 export const sqliteFile = (dataDir) => path.join(dataDir, "towing.sqlite");
+
+export const requireSqliteFile = (dataDir) => {
+  const file = sqliteFile(dataDir);
+  if (!existsSync(file)) throw new Error(`There is no database at ${file}. Check --data.`);
+  return file;
+};
 
 // A transaction that reads first could not later write if the command line wrote in between.
 class WriteFirstDriver extends SqliteDriver {

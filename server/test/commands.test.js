@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { readdirSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import { after, test } from "node:test";
 import { openDatabase } from "../db/open.js";
 import { expectOutcome, pluck, times } from "./checks.js";
@@ -66,6 +66,9 @@ test("a busy port, or a bad option, is explained", async (t) => {
   const [{ port }, other] = [new URL(server.url), await scratchStore()];
   t.after(other.remove);
   await expectFailure(["serve", "--port", port, ...other.args], RegExp(`Port ${port} is in use`));
+  const mistyped = `${other.dataDir}/nowhere`;
+  await expectFailure(["company", "rotate-key", "any", "--data", mistyped], /Check --data/);
+  assert.ok(!existsSync(mistyped));
   await expectFailure(["serve", "--port", "eighty"], /whole number from 0 to 65535/);
   await expectFailure(["serve", "--database-url", "towing"], /must look like postgres:/);
 });

@@ -1,3 +1,4 @@
+import { fileTypeFromBlob } from "file-type";
 import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
 import { refusal } from "../../refusal.js";
 import { api } from "../../store/api.js";
@@ -12,6 +13,12 @@ import State from "../../ui/State.js";
 import { useWords } from "../../words/useWords.js";
 
 const FILE_FAULTS = ["unreadable", "unsupported_type", "too_large"];
+
+// The browser goes by a file's name, and pictures are often saved under the wrong one.
+const asItsOwnType = async (file) => {
+  const found = await fileTypeFromBlob(file);
+  return found?.mime in WAYBILL_EXTENSIONS ? file.slice(0, file.size, found.mime) : file;
+};
 
 const Version = ({ job, waybill: { id, version, issuedAt, mimeType, savedAt }, isNewest }) => {
   const { waybills: words, time } = useWords();
@@ -39,8 +46,9 @@ const Waybills = ({ job }) => {
   const waybills = api.useWaybillsQuery(job.id);
   const addWaybill = useChange("addWaybill");
 
-  const upload = async ({ file }, { idempotencyKey, form }) => {
+  const upload = async (values, { idempotencyKey, form }) => {
     try {
+      const file = await asItsOwnType(values.file);
       if (!(file.type in WAYBILL_EXTENSIONS) || file.size === 0) throw refusal("unsupported_type");
       if (file.size > LIMITS.waybillBytes) throw refusal("too_large");
       await addWaybill({ id: job.id, body: file, idempotencyKey });
