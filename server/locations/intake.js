@@ -2,15 +2,11 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { presentPoint } from "../fleet/positions.js";
 import { toIso } from "../http/times.js";
 import { dispatchRoom } from "../live/rooms.js";
-import { watchCrowd } from "./crowd.js";
 import { screenPoints } from "./screening.js";
 import { storePoints } from "./storePoints.js";
 
 // A commit holds up everything else, offers included, so it is kept short.
 const MOST_UPLOADS_A_COMMIT = 25;
-// In a large fleet, a sync for each upload would be much of the server's work. The phone has
-// already held these points for seconds.
-const SHARE_WITHIN_MS = 200;
 
 const announce = (desks, { position, late }) => {
   if (position) {
@@ -28,9 +24,7 @@ const announce = (desks, { position, late }) => {
  */
 export const createIntake = ({ db, io, now }) => {
   const waiting = [];
-  const canWait = watchCrowd();
   let isDraining = false;
-  let timer = null;
 
   const commit = async (uploads) => {
     const results = await db.transaction().execute((tx) => storePoints(tx, uploads, now()));
@@ -41,8 +35,6 @@ export const createIntake = ({ db, io, now }) => {
   };
 
   const drain = async () => {
-    clearTimeout(timer);
-    timer = null;
     isDraining = true;
     while (waiting.length > 0) {
       // Each turn of the event loop that brings another upload saves a sync.
@@ -61,9 +53,6 @@ export const createIntake = ({ db, io, now }) => {
     new Promise((resolve, reject) => {
       const screened = screenPoints(points, driverId, now());
       waiting.push({ companyId, driverId, resolve, reject, ...screened });
-      const isPatient = canWait(driverId) && waiting.length < MOST_UPLOADS_A_COMMIT;
-      if (isDraining) return;
-      if (isPatient) timer ??= setTimeout(drain, SHARE_WITHIN_MS);
-      else drain();
+      if (!isDraining) drain();
     });
 };

@@ -9,6 +9,7 @@ import { streamList } from "../http/streamList.js";
 import { DAY_MS } from "../http/times.js";
 import { findJob } from "../jobs/queries.js";
 import { createIntake } from "./intake.js";
+import { createPacing } from "./pacing.js";
 import { UploadedPoint } from "./schemas.js";
 import { isTrackLongerThan, trackPages } from "./tracks.js";
 
@@ -48,6 +49,7 @@ export default async (app, services) => {
       body: batchOf(UploadedPoint),
       checkedAs: batchOf({}),
       answer: Receipt,
+      pace: createPacing(),
     },
     ({ caller, body }) => upload(caller, body.points),
   );
