@@ -30,7 +30,7 @@ export default {
     chooseFile: "Elegir archivo",
     discard: "¿Descartar lo que escribiste?",
     referenceOpen: (reference) =>
-      `Otro servicio abierto tiene la referencia ${reference}. ¿Usarla de todos modos?`,
+      `Otro servicio abierto tiene el folio ${reference}. ¿Usarlo de todos modos?`,
     yes: "Sí",
     no: "No",
     left: (count) => (count === 1 ? "Queda 1" : `Quedan ${count}`),
@@ -62,7 +62,7 @@ export default {
     showOlder: "Ver anteriores",
     left: (time) => `Quedan ${time}`,
     search: "Buscar servicios",
-    searchBy: "Ref., placas, calle",
+    searchBy: "Folio, placas, calle",
     byDate: "Por fecha",
     from: "Desde",
     to: "Hasta",
@@ -76,7 +76,7 @@ export default {
   },
   flags: {
     cancel_request: "Pide cancelar",
-    comment: "Comentario nuevo",
+    comment: "Mensaje nuevo",
     tracking_lost: "Sin rastreo",
     late_steps: "Pasos tardíos",
     wrong_place: "Lugar equivocado",
@@ -96,7 +96,7 @@ export default {
   },
 
   fields: {
-    reference: "Referencia",
+    reference: "Folio",
     vehicleDesc: "Vehículo",
     contactName: "Contacto",
     contactPhone: "Tel. del contacto",
@@ -126,11 +126,11 @@ export default {
     lacks: (name, change, time) => `El teléfono de ${name} no ha confirmado ${change} (${time})`,
   },
   comments: {
-    title: "Comentarios",
+    title: "Mensajes",
     thread: "Conversación",
-    none: "Aún no hay comentarios.",
+    none: "Aún no hay mensajes.",
     authors: { dispatch: "Cabina", system: "Sistema" },
-    message: "Mensaje",
+    message: "Tu mensaje",
     placeholder: "Escribe al operador",
     answers: (flag) => `Esto responde a: ${flag}`,
     send: "Enviar",
