@@ -94,5 +94,8 @@ export const searchJobs = async (ctx, search) => {
   }
   if (isByEnd) return scan(jobs.where("endedAt", "is not", null), search, { start: cursor });
   const hasSpan = search.from || search.to;
-  return scan(jobs, search, hasSpan ? await endsOfSpan(jobs, search, cursor) : { start: cursor });
+  const ends = hasSpan ? await endsOfSpan(jobs, search, cursor) : { start: cursor };
+  // One status has an index in this order, so the jobs of the others need not be passed.
+  const isOneStatus = search.status?.includes(",") === false;
+  return scan(isOneStatus ? jobs.where("status", "=", search.status) : jobs, search, ends);
 };

@@ -82,4 +82,6 @@ test("a search goes through thousands of jobs, and misses none between its stret
     const page = await find({ q: "needle", sort, before: `${id}-0`, limit: 5 });
     assert.deepEqual(page, wanted.slice(1, 6).map(String));
   }
+  assert.deepEqual(await find({ q: "needle", status: "cancelled" }), wanted.map(String));
+  assert.deepEqual(await find({ q: "needle", status: "completed" }), []);
 });
