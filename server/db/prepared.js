@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+import { PostgresAdapter } from "kysely";
 import { LRUCache } from "lru-cache";
 
 const ROWS_A_STATEMENT = 50;
@@ -12,6 +14,9 @@ class Slot {
 const slotsFor = (row, index) =>
   Object.fromEntries(Object.keys(row).map((field) => [field, new Slot(index, field)]));
 
+// PostgreSQL keeps the plan of a named statement, and Kysely hands `sql` to its driver as it is.
+const named = (query) => ({ ...query, sql: { name: hash("sha1", query.sql), text: query.sql } });
+
 /**
  * For the queries behind every request and every point, where building one costs more than running
  * it. `build(db, rows)` gets stand-ins for the values, once for each number of rows and list of
@@ -21,9 +26,12 @@ const slotsFor = (row, index) =>
 export const prepared = (build) => {
   const queries = new LRUCache({ max: SHAPES_KEPT });
   const runOnce = async (db, rows) => {
-    const dialect = db.getExecutor().adapter.constructor.name;
-    const key = `${dialect} ${rows.length} ${Object.keys(rows[0])}`;
-    if (!queries.has(key)) queries.set(key, build(db, rows.map(slotsFor)).compile());
+    const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
+    const key = `${isPostgres} ${rows.length} ${Object.keys(rows[0])}`;
+    if (!queries.has(key)) {
+      const compiled = build(db, rows.map(slotsFor)).compile();
+      queries.set(key, isPostgres ? named(compiled) : compiled);
+    }
     const query = queries.get(key);
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? rows[value.index][value.field] : value,
