@@ -1,6 +1,7 @@
 import { addCompany } from "../server/auth/companyKeys.js";
 import { startServer } from "../server/server.js";
 import { clientFor, dispatchFor } from "./client.js";
+import { socketServers } from "./socket.js";
 import { scratchStore } from "./stores.js";
 
 export { scratchFolder } from "./stores.js";
@@ -15,7 +16,12 @@ export const startTestServer = async ({ prepare, ...options } = {}) => {
   await prepare?.(dataDir);
   let travelledMs = 0;
   const settings = { dataDir, databaseUrl, now: () => Date.now() + travelledMs, ...options };
-  let server = await startServer({ ...settings, port: 0 });
+  const start = async (port) => {
+    const started = await startServer({ ...settings, port });
+    socketServers.set(started.url, started.app.services.io);
+    return started;
+  };
+  let server = await start(0);
   const { url } = server;
   const newCompany = async (name = "Harbour Towing") =>
     dispatchFor(url, await addCompany(server.app.services.db, name));
@@ -36,9 +42,10 @@ export const startTestServer = async ({ prepare, ...options } = {}) => {
     },
     stop: () => server.close(),
     resume: async () => {
-      server = await startServer({ ...settings, port: Number(new URL(url).port) });
+      server = await start(Number(new URL(url).port));
     },
     close: async () => {
+      socketServers.delete(url);
       await server.close();
       await store.remove();
     },

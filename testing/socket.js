@@ -20,8 +20,18 @@ export const eventually = async (look, what = look.toString(), withinMs = 20_000
   throw new Error(`Gave up waiting for ${what}`);
 };
 
+/** The Socket.IO server at each address that this process serves. */
+export const socketServers = new Map();
+
+// On PostgreSQL an event reaches even this server's sockets only once it is published, in its turn.
+const sendPendingEvents = (url) =>
+  socketServers
+    .get(url)
+    ?.sockets.adapter.broadcast({ data: [] }, { rooms: new Set(["nobody"]), except: new Set() });
+
 /** The socket of a signed-in driver or of dispatch, which keeps what it hears, "disconnect" too. */
 export const listen = async (url, { dataToken, dispatchKey }) => {
+  await sendPendingEvents(url);
   const socket = await openSocket(url, dataToken ?? dispatchKey);
   const heard = [];
   const keep = (event, payload) => heard.push({ event, payload });
@@ -37,6 +47,7 @@ export const listen = async (url, { dataToken, dispatchKey }) => {
     },
     /** Takes the names of all that is left. The round trip lets events under way arrive first. */
     rest: async () => {
+      await sendPendingEvents(url);
       await socket.emitWithAck("comment", {});
       return heard.splice(0).map(({ event }) => event);
     },
