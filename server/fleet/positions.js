@@ -13,12 +13,16 @@ export const presentPoint = (point) => ({
   recordedAt: toIso(point.recordedAt),
 });
 
-/** Drivers' positions: for each who has any, their latest point. */
-export const latestPoints = (tx) =>
-  tx
+/** The latest point of each of a company's drivers who has any, by driver id. */
+export const companyPositions = async (tx, companyId) => {
+  const points = await tx
     .selectFrom("drivers")
-    .innerJoin("positions as points", "points.driverId", "drivers.id")
-    .selectAll("points");
+    .innerJoin("positions", "positions.driverId", "drivers.id")
+    .selectAll("positions")
+    .where("drivers.companyId", "=", companyId)
+    .execute();
+  return new Map(points.map((point) => [point.driverId, point]));
+};
 
 const selectPosition = prepared((db, [{ driverId }]) =>
   db.selectFrom("positions").selectAll().where("driverId", "=", driverId),

@@ -3,7 +3,7 @@ import { notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { sortedBy } from "./names.js";
-import { driverPosition, latestPoints, presentPoint } from "./positions.js";
+import { companyPositions, driverPosition, presentPoint } from "./positions.js";
 
 export const presentDriver = ({ id, username, displayName, companyId, active }) => ({
   id,
@@ -58,10 +58,8 @@ const presentToDispatch = (driver, position) => ({
 });
 
 export const listDrivers = async ({ tx, companyId }) => {
-  const ofCompany = (query) => query.where("drivers.companyId", "=", companyId).execute();
-  const drivers = await ofCompany(driversAtWork(tx));
-  const points = await ofCompany(latestPoints(tx));
-  const positions = new Map(points.map((point) => [point.driverId, point]));
+  const drivers = await driversAtWork(tx).where("drivers.companyId", "=", companyId).execute();
+  const positions = await companyPositions(tx, companyId);
   return sortedBy("displayName", drivers).map((driver) =>
     presentToDispatch(driver, positions.get(driver.id)),
   );

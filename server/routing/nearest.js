@@ -1,5 +1,5 @@
 import { distanceM, isSilent, straightLineSeconds } from "@tow/rules";
-import { latestPoints } from "../fleet/positions.js";
+import { companyPositions } from "../fleet/positions.js";
 import { driversAtWork, isAvailable } from "../fleet/roster.js";
 import { toIso } from "../http/times.js";
 import { unroutedAs } from "./refusals.js";
@@ -11,12 +11,11 @@ const MOST_SPARE_TRUCKS = 24;
 const STRAIGHTEST = 0.9;
 
 const freeTrucks = async ({ tx, companyId, now }, type) => {
-  const ofCompany = (query) => query.where("drivers.companyId", "=", companyId);
-  const drivers = await ofCompany(driversAtWork(tx))
+  const drivers = await driversAtWork(tx)
+    .where("drivers.companyId", "=", companyId)
     .select(["trucks.unitNumber", "trucks.plate", "trucks.type"])
     .execute();
-  const points = await ofCompany(latestPoints(tx)).execute();
-  const positions = new Map(points.map((point) => [point.driverId, point]));
+  const positions = await companyPositions(tx, companyId);
   return drivers
     .filter((driver) => isAvailable(driver) && driver.truckId && (!type || driver.type === type))
     .map(({ id, truckId, unitNumber, plate, type: truckType }) => ({
