@@ -69,7 +69,7 @@ const ensureDriver = async ({ db, inCompanyTx }, companyId, password, fields) =>
     .executeTakeFirst();
   if (found?.active && (await passwordMatches(found.passwordHash, password))) return found;
   const passwordHash = await hashPassword(password);
-  return inCompanyTx(companyId, (ctx) =>
+  return inCompanyTx({ companyId }, (ctx) =>
     found
       ? editDriver(ctx, found.id, { active: true, passwordHash })
       : addDriver(ctx, { ...fields, passwordHash }),
@@ -86,7 +86,7 @@ export const ensureCompany = async (services) => {
   const drivers = await Promise.all(
     [...DRIVERS, ...COLLEAGUES].map((fields) => ensureDriver(services, id, password, fields)),
   );
-  await inCompanyTx(id, async (ctx) => {
+  await inCompanyTx({ companyId: id }, async (ctx) => {
     // A company with a number was set up before, and what the desk has changed since stays.
     if ((await findCompany(ctx)).phone) return;
     await editCompany(ctx, { phone: PHONE });

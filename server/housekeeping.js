@@ -19,6 +19,6 @@ export const sweepExpired = async ({ db, inCompanyTx, waybillFiles }, now) => {
     .where("usedAt", "<=", now - SESSION_IDLE_MS)
     .execute();
   for (const { id, companyId } of idle) {
-    await inCompanyTx(companyId, (ctx) => endSessions(ctx, { id }));
+    await inCompanyTx({ companyId }, (ctx) => endSessions(ctx, { id }));
   }
 };

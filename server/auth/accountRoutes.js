@@ -49,9 +49,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
     },
     async (request) => {
       const changes = await accountIn(changesIn(request));
-      return inCompanyTx(request.caller.companyId, (ctx) =>
-        editDriver(ctx, request.params.id, changes),
-      );
+      return inCompanyTx(request.caller, (ctx) => editDriver(ctx, request.params.id, changes));
     },
   );
 };

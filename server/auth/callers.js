@@ -1,4 +1,4 @@
-import { prepared } from "../db/prepared.js";
+import { precompiled } from "../db/precompiled.js";
 import { Refusal, unauthorized } from "../http/refusal.js";
 import { DAY_MS } from "../http/times.js";
 import { hashSecret } from "./secrets.js";
@@ -8,36 +8,32 @@ export const SESSION_IDLE_MS = 30 * DAY_MS;
 export const accountDisabled = () =>
   new Refusal(403, "account_disabled", "Account disabled, contact dispatch");
 
-const asDriver = ([row]) => {
+const asDriver = (row) => {
   if (!row) throw unauthorized();
   if (row.active === 0) throw accountDisabled();
   const { companyId, driverId, sessionId } = row;
   return { kind: "driver", companyId, driverId, sessionId };
 };
 
-const asDispatch = ([row]) => {
+const asDispatch = (row) => {
   if (!row) throw unauthorized();
   return { kind: "dispatch", companyId: row.companyId };
 };
 
 const driverWhere = (narrow) => {
-  const find = prepared((db, [given]) =>
-    narrow(
-      db
-        .selectFrom("sessions")
-        .innerJoin("drivers", "drivers.id", "sessions.driverId")
-        .select(["sessions.id as sessionId", "driverId", "companyId", "active"])
-        .where("usedAt", ">", given.idleBefore),
-      given,
-    ),
+  const find = precompiled((db, [given]) =>
+    narrow(db.selectFrom("sessions"), given)
+      .innerJoin("drivers", "drivers.id", "sessions.driverId")
+      .select(["sessions.id as sessionId", "driverId", "companyId", "active"])
+      .where("usedAt", ">", given.idleBefore),
   );
-  return async (db, token, now) =>
-    asDriver(await find(db, [{ hash: hashSecret(token), now, idleBefore: now - SESSION_IDLE_MS }]));
+  return async (db, token, now) => {
+    const [row] = await find({ db }, [
+      { hash: hashSecret(token), now, idleBefore: now - SESSION_IDLE_MS },
+    ]);
+    return asDriver(row);
+  };
 };
-
-const findCompany = prepared((db, [{ hash }]) =>
-  db.selectFrom("companies").select("id as companyId").where("keyHash", "=", hash),
-);
 
 // Each resolves to the caller, or refuses. Rights follow from the caller's `kind` alone.
 export const driverByRefreshToken = driverWhere((query, { hash }) =>
@@ -53,4 +49,10 @@ export const driverByAccessToken = driverWhere((query, { hash, now }) =>
     .where("expiresAt", ">", now),
 );
 export const companyByKey = async (db, key) =>
-  asDispatch(await findCompany(db, [{ hash: hashSecret(key) }]));
+  asDispatch(
+    await db
+      .selectFrom("companies")
+      .select("id as companyId")
+      .where("keyHash", "=", hashSecret(key))
+      .executeTakeFirst(),
+  );

@@ -1,4 +1,3 @@
-import { prepared } from "../db/prepared.js";
 import { nameKey } from "../fleet/names.js";
 import { findDriver, presentDriver } from "../fleet/roster.js";
 import { Refusal } from "../http/refusal.js";
@@ -12,16 +11,15 @@ import { attemptsFor } from "./throttle.js";
 const wrongCredentials = () =>
   new Refusal(401, "invalid_credentials", "Invalid username or password");
 
-// One prepared query, because a whole shift may ask at the same moment.
-const findAccount = prepared((db, [{ usernameKey, keyHash }]) =>
+const findAccount = (db, usernameKey, keyHash) =>
   db
     .selectFrom("drivers")
     .leftJoin("knownDevices", (join) =>
       join.onRef("driverId", "=", "id").on("keyHash", "=", keyHash),
     )
     .select(["id", "companyId", "passwordHash", "keyHash as knownDevice"])
-    .where("usernameKey", "=", usernameKey),
-);
+    .where("usernameKey", "=", usernameKey)
+    .executeTakeFirst();
 
 /** Text copied from a message comes with spaces, line ends and direction marks around it. */
 const withoutPadding = (pasted) => pasted.replace(/^[\s\p{Cf}]+|[\s\p{Cf}]+$/gu, "");
@@ -37,7 +35,7 @@ const isRightPassword = async (passwordHash, typed) => {
 export const logIn = async (services, { username, password, deviceKey }, address) => {
   const { db, inCompanyTx, now, accessSeconds } = services;
   const usernameKey = nameKey(withoutPadding(username));
-  const [account] = await findAccount(db, [{ usernameKey, keyHash: hashSecret(deviceKey ?? "") }]);
+  const account = await findAccount(db, usernameKey, hashSecret(deviceKey ?? ""));
   const { id, companyId, passwordHash, knownDevice } = account ?? {};
   const attempts = attemptsFor(db, { usernameKey, passwordHash, address, knownDevice });
   await attempts.refuseIfSpent(now());
@@ -48,7 +46,7 @@ export const logIn = async (services, { username, password, deviceKey }, address
     await attempts.forgive();
   });
 
-  return inCompanyTx(companyId, async (ctx) => {
+  return inCompanyTx({ companyId }, async (ctx) => {
     // Dispatch may have changed the account while the password was being checked.
     const driver = await findDriver(ctx, id);
     if (driver.passwordHash !== passwordHash) throw wrongCredentials();

@@ -42,7 +42,7 @@ export default async (app, services) => {
     },
     async ({ body: { refreshToken } }) => {
       const { companyId } = await driverByRefreshToken(db, refreshToken, now());
-      return inCompanyTx(companyId, (ctx) => refreshSession(ctx, refreshToken, accessSeconds));
+      return inCompanyTx({ companyId }, (ctx) => refreshSession(ctx, refreshToken, accessSeconds));
     },
   );
 

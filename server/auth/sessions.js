@@ -93,5 +93,8 @@ export const logOut = async ({ db, inCompanyTx }, refreshToken) => {
   const session = await sessionsWithCompany(db)
     .where("refreshHash", "=", hashSecret(refreshToken))
     .executeTakeFirst();
-  if (session) await inCompanyTx(session.companyId, (ctx) => endSessions(ctx, { id: session.id }));
+  if (session)
+    await inCompanyTx({ companyId: session.companyId }, (ctx) =>
+      endSessions(ctx, { id: session.id }),
+    );
 };

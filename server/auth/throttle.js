@@ -1,5 +1,4 @@
 import ipaddr from "ipaddr.js";
-import { prepared } from "../db/prepared.js";
 import { Refusal } from "../http/refusal.js";
 import { MINUTE_MS } from "../http/times.js";
 import { hashSecret } from "./secrets.js";
@@ -12,21 +11,16 @@ const tooMany = (endsAt, now) =>
     headers: { "Retry-After": Math.ceil((endsAt - now) / 1000) },
   });
 
-const findCount = prepared((db, [{ key, now }]) =>
-  db
-    .selectFrom("loginAttempts")
-    .select(["count", "endsAt"])
-    .where("key", "=", key)
-    .where("endsAt", ">", now),
-);
-
 const counterFor = (db, most, names) => {
   // Hashed, because people type their password into the username field.
   const key = hashSecret(JSON.stringify(names));
   const mine = (query) => query.where("key", "=", key);
   return {
     refuseIfSpent: async (now) => {
-      const [found] = await findCount(db, [{ key, now }]);
+      const found = await mine(db.selectFrom("loginAttempts"))
+        .select(["count", "endsAt"])
+        .where("endsAt", ">", now)
+        .executeTakeFirst();
       if (found?.count >= most) throw tooMany(found.endsAt, now);
     },
     spend: async (now) => {

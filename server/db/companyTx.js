@@ -1,13 +1,15 @@
 /**
- * Returns `inCompanyTx(companyId, work)`, the one way that a company's records are written.
+ * Returns `inCompanyTx(actor, work)`, the one way that a company's records are written. The
+ * `actor` is a request's caller, or `{companyId}` alone for what the server does by itself.
  *
  * A company's changes run one at a time, across every server process, so `work` can read, decide
- * and write with no race. It gets a context: `{tx, companyId, now, emit, afterCommit}`. It must use
- * `tx` and never the outer database, which would wait for it for ever on SQLite.
+ * and write with no race. It gets a context: `{tx, companyId, actor, now, emit, afterCommit}`. It must
+ * use `tx` and never the outer database, which would wait for it for ever on SQLite.
  */
 export const createCompanyTx =
   ({ db, lock, io, now }) =>
-  async (companyId, work) => {
+  async (actor, work) => {
+    const { companyId } = actor;
     const effects = [];
     const afterCommit = (effect) => effects.push(effect);
     const emit = (rooms, ...event) => {
@@ -16,7 +18,7 @@ export const createCompanyTx =
     };
     const result = await db.transaction().execute(async (tx) => {
       await lock(tx, companyId);
-      return work({ tx, companyId, now: now(), emit, afterCommit });
+      return work({ tx, companyId, actor, now: now(), emit, afterCommit });
     });
     for (const effect of effects) effect(io);
     return result;

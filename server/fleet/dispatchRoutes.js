@@ -23,9 +23,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
       answer: Company,
     },
     (request) =>
-      inCompanyTx(request.caller.companyId, (ctx) =>
-        editCompany(ctx, withPhoneOrNull(changesIn(request))),
-      ),
+      inCompanyTx(request.caller, (ctx) => editCompany(ctx, withPhoneOrNull(changesIn(request)))),
   );
 
   route(
@@ -37,7 +35,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   route(
     "POST /dispatch/drivers/:id/end-duty",
     { summary: "Take a driver who forgot off duty; they keep their truck", answer: ListedDriver },
-    ({ caller, params }) => inCompanyTx(caller.companyId, (ctx) => endDuty(ctx, params.id)),
+    ({ caller, params }) => inCompanyTx(caller, (ctx) => endDuty(ctx, params.id)),
   );
 
   route(
@@ -65,9 +63,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
       refusals: { 409: "unit_taken, truck_taken" },
     },
     (request) =>
-      inCompanyTx(request.caller.companyId, (ctx) =>
-        editTruck(ctx, request.params.id, changesIn(request)),
-      ),
+      inCompanyTx(request.caller, (ctx) => editTruck(ctx, request.params.id, changesIn(request))),
   );
 
   route(
@@ -77,6 +73,6 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
       answer: Truck,
       refusals: { 409: "job_active" },
     },
-    ({ caller, params }) => inCompanyTx(caller.companyId, (ctx) => releaseTruck(ctx, params.id)),
+    ({ caller, params }) => inCompanyTx(caller, (ctx) => releaseTruck(ctx, params.id)),
   );
 };

@@ -1,4 +1,3 @@
-import { prepared } from "../db/prepared.js";
 import { toIso } from "../http/times.js";
 
 export const presentPoint = (point) => ({
@@ -24,8 +23,5 @@ export const companyPositions = async (tx, companyId) => {
   return new Map(points.map((point) => [point.driverId, point]));
 };
 
-const selectPosition = prepared((db, [{ driverId }]) =>
-  db.selectFrom("positions").selectAll().where("driverId", "=", driverId),
-);
-
-export const driverPosition = async (tx, driverId) => (await selectPosition(tx, [{ driverId }]))[0];
+export const driverPosition = (tx, driverId) =>
+  tx.selectFrom("positions").selectAll().where("driverId", "=", driverId).executeTakeFirst();

@@ -1,4 +1,3 @@
-import { prepared } from "../db/prepared.js";
 import { notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
 import { dispatchRoom } from "../live/rooms.js";
@@ -34,15 +33,11 @@ export const driversAtWork = (tx) =>
 
 export const isAvailable = (driver) => driver.dutySessionId !== null && driver.activeJobId === null;
 
-const selectDriver = prepared((db, [{ driverId, companyId }]) =>
-  driversAtWork(db).where("drivers.id", "=", driverId).where("drivers.companyId", "=", companyId),
-);
-
-export const findDriver = async ({ tx, companyId }, driverId) => {
-  const [driver] = await selectDriver(tx, [{ driverId, companyId }]);
-  if (!driver) throw notFound("driver");
-  return driver;
-};
+export const findDriver = ({ tx, companyId }, driverId) =>
+  driversAtWork(tx)
+    .where("drivers.id", "=", driverId)
+    .where("drivers.companyId", "=", companyId)
+    .executeTakeFirstOrThrow(() => notFound("driver"));
 
 export const updateDriver = ({ tx }, driverId, changes) =>
   tx.updateTable("drivers").set(changes).where("id", "=", driverId).execute();

@@ -45,7 +45,7 @@ export default async (app, { inCompanyTx, readCtx }) => {
       refusals: { 409: "no_truck" },
     },
     ({ caller, body }) =>
-      inCompanyTx(caller.companyId, async (ctx) => {
+      inCompanyTx(caller, async (ctx) => {
         await setDuty(ctx, caller, body.onDuty, reportedTime(body.chosenAt, ctx.now));
         return describeMe(ctx, caller);
       }),
@@ -60,8 +60,7 @@ export default async (app, { inCompanyTx, readCtx }) => {
   route(
     "POST /trucks/:id/attach",
     { summary: "Take a truck", answer: Truck, refusals: { 409: "truck_taken, already_attached" } },
-    ({ caller, params }) =>
-      inCompanyTx(caller.companyId, (ctx) => attachTruck(ctx, caller, params.id)),
+    ({ caller, params }) => inCompanyTx(caller, (ctx) => attachTruck(ctx, caller, params.id)),
   );
 
   route(
@@ -73,7 +72,7 @@ export default async (app, { inCompanyTx, readCtx }) => {
       refusals: { 409: "job_active, truck_taken" },
     },
     ({ caller, params, body }) =>
-      inCompanyTx(caller.companyId, (ctx) =>
+      inCompanyTx(caller, (ctx) =>
         detachTruck(ctx, caller, params.id, reportedTime(body.chosenAt, ctx.now)),
       ),
   );

@@ -3,7 +3,7 @@
  * that same transaction, and a repeat gets it back.
  */
 export const createIdempotent = (inCompanyTx) => (request, work) =>
-  inCompanyTx(request.caller.companyId, async (ctx) => {
+  inCompanyTx(request.caller, async (ctx) => {
     const given = request.headers["idempotency-key"];
     if (!given) return work(ctx);
     const { tx, companyId, now } = ctx;

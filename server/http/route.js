@@ -16,7 +16,7 @@ const withNothingRequired = (schema) =>
  * Declares routes for one kind of caller: "driver", "dispatch" or "public".
  * One description both validates a request and documents it. A handler that checks part of the
  * body itself gives the looser schema as `checkedAs`. A route is `repeatable` if it honours an
- * Idempotency-Key, as all that create for dispatch do. Its `pace` holds requests before they are read.
+ * Idempotency-Key, as all that create for dispatch do.
  */
 export const routesFor = (app, access, tag) => (line, description, handler) => {
   const [method, url] = line.split(" ");
@@ -27,7 +27,6 @@ export const routesFor = (app, access, tag) => (line, description, handler) => {
     query,
     answer,
     refusals,
-    pace,
     creates,
     repeatable = creates && access === "dispatch",
     schema,
@@ -38,7 +37,7 @@ export const routesFor = (app, access, tag) => (line, description, handler) => {
   app.route({
     method,
     url,
-    config: { access, pace, refusals, answers: { [status]: done } },
+    config: { access, refusals, answers: { [status]: done } },
     schema: {
       summary,
       tags: [tag],

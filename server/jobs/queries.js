@@ -1,19 +1,15 @@
-import { prepared } from "../db/prepared.js";
 import { notFound } from "../http/refusal.js";
 
 // How far a phone that knows the server's time may still be from it.
 const CLOCK_ERROR_MS = 2000;
 
-const selectJob = prepared((db, [{ id, companyId }]) =>
-  db.selectFrom("jobs").selectAll().where("id", "=", id).where("companyId", "=", companyId),
-);
-
 /** Any job of the company, as it stands. */
-export const findJob = async ({ tx, companyId }, id) => {
-  const [job] = await selectJob(tx, [{ id, companyId }]);
-  if (!job) throw notFound("job");
-  return job;
-};
+export const findJob = ({ tx, companyId }, id) =>
+  tx
+    .selectFrom("jobs")
+    .selectAll()
+    .where((eb) => eb.and({ id, companyId }))
+    .executeTakeFirstOrThrow(() => notFound("job"));
 
 /** Of a driver's assignments to one job, newest first, the one in which they did something. */
 const assignmentOf = (assignments, { assignmentSeq, at = Infinity }) =>

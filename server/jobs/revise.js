@@ -1,24 +1,20 @@
-import { prepared } from "../db/prepared.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { tellDrivers } from "../live/tellDrivers.js";
 import { bothViews } from "./views/dispatchJob.js";
 
 const eventFor = ({ status }) => (status === "cancelled" ? "job:cancelled" : "job:updated");
 
-const updateJob = prepared((db, [{ id, ...changes }]) =>
-  db
-    .updateTable("jobs")
-    .set((eb) => ({ revision: eb("revision", "+", eb.lit(1)), ...changes }))
-    .where("id", "=", id)
-    .returningAll(),
-);
-
 /**
  * The one way that a job changes: its revision grows, and dispatch is told.
  * Resolves to the job as each side sees it, `{forDriver, forDispatch}`.
  */
 export const reviseForDispatch = async (ctx, { id }, changes = {}) => {
-  const [job] = await updateJob(ctx.tx, [{ id, updatedAt: ctx.now, ...changes }]);
+  const job = await ctx.tx
+    .updateTable("jobs")
+    .set((eb) => ({ revision: eb("revision", "+", eb.lit(1)), updatedAt: ctx.now, ...changes }))
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirst();
   const views = await bothViews(ctx, job);
   ctx.emit(dispatchRoom(ctx.companyId), eventFor(changes), views.forDispatch);
   return views;

@@ -27,7 +27,7 @@ export const createIntake = ({ db, io, now }) => {
   let isDraining = false;
 
   const commit = async (uploads) => {
-    const results = await db.transaction().execute((tx) => storePoints(tx, uploads, now()));
+    const results = await db.transaction().execute((tx) => storePoints({ db, tx }, uploads, now()));
     uploads.forEach(({ companyId, resolve }, index) => {
       resolve(results[index].answer);
       announce(io.to(dispatchRoom(companyId)), results[index]);

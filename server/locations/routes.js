@@ -9,7 +9,6 @@ import { streamList } from "../http/streamList.js";
 import { DAY_MS } from "../http/times.js";
 import { findJob } from "../jobs/queries.js";
 import { createIntake } from "./intake.js";
-import { createPacing } from "./pacing.js";
 import { UploadedPoint } from "./schemas.js";
 import { isTrackLongerThan, trackPages } from "./tracks.js";
 
@@ -25,7 +24,7 @@ const trackTooLong = () =>
 const batchOf = (point) =>
   record({ points: { ...listOf(point), maxItems: LIMITS.pointsPerBatch } });
 
-const Receipt = record({
+const BatchResult = record({
   accepted: integer,
   duplicates: integer,
   syncVersion: { ...integer, description: "Changes when the phone has something new to fetch" },
@@ -48,8 +47,7 @@ export default async (app, services) => {
       summary: "Upload points. A bad one is rejected alone, and a known id is stored once",
       body: batchOf(UploadedPoint),
       checkedAs: batchOf({}),
-      answer: Receipt,
-      pace: createPacing(),
+      answer: BatchResult,
     },
     ({ caller, body }) => upload(caller, body.points),
   );

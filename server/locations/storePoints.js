@@ -1,5 +1,5 @@
 import { LIMITS } from "@tow/rules";
-import { prepared } from "../db/prepared.js";
+import { precompiled } from "../db/precompiled.js";
 
 // Twice the time that a phone holds points back to share a request.
 const LATE_MS = 30_000;
@@ -14,7 +14,7 @@ const distinctIds = (rows, field) =>
   [...new Set(rows.map((row) => row[field]).filter(Boolean))].map((id) => ({ id }));
 const idsOf = (rows) => rows.map(({ id }) => id);
 
-const findHolders = prepared((db, jobs) =>
+const findHolders = precompiled((db, jobs) =>
   db
     .selectFrom("assignments")
     .innerJoin("jobs", "jobs.id", "jobId")
@@ -23,7 +23,7 @@ const findHolders = prepared((db, jobs) =>
     .orderBy("assignments.seq"),
 );
 
-const findDrivers = prepared((db, drivers) =>
+const findDrivers = precompiled((db, drivers) =>
   db
     .selectFrom("drivers")
     .leftJoin("positions", "positions.driverId", "drivers.id")
@@ -31,7 +31,7 @@ const findDrivers = prepared((db, drivers) =>
     .where("drivers.id", "in", idsOf(drivers)),
 );
 
-const insertPoints = prepared((db, rows) =>
+const insertPoints = precompiled((db, rows) =>
   db
     .insertInto("points")
     .values(rows)
@@ -40,7 +40,7 @@ const insertPoints = prepared((db, rows) =>
 );
 
 // A position from the future was dated before the server's clock stepped back, and gives way.
-const movePositions = prepared((db, rows) => {
+const movePositions = precompiled((db, rows) => {
   const points = rows.map(({ latestPossible, ...point }) => point);
   const columns = Object.keys(points[0]).filter((column) => column !== "driverId");
   return db
@@ -71,23 +71,23 @@ const newestOfEachDriver = (points) => {
  * Stores several uploads, each `{driverId, rows, rejected}`. Resolves to a result for each:
  * its `answer`, the driver's new `position` if it holds one, and its job points that came `late`.
  */
-export const storePoints = async (tx, uploads, now) => {
+export const storePoints = async (store, uploads, now) => {
   const allRows = uploads.flatMap((upload) => upload.rows);
-  const holders = await findHolders(tx, distinctIds(allRows, "jobId"));
+  const holders = await findHolders(store, distinctIds(allRows, "jobId"));
   const holds = new Map(holders.map((holder) => [holdOf(holder), holder]));
-  const found = await findDrivers(tx, distinctIds(uploads, "driverId"));
+  const found = await findDrivers(store, distinctIds(uploads, "driverId"));
   const drivers = new Map(found.map((driver) => [driver.id, driver]));
   const isOwn = (row) => !row.jobId || holds.has(holdOf(row));
 
   const ownRows = allRows.filter(isOwn).sort(byKey);
-  const insertedKeys = new Set((await insertPoints(tx, ownRows)).map(keyOf));
+  const insertedKeys = new Set((await insertPoints(store, ownRows)).map(keyOf));
   // Of rows with one id, the first is the one that was stored.
   const fresh = new Set(ownRows.filter((row) => insertedKeys.delete(keyOf(row))));
 
   const latestPossible = now + LIMITS.pointFutureMs;
   const newest = newestOfEachDriver([...fresh]).sort(byKey);
   const moves = await movePositions(
-    tx,
+    store,
     newest.map((point) => ({ ...point, latestPossible })),
   );
   const movedKeys = new Set(moves.map(keyOf));

@@ -27,6 +27,6 @@ export default async (app, { inCompanyTx }) => {
     "POST /jobs/:id/receipts",
     { summary: "Say what the phone has stored and what the driver has read", body: Receipt },
     ({ caller, params, body }) =>
-      inCompanyTx(caller.companyId, (ctx) => takeReceipt(ctx, caller, params.id, body)),
+      inCompanyTx(caller, (ctx) => takeReceipt(ctx, caller, params.id, body)),
   );
 };

@@ -71,7 +71,7 @@ export const createEstimator = ({ db, inCompanyTx, roads, now }) => {
       const estimatedSeconds = await lessons.asOf(companyId, startedAt, (lesson) =>
         expectedSeconds(lesson, { outline: departure.outline, at: startedAt }),
       );
-      await inCompanyTx(companyId, async (ctx) => {
+      await inCompanyTx({ companyId }, async (ctx) => {
         await addLeg(ctx, { startedAt, endedAt, estimatedSeconds });
         await addObservation(ctx, observation);
       });
@@ -82,7 +82,7 @@ export const createEstimator = ({ db, inCompanyTx, roads, now }) => {
     /** For a trip already learned from, whose track has grown. Its earlier points are `isKnown`. */
     learnFromLatePoints: async (leg) => {
       const observation = await observeTrack(leg, standsOf(leg));
-      await inCompanyTx(leg.companyId, (ctx) => addObservation(ctx, observation));
+      await inCompanyTx({ companyId: leg.companyId }, (ctx) => addObservation(ctx, observation));
     },
 
     accuracy: (companyId) => recentAccuracy(db, companyId),

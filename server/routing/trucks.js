@@ -1,22 +1,18 @@
 import { hasReached } from "@tow/rules";
-import { prepared } from "../db/prepared.js";
 
 const describe = ({ type, status }) => ({ type, isLoaded: hasReached(status, "loaded") });
 
-const selectTruck = prepared((db, [{ driverId }]) =>
-  db
+/** The driver's truck, as the estimator needs it. Its type is undefined when they hold none. */
+export const truckOfDriver = async (db, driverId) => {
+  const truck = await db
     .selectFrom("trucks")
     .leftJoin("jobs", (join) =>
       join.onRef("assignedDriverId", "=", "attachedDriverId").on("endedAt", "is", null),
     )
     .select(["type", "status"])
-    .where("attachedDriverId", "=", driverId),
-);
-
-/** The driver's truck, as the estimator needs it. Its type is undefined when they hold none. */
-export const truckOfDriver = async (db, driverId) => {
-  const [truck = {}] = await selectTruck(db, [{ driverId }]);
-  return describe(truck);
+    .where("attachedDriverId", "=", driverId)
+    .executeTakeFirst();
+  return describe(truck ?? {});
 };
 
 /** The truck that took a job, which its driver may have left since. */

@@ -41,15 +41,13 @@ export default async (app, services) => {
       refusals: { 409: "too_many_links" },
     },
     (request) =>
-      inCompanyTx(request.caller.companyId, (ctx) =>
-        addLink(ctx, request.params.id, tokenFor(request)),
-      ),
+      inCompanyTx(request.caller, (ctx) => addLink(ctx, request.params.id, tokenFor(request))),
   );
 
   dispatchRoute(
     "DELETE /dispatch/jobs/:id/share",
     { summary: "Revoke all of the job's links" },
-    ({ caller, params }) => inCompanyTx(caller.companyId, (ctx) => revokeLinks(ctx, params.id)),
+    ({ caller, params }) => inCompanyTx(caller, (ctx) => revokeLinks(ctx, params.id)),
   );
 
   publicRoute(

@@ -40,7 +40,7 @@ export const serveSockets = (app, { io, db, inCompanyTx, now }) => {
     const caller = await identify(socket);
     if (caller.kind !== "driver") throw unauthorized();
     const comment = parseComment(payload);
-    return inCompanyTx(caller.companyId, (ctx) => commentAsDriver(ctx, caller, comment));
+    return inCompanyTx(caller, (ctx) => commentAsDriver(ctx, caller, comment));
   };
 
   const admit = async (socket) => {

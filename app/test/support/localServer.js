@@ -95,7 +95,7 @@ export const openLocalServer = async (timeline, { prepare, ...options } = {}) =>
     expireTokens: () => app.services.db.deleteFrom("accessTokens").execute(),
 
     endSessions: ({ id }) =>
-      app.services.inCompanyTx(companyId, (ctx) => endSessions(ctx, { driverId: id })),
+      app.services.inCompanyTx({ companyId }, (ctx) => endSessions(ctx, { driverId: id })),
 
     /** Sockets close, and a proxy answers in the server's place. */
     goDown: (downMs) => {

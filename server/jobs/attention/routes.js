@@ -10,7 +10,7 @@ export default async (app, { inCompanyTx }) => {
     "DELETE /dispatch/jobs/:id/attention/:flagId",
     { summary: "Settle a flag. One that has already ended changes nothing" },
     ({ caller, params }) =>
-      inCompanyTx(caller.companyId, async (ctx) => {
+      inCompanyTx(caller, async (ctx) => {
         const job = await findJob(ctx, params.id);
         if (await settleFlags(ctx, job.id, [params.flagId])) await reviseJob(ctx, job);
       }),

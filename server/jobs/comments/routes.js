@@ -28,9 +28,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
       answer: Comment,
     },
     ({ caller, params, body }) =>
-      inCompanyTx(caller.companyId, (ctx) =>
-        commentAsDriver(ctx, caller, { ...body, jobId: params.id }),
-      ),
+      inCompanyTx(caller, (ctx) => commentAsDriver(ctx, caller, { ...body, jobId: params.id })),
   );
 
   dispatchRoute(

@@ -31,6 +31,6 @@ export default async (app, { inCompanyTx }) => {
       answer: Job,
     },
     ({ caller, params, body }) =>
-      inCompanyTx(caller.companyId, (ctx) => storeEstimate(ctx, caller, params.id, body)),
+      inCompanyTx(caller, (ctx) => storeEstimate(ctx, caller, params.id, body)),
   );
 };

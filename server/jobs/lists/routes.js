@@ -1,12 +1,12 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { STATUSES } from "@tow/rules";
 import { routesFor } from "../../http/route.js";
 import { boolean, id, listOf, oneOf, record, text, time } from "../../http/schemas.js";
 import { streamList } from "../../http/streamList.js";
 import { findJob, findVisibleJob } from "../queries.js";
-import { dispatchView } from "../views/dispatchJob.js";
+import { dispatchView, dispatchViews } from "../views/dispatchJob.js";
 import { driverView, driverViews } from "../views/driverJob.js";
 import { DispatchJob, Job } from "../views/schemas.js";
-import { dispatchPages } from "./dispatchPages.js";
 import { currentJobs, endedJobs, undeliveredJobs } from "./driverLists.js";
 import { searchJobs } from "./search.js";
 import { spanFields } from "./span.js";
@@ -46,6 +46,13 @@ const Search = record(
     limit: { type: "integer", minimum: 1, maximum: 1000, default: 100 },
   },
 );
+
+// Few, because each may have been offered to a thousand drivers.
+const JOBS_A_TURN = 3;
+
+async function* dispatchPages(ctx, jobs) {
+  for (; jobs.length > 0; await nextTurn()) yield dispatchViews(ctx, jobs.splice(0, JOBS_A_TURN));
+}
 
 export default async (app, { readCtx }) => {
   const driverRoute = routesFor(app, "driver", "Driver: jobs");

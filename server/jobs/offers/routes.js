@@ -39,8 +39,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
       answer: Job,
       refusals: { 409: "job_cancelled, job_taken, job_active, no_truck", 410: "offer_expired" },
     },
-    ({ caller, params }) =>
-      inCompanyTx(caller.companyId, (ctx) => acceptOffer(ctx, caller, params.id)),
+    ({ caller, params }) => inCompanyTx(caller, (ctx) => acceptOffer(ctx, caller, params.id)),
   );
 
   driverRoute(
@@ -51,6 +50,6 @@ export default async (app, { inCompanyTx, idempotent }) => {
       refusals: { 409: "job_cancelled, job_taken, job_yours", 410: "offer_expired" },
     },
     ({ caller, params, body }) =>
-      inCompanyTx(caller.companyId, (ctx) => declineOffer(ctx, caller.driverId, params.id, body)),
+      inCompanyTx(caller, (ctx) => declineOffer(ctx, caller.driverId, params.id, body)),
   );
 };

@@ -56,7 +56,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
     ({ caller, params, routeOptions, body: { expected, ifReferenceFree, ...body } }) => {
       const changes = changesIn({ body, routeOptions });
       const conditions = { expected, ifReferenceFree };
-      return inCompanyTx(caller.companyId, (ctx) => editJob(ctx, params.id, changes, conditions));
+      return inCompanyTx(caller, (ctx) => editJob(ctx, params.id, changes, conditions));
     },
   );
 
@@ -69,6 +69,6 @@ export default async (app, { inCompanyTx, idempotent }) => {
       refusals: { 409: "job_ended" },
     },
     ({ caller, params, body }) =>
-      inCompanyTx(caller.companyId, (ctx) => cancelJob(ctx, params.id, body.reason)),
+      inCompanyTx(caller, (ctx) => cancelJob(ctx, params.id, body.reason)),
   );
 };

@@ -49,7 +49,7 @@ export default async (app, { inCompanyTx, idempotent, jobs }) => {
       refusals: { 409: "wrong_step, job_cancelled" },
     },
     async ({ caller, params, body }, reply) => {
-      const { job, isNew, syncVersion, refusal } = await inCompanyTx(caller.companyId, (ctx) =>
+      const { job, isNew, syncVersion, refusal } = await inCompanyTx(caller, (ctx) =>
         takeStep(ctx, caller, params.id, body),
       );
       if (refusal) throw refusal;

@@ -1,5 +1,4 @@
 import { STEPS, nextStatus } from "@tow/rules";
-import { prepared } from "../../db/prepared.js";
 import { findDriver } from "../../fleet/roster.js";
 import { reportedTime } from "../../http/times.js";
 import { requireUnchanged } from "../orders/details.js";
@@ -10,13 +9,12 @@ import { driverView } from "../views/driverJob.js";
 import { reportLateStep } from "./lateSteps.js";
 import { addTap, eventsOf, moveJob } from "./timeline.js";
 
-const findTaps = prepared((db, [{ driverId, clientEventId }]) =>
-  db
+const findTap = ({ tx }, { driverId, clientEventId }) =>
+  tx
     .selectFrom("events")
     .select("id")
-    .where("driverId", "=", driverId)
-    .where("clientEventId", "=", clientEventId),
-);
+    .where((eb) => eb.and({ driverId, clientEventId }))
+    .executeTakeFirst();
 
 /** A tap for anything but the next step: one that dispatch recorded first, a late one or a wrong one. */
 const takeOtherTap = async (ctx, job, tap) => {
@@ -45,8 +43,7 @@ export const takeStep = async (ctx, caller, jobId, step) => {
   const { driverId } = caller;
   const tap = { ...step, recordedBy: "driver", driverId, at: reportedTime(step.at, ctx.now) };
   const job = await findOwnJob(ctx, caller, jobId, tap);
-  const known = await findTaps(ctx.tx, [{ driverId, clientEventId: tap.clientEventId }]);
-  if (known.length > 0) return { job: await driverView(ctx, job) };
+  if (await findTap(ctx, tap)) return { job: await driverView(ctx, job) };
   if (tap.toStatus !== nextStatus(job.status)) return takeOtherTap(ctx, job, tap);
   const { forDriver } = await moveJob(ctx, job, tap);
   const { syncVersion } = await findDriver(ctx, driverId);

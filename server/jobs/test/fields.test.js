@@ -8,7 +8,6 @@ const server = await sharedServer();
 const { db } = server.app.services;
 const SECRET = "not-for-anyone";
 
-// Before any query is prepared, as a migration would.
 for (const { name } of await db.introspection.getTables()) {
   await db.schema
     .alterTable(name)

@@ -1,24 +1,14 @@
 // The rows that go with jobs. Each loader takes job rows, and resolves to a Map of lists by job id.
-import { prepared } from "../../db/prepared.js";
 import { driversAtWork } from "../../fleet/roster.js";
 
-const loader = (table, build) => {
-  const select = prepared((db, jobs) =>
-    build(db.selectFrom(table), db).where(
-      `${table}.jobId`,
-      "in",
-      jobs.map(({ id }) => id),
-    ),
-  );
-  return async (tx, jobs) => {
-    const groups = new Map(jobs.map(({ id }) => [id, []]));
-    const rows = await select(
-      tx,
-      jobs.map(({ id }) => ({ id })),
-    );
-    for (const row of rows) groups.get(row.jobId).push(row);
-    return groups;
-  };
+const loader = (table, build) => async (tx, jobs) => {
+  const groups = new Map(jobs.map(({ id }) => [id, []]));
+  if (jobs.length === 0) return groups;
+  const rows = await build(tx.selectFrom(table), tx)
+    .where(`${table}.jobId`, "in", [...groups.keys()])
+    .execute();
+  for (const row of rows) groups.get(row.jobId).push(row);
+  return groups;
 };
 
 export const loadEvents = loader("events", (events) =>

@@ -3,7 +3,6 @@ import zlib from "node:zlib";
 import { LRUCache } from "lru-cache";
 import { nextSeq } from "../../db/companyTx.js";
 import { inPages } from "../../db/pages.js";
-import { prepared } from "../../db/prepared.js";
 import { pushRecent } from "../statistics.js";
 import { beforeLearning, undo } from "./hindsight.js";
 import { learn } from "./learn.js";
@@ -17,13 +16,6 @@ const CHANGES_KEPT = 100;
 const PAGE_ROWS = 4;
 
 const [gzip, gunzip] = [zlib.gzip, zlib.gunzip].map(promisify);
-
-const findLastSeq = prepared((db, [{ companyId }]) =>
-  db
-    .selectFrom("observations")
-    .select((eb) => eb.fn.max("seq").as("seq"))
-    .where("companyId", "=", companyId),
-);
 
 export const addObservation = async ({ tx, companyId, now }, observation) => {
   const seq = await nextSeq(tx, "observations", { companyId });
@@ -81,7 +73,7 @@ export const createLessons = ({ db, inCompanyTx }) => {
 
   const upToDate = async (companyId) => {
     const company = companies.memo(companyId);
-    const [{ seq }] = await findLastSeq(db, [{ companyId }]);
+    const seq = (await nextSeq(db, "observations", { companyId })) - 1;
     while (!company.lesson || company.lesson.seq < seq) {
       company.catchingUp ??= catchUp(company, companyId, seq).finally(
         () => delete company.catchingUp,
@@ -113,7 +105,7 @@ export const createLessons = ({ db, inCompanyTx }) => {
       company.savedSeq = seq;
       const { notes, tables } = packLesson(company.lesson);
       const copy = { seq, notes, tables: await gzip(tables, { level: 1 }) };
-      await inCompanyTx(companyId, async ({ tx }) => {
+      await inCompanyTx({ companyId }, async ({ tx }) => {
         await tx
           .insertInto("lessons")
           .values({ companyId, ...copy })
