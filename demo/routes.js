@@ -44,7 +44,7 @@ export const demoRoutes = async (app, { roads, estimator }, setup) => {
   estimator.ignoreJobs(({ id: jobId }) => simulatedJobs.has(jobId));
 
   const Leg = record({ jobId: id, from: Place, to: Place });
-  app.post("/demo/road", { schema: { body: Leg } }, ({ body: { jobId, from, to } }) => {
+  app.post("/demo/route", { schema: { body: Leg } }, ({ body: { jobId, from, to } }) => {
     simulatedJobs.add(jobId);
     return roads.route({ stops: [from, to] }).then(
       ({ points }) => [...points, to],

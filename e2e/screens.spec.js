@@ -44,7 +44,7 @@ for (const [name, { textScale = 1, ...options }] of Object.entries(LOOKS)) {
         expect.soft(await page.evaluate(brokenWords), screen).toEqual([]);
       };
       await tour({ phone, dispatch, look });
-      await expect(phone.text(phone.words.handover.erase)).toHaveCSS(
+      await expect(phone.text(phone.words.shiftChange.erase)).toHaveCSS(
         "font-size",
         textScale === 1 ? "20px" : "32px",
       );

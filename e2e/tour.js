@@ -141,7 +141,7 @@ const theShiftChange = async ({ phone, dispatch, driver, see }) => {
   await phone.regainSignal();
   await see("sign-in-disabled", text(words.signIn.faults.disabled));
   await phone.signIn(await dispatch.addDriver());
-  await see("hand-over", button(words.handover.erase));
+  await see("shift-change", button(words.shiftChange.erase));
 };
 
 /** Works a shift through every screen and dialog, and calls `look(name)` at each. */

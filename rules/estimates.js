@@ -71,8 +71,8 @@ export const estimateRequest = ({ job, position, last }) => {
   };
 };
 
-/** The estimate to keep. `road` is the answer to `estimateRequest`; without one it is the fallback. */
-export const makeEstimate = ({ job, position, last, now, road }) => {
+/** The estimate to keep. `route` is the answer to `estimateRequest`; without one it is the fallback. */
+export const makeEstimate = ({ job, position, last, now, route }) => {
   const [from, stop] = [{ lat: position.lat, lng: position.lng }, nextStop(job)];
   return {
     stop,
@@ -80,10 +80,10 @@ export const makeEstimate = ({ job, position, last, now, road }) => {
     computedAt: now,
     isBeforeStep: !isUnderWay(job.status),
     underWay: isDriving({ job, position, last }),
-    etaSeconds: road ? road.etaSeconds : straightLineSeconds(from, stop),
-    lowSeconds: road?.lowSeconds ?? null,
-    highSeconds: road?.highSeconds ?? null,
-    approximate: !road,
+    etaSeconds: route ? route.etaSeconds : straightLineSeconds(from, stop),
+    lowSeconds: route?.lowSeconds ?? null,
+    highSeconds: route?.highSeconds ?? null,
+    approximate: !route,
   };
 };
 

@@ -12,7 +12,7 @@ const world = await sharedWorld({ prepare: NEEDS_ENGINE.skip ? undefined : impor
 const { server } = world;
 const ROUTING = /POST \/route\/eta/;
 
-const road = (etaSeconds) => answered(200, { etaSeconds, distanceM: 1 });
+const routed = (etaSeconds) => answered(200, { etaSeconds, distanceM: 1 });
 const shown = (phone, job) => {
   const estimate = selectEstimate(phone.state(), selectJob(phone.state(), job.id));
   return estimate && [estimate.etaSeconds, estimate.approximate];
@@ -62,7 +62,7 @@ for (const [name, [fate, withinMs]] of Object.entries(FAILURES)) {
     await world.moment();
     assert.deepEqual(await atDispatch(job), shown(phone, job));
 
-    phone.link.when(ROUTING, road(500));
+    phone.link.when(ROUTING, routed(500));
     await world.pass(31_000);
     assert.deepEqual([shown(phone, job), await atDispatch(job)], Array(2).fill([500, false]));
   });
@@ -85,7 +85,7 @@ test("offline the straight line shows at once, and the road as soon as the signa
   await world.pass(0);
   assert.deepEqual(shown(phone, job), straight(phone, dropoffOf(job)));
   phone.link.weather = {};
-  phone.link.when(ROUTING, road(700));
+  phone.link.when(ROUTING, routed(700));
   switchNetwork(phone);
   await world.moment();
   assert.deepEqual(await atDispatch(job), [700, false]);
@@ -101,8 +101,8 @@ test("a place off the map is not asked about again until the rules say", NEEDS_E
 
 test("a slow answer never replaces a newer one", async () => {
   const { phone, job } = await world.onJob();
-  phone.link.when(ROUTING, road(100));
-  phone.link.when(ROUTING, { ...road(900), ...slow(20, 6000) }, 1);
+  phone.link.when(ROUTING, routed(100));
+  phone.link.when(ROUTING, { ...routed(900), ...slow(20, 6000) }, 1);
   await move(phone, 0);
   await world.moment();
   await move(phone, 250);
@@ -114,8 +114,8 @@ test("a slow answer never replaces a newer one", async () => {
 
 test("an answer for the pickup never shows for the drop-off", async () => {
   const { phone, job } = await world.onJob({ status: "en_route" });
-  phone.link.when(ROUTING, road(100));
-  phone.link.when(ROUTING, { ...road(900), ...slow(20, 2800) }, 1);
+  phone.link.when(ROUTING, routed(100));
+  phone.link.when(ROUTING, { ...routed(900), ...slow(20, 2800) }, 1);
   const seen = new Set();
   await move(phone, 0);
   phone.app.store.subscribe(() => seen.add(shown(phone, job)?.[0]));
@@ -148,7 +148,7 @@ const DRIVES = [
 for (const [status, metresPerFix, expected] of DRIVES) {
   test(`${status}, at ${metresPerFix} m a fix for 5 minutes: ${expected} estimates`, async () => {
     const { phone } = await world.onJob({ status });
-    phone.link.when(ROUTING, road(100));
+    phone.link.when(ROUTING, routed(100));
     for (let fix = 0; fix < 60; fix += 1) {
       await move(phone, fix * metresPerFix);
       await world.pass(5000);
@@ -159,7 +159,7 @@ for (const [status, metresPerFix, expected] of DRIVES) {
 
 test("on a slow link the straight line shows after 3 s, and the road's time when it comes", async () => {
   const { phone, job } = await world.onJob();
-  phone.link.when(ROUTING, { ...road(900), ...slow(2500) });
+  phone.link.when(ROUTING, { ...routed(900), ...slow(2500) });
   await move(phone, 0);
   await world.pass(3100);
   assert.deepEqual(shown(phone, job), straight(phone, pickupOf(job)));

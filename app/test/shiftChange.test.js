@@ -20,12 +20,12 @@ const signOut = (phone, detach = false) => phone.finish(phone.app.signOut({ deta
 const whoIsIn = (phone) => phone.state().session.driver?.id ?? null;
 const holds = (phone, { id }) => [...phone.storage.values].flat().join().includes(id);
 
-const handoverOn = (phone) => phone.state().session.handover;
+const shiftChangeOn = (phone) => phone.state().session.shiftChange;
 
 /** `signingIn` settles only once the hand-over has ended. */
-const startHandover = async (phone, { username }) => {
+const startShiftChange = async (phone, { username }) => {
   const signingIn = phone.app.signIn(username, PASSWORD);
-  await world.until(() => handoverOn(phone));
+  await world.until(() => shiftChangeOn(phone));
   return { signingIn };
 };
 
@@ -109,12 +109,12 @@ test("on a slow link the next driver watches the work go, the detach before the 
 
   const luis = await server.addDriver("Luis Vega");
   const totals = new Set();
-  const { signingIn } = await startHandover(phone, luis);
+  const { signingIn } = await startShiftChange(phone, luis);
   phone.app.store.subscribe(() => {
     assert.equal(selectCanErase(phone.state()), false);
-    if (handoverOn(phone)) totals.add(selectLeftBehind(phone.state()).total);
+    if (shiftChangeOn(phone)) totals.add(selectLeftBehind(phone.state()).total);
   });
-  await phone.app.confirmHandover();
+  await phone.app.confirmShiftChange();
   assert.equal(await phone.finish(signingIn), null);
 
   assert.equal(whoIsIn(phone), luis.id);
@@ -138,7 +138,7 @@ test("a detach or an off duty that fails for a while is waited for, like any oth
     phone.link.mend();
     phone.link.when(failing, answered(503), 3);
     phone.link.when(/logout/, REQUEST_LOST);
-    await phone.finish((await startHandover(phone, await server.addDriver())).signingIn);
+    await phone.finish((await startShiftChange(phone, await server.addDriver())).signingIn);
     const { onDuty, truckId } = await server.driver(driver);
     assert.deepEqual([onDuty, truckId === null], [false, failing.test("detach")]);
   }
@@ -150,10 +150,10 @@ test("work that only lacks a signal cannot be erased, and goes when the signal i
   await signOut(phone);
   phone.link.when(/login/, CLEAR);
   const luis = await server.addDriver();
-  const { signingIn } = await startHandover(phone, luis);
+  const { signingIn } = await startShiftChange(phone, luis);
   await world.pass(10 * MINUTE);
-  await phone.app.confirmHandover();
-  assert.deepEqual([handoverOn(phone).blockedBy, unsent(phone).total], ["no_signal", 3]);
+  await phone.app.confirmShiftChange();
+  assert.deepEqual([shiftChangeOn(phone).blockedBy, unsent(phone).total], ["no_signal", 3]);
   phone.link.mend();
   await phone.finish(signingIn);
   await assertArrived(scene);
@@ -163,11 +163,11 @@ test("work that only lacks a signal cannot be erased, and goes when the signal i
 test("work that would be erased is named first, and the next driver can back out", async () => {
   const scene = await withStrandedWork();
   const { driver, phone, luis } = scene;
-  const { signingIn } = await startHandover(phone, luis);
-  assert.deepEqual(handoverOn(phone), { name: "Ana López", blockedBy: "session_ended" });
+  const { signingIn } = await startShiftChange(phone, luis);
+  assert.deepEqual(shiftChangeOn(phone), { name: "Ana López", blockedBy: "session_ended" });
   const left = { steps: 1, comments: 1, points: 1, detach: 0, total: 3 };
   assert.deepEqual(selectLeftBehind(phone.state()), left);
-  await phone.app.abandonHandover();
+  await phone.app.abandonShiftChange();
   assert.equal(await phone.finish(signingIn), null);
   assert.deepEqual([whoIsIn(phone), phone.tokenStore.text], [null, null]);
 
@@ -183,21 +183,21 @@ test("a server that will not take the work does not keep the next driver out", a
   phone.link.mend();
   phone.link.when(/status/, answered(503));
   const luis = await server.addDriver();
-  const { signingIn } = await startHandover(phone, luis);
+  const { signingIn } = await startShiftChange(phone, luis);
   await world.until(() => selectCanErase(phone.state()), MINUTE);
   const { steps, detach } = selectLeftBehind(phone.state());
-  assert.deepEqual([handoverOn(phone).blockedBy, steps, detach], ["server_refuses", 1, 1]);
-  await phone.app.confirmHandover();
+  assert.deepEqual([shiftChangeOn(phone).blockedBy, steps, detach], ["server_refuses", 1, 1]);
+  await phone.app.confirmShiftChange();
   await phone.finish(signingIn);
   assert.deepEqual([whoIsIn(phone), selectLeftBehind(phone.state()).total], [luis.id, 0]);
 });
 
-test("killed at any await of a handover, one driver's work is never sent as another's", () =>
+test("killed at any await of a shift change, one driver's work is never sent as another's", () =>
   world.atEveryAwait(async (interrupt) => {
     const { driver, phone, job, luis } = await withStrandedWork();
-    const { signingIn } = await startHandover(phone, luis);
+    const { signingIn } = await startShiftChange(phone, luis);
     phone.link.requests.length = 0;
-    await interrupt(phone, () => phone.app.confirmHandover().then(() => signingIn));
+    await interrupt(phone, () => phone.app.confirmShiftChange().then(() => signingIn));
     await phone.launch();
     await world.pass(15_000);
     assert.deepEqual([...phone.link.sent(/status|comments/), ...sentBatches(phone)], []);

@@ -8,7 +8,7 @@ const SHIFTS = 100;
 const EVERYTHING = `steps comments points jobsEnded android ios alone sharedPhone twoPhones
   requestsLost answersLost answersCutOff duplicates delays narrowLink portalAnswers busyAnswers
   noSignal repeatedNetworkEvents serverRestarts serverOutages tokenExpiries sessionsEnded
-  appStarts failedWrites locks sleeps reboots clockChanges gpsIdle waitsForHandover
+  appStarts failedWrites locks sleeps reboots clockChanges gpsIdle waitsAtShiftChange
   restlessSpells parkedSpells lockedSpells outageSpells outOfReachSpells commentsByDispatch editsByDispatch waybillsByDispatch
   cancellationsByDispatch recordedSteps reassignedAway reassignedToDriver`;
 

@@ -19,22 +19,22 @@ const lengthOf = (line) =>
   line.slice(1).reduce((sum, point, index) => sum + distanceM(line[index], point), 0);
 
 /** Moves `metres` along the road, taking the points passed off its front. */
-const along = (position, road, metres) => {
+const along = (position, route, metres) => {
   let [here, left] = [position, metres];
-  while (road.length > 0 && distanceM(here, road[0]) <= left) {
-    left -= distanceM(here, road[0]);
-    here = road.shift();
+  while (route.length > 0 && distanceM(here, route[0]) <= left) {
+    left -= distanceM(here, route[0]);
+    here = route.shift();
   }
-  if (road.length === 0) return { lat: here.lat, lng: here.lng, heading: position.heading };
-  const share = left / distanceM(here, road[0]);
+  if (route.length === 0) return { lat: here.lat, lng: here.lng, heading: position.heading };
+  const share = left / distanceM(here, route[0]);
   const [lat, lng] = ["lat", "lng"].map(
-    (axis) => here[axis] + (road[0][axis] - here[axis]) * share,
+    (axis) => here[axis] + (route[0][axis] - here[axis]) * share,
   );
-  return { lat, lng, heading: headingOf(here, road[0]) };
+  return { lat, lng, heading: headingOf(here, route[0]) };
 };
 
-/** Drives a job's legs as its status calls for them. `findRoad({jobId, from, to})` gives the points. */
-export const createTruck = ({ memory, findRoad }) => {
+/** Drives a job's legs as its status calls for them. `findRoute({jobId, from, to})` gives the points. */
+export const createTruck = ({ memory, findRoute }) => {
   let trip = null;
 
   const legsDone = (job) =>
@@ -53,18 +53,21 @@ export const createTruck = ({ memory, findRoad }) => {
     const stop = leg.stopOf(job);
     const key = JSON.stringify([job.id, leg.status, stop]);
     if (trip?.key !== key) {
-      const road = await findRoad({
+      const route = await findRoute({
         jobId: job.id,
         from: { lat: position.lat, lng: position.lng },
         to: stop,
       });
-      const pace = Math.max(METRES_PER_SECOND, lengthOf([position, ...road]) / LONGEST_LEG_SECONDS);
-      trip = { key, road, pace };
+      const pace = Math.max(
+        METRES_PER_SECOND,
+        lengthOf([position, ...route]) / LONGEST_LEG_SECONDS,
+      );
+      trip = { key, route, pace };
     }
     // Someone who taps ahead of the truck should not have to wait for it.
     const speed = trip.pace * (job.status === leg.status ? 1 : CATCH_UP_FACTOR);
-    const reached = along(position, trip.road, speed * seconds);
-    if (trip.road.length === 0)
+    const reached = along(position, trip.route, speed * seconds);
+    if (trip.route.length === 0)
       memory.change({ driven: { jobId: job.id, legs: legsDone(job) + 1 } });
     return { ...reached, speed };
   };

@@ -27,7 +27,7 @@ const memory = createMemory(`towing.demo.${setup.companyId}`, {
   position: setup.places.yard,
 });
 const phone = new Phone(memory);
-const truck = createTruck({ memory, findRoad: (leg) => call("/demo/road", leg) });
+const truck = createTruck({ memory, findRoute: (leg) => call("/demo/route", leg) });
 let desk = { drivers: [], jobs: [] };
 let isOut = false;
 let wasRefused = false;

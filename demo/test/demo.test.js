@@ -96,7 +96,7 @@ test("hands the credentials only to a page at a loopback name", async () => {
 test("every place in town can be driven to and from by road; off the map the way is straight", async () => {
   const { yard, breakdowns, garages } = setup.places;
   const road = (from, to) =>
-    anyone.post("/demo/road", { jobId: "any", from: spot(from), to: spot(to) });
+    anyone.post("/demo/route", { jobId: "any", from: spot(from), to: spot(to) });
   for (const place of [...breakdowns, ...garages]) {
     for (const [from, to] of [
       [yard, place],
@@ -134,7 +134,7 @@ test("estimates learn from a job driven by hand, and not from one that the simul
     const [from, to] = [spot(places.yard), { lat: trip.pickupLat, lng: trip.pickupLng }];
     await ana.post(`/jobs/${id}/accept`);
     await ana.step(id, "en_route", from);
-    if (isSimulated) await anyone.post("/demo/road", { jobId: id, from, to });
+    if (isSimulated) await anyone.post("/demo/route", { jobId: id, from, to });
     travelledMs += 200_000;
     await ana.step(id, "on_scene", to);
     await dispatch.post(`/dispatch/jobs/${id}/cancel`, { reason: "Started by itself" });

@@ -11,7 +11,7 @@ const setUp = () => {
   const values = { position: START };
   const truck = createTruck({
     memory: { values, change: (changes) => Object.assign(values, changes) },
-    findRoad: async ({ from, to }) => [from, { lat: to.lat, lng: from.lng }, to],
+    findRoute: async ({ from, to }) => [from, { lat: to.lat, lng: from.lng }, to],
   });
   return async (seconds, status, changes) => {
     const way = [];

@@ -58,8 +58,8 @@ test("the fallback is the straight line at 40 km/h", () => {
   assert.equal(straightLineSeconds(north(0), north(10_000)), 900);
 });
 
-const estimateAt = (status, position, last, road) =>
-  makeEstimate({ job: jobIn(status), position, last, now: 0, road });
+const estimateAt = (status, position, last, route) =>
+  makeEstimate({ job: jobIn(status), position, last, now: 0, route });
 
 test("an estimate made before setting off is made again at that step, once", () => {
   const ask = { job: jobIn("en_route"), position: north(0), now: 100_000 };
@@ -81,7 +81,7 @@ test("a truck is under way from when it moves off until its stop changes", () =>
 });
 
 test("a report names its stop, and has a range only from the road", () => {
-  const road = { etaSeconds: 600, lowSeconds: 480, highSeconds: 800 };
+  const route = { etaSeconds: 600, lowSeconds: 480, highSeconds: 800 };
   const shared = {
     computedAt: "1970-01-01T00:00:00.000Z",
     target: "pickup",
@@ -89,7 +89,7 @@ test("a report names its stop, and has a range only from the road", () => {
     stopLng: -99,
   };
   const reportOf = (answer) => estimateReport(estimateAt("en_route", north(0), null, answer));
-  assert.deepEqual(reportOf(road), { ...shared, ...road, approximate: false });
+  assert.deepEqual(reportOf(route), { ...shared, ...route, approximate: false });
   const etaSeconds = straightLineSeconds(north(0), nextStop(jobIn("en_route")));
   assert.deepEqual(reportOf(null), {
     ...shared,

@@ -45,9 +45,9 @@ const mayBeat = (timed, lineM) => {
 export const nearestTrucks = async (ctx, estimator, { to, type, limit }) => {
   const time = async ({ driverId, truck, position }) => {
     const trip = { companyId: ctx.companyId, from: position, to, truck };
-    const road = await estimator.estimate(trip).catch(unroutedAs(null));
+    const route = await estimator.estimate(trip).catch(unroutedAs(null));
     return {
-      ...(road ? { ...road, approximate: false } : fallback(position, to)),
+      ...(route ? { ...route, approximate: false } : fallback(position, to)),
       driverId,
       truck,
       lat: position.lat,

@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { View, useWindowDimensions } from "react-native";
 import TruckArt from "../components/cards/TruckArt.js";
 import { useWords } from "../components/common/useWords.js";
-import HandoverDialog from "../components/modals/Question/HandoverDialog.js";
+import ShiftChangeDialog from "../components/modals/Question/ShiftChangeDialog.js";
 import { useSignIn } from "../components/signIn/useSignIn.js";
 import AppText from "../components/ui/AppText.js";
 import Button from "../components/ui/Button.js";
@@ -83,12 +83,12 @@ const SignInScreen = () => {
         icon={unsent.total > 0 ? "cloud-upload" : "info-outline"}
         text={unsent.total > 0 ? words.kept(unsent) : words.issued}
       />
-      {state.handover && (
-        <HandoverDialog
-          handover={state.handover}
+      {state.shiftChange && (
+        <ShiftChangeDialog
+          shiftChange={state.shiftChange}
           unsent={unsent}
           onErase={actions.erase}
-          onClose={actions.abandonHandover}
+          onClose={actions.abandonShiftChange}
         />
       )}
     </Page>

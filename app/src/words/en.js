@@ -115,7 +115,7 @@ export default {
     },
   },
 
-  handover: {
+  shiftChange: {
     title: "Unsent work",
     left: (name, unsent) =>
       `${name} has ${unsentWork(unsent)} on this phone that dispatch has not received.`,

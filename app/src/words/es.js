@@ -114,7 +114,7 @@ export default {
     },
   },
 
-  handover: {
+  shiftChange: {
     title: "Trabajo sin enviar",
     left: (name, unsent) => `Cabina todavía no recibe esto de ${name}: ${unsentWork(unsent)}.`,
     finishing: (name) => `Avisando a cabina que ${name} cerró su sesión.`,

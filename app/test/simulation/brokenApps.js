@@ -61,13 +61,13 @@ export const dismissesNoticesWhileLocked = (phone) => {
 };
 
 export const takesSlowLinkForRefusal = (phone) => {
-  const isHandingOver = () => Boolean(app.store.getState().session.handover);
+  const isChangingShift = () => Boolean(app.store.getState().session.shiftChange);
   const adapter = async (config) => {
     if (config.url !== "/health") return phone.adapter(config);
     const headers = { "towing-time": new Date(app.now()).toISOString() };
     return { status: 200, data: "{}", headers, config };
   };
-  const setTimeout = (fire, ms) => phone.timers.setTimeout(fire, isHandingOver() ? ms / 100 : ms);
+  const setTimeout = (fire, ms) => phone.timers.setTimeout(fire, isChangingShift() ? ms / 100 : ms);
   const app = createDriverApp({ ...phone, adapter, timers: { ...phone.timers, setTimeout } });
   return app;
 };

@@ -10,7 +10,7 @@ const FIELD_FAULTS = ["no_username", "no_password"];
 
 export const useSignIn = () => {
   const { signIn: words } = useWords();
-  const { reason, lastDriver, handover, waitingFor } = useSelector((state) => state.session);
+  const { reason, lastDriver, shiftChange, waitingFor } = useSelector((state) => state.session);
   const hasRadio = useSelector((state) => state.device.hasRadio);
   // A session that the server ended is explained under its driver's username, and no other.
   const [username, setUsername] = useState(reason ? lastDriver.username : "");
@@ -28,7 +28,7 @@ export const useSignIn = () => {
   };
 
   const statusOf = () => {
-    if (handover) return {};
+    if (shiftChange) return {};
     if (!hasRadio) return { isError: true, icon: "cloud-off", text: words.offline };
     if (waitingFor) return { icon: "hourglass-top", text: words.waitingFor[waitingFor] };
     if (fault && !FIELD_FAULTS.includes(fault)) return { isError: true, text: words.faults[fault] };
@@ -43,7 +43,7 @@ export const useSignIn = () => {
       isPasswordShown,
       hasRadio,
       isBusy,
-      handover,
+      shiftChange,
       unsent: useSelector(selectLeftBehind),
       usernameError: fault === "no_username" && words.faults[fault],
       passwordError: fault === "no_password" && !password && words.faults[fault],
@@ -58,8 +58,8 @@ export const useSignIn = () => {
       setPassword,
       togglePassword: () => setIsPasswordShown(!isPasswordShown),
       submit: () => run(submit),
-      erase: useSelector(selectCanErase) ? driverApp.confirmHandover : null,
-      abandonHandover: driverApp.abandonHandover,
+      erase: useSelector(selectCanErase) ? driverApp.confirmShiftChange : null,
+      abandonShiftChange: driverApp.abandonShiftChange,
     },
   };
 };

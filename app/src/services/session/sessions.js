@@ -114,7 +114,7 @@ export const createSessions = ({ phone, store, clock, send }) => {
     /** Another browser tab has taken over the storage. */
     yieldStorage: () =>
       enqueue(async () => {
-        await signIn.abandonHandover();
+        await signIn.abandonShiftChange();
         await shut();
         store.dispatch(halted("elsewhere"));
       }),

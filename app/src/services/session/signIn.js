@@ -2,7 +2,7 @@ import { signInWaited } from "../../store/runtime/session.js";
 import { selectIsOffline } from "../../store/selectors/index.js";
 import { isSuccess } from "../api/outcomes.js";
 import { singleFlight, withTimeout } from "../concurrency.js";
-import { startHandover } from "./handover.js";
+import { startShiftChange } from "./shiftChange.js";
 
 // A whole shift signs in at once, and the server hashes a few passwords at a time.
 const LOGIN_TIMEOUT_MS = 20_000;
@@ -20,7 +20,7 @@ const isShiftSettled = (state) =>
 
 /** Signing in: the password, then the last driver's unsent work, then this driver's shift. */
 export const createSignIn = ({ store, send, timers, sessions }) => {
-  let handover = null;
+  let shiftChange = null;
 
   const waitForShift = async () => {
     let unsubscribe;
@@ -36,8 +36,14 @@ export const createSignIn = ({ store, send, timers, sessions }) => {
     const { lastDriver } = store.getState().session;
     if (!lastDriver || lastDriver.id === driver.id) return true;
     const { currentSync } = sessions;
-    handover = startHandover({ store, send, timers, currentSync, name: lastDriver.displayName });
-    return handover.mayEnter;
+    shiftChange = startShiftChange({
+      store,
+      send,
+      timers,
+      currentSync,
+      name: lastDriver.displayName,
+    });
+    return shiftChange.mayEnter;
   };
 
   const signIn = async (username, password) => {
@@ -62,7 +68,7 @@ export const createSignIn = ({ store, send, timers, sessions }) => {
     signIn: singleFlight((...credentials) =>
       signIn(...credentials).finally(() => store.dispatch(signInWaited(null))),
     ),
-    confirmHandover: async () => void handover?.erase(),
-    abandonHandover: async () => void handover?.abandon(),
+    confirmShiftChange: async () => void shiftChange?.erase(),
+    abandonShiftChange: async () => void shiftChange?.abandon(),
   };
 };

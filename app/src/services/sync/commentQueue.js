@@ -5,7 +5,9 @@ import { selectWaitingCommentIds } from "../../store/selectors/index.js";
 
 export const retryComments = ({ store, scheduler }) => {
   scheduler.retryNow("sendComments");
-  store.dispatch(commentsSending({ ids: selectWaitingCommentIds(store.getState()), road: "http" }));
+  store.dispatch(
+    commentsSending({ ids: selectWaitingCommentIds(store.getState()), transport: "http" }),
+  );
 };
 
 /** Rejects if the comment cannot be stored. One whose id already waits is left alone. */
@@ -18,7 +20,7 @@ export const queueComment = async ({ store, clock, scheduler }, fields) => {
   const isLive = live.isSocketOpen && device.isInFront;
   store.dispatch(
     isLive
-      ? commentsSending({ ids: [comment.id], road: "socket" })
+      ? commentsSending({ ids: [comment.id], transport: "socket" })
       : commentsFailed({ ids: [], now: clock.now() }),
   );
   await store.commit(

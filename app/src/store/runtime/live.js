@@ -59,8 +59,8 @@ export const live = createSlice({
     fixSeen: (state, { payload }) => {
       state.fix = payload;
     },
-    commentsSending: (state, { payload: { ids, road } }) => {
-      for (const id of ids) state.sending[id] ??= road;
+    commentsSending: (state, { payload: { ids, transport } }) => {
+      for (const id of ids) state.sending[id] ??= transport;
     },
     commentSettled: (state, { payload: id }) => {
       delete state.sending[id];

@@ -12,7 +12,7 @@ const initialState = {
   /** What a sign-in is waiting for: "server", or "shift" once the password has been taken. */
   waitingFor: null,
   /** `{name, blockedBy}` while the next driver waits for the last one's work to go. */
-  handover: null,
+  shiftChange: null,
 };
 
 export const session = createSlice({
@@ -36,10 +36,10 @@ export const session = createSlice({
     signInWaited: (state, { payload }) => {
       state.waitingFor = payload;
     },
-    handoverChanged: (state, { payload }) => {
-      state.handover = payload;
+    shiftChangeNoted: (state, { payload }) => {
+      state.shiftChange = payload;
     },
   },
 });
 
-export const { halted, signedIn, signedOut, signInWaited, handoverChanged } = session.actions;
+export const { halted, signedIn, signedOut, signInWaited, shiftChangeNoted } = session.actions;

@@ -15,4 +15,4 @@ export const selectLeftBehind = createSelector(
 
 /** Only once sending cannot go on. With no signal it still can, later. */
 export const selectCanErase = ({ session }) =>
-  ["session_ended", "server_refuses"].includes(session.handover?.blockedBy);
+  ["session_ended", "server_refuses"].includes(session.shiftChange?.blockedBy);

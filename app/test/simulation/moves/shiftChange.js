@@ -45,11 +45,11 @@ const signIn = async ({ world, dice, ledger, count, handset: { phone, weather },
     if (dice.chance(0.5)) weather.patchy();
   }
   phone.app.signIn(driver.username, PASSWORD);
-  await world.pass(10_000, () => session().handover || !session().waitingFor);
-  if (!phone.isInFront() || !session().handover) return;
-  count("waitsForHandover");
-  if (selectCanErase(phone.state())) ledger.signOut.erasedFor = session().handover.blockedBy;
-  phone.app.confirmHandover();
+  await world.pass(10_000, () => session().shiftChange || !session().waitingFor);
+  if (!phone.isInFront() || !session().shiftChange) return;
+  count("waitsAtShiftChange");
+  if (selectCanErase(phone.state())) ledger.signOut.erasedFor = session().shiftChange.blockedBy;
+  phone.app.confirmShiftChange();
 };
 
 const arrive = (shift) => {

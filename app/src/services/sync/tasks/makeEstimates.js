@@ -40,11 +40,11 @@ export const makeEstimates = ({ api, store, clock, timers }) => {
   const dueAsks = () => selectDueAsks(store.getState(), clock.now());
 
   const keep = (ask, outcome, fields, isWanted = () => true) => {
-    const road = isSuccess(outcome) ? outcome.data : null;
-    const made = makeEstimate({ ...ask, road });
+    const route = isSuccess(outcome) ? outcome.data : null;
+    const made = makeEstimate({ ...ask, route });
     const estimate = {
       ...made,
-      distanceM: road?.distanceM,
+      distanceM: route?.distanceM,
       mayRetry: !isFinal(outcome),
       ...fields,
     };

@@ -39,7 +39,7 @@ export const sendComments = ({ api, store, clock, socket, leaving }) => {
     const [comment] = selectWaitingComments(store.getState());
     const { id, jobId, body } = comment;
     if (!store.getState().live.sending[id]) {
-      store.dispatch(commentsSending({ ids: waitingIds(), road: "http" }));
+      store.dispatch(commentsSending({ ids: waitingIds(), transport: "http" }));
     }
     const outcome = await deliver(comment);
     if (!isFinal(outcome)) {

@@ -1,4 +1,4 @@
-import { handoverChanged } from "../../store/runtime/session.js";
+import { shiftChangeNoted } from "../../store/runtime/session.js";
 import { selectCanErase, selectLeftBehind } from "../../store/selectors/session.js";
 import { isSuccess } from "../api/outcomes.js";
 import { withTimeout } from "../concurrency.js";
@@ -11,7 +11,7 @@ const FRUITLESS_ROUNDS = 6;
  * Keeps the next driver waiting while the last one's session sends what it still holds.
  * `mayEnter` resolves to true once that has gone or is to be erased, and to false if they go back.
  */
-export const startHandover = ({ store, send, timers, currentSync, name }) => {
+export const startShiftChange = ({ store, send, timers, currentSync, name }) => {
   let isOver = false;
   let resolve;
   const mayEnter = new Promise((settle) => (resolve = settle));
@@ -34,7 +34,7 @@ export const startHandover = ({ store, send, timers, currentSync, name }) => {
     if (isOver) return;
     isOver = true;
     unsubscribe();
-    store.dispatch(handoverChanged(null));
+    store.dispatch(shiftChangeNoted(null));
     resolve(isIn);
   };
 
@@ -43,8 +43,8 @@ export const startHandover = ({ store, send, timers, currentSync, name }) => {
     const left = countLeft();
     if (left === 0) return end(true);
     if (left < stall.left) stall = { left, rounds: 0, isServerUp: true };
-    if (store.getState().session.handover?.blockedBy === blockedBy()) return;
-    store.dispatch(handoverChanged({ name, blockedBy: blockedBy() }));
+    if (store.getState().session.shiftChange?.blockedBy === blockedBy()) return;
+    store.dispatch(shiftChangeNoted({ name, blockedBy: blockedBy() }));
   };
 
   // Work that stays while the server answers other calls is stuck. Otherwise it only lacks a signal.

@@ -6,8 +6,8 @@ import AppText from "../../ui/AppText.js";
 import QuestionDialog from "./QuestionDialog.js";
 
 /** The last driver's work on its way to dispatch. It closes by itself once that has gone. */
-const HandoverDialog = ({ handover: { name, blockedBy }, unsent, onErase, onClose }) => {
-  const { handover: words } = useWords();
+const ShiftChangeDialog = ({ shiftChange: { name, blockedBy }, unsent, onErase, onClose }) => {
+  const { shiftChange: words } = useWords();
   const { brand } = useColors();
   // Erase comes by itself, about where Go back was.
   const disabled = useHasJustChanged(blockedBy ?? "nothing");
@@ -28,4 +28,4 @@ const HandoverDialog = ({ handover: { name, blockedBy }, unsent, onErase, onClos
   );
 };
 
-export default HandoverDialog;
+export default ShiftChangeDialog;
