@@ -1,7 +1,7 @@
+import { SHARED_WORDS } from "@tow/rules";
 import { createCluster } from "./cluster.js";
 import { clusterTrucks } from "./clusterTrucks.js";
-import { pillOf } from "./pill.js";
-import { createStop } from "./stop.js";
+import { addMarker, pillOf, setPill } from "./pill.js";
 import { createTruck } from "./truck.js";
 
 const EDGE_PX = 6;
@@ -10,6 +10,13 @@ const BEYOND_VIEW = 0.25;
 
 /** In a short map, markers at full size would hide the route between them. */
 export const markerScale = (map) => (map.getSize().y < SHORT_MAP_PX ? 0.8 : 1);
+
+const createStop = (map, stop) => {
+  const marker = addMarker(map, stop, `street-map-stop is-${stop.kind}`);
+  const update = ({ kind, lat, lng, label, time }, { language }) =>
+    setPill(marker.setLatLng([lat, lng]), label ?? SHARED_WORDS[language].stop[kind], time);
+  return { marker, update, remove: () => marker.remove() };
+};
 
 /** Keeps one marker for each key, so that a change moves it and never replaces it. */
 const createGroup = (create, keyOf = ({ id }) => id) => {
