@@ -18,7 +18,6 @@ beforeEach(() => {
 });
 
 test("an offer has its own sound, and gets through a Focus and a silent phone, also after an update", async () => {
-  device.channels.set("dispatch", { name: "Dispatch" });
   await alerts.show({ id: "offer", title: "T", body: "B", isOffer: true }, "es");
   await alerts.show({ id: "comment", title: "T", body: "B" }, "es");
   const [offer, comment] = device.notifications.values();

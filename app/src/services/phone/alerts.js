@@ -1,7 +1,6 @@
 import {
   AndroidAudioUsage,
   AndroidImportance,
-  deleteNotificationChannelAsync,
   dismissNotificationAsync,
   getNotificationChannelAsync,
   getPermissionsAsync,
@@ -14,8 +13,6 @@ import { isIos } from "./host";
 
 const OFFER = { channelId: "offers", sound: "offer.wav" };
 const MESSAGE = { channelId: "messages", sound: true };
-// The first release's channel did not vibrate, and only a channel's name can be changed.
-const RETIRED_CHANNEL = "dispatch";
 
 const makeChannels = async (language) => {
   if (isIos) return;
@@ -30,7 +27,6 @@ const makeChannels = async (language) => {
     vibrationPattern: [0, 600, 800, 600, 800, 600],
   });
   await setNotificationChannelAsync(MESSAGE.channelId, { ...urgent, name: dispatchChannel });
-  await deleteNotificationChannelAsync(RETIRED_CHANNEL);
 };
 
 /** A driver can allow the app's notifications and still switch off, or silence, those of offers. */

@@ -39,7 +39,6 @@ export const notifications = {
   setNotificationChannelAsync: onAndroid((id, options) =>
     device.channels.set(id, { ...(device.channels.get(id) ?? options), name: options.name }),
   ),
-  deleteNotificationChannelAsync: onAndroid((id) => device.channels.delete(id)),
 
   scheduleNotificationAsync: async ({ trigger, ...request }) => {
     if (!device.permission.notifications) return;
