@@ -97,12 +97,15 @@ export const createFakeAlerts = () => {
   return alerts;
 };
 
+/** `played` lists the kinds of sound that were played once. */
 export const createFakeRinger = () => {
   const ringer = {
     isRinging: false,
+    played: [],
     open: (native) => ({
       start: native(() => void (ringer.isRinging = true)),
       stop: native(() => void (ringer.isRinging = false)),
+      playOnce: native((kind) => void (ringer.isRinging || ringer.played.push(kind))),
     }),
   };
   return ringer;

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import product from "../../../package.json" with { type: "json" };
 import { createDriverApp } from "../../src/services/driverApp.js";
 import { BATCH_EVERY_MS } from "../../src/services/phone/fixRate.js";
 import { createFakeClock } from "./fakeClock.js";
@@ -27,6 +28,7 @@ export const createFakePhone = ({
   timeline,
   link,
   platform = "android",
+  appVersion = product.version,
   random = Math.random,
   newId = randomUUID,
   tickMs = 500,
@@ -82,6 +84,7 @@ export const createFakePhone = ({
     phone.app = createApp({
       ...Object.fromEntries(Object.entries(devices).map(([name, it]) => [name, it.open(native)])),
       serverUrl: link.serverUrl,
+      appVersion,
       adapter,
       openSocket,
       timers,
