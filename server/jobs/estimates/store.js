@@ -6,14 +6,10 @@ import { reviseForDispatch } from "../revise.js";
 import { driverView } from "../views/driverJob.js";
 import { hasEstimate, stopKey } from "./present.js";
 
-// A stored time that is still to come was left by a clock that has since stepped back.
-const isBefore = (time, stored, now) => time < stored && stored <= now;
-
-const isForNextStop = (job, { target, stopLat, stopLng }, computedAt, now) => {
+const isForNextStop = (job, { target, stopLat, stopLng }) => {
   const stop = nextStop(job);
   if (!stop || (target && target !== stop.target)) return false;
-  if (stopLat === undefined) return !isBefore(computedAt, job.stopMovedAt, now);
-  return isSameStop(stop, { target: stop.target, lat: stopLat, lng: stopLng });
+  return stopLat === undefined || isSameStop(stop, { ...stop, lat: stopLat, lng: stopLng });
 };
 
 const rangeOf = ({ etaSeconds, lowSeconds, highSeconds, approximate }) => {
@@ -26,8 +22,9 @@ const rangeOf = ({ etaSeconds, lowSeconds, highSeconds, approximate }) => {
 export const storeEstimate = async (ctx, caller, jobId, estimate) => {
   const at = reportedTime(estimate.computedAt, ctx.now);
   const job = await findOwnJob(ctx, caller, jobId, { assignmentSeq: estimate.assignmentSeq, at });
-  const isOlder = hasEstimate(job) && isBefore(at, job.etaUpdatedAt, ctx.now);
-  if (isOlder || !isForNextStop(job, estimate, at, ctx.now)) return driverView(ctx, job);
+  // A stored time that is still to come was left by a clock that has since stepped back.
+  const isOlder = hasEstimate(job) && at < job.etaUpdatedAt && job.etaUpdatedAt <= ctx.now;
+  if (isOlder || !isForNextStop(job, estimate)) return driverView(ctx, job);
 
   const stop = nextStop(job);
   const etaSeconds = Math.round(estimate.etaSeconds);
