@@ -3,6 +3,7 @@ import { wordsFor } from "../app/src/words/index.js";
 import { AS_PDF } from "../testing/files.js";
 import { textPdf } from "./documents.js";
 import { expect, test as base } from "./fixtures.js";
+import { loseSignal, regainSignal } from "./signal.js";
 import { YARD, importTown, inTown } from "./town.js";
 
 const asGeolocation = ({ lat, lng }) => ({ latitude: lat, longitude: lng, accuracy: 8 });
@@ -111,8 +112,8 @@ export const phoneOn = (page, language = "en") => {
     signOut,
     moveTo,
     jumpTo,
-    loseSignal: () => page.context().setOffline(true),
-    regainSignal: () => page.context().setOffline(false),
+    loseSignal: () => loseSignal(page.context()),
+    regainSignal: () => regainSignal(page.context()),
     /** From the next load, the page's `window.sound` is the last one that it played. */
     watchSound: () => page.addInitScript(keepLastSound),
     /** Resolves once the app would reopen with no network. */

@@ -167,4 +167,6 @@ test("the language changes at once with no signal, and stays with the phone", as
   await expect(phone.text("No connection")).toBeVisible();
   await phone.tap("Español");
   await expect(phone.text("Sin conexión")).toBeVisible();
+  await phone.regainSignal();
+  await expect(phone.button("Iniciar sesión")).toBeEnabled();
 });
