@@ -11,8 +11,6 @@ export const isSendable = (text) => !isBlank(text) && charactersLeft(text) >= 0;
 
 export const cancelRequestBody = (reason) => `${CANCEL_REQUEST_PREFIX} ${reason.trim()}`;
 
-const startsWith = (prefix) => (comment) =>
-  comment.authorType === "driver" && comment.body.startsWith(prefix);
-
-export const isCancelRequest = startsWith(CANCEL_REQUEST_PREFIX);
-export const isSystemComment = startsWith(SYSTEM_PREFIX);
+export const isCancelRequest = ({ authorType, body }) =>
+  authorType === "driver" && body.startsWith(CANCEL_REQUEST_PREFIX);
+export const isSystemComment = ({ system }) => Boolean(system);

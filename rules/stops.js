@@ -1,12 +1,20 @@
-import { dropoffOf, pickupOf } from "./estimates.js";
+import { stepsOf } from "./status.js";
 
-export const stopsOf = (job) => [
-  { kind: "pickup", address: job.pickupAddress, ...pickupOf(job) },
-  { kind: "dropoff", address: job.dropAddress, ...dropoffOf(job) },
-];
+export const STOP_FIELDS = {
+  pickup: { lat: "pickupLat", lng: "pickupLng", address: "pickupAddress" },
+  dropoff: { lat: "dropLat", lng: "dropLng", address: "dropAddress" },
+};
 
-const STOP_KINDS = { on_scene: "pickup", delivered: "dropoff" };
+export const stopsOf = (job) =>
+  stepsOf(job)
+    .flatMap(({ arrivesAt }) => arrivesAt ?? [])
+    .map((kind) => {
+      const { address, lat, lng } = STOP_FIELDS[kind];
+      return { kind, address: job[address], lat: job[lat], lng: job[lng] };
+    });
 
 /** The stop at which this step is taken, or null for a step that may be taken anywhere. */
-export const stopOfStep = (job, toStatus) =>
-  stopsOf(job).find(({ kind }) => kind === STOP_KINDS[toStatus]) ?? null;
+export const stopOfStep = (job, toStatus) => {
+  const step = stepsOf(job).find(({ status }) => status === toStatus);
+  return stopsOf(job).find(({ kind }) => kind === step?.arrivesAt) ?? null;
+};

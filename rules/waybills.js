@@ -1,3 +1,5 @@
+export * from "./details.js";
+
 /** The types that a waybill may have, each with its file extension. */
 export const WAYBILL_EXTENSIONS = {
   "application/pdf": "pdf",

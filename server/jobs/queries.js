@@ -1,8 +1,5 @@
 import { notFound } from "../http/refusal.js";
 
-// How far a phone that knows the server's time may still be from it.
-const CLOCK_ERROR_MS = 2000;
-
 /** Any job of the company, as it stands. */
 export const findJob = ({ tx, companyId }, id) =>
   tx
@@ -11,25 +8,23 @@ export const findJob = ({ tx, companyId }, id) =>
     .where((eb) => eb.and({ id, companyId }))
     .executeTakeFirstOrThrow(() => notFound("job"));
 
-/** Of a driver's assignments to one job, newest first, the one in which they did something. */
-const assignmentOf = (assignments, { assignmentSeq, at = Infinity }) =>
-  assignments.find(({ seq, acceptedAt }, index) => {
-    if (assignmentSeq) return seq <= assignmentSeq;
-    const earlier = assignments[index + 1];
-    return !earlier || at >= Math.max(earlier.handedOverAt, acceptedAt - CLOCK_ERROR_MS);
-  });
+/** The job as an assignment's driver has it. A column added since it was frozen is null. */
+export const asAssigned = (job, { frozenJob }) => {
+  if (!frozenJob) return job;
+  const blank = Object.fromEntries(Object.keys(job).map((column) => [column, null]));
+  return { ...blank, ...JSON.parse(frozenJob) };
+};
 
-const asHeldBy = async ({ tx }, driverId, job, deed) => {
-  if (job.assignmentSeq === 1 && job.assignedDriverId === driverId) return job;
-  const assignments = await tx
+const asHeldBy = async ({ tx }, driverId, job, assignmentSeq = job.assignmentSeq) => {
+  if (assignmentSeq >= job.assignmentSeq && job.assignedDriverId === driverId) return job;
+  const assignment = await tx
     .selectFrom("assignments")
-    .selectAll()
+    .select("frozenJob")
     .where((eb) => eb.and({ jobId: job.id, driverId }))
+    .where("seq", "<=", Math.min(assignmentSeq, job.assignmentSeq))
     .orderBy("seq", "desc")
-    .execute();
-  const assignment = assignmentOf(assignments, deed);
-  if (!assignment) throw notFound("job");
-  return assignment.frozenJob ? JSON.parse(assignment.frozenJob) : job;
+    .executeTakeFirstOrThrow(() => notFound("job"));
+  return asAssigned(job, assignment);
 };
 
 /**
@@ -37,12 +32,12 @@ const asHeldBy = async ({ tx }, driverId, job, deed) => {
  * One that was taken from the driver is as it was frozen then: cancelled, and with
  * `handedOver: {lastCommentSeq, lastWaybillVersion}`, the last of each that they may see.
  *
- * A job can come back to a driver while work from before still waits on a phone. `deed` says which
- * time is meant, by its `assignmentSeq` or else by when it was done, `at`.
+ * A job can come back to a driver while work from before still waits on a phone. `assignmentSeq`
+ * says which time is meant, and without it the latest is.
  */
-export const findOwnJob = async (ctx, { kind, driverId }, jobId, deed = {}) => {
+export const findOwnJob = async (ctx, { kind, driverId }, jobId, { assignmentSeq } = {}) => {
   const job = await findJob(ctx, jobId);
-  return kind === "dispatch" ? job : asHeldBy(ctx, driverId, job, deed);
+  return kind === "dispatch" ? job : asHeldBy(ctx, driverId, job, assignmentSeq);
 };
 
 export const findOffer = ({ tx }, jobId, driverId) =>
@@ -60,5 +55,5 @@ export const findVisibleJob = async (ctx, { kind, driverId }, jobId) => {
   const job = await findJob(ctx, jobId);
   if (kind === "dispatch" || job.assignedDriverId === driverId) return job;
   if (isOpen(await findOffer(ctx, jobId, driverId), job, ctx.now)) return job;
-  return asHeldBy(ctx, driverId, job, {});
+  return asHeldBy(ctx, driverId, job);
 };

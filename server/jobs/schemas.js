@@ -1,24 +1,21 @@
-import { LIMITS, STATUSES } from "@tow/rules";
+import { DETAILS, LIMITS, STATUSES } from "@tow/rules";
 import { phone } from "../fleet/schemas.js";
 import { id, latitude, listOf, longitude, oneOf, orNull, text } from "../http/schemas.js";
 
 export const status = oneOf(STATUSES);
 
-export const pickupFields = { pickupLat: latitude, pickupLng: longitude, pickupAddress: text(500) };
-export const dropoffFields = { dropLat: latitude, dropLng: longitude, dropAddress: text(500) };
+const schemaOf = ({ type, limit, isRequired }) => {
+  const schema = { text: text(limit, Number(isRequired)), phone, lat: latitude, lng: longitude }[
+    type
+  ];
+  return isRequired ? schema : orNull(schema);
+};
 
-// A job's details are what dispatch types, and may edit.
-export const requiredDetails = {
-  reference: text(100),
-  ...pickupFields,
-  ...dropoffFields,
-  vehicleDesc: text(500),
-};
-export const optionalDetails = {
-  notes: orNull(text(2000, 0)),
-  contactName: orNull(text(100, 0)),
-  contactPhone: phone,
-};
+/** The schemas of some of a job's details, by field. */
+export const detailFields = (isWanted) =>
+  Object.fromEntries(DETAILS.filter(isWanted).map((row) => [row.field, schemaOf(row)]));
+
+export const pickupFields = detailFields(({ stop }) => stop === "pickup");
 
 export const offerFields = {
   offerTo: { ...listOf(id), maxItems: 1000 },

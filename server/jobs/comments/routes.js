@@ -1,5 +1,6 @@
 import { routesFor } from "../../http/route.js";
 import { id, listOf, message, record } from "../../http/schemas.js";
+import { answerDriver } from "../../live/tellDrivers.js";
 import { listComments } from "./queries.js";
 import { Comment, DriverComment } from "./schemas.js";
 import { commentAsDispatch, commentAsDriver } from "./thread.js";
@@ -27,8 +28,10 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
       body: DriverComment,
       answer: Comment,
     },
-    ({ caller, params, body }) =>
-      inCompanyTx(caller, (ctx) => commentAsDriver(ctx, caller, { ...body, jobId: params.id })),
+    ({ caller, params, body }, reply) =>
+      answerDriver(inCompanyTx, reply, (ctx) =>
+        commentAsDriver(ctx, caller, { ...body, jobId: params.id }),
+      ),
   );
 
   dispatchRoute(

@@ -30,10 +30,7 @@ export const Comment = record({
 
 const optionalFields = {
   sentAt: time,
-  system: {
-    ...orNull(record({ code: oneOf(["tracking_lost"]) }, { cause })),
-    description: "Left out, a body that starts with `[SYSTEM]` means lost tracking",
-  },
+  system: orNull(record({ code: oneOf(["tracking_lost"]) }, { cause })),
   assignmentSeq,
 };
 

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { hasEnded, isCancelRequest, isSystemComment } from "@tow/rules";
+import { hasEnded, isCancelRequest } from "@tow/rules";
 import { nextSeq } from "../../db/companyTx.js";
 import { reportedTime } from "../../http/times.js";
 import { dispatchRoom } from "../../live/rooms.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
 import { raiseFlag, settleCommentFlags, settleFlags } from "../attention/flags.js";
 import { findJob, findOwnJob } from "../queries.js";
-import { reviseJob } from "../revise.js";
+import { reviseForDispatch, reviseJob } from "../revise.js";
 import { awaitReceipt } from "../undelivered.js";
 import { commentsWhere, findComment, isShownToDriver } from "./queries.js";
 import { presentComment } from "./schemas.js";
@@ -27,7 +27,7 @@ const readersOf = async (ctx, job, comment) => {
 };
 
 /** Puts a comment at the end of the job's thread, in place of any with the same id. */
-export const putComment = async (ctx, job, fields) => {
+export const putComment = async (ctx, job, fields, { hasSettled } = {}) => {
   const row = {
     ...fields,
     jobId: job.id,
@@ -48,33 +48,33 @@ export const putComment = async (ctx, job, fields) => {
   const comment = presentComment(stored);
   ctx.emit(dispatchRoom(ctx.companyId), "comment", comment);
   await tellDrivers(ctx, await readersOf(ctx, job, stored), "comment", comment);
-  await reviseJob(ctx, job);
+  await (kind === "cancel_request" || hasSettled ? reviseJob : reviseForDispatch)(ctx, job);
   return comment;
-};
-
-// The released app sends one kind of system comment, and marks it by its prefix alone.
-const systemOf = ({ system, body }) => {
-  if (system !== undefined) return system && { code: system.code, cause: system.cause ?? null };
-  const isSystem = isSystemComment({ authorType: "driver", body });
-  return isSystem ? { code: "tracking_lost", cause: null } : null;
 };
 
 export const commentAsDriver = async (ctx, caller, comment) => {
   const { id, jobId, body, assignmentSeq } = comment;
   const sentAt = reportedTime(comment.sentAt, ctx.now);
-  const job = await findOwnJob(ctx, caller, jobId, { assignmentSeq, at: sentAt });
+  const job = await findOwnJob(ctx, caller, jobId, { assignmentSeq });
   const key = { authorId: caller.driverId, id };
   const known = await findComment(ctx, key);
   if (known) return presentComment(known);
-  const system = systemOf(comment);
+  const system = comment.system ? { cause: null, ...comment.system } : null;
   return putComment(ctx, job, { ...key, authorType: "driver", body, system, sentAt });
 };
 
 export const commentAsDispatch = async (ctx, jobId, { body, settles }) => {
   const job = await findJob(ctx, jobId);
   const id = randomUUID();
-  await (settles ? settleFlags(ctx, jobId, settles) : settleCommentFlags(ctx, jobId));
+  const hasSettled = await (settles
+    ? settleFlags(ctx, jobId, settles)
+    : settleCommentFlags(ctx, jobId));
   await awaitReceipt(ctx, job, id);
   const author = { authorType: "dispatch", authorId: ctx.companyId };
-  return putComment(ctx, job, { id, ...author, body, system: null, sentAt: ctx.now });
+  return putComment(
+    ctx,
+    job,
+    { id, ...author, body, system: null, sentAt: ctx.now },
+    { hasSettled },
+  );
 };

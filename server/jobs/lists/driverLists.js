@@ -1,7 +1,9 @@
 import { LIMITS, hasEnded } from "@tow/rules";
 import { findDriver } from "../../fleet/roster.js";
 import { DAY_MS } from "../../http/times.js";
+import { tellDrivers } from "../../live/tellDrivers.js";
 import { findJob, findOwnJob } from "../queries.js";
+import { driverViews } from "../views/driverJob.js";
 
 const MOST_UNDELIVERED = 100;
 
@@ -21,6 +23,13 @@ export const currentJobs = async (ctx, { driverId }) => {
     .orderBy("expiresAt")
     .execute();
   return jobs.filter(({ status }) => status === "offered");
+};
+
+/** For a driver who has just become free: the offers that were hidden from them until now. */
+export const tellOpenOffers = async (ctx, driverId) => {
+  for (const job of await driverViews(ctx, await currentJobs(ctx, { driverId }))) {
+    if (job.status === "offered") await tellDrivers(ctx, [driverId], "job:offered", job);
+  }
 };
 
 /** Each of these jobs that is over for the driver, as they see it. */

@@ -1,12 +1,14 @@
 import { sql } from "kysely";
-import { foldText } from "@tow/rules";
+import { fieldsWhere, foldText } from "@tow/rules";
+
+const SEARCHED = fieldsWhere(({ isSearched }) => isSearched);
 
 /** Text with no case, accents or separators, so that "abc 123" is "ABC-123". */
 const searchKey = (text) => foldText(text).replace(/[\p{Pd}\p{Cf}\s.,#]/gu, "");
 
 /** One line a field, and the reference first. */
 export const searchTextOf = (job) =>
-  [job.reference, job.vehicleDesc, job.pickupAddress, job.dropAddress].map(searchKey).join("\n");
+  SEARCHED.map((field) => searchKey(job[field] ?? "")).join("\n");
 
 const literal = (text) => searchKey(text).replace(/[!%_]/g, "!$&");
 const isLike = (pattern) => sql`"searchText" like ${pattern} escape '!'`;

@@ -1,27 +1,22 @@
-import { isRealPlace, isSameStop, nextStop, stopsOf } from "@tow/rules";
+import { DETAILS, STOP_FIELDS, isRealPlace, stopsOf } from "@tow/rules";
 import { conflict, invalid } from "../../http/refusal.js";
 import { searchTextOf } from "../lists/searchText.js";
 import { addToLog } from "../log.js";
-import { dropoffFields, pickupFields } from "../schemas.js";
 import { dispatchView } from "../views/dispatchJob.js";
 
-const STOP_FIELDS = { pickup: Object.keys(pickupFields), dropoff: Object.keys(dropoffFields) };
-const WHEN_EMPTY = { notes: "", contactName: null, contactPhone: null };
+const WHOLE_STOPS = Object.values(STOP_FIELDS).map(Object.values);
 
 /** Details as they are stored: "" and null both mean that there is none. */
-export const tidyDetails = (details) =>
-  Object.fromEntries(
-    Object.entries(details).map(([field, value]) => [
-      field,
-      field in WHEN_EMPTY ? value || WHEN_EMPTY[field] : value,
-    ]),
-  );
+export const tidyDetails = (given) => {
+  const empty = DETAILS.filter(({ field }) => given[field] === "" || given[field] === null);
+  return { ...given, ...Object.fromEntries(empty.map((row) => [row.field, row.whenEmpty])) };
+};
 
 /** The fields in which the job differs from `details`. A stop is one value, so it is named whole. */
 export const differingFields = (job, details) => {
   const differs = (field) => details[field] !== undefined && details[field] !== job[field];
   const fields = Object.keys(details).filter(differs);
-  const wholeOf = (field) => Object.values(STOP_FIELDS).find((stop) => stop.includes(field));
+  const wholeOf = (field) => WHOLE_STOPS.find((stop) => stop.includes(field));
   return [...new Set(fields.flatMap((field) => wholeOf(field) ?? field))];
 };
 
@@ -36,7 +31,7 @@ export const requireUnchanged = async (ctx, job, seen) => {
 /** Refuses 0,0 for a stop that `details` place: it is what a program sends when it has no place. */
 export const requireRealStops = (details, job) => {
   for (const stop of stopsOf({ ...job, ...details })) {
-    const [lat, lng] = STOP_FIELDS[stop.kind];
+    const { lat, lng } = STOP_FIELDS[stop.kind];
     if ((lat in details || lng in details) && !isRealPlace(stop)) {
       throw invalid(`${lat} and ${lng} must not both be 0`, { field: lat, reason: "out_of_range" });
     }
@@ -51,10 +46,5 @@ export const applyDetails = async (ctx, job, details) => {
   const edited = { ...job, ...details };
   const changes = fields.map((field) => [field, { old: job[field], new: edited[field] }]);
   await addToLog(ctx, job, "edited", { changes: Object.fromEntries(changes) });
-  const hasStopMoved = !isSameStop(nextStop(job), nextStop(edited));
-  return {
-    ...details,
-    searchText: searchTextOf(edited),
-    ...(hasStopMoved && { stopMovedAt: ctx.now }),
-  };
+  return { ...details, searchText: searchTextOf(edited) };
 };

@@ -1,7 +1,7 @@
 import { routesFor } from "../../http/route.js";
 import { boolean, message, record } from "../../http/schemas.js";
 import { changesIn } from "../../http/validation.js";
-import { offerFields, optionalDetails, requiredDetails } from "../schemas.js";
+import { detailFields, offerFields } from "../schemas.js";
 import { DispatchJob } from "../views/schemas.js";
 import { cancelJob, createJob, editJob } from "./orders.js";
 
@@ -10,13 +10,12 @@ const ifReferenceFree = {
   description: "Refuse if another open job has this reference",
 };
 
-const Order = record(requiredDetails, {
-  ...optionalDetails,
-  ...offerFields,
-  ifReferenceFree,
-});
+const details = detailFields(({ isEditable }) => isEditable);
 
-const details = { ...requiredDetails, ...optionalDetails };
+const Order = record(
+  detailFields(({ isRequired }) => isRequired),
+  { ...details, ...offerFields, ifReferenceFree },
+);
 
 const Edit = record(
   {},

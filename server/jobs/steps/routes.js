@@ -9,6 +9,7 @@ import {
   record,
   time,
 } from "../../http/schemas.js";
+import { answerDriver } from "../../live/tellDrivers.js";
 import { assignmentSeq, seenAssignmentSeq, status } from "../schemas.js";
 import { DispatchJob, Job } from "../views/schemas.js";
 import { recordStep, takeStep } from "./steps.js";
@@ -48,16 +49,10 @@ export default async (app, { inCompanyTx, idempotent, jobs }) => {
       answer: Job,
       refusals: { 409: "wrong_step, job_cancelled" },
     },
-    async ({ caller, params, body }, reply) => {
-      const { job, isNew, syncVersion, refusal } = await inCompanyTx(caller, (ctx) =>
-        takeStep(ctx, caller, params.id, body),
-      );
-      if (refusal) throw refusal;
-      if (!isNew) return job;
-      jobs.stepTaken(job);
-      reply.header("Towing-Sync-Version", syncVersion);
-      return job;
-    },
+    ({ caller, params, body }, reply) =>
+      answerDriver(inCompanyTx, reply, (ctx) =>
+        takeStep(ctx, caller, params.id, body, jobs.stepTaken),
+      ),
   );
 
   dispatchRoute(

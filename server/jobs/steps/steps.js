@@ -1,10 +1,9 @@
 import { STEPS, nextStatus } from "@tow/rules";
-import { findDriver } from "../../fleet/roster.js";
 import { reportedTime } from "../../http/times.js";
 import { requireUnchanged } from "../orders/details.js";
 import { findJob, findOwnJob } from "../queries.js";
 import { jobCancelled, wrongStep } from "../refusals.js";
-import { reviseJob } from "../revise.js";
+import { reviseForDispatch, reviseJob } from "../revise.js";
 import { driverView } from "../views/driverJob.js";
 import { reportLateStep } from "./lateSteps.js";
 import { addTap, eventsOf, moveJob } from "./timeline.js";
@@ -25,29 +24,30 @@ const takeOtherTap = async (ctx, job, tap) => {
   const index = own.findIndex(({ toStatus }) => toStatus === tap.toStatus);
   const [previous, recorded] = [own[index - 1], own[index]];
   if (recorded?.recordedBy === "dispatch") {
-    if (recorded.tappedAt !== null) return { job: await driverView(ctx, job) };
+    if (recorded.tappedAt !== null) return driverView(ctx, job);
     await addTap(ctx, job, { recorded, previous }, tap);
-    const { forDriver } = await reviseJob(ctx, job);
-    return { job: job.handedOver ? await driverView(ctx, job) : forDriver };
+    if (!job.handedOver) return (await reviseJob(ctx, job)).forDriver;
+    await reviseForDispatch(ctx, job);
+    return driverView(ctx, job);
   }
   if (job.status !== "cancelled") throw wrongStep(job);
   if (!recorded) await reportLateStep(ctx, job, tap);
-  return { refusal: jobCancelled() };
+  return jobCancelled();
 };
 
 /**
- * Resolves to `{job, isNew, syncVersion}`, or to `{refusal}` for a cancelled job: that one is not
+ * Resolves to the driver's Job, or to the refusal for a cancelled job: that one is not
  * thrown, because its comment to dispatch must still commit.
  */
-export const takeStep = async (ctx, caller, jobId, step) => {
+export const takeStep = async (ctx, caller, jobId, step, onTaken) => {
   const { driverId } = caller;
   const tap = { ...step, recordedBy: "driver", driverId, at: reportedTime(step.at, ctx.now) };
   const job = await findOwnJob(ctx, caller, jobId, tap);
-  if (await findTap(ctx, tap)) return { job: await driverView(ctx, job) };
+  if (await findTap(ctx, tap)) return driverView(ctx, job);
   if (tap.toStatus !== nextStatus(job.status)) return takeOtherTap(ctx, job, tap);
   const { forDriver } = await moveJob(ctx, job, tap);
-  const { syncVersion } = await findDriver(ctx, driverId);
-  return { job: forDriver, isNew: true, syncVersion };
+  ctx.afterCommit(() => onTaken(forDriver));
+  return forDriver;
 };
 
 /** Dispatch records the next step, for a driver who phoned it in. */

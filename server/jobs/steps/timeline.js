@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { LIMITS, distanceM, hasEnded, isRealPlace, stopOfStep } from "@tow/rules";
 import { announceDriver } from "../../fleet/roster.js";
 import { endFlagsOfKind, raiseFlag } from "../attention/flags.js";
+import { tellOpenOffers } from "../lists/driverLists.js";
 import { reviseJob } from "../revise.js";
 import { loadEvents } from "../views/related.js";
 
@@ -71,6 +72,8 @@ export const moveJob = async (ctx, job, event, changes) => {
 
   await endFlagsOfKind(ctx, job.id, ["cancel_request"]);
   const views = await reviseJob(ctx, job, { ...changes, status, endedAt: at });
-  if (job.assignedDriverId) await announceDriver(ctx, job.assignedDriverId);
+  if (!job.assignedDriverId) return views;
+  await announceDriver(ctx, job.assignedDriverId);
+  await tellOpenOffers(ctx, job.assignedDriverId);
   return views;
 };

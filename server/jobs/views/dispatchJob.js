@@ -2,7 +2,7 @@ import { isAvailable } from "../../fleet/roster.js";
 import { toIso } from "../../http/times.js";
 import { presentComment } from "../comments/schemas.js";
 import { presentToDriver } from "./driverJob.js";
-import { commonFields, presentEvent } from "./jobFields.js";
+import { commonFields, presentDetails, presentEvent } from "./jobFields.js";
 import { loadAssignments, loadEvents, loadFlags, loadOffers } from "./related.js";
 
 // Expiry is read off the clock and never written, so it needs no timer in any process.
@@ -53,8 +53,7 @@ const presentToDispatch = (job, { events, flags, offers, assignments }, now) => 
   const unanswered = flags.findLast((flag) => isUnanswered(job, flag));
   return {
     ...commonFields(job, { events, flags }),
-    contactName: job.contactName,
-    contactPhone: job.contactPhone,
+    ...presentDetails(job),
     events: events.map(presentEvent),
     offers: offers.map((offer) => presentOffer(offer, now)),
     declinedByAll: isDeclinedByAll(job, offers),

@@ -1,17 +1,15 @@
-import { isActive } from "@tow/rules";
-import { commonFields, presentEvent } from "./jobFields.js";
+import { isActive, isSeenByDriver } from "@tow/rules";
+import { commonFields, presentDetails, presentEvent } from "./jobFields.js";
 import { loadEvents, loadFlags } from "./related.js";
 
 const handOverAsCancellation = (event) =>
   event.toStatus === "offered" ? { ...event, toStatus: "cancelled" } : event;
 
 export const presentToDriver = (job, { events, flags }) => {
-  const isHeld = isActive(job.status);
   const own = events.filter(({ assignmentSeq }) => assignmentSeq === job.assignmentSeq);
   return {
-    ...commonFields(job, { events: own, flags: isHeld ? flags : [] }),
-    contactName: isHeld ? job.contactName : null,
-    contactPhone: isHeld ? job.contactPhone : null,
+    ...commonFields(job, { events: own, flags: isActive(job.status) ? flags : [] }),
+    ...presentDetails(job, isSeenByDriver),
     events: own.map(handOverAsCancellation).map(presentEvent),
   };
 };

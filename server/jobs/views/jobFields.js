@@ -1,4 +1,5 @@
 // Every field that is sent is named, here and in the views beside this, so a new column goes nowhere.
+import { DETAILS } from "@tow/rules";
 import { toIso } from "../../http/times.js";
 import { presentEstimate } from "../estimates/present.js";
 
@@ -21,21 +22,16 @@ export const presentEvent = (event) => ({
   distanceToStopM: event.distanceToStopM,
 });
 
+/** The job's details, with null for those that are not shown. */
+export const presentDetails = (job, isShown = () => true) =>
+  Object.fromEntries(DETAILS.map((row) => [row.field, isShown(row, job) ? job[row.field] : null]));
+
 /** What dispatch and any driver who may see the job are both sent. */
 export const commonFields = (job, { events, flags }) => ({
   id: job.id,
   companyId: job.companyId,
   revision: job.revision,
   status: job.status,
-  reference: job.reference,
-  pickupLat: job.pickupLat,
-  pickupLng: job.pickupLng,
-  pickupAddress: job.pickupAddress,
-  dropLat: job.dropLat,
-  dropLng: job.dropLng,
-  dropAddress: job.dropAddress,
-  vehicleDesc: job.vehicleDesc,
-  notes: job.notes,
   assignedDriverId: job.assignedDriverId,
   truckId: job.truckId,
   assignmentSeq: job.assignmentSeq,

@@ -10,7 +10,7 @@ import {
   time,
 } from "../../http/schemas.js";
 import { Comment } from "../comments/schemas.js";
-import { requiredDetails, status } from "../schemas.js";
+import { detailFields, status } from "../schemas.js";
 
 const described = (schema, description) => ({ ...schema, description });
 
@@ -46,10 +46,7 @@ const jobFields = {
   companyId: string,
   revision: described(integer, "Grows with each change"),
   status,
-  ...requiredDetails,
-  notes: string,
-  contactName: orNull(string),
-  contactPhone: described(orNull(string), "A driver gets the contact only while on the job"),
+  ...detailFields(({ driverSees }) => driverSees !== "never"),
   assignedDriverId: orNull(string),
   truckId: orNull(string),
   assignmentSeq: described(integer, "1, and one more after each hand-over"),
