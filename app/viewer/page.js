@@ -1,6 +1,5 @@
 /* global pdfReader, VIEWER_WORDS */
 import { receiveFile, tellHost } from "./host.js";
-import * as imageReader from "./image.js";
 import { showSheets } from "./sheets.js";
 import { enableZoom } from "./zoom.js";
 
@@ -24,11 +23,22 @@ const speak = (language) => {
   return words;
 };
 
+/** A PNG or JPEG, as a document of one page. */
+const openImage = async (file) => {
+  const image = await createImageBitmap(file);
+  const draw = (canvas) => {
+    const context = canvas.getContext("2d");
+    context.imageSmoothingQuality = "high";
+    context.drawImage(image, 0, 0, canvas.width, canvas.height);
+  };
+  return { pageCount: 1, getPage: () => ({ width: image.width, height: image.height, draw }) };
+};
+
 const show = async () => {
   const { file, language = "en" } = await receiveFile();
   const words = speak(language);
-  const reader = file.type === "application/pdf" ? pdfReader : imageReader;
-  const waybill = await reader.open(file, () => tellHost("textMissing"));
+  const open = file.type === "application/pdf" ? pdfReader.open : openImage;
+  const waybill = await open(file, () => tellHost("textMissing"));
   const { redraw } = await showSheets({ waybill, words, scroller, column, counter, onFail: fail });
   enableZoom({ scroller, column, onSettled: redraw });
   tellHost("shown");

@@ -24,7 +24,6 @@ import TruckSelectScreen from "../screens/TruckSelectScreen.js";
 import WaybillScreen from "../screens/WaybillScreen.js";
 import { selectActiveJob } from "../store/selectors/index.js";
 import { useColors } from "../theme.js";
-import { openingActiveJob } from "./openingActiveJob.js";
 import { useGate } from "./useGate.js";
 
 const Stack = createStackNavigator();
@@ -66,13 +65,16 @@ const JOB = {
   Waybill: withJob(WaybillScreen),
 };
 
+// However a job became ours, the stack starts afresh on it, so that Home never shows first.
+const ON_JOB = { routes: [{ name: "Home" }, { name: "ActiveJob" }] };
+
 const routesOf = (screens, navigationKey) =>
   Object.entries(screens).map(([name, component]) => (
     <Stack.Screen key={name} name={name} component={component} navigationKey={navigationKey} />
   ));
 
 const Navigator = () => {
-  const { stage, driverId, jobId, status } = useGate();
+  const { stage, driverId, jobId, status, isOnJob, jobsOpened } = useGate();
   const { language } = useWords();
   const container = useNavigationContainerRef();
   const [screen, setScreen] = useState();
@@ -92,18 +94,17 @@ const Navigator = () => {
   return (
     <View style={styles.filling} dataSet={{ screen, language, driverId, jobId, status }}>
       <NavigationContainer
+        key={jobsOpened}
         ref={container}
+        initialState={isOnJob ? ON_JOB : undefined}
         theme={theme}
         documentTitle={{ enabled: false }}
         onReady={onScreenShown}
         onStateChange={onScreenShown}
       >
-        <Stack.Navigator
-          UNSTABLE_router={openingActiveJob}
-          screenOptions={{ headerShown: false, cardStyle: styles.filling }}
-        >
+        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.filling }}>
           {routesOf(STAGES[stage], stage)}
-          {stage === "shift" && jobId && routesOf(JOB, jobId)}
+          {isOnJob && routesOf(JOB)}
         </Stack.Navigator>
       </NavigationContainer>
     </View>

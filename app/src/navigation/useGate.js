@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../services/phone/index.js";
 import { selectActiveJob } from "../store/selectors/index.js";
@@ -21,6 +21,9 @@ export const useGate = () => {
   const status = useSelector((state) => selectActiveJob(state)?.status);
   const driverId = useSelector((state) => state.session.driver?.id);
   const isGranted = useSelector(selectIsGranted);
+  const shownId = stage === "shift" && jobId;
+  const [opened, setOpened] = useState({ id: shownId, count: 0 });
+  if (shownId !== opened.id) setOpened({ id: shownId, count: opened.count + (shownId ? 1 : 0) });
 
   useEffect(() => {
     if (!isGranted) return;
@@ -29,5 +32,5 @@ export const useGate = () => {
     driverApp.askForAlerts();
   }, [isGranted]);
 
-  return { stage, driverId, jobId, status };
+  return { stage, driverId, jobId, status, isOnJob: Boolean(shownId), jobsOpened: opened.count };
 };

@@ -1,5 +1,22 @@
+import { View } from "react-native";
 import Bubble from "../cards/Bubble.js";
-import SystemComment from "../cards/SystemComment.js";
+import { useWords } from "../common/useWords.js";
+import AppText from "../ui/AppText.js";
+
+/** Written by the app or the server, so it is nobody's bubble. */
+const SystemComment = ({ comment: { system, body, sentAt } }) => {
+  const words = useWords();
+  return (
+    <View role="note">
+      <AppText type="tag" color="muted" center>
+        {`${words.comments.automatic} · ${words.timeOf(sentAt)}`}
+      </AppText>
+      <AppText type="secondary" color="muted" center>
+        {words.systemComment(system) ?? body}
+      </AppText>
+    </View>
+  );
+};
 
 /** After a hand-over, a thread holds another driver's comments too. */
 const Thread = ({ thread, driverId, onRetry }) =>
