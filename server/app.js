@@ -54,7 +54,8 @@ const SUBJECTS = [
   shareRoutes,
 ];
 
-const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now }) => {
+const createServices = async (app, { databaseUrl, ...settings }) => {
+  const { dataDir, now } = settings;
   const { log } = app;
   const { db, lock, freeBytes } = await openDatabase({ dataDir, databaseUrl, log });
   app.addHook("onClose", () => db.destroy());
@@ -62,13 +63,12 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
   const { urgent, giveWay } = createPriority();
   const inCompanyTx = urgent(createCompanyTx({ db, lock, io, now }));
   const services = {
+    accessSeconds: ACCESS_SECONDS,
+    ...settings,
     db,
     freeBytes,
     io,
     log,
-    now,
-    dataDir,
-    accessSeconds,
     inCompanyTx,
     idempotent: createIdempotent(inCompanyTx),
     /** The context for queries that only read, and so need no transaction. */
@@ -81,15 +81,17 @@ const createServices = async (app, { dataDir, databaseUrl, accessSeconds, now })
   return services;
 };
 
-/** The whole server, not yet listening. `plugins` add routes, which are public. */
+/**
+ * The whole server, not yet listening. `plugins` add routes, which are public. The `settings` are
+ * `dataDir`, `accessSeconds` and, for tests that issue hundreds of passwords, `hashCost`.
+ */
 export const buildApp = async ({
-  dataDir,
   databaseUrl,
-  accessSeconds = ACCESS_SECONDS,
   trustProxy = false,
   logger = false,
   now = Date.now,
   plugins = [],
+  ...settings
 }) => {
   const stamp = createStamp(now);
   const app = Fastify({
@@ -104,7 +106,7 @@ export const buildApp = async ({
     frameworkErrors: (_error, request, reply) =>
       answerError(invalid("The address is malformed"), request, stamp(reply)),
   });
-  const services = await createServices(app, { dataDir, databaseUrl, accessSeconds, now });
+  const services = await createServices(app, { ...settings, databaseUrl, now });
   app.decorate("services", services);
 
   await applyConventions(app, stamp);

@@ -4,6 +4,7 @@ import http from "node:http";
 import { json } from "node:stream/consumers";
 
 export const PASSWORD = "correct horse battery";
+export const CHEAPEST_HASH = { memoryCost: 8, timeCost: 1 };
 
 export const TRIP = {
   pickupLat: 19.4326,

@@ -1,8 +1,8 @@
 import { addCompany } from "../server/auth/companyKeys.js";
 import { startServer } from "../server/server.js";
-import { clientFor, dispatchFor } from "./client.js";
+import { CHEAPEST_HASH, clientFor, dispatchFor } from "./client.js";
 import { socketServers } from "./socket.js";
-import { scratchStore } from "./stores.js";
+import { copySqlite, scratchStore } from "./stores.js";
 
 export { scratchFolder } from "./stores.js";
 
@@ -15,7 +15,8 @@ export const startTestServer = async ({ prepare, ...options } = {}) => {
   const { dataDir, databaseUrl } = store;
   await prepare?.(dataDir);
   let travelledMs = 0;
-  const settings = { dataDir, databaseUrl, now: () => Date.now() + travelledMs, ...options };
+  const now = () => Date.now() + travelledMs;
+  const settings = { dataDir, databaseUrl, now, hashCost: CHEAPEST_HASH, ...options };
   const start = async (port) => {
     const started = await startServer({ ...settings, port });
     socketServers.set(started.url, started.app.services.io);
@@ -25,6 +26,11 @@ export const startTestServer = async ({ prepare, ...options } = {}) => {
   const { url } = server;
   const newCompany = async (name = "Harbour Towing") =>
     dispatchFor(url, await addCompany(server.app.services.db, name));
+  const stop = () => server.close();
+  const resume = async () => {
+    server = await start(Number(new URL(url).port));
+  };
+  const whileStopped = (work) => stop().then(work).finally(resume);
 
   return {
     url,
@@ -40,9 +46,14 @@ export const startTestServer = async ({ prepare, ...options } = {}) => {
     travel: (ms) => {
       travelledMs += ms;
     },
-    stop: () => server.close(),
-    resume: async () => {
-      server = await start(Number(new URL(url).port));
+    stop,
+    resume,
+    /** Resolves to `restore()`, which starts the server again on the database as it is now. */
+    backUp: async () => {
+      const putBack = settings.databaseUrl
+        ? await whileStopped(store.copyDatabase)
+        : copySqlite(settings.dataDir);
+      return () => whileStopped(putBack);
     },
     close: async () => {
       socketServers.delete(url);

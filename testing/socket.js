@@ -34,10 +34,16 @@ export const listen = async (url, { dataToken, dispatchKey }) => {
   await sendPendingEvents(url);
   const socket = await openSocket(url, dataToken ?? dispatchKey);
   const heard = [];
-  const keep = (event, payload) => heard.push({ event, payload });
+  const marks = [];
+  const keep = (event, payload, mark) => {
+    heard.push({ event, payload });
+    if (mark) marks.push({ event, ...mark });
+  };
   socket.onAny(keep).on("disconnect", (reason) => keep("disconnect", reason));
   return {
     socket,
+    /** Each of a driver's numbered events so far, as `{event, epoch, syncVersion}`. */
+    marks,
     /** Takes the first such event that has not been taken yet, and waits for one if need be. */
     next: async (event, matches = () => true) => {
       const find = () => heard.find((entry) => entry.event === event && matches(entry.payload));

@@ -13,16 +13,19 @@ const password = {
 };
 
 // Hashing is slow, so it happens before the transaction opens.
-const accountIn = async ({ password, ...fields }) => {
+const accountIn = async ({ password, ...fields }, hashCost) => {
   // The schema has checked the length.
   const reason = password && passwordFault(password);
   if (reason) {
     throw invalid("password must not start or end with a space", { field: "password", reason });
   }
-  return { ...withPhoneOrNull(fields), passwordHash: password && (await hashPassword(password)) };
+  return {
+    ...withPhoneOrNull(fields),
+    passwordHash: password && (await hashPassword(password, hashCost)),
+  };
 };
 
-export default async (app, { inCompanyTx, idempotent }) => {
+export default async (app, { inCompanyTx, idempotent, hashCost }) => {
   const route = routesFor(app, "dispatch", "Dispatch: fleet");
 
   route(
@@ -35,7 +38,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
       refusals: { 409: "username_taken" },
     },
     async (request) => {
-      const fields = await accountIn(request.body);
+      const fields = await accountIn(request.body, hashCost);
       return idempotent(request, (ctx) => addDriver(ctx, fields));
     },
   );
@@ -48,7 +51,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
       answer: ListedDriver,
     },
     async (request) => {
-      const changes = await accountIn(changesIn(request));
+      const changes = await accountIn(changesIn(request), hashCost);
       return inCompanyTx(request.caller, (ctx) => editDriver(ctx, request.params.id, changes));
     },
   );

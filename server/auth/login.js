@@ -2,11 +2,12 @@ import { nameKey } from "../fleet/names.js";
 import { findDriver, presentDriver } from "../fleet/roster.js";
 import { Refusal } from "../http/refusal.js";
 import { accountDisabled } from "./callers.js";
-import { rememberDevice } from "./devices.js";
 import { inHashingTurn, passwordMatches } from "./passwords.js";
 import { hashSecret } from "./secrets.js";
 import { openSession } from "./sessions.js";
 import { attemptsFor } from "./throttle.js";
+
+const MOST_DEVICES = 50;
 
 const wrongCredentials = () =>
   new Refusal(401, "invalid_credentials", "Invalid username or password");
@@ -20,6 +21,21 @@ const findAccount = (db, usernameKey, keyHash) =>
     .select(["id", "companyId", "passwordHash", "keyHash as knownDevice"])
     .where("usernameKey", "=", usernameKey)
     .executeTakeFirst();
+
+// OWASP's device cookie: a phone sends a secret of its own with each sign-in, and is known to a
+// driver's account once the right password has come with it.
+const rememberDevice = async ({ tx, now }, driverId, deviceKey) => {
+  await tx
+    .insertInto("knownDevices")
+    .values({ driverId, keyHash: hashSecret(deviceKey), usedAt: now })
+    .onConflict((clash) => clash.columns(["driverId", "keyHash"]).doUpdateSet({ usedAt: now }))
+    .execute();
+  const theirs = (query) => query.where("driverId", "=", driverId);
+  const latest = theirs(tx.selectFrom("knownDevices").select("keyHash"))
+    .orderBy("usedAt", "desc")
+    .limit(MOST_DEVICES);
+  await theirs(tx.deleteFrom("knownDevices")).where("keyHash", "not in", latest).execute();
+};
 
 /** Text copied from a message comes with spaces, line ends and direction marks around it. */
 const withoutPadding = (pasted) => pasted.replace(/^[\s\p{Cf}]+|[\s\p{Cf}]+$/gu, "");

@@ -19,7 +19,8 @@ export const inHashingTurn = (work) => {
 // Keyboards differ in whether "é" is one code point or two.
 const composed = (password) => password.normalize("NFKC");
 
-export const hashPassword = (password) => inHashingTurn(() => hash(composed(password), COST));
+export const hashPassword = (password, options) =>
+  inHashingTurn(() => hash(composed(password), { ...COST, ...options }));
 
 const decoyHash = await hash(newSecret(), COST);
 

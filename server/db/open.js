@@ -1,8 +1,25 @@
-import { Kysely } from "kysely";
+import { promises as fs } from "node:fs";
+import { Kysely, Migrator } from "kysely";
 import { reasonFor } from "./faults.js";
-import { migrate } from "./migrate.js";
 import { postgresEngine } from "./postgres.js";
 import { sqliteEngine } from "./sqlite.js";
+
+const FOLDER = new URL("migrations/", import.meta.url);
+
+const getMigrations = async () => {
+  const files = await fs.readdir(FOLDER);
+  const load = async (file) => [file.replace(/\.js$/, ""), await import(new URL(file, FOLDER))];
+  return Object.fromEntries(await Promise.all(files.map(load)));
+};
+
+/** Applies what is pending in one transaction, which servers that start together take in turn. */
+const migrate = async (db) => {
+  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(error?.message)) {
+    throw new Error("a newer release of towing has upgraded it. Run that release, or a later one.");
+  }
+  if (error) throw error;
+};
 
 /** Opens and migrates the database. `lock(tx, key)` holds `key` until that transaction ends. */
 export const openDatabase = async ({ dataDir, databaseUrl, log }) => {

@@ -1,7 +1,7 @@
 import compress from "@fastify/compress";
 import { answerError } from "./errors.js";
 import { notFound } from "./refusal.js";
-import { trimFields, validatorCompiler } from "./validation.js";
+import { serializerCompiler, trimFields, validatorCompiler } from "./validation.js";
 
 const isEmpty = ({ headers }) =>
   !headers["transfer-encoding"] && Number(headers["content-length"] ?? 0) === 0;
@@ -9,6 +9,7 @@ const isEmpty = ({ headers }) =>
 /** What holds for every request and answer. */
 export const applyConventions = async (app, stamp) => {
   app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound("address"), request, reply));
   app.removeContentTypeParser("text/plain");

@@ -1,5 +1,6 @@
 import Ajv from "ajv";
 import addFormats from "ajv-formats";
+import buildSerializer from "fast-json-stringify";
 import { isBlank } from "@tow/rules";
 import { invalid } from "./refusal.js";
 
@@ -17,8 +18,19 @@ const forStrings = createAjv({ coerceTypes: true });
 
 export const compileCheck = (schema) => forJson.compile(schema);
 
-export const validatorCompiler = ({ schema, httpPart }) =>
-  (httpPart === "body" ? forJson : forStrings).compile(schema);
+// A route's schemas are compiled at its first call. All of them would be half of the server's start.
+export const validatorCompiler = ({ schema, httpPart }) => {
+  let check;
+  return (given) => {
+    check ??= (httpPart === "body" ? forJson : forStrings).compile(schema);
+    return check(given) || { error: check.errors };
+  };
+};
+
+export const serializerCompiler = ({ schema }) => {
+  let serialize;
+  return (answer) => (serialize ??= buildSerializer(schema))(answer);
+};
 
 const REASONS = {
   required: "required",

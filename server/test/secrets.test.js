@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sharedServer } from "./checks.js";
 
-const { app, dispatch, anyone } = await sharedServer();
+const { app, dispatch, anyone } = await sharedServer({ hashCost: undefined });
 const { db } = app.services;
 
 test("passwords are Argon2id at OWASP's cost, each with its own salt", async () => {

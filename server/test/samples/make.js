@@ -20,7 +20,7 @@ const prepare = (dataDir) => {
   writeTown(file);
   return importMap({ file, dataDir });
 };
-const server = await startTestServer({ prepare, databaseUrl: undefined, accessSeconds: 3600 });
+const server = await startTestServer({ prepare, databaseUrl: undefined, accessSeconds: 3600, hashCost: undefined });
 const { dispatch, anyone, dataDir } = server;
 const { db } = server.app.services;
 
