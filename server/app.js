@@ -61,12 +61,15 @@ const createServices = async (app, { databaseUrl, ...settings }) => {
   app.addHook("onClose", () => db.destroy());
   const io = createSocketServer(app);
   const { urgent, giveWay } = createPriority();
-  const inCompanyTx = urgent(createCompanyTx({ db, lock, io, now }));
+  // Filled by subjects that follow changes made below them.
+  const hooks = {};
+  const inCompanyTx = urgent(createCompanyTx({ db, lock, io, now, hooks }));
   const services = {
     accessSeconds: ACCESS_SECONDS,
     ...settings,
     db,
     freeBytes,
+    hooks,
     io,
     log,
     inCompanyTx,

@@ -3,11 +3,11 @@
  * `actor` is a request's caller, or `{companyId}` alone for what the server does by itself.
  *
  * A company's changes run one at a time, across every server process, so `work` can read, decide
- * and write with no race. It gets a context: `{tx, companyId, actor, now, emit, afterCommit}`. It must
+ * and write with no race. It gets `{tx, companyId, actor, now, hooks, emit, afterCommit}`. It must
  * use `tx` and never the outer database, which would wait for it for ever on SQLite.
  */
 export const createCompanyTx =
-  ({ db, lock, io, now }) =>
+  ({ db, lock, io, now, hooks }) =>
   async (actor, work) => {
     const { companyId } = actor;
     const effects = [];
@@ -18,7 +18,7 @@ export const createCompanyTx =
     };
     const result = await db.transaction().execute(async (tx) => {
       await lock(tx, companyId);
-      return work({ tx, companyId, actor, now: now(), emit, afterCommit });
+      return work({ tx, companyId, actor, now: now(), hooks, emit, afterCommit });
     });
     for (const effect of effects) effect(io);
     return result;
