@@ -22,6 +22,7 @@ import { MINUTE_MS } from "./http/times.js";
 import { describeFault } from "./http/validation.js";
 import { createJobListeners } from "./jobs/listeners.js";
 import jobRoutes from "./jobs/routes.js";
+import { beginEpoch } from "./live/epoch.js";
 import { joinServers } from "./live/fanOut.js";
 import { createSocketServer } from "./live/socketServer.js";
 import locationRoutes from "./locations/routes.js";
@@ -59,6 +60,7 @@ const createServices = async (app, { databaseUrl, ...settings }) => {
   const { log } = app;
   const { db, lock, freeBytes } = await openDatabase({ dataDir, databaseUrl, log });
   app.addHook("onClose", () => db.destroy());
+  await beginEpoch(db);
   const io = createSocketServer(app);
   const { urgent, giveWay } = createPriority();
   // Filled by subjects that follow changes made below them.

@@ -1,6 +1,7 @@
 import { precompiled } from "../db/precompiled.js";
 import { Refusal, unauthorized } from "../http/refusal.js";
 import { DAY_MS } from "../http/times.js";
+import { currentEpoch } from "../live/epoch.js";
 import { hashSecret } from "./secrets.js";
 
 export const SESSION_IDLE_MS = 30 * DAY_MS;
@@ -11,8 +12,8 @@ export const accountDisabled = () =>
 const asDriver = (row) => {
   if (!row) throw unauthorized();
   if (row.active === 0) throw accountDisabled();
-  const { companyId, driverId, sessionId } = row;
-  return { kind: "driver", companyId, driverId, sessionId };
+  const { companyId, driverId, sessionId, epoch } = row;
+  return { kind: "driver", companyId, driverId, sessionId, epoch };
 };
 
 const asDispatch = (row) => {
@@ -25,6 +26,7 @@ const driverWhere = (narrow) => {
     narrow(db.selectFrom("sessions"), given)
       .innerJoin("drivers", "drivers.id", "sessions.driverId")
       .select(["sessions.id as sessionId", "driverId", "companyId", "active"])
+      .select(currentEpoch.as("epoch"))
       .where("usedAt", ">", given.idleBefore),
   );
   return async (db, token, now) => {

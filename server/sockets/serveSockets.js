@@ -5,6 +5,7 @@ import { toRefusal } from "../http/errors.js";
 import { Refusal, unauthorized } from "../http/refusal.js";
 import { parserFor } from "../http/validation.js";
 import { dispatchRoom, driverRoom, sessionRoom } from "../live/rooms.js";
+import { withMark } from "../live/tellDrivers.js";
 import { makeRoomFor } from "./limits.js";
 
 const KEY_CHECK_MS = 1000;
@@ -37,10 +38,12 @@ export const serveSockets = (app, { io, db, inCompanyTx, now }) => {
     });
 
   const takeComment = async (socket, payload) => {
-    const caller = await identify(socket);
+    const caller = (socket.data = await identify(socket));
     if (caller.kind !== "driver") throw unauthorized();
     const comment = parseComment(payload);
-    return inCompanyTx(caller, (ctx) => commentAsDriver(ctx, caller, comment));
+    const write = withMark((ctx) => commentAsDriver(ctx, caller, comment));
+    const { answer, mark } = await inCompanyTx(caller, write);
+    return { comment: answer, ...mark };
   };
 
   const admit = async (socket) => {
@@ -68,11 +71,10 @@ export const serveSockets = (app, { io, db, inCompanyTx, now }) => {
 
     socket.on("comment", async (...given) => {
       const acknowledge = given.at(-1);
-      const answer = await takeComment(socket, given[0]).then(
-        (comment) => ({ comment }),
-        (error) => ({ error: explain(error) }),
-      );
-      if (typeof acknowledge === "function") acknowledge(answer);
+      const answer = await takeComment(socket, given[0]).catch((error) => ({
+        error: explain(error),
+      }));
+      if (typeof acknowledge === "function") acknowledge({ epoch: socket.data.epoch, ...answer });
     });
   });
 
