@@ -20,14 +20,14 @@ export const attachTruck = async (ctx, caller, truckId) => {
 };
 
 /** The driver goes off duty with it. */
-const freeTruck = async (ctx, driver, sessionId) => {
+const freeTruck = async (ctx, driver) => {
   if (driver.activeJobId) throw conflict("job_active", "The truck is on a job");
   const freed = await updateTruck(ctx, driver.truckId, {
     attachedDriverId: null,
     attachedAt: null,
   });
   await clearDuty(ctx.tx, driver.id);
-  await announceShift(ctx, { driverId: driver.id, sessionId });
+  await announceShift(ctx, { driverId: driver.id });
   return freed;
 };
 
@@ -38,7 +38,7 @@ export const detachTruck = async (ctx, caller, truckId, chosenAt = ctx.now) => {
   const driver = await findDriver(ctx, caller.driverId);
   if (isSuperseded(ctx, driver, caller, chosenAt)) return truck;
   await noteShiftChoice(ctx, caller, chosenAt);
-  return freeTruck(ctx, driver, caller.sessionId);
+  return freeTruck(ctx, driver);
 };
 
 /** Dispatch's own way, for a driver who forgot. */

@@ -1,6 +1,9 @@
 import { dispatchRoom } from "../live/rooms.js";
 import { tellDrivers } from "../live/tellDrivers.js";
 
+/** What drivers and customers know of the company. */
+export const presentContact = ({ name, phone }) => ({ name, phone });
+
 export const findCompany = ({ tx, companyId }) =>
   tx
     .selectFrom("companies")
@@ -21,6 +24,7 @@ export const editCompany = async (ctx, changes) => {
     ctx,
     drivers.map(({ id }) => id),
     "resync",
+    { company: presentContact(company) },
   );
   ctx.emit(dispatchRoom(companyId), "company:updated", company);
   return company;

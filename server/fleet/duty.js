@@ -1,6 +1,5 @@
 import { conflict, unauthorized } from "../http/refusal.js";
-import { driverRoom, sessionRoom } from "../live/rooms.js";
-import { moveSyncVersion } from "../live/tellDrivers.js";
+import { tellShift } from "./me.js";
 import { announceDriver, findDriver, updateDriver } from "./roster.js";
 import { happenedSince, isSuperseded, noteShiftChoice } from "./shiftChoices.js";
 
@@ -13,12 +12,11 @@ export const clearDuty = (tx, driverId) =>
     .where("driverId", "=", driverId)
     .execute();
 
-/** Tells dispatch, and each of the driver's phones except the one that made the change. */
-export const announceShift = async (ctx, { driverId, sessionId }) => {
-  await moveSyncVersion(ctx, [driverId]);
-  ctx.afterCommit((io) =>
-    io.to(driverRoom(driverId)).except(sessionRoom(sessionId)).emit("resync"),
-  );
+/** Tells the driver's phones and dispatch, and lets the driver's offers and job follow. */
+export const announceShift = async (ctx, { driverId }) => {
+  const driver = await findDriver(ctx, driverId);
+  await tellShift(ctx, driver);
+  await ctx.hooks.shiftChanged?.(ctx, driver);
   return announceDriver(ctx, driverId);
 };
 

@@ -1,30 +1,16 @@
 import { routesFor } from "../http/route.js";
 import { boolean, listOf, record, time } from "../http/schemas.js";
-import { reportedTime, toIso } from "../http/times.js";
+import { reportedTime } from "../http/times.js";
+import { answerDriver } from "../live/tellDrivers.js";
 import { attachTruck, detachTruck } from "./attachments.js";
-import { findCompany } from "./company.js";
 import { setDuty } from "./duty.js";
-import { findDriver, presentDriver } from "./roster.js";
+import { describeMe } from "./me.js";
 import { Me, Truck } from "./schemas.js";
-import { findTruck, listTrucks } from "./trucks.js";
+import { listTrucks } from "./trucks.js";
 
 const chosenAt = {
   ...time,
   description: "When the driver tapped. A shift changed since on another phone is left alone",
-};
-
-const describeMe = async (ctx, { driverId, sessionId }) => {
-  const driver = await findDriver(ctx, driverId);
-  return {
-    driver: presentDriver(driver),
-    company: await findCompany(ctx),
-    truck: driver.truckId && (await findTruck(ctx, driver.truckId)),
-    truckReleasedAt: toIso(driver.truckReleasedAt),
-    onDuty: driver.dutySessionId !== null,
-    dutyEndedAt: toIso(driver.dutyEndedAt),
-    isDutyHere: driver.dutySessionId === sessionId,
-    syncVersion: driver.syncVersion,
-  };
 };
 
 export default async (app, { inCompanyTx, readCtx }) => {
@@ -44,8 +30,8 @@ export default async (app, { inCompanyTx, readCtx }) => {
       answer: Me,
       refusals: { 409: "no_truck" },
     },
-    ({ caller, body }) =>
-      inCompanyTx(caller, async (ctx) => {
+    ({ caller, body }, reply) =>
+      answerDriver(inCompanyTx, reply, async (ctx) => {
         await setDuty(ctx, caller, body.onDuty, reportedTime(body.chosenAt, ctx.now));
         return describeMe(ctx, caller);
       }),
@@ -60,7 +46,8 @@ export default async (app, { inCompanyTx, readCtx }) => {
   route(
     "POST /trucks/:id/attach",
     { summary: "Take a truck", answer: Truck, refusals: { 409: "truck_taken, already_attached" } },
-    ({ caller, params }) => inCompanyTx(caller, (ctx) => attachTruck(ctx, caller, params.id)),
+    ({ caller, params }, reply) =>
+      answerDriver(inCompanyTx, reply, (ctx) => attachTruck(ctx, caller, params.id)),
   );
 
   route(
@@ -71,8 +58,8 @@ export default async (app, { inCompanyTx, readCtx }) => {
       answer: Truck,
       refusals: { 409: "job_active, truck_taken" },
     },
-    ({ caller, params, body }) =>
-      inCompanyTx(caller, (ctx) =>
+    ({ caller, params, body }, reply) =>
+      answerDriver(inCompanyTx, reply, (ctx) =>
         detachTruck(ctx, caller, params.id, reportedTime(body.chosenAt, ctx.now)),
       ),
   );

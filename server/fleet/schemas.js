@@ -65,6 +65,11 @@ export const Company = record({ id: string, name: string, phone: orNull(string) 
 
 export const CompanyContact = record({ name: string, phone: orNull(string) });
 
+export const streamFields = {
+  epoch: { ...string, description: "New whenever a server starts. Numbers count within one" },
+  syncVersion: { ...integer, description: "The number of the driver's latest event" },
+};
+
 export const Me = record({
   driver: Driver,
   company: CompanyContact,
@@ -73,5 +78,5 @@ export const Me = record({
   onDuty: boolean,
   dutyEndedAt: { ...orNull(time), description: "When dispatch last ended their duty" },
   isDutyHere: { ...boolean, description: "Whether this session holds the duty" },
-  syncVersion: { ...integer, description: "Changes whenever a refetch would bring news" },
+  ...streamFields,
 });

@@ -64,6 +64,9 @@ export const editTruck = async (ctx, truckId, changes) => {
   const { active, unitNumber } = { ...truck, ...changes };
   if (!active && truck.attachedDriverId) throw truckTaken();
   const unitKey = await freeUnitKey(ctx, unitNumber, truckId);
-  if (truck.attachedDriverId) await tellDrivers(ctx, [truck.attachedDriverId], "resync");
-  return updateTruck(ctx, truckId, { ...changes, active: Number(active), unitKey });
+  const edited = await updateTruck(ctx, truckId, { ...changes, active: Number(active), unitKey });
+  if (truck.attachedDriverId) {
+    await tellDrivers(ctx, [truck.attachedDriverId], "resync", { truck: edited });
+  }
+  return edited;
 };

@@ -1,7 +1,7 @@
 import { LIMITS } from "@tow/rules";
 import { presentPoint } from "../fleet/positions.js";
 import { findDriver } from "../fleet/roster.js";
-import { LocationPoint } from "../fleet/schemas.js";
+import { LocationPoint, streamFields } from "../fleet/schemas.js";
 import { invalid } from "../http/refusal.js";
 import { routesFor } from "../http/route.js";
 import { integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
@@ -9,7 +9,7 @@ import { streamList } from "../http/streamList.js";
 import { DAY_MS } from "../http/times.js";
 import { findJob } from "../jobs/queries.js";
 import { createIntake } from "./intake.js";
-import { UploadedPoint } from "./schemas.js";
+import { UploadedPoint } from "./screening.js";
 import { isTrackLongerThan, trackPages } from "./tracks.js";
 
 const LONGEST_TRACK = 50_000;
@@ -27,7 +27,7 @@ const batchOf = (point) =>
 const BatchResult = record({
   accepted: integer,
   duplicates: integer,
-  syncVersion: { ...integer, description: "Changes when the phone has something new to fetch" },
+  ...streamFields,
   rejected: listOf(
     record({
       id: orNull(string),

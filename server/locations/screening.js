@@ -1,10 +1,19 @@
 import { LIMITS, isRealPlace, measuredOrNull } from "@tow/rules";
+import { id, latitude, longitude, number, orNull, record, time } from "../http/schemas.js";
 import { DAY_MS } from "../http/times.js";
 import { compileCheck } from "../http/validation.js";
-import { UploadedPoint } from "./schemas.js";
 
 // No phone holds points this long: the date is wrong.
 const OLDEST_MS = 365 * DAY_MS;
+
+// A negative speed or heading is how phones say "unknown".
+const speed = orNull({ ...number, maximum: 1000, description: "Metres a second" });
+const heading = orNull({ ...number, maximum: 360 });
+
+export const UploadedPoint = record(
+  { id, lat: latitude, lng: longitude, accuracyM: { ...number, minimum: 0 }, recordedAt: time },
+  { driverId: orNull(id), jobId: orNull(id), speed, heading },
+);
 
 const isWellFormed = compileCheck(UploadedPoint);
 

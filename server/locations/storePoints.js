@@ -1,5 +1,6 @@
 import { LIMITS } from "@tow/rules";
 import { precompiled } from "../db/precompiled.js";
+import { currentEpoch } from "../live/epoch.js";
 
 // Twice the time that a phone holds points back to share a request.
 const LATE_MS = 30_000;
@@ -27,7 +28,7 @@ const findDrivers = precompiled((db, drivers) =>
   db
     .selectFrom("drivers")
     .leftJoin("positions", "positions.driverId", "drivers.id")
-    .select(["drivers.id", "syncVersion", "recordedAt as positionAt"])
+    .select(["drivers.id", currentEpoch.as("epoch"), "syncVersion", "recordedAt as positionAt"])
     .where("drivers.id", "in", idsOf(drivers)),
 );
 
@@ -93,7 +94,7 @@ export const storePoints = async (store, uploads, now) => {
   const movedKeys = new Set(moves.map(keyOf));
 
   return uploads.map(({ driverId, rows, rejected }) => {
-    const { syncVersion, positionAt } = drivers.get(driverId);
+    const { epoch, syncVersion, positionAt } = drivers.get(driverId);
     const stored = rows.filter((row) => fresh.has(row));
     const foreign = rows.filter((row) => !isOwn(row)).map(({ id }) => ({ id, code: "wrong_job" }));
     const lateBefore = Math.max(now - LATE_MS, positionAt ?? 0);
@@ -103,6 +104,7 @@ export const storePoints = async (store, uploads, now) => {
         accepted: stored.length,
         duplicates: rows.length - stored.length - foreign.length,
         rejected: [...rejected, ...foreign],
+        epoch,
         syncVersion,
       },
       position: stored.find((row) => movedKeys.has(keyOf(row))),

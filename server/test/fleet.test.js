@@ -77,7 +77,7 @@ test("a truck on a job can be neither detached nor released", async () => {
   await expectOutcome(act(driver, "detach", driver.truck), "200");
 });
 
-test("dispatch frees a forgotten truck, and its driver is told to refetch", async () => {
+test("dispatch frees a forgotten truck, and its driver is told", async () => {
   const driver = await dispatch.driverOnDuty();
   const phone = await listen(url, driver);
   expectFields((await release(driver.truck)).body, { attachedDriverId: null, attachedAt: null });

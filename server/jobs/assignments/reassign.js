@@ -3,6 +3,7 @@ import { announceDriver } from "../../fleet/roster.js";
 import { conflict, invalid } from "../../http/refusal.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
 import { endFlagsOfKind } from "../attention/flags.js";
+import { tellOpenOffers } from "../lists/driverLists.js";
 import { offerJob, setOffer } from "../offers/offering.js";
 import { applyDetails, requireUnchanged } from "../orders/details.js";
 import { findJob } from "../queries.js";
@@ -53,5 +54,6 @@ export const reassignJob = async (ctx, jobId, order) => {
   };
   const offered = await offerJob(ctx, job, { offerTo, offerSeconds }, changes);
   await announceDriver(ctx, job.assignedDriverId);
+  await tellOpenOffers(ctx, job.assignedDriverId);
   return offered;
 };

@@ -2,7 +2,7 @@ import { noTruck } from "../../fleet/duty.js";
 import { announceDriver, findDriver } from "../../fleet/roster.js";
 import { noteShiftChoice } from "../../fleet/shiftChoices.js";
 import { conflict } from "../../http/refusal.js";
-import { moveSyncVersion } from "../../live/tellDrivers.js";
+import { tellDrivers } from "../../live/tellDrivers.js";
 import { beginAssignment } from "../assignments/assignments.js";
 import { addToLog } from "../log.js";
 import { findJob, findOffer, isOpen } from "../queries.js";
@@ -50,6 +50,6 @@ export const declineOffer = async (ctx, driverId, jobId, { reason: given, ifOpen
   const reason = given || null;
   await setOffer(ctx, offer, { state: "declined", reason });
   await addToLog(ctx, job, "declined", { driverId, reason });
-  await moveSyncVersion(ctx, [driverId]);
+  await tellDrivers(ctx, [driverId], "offer:closed", { jobId, reason: "declined" });
   await reviseJob(ctx, job);
 };

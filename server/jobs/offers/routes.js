@@ -1,6 +1,8 @@
 import { LIMITS } from "@tow/rules";
 import { routesFor } from "../../http/route.js";
 import { boolean, orNull, record, text } from "../../http/schemas.js";
+import { answerDriver } from "../../live/tellDrivers.js";
+import { tellOpenOffers } from "../lists/driverLists.js";
 import { offerFields } from "../schemas.js";
 import { DispatchJob, Job } from "../views/schemas.js";
 import { acceptOffer, declineOffer } from "./answering.js";
@@ -16,7 +18,8 @@ const Decline = record(
   },
 );
 
-export default async (app, { inCompanyTx, idempotent }) => {
+export default async (app, { inCompanyTx, idempotent, hooks }) => {
+  hooks.shiftChanged = (ctx, driver) => tellOpenOffers(ctx, driver.id);
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
 
@@ -39,7 +42,8 @@ export default async (app, { inCompanyTx, idempotent }) => {
       answer: Job,
       refusals: { 409: "job_cancelled, job_taken, job_active, no_truck", 410: "offer_expired" },
     },
-    ({ caller, params }) => inCompanyTx(caller, (ctx) => acceptOffer(ctx, caller, params.id)),
+    ({ caller, params }, reply) =>
+      answerDriver(inCompanyTx, reply, (ctx) => acceptOffer(ctx, caller, params.id)),
   );
 
   driverRoute(
@@ -49,7 +53,9 @@ export default async (app, { inCompanyTx, idempotent }) => {
       body: Decline,
       refusals: { 409: "job_cancelled, job_taken, job_yours", 410: "offer_expired" },
     },
-    ({ caller, params, body }) =>
-      inCompanyTx(caller, (ctx) => declineOffer(ctx, caller.driverId, params.id, body)),
+    ({ caller, params, body }, reply) =>
+      answerDriver(inCompanyTx, reply, (ctx) =>
+        declineOffer(ctx, caller.driverId, params.id, body),
+      ),
   );
 };

@@ -15,7 +15,13 @@ const onJob = async (dispatch = server.dispatch) => {
   return {
     ...{ dispatch, driver, job, own, path, flags },
     kinds: async () => pluck(await flags(), "kind"),
-    say: (body, fields) => driver.post(`${own}/comments`, { id: body, body, ...fields }),
+    say: (body, fields) =>
+      driver.post(`${own}/comments`, {
+        id: body,
+        body,
+        system: body === LOST ? { code: "tracking_lost" } : null,
+        ...fields,
+      }),
     reply: (fields) => dispatch.post(`${path}/comments`, { body: "Understood", ...fields }),
     settle: ({ id }) => dispatch.send("DELETE", `${path}/attention/${id}`),
   };
@@ -87,12 +93,12 @@ test("flagged jobs are listed whatever their age", async () => {
   assert.deepEqual(await listed(), []);
 });
 
-test("a system comment has a code, which the released app's gets too", async () => {
+test("a system comment has a code, and its prefix alone makes none", async () => {
   const { kinds, say } = await onJob();
   const system = { code: "tracking_lost", cause: "servicesOff" };
   expectFields(await say("[SYSTEM] Se apagó", { system }), { system });
   expectFields(await say(LOST), { body: LOST, system: { code: "tracking_lost", cause: null } });
-  expectFields(await say("[SYSTEM] Typed by hand", { system: null }), { system: null });
+  expectFields(await say("[SYSTEM] Typed by hand", { system: undefined }), { system: null });
   assert.deepEqual(await kinds(), ["tracking_lost", "tracking_lost", "comment"]);
   await assert.rejects(say("Forged", { system: { code: "late_steps" } }), /400.*system.code/);
 });
