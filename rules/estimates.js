@@ -1,4 +1,5 @@
 import { distanceM } from "./geo.js";
+import { stepsOf } from "./status.js";
 
 const FALLBACK_METRES_PER_SECOND = 40_000 / 3600;
 const ESTIMATE_AFTER_M = 500;
@@ -7,20 +8,13 @@ const MOVING_METRES_PER_SECOND = 2;
 const SET_OFF_M = 100;
 const OUTDATED_AFTER_MS = 5 * 60_000;
 
-const TARGETS = {
-  offered: "pickup",
-  accepted: "pickup",
-  en_route: "pickup",
-  loaded: "dropoff",
-  in_transit: "dropoff",
-};
-
 export const pickupOf = (job) => ({ lat: job.pickupLat, lng: job.pickupLng });
 export const dropoffOf = (job) => ({ lat: job.dropLat, lng: job.dropLng });
 
 /** Where the truck is heading: `{target, lat, lng}`, or null on scene and from delivered on. */
 export const nextStop = (job) => {
-  const target = TARGETS[job.status];
+  const status = job.status === "offered" ? "accepted" : job.status;
+  const target = stepsOf(job).find((step) => step.status === status)?.headsFor;
   if (!target) return null;
   return { target, ...(target === "pickup" ? pickupOf(job) : dropoffOf(job)) };
 };

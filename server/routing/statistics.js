@@ -11,6 +11,9 @@ export const quantiles = (values, chances) => {
   });
 };
 
+/** The middle of a list of numbers, or null for an empty one. */
+export const median = (values) => (values.length === 0 ? null : quantiles(values, [0.5])[0]);
+
 /** Adds to a list that keeps only its newest `most`. */
 export const pushRecent = (list, value, most) => {
   if (list.push(value) > most) list.shift();

@@ -1,6 +1,5 @@
 import { isSameStop, nextStop } from "@tow/rules";
 import { reportedTime } from "../../http/times.js";
-import { driverRoom } from "../../live/rooms.js";
 import { findOwnJob } from "../queries.js";
 import { reviseForDispatch } from "../revise.js";
 import { driverView } from "../views/driverJob.js";
@@ -21,7 +20,7 @@ const rangeOf = ({ etaSeconds, lowSeconds, highSeconds, approximate }) => {
 
 export const storeEstimate = async (ctx, caller, jobId, estimate) => {
   const at = reportedTime(estimate.computedAt, ctx.now);
-  const job = await findOwnJob(ctx, caller, jobId, { assignmentSeq: estimate.assignmentSeq, at });
+  const job = await findOwnJob(ctx, caller, jobId, estimate);
   // A stored time that is still to come was left by a clock that has since stepped back.
   const isOlder = hasEstimate(job) && at < job.etaUpdatedAt && job.etaUpdatedAt <= ctx.now;
   if (isOlder || !isForNextStop(job, estimate)) return driverView(ctx, job);
@@ -36,7 +35,5 @@ export const storeEstimate = async (ctx, caller, jobId, estimate) => {
     etaStop: stopKey(stop),
     firstEtaSeconds: job.firstEtaSeconds ?? (stop.target === "pickup" ? etaSeconds : null),
   });
-  // Their own estimate is nothing for the phone to refetch, so its syncVersion stays.
-  ctx.emit(driverRoom(caller.driverId), "job:updated", forDriver);
   return forDriver;
 };

@@ -1,5 +1,5 @@
 import { nextSeq } from "../../db/companyTx.js";
-import { median } from "../median.js";
+import { median } from "../statistics.js";
 
 const LEGS_SCORED = 100;
 

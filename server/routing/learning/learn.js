@@ -1,5 +1,4 @@
-import { median } from "../median.js";
-import { pushRecent } from "../statistics.js";
+import { median, pushRecent } from "../statistics.js";
 import { noteDeparture, RECENT_LEGS, runOf } from "./departures.js";
 import { placeTraits } from "./placeTraits.js";
 import { addMiss } from "./range.js";
