@@ -37,4 +37,4 @@ export const isEmpty = (changes) => Object.keys(changes).length === 0;
 
 /** The form's control for a field that a refusal names. One control holds both coordinates. */
 export const controlFor = (form, field) =>
-  field && form.elements.namedItem(field.split(".")[0].replace(/(Lat|Lng)$/, "Place"));
+  field && form.elements.namedItem(field.split(".")[0].replace(/Lng$/, "Lat"));

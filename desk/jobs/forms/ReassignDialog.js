@@ -15,7 +15,7 @@ import { formatCoordinates } from "./coordinates.js";
 import OfferFields, { WithoutOffer } from "./OfferFields.js";
 import StopFields from "./StopFields.js";
 import StopPicker from "./StopPicker.js";
-import { fieldsOfStop, readStop, useOffMapCheck } from "./stops.js";
+import { readStop, useOffMapCheck } from "./stops.js";
 import { useCatchUp } from "./useCatchUp.js";
 import { useOffer } from "./useOffer.js";
 import { useStops } from "./useStops.js";
@@ -53,7 +53,7 @@ const ReassignDialog = ({ job, onClose }) => {
 
   const reassign = async (values, { idempotencyKey, isRepeat }) => {
     if (isLoadedNow && !isLoaded) throw refusal("wrong_step");
-    const moved = isLoaded ? fieldsOfStop(readStop(values, "pickup")) : {};
+    const moved = isLoaded ? readStop(values, "pickup") : {};
     const offered = offer.read(values);
     await askIfOffMap(moved);
     const body = { reason: values.reason, assignmentSeq: job.assignmentSeq, ...moved, ...offered };

@@ -1,4 +1,4 @@
-import { nextStatus } from "@tow/rules";
+import { nextStep } from "@tow/rules";
 import { serverNow } from "../../clock.js";
 import { refusal } from "../../refusal.js";
 import { useChange } from "../../store/changes.js";
@@ -24,7 +24,7 @@ const readTime = (job, typed) => {
 const RecordStepDialog = ({ job, onClose }) => {
   const words = useWords();
   const recordStep = useChange("recordStep");
-  const toStatus = nextStatus(job.status);
+  const toStatus = nextStep(job);
   const record = ({ reason, at }, { idempotencyKey }) => {
     const body = { toStatus, reason, at: readTime(job, at), assignmentSeq: job.assignmentSeq };
     return recordStep({ id: job.id, body, idempotencyKey });

@@ -1,8 +1,8 @@
+import { STOP_FIELDS } from "@tow/rules";
 import { api } from "../../store/api.js";
 import Field from "../../ui/Field.js";
 import { useWords } from "../../words/useWords.js";
 import AddressField from "./AddressField.js";
-import { PREFIXES } from "./stops.js";
 
 /** The address and coordinates of each stop of `editor`, which comes from `useStops`. */
 const StopFields = ({ editor }) => {
@@ -12,7 +12,7 @@ const StopFields = ({ editor }) => {
     <div key={kind} className="stack" onFocus={() => editor.setPicking(kind)}>
       <AddressField
         label={words.address[kind]}
-        name={`${PREFIXES[kind]}Address`}
+        name={STOP_FIELDS[kind].address}
         placeholder={search === "ready" ? words.searchBy : undefined}
         value={address}
         onChange={(typed) => editor.setAddress(kind, typed)}
@@ -20,7 +20,7 @@ const StopFields = ({ editor }) => {
       />
       <Field
         label={words.coordinates[kind]}
-        name={`${PREFIXES[kind]}Place`}
+        name={STOP_FIELDS[kind].lat}
         placeholder={words.paste}
         value={coordinates}
         hint={isApproximate && words.approximate}

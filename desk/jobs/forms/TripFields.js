@@ -1,14 +1,16 @@
+import { DETAILS, STOP_FIELDS } from "@tow/rules";
 import Field from "../../ui/Field.js";
 import { changesTo, isEmpty } from "../../ui/formValues.js";
 import { useWords } from "../../words/useWords.js";
 import StopFields from "./StopFields.js";
-import { fieldsOfStop, PREFIXES, readStop } from "./stops.js";
+import { readStop } from "./stops.js";
 
 /** A job's details from a form that holds `TripFields`, in groups that change as one. */
 export const readTrip = (values) => [
-  ...Object.keys(PREFIXES).map((kind) => fieldsOfStop(readStop(values, kind))),
-  ...["reference", "vehicleDesc", "notes"].map((name) => ({ [name]: values[name] })),
-  ...["contactName", "contactPhone"].map((name) => ({ [name]: values[name] || null })),
+  ...Object.keys(STOP_FIELDS).map((kind) => readStop(values, kind)),
+  ...DETAILS.filter(({ field, stop }) => !stop && field in values).map(({ field }) => ({
+    [field]: values[field] || null,
+  })),
 ];
 
 /** The details of `trip` that differ from the job's, as fields for the API. */
@@ -17,22 +19,21 @@ export const changesToTrip = (job, trip) =>
 
 const TripFields = ({ job, editor }) => {
   const words = useWords();
-  const needed = (name) => ({ name, label: words.fields[name], defaultValue: job?.[name] });
-  const optional = (name) => ({
-    ...needed(name),
-    label: words.form.optional(words.fields[name]),
-    required: false,
-  });
+  const detail = (name) => {
+    const required = Boolean(DETAILS.find(({ field }) => field === name).isRequired);
+    const label = required ? words.fields[name] : words.form.optional(words.fields[name]);
+    return { name, label, required, defaultValue: job?.[name] };
+  };
   return (
     <div className="stack">
-      <Field {...needed("reference")} />
+      <Field {...detail("reference")} />
       <StopFields editor={editor} />
-      <Field {...needed("vehicleDesc")} />
+      <Field {...detail("vehicleDesc")} />
       <div className="pair">
-        <Field {...optional("contactName")} />
-        <Field {...optional("contactPhone")} type="tel" />
+        <Field {...detail("contactName")} />
+        <Field {...detail("contactPhone")} type="tel" />
       </div>
-      <Field {...optional("notes")} as="textarea" rows={2} />
+      <Field {...detail("notes")} as="textarea" rows={2} />
     </div>
   );
 };

@@ -1,4 +1,4 @@
-import { distanceM, stopsOf } from "@tow/rules";
+import { distanceM, STOP_FIELDS, stopsOf } from "@tow/rules";
 import { refusal } from "../../refusal.js";
 import { api } from "../../store/api.js";
 import { useAskFirst } from "../../ui/Question.js";
@@ -7,21 +7,12 @@ import { parseCoordinates } from "./coordinates.js";
 
 const FAR_OFF_MAP_M = 20_000;
 
-/** How a stop's fields begin in the API, by its kind. */
-export const PREFIXES = { pickup: "pickup", dropoff: "drop" };
-
-export const fieldsOfStop = ({ kind, address, lat, lng }) => ({
-  [`${PREFIXES[kind]}Address`]: address,
-  [`${PREFIXES[kind]}Lat`]: lat,
-  [`${PREFIXES[kind]}Lng`]: lng,
-});
-
-/** One stop, from the values of a form that holds its `StopFields`. */
+/** A stop's fields for the API, from the values of a form that holds its `StopFields`. */
 export const readStop = (values, kind) => {
-  const field = `${PREFIXES[kind]}Place`;
-  const place = parseCoordinates(values[field]);
-  if (!place) throw refusal("bad_coordinates", { field, kind });
-  return { kind, address: values[`${PREFIXES[kind]}Address`], ...place };
+  const { address, lat, lng } = STOP_FIELDS[kind];
+  const place = parseCoordinates(values[lat]);
+  if (!place) throw refusal("bad_coordinates", { field: lat, kind });
+  return { [address]: values[address], [lat]: place.lat, [lng]: place.lng };
 };
 
 const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
