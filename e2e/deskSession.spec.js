@@ -1,5 +1,6 @@
 import { rotateKey } from "../server/auth/companyKeys.js";
 import { expect, expectAccessible, MARKUP, test } from "./deskFixtures.js";
+import { loseSignal, regainSignal } from "./signal.js";
 
 test("a wrong key is refused and kept, and the right one signs in until sign-out", async ({
   page,
@@ -62,7 +63,7 @@ test("the desk says when it is cut off, and catches up on what it missed", async
 }) => {
   const { driver, job } = await dispatch.driverOnJob();
   await desk.open(job);
-  await context.setOffline(true);
+  await loseSignal(context);
   await expect(page.getByText("No connection")).toBeVisible();
   await page.getByLabel("Message").fill("Are you there?");
   await desk.button("Send").click();
@@ -70,7 +71,7 @@ test("the desk says when it is cut off, and catches up on what it missed", async
 
   await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Sorted itself out" });
   const next = await dispatch.offer(driver);
-  await context.setOffline(false);
+  await regainSignal(context);
   await expect(desk.card("Ended", job)).toContainText("Cancelled");
   await expect(desk.card("In progress", next)).toBeVisible();
   await expect(page.getByText("No connection")).toBeHidden();

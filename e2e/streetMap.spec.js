@@ -1,5 +1,6 @@
 import { build } from "esbuild";
 import { expect, test } from "./fixtures.js";
+import { loseSignal, regainSignal } from "./signal.js";
 import { importTown } from "./town.js";
 
 const PICKUP = { kind: "pickup", lat: 39.504, lng: -98.496, label: "Market Hall", time: "4 min" };
@@ -74,14 +75,14 @@ test("offline it shows the route and markers, and the streets return with the li
   context,
 }) => {
   const show = await openMap(page);
-  await context.setOffline(true);
+  await loseSignal(context);
   await show({ stops: [PICKUP], trucks: [TRUCK], route: [TRUCK, PICKUP] });
   await expectPainted(page, ROUTE_BLUE);
   await expectPainted(page, WATER, false);
   await expect(page.getByText("Market Hall")).toBeInViewport({ ratio: 1 });
   await expect(page.getByText("T-11")).toBeInViewport({ ratio: 1 });
 
-  await context.setOffline(false);
+  await regainSignal(context);
   await expectPainted(page, WATER);
 });
 
