@@ -1,12 +1,23 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { LANGUAGES } from "@tow/rules";
+import { DETAILS, LANGUAGES } from "@tow/rules";
 import { shapeOf } from "../../testing/catalogues.js";
 import { CATALOGUES, wordsFor } from "../src/words/index.js";
 
 test("every language has every word", () => {
   for (const language of LANGUAGES) {
     assert.deepEqual(shapeOf(CATALOGUES[language]), shapeOf(CATALOGUES.en), language);
+  }
+});
+
+test("every detail that a driver is told of has a name of its own in each language", () => {
+  const details = [...new Set(DETAILS.flatMap(({ notice }) => notice ?? []))];
+  for (const language of LANGUAGES) {
+    const told = details.map((detail) =>
+      wordsFor(language).notice({ code: "changed", reference: "M1", detail, value: "" }),
+    );
+    assert.doesNotMatch(told.join(), /undefined/);
+    assert.equal(new Set(told).size, details.length);
   }
 });
 

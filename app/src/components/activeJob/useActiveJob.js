@@ -12,7 +12,7 @@ import { useNotices } from "../banners/useNotices.js";
 import { useOfflineBanner } from "../banners/useOfflineBanner.js";
 import { useTrackingBanner } from "../banners/useTrackingBanner.js";
 import { selectEta } from "../common/selectEta.js";
-import { stepsOf } from "../common/stepsOf.js";
+import { progressOf } from "../common/progressOf.js";
 import { useNow } from "../common/useNow.js";
 import { useSystemApps } from "../common/useSystemApps.js";
 import { useWords } from "../common/useWords.js";
@@ -43,7 +43,7 @@ export const useActiveJob = (job) => {
   return {
     state: {
       map: { ...mapOf(job, position, route), fetchJson: driverApp.fetchMapData },
-      steps: stepsOf(job),
+      steps: progressOf(job),
       stops,
       eta,
       unread,

@@ -1,4 +1,4 @@
-import { LIMITS, nextStatus, stopOfStep } from "@tow/rules";
+import { LIMITS, nextStep, stopOfStep } from "@tow/rules";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
@@ -9,7 +9,7 @@ import { useWords } from "../common/useWords.js";
 /** The confirmation is for one named step, so it closes if the job moves on, and cannot skip one. */
 export const useAdvance = (job, now) => {
   const words = useWords();
-  const next = nextStatus(job.status);
+  const next = nextStep(job);
   const [asked, setAsked] = useState(null);
   const metres = useSelector((state) => selectDistanceToStop(state, job, next, now));
 

@@ -35,7 +35,7 @@ const Step = ({ step: { status, at, state }, isFirst }) => {
   );
 };
 
-/** The job, whether dispatch has its last step, and its status beside seven discs on a line. */
+/** The job, whether dispatch has its last step, and its status beside a disc for each step. */
 const Stepper = ({ reference, steps }) => {
   const styles = useStyles();
   const words = useWords();

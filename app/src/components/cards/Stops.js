@@ -2,14 +2,12 @@ import { stopsOf } from "@tow/rules";
 import { View } from "react-native";
 import Stop from "./Stop.js";
 
-const Stops = ({ job }) => {
-  const [pickup, dropoff] = stopsOf(job);
-  return (
-    <View>
-      <Stop stop={pickup} hasConnector />
-      <Stop stop={dropoff} />
-    </View>
-  );
-};
+const Stops = ({ job }) => (
+  <View>
+    {stopsOf(job).map((stop, index, { length }) => (
+      <Stop key={stop.kind} stop={stop} hasConnector={index < length - 1} />
+    ))}
+  </View>
+);
 
 export default Stops;

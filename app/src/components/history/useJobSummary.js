@@ -5,7 +5,7 @@ import { driverApp } from "../../services/phone/index.js";
 import { selectEndedJob, selectThread } from "../../store/selectors/index.js";
 import { useNotices } from "../banners/useNotices.js";
 import { useMarkRead } from "../comments/useMarkRead.js";
-import { stepsOf } from "../common/stepsOf.js";
+import { progressOf } from "../common/progressOf.js";
 import { useReload } from "../common/useReload.js";
 import { useEndInView } from "./useEndInView.js";
 
@@ -23,7 +23,7 @@ export const useJobSummary = (opened) => {
   return {
     state: {
       job,
-      steps: stepsOf(job),
+      steps: progressOf(job),
       thread,
       scrolling,
       hasThreadFailed: hasFailed && thread.length === 0,
