@@ -5,11 +5,11 @@ import { openWorld } from "./support/world.js";
 
 const SHIFTS = 100;
 
-const EVERYTHING = `steps comments points jobsEnded android ios alone sharedPhone twoPhones
+const EVERYTHING = `hours steps comments points jobsEnded android ios alone sharedPhone twoPhones
   requestsLost answersLost answersCutOff duplicates delays narrowLink portalAnswers busyAnswers
   noSignal repeatedNetworkEvents serverRestarts serverOutages tokenExpiries sessionsEnded
   appStarts failedWrites locks sleeps reboots clockChanges gpsIdle waitsAtShiftChange
-  restlessSpells parkedSpells lockedSpells outageSpells outOfReachSpells commentsByDispatch editsByDispatch waybillsByDispatch
+  backlogSpells restlessSpells parkedSpells lockedSpells outageSpells outOfReachSpells commentsByDispatch editsByDispatch waybillsByDispatch
   cancellationsByDispatch recordedSteps reassignedAway reassignedToDriver`;
 
 test(`${SHIFTS} shifts meet every kind of fault, and lose, double and mistime nothing`, async (t) => {

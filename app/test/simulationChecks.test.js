@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sql } from "kysely";
 import * as broken from "./simulation/brokenApps.js";
+import { failWrites, patchyLink } from "./simulation/moves/faults.js";
 import { simulateShift } from "./simulation/shift.js";
 import { openWorld } from "./support/world.js";
 
@@ -50,6 +51,17 @@ catches("an app that takes a job that came back for the same turn", /Step \w+ wa
   spell: "outOfReach",
   cast: "alone",
 });
+catches("an app that never records one fix in ten", /point was lost/, {
+  createApp: broken.skipsSomeFixes,
+});
+catches("an app that loses points long after a write failed", /point was lost/, {
+  createApp: broken.losesPointsLongAfterFailedWrite,
+  faults: [failWrites],
+});
+catches("an app that sends a backlog out of order", /backlog was sent out of order/, {
+  createApp: broken.sendsBacklogOutOfOrder,
+  spell: "backlog",
+});
 
 const withTrigger = (trigger) => ({
   breakServer: (server) =>
@@ -65,7 +77,10 @@ const FORGETFUL = {
 for (const [table, [column, wrong]] of Object.entries(FORGETFUL)) {
   const forget = `after insert on ${table} begin
     update ${table} set ${column} = hex(randomblob(8)) where ${column} = new.${column}; end`;
-  catches(`a server that has no duplicate check for ${table}`, wrong, withTrigger(forget));
+  catches(`a server that has no duplicate check for ${table}`, wrong, {
+    ...withTrigger(forget),
+    faults: [patchyLink],
+  });
 }
 
 catches("a server that forgets when a shift was begun", /late sign-out changed a newer shift/, {

@@ -103,7 +103,9 @@ export const createFakePhone = ({
   const deliver = async (fixes) => {
     if (!runs.isAllowed()) return;
     const app = system.process ? phone.app : start();
-    await runs.start(() => app.runInBackground(fixes));
+    const run = runs.start(() => app.runInBackground(fixes));
+    phone.onRun(fixes, run);
+    await run;
   };
 
   const batchMs = () => {
@@ -136,6 +138,8 @@ export const createFakePhone = ({
     app: null,
     reports: [],
     onStart: () => {},
+    /** Given the fixes of each run, and its promise, which never settles if the app is killed. */
+    onRun: () => {},
     state: () => phone.app.store.getState(),
     isRunning: () => system.process !== null,
     isInFront,

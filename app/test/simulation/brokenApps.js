@@ -1,4 +1,5 @@
 // The real app with one fault put into it, each a `createApp`, to show that the checks find it.
+import { LIMITS } from "@tow/rules";
 import { withTimeout } from "../../src/services/concurrency.js";
 import { createDriverApp } from "../../src/services/driverApp.js";
 import { selectNotices } from "../../src/store/selectors/index.js";
@@ -78,4 +79,48 @@ export const takesJobThatCameBackForTheSameTurn = (phone) => {
     return phone.adapter({ ...config, data });
   };
   return createDriverApp({ ...phone, adapter });
+};
+
+export const skipsSomeFixes = (phone) => {
+  const app = createDriverApp(phone);
+  let seen = 0;
+  const runInBackground = (fixes) => app.runInBackground(fixes.filter(() => (seen += 1) % 10 > 0));
+  return { ...app, runInBackground };
+};
+
+/** `change(points, upload)` resolves to the answer that the app is given for an upload. */
+const withUploads = (phone, change) => {
+  const adapter = (config) => {
+    if (config.url !== "/locations/batch") return phone.adapter(config);
+    const body = JSON.parse(config.data);
+    const upload = (points) =>
+      phone.adapter({ ...config, data: JSON.stringify({ ...body, points }) });
+    return change(body.points, upload);
+  };
+  return createDriverApp({ ...phone, adapter });
+};
+
+// By each phone's clock, which is all of it that one process shares with the next.
+const firstFailures = new WeakMap();
+
+export const losesPointsLongAfterFailedWrite = (phone) => {
+  const setItem = (key, text) =>
+    phone.storage.setItem(key, text).catch((error) => {
+      if (!firstFailures.has(phone.now)) firstFailures.set(phone.now, phone.now());
+      throw error;
+    });
+  return withUploads({ ...phone, storage: { ...phone.storage, setItem } }, (points, upload) =>
+    upload(phone.now() - firstFailures.get(phone.now) > 30_000 ? points.slice(1) : points),
+  );
+};
+
+export const sendsBacklogOutOfOrder = (phone) => {
+  let held = null;
+  return withUploads(phone, async (points, upload) => {
+    const mustWait = !held && points.length === LIMITS.pointsPerBatch;
+    const answer = await upload(mustWait ? [] : points);
+    if (held) await upload(held);
+    held = mustWait ? points : null;
+    return answer;
+  });
 };

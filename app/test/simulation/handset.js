@@ -1,5 +1,5 @@
-import { placeAt } from "../fakes/fakeGps.js";
 import { MINUTE } from "../support/world.js";
+import { watchFixes } from "./watchers/fixes.js";
 import { watchScreen } from "./watchers/screen.js";
 import { watchTraffic } from "./watchers/traffic.js";
 import { createWeather } from "./weather.js";
@@ -8,7 +8,7 @@ export const CLOCK_ERRORS = [0, 3 * MINUTE, -10 * MINUTE, 60 * MINUTE, -26 * 60 
 
 /** A phone of the shift, with its link's weather and what has been done to it. */
 export const addHandset = (shift) => {
-  const { world, dice, ledger, createApp } = shift;
+  const { world, dice, createApp } = shift;
   const phone = world.newPhone({
     platform: dice.pick(["android", "android", "ios"]),
     random: dice.random,
@@ -23,20 +23,20 @@ export const addHandset = (shift) => {
     driver: shift.driver,
     isSluggish: dice.chance(0.5),
     starts: 0,
-    hadFailedWrite: false,
-    hadClockChanged: false,
+    failedWrites: 0,
+    clockChanges: [],
+    /** Since when the driver knows this phone to be the truck, or null. */
+    truckSince: null,
   };
 
   phone.setClockError(dice.chance(0.3) ? 0 : dice.pick(CLOCK_ERRORS));
   phone.gps.clock = dice.pick(["phone", "satellites"]);
-  // A fix's longitude names it: each is 10 cm east of the last.
-  phone.gps.placeAt = (metres) => {
-    const { lat, lng } = placeAt(metres);
-    return { lat, lng: Number((lng + ledger.points.length / 1e6).toFixed(6)) };
-  };
-  phone.gps.onFix = ({ lng }) =>
-    ledger.points.push({ lng, at: world.now(), handset, driver: handset.driver });
+  if (shift.handset) {
+    const { placeAt, metres } = shift.handset.phone.gps;
+    Object.assign(phone.gps, { placeAt, metres });
+  }
 
+  watchFixes(shift, handset);
   watchScreen(shift, handset);
   watchTraffic(shift, handset);
   shift.handsets.push(handset);

@@ -1,5 +1,8 @@
 const TOKEN = /~\d+~/g;
 
+/** No two fixes of a shift share these, so they say which fix a point was made from. */
+export const nameOf = ({ lat, lng, accuracyM }) => `${lat} ${lng} ${accuracyM}`;
+
 /** What everyone did and saw, kept apart from the app: the truth that a shift is checked against. */
 export const createLedger = () => {
   const ledger = {
@@ -7,7 +10,8 @@ export const createLedger = () => {
     /** The driver's work. An entry `wasShown` once the app has shown it as taken. */
     steps: [],
     comments: [],
-    points: [],
+    /** All that the receivers gave, oldest first, by `nameOf`. */
+    fixes: new Map(),
     /** What dispatch did. */
     recordedSteps: [],
     messages: [],

@@ -1,34 +1,45 @@
-// Simulates many shifts, on every core. Usage: node app/test/simulation/run.js SHIFTS [FIRST_SEED]
+// Simulates many shifts, by default on every core.
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { availableParallelism } from "node:os";
+import { parseArgs } from "node:util";
 
-const PROGRESS_EVERY = 250;
-const WORK = ["shifts", "steps", "comments", "points", "jobsEnded"];
+const USAGE = "Usage: npm run simulate -- SHIFTS [FIRST_SEED] [--long] [--cores N]";
+const WORK = ["shifts", "hours", "steps", "comments", "points", "jobsEnded"];
 
-const [shifts, firstSeed = 1] = process.argv.slice(2).map(Number);
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { long: { type: "boolean", default: false }, cores: { type: "string" } },
+});
+const [shifts, firstSeed = 1] = positionals.map(Number);
+const cores = Number(values.cores ?? availableParallelism());
+const progressEvery = values.long ? 10 : 250;
 const totals = { shifts: 0, failures: 0 };
 
-const list = (names) => names.map((name) => `${name} ${totals[name] ?? 0}`).join(", ");
+const list = (names) => names.map((name) => `${name} ${Math.round(totals[name] ?? 0)}`).join(", ");
 
 const noteShift = ({ seed, wrongs, counts }) => {
   for (const [name, number] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + number;
   totals.shifts += 1;
   totals.failures += wrongs.length > 0 ? 1 : 0;
   for (const wrong of wrongs) console.log(`Seed ${seed}: ${wrong}`);
-  if (totals.shifts % PROGRESS_EVERY === 0) console.log(list(["shifts", "failures"]));
+  if (totals.shifts % progressEvery === 0) console.log(list(["shifts", "hours", "failures"]));
 };
 
 // The seeds are dealt out in turn, so a run that is cut short has done about the first ones.
 const startWorker = (_, index, { length }) =>
-  fork(new URL("worker.js", import.meta.url), [firstSeed + index, firstSeed + shifts, length]);
+  fork(
+    new URL("worker.js", import.meta.url),
+    [firstSeed + index, firstSeed + shifts, length, values.long],
+    { execArgv: ["--max-semi-space-size=64"], env: { NODE_ENV: "production", ...process.env } },
+  );
 
-if (!Number.isInteger(shifts) || shifts < 1 || !Number.isInteger(firstSeed)) {
-  console.error("Usage: node app/test/simulation/run.js SHIFTS [FIRST_SEED]");
+if (![shifts, firstSeed, cores].every(Number.isInteger) || shifts < 1 || cores < 1) {
+  console.error(USAGE);
   process.exit(2);
 }
 
-const workers = Array.from({ length: Math.min(shifts, availableParallelism()) }).map(startWorker);
+const workers = Array.from({ length: Math.min(shifts, cores) }).map(startWorker);
 for (const worker of workers) worker.on("message", noteShift);
 for (const signal of ["SIGINT", "SIGTERM"]) {
   process.on(signal, () => workers.forEach((worker) => worker.kill()));

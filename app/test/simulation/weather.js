@@ -28,8 +28,9 @@ const FATES = {
 };
 
 /** The state of one phone's link. It `isWorking` while it carries everything in under a second. */
-export const createWeather = ({ link, network }, { dice, count }) => {
+export const createWeather = ({ link, network }, { world, dice, count }) => {
   const set = (fate, isWorking) => {
+    if (weather.isInDeadZone) return;
     link.weather = fate;
     weather.isWorking = isWorking;
   };
@@ -45,10 +46,12 @@ export const createWeather = ({ link, network }, { dice, count }) => {
   };
 
   // A link can also come back with no word from the system, but not after it has said "none".
-  const reconnect = () => network.state.isConnected || network.set({ isConnected: true });
+  const reconnect = () =>
+    weather.isInDeadZone || network.state.isConnected || network.set({ isConnected: true });
 
   const weather = {
     isWorking: true,
+    isInDeadZone: false,
     hold: (fate) => {
       set(fate, false);
       reconnect();
@@ -69,6 +72,18 @@ export const createWeather = ({ link, network }, { dice, count }) => {
     noSignal: () => {
       spoil(["noSignal"]);
       network.set({ isConnected: false });
+    },
+    /** Nothing gets through for `ms`, or until `leaveDeadZone`, though the phone may show a bar. */
+    enterDeadZone: (ms = Infinity) => {
+      count("deadZones");
+      if (dice.chance(0.7)) weather.noSignal();
+      else weather.hold(REQUEST_LOST);
+      weather.isInDeadZone = true;
+      world.after(ms, weather.leaveDeadZone);
+    },
+    leaveDeadZone: () => {
+      weather.isInDeadZone = false;
+      dice.pick([weather.patchy, weather.fair])();
     },
   };
   return weather;

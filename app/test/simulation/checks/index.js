@@ -5,8 +5,9 @@ import {
   selectOffers,
 } from "../../../src/store/selectors/index.js";
 import { unsent } from "../../support/world.js";
-import { checkComments, checkPoints } from "./lanes.js";
+import { checkComments } from "./comments.js";
 import { checkMessages } from "./messages.js";
+import { checkPoints } from "./points.js";
 import { checkSteps } from "./steps.js";
 
 // A truthful server gives a driver with one phone nothing else to be told.
@@ -30,12 +31,12 @@ const agreesWithServer = ({ handset, driver }, jobs) => {
  * refuses one driver alone, and a session that the app ended by itself excuses nothing.
  */
 function* checkErasing({ ledger }) {
-  const { signOut, steps, comments, points } = ledger;
+  const { signOut, steps, comments, fixes } = ledger;
   if (signOut?.erasedFor === "server_refuses") {
     yield "Work could be erased while it could still be sent";
   }
   if (!signOut?.erasedFor || !signOut.wasSessionEnded) return;
-  for (const entry of [...steps, ...comments, ...points]) {
+  for (const entry of [...steps, ...comments, ...fixes.values()]) {
     entry.mayBeLost ||= entry.driver === signOut.driver;
   }
 }
@@ -43,7 +44,8 @@ function* checkErasing({ ledger }) {
 function* checkShifts({ ledger: { signOut }, driver, handset, stage }, shifts) {
   if (stage !== "working") return yield "The next shift never began";
   const current = shifts.get(driver);
-  if (!current.onDutySince || !current.truckId || !selectIsTracking(handset.phone.state())) {
+  const isTracking = selectIsTracking(handset.phone.state()) && handset.phone.location.isRunning;
+  if (!current.onDutySince || !current.truckId || !isTracking) {
     yield signOut ? "A late sign-out changed a newer shift" : "The driver was taken off duty";
   }
   if (!signOut || signOut.driver === driver || signOut.wasSessionEnded) return;
@@ -64,6 +66,7 @@ function* checkPhone(shift, jobs) {
     if (!expected.includes(code)) yield `The driver was told: ${code}`;
   }
   if (handsets.some(({ phone }) => unsent(phone).total > 0)) yield "The queue is not empty";
+  if (handsets.some(({ phone }) => phone.quota.isSpent())) yield "Android's job quota was spent";
   if (!agreesWithServer(shift, jobs)) yield "The screen disagrees with the server";
   const { ringer, state } = handset.phone;
   const hasOffer = selectOffers(state()).length > 0;

@@ -1,5 +1,5 @@
 import { STEPS, hasReached } from "@tow/rules";
-import { isTimeOf } from "./times.js";
+import { isNearClockChange, isTimeOf } from "./times.js";
 
 const takenAt = ({ at, tappedAt }) => (tappedAt && tappedAt < at ? tappedAt : at);
 
@@ -29,8 +29,7 @@ function* checkEvent(event, previous, allTaps, { ledger }) {
     if (shown.some((tap) => !tap.mayBeLost)) yield `The tap for recorded step ${toStatus} was lost`;
   } else if (taps.length === 0) yield `Step ${toStatus} came from nowhere`;
   else if (timeUncertain) {
-    if (!taps.some((tap) => tap.handset?.hadClockChanged))
-      yield `Step ${toStatus} is uncertain for no reason`;
+    if (!taps.some(isNearClockChange)) yield `Step ${toStatus} is uncertain for no reason`;
   } else if (!taps.some((tap) => isTimeOf(time, tap) || isHeldBack(time, tap, previous, allTaps))) {
     yield `Step ${toStatus} does not have the time of its tap`;
   }

@@ -3,13 +3,34 @@ import { LONGEST_DELAY_MS } from "../weather.js";
 // With the 40 ms round trips on which every shift begins, this makes 0.3 s.
 const JITTER_MS = 260;
 
-/** A phone knows the server's time only as well as its quickest round trip so far has told it. */
-const allowedErrorMs = ({ at, handset }) => {
-  if (!handset) return 0;
-  if (handset.hadClockChanged) return LONGEST_DELAY_MS;
-  const earlier = handset.phone.link.requests.filter((it) => it.at + it.tripMs <= at);
-  return JITTER_MS + Math.min(LONGEST_DELAY_MS, ...earlier.map(({ tripMs }) => tripMs));
+const roundTripsOf = ({ phone }) => phone.link.requests.filter(({ tripMs }) => tripMs >= 0);
+const endOf = (trip) => trip.at + trip.tripMs;
+
+/**
+ * Whether the clock was changed between the server's last answer before this entry, and its first
+ * one after. A fix is not dated until it is handed over, so its moment lasts until then.
+ */
+export const isNearClockChange = ({ at, deliveredAt = at, handset }) => {
+  if (!handset?.clockChanges.length) return false;
+  const trips = roundTripsOf(handset);
+  const from = trips.findLast((trip) => endOf(trip) <= at)?.at ?? 0;
+  const next = trips.find((trip) => trip.at >= deliveredAt);
+  return handset.clockChanges.some((time) => from <= time && (!next || time <= endOf(next)));
 };
 
-export const isTimeOf = (time, entry) =>
-  Math.abs(Date.parse(time) - entry.at) <= allowedErrorMs(entry);
+/** A phone knows the time as well as its quickest round trip has told it, since its clock was set. */
+export const allowedErrorMs = (entry) => {
+  const { at, handset } = entry;
+  if (!handset) return 0;
+  if (isNearClockChange(entry)) return LONGEST_DELAY_MS;
+  const since = handset.clockChanges.findLast((time) => time <= at) ?? 0;
+  const trips = roundTripsOf(handset).filter((trip) => trip.at >= since && endOf(trip) <= at);
+  return JITTER_MS + Math.min(LONGEST_DELAY_MS, ...trips.map(({ tripMs }) => tripMs));
+};
+
+export const isTimeOf = (time, entry) => {
+  const errorMs = Math.abs(Date.parse(time) - entry.at);
+  return errorMs <= JITTER_MS || errorMs <= allowedErrorMs(entry);
+};
+
+export const timeOfDay = ({ at }) => new Date(at).toISOString().slice(11, 23);

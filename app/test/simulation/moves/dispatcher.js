@@ -1,4 +1,4 @@
-import { hasEnded, hasReached, isActive, nextStatus } from "@tow/rules";
+import { hasEnded, hasReached, isActive, nextStep } from "@tow/rules";
 import { AS_PNG, PNG } from "../../../../testing/files.js";
 import { watchOffer } from "../watchers/offers.js";
 import { addRival } from "./rival.js";
@@ -6,8 +6,8 @@ import { addRival } from "./rival.js";
 const MOST_JOBS = 4;
 const EDITED_FIELDS = ["notes", "vehicleDesc", "dropAddress"];
 
-export const offerJob = async (shift) => {
-  const job = await shift.world.server.offer(shift.driver);
+export const offerJob = async (shift, fields) => {
+  const job = await shift.world.server.offer(shift.driver, fields);
   shift.ledger.jobs.push(job);
   watchOffer(shift, job);
   return job;
@@ -53,8 +53,9 @@ export const cancel = (shift, job) => {
   );
 };
 
-const recordStep = (shift, { id, status, assignmentSeq }) => {
-  const toStatus = nextStatus(status);
+const recordStep = (shift, job) => {
+  const { id, assignmentSeq } = job;
+  const toStatus = nextStep(job);
   shift.turns += 1;
   shift.count("recordedSteps");
   shift.ledger.recordedSteps.push({ jobId: id, assignmentSeq, toStatus });
@@ -87,18 +88,8 @@ const reassign = async (shift, job) => {
   watchOffer(shift, offered);
 };
 
-const ON_ACTIVE_JOB = [
-  comment,
-  comment,
-  edit,
-  edit,
-  issueWaybill,
-  recordStep,
-  recordStep,
-  reassign,
-  reassign,
-  cancel,
-];
+const TALK = [comment, comment, edit, edit, issueWaybill];
+const ON_ACTIVE_JOB = [...TALK, recordStep, recordStep, reassign, reassign, cancel];
 
 /** Dispatch does one thing: mostly about the newest job, or else it finds the driver another. */
 export const dispatch = async (shift) => {
@@ -114,6 +105,14 @@ export const dispatch = async (shift) => {
   if (hasEnded(job.status)) return comment(shift, job);
   if (rival && dice.chance(0.3)) return rival.advance(job);
   return dice.pick(ON_ACTIVE_JOB)(shift, job);
+};
+
+/** Dispatch says something about the newest job, and only now and then takes it in hand. */
+export const followJob = async (shift) => {
+  const { world, dice, ledger } = shift;
+  const job = await world.server.job(ledger.jobs.at(-1));
+  if (isActive(job.status)) await dice.pick(dice.chance(0.9) ? TALK : ON_ACTIVE_JOB)(shift, job);
+  else if (job.assignedDriverId && dice.chance(0.2)) await comment(shift, job);
 };
 
 /** Dispatch has heard nothing from the driver of the newest job, and takes it in hand. */

@@ -9,6 +9,11 @@ import { changeShift } from "./shiftChange.js";
 
 const drive = ({ dice, handset }) => handset.phone.gps.drive(dice.pick([0, 50, 90]));
 
+const confirmAndDie = async (shift, job) => {
+  await confirmStep(shift, job);
+  shift.handset.phone.kill();
+};
+
 const noteRead = ({ ledger, handset }, jobId) => {
   const thread = JSON.stringify(selectThread(handset.phone.state(), jobId));
   for (const comment of ledger.messagesIn(thread)) comment.wasRead = true;
@@ -29,11 +34,10 @@ export const takePhoneOut = async ({ phone }) => {
   return phone.isInFront() && ["signedIn", "signedOut"].includes(phone.state().session.phase);
 };
 
-/** The driver does one thing that the screen offers. */
-export const work = async (shift) => {
+/** The driver looks at the phone, and does one thing that it offers: one of `onJob`, with a job. */
+export const lookAtPhone = async (shift, onJob) => {
   const { dice, handset } = shift;
   const { phone } = handset;
-  if (!phone.isInFront() && dice.chance(0.3)) return drive(shift);
   if (!(await takePhoneOut(handset))) return;
   if (shift.stage !== "working") return changeShift(shift);
 
@@ -44,8 +48,15 @@ export const work = async (shift) => {
     selectActiveJob(state),
   ];
   if (notice && dice.chance(0.2)) return readNotice(shift, notice);
-  if (job)
-    return dice.pick([confirmStep, confirmStep, confirmStep, writeComment, drive])(shift, job);
+  if (job) return dice.pick(onJob)(shift, job);
   // The answer is not waited for, so that faults meet it on its way.
   if (offer) phone.app.accept(offer.id);
 };
+
+const ON_JOB = [confirmStep, confirmStep, confirmStep, writeComment, drive];
+
+/** The driver does one thing, and takes steps wherever the truck is. */
+export const work = (shift) =>
+  !shift.handset.phone.isInFront() && shift.dice.chance(0.3)
+    ? drive(shift)
+    : lookAtPhone(shift, [...ON_JOB, ...ON_JOB, confirmAndDie]);

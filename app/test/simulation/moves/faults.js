@@ -4,7 +4,7 @@ import { someDelay } from "../weather.js";
 // Building the server takes as long as several shifts, so most outages leave its process alone.
 const RESTART_CHANCE = 0.02;
 
-const patchyLink = (_shift, { weather }) => weather.patchy();
+export const patchyLink = (_shift, { weather }) => weather.patchy();
 const oneBadLink = (_shift, { weather }) => weather.oneKindOfBad();
 const noSignal = (_shift, { weather }) => weather.noSignal();
 const goodLink = (_shift, { weather }) => weather.fair();
@@ -33,25 +33,25 @@ const reboot = ({ count }, { phone }) => {
   phone.reboot();
 };
 
-const changeClock = ({ count, dice }, handset) => {
+const changeClock = ({ count, dice, world }, handset) => {
   count("clockChanges");
-  handset.hadClockChanged = true;
+  handset.clockChanges.push(world.now());
   handset.phone.setClockError(dice.pick(CLOCK_ERRORS));
 };
 
 const stopFixes = ({ count }, { phone }) => {
-  if (phone.platform !== "android") return;
+  if (phone.platform !== "android" || phone.gps.isMoving()) return;
   count("gpsIdle");
   phone.gps.idle();
 };
 
-const failWrites = ({ count, dice }, handset) => {
+export const failWrites = ({ count, dice }, handset) => {
   let writesLeft = 1 + dice.below(6);
   handset.phone.storage.writeFault = () => {
     if (writesLeft === 0 || dice.chance(0.3)) return null;
     writesLeft -= 1;
     count("failedWrites");
-    handset.hadFailedWrite = true;
+    handset.failedWrites += 1;
     return dice.pick(["refused", "unconfirmed"]);
   };
 };
@@ -71,13 +71,13 @@ const EVERY_SHIFT = [
   ...[patchyLink, patchyLink, oneBadLink, noSignal, noSignal, goodLink, goodLink, goodLink],
   ...[kill, kill, kill, lock, sleep, stopFixes, repeatNetworkEvents, expireTokens, stopServer],
 ];
-// Each of these excuses something, so most shifts go without and are held to all of the promise.
+// These are rare on real phones, and a shift that has one has it often.
 const SOME_SHIFTS = [[failWrites, failWrites], [changeClock, changeClock], [reboot]];
 
 /** Returns what makes one thing go wrong, mostly on the phone that the driver is holding. */
 export const createFaults = (shift) => {
   const { dice } = shift;
-  const faults = [...EVERY_SHIFT, ...SOME_SHIFTS.filter(() => dice.chance(0.3)).flat()];
+  const { faults = [...EVERY_SHIFT, ...SOME_SHIFTS.filter(() => dice.chance(0.3)).flat()] } = shift;
   return () =>
     dice.pick(faults)(shift, dice.chance(0.5) ? shift.handset : dice.pick(shift.handsets));
 };

@@ -1,4 +1,4 @@
-import { nextStatus } from "@tow/rules";
+import { nextStep } from "@tow/rules";
 import { selectActiveJob } from "../../../src/store/selectors/index.js";
 
 /** `work` resolves to true once the app shows it as taken. After a kill, it may go either way. */
@@ -10,7 +10,7 @@ const attempt = async ({ world, ledger, handset, driver }, lane, job, fields, wo
 };
 
 export const confirmStep = (shift, job) => {
-  const toStatus = nextStatus(job.status);
+  const toStatus = nextStep(job);
   const tap = () => shift.handset.phone.app.advance(job.id, toStatus);
   const doubleTap = () => Promise.all([tap(), tap()]).then(([a, b]) => a || b);
   return attempt(shift, "steps", job, { toStatus }, shift.dice.chance(0.1) ? doubleTap() : tap());

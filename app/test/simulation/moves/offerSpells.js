@@ -3,7 +3,7 @@ import { calmDown, isFree } from "./calm.js";
 import { cancel, offerJob } from "./dispatcher.js";
 
 /** Dispatch clears the driver's slate, so that the next offer has to be heard. */
-const freeDriver = async (shift) => {
+export const freeDriver = async (shift) => {
   for (const { id } of shift.ledger.jobs) {
     const job = await shift.world.server.job({ id });
     if (!hasEnded(job.status) && !shift.rivals.has(id)) await cancel(shift, job);

@@ -1,4 +1,4 @@
-import { nextStatus } from "@tow/rules";
+import { nextStep } from "@tow/rules";
 import { PASSWORD } from "../../../../testing/client.js";
 
 /** A second driver on duty, who calls the API with no phone and no faults, and takes jobs over. */
@@ -17,8 +17,9 @@ export const addRival = async ({ world, ledger, dice }) => {
   return {
     id: driver.id,
     accept: ({ id }) => call(`POST /jobs/${id}/accept`),
-    advance: ({ id, status, assignmentSeq }) => {
-      const [toStatus, clientEventId] = [nextStatus(status), dice.newId()];
+    advance: (job) => {
+      const { id, assignmentSeq } = job;
+      const [toStatus, clientEventId] = [nextStep(job), dice.newId()];
       ledger.steps.push({ jobId: id, assignmentSeq, toStatus, at: world.now(), driver });
       ledger.secrets.set(clientEventId, id);
       return call(`POST /jobs/${id}/status`, { clientEventId, toStatus });

@@ -32,6 +32,7 @@ const leave = async (shift) => {
   if (dice.chance(0.6)) await workOffline(shift);
   if (!phone.isInFront()) return;
   const detach = !selectActiveJob(phone.state()) && dice.chance(0.7);
+  handset.truckSince = null;
   ledger.signOut = { driver, handset, detach };
   await phone.finish(phone.app.signOut({ detach }).catch(() => {}));
   if (phone.isInFront() && phone.state().session.phase === "signedOut") await moveOn(shift);
@@ -59,10 +60,14 @@ const arrive = (shift) => {
   const { isKnown, truck, dutyWanted } = state.persisted.shift;
   if (!isKnown || dutyWanted !== null) return;
   if (!truck) return void phone.app.attach(shift.truck.id);
-  if (!selectIsTracking(state)) return phone.finish(phone.app.setDuty(true));
+  if (!selectIsTracking(state)) {
+    for (const handset of shift.handsets) handset.truckSince = null;
+    return phone.finish(phone.app.setDuty(true));
+  }
   // The server has taken the duty. From here on, nobody mends the shift if it is lost.
   shift.stage = "working";
   shift.turns += 1;
+  shift.handset.truckSince = shift.world.now();
   phone.gps.park();
 };
 

@@ -1,18 +1,21 @@
 import { STATUSES, hasEnded } from "@tow/rules";
-import { selectJobs, selectNotices, selectPoints } from "../../../src/store/selectors/index.js";
+import { selectJobs, selectNotices } from "../../../src/store/selectors/index.js";
 
 const rankOf = (status) => STATUSES.indexOf(status);
 
+const isBehind = (job, before) =>
+  (!job || job.assignmentSeq === before?.assignmentSeq) &&
+  rankOf(job?.status ?? "offered") < rankOf(before?.status);
+
 /** Notes in the ledger what each state of the app shows, and when a job's status goes back. */
 export const watchScreen = ({ ledger }, handset) => {
+  /** Each job as it was last shown, and as it was when no write had failed. */
   const furthest = new Map();
+  let written = new Map();
   let driverId = null;
 
-  // What the phone heard while its storage was failing may be forgotten when it is killed. A step
-  // that the driver confirmed may not.
-  const mayForget = ({ id, assignmentSeq }, status) =>
-    handset.hadFailedWrite &&
-    !ledger.steps.some(
+  const wasConfirmed = ({ id, assignmentSeq }, status) =>
+    ledger.steps.some(
       (step) =>
         step.handset === handset &&
         step.jobId === id &&
@@ -25,12 +28,13 @@ export const watchScreen = ({ ledger }, handset) => {
     for (const before of furthest.values()) {
       const job = jobs.find(({ id }) => id === before.id);
       const status = job?.status ?? "offered";
-      const isAnotherTurn = job && job.assignmentSeq !== before.assignmentSeq;
       // An ended job may be put away, so long as it never comes back.
       if (!job && hasEnded(before.status)) continue;
       furthest.delete(before.id);
-      if (isAnotherTurn || rankOf(status) >= rankOf(before.status)) continue;
-      if (isFirstLook && mayForget(before, status)) continue;
+      if (!isBehind(job, before)) continue;
+      // What the phone heard since its last whole write goes with the process. A step may not.
+      const mayForget = !isBehind(job, written.get(before.id)) && !wasConfirmed(before, status);
+      if (isFirstLook && mayForget) continue;
       ledger.wrongs.push(`The screen went back from ${before.status} to ${status}`);
     }
     for (const job of jobs) furthest.set(job.id, job);
@@ -50,15 +54,14 @@ export const watchScreen = ({ ledger }, handset) => {
 
   handset.phone.onStart = ({ store }) => {
     let seen = {};
+    let { failedWrites } = handset;
     handset.starts += 1;
     store.subscribe(() => {
       const state = store.getState();
       if (state.session.phase !== "signedIn") return;
       if (driverId !== state.session.driver.id) furthest.clear();
       driverId = state.session.driver.id;
-      const [jobs, notices, points] = [selectJobs, selectNotices, selectPoints].map((select) =>
-        select(state),
-      );
+      const [jobs, notices] = [selectJobs(state), selectNotices(state)];
       const { isInFront } = state.device;
       if (jobs !== seen.jobs) {
         noteFirstSights(jobs);
@@ -66,10 +69,11 @@ export const watchScreen = ({ ledger }, handset) => {
       }
       const isNews = jobs !== seen.jobs || notices !== seen.notices || !seen.isInFront;
       if (isInFront && isNews) read(state, jobs);
-      for (const { lng } of points === seen.points ? [] : points) {
-        ledger.points.findLast((point) => point.lng === lng).wasShown = true;
+      if (state.persisted !== seen.persisted) {
+        if (failedWrites === handset.failedWrites) written = new Map(furthest);
+        ({ failedWrites } = handset);
       }
-      seen = { jobs, notices, points, isInFront };
+      seen = { jobs, notices, isInFront, persisted: state.persisted };
     });
   };
 };
