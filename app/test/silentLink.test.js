@@ -3,7 +3,6 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import net from "node:net";
 import { test } from "node:test";
-import { setTimeout as pause } from "node:timers/promises";
 import axios from "axios";
 import { AS_PNG, PNG } from "../../testing/files.js";
 import { startTestServer } from "../../testing/server.js";
@@ -58,8 +57,7 @@ test("a socket that looks connected but carries nothing is found out by an uploa
   await phone.app.setDuty(true);
   await eventually(() => phone.state().live.isSocketOpen);
   assert.equal(shownStatus(phone, job), "accepted");
-  // Long enough for the socket's silence to mean something.
-  await pause(5500);
+  await eventually(() => phone.state().persisted.stream.syncVersion >= 0);
 
   const silent = sockets.at(-1);
   relay.silence();

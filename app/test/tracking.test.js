@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { isSystemComment } from "@tow/rules";
 import { selectOnDuty, selectSharing, selectTrackingFault } from "../src/store/selectors/index.js";
 import { slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
@@ -11,7 +10,8 @@ const { server } = world;
 
 const faultOf = (phone) => selectTrackingFault(phone.state(), phone.app.now());
 const setDuty = (phone, onDuty) => phone.finish(phone.app.setDuty(onDuty));
-const reportsOn = async (job) => (await server.comments(job)).filter(isSystemComment).length;
+const reportsOn = async (job) =>
+  (await server.comments(job)).filter(({ system }) => system?.code === "tracking_lost").length;
 
 test("off duty stops tracking at once with no signal, and dispatch hears only the last choice", async () => {
   const { driver, phone } = await world.onDuty();

@@ -1,22 +1,25 @@
 import { randomUUID } from "node:crypto";
-import { hash } from "@node-rs/argon2";
+import { copyFileSync } from "node:fs";
 import { sql } from "kysely";
 import { buildApp } from "../../../server/app.js";
 import { addCompany } from "../../../server/auth/companyKeys.js";
 import { endSessions } from "../../../server/auth/sessions.js";
+import { backUp } from "../../../server/db/backup.js";
+import { requireSqliteFile } from "../../../server/db/sqlite.js";
 import { findDriver } from "../../../server/fleet/roster.js";
-import { PASSWORD, TRIP } from "../../../testing/client.js";
+import { CHEAPEST_HASH, PASSWORD, TRIP } from "../../../testing/client.js";
 import { scratchStore } from "../../../testing/stores.js";
-
-const CHEAPEST_HASH = { memoryCost: 8, timeCost: 1 };
 
 /** The real server on SQLite, called in this process and living on the timeline's clock. */
 export const openLocalServer = async (timeline, { prepare, ...options } = {}) => {
   const { dataDir, remove } = await scratchStore(null);
   await prepare?.(dataDir);
 
+  let clockErrorMs = 0;
+  const now = () => timeline.now() + clockErrorMs;
+
   const boot = async () => {
-    const app = await buildApp({ dataDir, now: timeline.now, ...options });
+    const app = await buildApp({ dataDir, now, hashCost: CHEAPEST_HASH, ...options });
     await app.ready();
     // No power is cut here, and waiting for the disk would be most of the run.
     await sql`pragma synchronous = off`.execute(app.services.db);
@@ -39,16 +42,6 @@ export const openLocalServer = async (timeline, { prepare, ...options } = {}) =>
   };
   const dispatch = callAs(dispatchKey);
 
-  // Drivers are copies of one account with a cheap hash: a real one takes as long as a whole shift.
-  await dispatch("POST /dispatch/drivers", {
-    username: "a.b",
-    password: PASSWORD,
-    displayName: "A",
-  });
-  const account = {
-    ...(await app.services.db.selectFrom("drivers").selectAll().executeTakeFirst()),
-    passwordHash: await hash(PASSWORD, CHEAPEST_HASH),
-  };
   let count = 0;
 
   const server = {
@@ -58,15 +51,12 @@ export const openLocalServer = async (timeline, { prepare, ...options } = {}) =>
     isDown: false,
     connections: new Set(),
 
-    addDriver: async (displayName = "Ana López") => {
-      const username = `driver.${(count += 1)}`;
-      const driver = { id: randomUUID(), username, usernameKey: username, displayName };
-      await app.services.db
-        .insertInto("drivers")
-        .values({ ...account, ...driver })
-        .execute();
-      return driver;
-    },
+    addDriver: (displayName = "Ana López") =>
+      dispatch("POST /dispatch/drivers", {
+        username: `driver.${(count += 1)}`,
+        password: PASSWORD,
+        displayName,
+      }),
     addTruck: () =>
       dispatch("POST /dispatch/trucks", {
         unitNumber: `T-${(count += 1)}`,
@@ -105,11 +95,20 @@ export const openLocalServer = async (timeline, { prepare, ...options } = {}) =>
     },
 
     /** Nothing but the database survives. */
-    restart: async (downMs) => {
+    restart: async (downMs, whileStopped) => {
       server.goDown(downMs);
       await app.close();
+      whileStopped?.();
       app = await boot();
     },
+    backUp: () => {
+      const file = `${dataDir}/backup-${randomUUID()}`;
+      backUp(dataDir, file);
+      return file;
+    },
+    restore: (backup, downMs = 0) =>
+      server.restart(downMs, () => copyFileSync(backup, requireSqliteFile(dataDir))),
+    setClockError: (ms) => void (clockErrorMs = ms),
     close: () => app.close().finally(remove),
   };
   return server;

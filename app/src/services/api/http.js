@@ -26,6 +26,8 @@ export const createHttp = ({ serverUrl, adapter }, clock) => {
     // An answer from a cache carries the time at which it was first given.
     if (!isCacheable) finishRoundTrip(serverTime);
     if (response.data === "" && [200, 201].includes(response.status)) return NO_ANSWER;
-    return { ...outcomeOf(response.status, response.data), headers: response.headers };
+    const { "towing-epoch": epoch, "towing-sync-version": version } = response.headers;
+    const syncVersion = Number(version) || undefined;
+    return { ...outcomeOf(response.status, response.data), epoch, syncVersion };
   };
 };

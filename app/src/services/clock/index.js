@@ -1,7 +1,9 @@
-import { SHORT_SLEEP_MS, correctSpans, offsetWithin } from "./corrections.js";
+import { correctSpans, offsetWithin } from "./corrections.js";
 
 const JUMP_MS = 2000;
-const CORRECTIONS_KEPT = 20;
+// A phone sleeps this long between two runs of the location task as a matter of course.
+const SHORT_SLEEP_MS = 90_000;
+const CORRECTIONS_KEPT = 200;
 
 const UNSET = {
   version: 0,
@@ -9,7 +11,7 @@ const UNSET = {
   lastSpanId: 0,
   spans: [],
   corrections: [],
-  fixes: { skewMs: null, biasMs: null, isCurrent: false },
+  fixes: { skewMs: null, isCurrent: false },
 };
 
 const toIso = (time) => new Date(time).toISOString();
@@ -45,7 +47,7 @@ export const createClock = ({ now, uptime }) => {
     const offsetMs = state.offsetMs - Math.min(jumpMs, 0);
     // A fix that is dated within the jump was taken on the side that it is nearer to.
     const startsAt = jumpMs >= 0 ? Math.round(now() + offsetMs - jumpMs / 2) : 0;
-    const span = { id: state.lastSpanId + 1, jumpMs, isShort, offsetMs, startsAt };
+    const span = { id: state.lastSpanId + 1, jumpMs, isShort, startsAt };
     const isCurrent = fixes.isCurrent && isShort;
     change(
       { offsetMs, lastSpanId: span.id, spans: [...spans, span], fixes: { ...fixes, isCurrent } },
@@ -66,12 +68,11 @@ export const createClock = ({ now, uptime }) => {
     const offsetMs = offsetWithin(least, most, assumed, spans);
     const errorMs = offsetMs - assumed;
     if (errorMs === 0 && spans.length === 0) return;
-    const found = correctSpans({ spans, errorMs, tripMs: most - least, biasMs: fixes.biasMs });
     change(
       {
         offsetMs,
         spans: [],
-        corrections: [...corrections, ...found].slice(-CORRECTIONS_KEPT),
+        corrections: [...corrections, ...correctSpans(spans, errorMs)].slice(-CORRECTIONS_KEPT),
         fixes: { ...fixes, isCurrent: fixes.isCurrent && Math.abs(errorMs) < JUMP_MS },
       },
       errorMs !== 0 || spans.some(({ id, isShort }) => !isShort || id === stampedSpanId),
@@ -122,13 +123,12 @@ export const createClock = ({ now, uptime }) => {
     /** How far fixes' dates run ahead of the phone's clock, and whether it may since have changed. */
     fixSkew: () => current().fixes,
     noteFixSkew: (skewMs) => {
-      const { spans, fixes, offsetMs } = current();
+      const { spans, fixes } = current();
       if (fixes.isCurrent && Math.abs(skewMs - fixes.skewMs) < JUMP_MS) return;
-      const doubted = spans.findLast(({ isShort }) => !isShort);
-      // How far they run ahead of true time, once they are seen not to follow the phone's clock.
-      const biasMs = doubted ? fixes.biasMs : skewMs && skewMs - offsetMs;
-      const noted = spans.map((span) => (span === doubted ? { ...span, skewMs } : span));
-      change({ spans: noted, fixes: { skewMs, biasMs, isCurrent: true } }, true);
+      // Fixes that the satellites date show a change that another may undo before the server is heard.
+      const wasSet = Math.abs(skewMs - (fixes.skewMs ?? skewMs)) > SHORT_SLEEP_MS;
+      const noted = wasSet ? spans.map((span) => ({ ...span, wasSet })) : spans;
+      change({ spans: noted, fixes: { skewMs, isCurrent: true } }, true);
     },
 
     /** Call before a request, and pass the answer's time to the function it returns. */

@@ -1,10 +1,8 @@
 import { draftChanged } from "../../store/persisted/drafts.js";
-import { oldThreadFetched } from "../../store/persisted/history.js";
+import { noticeDismissed } from "../../store/persisted/notices.js";
 import { commentsRead } from "../../store/persisted/threads.js";
-import { selectDraft, selectUnread } from "../../store/selectors/index.js";
-import { isSuccess } from "../api/outcomes.js";
+import { selectDraft, selectNotices, selectUnread } from "../../store/selectors/index.js";
 import { queueComment } from "../sync/commentQueue.js";
-import { applyComments } from "../sync/serverUpdates.js";
 
 /** Rejects if the comment cannot be stored. A one-tap reply leaves the draft alone. */
 export const sendComment = async ({ store, clock, scheduler, newId }, jobId, text) => {
@@ -26,14 +24,9 @@ export const markRead = ({ store }, jobId) => {
   return store.commitBestEffort(commentsRead({ jobId, ids }));
 };
 
-export const loadThread = async ({ api, store }, jobId) => {
-  const outcome = await api.call(`GET /jobs/${jobId}/comments`);
-  if (isSuccess(outcome)) {
-    await store.commitBestEffort((state) =>
-      jobId in state.persisted.jobs
-        ? applyComments(jobId, outcome.data)(state)
-        : oldThreadFetched({ jobId, comments: outcome.data }),
-    );
-  }
-  return outcome;
-};
+/** Dismissing a comment's notice, which holds its whole text, counts as reading it. */
+export const dismissNotice = ({ store }, id) =>
+  store.commitBestEffort((state) => {
+    const { code, jobId } = selectNotices(state).find((notice) => notice.id === id) ?? {};
+    return [code === "comment" && commentsRead({ jobId, ids: [id] }), noticeDismissed(id)];
+  });

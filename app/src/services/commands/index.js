@@ -1,14 +1,28 @@
+import { historyFetched, oldThreadFetched } from "../../store/persisted/history.js";
 import { NO_ANSWER } from "../api/outcomes.js";
 import { retryComments } from "../sync/commentQueue.js";
-import { loadThread, markRead, saveDraft, sendComment } from "./comments.js";
+import { applyComments } from "../sync/serverUpdates.js";
+import { dismissNotice, markRead, saveDraft, sendComment } from "./comments.js";
 import { noteTracking, recordFixes } from "./fixes.js";
-import { loadHistory } from "./history.js";
-import { fetchMapData } from "./map.js";
-import { dismissNotice } from "./notices.js";
 import { accept, decline } from "./offers.js";
 import { attach, detach, loadTrucks, noteLocationAsked, setDuty } from "./shift.js";
 import { advance } from "./steps.js";
 import { downloadWaybill, openWaybill } from "./waybills.js";
+
+const loadHistory = ({ api }) => api.callInto("GET /jobs?scope=history", historyFetched);
+
+const loadThread = ({ api }, jobId) =>
+  api.callInto(`GET /jobs/${jobId}/comments`, (comments) => [
+    applyComments(jobId, comments),
+    oldThreadFetched({ jobId, comments }),
+  ]);
+
+/** Resolves to the street map's JSON at `path`, fetched when the link is free, or to null. */
+const fetchMapData = ({ scheduler, wantedMapData }, path) => {
+  const answer = wantedMapData.ask(path);
+  scheduler.startDue();
+  return answer;
+};
 
 /**
  * What a tap does. A command's first argument is the session's services. With nobody signed in it

@@ -30,7 +30,7 @@ const answer = ({ store, scheduler, answerQueue }, jobId, send) =>
     if (closedAs) await store.commitBestEffort(offerMarked({ jobId, closedAs }));
     store.dispatch(answeringChanged(false));
     // With no answer it may have been taken all the same, and this finds out.
-    store.dispatch(refetchWanted());
+    if (!isSuccess(outcome)) store.dispatch(refetchWanted());
     const isOurs =
       outcome.code === "job_yours" || isActive(selectJob(store.getState(), jobId)?.status);
     return { ...outcome, result: isOurs ? "accepted" : closedAs };
@@ -39,15 +39,14 @@ const answer = ({ store, scheduler, answerQueue }, jobId, send) =>
 export const accept = ({ api, store, scheduler, answerQueue }, jobId) =>
   answer({ store, scheduler, answerQueue }, jobId, async () => {
     if (!(await flushSteps({ store, scheduler }))) return NO_ANSWER;
-    const outcome = await api.call(`POST /jobs/${jobId}/accept`);
-    if (isSuccess(outcome)) await store.commitBestEffort(applyJob(outcome.data));
-    return outcome;
+    return api.callInto(`POST /jobs/${jobId}/accept`, applyJob);
   });
 
 export const decline = ({ api, store, scheduler, answerQueue }, jobId, reason) =>
   answer({ store, scheduler, answerQueue }, jobId, async () => {
     const data = { reason, ifOpen: true };
-    const outcome = await api.call(`POST /jobs/${jobId}/decline`, { data });
+    const close = () => offerMarked({ jobId, closedAs: "declined" });
+    const outcome = await api.callInto(`POST /jobs/${jobId}/decline`, close, data);
     if (outcome.code === "job_yours") await fetchJob({ api, store }, jobId);
     return isSuccess(outcome) ? { ...outcome, closedAs: "declined" } : outcome;
   });

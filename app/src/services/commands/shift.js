@@ -1,8 +1,9 @@
 import { clockChanged } from "../../store/persisted/clock.js";
 import { trucksFetched } from "../../store/persisted/latest.js";
-import { dutyChosen, locationAsked, truckChanged } from "../../store/persisted/shift.js";
+import { dutyChosen, locationAsked } from "../../store/persisted/shift.js";
 import { refetchWanted } from "../../store/runtime/live.js";
 import { NO_ANSWER, isSuccess } from "../api/outcomes.js";
+import { NO_TRUCK, applyMe } from "../sync/shiftUpdates.js";
 import { flushSteps } from "./steps.js";
 
 export const dutyChange = (clock, onDuty) => [
@@ -17,23 +18,19 @@ export const setDuty = async ({ store, clock, scheduler }, onDuty) => {
 
 export const noteLocationAsked = ({ store }) => store.commitBestEffort(locationAsked());
 
-export const loadTrucks = async ({ api, store }) => {
-  const outcome = await api.call("GET /trucks");
-  if (isSuccess(outcome)) await store.commitBestEffort(trucksFetched(outcome.data));
+export const loadTrucks = ({ api }) => api.callInto("GET /trucks", trucksFetched);
+
+const changeTruck = async ({ api, store, scheduler }, line, meFrom) => {
+  const apply = (truck, syncVersion) => applyMe(meFrom(truck), syncVersion);
+  const outcome = await scheduler.runFirst(() => api.callInto(line, apply));
+  if (!isSuccess(outcome)) store.dispatch(refetchWanted());
   return outcome;
 };
 
-const changeTruck = async ({ api, store, scheduler }, line, truckFrom) => {
-  const outcome = await scheduler.runFirst(() => api.call(line));
-  if (isSuccess(outcome)) await store.commitBestEffort(truckChanged(truckFrom(outcome)));
-  store.dispatch(refetchWanted());
-  return outcome;
-};
+export const attach = (services, truckId) =>
+  changeTruck(services, `POST /trucks/${truckId}/attach`, (truck) => ({ truck }));
 
-export const attach = ({ api, store, scheduler }, truckId) =>
-  changeTruck({ api, store, scheduler }, `POST /trucks/${truckId}/attach`, ({ data }) => data);
-
-export const detach = async ({ api, store, scheduler }, truckId) =>
-  (await flushSteps({ store, scheduler }))
-    ? changeTruck({ api, store, scheduler }, `POST /trucks/${truckId}/detach`, () => null)
+export const detach = async (services, truckId) =>
+  (await flushSteps(services))
+    ? changeTruck(services, `POST /trucks/${truckId}/detach`, () => NO_TRUCK)
     : NO_ANSWER;

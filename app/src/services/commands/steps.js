@@ -1,4 +1,4 @@
-import { nextStatus } from "@tow/rules";
+import { nextStep } from "@tow/rules";
 import { clockChanged } from "../../store/persisted/clock.js";
 import { contactForgotten } from "../../store/persisted/jobs.js";
 import { jobNoticesEnded } from "../../store/persisted/notices.js";
@@ -10,7 +10,7 @@ export const advance = ({ store, clock, newId }, jobId, toStatus) => {
   const stamp = clock.stamp();
   return store.commit((state) => {
     const job = selectJob(state, jobId);
-    if (!job || nextStatus(job.status) !== toStatus) return null;
+    if (!job || nextStep(job) !== toStatus) return null;
     const { lat = null, lng = null } = selectPosition(state, Date.parse(stamp.at)) ?? {};
     const { reference, assignmentSeq } = job;
     const step = { id: newId(), jobId, assignmentSeq, reference, toStatus, ...stamp, lat, lng };

@@ -34,7 +34,7 @@ const stateFrom = (records) => {
     const [lane, number] = name.split("/");
     if (data === BROKEN) continue;
     if (number) persisted.outbox[lane].push(data);
-    else persisted[name] = data;
+    else if (name in persisted) persisted[name] = data;
   }
   for (const lane of LANES) persisted.outbox[lane].sort((a, b) => a.number - b.number);
   return persisted;
@@ -45,15 +45,26 @@ const readRecords = async (storage, prefix) => {
   const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
   const present = entries.filter(([, text]) => text !== null);
   const named = present.map(([key, text]) => [key.slice(prefix.length), text]);
-  return new Map(named.map(([name, text]) => [name, decode(text, name)]));
+  // Frozen here, or the store would walk every waiting point and old job to freeze it.
+  return new Map(named.map(([name, text]) => [name, Object.freeze(decode(text, name))]));
+};
+
+/** What is stored once `change` is made, or undefined if it comes to no action. */
+const reduce = (state, change) => {
+  if (typeof change === "function") return reduce(state, change(state));
+  if (!Array.isArray(change)) return change ? persistedReducer(state.persisted, change) : undefined;
+  return change.reduce(
+    (persisted, part) => reduce(persisted ? { ...state, persisted } : state, part) ?? persisted,
+    undefined,
+  );
 };
 
 /**
  * Loads a driver's data into the store, and is from then on the only thing that changes it.
  * Rejects if storage cannot be read, having written nothing.
  *
- * A change is an action, a list of actions, or a function from the state to either. Changes run one
- * at a time, so the function can check the state and act on it with no race.
+ * A change is an action, a list of changes, or a function from the state so far to a change. They run
+ * one at a time, so a function can check the state and act on it with no race.
  */
 export const openPersistence = async ({ storage, newId, now }, store, driverId) => {
   const prefix = prefixOf(driverId);
@@ -88,13 +99,11 @@ export const openPersistence = async ({ storage, newId, now }, store, driverId) 
   const apply = (change, save) =>
     enqueue(async () => {
       const state = store.getState();
-      const actions = [typeof change === "function" ? change(state) : change]
-        .flat()
-        .filter(Boolean);
-      const next = actions.reduce(persistedReducer, state.persisted);
+      const changed = reduce(state, change);
+      const next = changed ?? state.persisted;
       await save(next, state.persisted);
       if (next !== state.persisted) store.dispatch(persistedReplaced(next));
-      return actions.length > 0;
+      return changed !== undefined;
     });
 
   const persistence = {

@@ -14,8 +14,5 @@ export const scopeStore = ({ store, persistence, isClosed }) => ({
       () => true,
       () => false,
     ),
-  commitBestEffort: (change) =>
-    persistence.commitBestEffort(
-      (state) => !isClosed() && (typeof change === "function" ? change(state) : change),
-    ),
+  commitBestEffort: (change) => persistence.commitBestEffort(() => !isClosed() && change),
 });

@@ -8,23 +8,21 @@ import { rationWaiting } from "./coldRuns.js";
 import { createRequestQueue } from "./requestQueue.js";
 import { createScheduler } from "./scheduler.js";
 import { createSocket } from "./socket.js";
+import { createStream } from "./stream.js";
 import { announceAlerts, dismissAlerts } from "./tasks/announceAlerts.js";
 import { checkForNews } from "./tasks/checkForNews.js";
 import { cleanUpFiles } from "./tasks/cleanUpFiles.js";
 import { downloadWaybills } from "./tasks/downloadWaybills.js";
-import { evictJobs } from "./tasks/evictJobs.js";
-import { expireOffers } from "./tasks/expireOffers.js";
-import { fetchMapData } from "./tasks/fetchMapData.js";
-import { fetchRoute } from "./tasks/fetchRoute.js";
-import { finishSignOut } from "./tasks/finishSignOut.js";
+import { evictJobs, expireOffers } from "./tasks/ageJobs.js";
+import { fetchMapData, fetchRoute } from "./tasks/fetchMap.js";
+import { finishSignOut, sendDetach } from "./tasks/finishSignOut.js";
 import { makeEstimates } from "./tasks/makeEstimates.js";
 import { measureTows } from "./tasks/measureTows.js";
 import { openSocket } from "./tasks/openSocket.js";
-import { refetch } from "./tasks/refetch.js";
+import { fetchFirstPapers, refetch } from "./tasks/refetch.js";
 import { reportTrackingLost } from "./tasks/reportTrackingLost.js";
 import { saveClock } from "./tasks/saveClock.js";
 import { sendComments } from "./tasks/sendComments.js";
-import { sendDetach } from "./tasks/sendDetach.js";
 import { sendDuty } from "./tasks/sendDuty.js";
 import { sendEstimate } from "./tasks/sendEstimate.js";
 import { sendPoints } from "./tasks/sendPoints.js";
@@ -34,18 +32,8 @@ import { sendSteps } from "./tasks/sendSteps.js";
 
 /** Starts everything that one session does in the background. */
 export const startSync = (session) => {
-  const {
-    phone,
-    clock,
-    send,
-    persistence,
-    tokens,
-    leaving,
-    logOut,
-    onRefreshed,
-    onDetached,
-    onEnded,
-  } = session;
+  const { phone, clock, send, persistence, tokens, leaving } = session;
+  const { logOut, onRefreshed, onDetached, onEnded } = session;
   const { alerts, files, newId, report, timers } = phone;
   let hasClosed = false;
   const isClosed = () => hasClosed;
@@ -62,8 +50,9 @@ export const startSync = (session) => {
     scheduler.retryNow();
   };
   const request = authorize({ send: link.send, tokens, isClosed, onRefreshed, onRefused: onEnded });
-  const api = createApiClient({ request, store, clock, onLinkBack });
-  const socket = createSocket({ phone, store, token: tokens.dataToken, onHeartbeat: tick });
+  const stream = createStream({ store, now: phone.now });
+  const api = createApiClient({ request, store, clock, stream, onLinkBack });
+  const socket = createSocket({ phone, store, stream, token: tokens.dataToken, onHeartbeat: tick });
   const wantedWaybills = createRequestQueue(isClosed);
   const wantedMapData = createRequestQueue(isClosed);
   store.dispatch(liveReset());
@@ -79,10 +68,11 @@ export const startSync = (session) => {
         sendDuty: sendDuty({ api, store, clock, newId }),
       },
       {
-        sendComments: sendComments({ api, store, clock, socket, leaving }),
+        sendComments: sendComments({ api, store, clock, stream, socket, leaving }),
         sendDetach: sendDetach({ api, store, clock, onDetached }),
         finishSignOut: finishSignOut({ store, leaving, logOut, onEnded, isClosed }),
-        refetch: signedIn(refetch({ api, store, clock, socket })),
+        refetch: signedIn(refetch({ api, store, clock, stream, socket })),
+        fetchFirstPapers: signedIn(fetchFirstPapers({ api, store })),
         sendReceipts: signedIn(sendReceipts({ api, store })),
       },
       { sendPosition: signedIn(sendPosition({ api, store, clock })) },

@@ -1,15 +1,5 @@
 // What the driver is told when a job arrives that differs from the one on the phone.
-import { hasEnded, isActive } from "@tow/rules";
-
-/** Each detail's fields. The first ones, up to `shown`, are its value as the driver reads it. */
-const DETAILS = {
-  pickup: { fields: ["pickupAddress", "pickupLat", "pickupLng"], shown: 1 },
-  dropoff: { fields: ["dropAddress", "dropLat", "dropLng"], shown: 1 },
-  vehicle: { fields: ["vehicleDesc"] },
-  notes: { fields: ["notes"] },
-  reference: { fields: ["reference"] },
-  contact: { fields: ["contactName", "contactPhone"] },
-};
+import { changedDetails } from "@tow/rules";
 
 const about = (job) => ({ jobId: job.id, reference: job.reference, at: Date.parse(job.updatedAt) });
 
@@ -38,25 +28,15 @@ export const completionNotice = (job) => ({
   code: "completedByDispatch",
 });
 
-export const changeNotices = (known, job) => {
-  if (hasEnded(job.status)) return [];
-  // Only the job's driver is sent the contact, so an offer's lack of one is not a change.
-  const isKnown = (detail) => detail !== "contact" || isActive(known.status);
-  const differs = (field) => field in known && field in job && known[field] !== job[field];
-  return Object.entries(DETAILS)
-    .filter(([detail, { fields }]) => isKnown(detail) && fields.some(differs))
-    .map(([detail, { fields, shown }]) => ({
-      ...about(job),
-      id: `changed ${job.id} ${job.revision} ${detail}`,
-      code: "changed",
-      endsWithJob: true,
-      detail,
-      value: fields
-        .slice(0, shown)
-        .flatMap((field) => job[field] || [])
-        .join(", "),
-    }));
-};
+export const changeNotices = (known, job) =>
+  changedDetails(known, job).map((change) => ({
+    ...about(job),
+    ...change,
+    // With its time, since a restored server gives the same revisions out again.
+    id: `changed ${job.id} ${job.revision} ${change.detail} ${job.updatedAt}`,
+    code: "changed",
+    endsWithJob: true,
+  }));
 
 export const waybillNotice = (job, { id, version, issuedAt }) => ({
   ...about(job),

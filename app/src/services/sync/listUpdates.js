@@ -16,18 +16,18 @@ export const applyJobList = (listed, before, now) => (state) => {
     return isOpenOffer(job) && offerMarked({ jobId: job.id, closedAs });
   };
   return [
-    ...listed.flatMap((job) => applyJob(job)(state)),
+    listed.map(applyJob),
     // An edit that was undone shows no difference, yet dispatch waits to hear that it arrived.
-    ...listed.filter((job) => job.status !== "offered").map(revisionStored),
-    ...Object.values(before)
+    listed.filter((job) => job.status !== "offered").map(revisionStored),
+    Object.values(before)
       .filter((job) => state.persisted.jobs[job.id] === job)
       .map(markOffer),
   ];
 };
 
 /** The server has no receipt for this job, whatever the phone thinks that it sent. */
-export const applyUndelivered = (job, comments) => (state) => [
-  ...applyJob(job)(state),
+export const applyUndelivered = (job, comments) => [
+  applyJob(job),
   commentsReceived({ jobId: job.id, comments }),
   revisionStored(job),
   receiptSent({ jobId: job.id, receipt: {} }),

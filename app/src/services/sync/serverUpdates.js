@@ -1,14 +1,19 @@
 // What to do with a record from the server, however it arrived. Each returns a change to commit.
-import { hasEnded, isActive, isOlderRevision } from "@tow/rules";
+import { hasEnded, isActive } from "@tow/rules";
 import { estimateDropped } from "../../store/persisted/estimates.js";
 import { jobArchived } from "../../store/persisted/history.js";
-import { jobReceived, jobsForgotten, withoutContact } from "../../store/persisted/jobs.js";
+import {
+  isOldNews,
+  jobReceived,
+  jobsForgotten,
+  withoutContact,
+} from "../../store/persisted/jobs.js";
 import { jobNoticesEnded, noticeRaised } from "../../store/persisted/notices.js";
 import { revisionStored } from "../../store/persisted/receipts.js";
 import { commentsReceived } from "../../store/persisted/threads.js";
 import { waybillsReceived } from "../../store/persisted/waybills.js";
 import { isSameAssignment, selectJob, selectWaybills } from "../../store/selectors/index.js";
-import { isFinal, isSuccess } from "../api/outcomes.js";
+import { isFinal } from "../api/outcomes.js";
 import {
   cancellationNotice,
   changeNotices,
@@ -50,7 +55,7 @@ export const applyJob = (job) => (state) => {
     ? [isNews && noticeRaised(cancellationNotice(job)), revisionStored(job)]
     : [];
   if (!known) return [...cancellation, jobReceived(job)];
-  if (isOlderRevision(job, known)) return cancellation;
+  if (isOldNews(job, known)) return cancellation;
   if (!isSameAssignment(known, job)) {
     return [...beginAssignment(state, known, job), ...cancellation, jobReceived(job)];
   }
@@ -63,7 +68,7 @@ export const applyJob = (job) => (state) => {
 };
 
 export const applyComments = (jobId, comments) => (state) =>
-  jobId in state.persisted.jobs ? [commentsReceived({ jobId, comments })] : [];
+  jobId in state.persisted.jobs && commentsReceived({ jobId, comments });
 
 export const applyWaybills = (jobId, waybills) => (state) => {
   const job = selectJob(state, jobId);
@@ -79,9 +84,8 @@ export const applyWaybills = (jobId, waybills) => (state) => {
 
 /** Fetches one job. Resolves to false if the server has still to answer. */
 export const fetchJob = async ({ api, store }, jobId) => {
-  const outcome = await api.call(`GET /jobs/${jobId}`);
-  if (isSuccess(outcome)) await store.commitBestEffort(applyJob(outcome.data));
+  const outcome = await api.callInto(`GET /jobs/${jobId}`, applyJob);
   // A server restored from an older backup may no longer know it.
-  else if (outcome.code === "not_found") await store.commitBestEffort(jobsForgotten([jobId]));
+  if (outcome.code === "not_found") await store.commitBestEffort(jobsForgotten([jobId]));
   return isFinal(outcome);
 };

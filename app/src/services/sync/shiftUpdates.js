@@ -1,10 +1,10 @@
 import { noticeRaised } from "../../store/persisted/notices.js";
-import { shiftFetched } from "../../store/persisted/shift.js";
+import { shiftReceived } from "../../store/persisted/shift.js";
 
 const raise = (code, time) => noticeRaised({ id: `${code} ${time}`, code, at: Date.parse(time) });
 
 /** Tells the driver what dispatch did to their shift, where `me` shows that it was dispatch. */
-export const shiftNotice = (shift, me) => {
+const shiftNotice = (shift, me) => {
   if (shift.truck && !me.truck && me.truckReleasedAt) {
     return raise("truckReleased", me.truckReleasedAt);
   }
@@ -13,11 +13,13 @@ export const shiftNotice = (shift, me) => {
   return wasEnded && !me.onDuty && raise("dutyEnded", me.dutyEndedAt);
 };
 
-/** `edits` is the shift's count when the phone asked. After a later tap, the answer is outdated. */
-export const applyMe = (me, edits) => (state) => {
-  const { shift } = state.persisted;
-  return edits === shift.edits ? [shiftNotice(shift, me), shiftFetched(me)] : [];
-};
+export const NO_TRUCK = { truck: null, onDuty: false, isDutyHere: false };
+
+/** `me` is all or part of `GET /me`, as of that number. */
+export const applyMe =
+  (me, syncVersion = me.syncVersion) =>
+  ({ persisted: { shift } }) =>
+    !(syncVersion < shift.asOf) && [shiftNotice(shift, me), shiftReceived({ ...me, syncVersion })];
 
 /**
  * Resolves to `{chosenAt}`, the earliest that the tap can have been, so that a late choice never

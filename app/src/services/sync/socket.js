@@ -1,41 +1,26 @@
-import { hasEnded } from "@tow/rules";
 import { offerMarked } from "../../store/persisted/jobs.js";
 import { refetchWanted, socketChanged } from "../../store/runtime/live.js";
 import { NO_ANSWER, outcomeOf } from "../api/outcomes.js";
 import { applyComments, applyJob, applyWaybills } from "./serverUpdates.js";
+import { applyMe } from "./shiftUpdates.js";
 
 const ACK_MS = 10_000;
-const SILENT_MS = 5000;
 
-const eventHandlers = ({ getState, dispatch, commitBestEffort }) => {
-  const onJob = async (job) => {
-    await commitBestEffort(applyJob(job));
-    if (hasEnded(job.status)) dispatch(refetchWanted());
-  };
-  return {
-    "job:offered": (job) =>
-      commitBestEffort((state) => [
-        ...applyJob(job)(state),
-        offerMarked({ jobId: job.id, closedAs: null }),
-      ]),
-    "offer:closed": ({ jobId, reason }) =>
-      commitBestEffort(offerMarked({ jobId, closedAs: reason })),
-    "job:updated": onJob,
-    "job:cancelled": onJob,
-    "waybill:issued": (waybill) => commitBestEffort(applyWaybills(waybill.jobId, [waybill])),
-    comment: (comment) =>
-      comment.jobId in getState().persisted.jobs
-        ? commitBestEffort(applyComments(comment.jobId, [comment]))
-        : dispatch(refetchWanted()),
-    resync: () => dispatch(refetchWanted()),
-  };
+/** The change that each event makes. */
+const EVENTS = {
+  "job:offered": (job) => [applyJob(job), offerMarked({ jobId: job.id, closedAs: null })],
+  "offer:closed": ({ jobId, reason }) => offerMarked({ jobId, closedAs: reason }),
+  "job:updated": applyJob,
+  "job:cancelled": applyJob,
+  "waybill:issued": (waybill) => applyWaybills(waybill.jobId, [waybill]),
+  comment: (comment) => applyComments(comment.jobId, [comment]),
+  resync: applyMe,
 };
 
 /** The one socket. A task opens it, so it comes back by itself however it was lost. */
-export const createSocket = ({ phone, store, token, onHeartbeat }) => {
-  const handlers = eventHandlers(store);
+export const createSocket = ({ phone, store, stream, token, onHeartbeat }) => {
   let socket = null;
-  let heardAt = 0;
+  let heardVersion = 0;
   let abandon = () => {};
 
   const close = () => {
@@ -46,18 +31,23 @@ export const createSocket = ({ phone, store, token, onHeartbeat }) => {
     store.dispatch(socketChanged(false));
   };
 
+  const receive = async (event, payload, mark) => {
+    heardVersion = mark?.syncVersion ?? heardVersion;
+    const isOnUnknownJob = event === "comment" && !store.getState().persisted.jobs[payload.jobId];
+    if (!payload || isOnUnknownJob) return store.dispatch(refetchWanted());
+    const change = EVENTS[event](payload, mark?.syncVersion);
+    await (mark ? stream.takeEvent(mark, change) : store.commitBestEffort(change));
+    onHeartbeat();
+  };
+
   /** Resolves to whether it connected. */
   const open = () =>
     new Promise((resolve) => {
       const opening = phone.openSocket(token);
-      socket = opening;
+      [socket, heardVersion] = [opening, 0];
       abandon = () => resolve(false);
       const on = (event, handle) =>
-        opening.on(event, (payload) => {
-          if (socket !== opening) return;
-          heardAt = phone.now();
-          handle(payload);
-        });
+        opening.on(event, (...args) => socket === opening && handle(...args));
       on("connect", () => {
         store.dispatch(socketChanged(true));
         resolve(true);
@@ -70,7 +60,7 @@ export const createSocket = ({ phone, store, token, onHeartbeat }) => {
       });
       // On a parked Android with no fixes, this is the only clock that still runs.
       opening.io.on("ping", onHeartbeat);
-      for (const [event, handle] of Object.entries(handlers)) on(event, handle);
+      for (const event of Object.keys(EVENTS)) on(event, (...args) => receive(event, ...args));
     });
 
   const sendComment = async (comment) => {
@@ -83,16 +73,17 @@ export const createSocket = ({ phone, store, token, onHeartbeat }) => {
       .catch(() => null);
     if (!ack && socket === used) close();
     if (!ack) return NO_ANSWER;
-    return ack.error ? outcomeOf(ack.error.status, ack.error) : outcomeOf(200, ack.comment);
+    const { error, comment: sent, ...mark } = ack;
+    return { ...outcomeOf(error?.status ?? 200, error ?? sent), ...mark };
   };
 
   return {
     isClosed: () => socket === null,
     open,
     close,
-    /** For when HTTP has brought news that the socket should have: its heartbeat is slow to tell. */
-    closeIfSilent: () => {
-      if (socket?.connected && Math.abs(phone.now() - heardAt) >= SILENT_MS) close();
+    /** A socket that has died can look open for over a minute. */
+    closeIfMissed: (version) => {
+      if (socket?.connected && heardVersion < version) close();
     },
     sendComment,
   };

@@ -7,13 +7,18 @@ const KEPT_MS = LIMITS.historyDays * 86_400_000;
 
 export const newestFirst = (a, b) => Date.parse(b.endedAt) - Date.parse(a.endedAt);
 
+// A whole event is most of a job's size, and all of History is read at each start.
+const briefly = ({ toStatus, at, recordedBy }) => ({ toStatus, at, recordedBy });
+
 const bounded = (jobs) =>
   jobs
     .sort(newestFirst)
     .slice(0, JOBS_KEPT)
-    .map(({ comments, ...job }, index) =>
-      comments && index < THREADS_KEPT ? { ...job, comments } : job,
-    );
+    .map((job, index) => ({
+      ...job,
+      events: job.events.map(briefly),
+      comments: index < THREADS_KEPT ? job.comments : undefined,
+    }));
 
 /** Ended jobs, newest first, each with its `comments` if this phone has had them. Null until known. */
 export const history = createSlice({

@@ -4,19 +4,12 @@ import { drafts } from "./drafts.js";
 import { estimates } from "./estimates.js";
 import { history } from "./history.js";
 import { jobs } from "./jobs.js";
-import {
-  announced,
-  heldFixes,
-  lastSentPoint,
-  mayWaitFrom,
-  route,
-  syncVersion,
-  trucks,
-} from "./latest.js";
+import { announced, heldFixes, lastSentPoint, mayWaitFrom, route, trucks } from "./latest.js";
 import { notices } from "./notices.js";
 import { outbox } from "./outbox.js";
 import { receipts } from "./receipts.js";
 import { shift } from "./shift.js";
+import { stream } from "./stream.js";
 import { threads } from "./threads.js";
 import { waybills } from "./waybills.js";
 
@@ -39,7 +32,7 @@ export const persistedReducer = combineSlices(
   heldFixes,
   announced,
   mayWaitFrom,
-  syncVersion,
+  stream,
 );
 
 export const NOTHING_PERSISTED = persistedReducer(undefined, { type: "start" });

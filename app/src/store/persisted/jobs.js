@@ -1,5 +1,9 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { isOlderRevision } from "@tow/rules";
+import { epochBegan } from "./stream.js";
+
+/** In a new epoch the server's word stands, whatever its revision. */
+export const isOldNews = (job, known) => isOlderRevision(job, known) && !known.isUnchecked;
 
 export const withoutContact = ({ contactName: _name, contactPhone: _phone, ...job }) => job;
 
@@ -10,7 +14,7 @@ export const jobs = createSlice({
   reducers: {
     jobReceived: (state, { payload: job }) => {
       const known = state[job.id];
-      if (isOlderRevision(job, known)) return;
+      if (isOldNews(job, known)) return;
       // An answer that was already on its way must not bring back an offer that has closed.
       const isSameOffer = job.status === "offered" && known?.offerExpiresAt === job.offerExpiresAt;
       const next = isSameOffer ? { ...job, closedAs: known.closedAs } : job;
@@ -28,6 +32,10 @@ export const jobs = createSlice({
       for (const id of ids) delete state[id];
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(epochBegan, (state) => {
+      for (const job of Object.values(state)) job.isUnchecked = true;
+    }),
 });
 
 export const { jobReceived, offerMarked, contactForgotten, jobsForgotten } = jobs.actions;

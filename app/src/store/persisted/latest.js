@@ -9,8 +9,6 @@ export const route = createLatestSlice("route", null);
 export const lastSentPoint = createLatestSlice("lastSentPoint", null);
 /** Fixes that wait for the next ones to confirm their date, or their place. */
 export const heldFixes = createLatestSlice("heldFixes", { undated: null, suspects: [] });
-/** The server's `syncVersion` as of the last whole refetch. */
-export const syncVersion = createLatestSlice("syncVersion", null);
 /** By id, the alerts that the driver has been given, each with its `round`. */
 export const announced = createLatestSlice("announced", {});
 /** From when a run of the location task with no screens may wait on the network again. */
@@ -20,6 +18,5 @@ export const trucksFetched = trucks.actions.replaced;
 export const routeFetched = route.actions.replaced;
 export const pointSent = lastSentPoint.actions.replaced;
 export const fixesHeld = heldFixes.actions.replaced;
-export const refetchFinished = syncVersion.actions.replaced;
 export const alertsAnnounced = announced.actions.replaced;
 export const waitSpent = mayWaitFrom.actions.replaced;

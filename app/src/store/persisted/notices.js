@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { jobsForgotten } from "./jobs.js";
-import { dutyChosen, truckChanged } from "./shift.js";
+import { dutyChosen, shiftReceived } from "./shift.js";
 
 const DISMISSED_KEPT = 50;
 
@@ -37,7 +37,7 @@ export const notices = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(jobsForgotten, (state, { payload: ids }) => endWithJobs(state, ids))
-      .addCase(truckChanged, (state, { payload: truck }) =>
+      .addCase(shiftReceived, (state, { payload: { truck } }) =>
         remove(state, ({ code }) => truck && ["truckReleased", "dutyRefused"].includes(code)),
       )
       .addCase(dutyChosen, (state) => remove(state, ({ code }) => code === "dutyEnded")),

@@ -1,9 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
-
-const stopTracking = (state) => {
-  state.trackingSince = null;
-  if (state.dutyWanted) state.dutyWanted = null;
-};
+import { epochBegan } from "./stream.js";
 
 export const shift = createSlice({
   name: "shift",
@@ -22,40 +18,33 @@ export const shift = createSlice({
     isTrackingStopped: false,
     /** `{key, commentId, isReported}` while a job goes untracked. */
     trackingLoss: null,
-    /** Counts changes made here, so that an answer from before one can be ignored. */
-    edits: 0,
+    /** The `syncVersion` of the server's latest word on the shift. An earlier one is ignored. */
+    asOf: 0,
     wasAskedForLocation: false,
   },
   reducers: {
-    shiftFetched: (state, { payload: { company, truck, onDuty, isDutyHere } }) => {
-      Object.assign(state, { isKnown: true, company, truck, onDuty });
-      if (!isDutyHere && !state.dutyWanted) state.trackingSince = null;
+    /** Takes `GET /me`, or the part of it that has changed. */
+    shiftReceived: (state, { payload: me }) => {
+      const { company, truck, onDuty } = { ...state, ...me };
+      Object.assign(state, { company, truck, onDuty, asOf: me.syncVersion ?? state.asOf });
+      if (me.isDutyHere === false && !state.dutyWanted) state.trackingSince = null;
+    },
+    shiftKnown: (state) => {
+      state.isKnown = true;
     },
     dutyChosen: (state, { payload: { onDuty, stamp } }) => {
-      state.edits += 1;
       state.dutyWanted = onDuty;
       state.dutyStamp = stamp;
       state.trackingSince = onDuty ? Date.parse(stamp.at) : null;
     },
-    dutySettled: (state, { payload: { onDuty, isDutyHere, edits } }) => {
-      state.onDuty = onDuty;
-      if (edits === state.edits) {
-        state.dutyWanted = null;
-        if (!isDutyHere) state.trackingSince = null;
-      }
-      state.edits += 1;
-    },
-    truckChanged: (state, { payload: truck }) => {
-      state.edits += 1;
-      state.truck = truck;
-      if (truck) return;
-      state.onDuty = false;
-      stopTracking(state);
+    dutySettled: (state, { payload: { onDuty, stamp } }) => {
+      if (onDuty === state.dutyWanted && stamp?.at === state.dutyStamp?.at) state.dutyWanted = null;
     },
     /** Neither tracking nor what was known carries over from one session to the next. */
     sessionStarted: (state) => {
       state.isKnown = false;
-      stopTracking(state);
+      state.trackingSince = null;
+      if (state.dutyWanted) state.dutyWanted = null;
     },
     locationAsked: (state) => {
       state.wasAskedForLocation = true;
@@ -67,13 +56,14 @@ export const shift = createSlice({
       state.trackingLoss = payload;
     },
   },
+  extraReducers: (builder) => builder.addCase(epochBegan, (state) => ({ ...state, asOf: 0 })),
 });
 
 export const {
-  shiftFetched,
+  shiftReceived,
+  shiftKnown,
   dutyChosen,
   dutySettled,
-  truckChanged,
   sessionStarted,
   locationAsked,
   trackingChecked,

@@ -9,10 +9,6 @@ export const live = createSlice({
     reachableSince: 0,
     isSocketOpen: false,
     isRefetchWanted: false,
-    /** The `syncVersion` that the server last gave. */
-    serverVersion: null,
-    /** Those since the last refetch whose only news was a step that this phone sent. */
-    ownVersions: [],
     /** Whether an answer to an offer is on its way. */
     isAnswering: false,
     fix: null,
@@ -41,14 +37,6 @@ export const live = createSlice({
     },
     refetchStarted: (state) => {
       state.isRefetchWanted = false;
-      // A server restored from a backup gives the same numbers out again.
-      state.ownVersions = [];
-    },
-    versionHeard: (state, { payload }) => {
-      state.serverVersion = payload;
-    },
-    ownVersionHeard: (state, { payload }) => {
-      state.ownVersions.push(payload);
     },
     answeringChanged: (state, { payload }) => {
       state.isAnswering = payload;
@@ -80,8 +68,6 @@ export const {
   liveReset,
   serverAnswered,
   serverSilent,
-  versionHeard,
-  ownVersionHeard,
   answeringChanged,
   towMeasured,
   fixSeen,

@@ -1,4 +1,3 @@
-export * from "./device.js";
 export * from "./estimates.js";
 export * from "./jobs.js";
 export * from "./notices.js";

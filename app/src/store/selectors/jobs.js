@@ -9,6 +9,8 @@ const NONE = [];
 /** A job that is handed over and comes back is a new assignment, and nothing carries over. */
 export const isSameAssignment = (a, b) => a.assignmentSeq === b.assignmentSeq;
 
+export const assignmentKeyOf = (job) => job && `${job.id} ${job.assignmentSeq}`;
+
 const withSteps = (job, steps) => {
   const isAhead = (step) =>
     step.jobId === job.id && isSameAssignment(step, job) && !hasReached(job.status, step.toStatus);

@@ -16,3 +16,11 @@ export const selectLeftBehind = createSelector(
 /** Only once sending cannot go on. With no signal it still can, later. */
 export const selectCanErase = ({ session }) =>
   ["session_ended", "server_refuses"].includes(session.shiftChange?.blockedBy);
+
+export const selectLanguage = ({ device }) => device.chosenLanguage ?? device.systemLanguage;
+
+export const selectHour12 = ({ device }) => device.hour12;
+
+export const selectAlertAccess = ({ device }) => device.alertAccess;
+
+export const selectIsBatteryRestricted = ({ device }) => device.isBatteryRestricted;

@@ -1,4 +1,3 @@
-import { refetchWanted } from "../../../store/runtime/live.js";
 import { selectIsOffline, selectPoints } from "../../../store/selectors/index.js";
 import { isSuccess } from "../../api/outcomes.js";
 import { UPLOAD_EVERY_MS, msSinceUpload, selectIsAtWork } from "../uploads.js";
@@ -26,9 +25,7 @@ export const checkForNews = ({ api, store, clock }) => {
       return hasFailed || msSinceUpload({ api, clock }) >= everyMs;
     },
     run: async () => {
-      const outcome = await api.upload([]);
-      hasFailed = !isSuccess(outcome);
-      if (hasFailed && outcome.isAnswered) store.dispatch(refetchWanted());
+      hasFailed = !isSuccess(await api.upload([]));
       return !hasFailed;
     },
   };

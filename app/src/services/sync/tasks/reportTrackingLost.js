@@ -1,6 +1,11 @@
 import { LANGUAGES, SHARED_WORDS, SYSTEM_PREFIX } from "@tow/rules";
 import { trackingLossChanged } from "../../../store/persisted/shift.js";
-import { selectActiveJob, selectIsTracking, selectOnDuty } from "../../../store/selectors/index.js";
+import {
+  assignmentKeyOf,
+  selectActiveJob,
+  selectIsTracking,
+  selectOnDuty,
+} from "../../../store/selectors/index.js";
 import { queueComment, retryComments } from "../commentQueue.js";
 
 const selectCause = (state) => {
@@ -14,7 +19,7 @@ const selectCause = (state) => {
 /** The job that goes untracked and why, or null. Duty on another phone is that phone's to report. */
 const selectLoss = (state) => {
   const [job, cause] = [selectActiveJob(state), selectCause(state)];
-  return job && cause ? { key: `${job.id} ${job.assignmentSeq}`, jobId: job.id, cause } : null;
+  return job && cause ? { key: assignmentKeyOf(job), jobId: job.id, cause } : null;
 };
 
 /**

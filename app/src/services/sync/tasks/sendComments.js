@@ -1,12 +1,6 @@
-import { isCancelRequest } from "@tow/rules";
 import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
-import {
-  commentSettled,
-  commentsFailed,
-  commentsSending,
-  refetchWanted,
-} from "../../../store/runtime/live.js";
+import { commentSettled, commentsFailed, commentsSending } from "../../../store/runtime/live.js";
 import { selectWaitingCommentIds, selectWaitingComments } from "../../../store/selectors/index.js";
 import { NO_ANSWER, isFinal, isSuccess } from "../../api/outcomes.js";
 import { applyComments } from "../serverUpdates.js";
@@ -15,7 +9,7 @@ import { applyComments } from "../serverUpdates.js";
 const REPLAY_AFTER_MS = 10_000;
 
 /** Sends the oldest waiting comment. A new one goes by the socket; retries and replays by HTTP. */
-export const sendComments = ({ api, store, clock, socket, leaving }) => {
+export const sendComments = ({ api, store, clock, stream, socket, leaving }) => {
   const waitingIds = () => selectWaitingCommentIds(store.getState());
 
   const isDue = () => {
@@ -54,15 +48,11 @@ export const sendComments = ({ api, store, clock, socket, leaving }) => {
       body,
       cause: outcome.code,
     };
-    await store.commitBestEffort((state) => [
-      ...(isSuccess(outcome)
-        ? applyComments(jobId, [outcome.data])(state)
-        : [noticeRaised(refusal)]),
-      settled({ lane: "comments", id }),
-    ]);
+    const removal = settled({ lane: "comments", id });
+    await (isSuccess(outcome)
+      ? stream.takeAnswer(outcome, [applyComments(jobId, [outcome.data]), removal])
+      : store.commitBestEffort([noticeRaised(refusal), removal]));
     store.dispatch(commentSettled(id));
-    // It is the job that says that a request is waiting for dispatch.
-    if (isSuccess(outcome) && isCancelRequest(outcome.data)) store.dispatch(refetchWanted());
     return true;
   };
 

@@ -20,12 +20,9 @@ export const sendEstimate = ({ api, store }) => ({
   run: async () => {
     const { job, estimate } = selectUnsentEstimate(store.getState());
     const data = { ...estimateReport(estimate), assignmentSeq: job.assignmentSeq };
-    const outcome = await api.call(`POST /jobs/${job.id}/eta`, { data });
-    if (!isFinal(outcome)) return false;
+    const outcome = await api.callInto(`POST /jobs/${job.id}/eta`, applyJob, data);
     const { revision } = isSuccess(outcome) ? outcome.data : job;
-    return store.commitBestEffort((state) => [
-      ...(isSuccess(outcome) ? applyJob(outcome.data)(state) : []),
-      estimateSent({ jobId: job.id, computedAt: estimate.computedAt, revision }),
-    ]);
+    const sent = estimateSent({ jobId: job.id, computedAt: estimate.computedAt, revision });
+    return isFinal(outcome) && store.commitBestEffort(sent);
   },
 });

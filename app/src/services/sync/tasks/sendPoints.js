@@ -2,7 +2,6 @@ import { LIMITS } from "@tow/rules";
 import { pointSent } from "../../../store/persisted/latest.js";
 import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
-import { refetchWanted } from "../../../store/runtime/live.js";
 import { selectIsOffline, selectIsTracking, selectPoints } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
 import { isTimeForPoints, uploadPoints } from "../uploads.js";
@@ -33,8 +32,6 @@ export const sendPoints = ({ api, store, clock }) => {
     const batch = waiting.slice(0, LIMITS.pointsPerBatch);
     const outcome = await uploadPoints({ api, clock }, batch);
     isBehind = !isFinal(outcome) || waiting.length > batch.length;
-    // The answer would have said whether there is news.
-    if (outcome.isAnswered && !isSuccess(outcome)) store.dispatch(refetchWanted());
     if (!isFinal(outcome)) return false;
 
     const last = batch.at(-1);

@@ -1,9 +1,8 @@
 import { hasReached } from "@tow/rules";
 import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
-import { ownVersionHeard, refetchWanted } from "../../../store/runtime/live.js";
 import { isSameAssignment, selectSteps } from "../../../store/selectors/index.js";
-import { isFinal, isSuccess } from "../../api/outcomes.js";
+import { isSuccess } from "../../api/outcomes.js";
 import { applyJob, fetchJob } from "../serverUpdates.js";
 
 const noticeOfRefusal = (step, cause, job, at) => {
@@ -23,17 +22,10 @@ export const sendSteps = ({ api, store, clock }) => ({
     const { id, jobId, assignmentSeq, toStatus, lat, lng } = step;
     const { at, isUncertain: timeUncertain } = clock.resolve(step);
     const data = { clientEventId: id, assignmentSeq, toStatus, at, timeUncertain, lat, lng };
-    const outcome = await api.call(`POST /jobs/${jobId}/status`, { data });
-    if (!isFinal(outcome)) return false;
     const removal = settled({ lane: "steps", id });
-
-    if (isSuccess(outcome)) {
-      await store.commitBestEffort((state) => [...applyJob(outcome.data)(state), removal]);
-      const ownVersion = Number(outcome.headers["towing-sync-version"]);
-      if (ownVersion) store.dispatch(ownVersionHeard(ownVersion));
-      if (toStatus === "completed") store.dispatch(refetchWanted());
-      return true;
-    }
+    const apply = (job) => [applyJob(job), removal];
+    const outcome = await api.callInto(`POST /jobs/${jobId}/status`, apply, data);
+    if (outcome.kind !== "refused") return isSuccess(outcome);
     // The job is fetched first, so that the screen never falls back to a status from before.
     if (!(await fetchJob({ api, store }, jobId))) return false;
     await store.commitBestEffort(({ persisted }) => [

@@ -1,7 +1,9 @@
-import { hasEnded } from "@tow/rules";
-import { jobsForgotten } from "../../../store/persisted/jobs.js";
+import { hasEnded, hasOfferExpired } from "@tow/rules";
+import { jobsForgotten, offerMarked } from "../../../store/persisted/jobs.js";
 import {
+  isOpenOffer,
   selectDueReceipts,
+  selectJobs,
   selectSteps,
   selectUnread,
   selectWaitingComments,
@@ -38,4 +40,18 @@ export const evictJobs = ({ store, clock }) => ({
         jobsForgotten(spent.map(({ id }) => id)),
       ];
     }),
+});
+
+const selectExpired = (state, now) =>
+  selectJobs(state).filter((job) => isOpenOffer(job) && hasOfferExpired(job, now));
+
+/** Closes an offer when its time is up, with no signal too. */
+export const expireOffers = ({ store, clock }) => ({
+  isDue: () => selectExpired(store.getState(), clock.now()).length > 0,
+  run: () =>
+    store.commitBestEffort((state) =>
+      selectExpired(state, clock.now()).map(({ id }) =>
+        offerMarked({ jobId: id, closedAs: "expired" }),
+      ),
+    ),
 });
