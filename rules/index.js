@@ -1,3 +1,4 @@
+export * from "./coordinates.js";
 export * from "./estimates.js";
 export * from "./fixes.js";
 export * from "./geo.js";

@@ -2,6 +2,9 @@ import path from "node:path";
 
 export const placesFileIn = (folder) => path.join(folder, "places.sqlite");
 
+/** A kilometre post is an `address` on its road, with this before its distance as the number. */
+export const POST_PREFIX = "post ";
+
 /**
  * A `place` is a street or something named beside one. `name` is shown, with the street
  * that it is on as `detail`. `aliases` (its other

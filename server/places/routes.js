@@ -1,5 +1,5 @@
 import { routesFor } from "../http/route.js";
-import { listOf, number, oneOf, orNull, record, string, text } from "../http/schemas.js";
+import { boolean, listOf, number, oneOf, orNull, record, string, text } from "../http/schemas.js";
 import { readMapState } from "./mapState.js";
 import { createSearchThread } from "./searchThread.js";
 
@@ -14,7 +14,12 @@ const Place = record({
   label: string,
   lat: number,
   lng: number,
-  kind: oneOf(["address", "street", "crossing", "place", "recent"]),
+  kind: oneOf(["address", "street", "crossing", "milestone", "place", "recent", "pin"]),
+  guess: { ...boolean, description: "The pin may not be the place asked for, so check it" },
+  address: {
+    ...string,
+    description: "The label if it says all that was typed, or else the text as typed",
+  },
 });
 
 /** Newest first. An address that was used again has the pin that it was last given. */
@@ -23,6 +28,7 @@ const recentDropoffs = async (db, companyId) => {
     .selectFrom("jobs")
     .select(["dropAddress as name", "dropLat as lat", "dropLng as lng"])
     .where("companyId", "=", companyId)
+    .where("dropAddress", "is not", null)
     .orderBy("seq", "desc")
     .limit(RECENT_JOBS)
     .execute();
@@ -52,7 +58,9 @@ export default async (app, { db, dataDir }) => {
     {
       summary:
         "Up to 8 addresses, streets, crossings, named places or recent drop-offs, best first",
-      query: record({ q: text(200, 0) }),
+      query: record({
+        q: { ...text(2000, 0), description: "An address, coordinates, a map link or a Plus Code" },
+      }),
       answer: listOf(Place),
       refusals: { 503: "search_unavailable" },
     },

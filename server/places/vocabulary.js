@@ -33,19 +33,32 @@ export const ABBREVIATIONS = meaningsOf(`
   8:eighth,ocho,octava 9:ninth,nueve,novena 10:tenth,diez 12:doce 15:quince 16:dieciseis
   18:dieciocho 20:veinte`);
 
+export const STREET_TYPES = setOf(
+  "street avenue road drive boulevard lane calle rua avenida bulevar calzada",
+);
+export const DISTRICT_WORDS = setOf("colonia fraccionamiento");
+export const DIRECTIONS = setOf(`
+  north south east west northeast northwest southeast southwest norte sur oriente poniente`);
+
 /** Words that people add or leave out at will. They rank a name, but no name needs them. */
-export const OPTIONAL_WORDS = setOf(`
-  the of at on en de del la las el los da das do dos
-  block street avenue road drive boulevard lane calle rua avenida bulevar calzada colonia fraccionamiento`);
+export const OPTIONAL_WORDS = new Set([
+  ...setOf("the of at on en de del la las el los da das do dos block"),
+  ...STREET_TYPES,
+  ...DISTRICT_WORDS,
+]);
+
+export const CORNER_WORDS = setOf("corner esquina esq cruce intersection");
+export const NEARBY_WORDS = setOf("near between entre altura");
 
 /** What stands between the two streets of a crossing. */
-export const CROSSING_WORDS = setOf("& and at near corner x y e con esquina esq cruce entre");
-
-/** What stands before both: "corner of A and B". */
-export const CORNER_WORDS = setOf("corner esquina esq cruce");
+export const CROSSING_WORDS = new Set([
+  ...setOf("& and at x y e con com por"),
+  ...CORNER_WORDS,
+  ...NEARBY_WORDS,
+]);
 
 /** What stands before a house number. */
-export const NUMBER_WORDS = setOf("no num numero number");
+export const NUMBER_WORDS = setOf("no num numero number ext exterior");
 
 const FLAT_WORD =
   "(apt|apartment|flat|unit|suite|ste|int|interior|depto|dpto|local|piso)\\b[.\\s#]*";
@@ -58,6 +71,10 @@ export const LEADING_FLAT = new RegExp(
   `^\\s*((${FLAT_WORD}|#\\s*)\\w+[-–,/\\s]+|[a-z]{0,2}\\d+[a-z]?\\s*[-–,/]\\s*)(?=\\d+[a-z]?[,\\s]+\\S)`,
   "i",
 );
+
+/** A distance along a road: "km 2", "Km. 12+500", "mile marker 7". */
+export const MILESTONE =
+  /\b(?:km|kil[oó]met(?:ro|re|er)|mile(?: ?post| marker)?)[.\s#]*(\d+(?:[.,]\d{1,3}\b)?)(?: ?\+ ?(\d{1,3}))?/i;
 
 /** The endings of 5th and 5ta. */
 export const ORDINAL = /^(\d+)(st|nd|rd|th|a|o|ra|da|ta|ma|va|na|er|ro|do|to)$/;

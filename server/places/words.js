@@ -1,5 +1,5 @@
 import { foldText } from "@tow/rules";
-import { ABBREVIATIONS, OPTIONAL_WORDS, ORDINAL } from "./vocabulary.js";
+import { ABBREVIATIONS, OPTIONAL_WORDS, ORDINAL, STREET_TYPES } from "./vocabulary.js";
 
 // Chinese is written with no spaces, so each character counts as a word.
 const WORD = /\p{Script=Han}|[^\P{L}\p{Script=Han}]+|\d+[a-z]{0,2}(?!\p{L})|\d+|&/gu;
@@ -17,6 +17,8 @@ export const formsOf = (word) => [
 ];
 
 export const isOptional = (word) => formsOf(word).some((form) => OPTIONAL_WORDS.has(form));
+
+export const isStreetType = (word) => formsOf(word).some((form) => STREET_TYPES.has(form));
 
 /** The same for "N Charles St" and "North Charles Street". */
 export const streetKey = (name) =>

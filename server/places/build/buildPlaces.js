@@ -1,6 +1,6 @@
 import { middleOf } from "../../streets/boxAround.js";
 import { withNewDatabase } from "../../streets/newDatabase.js";
-import { PLACES_SCHEMA, placesFileIn } from "../placesFile.js";
+import { PLACES_SCHEMA, POST_PREFIX, placesFileIn } from "../placesFile.js";
 import { streetKey } from "../words.js";
 import { createAreaFinder } from "./areas.js";
 import { createRoadPoints } from "./roadPoints.js";
@@ -12,13 +12,14 @@ const sortFeatures = ({ scratch, featuresOf }) => {
   scratch.exec("create table streetPiece (key, json); create index byKey on streetPiece (key)");
   const insert = scratch.prepare("insert into streetPiece values (?, ?)");
   const addPiece = (piece) => insert.run(streetKey(piece.name), JSON.stringify(piece));
-  const [places, roundabouts] = [[], []];
-  for (const { road, address, place, lines } of featuresOf(searchedAs)) {
+  const [places, posts, roundabouts] = [[], [], []];
+  for (const { road, address, place, post, lines } of featuresOf(searchedAs)) {
     const point = middleOf(lines);
     if (road?.isRoundabout) roundabouts.push(...lines);
     if (road?.name) addPiece({ ...road, points: lines.flat() });
     if (address?.number)
       addPiece({ name: address.street, number: address.number, points: [point] });
+    if (post) posts.push({ ...post, point });
     if (place) places.push({ ...place, address, point });
   }
   const keys = scratch.prepare("select distinct key from streetPiece").pluck().all();
@@ -27,7 +28,7 @@ const sortFeatures = ({ scratch, featuresOf }) => {
     for (const key of keys)
       yield* separateStreets(piecesOf.all(key).map((json) => JSON.parse(json)));
   };
-  return { streets, places, roundabouts };
+  return { streets, places, posts, roundabouts };
 };
 
 const createWriter = (db, areasAt) => {
@@ -52,7 +53,7 @@ const createWriter = (db, areasAt) => {
  */
 export const buildPlaces = (extract, folder) =>
   withNewDatabase(placesFileIn(folder), (db) => {
-    const { streets, places, roundabouts } = sortFeatures(extract);
+    const { streets, places, posts, roundabouts } = sortFeatures(extract);
     const areasAt = createAreaFinder(places.filter(({ level }) => level));
     const roadPoints = createRoadPoints(extract.scratch, roundabouts);
     const write = createWriter(db, areasAt);
@@ -72,6 +73,10 @@ export const buildPlaces = (extract, folder) =>
       }
     }
     for (const crossing of roadPoints.crossings()) write.crossing(crossing);
+    for (const { distance, point } of posts) {
+      const street = roadPoints.streetBeside(point);
+      if (street) write.address({ street, number: POST_PREFIX + distance, point });
+    }
 
     for (const { address, level, ...place } of places) {
       const street = address?.street ?? streetNames.get(roadPoints.streetBeside(place.point));

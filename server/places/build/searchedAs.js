@@ -59,9 +59,13 @@ const placeOf = (tags) => {
   return { name, level, weight: isTown ? 0.9 : 0.3, aliases: aliasesIn(tags, ALIAS_KEYS) };
 };
 
-/** What search keeps of an OpenStreetMap element: `{road}`, or `{address?, place?}`, or null. */
+/** What search keeps of an OpenStreetMap element: `{road}`, `{post}`, `{address?, place?}` or null. */
 export const searchedAs = ({ type, tags }) => {
   if (type === "way" && tags.highway in ROAD_WEIGHTS) return roadOf(tags);
+  if (tags.highway === "milestone") {
+    const distance = (tags.distance ?? tags.pk)?.replace(",", ".").match(/\d+(\.\d+)?/)?.[0];
+    return distance ? { post: { distance } } : null;
+  }
   const [address, place] = [addressOf(tags), placeOf(tags)];
   return address?.number || place ? { address, place } : null;
 };

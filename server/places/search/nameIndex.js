@@ -1,79 +1,140 @@
 import SearchableMap from "minisearch/SearchableMap";
-import { formsOf, isOptional, wordsOf } from "../words.js";
-import { memoize } from "./memoize.js";
-import { termsFor } from "./wordMatch.js";
+import { CROSSING_WORDS } from "../vocabulary.js";
+import { formsOf, isOptional, isStreetType, wordsOf } from "../words.js";
+import { BEGUN_CREDIT, termsFor } from "./wordMatch.js";
 
-const FIELD_SHARES = Object.entries({ name: 1, aliases: 0.9, context: 0.6 });
+const ALIAS_SHARE = 0.9;
 const OPTIONAL_BONUS = 0.04;
 const UNTYPED_PENALTY = 0.25;
 const PENALTY_A_WORD = 0.002;
 
 /**
- * Finds entries, `{name, aliases?, context?}`, by the words of a hurried query. MiniSearch's own
- * scoring is left out: it takes a second over a word that half of a region's streets have.
+ * Finds entries, `{name, aliases?, context?}`, wherever a hurried text mentions them. MiniSearch's
+ * own scoring is left out: it takes a second over a word that half of a region's streets have.
  */
 export const createNameIndex = (source) => {
   /** By term, the entries that have it in each field. */
   const terms = new SearchableMap();
-  const [entries, nameWords] = [[], []];
-  const wordFor = memoize((word) => ({ forms: formsOf(word), isOptional: isOptional(word) }));
-  for (const each of source) {
-    for (const [field] of FIELD_SHARES) {
-      for (const term of new Set(wordsOf(each[field] ?? "").flatMap(formsOf))) {
-        (terms.fetch(term, () => ({}))[field] ??= []).push(entries.length);
+  const [entries, names, known] = [[], [], new Map()];
+  const describe = (word) =>
+    known.get(word) ??
+    known
+      .set(word, {
+        forms: formsOf(word),
+        isOptional: isOptional(word),
+        isJoint: CROSSING_WORDS.has(word),
+        isType: isStreetType(word),
+      })
+      .get(word);
+
+  for (const { aliases, context, ...entry } of source) {
+    const words = wordsOf(entry.name).map(describe);
+    const own = words.filter((word) => !word.isOptional);
+    for (const [field, text] of Object.entries({ name: entry.name, aliases, context })) {
+      // "C Street" has only words that another name could do without.
+      const list = field === "name" && own.length === 0 ? "plainName" : field;
+      for (const term of new Set(wordsOf(text ?? "").flatMap(formsOf))) {
+        (terms.fetch(term, () => ({}))[list] ??= []).push(entries.length);
       }
     }
-    const { aliases, context, ...entry } = each;
     entries.push(entry);
-    nameWords.push(wordsOf(entry.name).map((word) => wordFor(word)));
+    names.push({ words, needed: own.length > 0 ? own : words });
   }
 
-  /** How well each entry has this word, and which have it in a name of their own. */
-  const lookUp = (word, isLast) => {
-    const meanings = termsFor(terms, word, isLast);
-    const credits = new Float32Array(entries.length);
-    const named = [];
+  /** What a token may mean, the entries whose names it may be in, and its credit in their other fields. */
+  const lookUp = (token, at, tokens) => {
+    const meanings = termsFor(terms, token.word, at === tokens.length - 1);
+    const found = {
+      named: new Set(),
+      aliases: new Map(),
+      context: new Float32Array(entries.length),
+    };
     for (const [term, credit] of meanings) {
-      for (const [field, share] of FIELD_SHARES) {
-        for (const id of terms.get(term)[field] ?? []) {
-          credits[id] = Math.max(credits[id], credit * share);
-          if (field !== "context") named.push(id);
-        }
-      }
+      const { name = [], plainName = [], aliases = [], context = [] } = terms.get(term);
+      if (credit === 1) for (const id of plainName) found.named.add(id);
+      if (!token.isNeeded) continue;
+      for (const id of name.concat(aliases)) found.named.add(id);
+      for (const id of aliases) found.aliases.set(id, Math.max(found.aliases.get(id) ?? 0, credit));
+      for (const id of context) found.context[id] = Math.max(found.context[id], credit);
     }
-    return { meanings, credits, named };
+    return { ...token, ...found, meanings };
   };
 
-  const scoreOf = (id, hits, optionalForms) => {
-    let [needed, untyped, bonus] = [0, 0, 0];
-    for (const word of nameWords[id]) {
-      if (word.forms.some((form) => optionalForms.includes(form))) bonus += OPTIONAL_BONUS;
-      if (word.isOptional) continue;
-      needed += 1;
-      if (!word.forms.some((form) => hits.some(({ meanings }) => meanings.has(form)))) untyped += 1;
+  const creditFor = ({ meanings }, { forms }) =>
+    forms.reduce((best, form) => Math.max(best, meanings.get(form) ?? 0), 0);
+
+  /** The longest run of tokens from `start` that an entry's names hold, each of its words once. */
+  const mentionAt = (tokens, start, id) => {
+    const { words, needed } = names[id];
+    const entry = entries[id];
+    const [typed, credits] = [[], []];
+    let end = start;
+    for (let at = start; at < tokens.length; at++) {
+      const token = tokens[at];
+      if (token.clause !== tokens[start].clause && entry.kind === "street") break;
+      if (!token.isNeeded && needed !== words) continue;
+      let [word, credit] = [null, 0];
+      for (const each of words) {
+        const own = typed.includes(each) ? 0 : creditFor(token, each);
+        if (own > credit) [word, credit] = [each, own];
+      }
+      credit = Math.max(credit, (token.aliases.get(id) ?? 0) * ALIAS_SHARE);
+      if (credit === 0) break;
+      typed.push(word);
+      credits.push(credit);
+      end = at + 1;
     }
-    const credit = hits.reduce((sum, { credits }) => sum + credits[id], 0) / hits.length;
-    const penalty = (untyped / (needed || 1)) * UNTYPED_PENALTY;
-    return credit + bonus - penalty - nameWords[id].length * PENALTY_A_WORD;
+
+    const isTelling = (word) => !word || (needed.includes(word) && !word.isJoint);
+    if (!typed.some(isTelling) && typed.length < needed.length) return null;
+
+    const isBeside = (at, of) => tokens[at]?.clause === tokens[of].clause && !tokens[at].isNeeded;
+    let [from, to] = [start, end];
+    while (isBeside(from - 1, start)) from--;
+    while (isBeside(to, end - 1)) to++;
+    const optional = tokens.slice(from, to).filter((token) => !token.isNeeded);
+    const extras = words.filter((word) => optional.some((token) => creditFor(token, word) === 1));
+    const untyped = needed.filter((word) => !typed.includes(word)).length / needed.length;
+    const credit = credits.reduce((sum, each) => sum + each) / credits.length;
+    return {
+      entry,
+      start,
+      end,
+      from,
+      to,
+      length: credits.length,
+      isWhole: untyped === 0,
+      isSpelled: credit >= ALIAS_SHARE,
+      hasSlip: credits.some((each) => each < BEGUN_CREDIT * ALIAS_SHARE),
+      hasType: extras.some((word) => word.isType),
+      isTypeLast: words.findLastIndex((word) => word.isType) > 0 && !words[0].isType,
+      quality:
+        credit +
+        extras.length * OPTIONAL_BONUS -
+        untyped * UNTYPED_PENALTY -
+        words.length * PENALTY_A_WORD,
+      creditNear: (at) => tokens[at].context[id],
+    };
   };
 
   /**
-   * Gives `find(words)`: `{entry, score}` for each entry that has every word, where about 1 is a
-   * name typed in full. One query reads its words in several ways, so a finder remembers them.
+   * Every mention of an entry. Its words run from `start` to `end`, and with the optional ones around
+   * them from `from` to `to`. A `quality` of about 1 is a name typed in full. `creditNear(at)` says
+   * how well another token names what the entry is near.
    */
-  const createFinder = () => {
-    const hitOf = memoize(lookUp);
-    return (words) => {
-      const needed = words.every(isOptional) ? words : words.filter((word) => !isOptional(word));
-      const optionalForms = words.filter((word) => !needed.includes(word)).flatMap(formsOf);
-      const hits = needed.map((word) => hitOf(word, word === words.at(-1)));
-      const hasAll = (id) => hits.every(({ credits }) => credits[id] > 0);
-      const ids = new Set([].concat(...hits.map(({ named }) => named.filter(hasAll))));
-      return Array.from(ids, (id) => ({
-        entry: entries[id],
-        score: scoreOf(id, hits, optionalForms),
-      }));
-    };
+  return (query) => {
+    const tokens = query.map(lookUp);
+    const reached = new Map();
+    const mentions = [];
+    for (const [start, { named }] of tokens.entries()) {
+      for (const id of named) {
+        if (reached.get(id) === tokens.length) continue;
+        const mention = mentionAt(tokens, start, id);
+        if (!mention || mention.end <= reached.get(id)) continue;
+        reached.set(id, mention.end);
+        mentions.push(mention);
+      }
+    }
+    return mentions;
   };
-  return { createFinder };
 };

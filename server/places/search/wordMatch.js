@@ -1,6 +1,7 @@
+import { CROSSING_WORDS } from "../vocabulary.js";
 import { formsOf } from "../words.js";
 
-const BEGUN_CREDIT = 0.8;
+export const BEGUN_CREDIT = 0.8;
 const CREDIT_BY_SLIPS = [1, 0.7, 0.55];
 
 const hasDigit = (word) => /\d/.test(word);
@@ -12,11 +13,12 @@ const swapsOf = (word) =>
 
 /**
  * The terms of a `SearchableMap` that a typed word may mean, each with how surely, from 0 to 1.
- * A single letter begins a word only while it is the last one typed.
+ * A single letter, or "con", begins a word only while it is the last one typed.
  */
 export const termsFor = (terms, word, isLast) => {
-  const slips = slipsAllowed(word);
-  const mayBeBegun = !hasDigit(word) && (isLast || word.length > 1);
+  const isJoint = CROSSING_WORDS.has(word);
+  const slips = isJoint ? 0 : slipsAllowed(word);
+  const mayBeBegun = !hasDigit(word) && (isLast || (word.length > 1 && !isJoint));
   const known = (words, credit) =>
     words.filter((term) => terms.has(term)).map((term) => [term, credit]);
   // From the least sure to the surest, since a later entry replaces an earlier one.

@@ -18,6 +18,14 @@ const STREETS = [
   ["St. Paul Road", "14,500 14,504"],
   ["Calle de la Iglesia", "12,12 12,11"],
   ["Calle de la Iglesia", "24,14 24,15"],
+  ["Calle 58", "10,18 8,18 6,18"],
+  ["Calle 53", "8,18 8,19"],
+  ["Calle 55", "6,18 6,19"],
+  ["Avenida Chapultepec", "8,12 6,12"],
+  ["Mar del Sur", "26,15 28,15"],
+  ["Pedro Moreno", "8,14 6,14"],
+  ["Moreno", "8,16 6,16"],
+  ["Jalisco", "6,16 6,17"],
 ];
 
 const house = (street, number) => ({ "addr:street": street, "addr:housenumber": number });
@@ -25,6 +33,10 @@ const house = (street, number) => ({ "addr:street": street, "addr:housenumber": 
 const POINTS = [
   ["12,13", { place: "town", name: "Santa Rosa" }],
   ["11,502", { place: "town", name: "Mill Town" }],
+  ["43,15", { place: "suburb", name: "Chapultepec Country" }],
+  ["7,16.1", house("Moreno", "40")],
+  ["8.5,12.1", house("Calle Miguel Hidalgo", "4")],
+  ["10,10", { highway: "milestone", distance: "3" }],
   ["9,12.1", house("Calle Miguel Hidalgo", "35")],
   ["13,12.1", house("C. Miguel Hidalgo", "120-B")],
   ["11,14.1", house("Calle 5 de Mayo", "12")],

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { formatCoordinates, parseCoordinates } from "../jobs/forms/coordinates.js";
+import { formatCoordinates, parseCoordinates } from "../index.js";
 
 const READABLE = [
   "19.4326, -99.1332",
@@ -17,6 +17,11 @@ const READABLE = [
   "latitude 19.4326 longitude -99.1332",
   "19.4326° N, 99.1332° W",
   "n19.4326 w99.1332",
+  "19.4326 N, 99.1332 O",
+  "maps.google.com/?q=19.4326,-99.1332",
+  "Aquí: www.maps.example/maps?q=19.4326,-99.1332",
+  `https://maps.example/maps/place/19%C2%B025'57.4%22N+99%C2%B007'59.5%22W/@19.5,-99.2,17z`,
+  `maps.example/maps/search/?api=1&query=19°25'57.4"N+99°07'59.5"O`,
   "99.1332W 19.4326N",
   `19°25'57.4"N 99°07'59.5"W`,
   "19º 25′ 57,4″ N, 99º 7′ 59,5″ W",
@@ -48,7 +53,6 @@ const UNREADABLE = [
   "19.4326 N, 99.1332 S",
   "-19.4326 N, 99.1332 W",
   "19°75'N 99°07'W",
-  "19.4326 N, 99.1332 O",
   "12 Harbour Street 45",
   "https://maps.example/aB3dE",
   "https://maps.example/maps/dir/Here/There/@19.5,-99.2,12z",
