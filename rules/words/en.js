@@ -27,6 +27,8 @@ export default {
   systemComments: {
     tracking_lost: ({ cause }) =>
       Object.hasOwn(trackingLost, cause) ? trackingLost[cause] : trackingLost.permission,
+    off_duty: () => "The driver is off duty, so the truck is not tracked.",
+    tracking_restored: () => "The truck is tracked again.",
     late_steps: ({ toStatus, after }) =>
       `Before hearing of the ${after === "handover" ? "hand-over" : "cancellation"}, the driver reported: ${status[toStatus]}`,
   },

@@ -29,6 +29,8 @@ export default {
   systemComments: {
     tracking_lost: ({ cause }) =>
       Object.hasOwn(trackingLost, cause) ? trackingLost[cause] : trackingLost.permission,
+    off_duty: () => "El operador terminó su turno, así que la grúa no se está rastreando.",
+    tracking_restored: () => "La grúa se está rastreando de nuevo.",
     late_steps: ({ toStatus, after }) =>
       `Antes de enterarse de la ${after === "handover" ? "reasignación" : "cancelación"}, el operador reportó: ${status[toStatus]}`,
   },
