@@ -44,7 +44,10 @@ export const openMapSearch = (file) => {
 
   /** Best first: among names that match as well, the greater and the nearer one. */
   const rankedMentions = (tokens, near) => {
-    const mentions = mentionsIn(tokens).filter(
+    const favour = (entry) =>
+      entry.weight * WEIGHT_BONUS -
+      Math.log2(1 + distanceM(near, entry) / LOCAL_M) * PENALTY_A_DOUBLING;
+    const mentions = mentionsIn(tokens, favour).filter(
       (each) => !(isStreet(each) && isDistrictName(tokens, each)),
     );
     const longNames = firstOfEachRun(
@@ -57,11 +60,7 @@ export const openMapSearch = (file) => {
       const isInside = longNames.some(
         (long) => long.start <= start && long.end >= end && long.length > mention.length,
       );
-      const far = Math.log2(1 + distanceM(near, entry) / LOCAL_M);
-      mention.quality +=
-        entry.weight * WEIGHT_BONUS -
-        far * PENALTY_A_DOUBLING +
-        (isInside ? SCORES.insideLongerName : 0);
+      if (isInside) mention.quality += SCORES.insideLongerName;
       mention.isArea =
         (areas.has(entry.name) && !mention.hasType) || isDistrictName(tokens, mention);
       mention.numberAt = isStreet(mention) ? numberBeside(tokens, mention) : undefined;

@@ -3,6 +3,8 @@ import { CROSSING_WORDS } from "../vocabulary.js";
 import { formsOf, isOptional, isStreetType, wordsOf } from "../words.js";
 import { BEGUN_CREDIT, termsFor } from "./wordMatch.js";
 
+// Of the entries that have a word. In a region, a common word is in tens of thousands.
+const MOST_CANDIDATES = 400;
 const ALIAS_SHARE = 0.9;
 const OPTIONAL_BONUS = 0.04;
 const UNTYPED_PENALTY = 0.25;
@@ -45,19 +47,37 @@ export const createNameIndex = (source) => {
   const lookUp = (token, at, tokens) => {
     const meanings = termsFor(terms, token.word, at === tokens.length - 1);
     const found = {
-      named: new Set(),
+      named: [],
+      credits: new Float32Array(entries.length),
       aliases: new Map(),
       context: new Float32Array(entries.length),
     };
     for (const [term, credit] of meanings) {
       const { name = [], plainName = [], aliases = [], context = [] } = terms.get(term);
-      if (credit === 1) for (const id of plainName) found.named.add(id);
+      const plain = credit === 1 ? plainName : [];
+      for (const id of token.isNeeded ? plain.concat(name, aliases) : plain) {
+        if (found.credits[id] === 0) found.named.push(id);
+        found.credits[id] = Math.max(found.credits[id], credit);
+      }
       if (!token.isNeeded) continue;
-      for (const id of name.concat(aliases)) found.named.add(id);
       for (const id of aliases) found.aliases.set(id, Math.max(found.aliases.get(id) ?? 0, credit));
       for (const id of context) found.context[id] = Math.max(found.context[id], credit);
     }
     return { ...token, ...found, meanings };
+  };
+
+  /** The entries most worth reading from `start`, by a quick count of the tokens that they have. */
+  const candidatesAt = (tokens, start, favour) => {
+    const { named } = tokens[start];
+    if (named.length <= MOST_CANDIDATES) return named;
+    const promise = Float32Array.from(named, (id) =>
+      tokens.reduce(
+        (sum, { credits, context }) => sum + Math.max(credits[id], context[id] / tokens.length),
+        favour(entries[id]) + UNTYPED_PENALTY / names[id].needed.length,
+      ),
+    );
+    const least = promise.toSorted().at(-MOST_CANDIDATES);
+    return named.filter((_, at) => promise[at] >= least);
   };
 
   const creditFor = ({ meanings }, { forms }) =>
@@ -120,18 +140,18 @@ export const createNameIndex = (source) => {
   /**
    * Every mention of an entry. Its words run from `start` to `end`, and with the optional ones around
    * them from `from` to `to`. A `quality` of about 1 is a name typed in full. `creditNear(at)` says
-   * how well another token names what the entry is near.
+   * how well another token names what the entry is near. `favour(entry)` is added to its quality.
    */
-  return (query) => {
+  return (query, favour = () => 0) => {
     const tokens = query.map(lookUp);
     const reached = new Map();
     const mentions = [];
-    for (const [start, { named }] of tokens.entries()) {
-      for (const id of named) {
-        if (reached.get(id) === tokens.length) continue;
+    for (const start of tokens.keys()) {
+      for (const id of candidatesAt(tokens, start, favour)) {
         const mention = mentionAt(tokens, start, id);
         if (!mention || mention.end <= reached.get(id)) continue;
         reached.set(id, mention.end);
+        mention.quality += favour(mention.entry);
         mentions.push(mention);
       }
     }
