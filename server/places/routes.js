@@ -65,7 +65,7 @@ export default async (app, { db, dataDir }) => {
       refusals: { 503: "search_unavailable" },
     },
     async ({ caller, query }) =>
-      thread.search({
+      thread.search(caller.companyId, {
         text: query.q,
         recents: await recentDropoffs(db, caller.companyId),
         centre: bounds && centreOf(bounds),

@@ -1,4 +1,5 @@
 import { Worker } from "node:worker_threads";
+import pLimit from "p-limit";
 import { Refusal } from "../http/refusal.js";
 
 const MOST_WAITING = 100;
@@ -8,6 +9,7 @@ const unavailable = (message) => new Refusal(503, "search_unavailable", message)
 /** Runs searches in order on a thread of their own. `file` holds the map's places, if any. */
 export const createSearchThread = ({ file, log }) => {
   const waiting = [];
+  const turnsOf = {};
   let worker;
 
   const start = () => {
@@ -22,14 +24,20 @@ export const createSearchThread = ({ file, log }) => {
   // A map is indexed ahead of the first call. With none, most servers never need the thread.
   if (file) start();
 
+  const ask = (query) =>
+    new Promise((resolve, reject) => {
+      if (!worker) start();
+      waiting.push({ resolve, reject });
+      worker.postMessage(query);
+    });
+
   return {
-    search: (query) =>
-      new Promise((resolve, reject) => {
-        if (waiting.length >= MOST_WAITING) throw unavailable("Too many searches are waiting");
-        if (!worker) start();
-        waiting.push({ resolve, reject });
-        worker.postMessage(query);
-      }),
+    /** Each company has one search on the thread at a time, so that none waits behind another's many. */
+    search: async (companyId, query) => {
+      const turns = (turnsOf[companyId] ??= pLimit(1));
+      if (turns.pendingCount >= MOST_WAITING) throw unavailable("Too many searches are waiting");
+      return turns(ask, query);
+    },
     stop: () => worker?.terminate(),
   };
 };

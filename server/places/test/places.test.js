@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { startTestServer } from "../../../testing/server.js";
 import { mapFolder } from "../../streets/mapFolder.js";
 import { placesFileIn } from "../placesFile.js";
+import { createSearchThread } from "../searchThread.js";
 import { importVillage } from "./village.js";
 
 const server = await startTestServer({ prepare: importVillage });
@@ -203,6 +204,16 @@ test("any text gets at most eight places, and nothing gets none", async () => {
   await fc.assert(property, { seed: 1, numRuns: 60 });
   for (const q of ["", " ", "&", "zzzzzz"]) assert.deepEqual(await search(q), []);
   await assert.rejects(search("a".repeat(2001)), /400.*too_long/);
+});
+
+test("one company's many searches hold up no other's", async () => {
+  const thread = createSearchThread({ log: console });
+  const answered = [];
+  const ask = (company) =>
+    thread.search(company, { text: "x", recents: [] }).then(() => answered.push(company));
+  await Promise.all(["busy", "busy", "busy", "other"].map(ask));
+  await thread.stop();
+  assert.deepEqual(answered, ["busy", "other", "busy", "busy"]);
 });
 
 test("the desk learns what the map covers, and when it must be imported again", async () => {
