@@ -1,5 +1,5 @@
 import { LANGUAGES, PALETTE } from "@tow/rules";
-import { withInfoPlist } from "expo/config-plugins";
+import { withInfoPlist, withMainApplication } from "expo/config-plugins";
 import product from "../package.json" with { type: "json" };
 import { wordsFor } from "./src/words/index.js";
 
@@ -43,6 +43,21 @@ const withoutBackgroundFetch = (config) =>
     const { modResults } = plist;
     modResults.UIBackgroundModes = modResults.UIBackgroundModes.filter((mode) => mode !== "fetch");
     return plist;
+  });
+
+const ON_CREATE = "super.onCreate()";
+const HTTP_PING = `
+    com.facebook.react.modules.network.NetworkingModule.setCustomClientBuilder { builder ->
+      builder.pingInterval(15, java.util.concurrent.TimeUnit.SECONDS)
+    }`;
+
+// Over HTTP/2 a timeout ends only its own call, so without pings Android keeps a dead connection.
+const withHttpPing = (config) =>
+  withMainApplication(config, (application) => {
+    const source = application.modResults.contents.replace(HTTP_PING, "");
+    if (!source.includes(ON_CREATE)) throw new Error(`MainApplication has no ${ON_CREATE}.`);
+    application.modResults.contents = source.replace(ON_CREATE, ON_CREATE + HTTP_PING);
+    return application;
   });
 
 export default {
@@ -97,7 +112,7 @@ export default {
         enableRemoteNotifications: false,
         icon: "./resources/notification.png",
         color: PALETTE.day.brand,
-        sounds: ["./resources/offer.wav"],
+        sounds: ["./resources/offer.wav", "./resources/reminder.wav"],
       },
     ],
     [
@@ -105,7 +120,17 @@ export default {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     ["expo-localization", { supportedLocales: LANGUAGES }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./resources/splash.png",
+        imageWidth: 128,
+        backgroundColor: PALETTE.day.brand,
+        dark: { image: "./resources/splash.png", backgroundColor: PALETTE.night.page },
+      },
+    ],
     withoutBackgroundFetch,
+    withHttpPing,
     [
       "react-native-maps",
       { androidGoogleMapsApiKey: androidMapKey, iosGoogleMapsApiKey: iosMapKey },

@@ -1,4 +1,4 @@
-// Makes the app's icons and its offer sound. Usage: node app/resources/make.js
+// Makes the app's icons, its launch screen and its sounds. Usage: node app/resources/make.js
 import fs from "node:fs";
 import { fileURLToPath } from "node:url";
 import { chromium } from "@playwright/test";
@@ -34,6 +34,7 @@ const OUTLINE = `<svg viewBox="250 248 524 524"><mask id="truck">${truck("black"
 const PICTURES = [
   ["icon.png", ICON, 1024],
   ["notification.png", OUTLINE, 96],
+  ["splash.png", OUTLINE, 512],
   ["../public/icon-192.png", ICON, 192],
   ["../public/icon-512.png", ICON, 512],
 ];
@@ -49,26 +50,28 @@ const drawPictures = async () => {
 };
 
 const SAMPLES_PER_SECOND = 11_025;
-// High notes, which a phone's speaker carries over an engine.
-const NOTES_HZ = [1047, 1319, 1568, 2093, 1568, 2093];
 const NOTE_SECONDS = 0.14;
 const PHRASE_SECONDS = 1.4;
-// A notification cannot loop its sound, so the file repeats the phrase.
-const PHRASES = 4;
+// High notes, which a phone's speaker carries over an engine. A notification cannot loop its sound,
+// so the file repeats the phrase. An offer's rises, and a reminder's falls.
+const SOUNDS = [
+  { file: "offer.wav", notesHz: [1047, 1319, 1568, 2093, 1568, 2093], phrases: 4 },
+  { file: "reminder.wav", notesHz: [1760, 1760, 1319], phrases: 2 },
+];
 
-const loudnessAt = (seconds) => {
+const loudnessAt = (notesHz, seconds) => {
   const inPhrase = seconds % PHRASE_SECONDS;
-  const hertz = NOTES_HZ[Math.floor(inPhrase / NOTE_SECONDS)] ?? 0;
+  const hertz = notesHz[Math.floor(inPhrase / NOTE_SECONDS)] ?? 0;
   const inNote = inPhrase % NOTE_SECONDS;
   const fade = Math.min(1, inNote / 0.005, (NOTE_SECONDS - inNote) / 0.03);
   const angle = 2 * Math.PI * hertz * inNote;
   return fade * (0.8 * Math.sin(angle) + 0.2 * Math.sin(2 * angle));
 };
 
-const writeSound = () => {
+const writeSound = ({ file, notesHz, phrases }) => {
   const samples = Int16Array.from(
-    { length: Math.round(PHRASES * PHRASE_SECONDS * SAMPLES_PER_SECOND) },
-    (_, index) => 32_767 * loudnessAt(index / SAMPLES_PER_SECOND),
+    { length: Math.round(phrases * PHRASE_SECONDS * SAMPLES_PER_SECOND) },
+    (_, index) => 32_767 * loudnessAt(notesHz, index / SAMPLES_PER_SECOND),
   );
   const [short, long] = [Uint16Array, Uint32Array].map(
     (type) => (number) => type.of(number).buffer,
@@ -91,8 +94,8 @@ const writeSound = () => {
     long(samples.byteLength),
     samples.buffer,
   ];
-  fs.writeFileSync(pathOf("offer.wav"), Buffer.concat(wav.map((part) => Buffer.from(part))));
+  fs.writeFileSync(pathOf(file), Buffer.concat(wav.map((part) => Buffer.from(part))));
 };
 
-writeSound();
+SOUNDS.forEach(writeSound);
 await drawPictures();

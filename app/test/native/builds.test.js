@@ -4,6 +4,7 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { after, test } from "node:test";
 import { promisify } from "node:util";
+import { PALETTE } from "@tow/rules";
 import { ROOT } from "../../../scripts/run.js";
 import { scratchFolder } from "../../../testing/server.js";
 import { wordsFor } from "../../src/words/index.js";
@@ -77,13 +78,44 @@ test("the native projects ask for background location, and for nothing that the 
   assert.doesNotMatch(entitlements, /aps-environment/);
 });
 
-test("an offer's alert has its sound, its icon and the level that passes a Focus", async () => {
+test("offers and reminders have their sounds, an icon and the level that passes a Focus", async () => {
   assert.match(entitlements, /usernotifications\.time-sensitive<\/key>\s*<true\/>/);
-  assert.match(await read("ios/TowingDriver.xcodeproj/project.pbxproj"), /offer\.wav in Resources/);
-  assert.match(await read("android/app/src/main/res/raw/offer.wav"), /^RIFF/);
+  const project = await read("ios/TowingDriver.xcodeproj/project.pbxproj");
+  for (const sound of ["offer.wav", "reminder.wav"]) {
+    assert.ok(project.includes(`${sound} in Resources`), sound);
+    assert.match(await read(`android/app/src/main/res/raw/${sound}`), /^RIFF/);
+  }
   assert.match(
     manifest,
     /default_notification_icon" android:resource="@drawable\/notification_icon/,
+  );
+});
+
+test("the launch screen is the truck on the brand's colour, and dark at night", async () => {
+  const res = "android/app/src/main/res";
+  const background = async (folder) =>
+    (await read(`${res}/${folder}/colors.xml`)).match(/splashscreen_background">(.*)</)[1];
+  assert.equal(await background("values"), PALETTE.day.brand);
+  assert.equal(await background("values-night"), PALETTE.night.page);
+  assert.match(
+    await read(`${res}/values/styles.xml`),
+    /AnimatedIcon">@drawable\/splashscreen_logo/,
+  );
+  const storyboard = await read("ios/TowingDriver/SplashScreen.storyboard");
+  const [, image] = storyboard.match(/<imageView [^>]*image="(\w+)"/);
+  assert.match(await read(`ios/TowingDriver/Images.xcassets/${image}.imageset/image.png`), /^.PNG/);
+});
+
+test("Android pings its HTTP connections, from before React Native starts", async () => {
+  assert.match(
+    await read("android/app/src/main/java/com/example/towing/driver/MainApplication.kt"),
+    /NetworkingModule\.setCustomClientBuilder[^}]*pingInterval\(15, [^}]*\}.*loadReactNative\(this/s,
+  );
+  // That cannot be compiled here, so this notices when an upgrade takes the hook away.
+  const network = "react-native/ReactAndroid/src/main/java/com/facebook/react/modules/network";
+  assert.match(
+    await fs.readFile(`${ROOT}node_modules/${network}/NetworkingModule.kt`, "utf8"),
+    /public class NetworkingModule.*public fun setCustomClientBuilder/s,
   );
 });
 
