@@ -13,6 +13,8 @@ export const device = (global.device ??= {
   scheduled: new Map(),
   tasks: new Map(),
   players: [],
+  playsInSilentMode: !isIos,
+  isSpeakerphoneOn: false,
   awakeTags: new Set(),
   networkListeners: new Set(),
   asked: [],

@@ -11,28 +11,35 @@ import {
 import { wordsFor } from "../../words/index.js";
 import { isIos } from "./host";
 
-const OFFER = { channelId: "offers", sound: "offer.wav" };
-const MESSAGE = { channelId: "messages", sound: true };
+const KINDS = {
+  offer: { channelId: "offers", sound: "offer.wav" },
+  reminder: { channelId: "reminders", sound: "reminder.wav" },
+  message: { channelId: "messages", sound: true },
+};
+const URGENT = { importance: AndroidImportance.MAX, enableVibrate: true };
+
+// An alarm is heard on a phone that is set to silent.
+const makeAlarmChannel = ({ channelId, sound }, name, vibrationPattern) =>
+  setNotificationChannelAsync(channelId, {
+    ...URGENT,
+    name,
+    sound,
+    vibrationPattern,
+    audioAttributes: { usage: AndroidAudioUsage.ALARM },
+  });
 
 const makeChannels = async (language) => {
   if (isIos) return;
-  const { offersChannel, dispatchChannel } = wordsFor(language).phone;
-  const urgent = { importance: AndroidImportance.MAX, enableVibrate: true };
-  await setNotificationChannelAsync(OFFER.channelId, {
-    ...urgent,
-    name: offersChannel,
-    sound: OFFER.sound,
-    // An alarm is heard on a phone that is set to silent.
-    audioAttributes: { usage: AndroidAudioUsage.ALARM },
-    vibrationPattern: [0, 600, 800, 600, 800, 600],
-  });
-  await setNotificationChannelAsync(MESSAGE.channelId, { ...urgent, name: dispatchChannel });
+  const { offersChannel, remindersChannel, dispatchChannel } = wordsFor(language).phone;
+  await makeAlarmChannel(KINDS.offer, offersChannel, [0, 600, 800, 600, 800, 600]);
+  await makeAlarmChannel(KINDS.reminder, remindersChannel, [0, 600]);
+  await setNotificationChannelAsync(KINDS.message.channelId, { ...URGENT, name: dispatchChannel });
 };
 
 /** A driver can allow the app's notifications and still switch off, or silence, those of offers. */
 const areOffersSilenced = async ({ ios }) => {
   if (isIos) return ios.allowsSound === false;
-  const channel = await getNotificationChannelAsync(OFFER.channelId);
+  const channel = await getNotificationChannelAsync(KINDS.offer.channelId);
   return channel?.importance < AndroidImportance.DEFAULT;
 };
 
@@ -50,10 +57,10 @@ export const alerts = {
     await requestPermissionsAsync();
   },
 
-  show: async ({ id, title, body, isOffer }, language) => {
+  show: async ({ id, title, body, isOffer, kind = isOffer ? "offer" : "message" }, language) => {
     // After an update, the first alert may come before the app has been opened.
     await makeChannels(language);
-    const { channelId, sound } = isOffer ? OFFER : MESSAGE;
+    const { channelId, sound } = KINDS[kind];
     await scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound, interruptionLevel: "timeSensitive" },

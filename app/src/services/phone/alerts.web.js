@@ -10,8 +10,15 @@ export const alerts = {
     return permission === "default" ? "undetermined" : permission;
   },
   requestAccess: async () => window.Notification?.requestPermission(),
-  show: async ({ id, title, body, isOffer = false }) => {
-    const options = { body, tag: id, icon: "icon-192.png", requireInteraction: isOffer };
+  show: async ({ id, title, body, isOffer, kind = isOffer ? "offer" : "message" }) => {
+    // Without `renotify`, one that replaces another makes no sound.
+    const options = {
+      body,
+      tag: id,
+      icon: "icon-192.png",
+      renotify: true,
+      requireInteraction: kind === "offer",
+    };
     await (await worker())?.showNotification(title, options);
   },
   dismiss: async (id) => {

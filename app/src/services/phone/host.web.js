@@ -13,6 +13,18 @@ export const claimStorage = (onLost) =>
     navigator.locks.request("tow-storage", { steal: true }, holdForEver).catch(onLost);
   });
 
+const download = ({ title, text }) => {
+  const href = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`;
+  Object.assign(document.createElement("a"), { href, download: `${title}.txt` }).click();
+};
+
+export const shareText = async (content) => {
+  if (!navigator.share) return download(content);
+  await navigator.share(content).catch((error) => {
+    if (error.name !== "AbortError") throw error;
+  });
+};
+
 /** The App Store's rules do not bind a page, even on an iPhone. */
 export const isIos = false;
 export const isApple = /iPhone|iPad|Macintosh/.test(navigator.userAgent);

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { isBatteryOptimizationEnabledAsync } from "expo-battery";
+import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { connectSocket } from "../api/socket.js";
@@ -12,6 +13,8 @@ import { location } from "./location";
 import { ringer } from "./ringer.js";
 import { tokenStore } from "./tokenStore";
 
+export const appVersion = Constants.expoConfig.version;
+
 // A browser may refuse, as it does on a low battery, and then has nothing to let go of.
 const keepAwake = (isWanted) =>
   (isWanted ? activateKeepAwakeAsync : deactivateKeepAwake)("job").catch(() => {});
@@ -19,6 +22,7 @@ const keepAwake = (isWanted) =>
 /** The app on this device. The screens and the location task share it, and so share one outbox. */
 export const driverApp = createDriverApp({
   serverUrl,
+  appVersion,
   openSocket: (token) => connectSocket(serverUrl, token),
   storage: AsyncStorage,
   tokenStore,

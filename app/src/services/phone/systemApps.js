@@ -1,8 +1,13 @@
 import { telUrl } from "@tow/rules";
 import { Linking } from "react-native";
 import { isApple } from "./host";
+import { ringer } from "./ringer.js";
+
+export { shareText } from "./host";
 
 const PRIVACY_URL = process.env.EXPO_PUBLIC_PRIVACY_URL;
+
+export const tryOfferSound = () => ringer.playOnce("offer");
 
 // Each of these rejects on a device that has no app for it, such as a tablet with no dialler.
 

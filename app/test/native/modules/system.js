@@ -10,26 +10,6 @@ export const network = {
   },
 };
 
-export const audio = {
-  setAudioModeAsync: async (mode) => {
-    if (isIos && !mode.playsInSilentMode && mode.interruptionMode === "duckOthers") {
-      throw new Error("playsInSilentMode == false and duckOthers == true cannot be set on iOS");
-    }
-    device.audioMode = mode;
-  },
-  createAudioPlayer: () => {
-    const player = {
-      loop: false,
-      playing: false,
-      play: () => void (player.playing = true),
-      pause: () => void (player.playing = false),
-      seekTo: async () => {},
-    };
-    device.players.push(player);
-    return player;
-  },
-};
-
 export const keepAwake = {
   activateKeepAwakeAsync: async (tag) => void device.awakeTags.add(tag),
   deactivateKeepAwake: async (tag) => void device.awakeTags.delete(tag),
