@@ -14,23 +14,44 @@ const hasKey = Boolean(Constants.expoConfig?.extra?.hasMapKey?.[Platform.OS]);
 export const canShowMap = hasKey || Platform.OS === "ios";
 
 const PIN_ROOM = { top: TARGET.row, right: TARGET.least, bottom: SPACE.l, left: TARGET.least };
+const MOST_PADDED_SHARE = 0.75;
+const FIRST_SPAN = { latitudeDelta: 0.05, longitudeDelta: 0.05 };
+
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+/** Android adds these up, and fits nothing if they exceed the map. So they shrink together. */
+const shrinkToFit = (paddings, { width, height }) => {
+  const shareOf = (length, start, end) => {
+    const wanted = paddings.reduce((sum, padding) => sum + padding[start] + padding[end], 0);
+    return Math.min(1, (MOST_PADDED_SHARE * length) / wanted);
+  };
+  const [across, down] = [shareOf(width, "left", "right"), shareOf(height, "top", "bottom")];
+  return paddings.map(({ top, right, bottom, left }) => ({
+    top: Math.floor(top * down),
+    right: Math.floor(right * across),
+    bottom: Math.floor(bottom * down),
+    left: Math.floor(left * across),
+  }));
+};
 
 const JobMap = ({ stops, truck, route, padding, fitKey }) => {
   const colors = useColors();
   const words = useWords();
   const map = useRef(null);
   const [isReady, setIsReady] = useState(false);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [mapPadding, edgePadding] = shrinkToFit([padding, PIN_ROOM], size);
+  const canFit = isReady && size.height > 0;
   const line = useMemo(() => route.map(toCoordinate), [route]);
   const mapStyle = useMemo(() => mapStyleOf(colors), [colors]);
 
   const fit = useEffectEvent(() => {
     const places = [...stops, ...(truck ? [truck] : [])].map(toCoordinate);
-    map.current?.fitToCoordinates([...places, ...line], { edgePadding: PIN_ROOM });
+    map.current?.fitToCoordinates([...places, ...line], { edgePadding });
   });
   useEffect(() => {
-    if (isReady) fit();
-  }, [isReady, fitKey]);
+    if (canFit) fit();
+  }, [canFit, fitKey]);
 
   // Google turns a marker itself; the iOS map only shows the view that it is given.
   const heading = truck?.heading ?? 0;
@@ -43,10 +64,12 @@ const JobMap = ({ stops, truck, route, padding, fitKey }) => {
       style={StyleSheet.absoluteFill}
       provider={hasKey ? PROVIDER_GOOGLE : undefined}
       customMapStyle={mapStyle}
-      mapPadding={padding}
+      initialRegion={{ ...toCoordinate(stops[0]), ...FIRST_SPAN }}
+      mapPadding={mapPadding}
       toolbarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       onMapReady={() => setIsReady(true)}
     >
       {line.length > 1 && (
