@@ -1,4 +1,5 @@
 import { distanceM } from "./geo.js";
+import { isSilent } from "./positions.js";
 import { stepsOf } from "./status.js";
 
 const FALLBACK_METRES_PER_SECOND = 40_000 / 3600;
@@ -77,7 +78,7 @@ export const makeEstimate = ({ job, position, last, now, route }) => {
     etaSeconds: route ? route.etaSeconds : straightLineSeconds(from, stop),
     lowSeconds: route?.lowSeconds ?? null,
     highSeconds: route?.highSeconds ?? null,
-    approximate: !route,
+    approximate: !route || Boolean(route.approximate),
   };
 };
 
@@ -93,27 +94,53 @@ export const estimateReport = (estimate) => ({
   stopLng: estimate.stop.lng,
 });
 
-/**
- * When a Job's truck arrives, for the desk and the customer: `{seconds, at, earliestAt, latestAt}`,
- * the last two null without a range. Null with no estimate, or once it has run out and nothing
- * newer has come. `position` is the truck's last, if it has one.
- */
-export const expectedArrival = ({ job, position, now }) => {
-  const { status, etaSeconds, etaLowSeconds, etaHighSeconds } = job;
-  if (etaSeconds === null) return null;
-  const madeAt = Date.parse(job.etaUpdatedAt);
-  // A truck that has yet to leave is as far away as it was, for as long as it reports.
-  const leftAt = isUnderWay(status) ? madeAt : now;
-  const reportedAt = position && !isUnderWay(status) ? Date.parse(position.recordedAt) : madeAt;
-  const lastsMs = Math.max(OUTDATED_AFTER_MS, 1000 * (etaHighSeconds ?? etaSeconds));
-  if (now - Math.max(madeAt, reportedAt) > lastsMs) return null;
+const minutesOf = (seconds) => Math.max(1, Math.round(seconds / 60));
 
-  const after = (seconds) => (seconds === null ? null : Math.max(now, leftAt + seconds * 1000));
-  const at = after(etaSeconds);
+/** An estimate's range, or nulls if it has none or both of its ends would read the same. */
+export const readableRange = ({ lowSeconds = null, highSeconds = null }) =>
+  minutesOf(lowSeconds) < minutesOf(highSeconds)
+    ? { lowSeconds, highSeconds }
+    : { lowSeconds: null, highSeconds: null };
+
+const reportedEstimate = (job) =>
+  job.etaSeconds === null
+    ? null
+    : {
+        etaSeconds: job.etaSeconds,
+        lowSeconds: job.etaLowSeconds,
+        highSeconds: job.etaHighSeconds,
+        approximate: job.etaApproximate,
+        computedAt: Date.parse(job.etaUpdatedAt),
+      };
+
+/**
+ * Counts an estimate down, for the phone, the desk and the customer alike. The phone passes its own
+ * `estimate`, and the others have the Job's. `position` is the truck's last, if it has one. Gives
+ * `{seconds, at, approximate}`, and any range as `lowSeconds`, `highSeconds`, `earliestAt` and
+ * `latestAt`. Null with no estimate, once it has run out, and once the truck has gone silent.
+ */
+export const expectedArrival = ({ job, position, now, estimate = reportedEstimate(job) }) => {
+  if (!estimate) return null;
+  const { computedAt, etaSeconds, lowSeconds, highSeconds } = estimate;
+  if (isSilent(position, now) && isSilent({ recordedAt: computedAt }, now)) return null;
+  // A truck that has yet to leave is as far away as it was.
+  const hasLeft = isUnderWay(job.status) && !estimate.isBeforeStep;
+  const leftAt = hasLeft ? Math.min(computedAt, now) : now;
+  if (now - leftAt > Math.max(OUTDATED_AFTER_MS, 1000 * (highSeconds ?? etaSeconds))) return null;
+
+  const timeAfter = (seconds) => Math.max(now, leftAt + 1000 * (seconds ?? etaSeconds));
+  const secondsTo = (time) => Math.round((time - now) / 1000);
+  const [at, earliestAt, latestAt] = [etaSeconds, lowSeconds, highSeconds].map(timeAfter);
+  const range = readableRange({
+    lowSeconds: secondsTo(earliestAt),
+    highSeconds: secondsTo(latestAt),
+  });
   return {
-    seconds: Math.round((at - now) / 1000),
+    seconds: secondsTo(at),
     at,
-    earliestAt: after(etaLowSeconds ?? null),
-    latestAt: after(etaHighSeconds ?? null),
+    approximate: Boolean(estimate.approximate),
+    ...range,
+    earliestAt: range.highSeconds && earliestAt,
+    latestAt: range.highSeconds && latestAt,
   };
 };

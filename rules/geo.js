@@ -11,6 +11,17 @@ export const distanceM = (a, b) => {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 };
 
+const withinHalfTurn = (degrees) => degrees - 360 * Math.round(degrees / 360);
+
+/** Degrees east from one place to another, the short way round, which may cross the 180th meridian. */
+export const degreesEast = (from, to) => withinHalfTurn(to.lng - from.lng);
+
+/** The place that is `share` of the way from one to another. */
+export const placeBetween = (from, to, share) => ({
+  lat: from.lat + share * (to.lat - from.lat),
+  lng: withinHalfTurn(from.lng + share * degreesEast(from, to)),
+});
+
 /** On the globe, and not the 0,0 that a receiver reports when it has no fix. */
 export const isRealPlace = ({ lat, lng }) =>
   Number.isFinite(lat) &&

@@ -8,6 +8,7 @@ import {
   isEstimateDue,
   makeEstimate,
   nextStop,
+  readableRange,
   straightLineSeconds,
 } from "../index.js";
 import { north } from "./places.js";
@@ -80,7 +81,7 @@ test("a truck is under way from when it moves off until its stop changes", () =>
   assert.equal(underWay("in_transit", parked, onRoad), false);
 });
 
-test("a report names its stop, and has a range only from the road", () => {
+test("a report names its stop, and has a range only from the server", () => {
   const route = { etaSeconds: 600, lowSeconds: 480, highSeconds: 800 };
   const shared = {
     computedAt: "1970-01-01T00:00:00.000Z",
@@ -90,6 +91,8 @@ test("a report names its stop, and has a range only from the road", () => {
   };
   const reportOf = (answer) => estimateReport(estimateAt("en_route", north(0), null, answer));
   assert.deepEqual(reportOf(route), { ...shared, ...route, approximate: false });
+  const byLine = { ...route, approximate: true };
+  assert.deepEqual(reportOf(byLine), { ...shared, ...byLine });
   const etaSeconds = straightLineSeconds(north(0), nextStop(jobIn("en_route")));
   assert.deepEqual(reportOf(null), {
     ...shared,
@@ -111,17 +114,51 @@ const arrivalAfter = (minutes, status, reportedMinute) => {
 };
 
 test("an arrival keeps its clock time under way, moves on while parked, and is never past", () => {
-  const at = (seconds, ...minutes) => {
-    const [arrives, earliestAt, latestAt] = minutes.map((minute) => minute * MINUTE);
-    return { seconds, at: arrives, earliestAt, latestAt };
+  const assertMinutes = (arrival, left, clock) => {
+    const { seconds, lowSeconds, highSeconds, at, earliestAt, latestAt } = arrival;
+    assert.deepEqual(
+      [seconds, lowSeconds, highSeconds],
+      left.map((minutes) => minutes * 60),
+    );
+    assert.deepEqual(
+      [at, earliestAt, latestAt],
+      clock.map((minute) => minute * MINUTE),
+    );
   };
-  assert.deepEqual(arrivalAfter(1, "en_route"), at(180, 4, 3, 6));
-  assert.deepEqual(arrivalAfter(5, "en_route"), at(0, 5, 5, 6));
-  assert.deepEqual(arrivalAfter(44, "accepted", 43), at(240, 48, 47, 50));
+  assertMinutes(arrivalAfter(1, "en_route"), [3, 2, 5], [4, 3, 6]);
+  assertMinutes(arrivalAfter(4, "en_route"), [0, 0, 2], [4, 4, 6]);
+  assertMinutes(arrivalAfter(44, "accepted", 43), [4, 3, 6], [48, 47, 50]);
+  assertMinutes(arrivalAfter(-60, "en_route"), [4, 3, 6], [-56, -57, -54]);
 });
 
 test("an estimate that has run out with nothing newer is no estimate", () => {
   assert.equal(arrivalAfter(44, "en_route", 43), null);
   assert.equal(arrivalAfter(44, "accepted", 1), null);
   assert.equal(arrivalAfter(44, "accepted"), null);
+});
+
+test("a range whose ends would read the same is no range", () => {
+  const none = { lowSeconds: null, highSeconds: null };
+  assert.deepEqual(readableRange({ lowSeconds: 215, highSeconds: 265 }), none);
+  assert.deepEqual(readableRange(none), none);
+  assert.equal(readableRange({ lowSeconds: 205, highSeconds: 265 }).lowSeconds, 205);
+  assert.equal(arrivalAfter(5, "en_route", 5).latestAt, null);
+});
+
+test("the phone and dispatch read the same time, until the truck has been silent for 5 minutes", () => {
+  const route = { etaSeconds: 2400, lowSeconds: 2000, highSeconds: 3000 };
+  const estimate = estimateAt("en_route", north(0), null, route);
+  const job = {
+    status: "en_route",
+    etaSeconds: 2400,
+    etaLowSeconds: 2000,
+    etaHighSeconds: 3000,
+    etaUpdatedAt: estimateReport(estimate).computedAt,
+  };
+  const secondsAfter = (minutes) => {
+    const seen = { job, position: { recordedAt: MINUTE }, now: minutes * MINUTE };
+    assert.deepEqual(expectedArrival({ ...seen, estimate }), expectedArrival(seen));
+    return expectedArrival(seen)?.seconds;
+  };
+  assert.deepEqual([0, 2, 5, 6].map(secondsAfter), [2400, 2280, 2100, undefined]);
 });
