@@ -10,7 +10,7 @@ const MOST_SPARE_TRUCKS = 24;
 // Few trucks close on a place faster than this share of the speed that they drive at.
 const STRAIGHTEST = 0.9;
 
-const freeTrucks = async ({ tx, companyId, now }, type) => {
+const freeTrucks = async ({ tx, companyId }, type) => {
   const drivers = await driversAtWork(tx)
     .where("drivers.companyId", "=", companyId)
     .select(["trucks.unitNumber", "trucks.plate", "trucks.type"])
@@ -22,8 +22,7 @@ const freeTrucks = async ({ tx, companyId, now }, type) => {
       driverId: id,
       truck: { id: truckId, unitNumber, plate, type: truckType },
       position: positions.get(id),
-    }))
-    .filter(({ position }) => !isSilent(position, now));
+    }));
 };
 
 const fallback = (from, to) => ({
@@ -41,8 +40,8 @@ const mayBeat = (timed, lineM) => {
   return lineM / (STRAIGHTEST * fastest) < soonest;
 };
 
-/** The free trucks that would reach `to` soonest, each timed as its own type. */
-export const nearestTrucks = async (ctx, estimator, { to, type, limit }) => {
+/** Those of `trucks` that would reach `to` soonest, each timed as its own type. Silent ones are left out. */
+export const soonestTrucks = async (ctx, estimator, trucks, { to, limit }) => {
   const time = async ({ driverId, truck, position }) => {
     const trip = { companyId: ctx.companyId, from: position, to, truck };
     const route = await estimator.estimate(trip).catch(unroutedAs(null));
@@ -55,7 +54,8 @@ export const nearestTrucks = async (ctx, estimator, { to, type, limit }) => {
       positionAt: toIso(position.recordedAt),
     };
   };
-  const untimed = (await freeTrucks(ctx, type))
+  const untimed = trucks
+    .filter(({ position }) => !isSilent(position, ctx.now))
     .map((free) => ({ ...free, lineM: distanceM(free.position, to) }))
     .sort((a, b) => a.lineM - b.lineM)
     .slice(0, limit + MOST_SPARE_TRUCKS);
@@ -65,3 +65,6 @@ export const nearestTrucks = async (ctx, estimator, { to, type, limit }) => {
   }
   return timed.sort((a, b) => a.etaSeconds - b.etaSeconds).slice(0, limit);
 };
+
+export const nearestTrucks = async (ctx, estimator, { type, ...wanted }) =>
+  soonestTrucks(ctx, estimator, await freeTrucks(ctx, type), wanted);
