@@ -1,5 +1,8 @@
 import { isActive } from "./status.js";
 import { STOP_FIELDS } from "./stops.js";
+import { TRUCK_TYPES } from "./trucks.js";
+
+export const CANCEL_CODES = ["customer", "gone_on_arrival", "no_truck", "duplicate", "other"];
 
 /**
  * `driverSees` is "always", "whileActive" or "never". Fields that people read as one detail share
@@ -12,6 +15,7 @@ const detail = (field, row) => ({
   whenEmpty: null,
   driverSees: "always",
   isEditable: true,
+  isCorrectable: false,
   isSearched: false,
   isExported: true,
   notice: null,
@@ -27,25 +31,36 @@ const stopDetails = ([stop, { lat, lng, address }]) => {
   ];
 };
 
+const REQUIRED_NAME = { isRequired: true, isCorrectable: true, isSearched: true };
+const CONTACT = { driverSees: "whileActive", isSearched: true, notice: "contact" };
+const FOR_DISPATCH = { driverSees: "never" };
+const SET_BY_A_STEP = { isEditable: false, isCorrectable: true };
+
 /** What describes a job. Each row is a column of `jobs`, and a field of the API. */
 export const DETAILS = [
-  detail("reference", { limit: 100, isRequired: true, isSearched: true, notice: "reference" }),
+  detail("reference", { ...REQUIRED_NAME, limit: 100, notice: "reference" }),
   ...Object.entries(STOP_FIELDS).flatMap(stopDetails),
-  detail("vehicleDesc", { limit: 500, isRequired: true, isSearched: true, notice: "vehicle" }),
-  detail("notes", { limit: 2000, whenEmpty: "", notice: "notes" }),
-  detail("contactName", { limit: 100, driverSees: "whileActive", notice: "contact" }),
-  detail("contactPhone", {
-    type: "phone",
-    limit: 40,
-    driverSees: "whileActive",
-    notice: "contact",
-  }),
+  detail("vehicleDesc", { ...REQUIRED_NAME, limit: 500, notice: "vehicle" }),
+  detail("notes", { limit: 2000, whenEmpty: "", isCorrectable: true, notice: "notes" }),
+  detail("contactName", { ...CONTACT, limit: 100 }),
+  detail("contactPhone", { ...CONTACT, type: "phone", limit: 40 }),
+  detail("client", { limit: 100, isCorrectable: true, isSearched: true, notice: "client" }),
+  detail("requestedAt", { ...FOR_DISPATCH, type: "time", isCorrectable: true }),
+  detail("dueAt", { type: "time", notice: "dueAt" }),
+  detail("holdUntil", { ...FOR_DISPATCH, type: "time" }),
+  detail("truckType", { ...FOR_DISPATCH, type: "choice", values: TRUCK_TYPES }),
+  detail("externalId", { ...FOR_DISPATCH, limit: 100 }),
+  detail("receivedBy", { ...SET_BY_A_STEP, limit: 100 }),
+  detail("cancelCode", { ...FOR_DISPATCH, ...SET_BY_A_STEP, type: "choice", values: CANCEL_CODES }),
 ];
 
 export const fieldsWhere = (isWanted) => DETAILS.filter(isWanted).map(({ field }) => field);
 
 export const isSeenByDriver = ({ driverSees }, { status }) =>
   driverSees === "always" || (driverSees === "whileActive" && isActive(status));
+
+/** A Job as its driver worked it: without the changes that reached them too late. */
+export const asWorked = (job) => ({ ...job, ...job.workedTo });
 
 /** What a driver is to be told between two copies of a job: `[{detail, value}]`. */
 export const changedDetails = (before, after) => {

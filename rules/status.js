@@ -15,6 +15,7 @@ const STEPS_BY_SERVICE = {
   roadside: [...TO_THE_CAR, step("completed")],
 };
 
+export const SERVICES = Object.keys(STEPS_BY_SERVICE);
 export const serviceOf = (job) => (job.dropAddress === null ? "roadside" : "tow");
 
 /** The steps that a driver takes on this job, in order. */

@@ -2,7 +2,7 @@
 export const createJobListeners = (log) => {
   const [onSteps, onHandOvers] = [[], []];
   return {
-    /** `listener(job)` gets a driver's Job after their step. It can neither delay nor fail it. */
+    /** `listener(job)` gets the driver's Job after each step. It can neither delay nor fail it. */
     onStep: (listener) => onSteps.push(listener),
     stepTaken: (job) => {
       for (const listener of onSteps) {

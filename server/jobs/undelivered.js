@@ -14,13 +14,32 @@ export const awaitReceipt = async ({ tx, now }, job, commentId = null) => {
     .execute();
 };
 
-export const addressWaitingComments = ({ tx }, jobId, driverId) =>
-  tx
+export const addressWaitingComments = async ({ tx }, jobId, driverId) => {
+  const waiting = await tx
     .updateTable("undelivered")
     .set({ driverId })
     .where("jobId", "=", jobId)
     .where("driverId", "is", null)
+    .returning("assignmentSeq")
+    .executeTakeFirst();
+  if (!waiting) return;
+  await tx
+    .updateTable("comments")
+    .set({ addresseeId: driverId })
+    .where((eb) => eb.and({ jobId, ...waiting, authorType: "dispatch" }))
     .execute();
+};
+
+/** The revision of the oldest edit for which the job's driver has sent no receipt, or null. */
+export const firstUndelivered = async ({ tx }, { id: jobId, assignmentSeq }) => {
+  const { first } = await tx
+    .selectFrom("undelivered")
+    .select((eb) => eb.fn.min("revision").as("first"))
+    .where((eb) => eb.and({ jobId, assignmentSeq }))
+    .where("commentId", "is", null)
+    .executeTakeFirst();
+  return first;
+};
 
 /** Clears the edits and cancellations up to `revision`, and these comments. Resolves to how many. */
 export const clearUndelivered = async ({ tx }, { jobId, driverId, revision, commentIds }) => {

@@ -18,8 +18,6 @@ export const nextMarks = async ({ tx, actor, ownMarks }, driverIds) => {
   });
 };
 
-export const moveSyncVersion = nextMarks;
-
 /** Sends drivers their next event when the change commits. */
 export const tellDrivers = async (ctx, driverIds, event, payload = null) => {
   for (const { driverId, mark } of await nextMarks(ctx, driverIds)) {
@@ -40,6 +38,6 @@ export const withMark = (work) => async (ctx) => {
 export const answerDriver = async (inCompanyTx, reply, work) => {
   const { answer, mark } = await inCompanyTx(reply.request.caller, withMark(work));
   if (answer instanceof Error) throw answer;
-  if (mark) reply.headers({ "Towing-Epoch": mark.epoch, "Towing-Sync-Version": mark.syncVersion });
+  if (mark) reply.header("Towing-Sync-Version", mark.syncVersion);
   return answer;
 };

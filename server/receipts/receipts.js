@@ -15,16 +15,9 @@ const stamp = async ({ tx, now }, { jobId, driverId }, column, ids) => {
   const stamped = await tx
     .updateTable("comments")
     .set({ [column]: now })
-    .where((eb) => eb.and({ jobId, authorType: "dispatch" }))
+    .where((eb) => eb.and({ jobId, addresseeId: driverId }))
     .where("id", "in", ids)
     .where(column, "is", null)
-    .where("assignmentSeq", "in", (eb) =>
-      eb
-        .selectFrom("assignments")
-        .select("assignments.seq")
-        .where("assignments.jobId", "=", jobId)
-        .where("driverId", "=", driverId),
-    )
     .returning("id")
     .execute();
   return stamped.map(({ id }) => id);
@@ -39,7 +32,9 @@ const announceComments = async (ctx, jobId, ids) => {
 
 /** Records what a driver's phone has stored and what they have read. It only ever moves forward. */
 export const takeReceipt = async (ctx, caller, jobId, receipt) => {
-  const { revision, storedCommentIds, readCommentIds, savedWaybillIds } = receipt;
+  const { epoch = caller.epoch, storedCommentIds, readCommentIds, savedWaybillIds } = receipt;
+  // After a restore, the same number may stand for an edit that the phone has never had.
+  const revision = epoch === caller.epoch ? receipt.revision : 0;
   const job = await findOwnJob(ctx, caller, jobId);
   const key = { jobId, driverId: caller.driverId };
   const commentIds = [...storedCommentIds, ...readCommentIds];

@@ -1,5 +1,6 @@
 import { routesFor } from "../http/route.js";
 import { id, listOf, record } from "../http/schemas.js";
+import { epoch, revision } from "../jobs/schemas.js";
 import { takeReceipt } from "./receipts.js";
 
 const ids = { ...listOf(id), maxItems: 500, default: [] };
@@ -7,13 +8,8 @@ const ids = { ...listOf(id), maxItems: 500, default: [] };
 const Receipt = record(
   {},
   {
-    revision: {
-      type: "integer",
-      minimum: 0,
-      maximum: 2 ** 31 - 1,
-      default: 0,
-      description: "The revision of the job that the phone has stored",
-    },
+    revision: { ...revision, default: 0, description: "That of the job that the phone has stored" },
+    epoch,
     storedCommentIds: ids,
     readCommentIds: ids,
     savedWaybillIds: ids,

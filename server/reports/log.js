@@ -1,7 +1,57 @@
+import { boolean, integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
 import { toIso } from "../http/times.js";
+import { described } from "../jobs/schemas.js";
 import { takenAt } from "../jobs/steps/timeline.js";
 import { presentEvent } from "../jobs/views/jobFields.js";
-import { loadTimelines } from "./report.js";
+import { loadAssignments, loadEvents } from "../jobs/views/related.js";
+import { eventFields } from "../jobs/views/schemas.js";
+
+const KINDS = {
+  created: "nothing",
+  offered: "`drivers` and `expiresAt`",
+  declined: "`driverId`, `driverName` and `reason`",
+  edited: "`changes`",
+  step: "the event's fields, `driverName` and `recordedAt`. A cancellation is one too",
+  reassigned: "the driver who lost the job, `unitNumber`, `plate`, `fromStatus` and `reason`",
+  waybill: "`waybillId` and `version`",
+  corrected: "`changes` and `reason`",
+  contact_erased: "nothing",
+};
+
+const Named = record({ id: string, name: string });
+const { at, ...stepFields } = eventFields;
+
+export const LogEntry = record(
+  {
+    at: time,
+    kind: described(
+      oneOf(Object.keys(KINDS)),
+      Object.entries(KINDS)
+        .map(([kind, fields]) => `\`${kind}\` adds ${fields}.`)
+        .join(" "),
+    ),
+  },
+  {
+    by: described(Named, "The key that did it, with its name as it was then"),
+    ...stepFields,
+    recordedAt: described(
+      orNull(time),
+      "Dispatch's time for a step. `at` is the tap's, if earlier",
+    ),
+    driverName: orNull(string),
+    drivers: listOf(Named),
+    automatic: described(boolean, "The queue made this offer"),
+    expiresAt: time,
+    changes: described(
+      { type: "object", additionalProperties: record({ old: {}, new: {} }) },
+      "By field. A stop comes with all three of its fields. An erased contact's values are null",
+    ),
+    unitNumber: string,
+    plate: string,
+    waybillId: string,
+    version: integer,
+  },
+);
 
 const rowsOf = (tx, table, job) => tx.selectFrom(table).where("jobId", "=", job.id);
 
@@ -40,28 +90,18 @@ const fromEntry = ({ at, revision, kind, details }, names) => {
   return { ...entry, drivers, expiresAt: toIso(expiresAt) };
 };
 
-const fromWaybill = ({ id, version, issuedAt }) => ({
-  at: issuedAt,
-  revision: Number.MAX_SAFE_INTEGER,
-  kind: "waybill",
-  waybillId: id,
-  version,
-});
-
 /** All that has happened to a job but its comments, oldest first. */
 export const jobLog = async ({ tx }, job) => {
-  const { events, assignments } = (await loadTimelines(tx, [job]))(job);
+  const events = (await loadEvents(tx, [job])).get(job.id);
+  const assignments = (await loadAssignments(tx, [job])).get(job.id);
   const entries = await rowsOf(tx, "logEntries", job).selectAll().orderBy("seq").execute();
-  const waybills = await rowsOf(tx, "waybills", job)
-    .select(["id", "version", "issuedAt"])
-    .orderBy("version")
-    .execute();
   const names = await namesOf(tx, job);
   return [
-    { at: job.createdAt, revision: 0, kind: "created" },
-    ...events.map((event) => fromEvent(event, assignments, names)),
+    ...events.map((event) => ({
+      ...fromEvent(event, assignments, names),
+      by: JSON.parse(event.by) ?? undefined,
+    })),
     ...entries.map((entry) => fromEntry(entry, names)),
-    ...waybills.map(fromWaybill),
   ]
     .sort((a, b) => a.at - b.at || a.revision - b.revision)
     .map(({ at, revision, ...entry }) => ({ at: toIso(at), ...entry }));

@@ -36,7 +36,11 @@ export default async (app, services) => {
       schema: { consumes: MIME_TYPES },
       checkedAs: {},
       answer: Waybill,
-      refusals: { 415: "unsupported_type", 422: "unreadable" },
+      refusals: {
+        409: "roadside_job, too_many_waybills",
+        415: "unsupported_type",
+        422: "unreadable",
+      },
     },
     (request) => uploadWaybill(services, request),
   );

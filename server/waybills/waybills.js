@@ -1,10 +1,14 @@
+import { serviceOf } from "@tow/rules";
 import { nextSeq } from "../db/companyTx.js";
-import { notFound } from "../http/refusal.js";
+import { conflict, notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
+import { addToLog } from "../jobs/log.js";
 import { findJob, findOwnJob } from "../jobs/queries.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { tellDrivers } from "../live/tellDrivers.js";
 import { keepUpload } from "./files.js";
+
+const MOST_WAYBILLS = 20;
 
 const presentWaybill = (waybill) => ({
   id: waybill.id,
@@ -52,11 +56,19 @@ export const findWaybill = async (ctx, caller, waybillId) => {
 /** Makes an upload, `{id, mimeType, sizeBytes}`, the job's next waybill. */
 export const issueWaybill = async (ctx, jobId, upload) => {
   const { tx, companyId, now } = ctx;
-  const { assignedDriverId } = await findJob(ctx, jobId);
+  const job = await findJob(ctx, jobId);
+  const { assignedDriverId } = job;
+  if (serviceOf(job) === "roadside")
+    throw conflict("roadside_job", "A roadside job has no waybill");
   const version = await nextSeq(tx, "waybills", { jobId }, "version");
+  if (version > MOST_WAYBILLS) {
+    const limit = MOST_WAYBILLS;
+    throw conflict("too_many_waybills", `A job has at most ${limit} waybills`, { limit });
+  }
   const row = { ...upload, jobId, version, issuedAt: now, savedAt: null };
   await keepUpload(tx, upload.id);
   await tx.insertInto("waybills").values(row).execute();
+  await addToLog(ctx, job, "waybill", { waybillId: row.id, version });
   const waybill = presentWaybill(row);
   ctx.emit(dispatchRoom(companyId), "waybill:issued", waybill);
   if (assignedDriverId) await tellDrivers(ctx, [assignedDriverId], "waybill:issued", waybill);

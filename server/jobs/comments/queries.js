@@ -18,6 +18,8 @@ export const findComment = (ctx, { authorId, id }) =>
 
 /** Whether the driver who holds `job`, or who held it when it was frozen, may see this comment. */
 export const isShownToDriver = (job, comment) => {
+  if (comment.addresseeId === job.assignedDriverId) return true;
+  if (comment.isPrivate) return false;
   // In the next driver's thread, these would read as that driver's own request or fault.
   const isAboutAssignment = comment.system !== null || isCancelRequest(comment);
   if (isAboutAssignment && comment.assignmentSeq !== job.assignmentSeq) return false;

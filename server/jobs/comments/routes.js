@@ -1,6 +1,7 @@
 import { routesFor } from "../../http/route.js";
 import { id, listOf, message, record } from "../../http/schemas.js";
 import { answerDriver } from "../../live/tellDrivers.js";
+import { assignmentSeq } from "../schemas.js";
 import { listComments } from "./queries.js";
 import { Comment, DriverComment } from "./schemas.js";
 import { commentAsDispatch, commentAsDriver } from "./thread.js";
@@ -8,8 +9,17 @@ import { commentAsDispatch, commentAsDriver } from "./thread.js";
 const settles = {
   ...listOf(id),
   maxItems: 1000,
-  description: "The flags that this answers. Left out, every flag that a comment raised",
+  description: "The flags that this answers. Left out, only those of kind `comment`",
 };
+
+const addressee = {
+  ...assignmentSeq,
+  description:
+    "To the driver of this assignment, and no other. Left out, it is to the job's driver, or the " +
+    "next to accept it, and later drivers see it too",
+};
+
+const refusals = { 409: "too_many_comments" };
 
 export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
@@ -27,6 +37,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
       creates: true,
       body: DriverComment,
       answer: Comment,
+      refusals,
     },
     ({ caller, params, body }, reply) =>
       answerDriver(inCompanyTx, reply, (ctx) =>
@@ -39,8 +50,9 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
     {
       summary: "Write to the job's driver",
       creates: true,
-      body: record({ body: message }, { settles }),
+      body: record({ body: message }, { settles, assignmentSeq: addressee }),
       answer: Comment,
+      refusals,
     },
     (request) =>
       idempotent(request, (ctx) => commentAsDispatch(ctx, request.params.id, request.body)),

@@ -1,21 +1,34 @@
 import { STEPS } from "@tow/rules";
-import { id, message, oneOf, orNull, record, string, text, time } from "../../http/schemas.js";
+import {
+  id,
+  integer,
+  message,
+  oneOf,
+  orNull,
+  record,
+  string,
+  text,
+  time,
+} from "../../http/schemas.js";
 import { toIso } from "../../http/times.js";
 import { assignmentSeq } from "../schemas.js";
 
 const cause = { ...orNull(text(40)), description: "Why tracking was lost, if the phone said" };
 
 const System = record(
-  { code: oneOf(["tracking_lost", "late_steps"]) },
+  { code: oneOf(["tracking_lost", "off_duty", "tracking_restored", "late_steps"]) },
   { cause, toStatus: oneOf(STEPS), after: oneOf(["cancellation", "handover"]) },
 );
 
 export const Comment = record({
   id: string,
   jobId: string,
+  seq: { ...integer, description: "Its place in the thread, which is in order of arrival" },
+  assignmentSeq: { ...integer, description: "The assignment that it was written in, or to" },
+  addresseeId: { ...orNull(string), description: "The driver that dispatch wrote to, once known" },
   authorType: oneOf(["driver", "dispatch"]),
   authorId: { ...string, description: "The driver's id, or the company's for dispatch" },
-  authorName: { ...orNull(string), description: "Null for dispatch" },
+  authorName: { ...orNull(string), description: "The driver's name, or that of dispatch's key" },
   body: string,
   system: { ...orNull(System), description: "What a `[SYSTEM]` comment says, as a code" },
   sentAt: time,
@@ -40,9 +53,12 @@ export const SocketComment = record({ id, jobId: id, body: message }, optionalFi
 export const presentComment = (comment) => ({
   id: comment.id,
   jobId: comment.jobId,
+  seq: comment.seq,
+  assignmentSeq: comment.assignmentSeq,
+  addresseeId: comment.addresseeId,
   authorType: comment.authorType,
   authorId: comment.authorId,
-  authorName: comment.authorName,
+  authorName: comment.keyName ?? comment.authorName,
   body: comment.body,
   system: JSON.parse(comment.system),
   sentAt: toIso(comment.sentAt),

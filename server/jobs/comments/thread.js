@@ -1,20 +1,32 @@
 import { randomUUID } from "node:crypto";
 import { hasEnded, isCancelRequest } from "@tow/rules";
-import { nextSeq } from "../../db/companyTx.js";
+import { conflict, invalid } from "../../http/refusal.js";
 import { reportedTime } from "../../http/times.js";
 import { dispatchRoom } from "../../live/rooms.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
-import { raiseFlag, settleCommentFlags, settleFlags } from "../attention/flags.js";
-import { findJob, findOwnJob } from "../queries.js";
+import { endFlagsOfKind, raiseFlag, settleFlags } from "../attention/flags.js";
+import { asAssigned, findJob, findOwnJob } from "../queries.js";
 import { reviseForDispatch, reviseJob } from "../revise.js";
 import { awaitReceipt } from "../undelivered.js";
+import { driverView } from "../views/driverJob.js";
 import { commentsWhere, findComment, isShownToDriver } from "./queries.js";
 import { presentComment } from "./schemas.js";
 
+// For each side, so that neither can silence the other.
+const MOST_COMMENTS = 300;
+
+const SYSTEM_FLAGS = {
+  tracking_lost: "tracking_lost",
+  off_duty: "tracking_lost",
+  late_steps: "late_steps",
+};
+
 /** The flag that a driver's comment raises: none if its cause ended before it arrived. */
 const flagKindOf = (job, comment) => {
-  const { system } = comment;
-  if (system) return system.code === "tracking_lost" && job.handedOver ? null : system.code;
+  if (comment.system) {
+    const kind = SYSTEM_FLAGS[comment.system.code];
+    return kind === "tracking_lost" && job.handedOver ? null : kind;
+  }
   if (isCancelRequest(comment)) return hasEnded(job.status) ? null : "cancel_request";
   return "comment";
 };
@@ -26,29 +38,52 @@ const readersOf = async (ctx, job, comment) => {
   return readers.map(({ assignedDriverId }) => assignedDriverId).filter(Boolean);
 };
 
+const threadOf = ({ tx }, job) => tx.selectFrom("comments").where("jobId", "=", job.id);
+
+const requireRoom = async (ctx, job, authorType) => {
+  const { count } = await threadOf(ctx, job)
+    .select((eb) => eb.fn.countAll().as("count"))
+    .where("authorType", "=", authorType)
+    .executeTakeFirst();
+  if (count < MOST_COMMENTS) return;
+  const limit = MOST_COMMENTS;
+  throw conflict("too_many_comments", `Each side may write ${limit} comments on a job`, { limit });
+};
+
 /** Puts a comment at the end of the job's thread, in place of any with the same id. */
-export const putComment = async (ctx, job, fields, { hasSettled } = {}) => {
+const appendComment = async (ctx, job, fields) => {
+  const last = await threadOf(ctx, job)
+    .select(["seq", "receivedAt"])
+    .orderBy("seq", "desc")
+    .limit(1)
+    .executeTakeFirst();
   const row = {
     ...fields,
     jobId: job.id,
-    seq: await nextSeq(ctx.tx, "comments", { jobId: job.id }),
+    seq: (last?.seq ?? 0) + 1,
     assignmentSeq: job.assignmentSeq,
     system: fields.system && JSON.stringify(fields.system),
-    receivedAt: ctx.now,
+    // So that this too gives the order of arrival, when the server's clock has been set back.
+    receivedAt: Math.max(ctx.now, last?.receivedAt ?? 0),
   };
   await ctx.tx
     .insertInto("comments")
     .values(row)
     .onConflict((clash) => clash.columns(["authorId", "id"]).doUpdateSet(row))
     .execute();
-  const kind = row.authorType === "driver" && flagKindOf(job, fields);
-  if (kind) await raiseFlag(ctx, job.id, kind, { commentSeq: row.seq });
-
   const stored = await commentsWhere(ctx, { jobId: job.id, seq: row.seq }).executeTakeFirst();
   const comment = presentComment(stored);
   ctx.emit(dispatchRoom(ctx.companyId), "comment", comment);
   await tellDrivers(ctx, await readersOf(ctx, job, stored), "comment", comment);
-  await (kind === "cancel_request" || hasSettled ? reviseJob : reviseForDispatch)(ctx, job);
+  return comment;
+};
+
+/** Adds a comment from the job's driver, or in their name, and raises its flag. */
+export const putComment = async (ctx, job, fields) => {
+  const comment = await appendComment(ctx, job, fields);
+  const kind = flagKindOf(job, comment);
+  if (kind) await raiseFlag(ctx, job.id, kind, { commentSeq: comment.seq });
+  await (kind === "cancel_request" ? reviseJob : reviseForDispatch)(ctx, job);
   return comment;
 };
 
@@ -59,22 +94,52 @@ export const commentAsDriver = async (ctx, caller, comment) => {
   const key = { authorId: caller.driverId, id };
   const known = await findComment(ctx, key);
   if (known) return presentComment(known);
+  await requireRoom(ctx, job, "driver");
   const system = comment.system ? { cause: null, ...comment.system } : null;
   return putComment(ctx, job, { ...key, authorType: "driver", body, system, sentAt });
 };
 
-export const commentAsDispatch = async (ctx, jobId, { body, settles }) => {
+/** The job as the driver of that assignment has it. */
+const asOfAssignment = async ({ tx }, job, seq = job.assignmentSeq) => {
+  if (seq === job.assignmentSeq) return job;
+  if (seq > job.assignmentSeq) {
+    const details = { field: "assignmentSeq", reason: "out_of_range", limit: job.assignmentSeq };
+    throw invalid("assignmentSeq is not one of this job's", details);
+  }
+  const assignment = await tx
+    .selectFrom("assignments")
+    .select("frozenJob")
+    .where((eb) => eb.and({ jobId: job.id, seq }))
+    .executeTakeFirst();
+  return asAssigned(job, assignment);
+};
+
+/** Resolves to whether the driver's cancel request was among the flags. */
+const settleNamed = async (ctx, job, flagIds) => {
+  if (flagIds.length === 0) return false;
+  const { cancelRequestId } = await driverView(ctx, job);
+  await settleFlags(ctx, job.id, flagIds);
+  return cancelRequestId !== (await driverView(ctx, job)).cancelRequestId;
+};
+
+export const commentAsDispatch = async (ctx, jobId, { body, settles, assignmentSeq }) => {
   const job = await findJob(ctx, jobId);
-  const id = randomUUID();
-  const hasSettled = await (settles
-    ? settleFlags(ctx, jobId, settles)
-    : settleCommentFlags(ctx, jobId));
-  await awaitReceipt(ctx, job, id);
-  const author = { authorType: "dispatch", authorId: ctx.companyId };
-  return putComment(
-    ctx,
-    job,
-    { id, ...author, body, system: null, sentAt: ctx.now },
-    { hasSettled },
-  );
+  const addressed = await asOfAssignment(ctx, job, assignmentSeq);
+  await requireRoom(ctx, job, "dispatch");
+  const comment = await appendComment(ctx, addressed, {
+    id: randomUUID(),
+    authorType: "dispatch",
+    authorId: ctx.companyId,
+    keyName: ctx.actor.key?.name ?? null,
+    addresseeId: addressed.assignedDriverId,
+    isPrivate: Number(assignmentSeq !== undefined),
+    body,
+    system: null,
+    sentAt: ctx.now,
+  });
+  await awaitReceipt(ctx, { ...addressed, revision: job.revision }, comment.id);
+  if (!settles) await endFlagsOfKind(ctx, jobId, ["comment"]);
+  const endsRequest = await settleNamed(ctx, job, settles ?? []);
+  await (endsRequest ? reviseJob : reviseForDispatch)(ctx, job);
+  return comment;
 };

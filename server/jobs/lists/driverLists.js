@@ -71,3 +71,20 @@ export const undeliveredJobs = async (ctx, caller) => {
     .execute();
   return endedFor(ctx, caller, jobIds);
 };
+
+/** As `undeliveredJobs`, and also those with a comment that a phone has and the driver has not read. */
+export const unseenJobs = async (ctx, caller) => {
+  const undelivered = await undeliveredJobs(ctx, caller);
+  const jobIds = await ctx.tx
+    .selectFrom("comments")
+    .select("jobId")
+    .where("addresseeId", "=", caller.driverId)
+    .where("readAt", "is", null)
+    .where("deliveredAt", ">=", ctx.now - LIMITS.historyDays * DAY_MS)
+    .groupBy("jobId")
+    .orderBy((eb) => eb.fn.max("deliveredAt"), "desc")
+    .limit(MOST_UNDELIVERED)
+    .execute();
+  const others = jobIds.filter(({ jobId }) => !undelivered.some(({ id }) => id === jobId));
+  return [...undelivered, ...(await endedFor(ctx, caller, others))];
+};

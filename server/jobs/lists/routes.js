@@ -7,17 +7,17 @@ import { findJob, findVisibleJob } from "../queries.js";
 import { dispatchView, dispatchViews } from "../views/dispatchJob.js";
 import { driverView, driverViews } from "../views/driverJob.js";
 import { DispatchJob, Job } from "../views/schemas.js";
-import { currentJobs, endedJobs, undeliveredJobs } from "./driverLists.js";
+import { currentJobs, endedJobs, undeliveredJobs, unseenJobs } from "./driverLists.js";
 import { searchJobs } from "./search.js";
 import { spanFields } from "./span.js";
 
-const SCOPES = { history: endedJobs, undelivered: undeliveredJobs };
+const SCOPES = { history: endedJobs, undelivered: undeliveredJobs, unseen: unseenJobs };
 
 const scope = {
   ...oneOf(Object.keys(SCOPES)),
   description:
     "`history`: 30 days of ended jobs. `undelivered`: ended jobs, of any age, with a comment, " +
-    "an edit or a cancellation that has no receipt",
+    "an edit or a cancellation that has no receipt. `unseen`: those, and any with an unread comment",
 };
 
 const anyStatus = `(${STATUSES.join("|")})`;
@@ -27,8 +27,11 @@ const Search = record(
   {
     q: {
       ...text(500, 0),
-      description: "Part of a reference, vehicle or address, ignoring case, accents and separators",
+      description:
+        "Words in any order, from the reference, vehicle, addresses, contact, client, drivers " +
+        "or trucks, ignoring case, accents and separators",
     },
+    externalId: id,
     status: {
       type: "string",
       pattern: `^${anyStatus}(,${anyStatus})*$`,

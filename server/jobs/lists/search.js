@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { hasEnded } from "@tow/rules";
 import { invalid } from "../../http/refusal.js";
 import { findJob } from "../queries.js";
-import { mentions } from "./searchText.js";
+import { wordConditions } from "./searchText.js";
 import { spanOf } from "./span.js";
 
 const JOBS_A_SCAN = 4000;
@@ -22,29 +22,35 @@ const beside = (query, order, side, job, refer = sql.ref) => {
   return query.where(sql`(${sql.join(order.map(refer))})`, side, sql`(${sql.join(values)})`);
 };
 
-const filtered = (jobs, search) => {
-  const { q, status, updatedSince } = search;
-  let query = jobs.selectAll();
-  if (q) query = query.where(mentions(q));
+const filtered = (jobs, { words, status, updatedSince, span }) => {
+  let query = words.reduce((narrowed, word) => narrowed.where(word), jobs.selectAll());
   if (status) query = query.where("status", "in", status.split(","));
-  if (updatedSince) query = query.where("updatedAt", ">=", Date.parse(updatedSince));
-  const { from, to } = spanOf(search);
-  return search.from || search.to
-    ? query.where(unindexed("createdAt"), ">=", from).where(unindexed("createdAt"), "<=", to)
-    : query;
+  if (updatedSince) query = query.where(unindexed("updatedAt"), ">=", Date.parse(updatedSince));
+  const createdAt = unindexed("createdAt");
+  return span ? query.where(createdAt, ">=", span.from).where(createdAt, "<=", span.to) : query;
 };
 
-// Flagged jobs are reached from their flags alone, so that no index of jobs is walked.
-const companyJobs = ({ tx, companyId }, { attention }) => {
-  const ofCompany = (table) => tx.selectFrom(table).where("companyId", "=", companyId);
-  return attention
-    ? tx.selectFrom("jobs").where("id", "in", ofCompany("flags").select("jobId"))
-    : ofCompany("jobs");
+const ofCompany = ({ tx, companyId }, table) =>
+  tx.selectFrom(table).where("companyId", "=", companyId);
+
+/** Resolves to `{jobs}` if an index narrows the search to so few that they can simply be sorted. */
+const findFewJobs = async (ctx, { externalId, attention, status, updatedSince }) => {
+  const jobs = ofCompany(ctx, "jobs");
+  const recent =
+    updatedSince && jobs.select("id").where("updatedAt", ">=", Date.parse(updatedSince));
+  const idLists = [
+    externalId && jobs.select("id").where("externalId", "=", externalId),
+    attention && ofCompany(ctx, "flags").select("jobId"),
+    recent && !(await recent.limit(1).offset(JOBS_A_SCAN).executeTakeFirst()) && recent,
+  ].filter(Boolean);
+  // With no company to go by, the database walks no index of jobs but their ids.
+  const within = (query, ids) => query.where("id", "in", ids);
+  if (idLists.length > 0) return { jobs: idLists.reduce(within, ctx.tx.selectFrom("jobs")) };
+  return status?.split(",").every((wanted) => !hasEnded(wanted)) ? { jobs } : null;
 };
 
 /** Where a scan by creation starts and ends: just above the span's last job, and at its first. */
-const endsOfSpan = async (jobs, search, cursor) => {
-  const { from, to } = spanOf(search);
+const endsOfSpan = async (jobs, { from, to }, cursor) => {
   const seq = unindexed("seq");
   const { first, last } = await jobs
     .select((eb) => [eb.fn.min(seq).as("first"), eb.fn.max(seq).as("last")])
@@ -69,10 +75,9 @@ const scan = async (jobs, search, { start, end }) => {
   }
 };
 
-const isForFewJobs = ({ attention, updatedSince, status }) =>
-  attention || updatedSince || status?.split(",").every((wanted) => !hasEnded(wanted));
-
-export const searchJobs = async (ctx, search) => {
+export const searchJobs = async (ctx, query) => {
+  const span = (query.from || query.to) && spanOf(query);
+  const search = { ...query, span, words: await wordConditions(ctx, query.q) };
   const isByEnd = search.sort === "ended";
   const cursor = search.before && (await findJob(ctx, search.before));
   if (isByEnd && cursor?.endedAt === null) {
@@ -81,20 +86,19 @@ export const searchJobs = async (ctx, search) => {
       reason: "not_allowed",
     });
   }
-  const jobs = companyJobs(ctx, search);
 
-  // Open, recent or flagged jobs are found by their own index, and then sorted.
-  if (isForFewJobs(search)) {
+  const few = await findFewJobs(ctx, search);
+  if (few) {
     const order = ORDERS[search.sort];
-    const page = beside(filtered(jobs, search), order, "<", cursor, unindexed);
+    const page = beside(filtered(few.jobs, search), order, "<", cursor, unindexed);
     return lastFirst(page, order.map(unindexed))
-      .$if(isByEnd, (query) => query.where(unindexed("endedAt"), "is not", null))
+      .$if(isByEnd, (sorted) => sorted.where(unindexed("endedAt"), "is not", null))
       .limit(search.limit)
       .execute();
   }
+  const jobs = ofCompany(ctx, "jobs");
   if (isByEnd) return scan(jobs.where("endedAt", "is not", null), search, { start: cursor });
-  const hasSpan = search.from || search.to;
-  const ends = hasSpan ? await endsOfSpan(jobs, search, cursor) : { start: cursor };
+  const ends = span ? await endsOfSpan(jobs, span, cursor) : { start: cursor };
   // One status has an index in this order, so the jobs of the others need not be passed.
   const isOneStatus = search.status?.includes(",") === false;
   return scan(isOneStatus ? jobs.where("status", "=", search.status) : jobs, search, ends);

@@ -1,50 +1,70 @@
-import { DETAILS, STOP_FIELDS, isRealPlace, stopsOf } from "@tow/rules";
+import { DETAILS, STOP_FIELDS } from "@tow/rules";
 import { conflict, invalid } from "../../http/refusal.js";
-import { searchTextOf } from "../lists/searchText.js";
+import { loadSearchText } from "../lists/searchText.js";
 import { addToLog } from "../log.js";
 import { dispatchView } from "../views/dispatchJob.js";
+import { presentDetail } from "../views/jobFields.js";
+import { requireSoundDetails } from "./checks.js";
 
 const WHOLE_STOPS = Object.values(STOP_FIELDS).map(Object.values);
+const ROWS = new Map(DETAILS.map((row) => [row.field, row]));
+const [EARLIEST, LATEST] = [Date.UTC(2000, 0), Date.UTC(3000, 0)];
 
-/** Details as they are stored: "" and null both mean that there is none. */
-export const tidyDetails = (given) => {
-  const empty = DETAILS.filter(({ field }) => given[field] === "" || given[field] === null);
-  return { ...given, ...Object.fromEntries(empty.map((row) => [row.field, row.whenEmpty])) };
+const storedTime = (field, iso) => {
+  const ms = Date.parse(iso);
+  if (ms >= EARLIEST && ms < LATEST) return ms;
+  throw invalid(`${field} has an impossible year`, { field, reason: "out_of_range" });
+};
+
+const storedValue = (field, value) => {
+  const { type, whenEmpty = null } = ROWS.get(field) ?? {};
+  if (value === "" || value === null) return whenEmpty;
+  return type === "time" || field === "offeredAt" ? storedTime(field, value) : value;
+};
+
+/** Fields as the job would store them: "" and null both mean that there is none. */
+export const asStored = (job, given) => {
+  const fields = Object.keys(given).filter((field) => given[field] !== undefined);
+  const stored = Object.fromEntries(
+    fields.map((field) => [field, storedValue(field, given[field])]),
+  );
+  return stored.requestedAt === null ? { ...stored, requestedAt: job.createdAt } : stored;
 };
 
 /** The fields in which the job differs from `details`. A stop is one value, so it is named whole. */
 export const differingFields = (job, details) => {
-  const differs = (field) => details[field] !== undefined && details[field] !== job[field];
-  const fields = Object.keys(details).filter(differs);
+  const fields = Object.keys(details).filter((field) => details[field] !== job[field]);
   const wholeOf = (field) => WHOLE_STOPS.find((stop) => stop.includes(field));
   return [...new Set(fields.flatMap((field) => wholeOf(field) ?? field))];
 };
 
-/** Refuses a dispatcher who has `seen` values that the job no longer has. */
-export const requireUnchanged = async (ctx, job, seen) => {
-  const fields = differingFields(job, seen);
+/** Refuses a dispatcher who has `seen` values, as the API gave them, that the job no longer has. */
+export const requireUnchanged = async (ctx, job, seen = {}) => {
+  const fields = differingFields(job, asStored(job, seen));
   if (fields.length === 0) return;
   const current = { job: await dispatchView(ctx, job), fields };
   throw conflict("job_changed", `Someone else has changed ${fields.join(", ")}`, current);
 };
 
-/** Refuses 0,0 for a stop that `details` place: it is what a program sends when it has no place. */
-export const requireRealStops = (details, job) => {
-  for (const stop of stopsOf({ ...job, ...details })) {
-    const { lat, lng } = STOP_FIELDS[stop.kind];
-    if ((lat in details || lng in details) && !isRealPlace(stop)) {
-      throw invalid(`${lat} and ${lng} must not both be 0`, { field: lat, reason: "out_of_range" });
-    }
-  }
-};
+/** Once a job has had a contact, its log may hold one, until that is erased. */
+export const contactMark = (job) =>
+  (job.contactName ?? job.contactPhone) ? { hasContactStored: 1 } : {};
 
-/** Logs an edit, and resolves to the columns that it changes, for the job's next revision. */
-export const applyDetails = async (ctx, job, details) => {
+/** Logs a change of details, and resolves to the columns that it sets in the job's next revision. */
+export const logDetails = async (ctx, job, details, kind = "edited", entry = {}) => {
   const fields = differingFields(job, details);
   if (fields.length === 0) return {};
-  requireRealStops(details, job);
   const edited = { ...job, ...details };
-  const changes = fields.map((field) => [field, { old: job[field], new: edited[field] }]);
-  await addToLog(ctx, job, "edited", { changes: Object.fromEntries(changes) });
-  return { ...details, searchText: searchTextOf(edited) };
+  const changes = fields.map((field) => [
+    field,
+    { old: presentDetail(field, job[field]), new: presentDetail(field, edited[field]) },
+  ]);
+  await addToLog(ctx, job, kind, { ...entry, changes: Object.fromEntries(changes) });
+  return { ...details, ...contactMark(edited), searchText: await loadSearchText(ctx, edited) };
+};
+
+/** As `logDetails`, for an edit that has yet to be checked. */
+export const applyDetails = async (ctx, job, details) => {
+  await requireSoundDetails(ctx, job, details);
+  return logDetails(ctx, job, details);
 };

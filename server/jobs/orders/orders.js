@@ -1,82 +1,92 @@
 import { randomUUID } from "node:crypto";
-import { hasEnded } from "@tow/rules";
+import { changedDetails, fieldsWhere, hasEnded } from "@tow/rules";
 import { nextSeq } from "../../db/companyTx.js";
-import { conflict } from "../../http/refusal.js";
-import { hasReference, searchTextOf } from "../lists/searchText.js";
+import { conflict, invalid } from "../../http/refusal.js";
+import { searchTextOf } from "../lists/searchText.js";
+import { addToLog } from "../log.js";
 import { closeOffers, offerJob, tellOffered } from "../offers/offering.js";
 import { findJob } from "../queries.js";
 import { jobEnded } from "../refusals.js";
-import { reviseJob } from "../revise.js";
+import { reviseForDispatch, reviseJob } from "../revise.js";
 import { moveJob } from "../steps/timeline.js";
 import { awaitReceipt } from "../undelivered.js";
 import { dispatchView } from "../views/dispatchJob.js";
-import {
-  applyDetails,
-  differingFields,
-  requireRealStops,
-  requireUnchanged,
-  tidyDetails,
-} from "./details.js";
+import { requireFreeReference, requireService, requireSoundDetails } from "./checks.js";
+import { asStored, contactMark, differingFields, logDetails, requireUnchanged } from "./details.js";
 
-const requireFreeReference = async ({ tx, companyId }, { id, reference }) => {
-  const open = await tx
-    .selectFrom("jobs")
-    .select("id")
-    .where("companyId", "=", companyId)
-    .where("id", "!=", id)
-    .where("endedAt", "is", null)
-    .where(hasReference(reference))
-    .executeTakeFirst();
-  if (open) {
-    const details = { field: "reference", jobId: open.id };
-    throw conflict("reference_open", "An open job has this reference", details);
-  }
-};
+const EDITABLE = fieldsWhere(({ isEditable }) => isEditable);
 
-export const createJob = async (ctx, { offerTo, offerSeconds, ifReferenceFree, ...given }) => {
+export const createJob = async (ctx, order) => {
   const { tx, companyId, now } = ctx;
-  const details = tidyDetails({ notes: "", ...given });
-  requireRealStops(details);
-  const job = {
-    ...details,
+  const blank = {
     id: randomUUID(),
     companyId,
     seq: await nextSeq(tx, "jobs", { companyId }),
     // Its first round of offers makes revision 1.
     revision: 0,
     status: "offered",
-    searchText: searchTextOf(details),
     offerExpiresAt: now,
     createdAt: now,
     updatedAt: now,
   };
-  if (ifReferenceFree) await requireFreeReference(ctx, job);
-  await tx.insertInto("jobs").values(job).execute();
-  return offerJob(ctx, job, { offerTo, offerSeconds });
+  const given = Object.fromEntries(EDITABLE.map((field) => [field, order[field] ?? null]));
+  const details = asStored(blank, given);
+  requireService(order.service, details);
+  await requireSoundDetails(ctx, blank, details);
+  const row = { ...blank, ...details };
+  if (order.ifReferenceFree) await requireFreeReference(ctx, row);
+  const job = await tx
+    .insertInto("jobs")
+    .values({ ...row, ...contactMark(row), searchText: searchTextOf(row) })
+    .returningAll()
+    .executeTakeFirst();
+  await addToLog(ctx, job, "created");
+  return offerJob(ctx, job, order);
 };
 
-export const editJob = async (ctx, jobId, given, { expected = {}, ifReferenceFree }) => {
+export const editJob = async (ctx, jobId, given, { expected, ifReferenceFree }) => {
   const job = await findJob(ctx, jobId);
   if (hasEnded(job.status)) throw jobEnded();
-  const details = tidyDetails(given);
+  const details = asStored(job, given);
+  await requireSoundDetails(ctx, job, details);
   // A repeat after a lost answer has nothing to change, and so overwrites nobody.
   const fields = differingFields(job, details);
   if (fields.length === 0) return dispatchView(ctx, job);
-  await requireUnchanged(ctx, job, tidyDetails(expected));
-  if (ifReferenceFree && fields.includes("reference")) {
-    await requireFreeReference(ctx, { ...job, ...details });
+  await requireUnchanged(ctx, job, expected);
+  const edited = { ...job, ...details };
+  if (ifReferenceFree && fields.includes("reference")) await requireFreeReference(ctx, edited);
+  const changes = await logDetails(ctx, job, details);
+  if (changedDetails(job, edited).length === 0) {
+    return (await reviseForDispatch(ctx, job, changes)).forDispatch;
   }
-  const changes = await applyDetails(ctx, job, details);
   await awaitReceipt(ctx, job);
   return tellOffered(ctx, await reviseJob(ctx, job, changes), "job:updated");
 };
 
-export const cancelJob = async (ctx, jobId, reason) => {
+export const cancelJob = async (ctx, jobId, { reason, code = null, expected }) => {
   const job = await findJob(ctx, jobId);
-  if (job.status === "cancelled") return dispatchView(ctx, job);
   if (job.status === "completed") throw jobEnded();
+  const changes = { cancelReason: reason, cancelCode: code };
+  const isRepeat = differingFields(job, changes).length === 0;
+  if (!isRepeat) await requireUnchanged(ctx, job, expected);
+  if (job.status === "cancelled") return dispatchView(ctx, job);
   await closeOffers(ctx, jobId, "cancelled");
   await awaitReceipt(ctx, job);
   const event = { toStatus: "cancelled", recordedBy: "dispatch", reason };
-  return (await moveJob(ctx, job, event, { cancelReason: reason })).forDispatch;
+  return (await moveJob(ctx, job, event, changes)).forDispatch;
+};
+
+/** A correction is of the record, and no news to a driver whose work is done. */
+export const correctJob = async (ctx, jobId, given, reason) => {
+  const job = await findJob(ctx, jobId);
+  if (!hasEnded(job.status)) throw conflict("job_open", "This job has not ended, so edit it");
+  const details = asStored(job, given);
+  if (details.cancelCode && job.status !== "cancelled") {
+    const fault = { field: "cancelCode", reason: "not_allowed" };
+    throw invalid("cancelCode is only for a cancelled job", fault);
+  }
+  await requireSoundDetails(ctx, job, details);
+  if (differingFields(job, details).length === 0) return dispatchView(ctx, job);
+  const changes = await logDetails(ctx, job, details, "corrected", { reason });
+  return (await reviseForDispatch(ctx, job, changes)).forDispatch;
 };

@@ -1,9 +1,11 @@
+import { SERVICES } from "@tow/rules";
 import { routesFor } from "../../http/route.js";
-import { boolean, message, record } from "../../http/schemas.js";
+import { boolean, message, oneOf, record } from "../../http/schemas.js";
 import { changesIn } from "../../http/validation.js";
-import { detailFields, offerFields } from "../schemas.js";
+import { Expected, described, detailFields, offerFields } from "../schemas.js";
 import { DispatchJob } from "../views/schemas.js";
-import { cancelJob, createJob, editJob } from "./orders.js";
+import { eraseContact } from "./contacts.js";
+import { cancelJob, correctJob, createJob, editJob } from "./orders.js";
 
 const ifReferenceFree = {
   ...boolean,
@@ -11,23 +13,19 @@ const ifReferenceFree = {
 };
 
 const details = detailFields(({ isEditable }) => isEditable);
+const correctable = detailFields(({ isCorrectable }) => isCorrectable);
+
+const service = described(
+  { ...oneOf(SERVICES), default: "tow" },
+  "A tow needs a drop-off. A roadside job has none, and no waybill",
+);
 
 const Order = record(
-  detailFields(({ isRequired }) => isRequired),
-  { ...details, ...offerFields, ifReferenceFree },
+  detailFields(({ isRequired, stop }) => isRequired && stop !== "dropoff"),
+  { service, ...details, ...offerFields, ifReferenceFree },
 );
 
-const Edit = record(
-  {},
-  {
-    ...details,
-    ifReferenceFree,
-    expected: {
-      ...record({}, details),
-      description: "The values that the editor saw. If one differs now, nothing changes",
-    },
-  },
-);
+const Edit = record({}, { ...details, ifReferenceFree, expected: Expected });
 
 export default async (app, { inCompanyTx, idempotent }) => {
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
@@ -39,7 +37,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
       creates: true,
       body: Order,
       answer: DispatchJob,
-      refusals: { 409: "reference_open" },
+      refusals: { 409: "reference_open, external_id_taken" },
     },
     (request) => idempotent(request, (ctx) => createJob(ctx, request.body)),
   );
@@ -50,7 +48,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
       summary: "Edit a job",
       body: Edit,
       answer: DispatchJob,
-      refusals: { 409: "job_ended, job_changed, reference_open" },
+      refusals: { 409: "job_ended, job_changed, reference_open, external_id_taken" },
     },
     ({ caller, params, routeOptions, body: { expected, ifReferenceFree, ...body } }) => {
       const changes = changesIn({ body, routeOptions });
@@ -63,11 +61,37 @@ export default async (app, { inCompanyTx, idempotent }) => {
     "POST /dispatch/jobs/:id/cancel",
     {
       summary: "Cancel a job",
-      body: record({ reason: message }),
+      body: record({ reason: message }, { code: correctable.cancelCode, expected: Expected }),
       answer: DispatchJob,
-      refusals: { 409: "job_ended" },
+      refusals: { 409: "job_ended, job_changed" },
     },
-    ({ caller, params, body }) =>
-      inCompanyTx(caller, (ctx) => cancelJob(ctx, params.id, body.reason)),
+    ({ caller, params, body }) => inCompanyTx(caller, (ctx) => cancelJob(ctx, params.id, body)),
+  );
+
+  dispatchRoute(
+    "POST /dispatch/jobs/:id/corrections",
+    {
+      summary: "Correct an ended job. The log keeps the old values, and the reason",
+      repeatable: true,
+      body: record({ reason: message }, correctable),
+      answer: DispatchJob,
+      refusals: { 409: "job_open" },
+    },
+    (request) => {
+      const { reason, ...body } = request.body;
+      const changes = changesIn({ body, routeOptions: request.routeOptions });
+      return idempotent(request, (ctx) => correctJob(ctx, request.params.id, changes, reason));
+    },
+  );
+
+  dispatchRoute(
+    "DELETE /dispatch/jobs/:id/contact",
+    {
+      summary: "Erase a job's contact from everything stored",
+      schema: {
+        description: "What people typed elsewhere, as in notes and comments, is left alone",
+      },
+    },
+    ({ caller, params }) => inCompanyTx(caller, (ctx) => eraseContact(ctx, params.id)),
   );
 };

@@ -1,7 +1,8 @@
-import { SHARED_WORDS, STEPS, SYSTEM_PREFIX, hasReached } from "@tow/rules";
+import { SHARED_WORDS, STEPS, SYSTEM_PREFIX, hasReached, serviceOf } from "@tow/rules";
 import { endFlagOfComment } from "../attention/flags.js";
 import { findComment } from "../comments/queries.js";
 import { putComment } from "../comments/thread.js";
+import { noteLoaded } from "./timeline.js";
 
 /**
  * For a step that arrives after a cancellation or a hand-over. The car may be on the truck, so
@@ -9,6 +10,7 @@ import { putComment } from "../comments/thread.js";
  */
 export const reportLateStep = async (ctx, job, { toStatus, at }) => {
   if (!STEPS.includes(toStatus)) return;
+  if (hasReached(toStatus, "loaded") && serviceOf(job) === "tow") await noteLoaded(ctx, job);
   const after = job.handedOver ? "handover" : "cancellation";
   const id = `after-${after}-${job.id}${job.handedOver ? `-${job.assignmentSeq}` : ""}`;
   const key = { authorId: job.assignedDriverId, id };

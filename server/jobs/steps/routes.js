@@ -10,9 +10,19 @@ import {
   time,
 } from "../../http/schemas.js";
 import { answerDriver } from "../../live/tellDrivers.js";
-import { assignmentSeq, seenAssignmentSeq, status } from "../schemas.js";
+import {
+  assignmentSeq,
+  described,
+  detailFields,
+  epoch,
+  revision,
+  seenAssignmentSeq,
+  status,
+} from "../schemas.js";
 import { DispatchJob, Job } from "../views/schemas.js";
 import { recordStep, takeStep } from "./steps.js";
+
+const receiver = detailFields(({ field }) => field === "receivedBy");
 
 const Step = record(
   { clientEventId: id, toStatus: status },
@@ -22,6 +32,9 @@ const Step = record(
     at: time,
     timeUncertain: boolean,
     assignmentSeq,
+    revision: described(revision, "That of the job as the driver saw it. Left out, receipts tell"),
+    epoch,
+    ...receiver,
   },
 );
 
@@ -30,6 +43,7 @@ const RecordedStep = record(
   {
     at: { ...time, description: "Now by default, and kept between the step before and now" },
     assignmentSeq: seenAssignmentSeq,
+    ...receiver,
   },
 );
 
@@ -64,6 +78,9 @@ export default async (app, { inCompanyTx, idempotent, jobs }) => {
       answer: DispatchJob,
       refusals: { 409: "wrong_step, job_cancelled, job_changed" },
     },
-    (request) => idempotent(request, (ctx) => recordStep(ctx, request.params.id, request.body)),
+    (request) =>
+      idempotent(request, (ctx) =>
+        recordStep(ctx, request.params.id, request.body, jobs.stepTaken),
+      ),
   );
 };

@@ -1,12 +1,20 @@
-import { STEPS, nextStatus } from "@tow/rules";
+import { STEPS, STOP_FIELDS, nextStep } from "@tow/rules";
 import { reportedTime } from "../../http/times.js";
-import { requireUnchanged } from "../orders/details.js";
+import { logDetails, requireUnchanged } from "../orders/details.js";
 import { findJob, findOwnJob } from "../queries.js";
 import { jobCancelled, wrongStep } from "../refusals.js";
 import { reviseForDispatch, reviseJob } from "../revise.js";
 import { driverView } from "../views/driverJob.js";
 import { reportLateStep } from "./lateSteps.js";
+import { missedBy, precedesDropoff } from "./missedChanges.js";
 import { addTap, eventsOf, moveJob } from "./timeline.js";
+
+const NO_DROPOFF = Object.fromEntries(
+  Object.values(STOP_FIELDS.dropoff).map((field) => [field, null]),
+);
+
+const receiverOf = (job, { toStatus, receivedBy }) =>
+  toStatus === "delivered" && receivedBy && !job.receivedBy ? { receivedBy } : {};
 
 const findTap = ({ tx }, { driverId, clientEventId }) =>
   tx
@@ -26,7 +34,7 @@ const takeOtherTap = async (ctx, job, tap) => {
   if (recorded?.recordedBy === "dispatch") {
     if (recorded.tappedAt !== null) return driverView(ctx, job);
     await addTap(ctx, job, { recorded, previous }, tap);
-    if (!job.handedOver) return (await reviseJob(ctx, job)).forDriver;
+    if (!job.handedOver) return (await reviseJob(ctx, job, receiverOf(job, tap))).forDriver;
     await reviseForDispatch(ctx, job);
     return driverView(ctx, job);
   }
@@ -41,27 +49,39 @@ const takeOtherTap = async (ctx, job, tap) => {
  */
 export const takeStep = async (ctx, caller, jobId, step, onTaken) => {
   const { driverId } = caller;
-  const tap = { ...step, recordedBy: "driver", driverId, at: reportedTime(step.at, ctx.now) };
+  const times = { at: reportedTime(step.at, ctx.now), givenAt: step.at && Date.parse(step.at) };
+  const tap = { ...step, ...times, recordedBy: "driver", driverId };
   const job = await findOwnJob(ctx, caller, jobId, tap);
   if (await findTap(ctx, tap)) return driverView(ctx, job);
-  if (tap.toStatus !== nextStatus(job.status)) return takeOtherTap(ctx, job, tap);
-  const { forDriver } = await moveJob(ctx, job, tap);
+  const missed = await missedBy(ctx, job, tap);
+  let changes = receiverOf(job, tap);
+  if (tap.toStatus !== nextStep(job)) {
+    // Only a roadside job that has since become a tow has another next step as the driver had it.
+    const endsAsRoadside =
+      tap.toStatus === nextStep({ ...job, ...missed }) && (await precedesDropoff(ctx, job, tap));
+    if (!endsAsRoadside) return takeOtherTap(ctx, job, tap);
+    changes = await logDetails(ctx, job, NO_DROPOFF);
+  }
+  const { forDriver } = await moveJob(ctx, job, { ...tap, missed }, changes);
   ctx.afterCommit(() => onTaken(forDriver));
   return forDriver;
 };
 
 /** Dispatch records the next step, for a driver who phoned it in. */
-export const recordStep = async (ctx, jobId, { toStatus, reason, at, assignmentSeq }) => {
+export const recordStep = async (ctx, jobId, step, onTaken) => {
+  const { toStatus, reason, at, assignmentSeq } = step;
   const job = await findJob(ctx, jobId);
   if (job.status === "cancelled") throw jobCancelled();
   await requireUnchanged(ctx, job, { assignmentSeq });
-  if (toStatus !== nextStatus(job.status)) throw wrongStep(job);
-  const { forDispatch } = await moveJob(ctx, job, {
+  if (toStatus !== nextStep(job)) throw wrongStep(job);
+  const event = {
     toStatus,
     reason,
     recordedBy: "dispatch",
     driverId: job.assignedDriverId,
-    at: reportedTime(at, ctx.now),
-  });
+    givenAt: at && Date.parse(at),
+  };
+  const { forDriver, forDispatch } = await moveJob(ctx, job, event, receiverOf(job, step));
+  ctx.afterCommit(() => onTaken(forDriver));
   return forDispatch;
 };

@@ -3,6 +3,8 @@ import { LIMITS, distanceM, hasEnded, isRealPlace, stopOfStep } from "@tow/rules
 import { announceDriver } from "../../fleet/roster.js";
 import { endFlagsOfKind, raiseFlag } from "../attention/flags.js";
 import { tellOpenOffers } from "../lists/driverLists.js";
+import { loadSearchText } from "../lists/searchText.js";
+import { actingKey, endOfLog, isMovedFar } from "../log.js";
 import { reviseJob } from "../revise.js";
 import { loadEvents } from "../views/related.js";
 
@@ -11,7 +13,22 @@ export const eventsOf = async ({ tx }, job) => (await loadEvents(tx, [job])).get
 /** The best that is known of when a step was taken: dispatch may have recorded it long after. */
 export const takenAt = (event) => Math.min(event.at, event.tappedAt ?? Infinity);
 
-const notBefore = (previous, at) => Math.max(at, previous ? takenAt(previous) : 0);
+/** When a step counts as taken: as it says, but not before `earliest`, and otherwise not after now. */
+const timeStep = ({ now }, { givenAt = now, timeUncertain }, earliest) => {
+  const at = Math.max(Math.min(givenAt, now), earliest);
+  return { at, timeUncertain: Number(timeUncertain || isMovedFar(givenAt, at)) };
+};
+
+/** Flags the changes that a step missed, unless the step before had missed them too. */
+const noteMissed = async (ctx, job, eventId, { missed = {} }, previous) => {
+  const fields = Object.keys(missed);
+  if (fields.length === 0) return null;
+  const before = JSON.parse(previous.missed) ?? {};
+  if (fields.some((field) => before[field] !== missed[field])) {
+    await raiseFlag(ctx, job.id, "missed_change", { eventId });
+  }
+  return JSON.stringify(missed);
+};
 
 /** Where a step was confirmed. It is judged against the stop as that stands now, and flagged. */
 const placeStep = async (ctx, job, eventId, step) => {
@@ -27,7 +44,9 @@ const placeStep = async (ctx, job, eventId, step) => {
 export const addEvent = async (ctx, job, event) => {
   const previous = (await eventsOf(ctx, job)).at(-1);
   const id = randomUUID();
-  const at = notBefore(previous, event.at ?? ctx.now);
+  // What happens on the server comes after all that it has logged. A tap may be much older.
+  const earliest = event.givenAt === undefined ? (await endOfLog(ctx, job)).at : takenAt(previous);
+  const { at, timeUncertain } = timeStep(ctx, event, earliest);
   await ctx.tx
     .insertInto("events")
     .values({
@@ -44,7 +63,9 @@ export const addEvent = async (ctx, job, event) => {
       receivedAt: ctx.now,
       recordedBy: event.recordedBy,
       reason: event.reason ?? null,
-      timeUncertain: Number(event.timeUncertain ?? false),
+      timeUncertain,
+      by: JSON.stringify(actingKey(ctx)) ?? null,
+      missed: await noteMissed(ctx, job, id, event, previous),
       ...(await placeStep(ctx, job, id, event)),
     })
     .execute();
@@ -52,26 +73,43 @@ export const addEvent = async (ctx, job, event) => {
 };
 
 /** Keeps a driver's tap beside the step that dispatch had already recorded. */
-export const addTap = async (ctx, job, { recorded, previous }, tap) =>
-  ctx.tx
+export const addTap = async (ctx, job, { recorded, previous }, tap) => {
+  const { at: tappedAt, timeUncertain } = timeStep(ctx, tap, takenAt(previous));
+  await ctx.tx
     .updateTable("events")
     .set({
       clientEventId: tap.clientEventId,
-      tappedAt: notBefore(previous, tap.at),
-      timeUncertain: Number(tap.timeUncertain ?? false),
+      tappedAt,
+      timeUncertain,
       ...(await placeStep(ctx, job, recorded.id, tap)),
     })
     .where((eb) => eb.and({ jobId: job.id, seq: recorded.seq }))
     .execute();
+};
+
+/** The first driver to load the car has its real pickup, wherever a hand-over moves that to. */
+export const noteLoaded = ({ tx }, { id, assignmentSeq }) =>
+  tx
+    .updateTable("jobs")
+    .set({ firstLoadedSeq: assignmentSeq })
+    .where("id", "=", id)
+    .where((eb) => eb("firstLoadedSeq", "is", null).or("firstLoadedSeq", ">", assignmentSeq))
+    .execute();
 
 /** Moves a job to the event's `toStatus`, and resolves to its views. */
-export const moveJob = async (ctx, job, event, changes) => {
+export const moveJob = async (ctx, job, event, given) => {
   const at = await addEvent(ctx, job, event);
   const status = event.toStatus;
-  if (!hasEnded(status)) return reviseJob(ctx, job, { ...changes, status });
+  if (status === "loaded") await noteLoaded(ctx, job);
+  const changes = { ...given, status };
+  // These two add a truck, or a stop that the driver worked to.
+  if (status === "accepted" || Object.keys(event.missed ?? {}).length > 0) {
+    changes.searchText = await loadSearchText(ctx, { ...job, ...changes });
+  }
+  if (!hasEnded(status)) return reviseJob(ctx, job, changes);
 
   await endFlagsOfKind(ctx, job.id, ["cancel_request"]);
-  const views = await reviseJob(ctx, job, { ...changes, status, endedAt: at });
+  const views = await reviseJob(ctx, job, { ...changes, endedAt: at });
   if (!job.assignedDriverId) return views;
   await announceDriver(ctx, job.assignedDriverId);
   await tellOpenOffers(ctx, job.assignedDriverId);

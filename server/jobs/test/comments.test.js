@@ -7,10 +7,11 @@ import {
   expectOutcome,
   pluck,
   sharedServer,
+  times,
 } from "../../test/checks.js";
 import { listen } from "../../../testing/socket.js";
 
-const { url, dispatch } = await sharedServer();
+const { url, app, dispatch } = await sharedServer();
 
 const onJob = async () => {
   const { driver, job } = await dispatch.driverOnJob();
@@ -27,7 +28,7 @@ test("comments go both ways live, and are listed in the order received", async (
   );
   const sentAt = "2020-01-01T10:00:00.000Z";
   const { comment } = await say({ id: "c1", body: " <b>Client</b> not present\n", sentAt });
-  expectFields(question, { authorType: "dispatch", authorName: null, jobId: job.id });
+  expectFields(question, { authorType: "dispatch", addresseeId: driver.id, jobId: job.id, seq: 1 });
   expectFields(comment, {
     id: "c1",
     authorType: "driver",
@@ -95,7 +96,7 @@ test("the socket refuses another driver's job, dispatch as an author, and an emp
   assert.deepEqual(await theirs.driver.get(theirs.path), []);
 });
 
-test("a cancel request or system comment waits on the job until dispatch answers", async () => {
+test("a cancel request or system comment waits on the job until dispatch settles it", async () => {
   const { job, say, path } = await onJob();
   const waiting = async () => (await dispatch.get(`/dispatch/jobs/${job.id}`)).unanswered;
   for (const body of ["[CANCEL REQUEST] Flat tyre", "[SYSTEM] Location is off"]) {
@@ -103,7 +104,10 @@ test("a cancel request or system comment waits on the job until dispatch answers
     const { comment } = await say({ id: body, body, system });
     await say({ id: `after ${body}`, body: "Anyone?" });
     assert.deepEqual(await waiting(), comment);
-    await dispatch.post(`/dispatch${path}`, { body: "[SYSTEM] Carry on" });
+    await dispatch.post(`/dispatch${path}`, { body: "PO number is 4471" });
+    const { attention } = await dispatch.get(`/dispatch/jobs/${job.id}`);
+    assert.deepEqual(pluck(attention, "comment"), [comment]);
+    await dispatch.post(`/dispatch${path}`, { body: "Carry on", settles: pluck(attention, "id") });
     assert.equal(await waiting(), null);
   }
 });
@@ -113,4 +117,65 @@ test("a socket message over 64 KB closes the socket and stores nothing", async (
   phone.socket.emit("comment", { id: "c1", jobId: job.id, body: "Here".padEnd(65 * 1024) });
   await phone.next("disconnect");
   assert.deepEqual(await driver.get(path), []);
+});
+
+test("a comment to one assignment reaches that driver and no other", async () => {
+  const { driver: first, job, phone, path } = await onJob();
+  const second = await dispatch.driverOnDuty();
+  const write = (body, assignmentSeq) => dispatch.post(`/dispatch${path}`, { body, assignmentSeq });
+  const threadOf = async (driver) => pluck(await driver.get(path), "body");
+  await write("Gate code 4471");
+  await write("Are you hurt?", 1);
+  await dispatch.post(`/dispatch/jobs/${job.id}/reassign`, {
+    reason: "Fire",
+    offerTo: [second.id],
+  });
+  await write("Bring dollies", 2);
+  await second.post(`/jobs/${job.id}/accept`);
+  const otherPhone = await listen(url, second);
+
+  const reply = await write("Unload it there", 1);
+  expectFields(reply, { assignmentSeq: 1, addresseeId: first.id });
+  assert.deepEqual(await phone.next("comment", ({ id }) => id === reply.id), reply);
+  assert.deepEqual(await otherPhone.rest(), []);
+  assert.deepEqual(await threadOf(first), ["Gate code 4471", "Are you hurt?", "Unload it there"]);
+  assert.deepEqual(await threadOf(second), ["Gate code 4471", "Bring dollies"]);
+  await assert.rejects(write("Nobody", 3), /400.*assignmentSeq/);
+
+  const readCommentIds = pluck(await dispatch.get(`/dispatch${path}`), "id");
+  await first.post(`/jobs/${job.id}/receipts`, { readCommentIds });
+  const read = pluck(await dispatch.get(`/dispatch${path}`), "readAt").map(Boolean);
+  assert.deepEqual(read, [true, true, false, true]);
+});
+
+test("a comment is one event to the driver, and a cancel request or its answer one more", async () => {
+  const { job, phone, say, path } = await onJob();
+  const answer = async () => {
+    const { attention } = await dispatch.get(`/dispatch/jobs/${job.id}`);
+    await dispatch.post(`/dispatch${path}`, { body: "Go on", settles: pluck(attention, "id") });
+  };
+  await say({ id: "c1", body: "Anyone?" }).then(answer);
+  assert.deepEqual(await phone.rest(), ["comment", "comment"]);
+  await say({ id: "c2", body: "[CANCEL REQUEST] Unsafe scene" }).then(answer);
+  assert.deepEqual(await phone.rest(), ["comment", "job:updated", "comment", "job:updated"]);
+});
+
+test("each side has room for 300 comments, and a repeat is still acknowledged", async () => {
+  const { job, say, path } = await onJob();
+  await say({ id: "first", body: "Here" });
+  const { db } = app.services;
+  const row = await db
+    .selectFrom("comments")
+    .selectAll()
+    .where("jobId", "=", job.id)
+    .executeTakeFirst();
+  await db
+    .insertInto("comments")
+    .values(times(298, (n) => ({ ...row, id: `${n}`, seq: n + 2 })))
+    .execute();
+  for (let sent = 0; sent < 2; sent++)
+    assert.equal((await say({ id: "last", body: "Here" })).comment.seq, 300);
+  const { error } = await say({ id: "over", body: "Here" });
+  expectFields(error, { status: 409, code: "too_many_comments", limit: 300 });
+  await expectOutcome(dispatch.send("POST", `/dispatch${path}`, { body: "Call me" }), "201");
 });

@@ -1,7 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { TRIP } from "../../../testing/client.js";
-import { expectFields, expectOutcome, sharedServer, tally } from "../../test/checks.js";
+import { toIso } from "../../http/times.js";
+import {
+  advance,
+  expectFields,
+  expectInvalid,
+  expectOutcome,
+  sharedServer,
+  tally,
+} from "../../test/checks.js";
 
 const { dispatch } = await sharedServer();
 
@@ -66,4 +74,67 @@ test("on request, an edit to a reference that another open job has is refused", 
   await expectOutcome(ifFree({ reference: second.reference.toLowerCase() }), "200");
   await expectOutcome(edit(second, { reference }), "200");
   await expectOutcome(ifFree({ reference, notes: "The reference is as it was" }), "200");
+});
+
+test("an address comes with its pin, changed or not", async () => {
+  const job = await dispatch.offer([]);
+  const { dropLat, dropLng } = job;
+  const dropAddress = "35 Mason St";
+  expectFields((await edit(job, { dropAddress })).body, { field: "dropLat", reason: "required" });
+  expectFields((await edit(job, { dropAddress, dropLat })).body, { field: "dropLng" });
+  expectFields((await edit(job, { dropAddress, dropLat, dropLng })).body, { dropAddress, dropLat });
+});
+
+test("a call came when its job was created, or at a time that has passed", async () => {
+  const job = await dispatch.offer([]);
+  assert.equal(job.requestedAt, job.createdAt);
+  const expected = { requestedAt: job.requestedAt, dueAt: null };
+  const earlier = await edit(job, { requestedAt: "2025-03-01T08:00:00-06:00", expected });
+  expectFields(earlier.body, { requestedAt: "2025-03-01T14:00:00.000Z" });
+  await expectOutcome(edit(job, { client: "AXA", expected }), "409 job_changed");
+  expectFields((await edit(job, { requestedAt: null })).body, { requestedAt: job.createdAt });
+  const { body } = await create({ requestedAt: "2999-01-01T00:00:00Z" });
+  expectFields(body, { field: "requestedAt", reason: "out_of_range" });
+});
+
+test("a desk that cancels is shown what another desk, or the driver, has done since", async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  const cancel = (reason, code, { status, offeredAt }) =>
+    dispatch.send("POST", `/dispatch/jobs/${job.id}/cancel`, {
+      reason,
+      code,
+      expected: { status, offeredAt },
+    });
+  const moved = await driver.step(job.id, "en_route");
+  const { body } = await expectOutcome(cancel("Gone", "gone_on_arrival", job), "409 job_changed");
+  assert.deepEqual([body.job.status, body.fields], ["en_route", ["status"]]);
+
+  for (let sent = 0; sent < 2; sent++) {
+    expectFields((await cancel("Gone", "gone_on_arrival", moved)).body, {
+      cancelCode: "gone_on_arrival",
+    });
+  }
+  const second = await expectOutcome(cancel("Twice", "duplicate", moved), "409 job_changed");
+  expectFields(second.body.job, { cancelReason: "Gone" });
+});
+
+test("only an ended job is corrected, never against its steps, and its driver is not disturbed", async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  const correct = (fields) =>
+    dispatch.send("POST", `/dispatch/jobs/${job.id}/corrections`, {
+      reason: "Mistyped",
+      ...fields,
+    });
+  await expectOutcome(correct({ client: "Mapfre" }), "409 job_open");
+  const { endedAt } = await advance(driver, job, "completed");
+  const { syncVersion } = await driver.get("/me");
+  await expectInvalid(correct({ client: "Mapfre", reason: " " }), "reason");
+  await expectInvalid(correct({ cancelCode: "other" }), "cancelCode");
+  await expectInvalid(correct({ requestedAt: toIso(Date.parse(endedAt) + 1) }), "requestedAt");
+
+  const { body } = await correct({ client: "Mapfre" });
+  expectFields(body, { client: "Mapfre", endedAt, undeliveredSince: null });
+  assert.deepEqual((await correct({ client: "Mapfre" })).body, body);
+  assert.deepEqual(await dispatch.get("/dispatch/jobs?q=mapfre"), [body]);
+  expectFields(await driver.get("/me"), { syncVersion });
 });

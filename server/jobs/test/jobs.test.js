@@ -15,7 +15,7 @@ const edit = (job, changes) => dispatch.send("PATCH", `/dispatch/jobs/${job.id}`
 test("an edit reaches the driver, and touches only the fields that dispatch may edit", async () => {
   const { driver, job } = await dispatch.driverOnJob({ notes: "Gate 2" });
   const phone = await listen(url, driver);
-  const changes = { dropAddress: "<b>Yard</b> '4'", dropLat: 19.5, notes: "" };
+  const changes = { dropAddress: "<b>Yard</b> '4'", dropLat: 19.5, dropLng: -99.1, notes: "" };
   await expectOutcome(edit(job, { ...changes, status: "completed", companyId: "x" }), "200");
   const expected = { ...changes, status: "accepted", revision: job.revision + 1 };
   expectFields(await phone.next("job:updated"), { ...expected, companyId: dispatch.id });

@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { TRIP } from "../../../testing/client.js";
 import { DAY_MS, MINUTE_MS, toIso } from "../../http/times.js";
 import { expectInvalid, pluck, sharedServer, times } from "../../test/checks.js";
+import { spanOf } from "../lists/span.js";
 
 const server = await sharedServer();
 
@@ -23,14 +25,74 @@ test("a job is found by its reference, vehicle or addresses, as people type them
     pickupAddress: "Av. Álvaro Obregón 12",
   });
   const other = await add("100%", { dropAddress: "Taller Peña" });
-  for (const q of ["gnp 2041", "nxr4821", "NXR 48–21", "av alvaro obregon", "jetta nxr"]) {
+  for (const q of [
+    "gnp 2041",
+    "nxr4821",
+    "NXR 48–21",
+    "av alvaro obregon",
+    "2041 Jetta",
+    "obregon, nxr",
+  ]) {
     assert.deepEqual(await find({ q }), ["GNP-2041"], q);
   }
   for (const q of ["PEÑA", "pena", "%"]) assert.deepEqual(await find({ q }), ["100%"], q);
-  for (const q of ["_", "!", "2041 Jetta", "'"]) assert.deepEqual(await find({ q }), [], q);
+  for (const q of ["_", "!", "Jetta Peña", "'"]) assert.deepEqual(await find({ q }), [], q);
   assert.equal((await find({ q: " " })).length, 2);
-  await dispatch.patch(`/dispatch/jobs/${other.id}`, { dropAddress: "Corralón" });
+  await dispatch.patch(`/dispatch/jobs/${other.id}`, { ...TRIP, dropAddress: "Corralón" });
   assert.deepEqual([await find({ q: "pena" }), await find({ q: "corralon" })], [[], ["100%"]]);
+});
+
+test("a job is found by its contact, its client, and every driver and truck that it has had", async () => {
+  const { dispatch, add, find } = await newDesk();
+  const first = await dispatch.driverOnDuty(
+    { displayName: "Inés Quiroz-Vega" },
+    { unitNumber: "Grúa 77" },
+  );
+  const second = await dispatch.driverOnDuty({ displayName: "Félix Ortiz" }, { plate: "KZ-9090" });
+  const details = {
+    contactName: "Sra. Núñez",
+    contactPhone: "+52 (55) 8765-0199",
+    client: "Zúrich",
+  };
+  const { id } = await dispatch.offer(first, { reference: "wanted", ...details });
+  await add("other");
+  await first.post(`/jobs/${id}/accept`);
+  assert.deepEqual(await find({ q: "ines" }), ["wanted"]);
+  await dispatch.post(`/dispatch/jobs/${id}/reassign`, { reason: "Fire", offerTo: [second.id] });
+  await second.post(`/jobs/${id}/accept`);
+  await dispatch.patch(`/dispatch/drivers/${second.id}`, { displayName: "Félix Ortega" });
+  const queries = [
+    "nunez sra",
+    "5587650199",
+    "(55) 8765",
+    "zurich versa",
+    "vega ines",
+    "ortega",
+    "grua 77",
+    "kz9090 felix",
+  ];
+  for (const q of queries) assert.deepEqual(await find({ q }), ["wanted"], q);
+  for (const q of ["ortiz", "felix other"]) assert.deepEqual(await find({ q }), [], q);
+});
+
+test("a day is the local one of the zone that is named, however long it is", async () => {
+  const { ask } = await newDesk();
+  const dayIn = (timeZone, day) =>
+    Object.values(spanOf({ from: day, to: day, timeZone })).map(toIso);
+  assert.deepEqual(dayIn("america/mexico_city", "2026-12-10"), [
+    "2026-12-10T06:00:00.000Z",
+    "2026-12-11T05:59:59.999Z",
+  ]);
+  assert.deepEqual(dayIn("Europe/Madrid", "2026-10-25"), [
+    "2026-10-24T22:00:00.000Z",
+    "2026-10-25T22:59:59.999Z",
+  ]);
+  // This day has no midnight.
+  assert.deepEqual(dayIn("America/Santiago", "2026-09-06"), [
+    "2026-09-06T04:00:00.000Z",
+    "2026-09-07T02:59:59.999Z",
+  ]);
+  await expectInvalid(ask({ from: "2026-12-10", timeZone: "Mexico" }), "timeZone");
 });
 
 test("from and to bound creation, as times or as whole days", async () => {
@@ -84,4 +146,6 @@ test("a search goes through thousands of jobs, and misses none between its stret
   }
   assert.deepEqual(await find({ q: "needle", status: "cancelled" }), wanted.map(String));
   assert.deepEqual(await find({ q: "needle", status: "completed" }), []);
+  const longAgo = { q: "needle", updatedSince: "2001-01-01T00:00:00Z" };
+  assert.deepEqual(await find(longAgo), wanted.map(String));
 });

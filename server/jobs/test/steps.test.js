@@ -91,6 +91,7 @@ test("a step's time is kept between the previous event's and now", async () => {
   const [accepted, early, late] = body.events;
   assert.equal(early.at, accepted.at);
   assert.equal(late.at, late.receivedAt);
+  assert.deepEqual(pluck(body.events, "timeUncertain"), [false, true, true]);
 });
 
 test("a step at 0,0, or with half a position, is stored with none", async () => {
@@ -142,6 +143,43 @@ test("On scene and Delivered are measured from their stops, and flagged beyond 5
   await report("completed");
   const { events, attention } = await dispatch.get(path);
   assert.deepEqual(pluck(events, "distanceToStopM"), [null, null, 500, null, null, 2000, null]);
-  assert.equal(attention.length, 1);
-  expectFields(attention[0], { kind: "wrong_place", eventId: events[5].id, comment: null });
+  assert.deepEqual(pluck(attention, "kind"), ["missed_change", "wrong_place"]);
+  expectFields(attention[1], { kind: "wrong_place", eventId: events[5].id, comment: null });
+});
+
+test("who received the car comes with Delivered alone, also after dispatch has recorded it", async () => {
+  const [tapped, phoned] = [await onJob(), await onJob()];
+  for (const { driver, job, report } of [tapped, phoned]) {
+    await advance(driver, job, "loaded");
+    expectFields((await report("in_transit", { receivedBy: "Too soon" })).body, {
+      receivedBy: null,
+    });
+  }
+  await dispatch.post(`${phoned.path}/steps`, { toStatus: "delivered", reason: "Phoned in" });
+  for (const { report, path } of [tapped, phoned]) {
+    const receivedBy = "Sr. Peña";
+    expectFields((await report("delivered", { receivedBy: " Sr. Peña " })).body, { receivedBy });
+    await report("completed");
+    expectFields(await dispatch.get(path), { receivedBy });
+  }
+});
+
+test("when the server's clock goes back, all stays in order, and each moved time says so", async () => {
+  const { driver, job, report, path } = await onJob();
+  const write = (body) => dispatch.post(`${path}/comments`, { body });
+  await report("en_route", { at: toIso(server.now()) });
+  await write("Go to yard A");
+  server.travel(-60 * MINUTE_MS);
+  await write("No, yard B");
+  const { revision } = await dispatch.patch(path, { notes: "Yard B" });
+  await report("on_scene", { at: toIso(server.now()), revision });
+  await dispatch.post(`${path}/cancel`, { reason: "Car started" });
+
+  const log = await dispatch.get(`${path}/log`);
+  assert.deepEqual(
+    log.map((entry) => `${entry.toStatus ?? entry.kind}${entry.timeUncertain ? "?" : ""}`),
+    ["created", "offered", "accepted", "en_route", "edited?", "on_scene?", "cancelled?"],
+  );
+  const [first, second] = await driver.get(`/jobs/${job.id}/comments`);
+  expectFields(second, { body: "No, yard B", seq: first.seq + 1, receivedAt: first.receivedAt });
 });

@@ -1,9 +1,13 @@
+import { fieldsWhere } from "@tow/rules";
 import { isAvailable } from "../../fleet/roster.js";
 import { toIso } from "../../http/times.js";
 import { presentComment } from "../comments/schemas.js";
 import { presentToDriver } from "./driverJob.js";
 import { commonFields, presentDetails, presentEvent } from "./jobFields.js";
 import { loadAssignments, loadEvents, loadFlags, loadOffers } from "./related.js";
+import { firstPickupOf } from "./worked.js";
+
+const ALL_DETAILS = fieldsWhere(() => true);
 
 // Expiry is read off the clock and never written, so it needs no timer in any process.
 const stateOf = ({ state, expiresAt }, now) => {
@@ -53,7 +57,8 @@ const presentToDispatch = (job, { events, flags, offers, assignments }, now) => 
   const unanswered = flags.findLast((flag) => isUnanswered(job, flag));
   return {
     ...commonFields(job, { events, flags }),
-    ...presentDetails(job),
+    ...presentDetails(job, ALL_DETAILS),
+    firstPickup: firstPickupOf(job, { events, assignments }),
     events: events.map(presentEvent),
     offers: offers.map((offer) => presentOffer(offer, now)),
     declinedByAll: isDeclinedByAll(job, offers),

@@ -1,15 +1,25 @@
-import { isActive, isSeenByDriver } from "@tow/rules";
+import { fieldsWhere, isActive, isSeenByDriver } from "@tow/rules";
 import { commonFields, presentDetails, presentEvent } from "./jobFields.js";
-import { loadEvents, loadFlags } from "./related.js";
+import { loadAssignments, loadEvents, loadFlags } from "./related.js";
+
+const DRIVER_DETAILS = fieldsWhere(({ driverSees }) => driverSees !== "never");
 
 const handOverAsCancellation = (event) =>
   event.toStatus === "offered" ? { ...event, toStatus: "cancelled" } : event;
 
-export const presentToDriver = (job, { events, flags }) => {
+/** The job's row with null for the details that its driver may not see now, wherever they stand. */
+export const withoutHidden = (job) => {
+  const hidden = [...fieldsWhere((row) => !isSeenByDriver(row, job)), "searchText"];
+  return { ...job, ...Object.fromEntries(hidden.map((field) => [field, null])) };
+};
+
+export const presentToDriver = (job, { events, flags, assignments }) => {
   const own = events.filter(({ assignmentSeq }) => assignmentSeq === job.assignmentSeq);
+  const held = assignments.find(({ seq }) => seq === job.assignmentSeq);
   return {
     ...commonFields(job, { events: own, flags: isActive(job.status) ? flags : [] }),
-    ...presentDetails(job, isSeenByDriver),
+    ...presentDetails(withoutHidden(job), DRIVER_DETAILS),
+    awaitsReceipt: Boolean(held?.undeliveredSince),
     events: own.map(handOverAsCancellation).map(presentEvent),
   };
 };
@@ -17,12 +27,15 @@ export const presentToDriver = (job, { events, flags }) => {
 /** Job rows as their driver, or one who is offered them, sees them. */
 export const driverViews = async ({ tx }, jobs) => {
   const events = await loadEvents(tx, jobs);
-  const flags = await loadFlags(
-    tx,
-    jobs.filter(({ status }) => isActive(status)),
-  );
+  const assignments = await loadAssignments(tx, jobs);
+  const active = jobs.filter(({ status }) => isActive(status));
+  const flags = await loadFlags(tx, active);
   return jobs.map((job) =>
-    presentToDriver(job, { events: events.get(job.id), flags: flags.get(job.id) }),
+    presentToDriver(job, {
+      events: events.get(job.id),
+      flags: flags.get(job.id),
+      assignments: assignments.get(job.id),
+    }),
   );
 };
 

@@ -1,7 +1,8 @@
 // Every field that is sent is named, here and in the views beside this, so a new column goes nowhere.
-import { DETAILS } from "@tow/rules";
+import { fieldsWhere, serviceOf } from "@tow/rules";
 import { toIso } from "../../http/times.js";
 import { presentEstimate } from "../estimates/present.js";
+import { workedTo } from "./worked.js";
 
 export const presentEvent = (event) => ({
   id: event.id,
@@ -20,11 +21,17 @@ export const presentEvent = (event) => ({
   lat: event.lat,
   lng: event.lng,
   distanceToStopM: event.distanceToStopM,
+  missed: Object.keys(JSON.parse(event.missed) ?? {}),
 });
 
-/** The job's details, with null for those that are not shown. */
-export const presentDetails = (job, isShown = () => true) =>
-  Object.fromEntries(DETAILS.map((row) => [row.field, isShown(row, job) ? job[row.field] : null]));
+const TIMES = fieldsWhere(({ type }) => type === "time");
+
+export const presentDetail = (field, value) => (TIMES.includes(field) ? toIso(value) : value);
+
+export const presentDetails = (job, fields) =>
+  Object.fromEntries(fields.map((field) => [field, presentDetail(field, job[field])]));
+
+const presentWorkedTo = (worked) => worked && presentDetails(worked, Object.keys(worked));
 
 /** What dispatch and any driver who may see the job are both sent. */
 export const commonFields = (job, { events, flags }) => ({
@@ -32,6 +39,8 @@ export const commonFields = (job, { events, flags }) => ({
   companyId: job.companyId,
   revision: job.revision,
   status: job.status,
+  service: serviceOf(job),
+  workedTo: presentWorkedTo(workedTo(job, events)),
   assignedDriverId: job.assignedDriverId,
   truckId: job.truckId,
   assignmentSeq: job.assignmentSeq,

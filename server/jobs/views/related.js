@@ -1,7 +1,7 @@
 // The rows that go with jobs. Each loader takes job rows, and resolves to a Map of lists by job id.
 import { driversAtWork } from "../../fleet/roster.js";
 
-const loader = (table, build) => async (tx, jobs) => {
+export const loader = (table, build) => async (tx, jobs) => {
   const groups = new Map(jobs.map(({ id }) => [id, []]));
   if (jobs.length === 0) return groups;
   const rows = await build(tx.selectFrom(table), tx)

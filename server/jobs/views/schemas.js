@@ -1,3 +1,4 @@
+import { SERVICES } from "@tow/rules";
 import {
   boolean,
   integer,
@@ -10,9 +11,7 @@ import {
   time,
 } from "../../http/schemas.js";
 import { Comment } from "../comments/schemas.js";
-import { detailFields, status } from "../schemas.js";
-
-const described = (schema, description) => ({ ...schema, description });
+import { described, detailFields, status } from "../schemas.js";
 
 export const eventFields = {
   id: string,
@@ -27,10 +26,11 @@ export const eventFields = {
   recordedBy: oneOf(["driver", "dispatch"]),
   reason: described(orNull(string), "Dispatch's reason"),
   tappedAt: described(orNull(time), "The driver's tap, when dispatch was first"),
-  timeUncertain: described(boolean, "The phone could not know the true time of the tap"),
+  timeUncertain: described(boolean, "The true time is not known, because a clock was wrong"),
   lat: orNull(number),
   lng: orNull(number),
   distanceToStopM: described(orNull(integer), "For On scene and Delivered, with a position"),
+  missed: described(listOf(string), "The fields whose change the driver had not seen"),
 };
 
 export const estimateFields = {
@@ -46,7 +46,17 @@ const jobFields = {
   companyId: string,
   revision: described(integer, "Grows with each change"),
   status,
+  service: oneOf(SERVICES),
   ...detailFields(({ driverSees }) => driverSees !== "never"),
+  workedTo: described(
+    orNull(
+      record(
+        {},
+        detailFields(({ driverSees }) => driverSees === "always"),
+      ),
+    ),
+    "What the driver worked to, for each field whose change reached them too late",
+  ),
   assignedDriverId: orNull(string),
   truckId: orNull(string),
   assignmentSeq: described(integer, "1, and one more after each hand-over"),
@@ -62,7 +72,10 @@ const jobFields = {
   events: described(listOf(record(eventFields)), "A driver gets those of their own assignment"),
 };
 
-export const Job = record(jobFields);
+export const Job = record({
+  ...jobFields,
+  awaitsReceipt: described(boolean, "No phone of this driver has confirmed an edit or the ending"),
+});
 
 const Offer = record({
   driverId: string,
@@ -90,7 +103,14 @@ const Assignment = record({
 
 const Flag = record({
   id: string,
-  kind: oneOf(["cancel_request", "comment", "tracking_lost", "late_steps", "wrong_place"]),
+  kind: oneOf([
+    "cancel_request",
+    "comment",
+    "tracking_lost",
+    "late_steps",
+    "wrong_place",
+    "missed_change",
+  ]),
   at: time,
   comment: orNull(Comment),
   eventId: described(orNull(string), "The step that was in the wrong place"),
@@ -98,6 +118,11 @@ const Flag = record({
 
 export const DispatchJob = record({
   ...jobFields,
+  ...detailFields(({ driverSees }) => driverSees === "never"),
+  firstPickup: described(
+    orNull(record({ address: string, lat: number, lng: number })),
+    "Where the car was first loaded, if the pickup has moved with a hand-over",
+  ),
   offers: listOf(Offer),
   declinedByAll: described(boolean, "Everyone in the current round of offers has declined"),
   assignments: described(listOf(Assignment), "Who has held the job, oldest first"),

@@ -106,5 +106,40 @@ test("across a hand-over, a receipt counts only from the driver who was meant", 
   const frozen = await driver.get(own);
   await receipt({ ...all, revision: frozen.revision, savedWaybillIds: [waybill.id] });
   assert.deepEqual([await isRead(), await missed(), await savedAt()], [[true, true], [], null]);
-  assert.deepEqual(await driver.get(own), frozen);
+  assert.deepEqual(await driver.get(own), { ...frozen, awaitsReceipt: false });
+  assert.ok(frozen.awaitsReceipt);
+});
+
+test("a waybill is confirmed again when its job comes back to the driver", async () => {
+  const { driver, own, path, receipt } = await onJob();
+  const savedWaybillIds = [(await dispatch.post(`${path}/waybills`, PDF, AS_PDF)).id];
+  const savedAt = async () => (await driver.get(`${own}/waybills`))[0].savedAt;
+  await receipt({ savedWaybillIds });
+  await dispatch.post(`${path}/reassign`, { reason: "Mistake", offerTo: [driver.id] });
+  await driver.post(`${own}/accept`);
+  assert.equal(await savedAt(), null);
+  await receipt({ savedWaybillIds });
+  assert.ok(await savedAt());
+});
+
+test("an unread comment follows its driver, and a confirmed cancellation is no longer news", async () => {
+  const { driver, path, receipt, write } = await onJob();
+  const unseen = async () => pluck(await driver.get("/jobs?scope=unseen"), "awaitsReceipt");
+  const { revision } = await dispatch.post(`${path}/cancel`, { reason: "Unpaid" });
+  const { id } = await write("Leave it in the yard");
+  await receipt({ storedCommentIds: [id] });
+  assert.deepEqual(await unseen(), [true]);
+  await receipt({ revision });
+  assert.deepEqual(await unseen(), [false]);
+  await receipt({ readCommentIds: [id] });
+  assert.deepEqual(await unseen(), []);
+});
+
+test("a revision from another epoch confirms nothing", async () => {
+  const { driver, path, receipt, since } = await onJob();
+  const { revision, updatedAt } = await dispatch.patch(path, { notes: "Gate 2" });
+  await receipt({ revision, epoch: "before a restore" });
+  assert.equal(await since(), updatedAt);
+  await receipt({ revision, epoch: (await driver.get("/me")).epoch });
+  assert.equal(await since(), null);
 });

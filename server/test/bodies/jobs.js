@@ -12,5 +12,6 @@ export default ({ driver }) => ({
   "POST /dispatch/jobs/{id}/steps": { toStatus: "on_scene", reason: "Phoned in" },
   "POST /dispatch/jobs/{id}/reassign": { reason: "Truck broke down" },
   "POST /dispatch/jobs/{id}/cancel": { reason: "Car started" },
+  "POST /dispatch/jobs/{id}/corrections": { reason: "Mistyped", client: "AXA" },
   "POST /dispatch/jobs/{id}/comments": { body: "Thank you" },
 });

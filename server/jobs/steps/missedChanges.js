@@ -1,0 +1,44 @@
+// A driver with no signal works to the job as their phone last had it.
+import { DETAILS, fieldsWhere, stopOfStep } from "@tow/rules";
+import { editsOf } from "../log.js";
+import { asStored, differingFields } from "../orders/details.js";
+import { firstUndelivered } from "../undelivered.js";
+
+const PRIVATE = fieldsWhere(({ driverSees }) => driverSees === "whileActive");
+
+/** The revision that the driver saw. Receipts tell, where the phone's own word is missing or void. */
+const seenRevision = async (ctx, job, { revision, epoch = ctx.actor.epoch }) => {
+  const stated = Math.min(revision ?? Infinity, job.revision);
+  if (revision !== undefined && epoch === ctx.actor.epoch) return stated;
+  return Math.min(stated, ((await firstUndelivered(ctx, job)) ?? Infinity) - 1);
+};
+
+/**
+ * Resolves to the values that the driver had at this tap, for the details whose change they missed.
+ * A change made after the tap counts only if the tap had already dealt with it: it is of the stop
+ * where the truck stood, or the job was done.
+ */
+export const missedBy = async (ctx, job, tap) => {
+  const seen = await seenRevision(ctx, job, tap);
+  if (seen === job.revision) return {};
+  const stops = [job.status, tap.toStatus].flatMap((status) => stopOfStep(job, status)?.kind ?? []);
+  const shown = {};
+  for (const { at, details } of (await editsOf(ctx, job, seen)).reverse()) {
+    for (const { field, stop, notice } of DETAILS) {
+      const counts = at <= tap.at || tap.toStatus === "completed" || stops.includes(stop);
+      if (counts && notice && field in details.changes) shown[field] = details.changes[field].old;
+    }
+  }
+  const had = asStored(job, shown);
+  // A contact can be erased, so a step keeps only that it was missed.
+  return Object.fromEntries(
+    differingFields(job, had).map((field) => [field, PRIVATE.includes(field) ? null : had[field]]),
+  );
+};
+
+/** Whether the driver can be shown to have tapped without the job's drop-off. Receipts alone cannot. */
+export const precedesDropoff = async (ctx, job, tap) => {
+  if (tap.revision !== undefined) return true;
+  const added = (await editsOf(ctx, job)).find(({ details }) => "dropAddress" in details.changes);
+  return tap.at < added.at;
+};
