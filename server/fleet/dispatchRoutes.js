@@ -1,12 +1,21 @@
 import { routesFor } from "../http/route.js";
-import { boolean, listOf, record, text } from "../http/schemas.js";
+import { boolean, listOf, record } from "../http/schemas.js";
 import { changesIn } from "../http/validation.js";
 import { releaseTruck } from "./attachments.js";
 import { editCompany, findCompany } from "./company.js";
 import { endDuty } from "./duty.js";
-import { listDrivers } from "./roster.js";
-import { Company, ListedDriver, Truck, phone, truckFields, withPhoneOrNull } from "./schemas.js";
-import { addTruck, editTruck, listTrucks } from "./trucks.js";
+import { describeDriver, listDrivers } from "./roster.js";
+import {
+  Company,
+  ListedDriver,
+  Truck,
+  byExternalId,
+  companyFields,
+  externalId,
+  truckFields,
+  withPhoneOrNull,
+} from "./schemas.js";
+import { addTruck, editTruck, findTruck, listTrucks } from "./trucks.js";
 
 export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   const route = routesFor(app, "dispatch", "Dispatch: fleet");
@@ -18,8 +27,8 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
   route(
     "PATCH /dispatch/company",
     {
-      summary: "Set the name and the number that drivers and customers see",
-      body: record({}, { name: text(100), phone }),
+      summary: "Set what drivers and customers see of the company, and how long data is kept",
+      body: record({}, companyFields),
       answer: Company,
     },
     (request) =>
@@ -28,8 +37,18 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
 
   route(
     "GET /dispatch/drivers",
-    { summary: "Drivers, with their duty, truck, job and position", answer: listOf(ListedDriver) },
-    ({ caller }) => listDrivers(readCtx(caller)),
+    {
+      summary: "Drivers, with their duty, truck, job and position",
+      query: byExternalId,
+      answer: listOf(ListedDriver),
+    },
+    ({ caller, query }) => listDrivers(readCtx(caller), query),
+  );
+
+  route(
+    "GET /dispatch/drivers/:id",
+    { summary: "One driver", answer: ListedDriver },
+    ({ caller, params }) => describeDriver(readCtx(caller), params.id),
   );
 
   route(
@@ -43,24 +62,30 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
     {
       summary: "Add a truck",
       creates: true,
-      body: record(truckFields),
+      body: record(truckFields, { externalId }),
       answer: Truck,
-      refusals: { 409: "unit_taken" },
+      refusals: { 409: "unit_taken, external_id_taken" },
     },
     (request) => idempotent(request, (ctx) => addTruck(ctx, request.body)),
   );
 
-  route("GET /dispatch/trucks", { summary: "Trucks", answer: listOf(Truck) }, ({ caller }) =>
-    listTrucks(readCtx(caller)),
+  route(
+    "GET /dispatch/trucks",
+    { summary: "Trucks", query: byExternalId, answer: listOf(Truck) },
+    ({ caller, query: { externalId } }) => listTrucks(readCtx(caller), { externalId }),
+  );
+
+  route("GET /dispatch/trucks/:id", { summary: "One truck", answer: Truck }, ({ caller, params }) =>
+    findTruck(readCtx(caller), params.id),
   );
 
   route(
     "PATCH /dispatch/trucks/:id",
     {
       summary: "Edit a truck, or take it out of service",
-      body: record({}, { ...truckFields, active: boolean }),
+      body: record({}, { ...truckFields, externalId, active: boolean }),
       answer: Truck,
-      refusals: { 409: "unit_taken, truck_taken" },
+      refusals: { 409: "unit_taken, external_id_taken, truck_taken" },
     },
     (request) =>
       inCompanyTx(request.caller, (ctx) => editTruck(ctx, request.params.id, changesIn(request))),

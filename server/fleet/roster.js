@@ -44,25 +44,31 @@ export const updateDriver = ({ tx }, driverId, changes) =>
 
 const presentToDispatch = (driver, position) => ({
   ...presentDriver(driver),
+  externalId: driver.externalId,
   phone: driver.phone,
   onDuty: driver.dutySessionId !== null,
   onDutySince: toIso(driver.onDutySince),
   truckId: driver.truckId,
   activeJobId: driver.activeJobId,
+  handedOverAt: toIso(driver.lostJobAt),
   position: position ? presentPoint(position) : null,
 });
 
-export const listDrivers = async ({ tx, companyId }) => {
-  const drivers = await driversAtWork(tx).where("drivers.companyId", "=", companyId).execute();
+export const listDrivers = async ({ tx, companyId }, { externalId } = {}) => {
+  const drivers = await driversAtWork(tx)
+    .where((eb) => eb.and({ "drivers.companyId": companyId, "drivers.externalId": externalId }))
+    .execute();
   const positions = await companyPositions(tx, companyId);
   return sortedBy("displayName", drivers).map((driver) =>
     presentToDispatch(driver, positions.get(driver.id)),
   );
 };
 
+export const describeDriver = async (ctx, driverId) =>
+  presentToDispatch(await findDriver(ctx, driverId), await driverPosition(ctx.tx, driverId));
+
 export const announceDriver = async (ctx, driverId) => {
-  const driver = await findDriver(ctx, driverId);
-  const view = presentToDispatch(driver, await driverPosition(ctx.tx, driverId));
+  const view = await describeDriver(ctx, driverId);
   ctx.emit(dispatchRoom(ctx.companyId), "driver:updated", view);
   return view;
 };

@@ -40,7 +40,7 @@ export default async (app, { inCompanyTx, readCtx }) => {
   route(
     "GET /trucks",
     { summary: "The company's trucks that are in service", answer: listOf(Truck) },
-    async ({ caller }) => (await listTrucks(readCtx(caller))).filter((truck) => truck.active),
+    ({ caller }) => listTrucks(readCtx(caller), { active: 1 }),
   );
 
   route(

@@ -18,6 +18,12 @@ export const phone = orNull({ ...text(40, 0), pattern: "^$|\\d" });
 export const withPhoneOrNull = (fields) =>
   fields.phone === "" ? { ...fields, phone: null } : fields;
 
+export const externalId = {
+  ...orNull(text(100, 0)),
+  description: "Your own id for it, unique among the company's records of its kind",
+};
+export const byExternalId = record({}, { externalId: text(100) });
+
 export const truckFields = { unitNumber: text(40), plate: text(40), type: oneOf(TRUCK_TYPES) };
 
 export const LocationPoint = record({
@@ -44,11 +50,16 @@ export const Driver = record(driverFields);
 
 export const ListedDriver = record({
   ...driverFields,
+  externalId,
   phone: orNull(string),
   onDuty: boolean,
   onDutySince: orNull(time),
   truckId: orNull(string),
   activeJobId: orNull(string),
+  handedOverAt: {
+    ...orNull(time),
+    description: "Set from a hand-over until they next go on duty or accept a job",
+  },
   position: orNull(LocationPoint),
 });
 
@@ -56,14 +67,34 @@ export const Truck = record({
   id: string,
   companyId: string,
   ...truckFields,
+  externalId,
   active: { ...boolean, description: "False while it is out of service" },
   attachedDriverId: orNull(string),
   attachedAt: orNull(time),
 });
 
-export const Company = record({ id: string, name: string, phone: orNull(string) });
+const days = (what) => ({
+  ...orNull({ ...integer, minimum: 1, maximum: 3650 }),
+  description: `${what} Null keeps them for ever`,
+});
 
-export const CompanyContact = record({ name: string, phone: orNull(string) });
+export const companyFields = {
+  name: text(100),
+  phone,
+  country: {
+    ...orNull(text(2, 0)),
+    description: "ISO 3166. Phone numbers are read as dialled there",
+  },
+  keepPositionsDays: days("Older location points are deleted; a job's report stays."),
+  keepContactsDays: days("A job's contact is erased this long after it ends."),
+};
+
+export const Company = record({ id: string, ...companyFields });
+
+export const CompanyContact = record(
+  { name: string, phone: orNull(string) },
+  { country: orNull(string) },
+);
 
 export const streamFields = {
   epoch: { ...string, description: "New whenever a server starts. Numbers count within one" },

@@ -3,6 +3,7 @@ import { conflict, notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
 import { dispatchRoom } from "../live/rooms.js";
 import { tellDrivers } from "../live/tellDrivers.js";
+import { freeExternalId } from "./externalIds.js";
 import { nameKey, sortedBy } from "./names.js";
 
 export const presentTruck = (truck) => ({
@@ -11,18 +12,24 @@ export const presentTruck = (truck) => ({
   unitNumber: truck.unitNumber,
   plate: truck.plate,
   type: truck.type,
+  externalId: truck.externalId,
   active: truck.active === 1,
   attachedDriverId: truck.attachedDriverId,
   attachedAt: toIso(truck.attachedAt),
 });
 
-export const truckTaken = () => conflict("truck_taken", "Another driver has this truck");
+export const truckTaken = (details) =>
+  conflict("truck_taken", "Another driver has this truck", details);
 
 const trucksOf = ({ tx, companyId }) =>
   tx.selectFrom("trucks").selectAll().where("companyId", "=", companyId);
 
-export const listTrucks = async (ctx) =>
-  sortedBy("unitNumber", await trucksOf(ctx).execute()).map(presentTruck);
+export const listTrucks = async (ctx, filter) => {
+  const trucks = await trucksOf(ctx)
+    .where((eb) => eb.and(filter))
+    .execute();
+  return sortedBy("unitNumber", trucks).map(presentTruck);
+};
 
 export const findTruck = async (ctx, truckId) =>
   presentTruck(
@@ -52,9 +59,10 @@ const freeUnitKey = async (ctx, unitNumber, truckId) => {
 export const addTruck = async (ctx, fields) => {
   const id = randomUUID();
   const unitKey = await freeUnitKey(ctx, fields.unitNumber, id);
+  const externalId = await freeExternalId(ctx, "trucks", { ...fields, id });
   await ctx.tx
     .insertInto("trucks")
-    .values({ ...fields, id, companyId: ctx.companyId, unitKey })
+    .values({ ...fields, id, companyId: ctx.companyId, unitKey, externalId })
     .execute();
   return announceTruck(ctx, id);
 };
@@ -63,8 +71,12 @@ export const editTruck = async (ctx, truckId, changes) => {
   const truck = await findTruck(ctx, truckId);
   const { active, unitNumber } = { ...truck, ...changes };
   if (!active && truck.attachedDriverId) throw truckTaken();
-  const unitKey = await freeUnitKey(ctx, unitNumber, truckId);
-  const edited = await updateTruck(ctx, truckId, { ...changes, active: Number(active), unitKey });
+  const edited = await updateTruck(ctx, truckId, {
+    ...changes,
+    active: Number(active),
+    unitKey: await freeUnitKey(ctx, unitNumber, truckId),
+    externalId: await freeExternalId(ctx, "trucks", { ...changes, id: truckId }),
+  });
   if (truck.attachedDriverId) {
     await tellDrivers(ctx, [truck.attachedDriverId], "resync", { truck: edited });
   }

@@ -1,5 +1,5 @@
 import { hasEnded } from "@tow/rules";
-import { announceDriver } from "../../fleet/roster.js";
+import { announceDriver, updateDriver } from "../../fleet/roster.js";
 import { conflict, invalid } from "../../http/refusal.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
 import { endFlagsOfKind } from "../attention/flags.js";
@@ -14,6 +14,9 @@ import { awaitReceipt } from "../undelivered.js";
 import { driverView } from "../views/driverJob.js";
 import { freezeAssignment } from "./assignments.js";
 
+// Each adds its steps and its assignment to every later event of the job.
+const MOST_HANDOVERS = 20;
+
 const requireWholePickup = (pickup) => {
   const field = Object.keys(pickupFields).find((name) => !(name in pickup));
   if (field && Object.keys(pickup).length > 0) {
@@ -27,19 +30,24 @@ const takeFromDriver = async (ctx, job, reason) => {
   await setOffer(ctx, { jobId: job.id, driverId }, { state: "handed_over" });
   await endFlagsOfKind(ctx, job.id, ["cancel_request", "tracking_lost"]);
   await awaitReceipt(ctx, job);
+  await updateDriver(ctx, driverId, { lostJobAt: ctx.now });
   const frozen = await freezeAssignment(ctx, job, reason);
   await tellDrivers(ctx, [driverId], "job:cancelled", await driverView(ctx, frozen));
   return frozen;
 };
 
 export const reassignJob = async (ctx, jobId, order) => {
-  const { reason, offerTo, offerSeconds, assignmentSeq, ...pickup } = order;
+  const { reason, offerTo, autoOffer, offerSeconds, assignmentSeq, ...pickup } = order;
   requireWholePickup(pickup);
   const job = await findJob(ctx, jobId);
   if (hasEnded(job.status)) throw jobEnded();
   if (job.status === "delivered") throw conflict("job_ended", "The vehicle has been delivered");
   await requireUnchanged(ctx, job, { assignmentSeq });
   if (!job.assignedDriverId) throw conflict("not_assigned", "No driver has this job");
+  if (job.assignmentSeq > MOST_HANDOVERS) {
+    const details = { limit: MOST_HANDOVERS };
+    throw conflict("too_many_handovers", "This job has changed hands too often", details);
+  }
 
   const frozen = await takeFromDriver(ctx, job, reason);
   const changes = {
@@ -52,7 +60,7 @@ export const reassignJob = async (ctx, jobId, order) => {
     truckId: null,
     etaStop: null,
   };
-  const offered = await offerJob(ctx, job, { offerTo, offerSeconds }, changes);
+  const offered = await offerJob(ctx, job, { offerTo, autoOffer, offerSeconds }, changes);
   await announceDriver(ctx, job.assignedDriverId);
   await tellOpenOffers(ctx, job.assignedDriverId);
   return offered;

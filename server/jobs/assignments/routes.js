@@ -17,7 +17,7 @@ export default async (app, { idempotent, jobs }) => {
         { ...offerFields, ...pickupFields, assignmentSeq: seenAssignmentSeq },
       ),
       answer: DispatchJob,
-      refusals: { 409: "job_ended, not_assigned, job_changed" },
+      refusals: { 409: "job_ended, not_assigned, job_changed, too_many_handovers" },
     },
     (request) =>
       idempotent(request, async (ctx) => {

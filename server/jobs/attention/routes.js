@@ -1,7 +1,7 @@
 import { routesFor } from "../../http/route.js";
 import { findJob } from "../queries.js";
-import { reviseJob } from "../revise.js";
-import { settleFlags } from "./flags.js";
+import { reviseForDispatch, reviseJob } from "../revise.js";
+import { findFlag, settleFlags } from "./flags.js";
 
 export default async (app, { inCompanyTx }) => {
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
@@ -12,7 +12,10 @@ export default async (app, { inCompanyTx }) => {
     ({ caller, params }) =>
       inCompanyTx(caller, async (ctx) => {
         const job = await findJob(ctx, params.id);
-        if (await settleFlags(ctx, job.id, [params.flagId])) await reviseJob(ctx, job);
+        const flag = await findFlag(ctx, job.id, params.flagId);
+        if (!flag) return;
+        await settleFlags(ctx, job.id, [flag.id]);
+        await (flag.kind === "cancel_request" ? reviseJob : reviseForDispatch)(ctx, job);
       }),
   );
 };

@@ -1,5 +1,5 @@
 import { noTruck } from "../../fleet/duty.js";
-import { announceDriver, findDriver } from "../../fleet/roster.js";
+import { announceDriver, findDriver, updateDriver } from "../../fleet/roster.js";
 import { noteShiftChoice } from "../../fleet/shiftChoices.js";
 import { conflict } from "../../http/refusal.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
@@ -10,7 +10,7 @@ import { jobCancelled, jobTaken, offerExpired } from "../refusals.js";
 import { reviseJob } from "../revise.js";
 import { moveJob } from "../steps/timeline.js";
 import { driverView } from "../views/driverJob.js";
-import { closeOffers, setOffer } from "./offering.js";
+import { closeOffers, setOffer, wakeSweep } from "./offering.js";
 
 /** Why an offer that is not open can no longer be answered. */
 const refusalFor = (offer, job) => {
@@ -25,13 +25,14 @@ export const acceptOffer = async (ctx, caller, jobId) => {
   const job = await findJob(ctx, jobId);
   if (job.assignedDriverId === driverId && job.status !== "cancelled") return driverView(ctx, job);
   if (!isOpen(offer, job, ctx.now)) throw refusalFor(offer, job);
-  const { activeJobId, truckId } = await findDriver(ctx, driverId);
+  const { activeJobId, truckId, lostJobAt } = await findDriver(ctx, driverId);
   if (activeJobId) throw conflict("job_active", "Finish your current job first");
   if (!truckId) throw noTruck();
 
   await setOffer(ctx, offer, { state: "accepted" });
   await closeOffers(ctx, jobId, "taken");
   await noteShiftChoice(ctx, caller);
+  if (lostJobAt) await updateDriver(ctx, driverId, { lostJobAt: null });
   await beginAssignment(ctx, job, driverId, truckId);
   const event = { toStatus: "accepted", recordedBy: "driver", driverId };
   const { forDriver } = await moveJob(ctx, job, event, { assignedDriverId: driverId, truckId });
@@ -52,4 +53,5 @@ export const declineOffer = async (ctx, driverId, jobId, { reason: given, ifOpen
   await addToLog(ctx, job, "declined", { driverId, reason });
   await tellDrivers(ctx, [driverId], "offer:closed", { jobId, reason: "declined" });
   await reviseJob(ctx, job);
+  wakeSweep(ctx);
 };

@@ -1,11 +1,11 @@
-import { notFound } from "../../http/refusal.js";
+import { invalid, notFound } from "../../http/refusal.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
 import { addToLog } from "../log.js";
 import { findJob } from "../queries.js";
 import { jobCancelled, jobTaken } from "../refusals.js";
 import { reviseJob } from "../revise.js";
 
-const openOffers = async ({ tx, companyId }, jobId, driverIds, expiresAt) => {
+const openOffers = async ({ tx, companyId }, job, driverIds, expiresAt) => {
   const known = await tx
     .selectFrom("drivers")
     .select("companyId")
@@ -14,13 +14,16 @@ const openOffers = async ({ tx, companyId }, jobId, driverIds, expiresAt) => {
   if (known.filter((driver) => driver.companyId === companyId).length < driverIds.length) {
     throw notFound("driver in offerTo", { field: "offerTo" });
   }
-  const fresh = { state: "open", reason: null, expiresAt };
+  const fresh = { state: "open", reason: null, expiresAt, round: job.revision + 1 };
   await tx
     .insertInto("offers")
-    .values(driverIds.map((driverId) => ({ jobId, driverId, ...fresh })))
+    .values(driverIds.map((driverId) => ({ jobId: job.id, driverId, ...fresh })))
     .onConflict((clash) => clash.columns(["jobId", "driverId"]).doUpdateSet(fresh))
     .execute();
 };
+
+/** Only saves waiting for the sweep's next turn, which would find the same work. */
+export const wakeSweep = (ctx) => ctx.afterCommit(() => ctx.hooks.workIsDue?.());
 
 export const setOffer = ({ tx }, { jobId, driverId }, changes) =>
   tx
@@ -53,16 +56,29 @@ export const tellOffered = async (ctx, { forDriver, forDispatch }, event) => {
 };
 
 /** Revises a job with `changes` and a new round of offers, which may be to nobody. */
-export const offerJob = async (ctx, job, { offerTo = [], offerSeconds }, changes) => {
-  const driverIds = [...new Set(offerTo)];
-  const round = { offeredAt: null, offerExpiresAt: ctx.now };
+export const startRound = async (ctx, job, { driverIds, seconds }, changes) => {
+  const round = { offeredAt: null, offerExpiresAt: ctx.now, foundNobody: 0 };
   if (driverIds.length > 0) {
-    const expiresAt = ctx.now + Math.round(offerSeconds) * 1000;
+    const expiresAt = ctx.now + seconds * 1000;
     Object.assign(round, { offeredAt: ctx.now, offerExpiresAt: expiresAt });
-    await openOffers(ctx, job.id, driverIds, expiresAt);
+    await openOffers(ctx, job, driverIds, expiresAt);
     await addToLog(ctx, job, "offered", { driverIds, expiresAt });
   }
-  return tellOffered(ctx, await reviseJob(ctx, job, { ...changes, ...round }), "job:offered");
+  return tellOffered(ctx, await reviseJob(ctx, job, { ...round, ...changes }), "job:offered");
+};
+
+/** Offers a job as dispatch asks: to the drivers named, to nobody, or by putting it in the queue. */
+export const offerJob = (ctx, job, { offerTo = [], autoOffer, offerSeconds }, changes) => {
+  if (autoOffer && offerTo.length > 0) {
+    const details = { field: "autoOffer", reason: "not_allowed" };
+    throw invalid("autoOffer takes the place of offerTo; give only one", details);
+  }
+  const round = { driverIds: [...new Set(offerTo)], seconds: Math.round(offerSeconds) };
+  if (autoOffer) wakeSweep(ctx);
+  return startRound(ctx, job, round, {
+    ...changes,
+    autoOfferSeconds: autoOffer ? round.seconds : null,
+  });
 };
 
 export const offerAgain = async (ctx, jobId, round) => {
