@@ -1,4 +1,4 @@
-import { DETAILS, LIMITS, STATUSES } from "@tow/rules";
+import { DETAILS, STATUSES } from "@tow/rules";
 import { phone } from "../fleet/schemas.js";
 import {
   id,
@@ -51,10 +51,7 @@ export const detailFields = (isWanted) =>
 
 export const pickupFields = detailFields(({ stop }) => stop === "pickup");
 
-export const offerFields = {
-  offerTo: { ...listOf(id), maxItems: 1000 },
-  offerSeconds: { type: "number", minimum: 0.5, maximum: 86_400, default: LIMITS.offerSeconds },
-};
+export { offerFields } from "./offers/schemas.js";
 
 export const assignmentSeq = {
   type: "integer",

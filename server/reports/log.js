@@ -1,9 +1,10 @@
 import { boolean, integer, listOf, oneOf, orNull, record, string, time } from "../http/schemas.js";
 import { toIso } from "../http/times.js";
+import { loadAssignments } from "../jobs/assignments/views.js";
 import { described } from "../jobs/schemas.js";
 import { takenAt } from "../jobs/steps/timeline.js";
 import { presentEvent } from "../jobs/views/jobFields.js";
-import { loadAssignments, loadEvents } from "../jobs/views/related.js";
+import { loadEvents } from "../jobs/views/related.js";
 import { eventFields } from "../jobs/views/schemas.js";
 
 const KINDS = {

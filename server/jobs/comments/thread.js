@@ -82,7 +82,11 @@ const appendComment = async (ctx, job, fields) => {
 export const putComment = async (ctx, job, fields) => {
   const comment = await appendComment(ctx, job, fields);
   const kind = flagKindOf(job, comment);
-  if (kind) await raiseFlag(ctx, job.id, kind, { commentSeq: comment.seq });
+  if (kind)
+    await raiseFlag(ctx, job.id, kind, {
+      commentSeq: comment.seq,
+      assignmentSeq: job.assignmentSeq,
+    });
   await (kind === "cancel_request" ? reviseJob : reviseForDispatch)(ctx, job);
   return comment;
 };

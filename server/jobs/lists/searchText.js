@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 import { fieldsWhere, foldText } from "@tow/rules";
+import { loadAssignments } from "../assignments/views.js";
 import { asAssigned } from "../queries.js";
+import { loadEvents } from "../views/related.js";
 import { workedTo } from "../views/worked.js";
-import { loadAssignments, loadEvents } from "../views/related.js";
 
 const SEARCHED = fieldsWhere(({ isSearched }) => isSearched);
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { changedDetails, fieldsWhere, hasEnded } from "@tow/rules";
 import { nextSeq } from "../../db/companyTx.js";
+import { freeExternalId } from "../../fleet/externalIds.js";
 import { conflict, invalid } from "../../http/refusal.js";
 import { searchTextOf } from "../lists/searchText.js";
 import { addToLog } from "../log.js";
@@ -34,6 +35,7 @@ export const createJob = async (ctx, order) => {
   requireService(order.service, details);
   await requireSoundDetails(ctx, blank, details);
   const row = { ...blank, ...details };
+  await freeExternalId(ctx, "jobs", row);
   if (order.ifReferenceFree) await requireFreeReference(ctx, row);
   const job = await tx
     .insertInto("jobs")
@@ -54,6 +56,7 @@ export const editJob = async (ctx, jobId, given, { expected, ifReferenceFree }) 
   if (fields.length === 0) return dispatchView(ctx, job);
   await requireUnchanged(ctx, job, expected);
   const edited = { ...job, ...details };
+  await freeExternalId(ctx, "jobs", edited);
   if (ifReferenceFree && fields.includes("reference")) await requireFreeReference(ctx, edited);
   const changes = await logDetails(ctx, job, details);
   if (changedDetails(job, edited).length === 0) {

@@ -25,7 +25,7 @@ const noteMissed = async (ctx, job, eventId, { missed = {} }, previous) => {
   if (fields.length === 0) return null;
   const before = JSON.parse(previous.missed) ?? {};
   if (fields.some((field) => before[field] !== missed[field])) {
-    await raiseFlag(ctx, job.id, "missed_change", { eventId });
+    await raiseFlag(ctx, job.id, "missed_change", { eventId, assignmentSeq: job.assignmentSeq });
   }
   return JSON.stringify(missed);
 };
@@ -36,7 +36,7 @@ const placeStep = async (ctx, job, eventId, step) => {
   const stop = stopOfStep(job, step.toStatus);
   const distanceToStopM = stop && Math.round(distanceM(step, stop));
   if (distanceToStopM > LIMITS.wrongPlaceM)
-    await raiseFlag(ctx, job.id, "wrong_place", { eventId });
+    await raiseFlag(ctx, job.id, "wrong_place", { eventId, assignmentSeq: job.assignmentSeq });
   return { lat: step.lat, lng: step.lng, distanceToStopM };
 };
 

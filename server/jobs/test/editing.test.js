@@ -7,11 +7,12 @@ import {
   expectFields,
   expectInvalid,
   expectOutcome,
+  pluck,
   sharedServer,
   tally,
 } from "../../test/checks.js";
 
-const { dispatch } = await sharedServer();
+const { dispatch, newCompany } = await sharedServer();
 
 const create = (fields, headers) =>
   dispatch.send("POST", "/dispatch/jobs", { ...TRIP, reference: "J", ...fields }, headers);
@@ -137,4 +138,17 @@ test("only an ended job is corrected, never against its steps, and its driver is
   assert.deepEqual((await correct({ client: "Mapfre" })).body, body);
   assert.deepEqual(await dispatch.get("/dispatch/jobs?q=mapfre"), [body]);
   expectFields(await driver.get("/me"), { syncVersion });
+});
+
+test("an externalId finds its one job, and is free again once cleared", async () => {
+  const externalId = "erp-17";
+  const [{ body: first }, second] = [await create({ externalId }), await dispatch.offer([])];
+  const listed = () => dispatch.get(`/dispatch/jobs?externalId=${externalId}`);
+  await expectOutcome(create({ externalId }), "409 external_id_taken");
+  await expectOutcome(edit(second, { externalId }), "409 external_id_taken");
+  await (await newCompany()).offer([], { externalId });
+  assert.deepEqual(pluck(await listed(), "id"), [first.id]);
+  await edit(first, { externalId: "" });
+  await edit(second, { externalId });
+  assert.deepEqual(pluck(await listed(), "id"), [second.id]);
 });

@@ -1,73 +1,23 @@
 import { fieldsWhere } from "@tow/rules";
-import { isAvailable } from "../../fleet/roster.js";
-import { toIso } from "../../http/times.js";
-import { presentComment } from "../comments/schemas.js";
+import { assignmentFields, loadAssignments } from "../assignments/views.js";
+import { flagFields, loadFlags } from "../attention/views.js";
+import { loadOffers, offerViewFields } from "../offers/views.js";
 import { presentToDriver } from "./driverJob.js";
 import { commonFields, presentDetails, presentEvent } from "./jobFields.js";
-import { loadAssignments, loadEvents, loadFlags, loadOffers } from "./related.js";
+import { loadEvents } from "./related.js";
 import { firstPickupOf } from "./worked.js";
 
 const ALL_DETAILS = fieldsWhere(() => true);
 
-// Expiry is read off the clock and never written, so it needs no timer in any process.
-const stateOf = ({ state, expiresAt }, now) => {
-  if (state === "handed_over") return "closed";
-  return state === "open" && expiresAt <= now ? "expired" : state;
-};
-
-const presentOffer = (offer, now) => ({
-  driverId: offer.driverId,
-  state: stateOf(offer, now),
-  reason: offer.reason,
-  available: isAvailable(offer),
+const presentToDispatch = (job, { events, flags, offers, assignments }, now) => ({
+  ...commonFields(job, { events, flags }),
+  ...presentDetails(job, ALL_DETAILS),
+  firstPickup: firstPickupOf(job, { events, assignments }),
+  events: events.map(presentEvent),
+  ...offerViewFields(job, offers, now),
+  ...assignmentFields(assignments),
+  ...flagFields(job, flags),
 });
-
-const isDeclinedByAll = (job, offers) => {
-  const round = offers.filter(({ expiresAt }) => expiresAt === job.offerExpiresAt);
-  return round.length > 0 && round.every(({ state }) => state === "declined");
-};
-
-const presentAssignment = (assignment) => ({
-  seq: assignment.seq,
-  driverId: assignment.driverId,
-  driverName: assignment.driverName,
-  truckId: assignment.truckId,
-  unitNumber: assignment.unitNumber,
-  plate: assignment.plate,
-  acceptedAt: toIso(assignment.acceptedAt),
-  handedOverAt: toIso(assignment.handedOverAt),
-  undeliveredSince: toIso(assignment.undeliveredSince),
-});
-
-const presentFlag = (flag) => ({
-  id: flag.flagId,
-  kind: flag.kind,
-  at: toIso(flag.at),
-  comment: flag.id === null ? null : presentComment(flag),
-  eventId: flag.eventId,
-});
-
-// A cancellation answers what was said before it, though it settles no lost tracking.
-const isUnanswered = (job, { kind, at }) =>
-  kind === "tracking_lost"
-    ? job.status !== "cancelled" || at > job.endedAt
-    : kind === "cancel_request" || kind === "late_steps";
-
-const presentToDispatch = (job, { events, flags, offers, assignments }, now) => {
-  const unanswered = flags.findLast((flag) => isUnanswered(job, flag));
-  return {
-    ...commonFields(job, { events, flags }),
-    ...presentDetails(job, ALL_DETAILS),
-    firstPickup: firstPickupOf(job, { events, assignments }),
-    events: events.map(presentEvent),
-    offers: offers.map((offer) => presentOffer(offer, now)),
-    declinedByAll: isDeclinedByAll(job, offers),
-    assignments: assignments.map(presentAssignment),
-    attention: flags.map(presentFlag),
-    undeliveredSince: toIso(assignments.at(-1)?.undeliveredSince ?? null),
-    unanswered: unanswered ? presentComment(unanswered) : null,
-  };
-};
 
 const loadRelated = async (tx, jobs) => {
   const events = await loadEvents(tx, jobs);

@@ -1,13 +1,15 @@
 import { fieldsWhere, isActive, isSeenByDriver } from "@tow/rules";
+import { loadAssignments } from "../assignments/views.js";
+import { loadFlags } from "../attention/views.js";
 import { commonFields, presentDetails, presentEvent } from "./jobFields.js";
-import { loadAssignments, loadEvents, loadFlags } from "./related.js";
+import { loadEvents } from "./related.js";
 
 const DRIVER_DETAILS = fieldsWhere(({ driverSees }) => driverSees !== "never");
 
 const handOverAsCancellation = (event) =>
   event.toStatus === "offered" ? { ...event, toStatus: "cancelled" } : event;
 
-/** The job's row with null for the details that its driver may not see now, wherever they stand. */
+/** The job's row with null for the details that its driver may not see now. */
 export const withoutHidden = (job) => {
   const hidden = [...fieldsWhere((row) => !isSeenByDriver(row, job)), "searchText"];
   return { ...job, ...Object.fromEntries(hidden.map((field) => [field, null])) };

@@ -1,6 +1,7 @@
 // Every field that is sent is named, here and in the views beside this, so a new column goes nowhere.
 import { fieldsWhere, serviceOf } from "@tow/rules";
 import { toIso } from "../../http/times.js";
+import { cancelRequestIdOf } from "../attention/views.js";
 import { presentEstimate } from "../estimates/present.js";
 import { workedTo } from "./worked.js";
 
@@ -49,7 +50,7 @@ export const commonFields = (job, { events, flags }) => ({
   offerExpiresAt: toIso(job.offerExpiresAt),
   ...presentEstimate(job, events),
   cancelReason: job.cancelReason,
-  cancelRequestId: flags.findLast(({ kind }) => kind === "cancel_request")?.id ?? null,
+  cancelRequestId: cancelRequestIdOf(flags),
   createdAt: toIso(job.createdAt),
   updatedAt: toIso(job.updatedAt),
   endedAt: toIso(job.endedAt),

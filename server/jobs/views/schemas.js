@@ -10,7 +10,9 @@ import {
   string,
   time,
 } from "../../http/schemas.js";
-import { Comment } from "../comments/schemas.js";
+import { assignmentSchemas } from "../assignments/views.js";
+import { flagSchemas } from "../attention/views.js";
+import { offerSchemas } from "../offers/views.js";
 import { described, detailFields, status } from "../schemas.js";
 
 export const eventFields = {
@@ -77,45 +79,6 @@ export const Job = record({
   awaitsReceipt: described(boolean, "No phone of this driver has confirmed an edit or the ending"),
 });
 
-const Offer = record({
-  driverId: string,
-  state: oneOf(["open", "accepted", "declined", "expired", "closed"]),
-  reason: orNull(string),
-  available: described(boolean, "False while the driver is off duty or busy"),
-});
-
-const undeliveredSince = described(
-  orNull(time),
-  "The oldest edit or cancellation for which the driver's phone has sent no receipt",
-);
-
-const Assignment = record({
-  seq: integer,
-  driverId: string,
-  driverName: string,
-  truckId: string,
-  unitNumber: described(string, "With `plate`, as it was when the job was accepted"),
-  plate: string,
-  acceptedAt: time,
-  handedOverAt: orNull(time),
-  undeliveredSince,
-});
-
-const Flag = record({
-  id: string,
-  kind: oneOf([
-    "cancel_request",
-    "comment",
-    "tracking_lost",
-    "late_steps",
-    "wrong_place",
-    "missed_change",
-  ]),
-  at: time,
-  comment: orNull(Comment),
-  eventId: described(orNull(string), "The step that was in the wrong place"),
-});
-
 export const DispatchJob = record({
   ...jobFields,
   ...detailFields(({ driverSees }) => driverSees === "never"),
@@ -123,13 +86,7 @@ export const DispatchJob = record({
     orNull(record({ address: string, lat: number, lng: number })),
     "Where the car was first loaded, if the pickup has moved with a hand-over",
   ),
-  offers: listOf(Offer),
-  declinedByAll: described(boolean, "Everyone in the current round of offers has declined"),
-  assignments: described(listOf(Assignment), "Who has held the job, oldest first"),
-  attention: described(listOf(Flag), "What needs a dispatcher, oldest first"),
-  undeliveredSince,
-  unanswered: described(
-    orNull(Comment),
-    "The latest cancel request or system comment that dispatch has not answered",
-  ),
+  ...offerSchemas,
+  ...assignmentSchemas,
+  ...flagSchemas,
 });
