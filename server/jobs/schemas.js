@@ -1,16 +1,6 @@
 import { DETAILS, STATUSES } from "@tow/rules";
 import { phone } from "../fleet/schemas.js";
-import {
-  id,
-  latitude,
-  listOf,
-  longitude,
-  oneOf,
-  orNull,
-  record,
-  text,
-  time,
-} from "../http/schemas.js";
+import { id, latitude, longitude, oneOf, orNull, record, text, time } from "../http/schemas.js";
 
 export const status = oneOf(STATUSES);
 

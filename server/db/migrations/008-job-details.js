@@ -24,6 +24,7 @@ const NEW_COLUMNS = {
     ["keyName", TEXT],
     ["addresseeId", TEXT],
     ["isPrivate", INT, zeroAtFirst],
+    ["timeUncertain", INT, zeroAtFirst],
   ],
 };
 

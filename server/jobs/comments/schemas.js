@@ -1,5 +1,6 @@
 import { STEPS } from "@tow/rules";
 import {
+  boolean,
   id,
   integer,
   message,
@@ -32,6 +33,7 @@ export const Comment = record({
   body: string,
   system: { ...orNull(System), description: "What a `[SYSTEM]` comment says, as a code" },
   sentAt: time,
+  timeUncertain: { ...boolean, description: "`sentAt` is a guess, because a clock was wrong" },
   receivedAt: time,
   deliveredAt: {
     ...orNull(time),
@@ -43,6 +45,7 @@ export const Comment = record({
 
 const optionalFields = {
   sentAt: time,
+  timeUncertain: boolean,
   system: orNull(record({ code: oneOf(["tracking_lost"]) }, { cause })),
   assignmentSeq,
 };
@@ -62,6 +65,7 @@ export const presentComment = (comment) => ({
   body: comment.body,
   system: JSON.parse(comment.system),
   sentAt: toIso(comment.sentAt),
+  timeUncertain: comment.timeUncertain === 1,
   receivedAt: toIso(comment.receivedAt),
   deliveredAt: toIso(comment.deliveredAt),
   readAt: toIso(comment.readAt),

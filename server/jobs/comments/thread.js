@@ -5,6 +5,7 @@ import { reportedTime } from "../../http/times.js";
 import { dispatchRoom } from "../../live/rooms.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
 import { endFlagsOfKind, raiseFlag, settleFlags } from "../attention/flags.js";
+import { isMovedFar } from "../log.js";
 import { asAssigned, findJob, findOwnJob } from "../queries.js";
 import { reviseForDispatch, reviseJob } from "../revise.js";
 import { awaitReceipt } from "../undelivered.js";
@@ -93,14 +94,24 @@ export const putComment = async (ctx, job, fields) => {
 
 export const commentAsDriver = async (ctx, caller, comment) => {
   const { id, jobId, body, assignmentSeq } = comment;
-  const sentAt = reportedTime(comment.sentAt, ctx.now);
   const job = await findOwnJob(ctx, caller, jobId, { assignmentSeq });
   const key = { authorId: caller.driverId, id };
   const known = await findComment(ctx, key);
   if (known) return presentComment(known);
   await requireRoom(ctx, job, "driver");
   const system = comment.system ? { cause: null, ...comment.system } : null;
-  return putComment(ctx, job, { ...key, authorType: "driver", body, system, sentAt });
+  const sentAt = reportedTime(comment.sentAt, ctx.now);
+  const timeUncertain = Number(
+    comment.timeUncertain || isMovedFar(Date.parse(comment.sentAt), sentAt),
+  );
+  return putComment(ctx, job, {
+    ...key,
+    authorType: "driver",
+    body,
+    system,
+    sentAt,
+    timeUncertain,
+  });
 };
 
 /** The job as the driver of that assignment has it. */

@@ -66,7 +66,11 @@ test("a comment is taken for an ended job, and is never dated after now", async 
   const { driver, job, say } = await onJob();
   await advance(driver, job, "completed");
   const { comment } = await say({ id: "c1", body: "Keys left", sentAt: "2999-01-01T00:00:00Z" });
-  assert.equal(comment.sentAt, comment.receivedAt);
+  expectFields(comment, { sentAt: comment.receivedAt, timeUncertain: true });
+  for (const timeUncertain of [true, false]) {
+    const answer = await say({ id: `${timeUncertain}`, body: "Keys left", timeUncertain });
+    expectFields(answer.comment, { timeUncertain });
+  }
 });
 
 test("a comment or reason is 1 to 500 code points after trimming", async () => {

@@ -190,3 +190,14 @@ test("a file that would take the last of the disk is refused, and gives its room
   });
   assert.deepEqual([megabytesLeft, await countPieces()], [[], before]);
 });
+
+test("a cancelled job still gets waybills, up to 20, and one too many leaves nothing behind", async () => {
+  const { driver, job } = await dispatch.driverOnJob();
+  await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Unpaid" });
+  for (let n = 0; n < 20; n++) await expectOutcome(upload(job, PNG, "image/png"), "201");
+  const pieces = await countPieces();
+  const { body } = await expectOutcome(upload(job, PNG, "image/png"), "409 too_many_waybills");
+  assert.deepEqual([body.limit, await countPieces()], [20, pieces]);
+  const [{ id }] = await driver.get(`/jobs/${job.id}/waybills`);
+  assert.deepEqual(await driver.get(`/waybills/${id}/file`), PNG);
+});
