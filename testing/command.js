@@ -13,10 +13,11 @@ export const freePort = async () => {
   return port;
 };
 
-const launch = (args, env) => {
+const launch = (args, env, wrapper = []) => {
+  const [program, ...rest] = [...wrapper, process.execPath, CLI, ...args];
   // The caller's own settings could point the command at a real database.
   const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith("TOWING_"));
-  const child = spawn(process.execPath, [CLI, ...args], {
+  const child = spawn(program, rest, {
     env: { ...Object.fromEntries(inherited), ...env },
   });
   const output = { stdout: "", stderr: "" };
@@ -31,9 +32,12 @@ export const towing = (args, env) => launch(args, env).ended;
 export const addCompanyTo = async (store, name = "Harbour Towing") =>
   JSON.parse((await towing(["company", "add", name, ...store.args])).stdout);
 
-/** `towing serve` in a process of its own, on a free port. `stop(signal)` resolves as `towing` does. */
-export const serve = async (args, env) => {
-  const { child, output, ended } = launch(["serve", "--port", "0", ...args], env);
+/**
+ * `towing serve` in a process of its own, on a free port. `stop(signal)` resolves as `towing` does.
+ * A `wrapper` is the start of a command line that runs it.
+ */
+export const serve = async (args, env, wrapper) => {
+  const { child, output, ended } = launch(["serve", "--port", "0", ...args], env, wrapper);
   const url = await new Promise((resolve, reject) => {
     child.stdout.on("data", function findAddress() {
       const found = output.stdout.match(/listening at (http:[^"]+)"/)?.[1];

@@ -18,13 +18,25 @@ const forStrings = createAjv({ coerceTypes: true });
 
 export const compileCheck = (schema) => forJson.compile(schema);
 
+// Ajv would coerce " " to 0. It coerces "1e999" to Infinity, which it notices only on a second look.
+const compileForStrings = (schema) => {
+  const check = forStrings.compile(schema);
+  return (given) => {
+    for (const [name, value] of Object.entries(given)) if (isBlank(String(value))) given[name] = "";
+    return (check(given) && check(given)) || { error: check.errors };
+  };
+};
+
+const compileForJson = (schema) => {
+  const check = compileCheck(schema);
+  return (given) => check(given) || { error: check.errors };
+};
+
 // A route's schemas are compiled at its first call. All of them would be half of the server's start.
 export const validatorCompiler = ({ schema, httpPart }) => {
-  let check;
-  return (given) => {
-    check ??= (httpPart === "body" ? forJson : forStrings).compile(schema);
-    return check(given) || { error: check.errors };
-  };
+  const compile = httpPart === "body" ? compileForJson : compileForStrings;
+  let validate;
+  return (given) => (validate ??= compile(schema))(given);
 };
 
 export const serializerCompiler = ({ schema }) => {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { sharedServer } from "./checks.js";
+import { expectInvalid, sharedServer } from "./checks.js";
 import { pointAt } from "../../testing/client.js";
 import { documentedCalls, setScene } from "./scene.js";
 import { openSocket } from "../../testing/socket.js";
@@ -9,7 +9,7 @@ import { openSocket } from "../../testing/socket.js";
 const SEED = Number(process.env.SEED ?? 20_270_106);
 const RUNS = Number(process.env.RUNS ?? 25);
 
-const server = await sharedServer();
+const server = await sharedServer({ rateLimitFactor: 100 });
 const calls = await documentedCalls(server.url);
 
 const oddText = fc.oneof(
@@ -71,15 +71,60 @@ const requestsLike = (request, { operation }) => {
 const check = (arbitrary, predicate, numRuns = RUNS) =>
   fc.assert(fc.asyncProperty(arbitrary, predicate), { seed: SEED, numRuns });
 
+const expectNoFault = ({ status, body }, what) =>
+  assert.ok(status < 500 || body.code === "routing_unavailable", `${what}: ${status}`);
+
 test("no request, however odd, is answered with a fault", async () => {
   let scene = await setScene(server);
   for (const call of calls) {
     await check(requestsLike(scene.requestFor(call), call), async (request) => {
-      const { status, body } = await scene.send(request);
-      assert.ok(status < 500 || body.code === "routing_unavailable", `${call.line}: ${status}`);
+      expectNoFault(await scene.send(request), call.line);
     });
     // These may have ended the session or the job, behind which nothing more would be tried.
     if (/PATCH \/dispatch\/drivers|cancel$/.test(call.line)) scene = await setScene(server);
+  }
+});
+
+test("a number in an address is refused unless it is finite and within its bounds", async () => {
+  const { requestFor, send } = await setScene(server);
+  const isNumber = (parameter) => /number|integer/.test(parameter.schema.type);
+  const numbers = calls.flatMap((call) =>
+    (call.operation.parameters ?? []).filter(isNumber).map(({ name }) => [call, name]),
+  );
+  assert.ok(numbers.length >= 5);
+  for (const [call, name] of numbers) {
+    for (const value of ["1e999", "-1e999", "Infinity", "NaN", "1e300", " ", ""]) {
+      const request = requestFor(call);
+      const { pathname, searchParams } = new URL(request.address, server.url);
+      searchParams.set(name, value);
+      await expectInvalid(send({ ...request, address: `${pathname}?${searchParams}` }), name);
+    }
+  }
+});
+
+test("no number or time in a body is too large to be refused or stored", async () => {
+  const EXTREMES = {
+    integer: ["1e999", "1e300", "2147483648", "-1"],
+    number: ["1e999", "-1e999", "1e300"],
+    "date-time": ['"0000-01-01T00:00:00+23:59"', '"9999-12-31T23:59:59-23:59"'],
+  };
+  for (const call of calls) {
+    const fields = call.operation.requestBody?.content["application/json"]?.schema.properties ?? {};
+    const tries = Object.entries(fields).flatMap(([name, { type, format }]) =>
+      (EXTREMES[format ?? type] ?? []).map((json) => [name, json]),
+    );
+    const scene = tries.length > 0 && (await setScene(server));
+    for (const [name, json] of tries) {
+      const request = scene.requestFor(call);
+      const body = Buffer.from(
+        JSON.stringify({ ...request.body, [name]: "?" }).replace('"?"', json),
+      );
+      const headers = { "content-type": "application/json" };
+      expectNoFault(
+        await scene.send({ ...request, body, headers }),
+        `${call.line} ${name}=${json}`,
+      );
+    }
   }
 });
 

@@ -81,6 +81,19 @@ test("a log that cannot be written does not stop the server", async (t) => {
   await expectOutcome(send("/health"), "200");
 });
 
+test("a limit on a file's size is a full disk too, and reading goes on", async (t) => {
+  const store = await scratchStore(null);
+  const company = await addCompanyTo(store);
+  const server = await serve(store.args, {}, ["sh", "-c", 'ulimit -f 2048 && exec "$@"', "sh"]);
+  t.after(() => server.stop().then(store.remove));
+  const dispatch = dispatchFor(server.url, company);
+  const path = `/dispatch/jobs/${(await dispatch.offer([])).id}/waybills`;
+  const upload = dispatch.send("POST", path, Buffer.concat([PNG], 5_000_000), AS_PNG);
+  await expectOutcome(upload, "503 disk_full");
+  await expectOutcome(dispatch.send("GET", "/health"), "503 disk_full");
+  assert.deepEqual(await dispatch.get(path), []);
+});
+
 test("a full disk is named, saves nothing by halves, and is over when there is room", async (t) => {
   const server = await startTestServer({ databaseUrl: undefined });
   t.after(server.close);
