@@ -2,10 +2,13 @@ import Fastify, { LogController } from "fastify";
 import { LIMITS } from "@tow/rules";
 import accountRoutes from "./auth/accountRoutes.js";
 import { guardRoutes } from "./auth/guard.js";
+import keyRoutes from "./auth/keyRoutes.js";
+import { createRateLimits } from "./auth/rateLimits.js";
 import authRoutes from "./auth/routes.js";
 import { createCompanyTx } from "./db/companyTx.js";
 import { openDatabase } from "./db/open.js";
 import { createPriority } from "./db/priority.js";
+import feedRoutes from "./feed/routes.js";
 import fleetDispatchRoutes from "./fleet/dispatchRoutes.js";
 import fleetRoutes from "./fleet/routes.js";
 import { sweepExpired } from "./housekeeping.js";
@@ -37,6 +40,7 @@ import { serveSockets } from "./sockets/serveSockets.js";
 import streetRoutes from "./streets/routes.js";
 import { createWaybillFiles } from "./waybills/files.js";
 import waybillRoutes from "./waybills/routes.js";
+import { createDeliveries } from "./webhooks/delivery.js";
 
 const ACCESS_SECONDS = 15 * 60;
 
@@ -53,6 +57,8 @@ const SUBJECTS = [
   reportRoutes,
   placeRoutes,
   shareRoutes,
+  feedRoutes,
+  keyRoutes,
 ];
 
 const createServices = async (app, { databaseUrl, ...settings }) => {
@@ -75,6 +81,7 @@ const createServices = async (app, { databaseUrl, ...settings }) => {
     io,
     log,
     inCompanyTx,
+    limits: createRateLimits({ ...settings, log }),
     idempotent: createIdempotent(inCompanyTx),
     /** The context for queries that only read, and so need no transaction. */
     readCtx: ({ companyId }) => ({ tx: db, companyId, now: now() }),
@@ -83,12 +90,13 @@ const createServices = async (app, { databaseUrl, ...settings }) => {
     jobs: createJobListeners(log),
   };
   services.estimator = createEstimator(services);
+  services.webhooks = createDeliveries(services);
   return services;
 };
 
 /**
  * The whole server, not yet listening. `plugins` add routes, which are public. The `settings` are
- * `dataDir`, `accessSeconds` and, for tests that issue hundreds of passwords, `hashCost`.
+ * `dataDir`, `accessSeconds`, `rateLimitFactor` and, for tests that issue many passwords, `hashCost`.
  */
 export const buildApp = async ({
   databaseUrl,
@@ -130,5 +138,6 @@ export const buildApp = async ({
   const sweep = () => sweepExpired(services, now()).catch((error) => app.log.error(error));
   const sweeper = setInterval(sweep, 10 * MINUTE_MS).unref();
   app.addHook("preClose", async () => clearInterval(sweeper));
+  app.addHook("onListen", services.webhooks.start).addHook("preClose", services.webhooks.stop);
   return app;
 };

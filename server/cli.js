@@ -1,45 +1,15 @@
 #!/usr/bin/env node
-import { Command, InvalidArgumentError, Option } from "commander";
+import { Command, Option } from "commander";
+import { addCompanyCommands, addKeyCommands } from "./commands/companies.js";
+import { data, databaseUrl, onOrOff, option, port, wholeNumber } from "./commands/options.js";
+import { addWebhookCommands } from "./commands/webhooks.js";
 import { backUp } from "./db/backup.js";
-import { openDatabase } from "./db/open.js";
-import { requireSqliteFile } from "./db/sqlite.js";
-import { addCompany, listCompanies, rotateKey } from "./auth/companyKeys.js";
-import { nameKey } from "./fleet/names.js";
 import { VERSION } from "./version.js";
 
 // Container set-ups pass a variable that is not set as an empty one.
 for (const [name, value] of Object.entries(process.env)) {
   if (name.startsWith("TOWING_") && value === "") delete process.env[name];
 }
-
-const option = (flags, description) => {
-  const created = new Option(flags, description);
-  return created.env(`TOWING_${created.name().replaceAll("-", "_").toUpperCase()}`);
-};
-
-const wholeNumber = (least, most) => (given) => {
-  if (/^\d+$/.test(given) && Number(given) >= least && Number(given) <= most) return Number(given);
-  throw new InvalidArgumentError(`Give a whole number from ${least} to ${most}.`);
-};
-
-const onOrOff = (given) => {
-  if (/^(1|true|yes|on)$/i.test(given)) return true;
-  if (/^(0|false|no|off)$/i.test(given)) return false;
-  throw new InvalidArgumentError("Give true or false.");
-};
-
-const port = () =>
-  option("--port <number>", "the port").argParser(wholeNumber(0, 65_535)).default(8080);
-const data = (folder = "towing-data") =>
-  option("--data <folder>", "the data folder").default(folder);
-const databaseUrl = () => option("--database-url <url>", "PostgreSQL, in place of SQLite");
-
-const printJson = (value) => console.log(JSON.stringify(value));
-
-const withDatabase = async ({ data: dataDir, databaseUrl }, work) => {
-  const { db } = await openDatabase({ dataDir, databaseUrl, log: console });
-  await work(db).finally(() => db.destroy());
-};
 
 // Takes the start while it is under way: a signal may come as soon as the address is printed.
 const runUntilSignal = async (starting) => {
@@ -79,6 +49,11 @@ program
     ).argParser(onOrOff),
   )
   .addOption(
+    option("--rate-limit-factor <number>", "multiplies the rate limits (default: 1)").argParser(
+      wholeNumber(1, 1000),
+    ),
+  )
+  .addOption(
     option("--log-level <level>", "debug adds every call that succeeded")
       .choices(["debug", "info", "warn", "error"])
       .default("info"),
@@ -92,35 +67,9 @@ program
     await runUntilSignal(startServer({ ...options, dataDir: data, trustProxy: hops, logger }));
   });
 
-const company = program.command("company").description("manage companies");
-
-company
-  .command("add <name>")
-  .description("add a company and show its dispatch key, once")
-  .addOption(data())
-  .addOption(databaseUrl())
-  .action((name, options) => {
-    if (!name.trim()) throw new Error("The company needs a name.");
-    return withDatabase(options, async (db) => printJson(await addCompany(db, name.trim())));
-  });
-
-company
-  .command("rotate-key <company>")
-  .description("replace the dispatch key of the company with this id or name")
-  .addOption(data())
-  .addOption(databaseUrl())
-  .action((given, options) => {
-    if (!options.databaseUrl) requireSqliteFile(options.data);
-    return withDatabase(options, async (db) => {
-      const all = await listCompanies(db);
-      const matches = all.filter(
-        ({ id, name }) => id === given || nameKey(name) === nameKey(given),
-      );
-      if (matches.length === 1) return printJson(await rotateKey(db, matches[0].id));
-      const known = all.map(({ id, name }) => `\n  ${id}  ${name}`).join("") || " there are none";
-      throw new Error(`"${given}" does not name one company. Give one of these ids:${known}`);
-    });
-  });
+addCompanyCommands(program);
+addKeyCommands(program);
+addWebhookCommands(program);
 
 program
   .command("backup <file>")

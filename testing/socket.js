@@ -23,7 +23,7 @@ export const eventually = async (look, what = look.toString(), withinMs = 20_000
 /** The Socket.IO server at each address that this process serves. */
 export const socketServers = new Map();
 
-// On PostgreSQL an event reaches even this server's sockets only once it is published, in its turn.
+// On PostgreSQL a position reaches even this server's sockets only once it is published, in its turn.
 const sendPendingEvents = (url) =>
   socketServers
     .get(url)

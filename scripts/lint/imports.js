@@ -1,6 +1,6 @@
 // Which way the code may import. In each list, a folder may import only those before it.
 const SERVER =
-  "db http live fleet auth jobs waybills receipts locations reports streets places routing share sockets";
+  "db http live fleet auth jobs waybills receipts locations reports streets places routing share feed webhooks sockets sweep commands";
 const APP =
   "store words services components/ui components/cards components/views screens navigation";
 

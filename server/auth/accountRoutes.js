@@ -1,31 +1,33 @@
-import { LIMITS, passwordFault } from "@tow/rules";
+import { LIMITS } from "@tow/rules";
+import { findDriver } from "../fleet/roster.js";
 import { ListedDriver, displayName, phone, username, withPhoneOrNull } from "../fleet/schemas.js";
-import { invalid } from "../http/refusal.js";
 import { routesFor } from "../http/route.js";
 import { boolean, record, text } from "../http/schemas.js";
 import { changesIn } from "../http/validation.js";
 import { addDriver, editDriver } from "./accounts.js";
-import { hashPassword } from "./passwords.js";
+import { hashPassword, requireSoundPassword } from "./passwords.js";
+import { hashSecret } from "./secrets.js";
 
 const password = {
   ...text(LIMITS.longestPassword, LIMITS.shortestPassword),
-  description: "With no space at either end",
+  description: "Refused with the `reason` `outer_spaces`, `too_common` or `same_as_username`",
 };
 
-// Hashing is slow, so it happens before the transaction opens.
-const accountIn = async ({ password, ...fields }, hashCost) => {
-  // The schema has checked the length.
-  const reason = password && passwordFault(password);
-  if (reason) {
-    throw invalid("password must not start or end with a space", { field: "password", reason });
-  }
-  return {
-    ...withPhoneOrNull(fields),
-    passwordHash: password && (await hashPassword(password, hashCost)),
+// A repeat is compared by its password's hash, so it needs the first call's salt. A quick hash of the
+// password itself, kept with the answer, could be guessed at.
+const saltFor = ({ caller, headers, body }) => {
+  const key = headers["idempotency-key"];
+  return key ? Buffer.from(hashSecret(`${caller.companyId} ${body.username} ${key}`)) : undefined;
+};
+
+export default async (app, { inCompanyTx, idempotent, readCtx, hashCost }) => {
+  // Hashing is slow, so it happens before the transaction opens.
+  const accountIn = async ({ password, ...fields }, username, salt) => {
+    if (password) await requireSoundPassword(password, username);
+    const passwordHash = password && (await hashPassword(password, { ...hashCost, salt }));
+    return { ...withPhoneOrNull(fields), passwordHash };
   };
-};
 
-export default async (app, { inCompanyTx, idempotent, hashCost }) => {
   const route = routesFor(app, "dispatch", "Dispatch: fleet");
 
   route(
@@ -38,8 +40,8 @@ export default async (app, { inCompanyTx, idempotent, hashCost }) => {
       refusals: { 409: "username_taken" },
     },
     async (request) => {
-      const fields = await accountIn(request.body, hashCost);
-      return idempotent(request, (ctx) => addDriver(ctx, fields));
+      const fields = await accountIn(request.body, request.body.username, saltFor(request));
+      return idempotent(request, (ctx) => addDriver(ctx, fields), fields);
     },
   );
 
@@ -51,7 +53,8 @@ export default async (app, { inCompanyTx, idempotent, hashCost }) => {
       answer: ListedDriver,
     },
     async (request) => {
-      const changes = await accountIn(changesIn(request), hashCost);
+      const driver = await findDriver(readCtx(request.caller), request.params.id);
+      const changes = await accountIn(changesIn(request), driver.username);
       return inCompanyTx(request.caller, (ctx) => editDriver(ctx, request.params.id, changes));
     },
   );

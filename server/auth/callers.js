@@ -6,19 +6,23 @@ import { hashSecret } from "./secrets.js";
 
 export const SESSION_IDLE_MS = 30 * DAY_MS;
 
+/** What a key may do. Each level includes those after it. */
+export const ACCESS_LEVELS = ["owner", "dispatch", "read"];
+
 export const accountDisabled = () =>
   new Refusal(403, "account_disabled", "Account disabled, contact dispatch");
 
 const asDriver = (row) => {
   if (!row) throw unauthorized();
   if (row.active === 0) throw accountDisabled();
-  const { companyId, driverId, sessionId, epoch } = row;
-  return { kind: "driver", companyId, driverId, sessionId, epoch };
+  const { active, deviceHash, ...caller } = row;
+  return { kind: "driver", ...caller, phoneId: deviceHash ?? caller.sessionId };
 };
 
 const asDispatch = (row) => {
   if (!row) throw unauthorized();
-  return { kind: "dispatch", companyId: row.companyId };
+  const { companyId, ...key } = row;
+  return { kind: "dispatch", companyId, key };
 };
 
 const driverWhere = (narrow) => {
@@ -26,7 +30,7 @@ const driverWhere = (narrow) => {
     narrow(db.selectFrom("sessions"), given)
       .innerJoin("drivers", "drivers.id", "sessions.driverId")
       .select(["sessions.id as sessionId", "driverId", "companyId", "active"])
-      .select(currentEpoch.as("epoch"))
+      .select(["deviceHash", "sessions.appVersion", currentEpoch.as("epoch")])
       .where("usedAt", ">", given.idleBefore),
   );
   return async (db, token, now) => {
@@ -37,7 +41,7 @@ const driverWhere = (narrow) => {
   };
 };
 
-// Each resolves to the caller, or refuses. Rights follow from the caller's `kind` alone.
+// Each resolves to the caller, or refuses. Rights follow from the caller's `kind`, and a key's `access`.
 export const driverByRefreshToken = driverWhere((query, { hash }) =>
   query.where("refreshHash", "=", hash),
 );
@@ -53,8 +57,8 @@ export const driverByAccessToken = driverWhere((query, { hash, now }) =>
 export const companyByKey = async (db, key) =>
   asDispatch(
     await db
-      .selectFrom("companies")
-      .select("id as companyId")
-      .where("keyHash", "=", hashSecret(key))
+      .selectFrom("dispatchKeys")
+      .select(["companyId", "id", "name", "access"])
+      .where("hash", "=", hashSecret(key))
       .executeTakeFirst(),
   );

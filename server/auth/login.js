@@ -1,6 +1,7 @@
 import { nameKey } from "../fleet/names.js";
 import { findDriver, presentDriver } from "../fleet/roster.js";
 import { Refusal } from "../http/refusal.js";
+import { noteAppVersion } from "./appVersions.js";
 import { accountDisabled } from "./callers.js";
 import { inHashingTurn, passwordMatches } from "./passwords.js";
 import { hashSecret } from "./secrets.js";
@@ -24,10 +25,10 @@ const findAccount = (db, usernameKey, keyHash) =>
 
 // OWASP's device cookie: a phone sends a secret of its own with each sign-in, and is known to a
 // driver's account once the right password has come with it.
-const rememberDevice = async ({ tx, now }, driverId, deviceKey) => {
+const rememberDevice = async ({ tx, now }, driverId, keyHash) => {
   await tx
     .insertInto("knownDevices")
-    .values({ driverId, keyHash: hashSecret(deviceKey), usedAt: now })
+    .values({ driverId, keyHash, usedAt: now })
     .onConflict((clash) => clash.columns(["driverId", "keyHash"]).doUpdateSet({ usedAt: now }))
     .execute();
   const theirs = (query) => query.where("driverId", "=", driverId);
@@ -48,10 +49,15 @@ const isRightPassword = async (passwordHash, typed) => {
   return false;
 };
 
-export const logIn = async (services, { username, password, deviceKey }, address) => {
+export const logIn = async (
+  services,
+  { username, password, deviceKey },
+  { address, appVersion },
+) => {
   const { db, inCompanyTx, now, accessSeconds } = services;
   const usernameKey = nameKey(withoutPadding(username));
-  const account = await findAccount(db, usernameKey, hashSecret(deviceKey ?? ""));
+  const deviceHash = deviceKey && hashSecret(deviceKey);
+  const account = await findAccount(db, usernameKey, deviceHash ?? "");
   const { id, companyId, passwordHash, knownDevice } = account ?? {};
   const attempts = attemptsFor(db, { usernameKey, passwordHash, address, knownDevice });
   await attempts.refuseIfSpent(now());
@@ -67,7 +73,10 @@ export const logIn = async (services, { username, password, deviceKey }, address
     const driver = await findDriver(ctx, id);
     if (driver.passwordHash !== passwordHash) throw wrongCredentials();
     if (!driver.active) throw accountDisabled();
-    if (deviceKey) await rememberDevice(ctx, id, deviceKey);
-    return { ...(await openSession(ctx, id, accessSeconds)), driver: presentDriver(driver) };
+    if (deviceHash) await rememberDevice(ctx, id, deviceHash);
+    const { sessionId, ...tokens } = await openSession(ctx, id, accessSeconds, deviceHash);
+    if (appVersion || driver.appVersion)
+      await noteAppVersion(ctx, { driverId: id, sessionId }, appVersion);
+    return { ...tokens, driver: presentDriver(driver) };
   });
 };

@@ -1,6 +1,8 @@
 import { hash, verify } from "@node-rs/argon2";
 import pLimit from "p-limit";
-import { Refusal } from "../http/refusal.js";
+import { passwordFault } from "@tow/rules";
+import { nameKey } from "../fleet/names.js";
+import { Refusal, invalid } from "../http/refusal.js";
 import { newSecret } from "./secrets.js";
 
 // OWASP's recommended cost. Argon2id is the library's default variant.
@@ -14,6 +16,24 @@ const turns = pLimit(2);
 export const inHashingTurn = (work) => {
   if (turns.pendingCount < MOST_WAITING) return turns(work);
   throw new Refusal(503, "busy", "Too many sign-ins at once", { headers: { "Retry-After": 5 } });
+};
+
+const COMPLAINTS = {
+  outer_spaces: "must not start or end with a space",
+  same_as_username: "must not be the username",
+  too_common: "is one of the commonest, which guessers try first",
+};
+
+const guessableAs = async (password, username) => {
+  if (nameKey(password) === nameKey(username)) return "same_as_username";
+  const { dictionary } = await import("@zxcvbn-ts/language-common");
+  return dictionary["passwords-common"].includes(nameKey(password)) ? "too_common" : null;
+};
+
+/** For a password that is being issued, and whose length its schema has checked. */
+export const requireSoundPassword = async (password, username) => {
+  const reason = passwordFault(password) ?? (await guessableAs(password, username));
+  if (reason) throw invalid(`password ${COMPLAINTS[reason]}`, { field: "password", reason });
 };
 
 // Keyboards differ in whether "é" is one code point or two.

@@ -1,6 +1,7 @@
 import { Driver, username } from "../fleet/schemas.js";
 import { routesFor } from "../http/route.js";
 import { record, string, text, time } from "../http/schemas.js";
+import { appVersionOf } from "./appVersions.js";
 import { driverByRefreshToken } from "./callers.js";
 import { logIn } from "./login.js";
 import { logOut, refreshSession } from "./sessions.js";
@@ -18,8 +19,17 @@ const Credentials = record(
 );
 const RefreshToken = record({ refreshToken: text(200) });
 
+const PROXY_HEADERS = ["x-forwarded-for", "x-real-ip", "forwarded"];
+const PROXY_WARNING =
+  "A sign-in that came through a proxy was throttled. Without --trust-proxy every caller has the " +
+  "proxy's address, so one caller's failures count against all";
+
+// Fastify lists a request's addresses only when it trusts the proxy.
+const hasUntrustedProxy = ({ ips, headers }) =>
+  !ips && PROXY_HEADERS.some((name) => name in headers);
+
 export default async (app, services) => {
-  const { db, inCompanyTx, now, accessSeconds } = services;
+  const { db, inCompanyTx, limits, now, accessSeconds } = services;
   const route = routesFor(app, "public", "Sessions");
 
   route(
@@ -30,7 +40,13 @@ export default async (app, services) => {
       answer: record({ ...tokens, driver: Driver }),
       refusals: { 401: "invalid_credentials", 403: "account_disabled", 429: "too_many_attempts" },
     },
-    (request) => logIn(services, request.body, request.ip),
+    (request) => {
+      const phone = { address: request.ip, appVersion: appVersionOf(request) };
+      return logIn(services, request.body, phone).catch((error) => {
+        if (error.status === 429 && hasUntrustedProxy(request)) request.log.warn(PROXY_WARNING);
+        throw error;
+      });
+    },
   );
 
   route(
@@ -40,9 +56,11 @@ export default async (app, services) => {
       body: RefreshToken,
       answer: record(tokens),
     },
-    async ({ body: { refreshToken } }) => {
-      const { companyId } = await driverByRefreshToken(db, refreshToken, now());
-      return inCompanyTx({ companyId }, (ctx) => refreshSession(ctx, refreshToken, accessSeconds));
+    async (request) => {
+      const { refreshToken } = request.body;
+      const caller = (request.caller = await driverByRefreshToken(db, refreshToken, now()));
+      await limits.spendCall(caller);
+      return inCompanyTx(caller, (ctx) => refreshSession(ctx, refreshToken, accessSeconds));
     },
   );
 

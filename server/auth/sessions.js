@@ -41,7 +41,7 @@ const makeRoomForAccessToken = (tx, sessionId) => {
   return its(tx.deleteFrom("accessTokens")).where("hash", "not in", latest).execute();
 };
 
-export const openSession = async (ctx, driverId, accessSeconds) => {
+export const openSession = async (ctx, driverId, accessSeconds, deviceHash) => {
   await makeRoomForSession(ctx, driverId);
   const id = randomUUID();
   const refreshToken = newSecret();
@@ -52,11 +52,12 @@ export const openSession = async (ctx, driverId, accessSeconds) => {
       driverId,
       refreshHash: hashSecret(refreshToken),
       dataHash: hashSecret(dataTokenOf(refreshToken)),
+      deviceHash,
       usedAt: ctx.now,
       onDuty: 0,
     })
     .execute();
-  return issueTokens(ctx, id, refreshToken, accessSeconds);
+  return { sessionId: id, ...(await issueTokens(ctx, id, refreshToken, accessSeconds)) };
 };
 
 /** The refresh token never rotates, so an answer that is lost on the way costs nothing. */

@@ -46,6 +46,8 @@ const connect = async (dataDir) => {
   // The log keeps the size of its largest transaction, such as an upgrade, unless it is cut back.
   database.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
   database.pragma("foreign_keys = ON");
+  // What is erased must not stay readable in the file's free pages.
+  database.pragma("secure_delete = ON");
   const statements = new LRUCache({ max: 500, memoMethod: (text) => database.prepare(text) });
   return {
     prepare: (text) => statements.memo(text),

@@ -32,7 +32,9 @@ export const applyConventions = async (app, stamp) => {
     // The route's pattern is logged and never the address, which may hold a share token.
     const route = `${request.method} ${request.routeOptions.url ?? "(unknown)"}`;
     const entry = { route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
-    request.log[reply.statusCode < 400 ? "debug" : "info"](entry, "Answered");
+    // A caller past its rate limit is logged once, or its loop would fill the disk with the log.
+    const isRoutine = reply.statusCode < 400 || (reply.statusCode === 429 && request.caller);
+    request.log[isRoutine ? "debug" : "info"](entry, "Answered");
     done();
   });
   // A job is about 1 KB, and halves. Requests are not inflated, so their limits stay simple.

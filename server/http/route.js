@@ -16,7 +16,7 @@ const withNothingRequired = (schema) =>
  * Declares routes for one kind of caller: "driver", "dispatch" or "public".
  * One description both validates a request and documents it. A handler that checks part of the
  * body itself gives the looser schema as `checkedAs`. A route is `repeatable` if it honours an
- * Idempotency-Key, as all that create for dispatch do.
+ * Idempotency-Key, as all that create for dispatch do. `needs` is the least access that a key must have.
  */
 export const routesFor = (app, access, tag) => (line, description, handler) => {
   const [method, url] = line.split(" ");
@@ -29,6 +29,7 @@ export const routesFor = (app, access, tag) => (line, description, handler) => {
     refusals,
     creates,
     repeatable = creates && access === "dispatch",
+    needs = method === "GET" ? "read" : "dispatch",
     schema,
     ...options
   } = description;
@@ -37,7 +38,7 @@ export const routesFor = (app, access, tag) => (line, description, handler) => {
   app.route({
     method,
     url,
-    config: { access, refusals, answers: { [status]: done } },
+    config: { access, needs, repeatable, refusals, answers: { [status]: done } },
     schema: {
       summary,
       tags: [tag],

@@ -72,6 +72,13 @@ export const joinServers = async (app, { io, databaseUrl, catchUp }) => {
   });
   io.on("gap", () => (gap.here = true));
 
+  const announceHere = io.announce;
+  io.on("announce", announceHere);
+  io.announce = (event) => {
+    announceHere(event);
+    io.serverSideEmit("announce", event);
+  };
+
   const mendGaps = async () => {
     const serversNow = await io.sockets.adapter.serverCount();
     const { here, elsewhere } = gap;

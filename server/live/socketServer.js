@@ -11,7 +11,7 @@ export const PHONE_HEARTBEAT = {
   pingTimeout: 60_000,
 };
 
-/** One Socket.IO server, reached at a path for each heartbeat. */
+/** One Socket.IO server, reached at a path for each heartbeat. It can `announce` a commit's event. */
 export const createSocketServer = (app) => {
   const io = new Server({
     transports: ["websocket"],
@@ -23,5 +23,13 @@ export const createSocketServer = (app) => {
   );
   // Closing the transport, unlike a disconnect, tells clients to come back by themselves.
   app.addHook("preClose", async () => engines.forEach((engine) => engine.close()));
+  io.announce = ({ name, payload, to }) => {
+    for (const { room, except, more } of to) {
+      io.local
+        .to(room)
+        .except(except ?? [])
+        .emit(name, payload, ...more);
+    }
+  };
   return io;
 };

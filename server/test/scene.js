@@ -19,8 +19,10 @@ export const documentedCalls = async (url) => {
   );
 };
 
+const keys = () => ({ "POST /dispatch/keys": { name: "Luis", access: "read" } });
+
 const bodiesFor = (scene) =>
-  Object.assign(...[fleet, jobs, uploads, estimates, places].map((bodies) => bodies(scene)));
+  Object.assign(...[fleet, jobs, uploads, estimates, places, keys].map((bodies) => bodies(scene)));
 
 /**
  * A company with a driver on a job, a point, a comment, a waybill and a link. `requestFor(call)`
@@ -40,6 +42,7 @@ export const setScene = async ({ url, newCompany }) => {
     drivers: driver.id,
     waybills: waybill.id,
     share: link.token,
+    keys: (await dispatch.addKey("Marta")).key.id,
   };
   const tokens = { driver: driver.accessToken, dispatch: dispatch.dispatchKey };
   const requestFor = ({ method, path, line, access }) => {

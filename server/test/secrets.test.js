@@ -18,6 +18,7 @@ test("no table holds a password, token, key or link", async () => {
   const account = { username: "luis", password: "issued with a key", displayName: "Luis" };
   await dispatch.post("/dispatch/drivers", account, headers);
   const link = await dispatch.post(`/dispatch/jobs/${job.id}/share`, {}, headers);
+  const { key } = await dispatch.post("/dispatch/keys", { name: "Marta", access: "read" }, headers);
   await anyone.send("POST", "/auth/login", { username: "typed-in-the-wrong-field", password: "x" });
 
   let stored = "";
@@ -26,7 +27,7 @@ test("no table holds a password, token, key or link", async () => {
   }
   assert.ok(stored.includes(driver.username));
   const { password, accessToken, refreshToken, dataToken } = driver;
-  const secrets = [password, accessToken, refreshToken, dataToken, dispatch.dispatchKey];
+  const secrets = [password, accessToken, refreshToken, dataToken, dispatch.dispatchKey, key];
   for (const secret of [...secrets, account.password, link.token, "typed-in-the-wrong-field"]) {
     assert.ok(!stored.includes(secret), secret);
   }
