@@ -1,14 +1,16 @@
-import { distanceM, dropoffOf, hasReached, pickupOf } from "@tow/rules";
+import { distanceM, hasReached, stepsOf, stopsOf } from "@tow/rules";
 
 // About seven times a real truck's pace, so that a leg takes well under a minute.
 const METRES_PER_SECOND = 70;
 const LONGEST_LEG_SECONDS = 60;
 const CATCH_UP_FACTOR = 6;
 
-const LEGS = [
-  { status: "en_route", stopOf: pickupOf },
-  { status: "in_transit", stopOf: dropoffOf },
-];
+/** Each stop, with the status in which the truck drives to it. */
+const legsOf = (job) =>
+  stopsOf(job).map((stop) => ({
+    stop: { lat: stop.lat, lng: stop.lng },
+    status: stepsOf(job).findLast(({ headsFor }) => headsFor === stop.kind).status,
+  }));
 
 const headingOf = (from, to) => {
   const east = (to.lng - from.lng) * Math.cos((from.lat * Math.PI) / 180);
@@ -40,7 +42,7 @@ export const createTruck = ({ memory, findRoute }) => {
   const legsDone = (job) =>
     memory.values.driven?.jobId === job.id ? memory.values.driven.legs : 0;
   const legDue = (job) => {
-    const leg = job && LEGS[legsDone(job)];
+    const leg = job && legsOf(job)[legsDone(job)];
     return leg && hasReached(job.status, leg.status) ? leg : null;
   };
 
@@ -50,7 +52,7 @@ export const createTruck = ({ memory, findRoute }) => {
     const leg = legDue(job);
     if (!leg) return { ...position, speed: 0 };
 
-    const stop = leg.stopOf(job);
+    const { stop } = leg;
     const key = JSON.stringify([job.id, leg.status, stop]);
     if (trip?.key !== key) {
       const route = await findRoute({

@@ -1,10 +1,10 @@
-import { isActive, isUnderWay, nextStatus, SHARED_WORDS } from "@tow/rules";
+import { isActive, isUnderWay, nextStep, SHARED_WORDS } from "@tow/rules";
 import { DEMO_WORDS } from "./words/index.js";
 
 const duringJob = ({ job, isDriving, screen }, guide, statusNames) => {
   if (screen !== "ActiveJob") return guide.openJob(job.reference);
   const line = isDriving && isUnderWay(job.status) ? guide.driving : guide.steps[job.status];
-  return line(statusNames[nextStatus(job.status)]);
+  return line(statusNames[nextStep(job)]);
 };
 
 const withNoSignal = ({ job, statusAtDesk }, guide, statusNames) => {
