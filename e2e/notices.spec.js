@@ -152,7 +152,7 @@ test("a driver whose job is handed over is told, finds it in History, and can ge
   const other = await dispatch.driverOnDuty();
   await dispatch.post(`${path}/reassign`, { reason: "Flat tyre", offerTo: [other.id] });
   await expect(phone.dialog).toBeHidden();
-  await expect(phone.text("Dispatch handed job M1 over to another truck: Flat tyre")).toBeVisible();
+  await expect(phone.text("Dispatch took you off job M1: Flat tyre")).toBeVisible();
   await other.post(`/jobs/${job.id}/accept`);
   await other.post(`/jobs/${job.id}/comments`, { id: crypto.randomUUID(), body: "Mine now" });
 
@@ -168,5 +168,5 @@ test("a driver whose job is handed over is told, finds it in History, and can ge
   await phone.tap("Back");
   await dispatch.post(`${path}/reassign`, { reason: "Tyre mended", offerTo: [driver.id] });
   await phone.acceptOffer(job);
-  await expect(phone.text(/over to another truck/)).toBeHidden();
+  await expect(phone.text(/took you off/)).toBeHidden();
 });

@@ -34,6 +34,20 @@ test("a notice is worded from its code, and one stored as a sentence still shows
   assert.equal(wordsFor("es").notice({ text: "As it was stored" }), "As it was stored");
 });
 
+test("a changed stop says how far its pin moved, and a changed time reads as one", () => {
+  const told = (values, hour12) =>
+    wordsFor("en").notice({ code: "changed", reference: "M1", ...values }, hour12);
+  const moved = { detail: "dropoff", value: "Mason 35", movedM: 1240 };
+  assert.match(told(moved), /: Mason 35 \(the pin moved 1.2 km\)$/);
+  assert.equal(
+    told({ ...moved, isPinOnly: true }),
+    "Dispatch moved the drop-off of job M1 by 1.2 km. The address is the same.",
+  );
+  const due = { detail: "dueAt", value: new Date(2026, 11, 10, 18, 30).toISOString() };
+  assert.match(told(due, false), /time due of job M1: Dec 10, 18:30$/);
+  assert.match(told(due, true), /Dec 10, 6:30\sPM$/);
+});
+
 test("unsent work is counted and listed in each language's grammar", () => {
   const unsent = { steps: 1, comments: 0, detach: true, points: 1200 };
   assert.match(

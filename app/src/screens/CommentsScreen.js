@@ -19,7 +19,7 @@ const CommentsScreen = ({ job }) => {
     <>
       {state.hasUnseen && (
         <Button
-          label={words.newBelow}
+          label={words.unseen.below}
           icon="arrow-downward"
           size="small"
           onPress={actions.showEnd}

@@ -1,7 +1,7 @@
 import { SHARED_WORDS } from "@tow/rules";
 import { grammarOf } from "./grammar.js";
 
-const { locale, status, stop } = SHARED_WORDS.en;
+const { distance, locale, status, stop } = SHARED_WORDS.en;
 const { count, listed } = grammarOf({ locale, and: "and" });
 
 const unsentWork = ({ steps, comments, detach, points }) =>
@@ -19,17 +19,36 @@ const DETAILS = {
   notes: "notes",
   reference: "reference",
   contact: "customer's contact",
+  client: "client",
+  dueAt: "time due",
 };
 const CAUSES = {
   not_found: "the job is no longer yours",
   wrong_step: "the job is at another step",
   job_cancelled: "the job was cancelled",
   job_ended: "the job had ended",
+  too_many_comments: "the job has too many comments, so call dispatch",
 };
 const because = (cause) => CAUSES[cause] ?? "the server refused it";
 
+/** What dispatch did to a detail, after "Dispatch" or "dispatch had". */
+const change = ({ reference, detail, value, movedM, isPinOnly, isAdded }) => {
+  const what = `the ${DETAILS[detail]} of job ${reference}`;
+  if (!value) return `removed ${what}.`;
+  if (isAdded) return `made job ${reference} a tow, to: ${value}`;
+  if (isPinOnly) return `moved ${what} by ${distance(movedM)}. The address is the same.`;
+  return `changed ${what}: ${value}${movedM ? ` (the pin moved ${distance(movedM)})` : ""}`;
+};
+
 const NO_ANSWER = "The server did not answer. Try again.";
 const NOT_SAVED = "Not saved: the phone's storage is full. Free some space and try again.";
+
+const reminder = ({ kind, stop: at }) =>
+  ({
+    set_off: "On your way?",
+    arrived: `Arrived at the ${DETAILS[at]}?`,
+    left: `Left the ${DETAILS[at]}?`,
+  })[kind];
 
 export default {
   back: "Back",
@@ -45,6 +64,12 @@ export default {
   unit: ({ unitNumber }) => `Unit ${unitNumber}`,
   vehicle: "Vehicle",
   notes: "Notes",
+  client: "Client",
+  due: "Due",
+  receivedBy: "Received by",
+  roadside: "Roadside job, no tow",
+  jobNamed: ({ reference }) => `Job ${reference}`,
+  call: (number) => `Call ${number}`,
   callDispatch: "Call dispatch",
   privacyPolicy: "Privacy policy",
   charactersLeft: (left) => (left < 0 ? `${count(-left, "character")} too many` : `${left} left`),
@@ -58,12 +83,17 @@ export default {
     trackingBody: "Your location is recorded for dispatch.",
     offersChannel: "Job offers",
     dispatchChannel: "Messages from dispatch",
+    remindersChannel: "Step reminders",
   },
 
   alerts: {
     offer: ({ reference }) => `New offer ${reference}`,
     dispatch: "Dispatch",
     comment: ({ reference }) => `Dispatch, about job ${reference}`,
+    reminder: (asked, { reference }) => [
+      reminder(asked),
+      `Open job ${reference}, and confirm ${status[asked.toStatus]}.`,
+    ],
     reopenTitle: "Tracking has stopped",
     reopenBody: "You are still on duty. Open the app, so that dispatch can see you again.",
   },
@@ -108,6 +138,8 @@ export default {
       disabled: "Account disabled, contact dispatch",
     },
     kept: (unsent) => `Saved on this phone, and not sent yet: ${unsentWork(unsent)}.`,
+    stranded: ({ displayName }) =>
+      `It cannot be sent until ${displayName} signs in again on this phone.`,
     whose: ({ displayName }) => `For ${displayName}:`,
     waitingFor: {
       server: "Waiting for the server to check your password…",
@@ -171,6 +203,7 @@ export default {
       action: "Battery settings",
     },
     more: (number) => `${count(number, "more notice")}`,
+    otherJob: ({ reference }) => `Dispatch wrote about job ${reference}`,
     fewer: "Show only the newest",
     open: "Open",
   },
@@ -189,6 +222,9 @@ export default {
     empty: "No trucks yet. Ask dispatch to add one.",
     loading: "Loading the trucks…",
     failed: "The trucks could not be loaded.",
+    outOfService: "Dispatch took that truck out of service. Pick another.",
+    attachUnanswered: "No answer came, so the truck may already be yours. Tap it again.",
+    detachUnanswered: "No answer came, so the truck may still be yours. Try again.",
   },
 
   home: {
@@ -239,6 +275,7 @@ export default {
   eta: {
     noPosition: "No position, so no estimate",
     working: "Estimating…",
+    range: (low, high) => `${low} to ${high}`,
     arrival: (kind, time) => `${stop[kind]} at ${time}`,
   },
 
@@ -248,8 +285,13 @@ export default {
     confirmTitle: (step) => `${status[step]}?`,
     confirmText: ({ reference }, step) =>
       `This marks job ${reference} as ${status[step].toLowerCase()}, and cannot be undone.`,
-    farFromStop: (kind, distance) =>
-      `You are ${distance} from the ${DETAILS[kind]}. Dispatch will see that.`,
+    reminder,
+    forClient: (client) => `For ${client}`,
+    dueAt: (time) => `Due ${time}`,
+    wasDueAt: (time) => `Was due ${time}`,
+    optional: "Optional",
+    farFromStop: (kind, metres) =>
+      `You are ${distance(metres)} from the ${DETAILS[kind]}. Dispatch will see that.`,
     confirm: "Confirm",
     notYet: "Not yet",
     completed: ({ reference }) => `Job ${reference} completed`,
@@ -281,7 +323,7 @@ export default {
     replies: ["Got it", "Running late", "Call me"],
     empty: "No comments yet",
     emptyHint: "Write to dispatch below.",
-    newBelow: "New comment below",
+    unseen: { below: "New comment below", above: "Unread comment above" },
     dispatch: "Dispatch",
     cancelRequest: (reason) => `Cancel request: ${reason}`,
     automatic: "Automatic",
@@ -304,6 +346,8 @@ export default {
     emptyHint: "It appears here when dispatch sends it.",
     cannotShow: "This file could not be shown.",
     textMissing: "Some text is missing or wrong here, because the file does not include its font.",
+    notFetched: "The waybill could not be downloaded.",
+    checkSignal: "Check your signal, and try again.",
     askAgain: "Ask dispatch to send it again.",
     openElsewhere: "Open in another app",
   },
@@ -326,9 +370,47 @@ export default {
       completed: status.completed,
       cancelled: status.cancelled,
       handedOver: "Handed over",
+      lost: "Missing job",
     },
     reasons: { cancelled: "Why it was cancelled", handedOver: "Why it was handed over" },
+    partial: "Only the jobs saved on this phone are shown. There may be more.",
     threadFailed: "The comments could not be loaded.",
+  },
+
+  lostJob: {
+    title: "Dispatch no longer has this job for you",
+    text: "Call them. It stays here for you to read.",
+    remove: "Remove from this phone",
+    removeTitle: "Remove this job?",
+    removeText: "Its stops, contact and waybill are erased from this phone, for good.",
+    confirm: "Remove",
+    keep: "Keep it",
+  },
+
+  phoneCheck: {
+    title: "Phone check",
+    names: {
+      location: "Location",
+      notifications: "Notifications",
+      battery: "Battery use",
+      lastFix: "Last position",
+      lastUpload: "Last upload",
+      longestGap: "Longest gap in the last shift",
+      socket: "Live connection",
+      waiting: "Waiting to send",
+    },
+    allowed: "Allowed",
+    notAllowed: "Not allowed",
+    restricted: "Restricted",
+    unrestricted: "Not restricted",
+    never: "None yet",
+    gap: (length, time) => `${length}, until ${time}`,
+    connected: "Connected",
+    notConnected: "Not connected",
+    unsent: (unsent) => unsentWork(unsent) ?? "Nothing",
+    trySound: "Try the offer sound",
+    shareLog: "Share the log",
+    logHint: "The log lists the app's faults. It holds no password, place or message.",
   },
 
   settings: {
@@ -344,6 +426,8 @@ export default {
     signOutTitle: "Sign out?",
     signOutText: "You go off duty and tracking stops.",
     signOutOnJob: "You have a job in progress. It stays yours, but tracking stops.",
+    signOutElsewhere: "Your shift is on another phone. It goes on there unless you end it.",
+    signOutAndEnd: "End shift and sign out",
     signOutUnsent: (unsent) => `${unsentWork(unsent)} will still be sent when there is signal.`,
     signOutAndDetach: "Detach and sign out",
     stay: "Stay signed in",
@@ -354,12 +438,12 @@ export default {
   notices: {
     cancelled: ({ reference, reason }) => `Dispatch cancelled job ${reference}: ${reason}`,
     handedOver: ({ reference, reason }) =>
-      `Dispatch handed job ${reference} over to another truck${reason ? `: ${reason}` : "."}`,
+      `Dispatch took you off job ${reference}${reason ? `: ${reason}` : "."}`,
     completedByDispatch: ({ reference }) => `Dispatch marked job ${reference} as completed.`,
-    changed: ({ reference, detail, value }) =>
-      value
-        ? `Dispatch changed the ${DETAILS[detail]} of job ${reference}: ${value}`
-        : `Dispatch removed the ${DETAILS[detail]} of job ${reference}.`,
+    changed: (notice) => `Dispatch ${change(notice)}`,
+    missedChange: (notice) => `You missed a change. Dispatch had ${change(notice)}`,
+    jobGoesOn: ({ reference }) => `Dispatch did not cancel job ${reference}. The job goes on.`,
+    jobLost: ({ reference }) => `Dispatch no longer has job ${reference} for you. Call dispatch.`,
     comment: ({ reference, body }) => `Dispatch, about job ${reference}: ${body}`,
     waybill: ({ reference, version }) =>
       version > 1
@@ -367,6 +451,10 @@ export default {
         : `Dispatch sent the waybill of job ${reference}.`,
     truckReleased: () => "Dispatch released your truck, so you are off duty. Choose a truck.",
     dutyEnded: () => "Dispatch ended your duty.",
+    dutyMoved: () => "Your shift moved to another phone, so this one stopped tracking.",
+    dutyEndedElsewhere: () => "Your duty was ended from another phone.",
+    detachDropped: ({ unitNumber }) =>
+      `Unit ${unitNumber} was not detached, because you signed in before that was sent. It is still yours.`,
     stepTakenElsewhere: ({ reference, toStatus }) =>
       `Job ${reference} was already marked ${status[toStatus]} from another phone. That time counts.`,
     stepRefused: ({ reference, toStatus, cause }) =>
@@ -375,6 +463,8 @@ export default {
       `This comment was not delivered (${because(cause)}): ${body}`,
     pointsRejected: () =>
       "The server rejected some location points, so the route has gaps. Check the phone's date and time.",
+    pointsDropped: () =>
+      "After so long with no signal, the oldest location points were dropped. The route will have a gap; your steps are safe.",
     dutyRefused: () => "You could not go on duty, because you no longer have a truck.",
     damaged: () =>
       "Some updates saved on this phone were damaged and could not be sent. Check your job's status.",

@@ -1,7 +1,7 @@
 import { SHARED_WORDS } from "@tow/rules";
 import { grammarOf } from "./grammar.js";
 
-const { locale, status, stop } = SHARED_WORDS.es;
+const { distance, locale, status, stop } = SHARED_WORDS.es;
 const { count, listed } = grammarOf({ locale, and: "y" });
 
 const unsentWork = ({ steps, comments, detach, points }) =>
@@ -19,17 +19,36 @@ const DETAILS = {
   notes: "las notas",
   reference: "el folio",
   contact: "el contacto",
+  client: "la cuenta",
+  dueAt: "la hora prometida",
 };
 const CAUSES = {
   not_found: "el servicio ya no es tuyo",
   wrong_step: "el servicio va en otro paso",
   job_cancelled: "el servicio se canceló",
   job_ended: "el servicio ya había terminado",
+  too_many_comments: "el servicio tiene demasiados mensajes, así que llama a cabina",
 };
 const because = (cause) => CAUSES[cause] ?? "el servidor lo rechazó";
 
+/** What dispatch did to a detail, after "Cabina". */
+const change = ({ reference, detail, value, movedM, isPinOnly, isAdded }) => {
+  const what = `${DETAILS[detail]} del servicio ${reference}`;
+  if (!value) return `quitó ${what}.`;
+  if (isAdded) return `convirtió el servicio ${reference} en traslado a: ${value}`;
+  if (isPinOnly) return `movió ${distance(movedM)} ${what}. La dirección es la misma.`;
+  return `cambió ${what}: ${value}${movedM ? ` (el punto se movió ${distance(movedM)})` : ""}`;
+};
+
 const NO_ANSWER = "El servidor no respondió. Intenta de nuevo.";
 const NOT_SAVED = "No se guardó: el teléfono no tiene espacio. Libera espacio e intenta de nuevo.";
+
+const reminder = ({ kind, stop: at }) =>
+  ({
+    set_off: "¿Ya vas en camino?",
+    arrived: `¿Llegaste al ${stop[at]?.toLowerCase()}?`,
+    left: `¿Saliste del ${stop[at]?.toLowerCase()}?`,
+  })[kind];
 
 export default {
   back: "Regresar",
@@ -45,6 +64,12 @@ export default {
   unit: ({ unitNumber }) => `Unidad ${unitNumber}`,
   vehicle: "Vehículo",
   notes: "Notas",
+  client: "Por cuenta de",
+  due: "Hora prometida",
+  receivedBy: "Recibió",
+  roadside: "Auxilio vial, sin traslado",
+  jobNamed: ({ reference }) => `Servicio ${reference}`,
+  call: (number) => `Llamar al ${number}`,
   callDispatch: "Llamar a cabina",
   privacyPolicy: "Aviso de privacidad",
   charactersLeft: (left) =>
@@ -58,12 +83,17 @@ export default {
     trackingBody: "Tu ubicación se registra para cabina.",
     offersChannel: "Ofertas de servicio",
     dispatchChannel: "Mensajes de cabina",
+    remindersChannel: "Recordatorios de pasos",
   },
 
   alerts: {
     offer: ({ reference }) => `Nueva oferta ${reference}`,
     dispatch: "Cabina",
     comment: ({ reference }) => `Cabina, sobre el servicio ${reference}`,
+    reminder: (asked, { reference }) => [
+      reminder(asked),
+      `Abre el servicio ${reference} y confirma «${status[asked.toStatus]}».`,
+    ],
     reopenTitle: "El rastreo se detuvo",
     reopenBody: "Sigues en servicio. Abre la app para que cabina te vuelva a ver.",
   },
@@ -107,6 +137,8 @@ export default {
       disabled: "Cuenta desactivada, habla con cabina",
     },
     kept: (unsent) => `Guardado en este teléfono y todavía sin enviar: ${unsentWork(unsent)}.`,
+    stranded: ({ displayName }) =>
+      `No se puede enviar hasta que ${displayName} vuelva a iniciar sesión en este teléfono.`,
     whose: ({ displayName }) => `Para ${displayName}:`,
     waitingFor: {
       server: "Esperando a que el servidor revise tu contraseña…",
@@ -173,6 +205,7 @@ export default {
       action: "Ajustes de batería",
     },
     more: (number) => `${count(number, "aviso")} más`,
+    otherJob: ({ reference }) => `Cabina escribió sobre el servicio ${reference}`,
     fewer: "Ver solo el último",
     open: "Abrir",
   },
@@ -191,6 +224,9 @@ export default {
     empty: "Todavía no hay grúas. Pide a cabina que agregue una.",
     loading: "Cargando las grúas…",
     failed: "No se pudieron cargar las grúas.",
+    outOfService: "Cabina sacó esa grúa de servicio. Elige otra.",
+    attachUnanswered: "No llegó respuesta, así que quizá la grúa ya es tuya. Tócala otra vez.",
+    detachUnanswered: "No llegó respuesta, así que quizá la grúa sigue contigo. Intenta de nuevo.",
   },
 
   home: {
@@ -241,6 +277,7 @@ export default {
   eta: {
     noPosition: "Sin posición no hay tiempo estimado",
     working: "Calculando…",
+    range: (low, high) => `${low} a ${high}`,
     arrival: (kind, time) => `${stop[kind]}: ${time}`,
   },
 
@@ -250,8 +287,13 @@ export default {
     confirmTitle: (step) => `¿${status[step]}?`,
     confirmText: ({ reference }, step) =>
       `El servicio ${reference} quedará como «${status[step]}». No se puede deshacer.`,
-    farFromStop: (kind, distance) =>
-      `Estás a ${distance} del ${stop[kind].toLowerCase()}. Cabina lo va a ver.`,
+    reminder,
+    forClient: (client) => `Para ${client}`,
+    dueAt: (time) => `Prometido: ${time}`,
+    wasDueAt: (time) => `Se prometió: ${time}`,
+    optional: "Opcional",
+    farFromStop: (kind, metres) =>
+      `Estás a ${distance(metres)} del ${stop[kind].toLowerCase()}. Cabina lo va a ver.`,
     confirm: "Confirmar",
     notYet: "Todavía no",
     completed: ({ reference }) => `Servicio ${reference} terminado`,
@@ -283,7 +325,7 @@ export default {
     replies: ["Enterado", "Voy tarde", "Llámame"],
     empty: "Todavía no hay mensajes",
     emptyHint: "Escribe a cabina aquí abajo.",
-    newBelow: "Mensaje nuevo abajo",
+    unseen: { below: "Mensaje nuevo abajo", above: "Mensaje sin leer arriba" },
     dispatch: "Cabina",
     cancelRequest: (reason) => `Solicitud de cancelación: ${reason}`,
     automatic: "Automático",
@@ -306,6 +348,8 @@ export default {
     emptyHint: "Aparece aquí cuando cabina la envía.",
     cannotShow: "No se pudo mostrar este archivo.",
     textMissing: "Aquí falta texto o se ve mal, porque el archivo no incluye su tipo de letra.",
+    notFetched: "No se pudo descargar la carta porte.",
+    checkSignal: "Revisa tu señal e intenta de nuevo.",
     askAgain: "Pide a cabina que lo envíe otra vez.",
     openElsewhere: "Abrir en otra app",
   },
@@ -323,9 +367,52 @@ export default {
     empty: "No hay servicios en los últimos 30 días",
     loading: "Cargando tu historial…",
     failed: "No se pudo cargar tu historial.",
-    endings: { completed: status.completed, cancelled: status.cancelled, handedOver: "Reasignado" },
+    endings: {
+      completed: status.completed,
+      cancelled: status.cancelled,
+      handedOver: "Reasignado",
+      lost: "Sin registro",
+    },
     reasons: { cancelled: "Por qué se canceló", handedOver: "Por qué se reasignó" },
+    partial: "Solo se ven los servicios guardados en este teléfono. Puede haber más.",
     threadFailed: "No se pudieron cargar los mensajes.",
+  },
+
+  lostJob: {
+    title: "Cabina ya no tiene este servicio a tu nombre",
+    text: "Llámales. Aquí lo puedes seguir consultando.",
+    remove: "Quitar de este teléfono",
+    removeTitle: "¿Quitar el servicio?",
+    removeText:
+      "Sus direcciones, su contacto y su carta porte se borran de este teléfono para siempre.",
+    confirm: "Quitar",
+    keep: "Conservarlo",
+  },
+
+  phoneCheck: {
+    title: "Revisión del teléfono",
+    names: {
+      location: "Ubicación",
+      notifications: "Avisos",
+      battery: "Uso de batería",
+      lastFix: "Última posición",
+      lastUpload: "Último envío",
+      longestGap: "Hueco más largo del último turno",
+      socket: "Conexión en vivo",
+      waiting: "Por enviar",
+    },
+    allowed: "Con permiso",
+    notAllowed: "Sin permiso",
+    restricted: "Restringido",
+    unrestricted: "Sin restricción",
+    never: "Todavía no hay",
+    gap: (length, time) => `${length}, hasta: ${time}`,
+    connected: "Conectada",
+    notConnected: "Sin conectar",
+    unsent: (unsent) => unsentWork(unsent) ?? "Nada",
+    trySound: "Probar el sonido de oferta",
+    shareLog: "Compartir el registro",
+    logHint: "El registro lista las fallas de la app. No tiene contraseñas, lugares ni mensajes.",
   },
 
   settings: {
@@ -341,6 +428,8 @@ export default {
     signOutTitle: "¿Cerrar sesión?",
     signOutText: "Sales de servicio y se detiene el rastreo.",
     signOutOnJob: "Tienes un servicio en curso. Sigue siendo tuyo, pero se detiene el rastreo.",
+    signOutElsewhere: "Tu turno está en otro teléfono. Sigue allá, a menos que lo termines.",
+    signOutAndEnd: "Terminar turno y salir",
     signOutUnsent: (unsent) => `Se enviará cuando haya señal: ${unsentWork(unsent)}.`,
     signOutAndDetach: "Dejar la grúa y salir",
     stay: "Seguir aquí",
@@ -350,12 +439,13 @@ export default {
   notices: {
     cancelled: ({ reference, reason }) => `Cabina canceló el servicio ${reference}: ${reason}`,
     handedOver: ({ reference, reason }) =>
-      `Cabina pasó el servicio ${reference} a otra grúa${reason ? `: ${reason}` : "."}`,
+      `Cabina te retiró del servicio ${reference}${reason ? `: ${reason}` : "."}`,
     completedByDispatch: ({ reference }) => `Cabina marcó el servicio ${reference} como terminado.`,
-    changed: ({ reference, detail, value }) =>
-      value
-        ? `Cabina cambió ${DETAILS[detail]} del servicio ${reference}: ${value}`
-        : `Cabina quitó ${DETAILS[detail]} del servicio ${reference}.`,
+    changed: (notice) => `Cabina ${change(notice)}`,
+    missedChange: (notice) => `No viste un cambio a tiempo. Cabina ${change(notice)}`,
+    jobGoesOn: ({ reference }) => `Cabina no canceló el servicio ${reference}. El servicio sigue.`,
+    jobLost: ({ reference }) =>
+      `Cabina ya no tiene el servicio ${reference} a tu nombre. Llama a cabina.`,
     comment: ({ reference, body }) => `Cabina, sobre el servicio ${reference}: ${body}`,
     waybill: ({ reference, version }) =>
       version > 1
@@ -363,6 +453,10 @@ export default {
         : `Cabina envió la carta porte del servicio ${reference}.`,
     truckReleased: () => "Cabina liberó tu grúa, así que estás fuera de servicio. Elige una grúa.",
     dutyEnded: () => "Cabina te puso fuera de servicio.",
+    dutyMoved: () => "Tu turno pasó a otro teléfono, así que este dejó de rastrear.",
+    dutyEndedElsewhere: () => "Saliste de servicio desde otro teléfono.",
+    detachDropped: ({ unitNumber }) =>
+      `No dejaste la unidad ${unitNumber}, porque iniciaste sesión antes de que eso se enviara. Sigue contigo.`,
     stepTakenElsewhere: ({ reference, toStatus }) =>
       `El servicio ${reference} ya se había marcado «${status[toStatus]}» desde otro teléfono. Cuenta esa hora.`,
     stepRefused: ({ reference, toStatus, cause }) =>
@@ -370,6 +464,8 @@ export default {
     commentRefused: ({ body, cause }) => `Este mensaje no se entregó (${because(cause)}): ${body}`,
     pointsRejected: () =>
       "El servidor rechazó algunos puntos de ubicación, así que la ruta tiene huecos. Revisa la fecha y la hora del teléfono.",
+    pointsDropped: () =>
+      "Tras tanto tiempo sin señal, se borraron los puntos de ubicación más viejos. La ruta tendrá un hueco; tus pasos están a salvo.",
     dutyRefused: () => "No pudiste entrar en servicio, porque ya no tienes grúa.",
     damaged: () =>
       "Algunos cambios guardados en este teléfono se dañaron y no se enviaron. Revisa el estado de tu servicio.",

@@ -1,8 +1,16 @@
-import { SHARED_WORDS } from "@tow/rules";
+import { DETAILS, SHARED_WORDS, createTimeFormat } from "@tow/rules";
 import en from "./en.js";
 import es from "./es.js";
 
 export const CATALOGUES = { en, es };
+
+const holdsTime = ({ detail, value }) =>
+  value && DETAILS.some(({ notice, type }) => notice === detail && type === "time");
+
+const readable = (notice, format) =>
+  holdsTime(notice)
+    ? { ...notice, value: createTimeFormat(format).dayAndTime(notice.value) }
+    : notice;
 
 const withShared = ([language, { notices, ...words }]) => [
   language,
@@ -11,7 +19,8 @@ const withShared = ([language, { notices, ...words }]) => [
     ...words,
     language,
     /** The first release stored a notice as its English `text`. */
-    notice: (notice) => notices[notice.code]?.(notice) ?? notice.text,
+    notice: (notice, hour12) =>
+      notices[notice.code]?.(readable(notice, { language, hour12 })) ?? notice.text,
   },
 ];
 

@@ -3,7 +3,7 @@ import QuestionDialog from "./QuestionDialog.js";
 
 /** Its warnings never block the step. `form` is from `useAdvance`. */
 const AdvanceDialog = ({ job, form, lacksWaybill }) => {
-  const { job: words, distance } = useWords();
+  const { job: words } = useWords();
   const { next, wrongPlace } = form;
   if (!form.isAsking) return null;
   return (
@@ -11,7 +11,7 @@ const AdvanceDialog = ({ job, form, lacksWaybill }) => {
       title={words.confirmTitle(next)}
       text={words.confirmText(job, next)}
       warnings={[
-        wrongPlace && words.farFromStop(wrongPlace.kind, distance(wrongPlace.metres)),
+        wrongPlace && words.farFromStop(wrongPlace.kind, wrongPlace.metres),
         lacksWaybill && next === "delivered" && words.noWaybill,
       ]}
       error={form.error}
