@@ -1,5 +1,5 @@
 import { PALETTE } from "@tow/rules";
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
 import { scale } from "react-native-size-matters";
 import { textSize, useFontScale } from "./fontScale";
 
@@ -38,6 +38,9 @@ export const TYPE = {
 
 /** From here on, what stood side by side is stacked, and ornaments give way to words. */
 export const useIsLargeText = () => useFontScale() > 1.25;
+
+/** A phone on which ornaments give way too. */
+export const useIsSmallPhone = () => useWindowDimensions().height < 700;
 
 const DAY = { ...PALETTE.day, isNight: false };
 const NIGHT = { ...PALETTE.night, isNight: true };

@@ -1,10 +1,11 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { useWords } from "../components/common/useWords.js";
@@ -22,7 +23,7 @@ import SignInScreen from "../screens/SignInScreen.js";
 import StartingScreen from "../screens/StartingScreen.js";
 import TruckSelectScreen from "../screens/TruckSelectScreen.js";
 import WaybillScreen from "../screens/WaybillScreen.js";
-import { selectActiveJob } from "../store/selectors/index.js";
+import { selectActiveJob, selectEndedJob, selectJob } from "../store/selectors/index.js";
 import { useColors } from "../theme.js";
 import { useGate } from "./useGate.js";
 
@@ -39,11 +40,33 @@ const onlyWith = (select, prop) => (Screen) => {
 const withJob = onlyWith(selectActiveJob, "job");
 const withDriver = onlyWith((state) => state.session.driver, "driver");
 
+/** A screen about the job that its route names. It closes when the phone no longer has that job. */
+const withNamedJob = (select, Screen) => {
+  const Guarded = ({ navigation, route }) => {
+    const job = useSelector((state) => select(state, route.params.jobId));
+    const isGone = useIsFocused() && !job;
+    useEffect(() => {
+      if (isGone) navigation.goBack();
+    }, [isGone, navigation]);
+    return job ? <Screen key={job.id} route={route} job={job} /> : null;
+  };
+  return Guarded;
+};
+
+// One that was handed over and is on offer again is not the driver's to write on.
+const selectOwnJob = (state, jobId) => {
+  const job = selectJob(state, jobId);
+  return job?.status === "offered" ? undefined : job;
+};
+
 const ACCOUNT = {
   LocationPermission: LocationPermissionScreen,
   Settings: withDriver(SettingsScreen),
   History: HistoryScreen,
-  JobSummary: JobSummaryScreen,
+  JobSummary: withNamedJob(selectEndedJob, JobSummaryScreen),
+  Comments: withNamedJob(selectOwnJob, CommentsScreen),
+  Documents: withNamedJob(selectOwnJob, DocumentsScreen),
+  Waybill: withNamedJob(selectOwnJob, WaybillScreen),
 };
 
 const STAGES = {
@@ -58,12 +81,7 @@ const STAGES = {
   },
 };
 
-const JOB = {
-  ActiveJob: withJob(ActiveJobScreen),
-  Comments: withJob(CommentsScreen),
-  Documents: withJob(DocumentsScreen),
-  Waybill: withJob(WaybillScreen),
-};
+const JOB = { ActiveJob: withJob(ActiveJobScreen) };
 
 // However a job became ours, the stack starts afresh on it, so that Home never shows first.
 const ON_JOB = { routes: [{ name: "Home" }, { name: "ActiveJob" }] };

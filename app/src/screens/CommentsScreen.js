@@ -17,12 +17,12 @@ const CommentsScreen = ({ job }) => {
 
   const foot = (
     <>
-      {state.hasUnseen && (
+      {state.unseenAt && (
         <Button
-          label={words.unseen.below}
-          icon="arrow-downward"
+          label={words.unseen[state.unseenAt]}
+          icon={state.unseenAt === "below" ? "arrow-downward" : "arrow-upward"}
           size="small"
-          onPress={actions.showEnd}
+          onPress={actions.showUnread}
         />
       )}
       <Composer {...state.composer} onType={actions.type} onSend={actions.send} />
@@ -33,6 +33,7 @@ const CommentsScreen = ({ job }) => {
     <Frame
       head={<Header title={words.title} subtitle={words.subtitle(job)} onBack={actions.back} />}
       notices={state.notices}
+      isCrowded
       foot={foot}
     >
       <ScrollView
@@ -45,7 +46,12 @@ const CommentsScreen = ({ job }) => {
         {state.thread.length === 0 && (
           <Placeholder icon="chat" text={words.empty} hint={words.emptyHint} />
         )}
-        <Thread thread={state.thread} driverId={state.driverId} onRetry={actions.retry} />
+        <Thread
+          thread={state.thread}
+          driverId={state.driverId}
+          refOf={state.refOf}
+          onRetry={actions.retry}
+        />
         {!state.composer.draft && (
           <Row style={styles.replies}>
             {words.replies.map((reply) => (

@@ -10,19 +10,21 @@ import Card from "../components/ui/Card.js";
 import Chip from "../components/ui/Chip.js";
 import Row from "../components/ui/Row.js";
 import Banners from "../components/views/Banners.js";
+import LinkTiles from "../components/views/LinkTiles.js";
 import Page from "../components/views/Page.js";
 import Placeholder from "../components/views/Placeholder.js";
 import ShiftHead from "../components/views/ShiftHead.js";
-import ShiftLinks from "../components/views/ShiftLinks.js";
+import { useIsSmallPhone } from "../theme.js";
 
 const HomeScreen = ({ driver }) => {
   const { home: words, status } = useWords();
   const { state, actions } = useHome();
   const { truck, job, offers, duty } = state;
+  const isCrowded = useIsSmallPhone() && offers.length > 0 && state.notices.length > 0;
 
   const head = truck && (
     <>
-      <ShiftHead driver={driver} truck={truck} />
+      {!isCrowded && <ShiftHead driver={driver} truck={truck} />}
       <DutySwitch onDuty={duty.onDuty} sharing={state.sharing} onPress={duty.toggle} />
     </>
   );
@@ -31,8 +33,16 @@ const HomeScreen = ({ driver }) => {
     <Page
       head={head}
       notices={state.notices}
+      isCrowded={isCrowded}
       banners={state.banners}
-      foot={<ShiftLinks onOpen={actions.open} onCallDispatch={actions.callDispatch} />}
+      news={offers[0]?.offer.id}
+      foot={
+        <LinkTiles
+          screens={["History", "Settings"]}
+          onOpen={actions.open}
+          onCallDispatch={actions.callDispatch}
+        />
+      }
     >
       {job && (
         <Card label={words.activeJob(job)} onPress={() => actions.open("ActiveJob")}>
@@ -50,7 +60,7 @@ const HomeScreen = ({ driver }) => {
           <Stops job={offer} />
         </Card>
       ))}
-      <Banners banners={state.phoneWarnings} />
+      <Banners banners={state.lastBanners} />
       {state.idle && <Placeholder {...state.idle} />}
       {duty.isLeaving && (
         <QuestionDialog

@@ -12,9 +12,9 @@ import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
 import { SPACE } from "../theme.js";
 
-const JobOfferScreen = ({ route }) => {
+const JobOffer = ({ offer }) => {
   const { offer: words, vehicle, notes } = useWords();
-  const { state, actions } = useJobOffer(route.params.offer);
+  const { state, actions } = useJobOffer(offer);
   const { job, countdown } = state;
 
   const foot = (
@@ -62,6 +62,9 @@ const JobOfferScreen = ({ route }) => {
     </Page>
   );
 };
+
+// Another offer can take this one's place, and must not inherit its dialog or its reason.
+const JobOfferScreen = ({ route: { params } }) => <JobOffer key={params.offer.id} {...params} />;
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.s, paddingVertical: SPACE.xs },

@@ -9,20 +9,27 @@ import AppText from "../components/ui/AppText.js";
 import Button from "../components/ui/Button.js";
 import StatusText from "../components/ui/StatusText.js";
 import Header from "../components/views/Header.js";
+import LinkTiles from "../components/views/LinkTiles.js";
 import Page from "../components/views/Page.js";
 import Thread from "../components/views/Thread.js";
 import { ICON, RADIUS, SPACE, TARGET, themed } from "../theme.js";
 
-const JobSummaryScreen = ({ route }) => {
+const JobSummaryScreen = ({ job }) => {
   const styles = useStyles();
   const words = useWords();
-  const { state, actions } = useJobSummary(route.params.job);
-  const { job, thread, hasThreadFailed } = state;
+  const { state, actions } = useJobSummary(job);
+  const { thread, links, hasThreadFailed } = state;
+  const ending = words.history.endings[endingOf(job)];
   return (
     <Page
-      head={<Header title={words.history.endings[endingOf(job)]} onBack={actions.back} />}
+      head={<Header title={ending} onBack={actions.back} />}
       notices={state.notices}
-      scrolling={state.scrolling}
+      scroller={state.scroller}
+      foot={
+        links && (
+          <LinkTiles screens={links} onOpen={actions.open} onCallDispatch={actions.callDispatch} />
+        )
+      }
       contentStyle={styles.content}
     >
       <View style={styles.top}>
@@ -39,14 +46,22 @@ const JobSummaryScreen = ({ route }) => {
             [words.history.reasons[endingOf(job)], job.cancelReason],
           ]}
         />
-        <Timeline steps={state.steps} />
+        <Timeline
+          steps={state.steps}
+          ending={job.status === "cancelled" && { name: ending, at: job.endedAt }}
+        />
       </View>
       {(thread.length > 0 || hasThreadFailed) && (
         <View style={styles.thread}>
           <AppText role="heading" type="title" color="action">
             {words.comments.title}
           </AppText>
-          <Thread thread={thread} driverId={state.driverId} onRetry={actions.retryComments} />
+          <Thread
+            thread={thread}
+            driverId={state.driverId}
+            refOf={state.refOf}
+            onRetry={actions.retryComments}
+          />
           {hasThreadFailed && (
             <>
               <StatusText icon="cloud-off" text={words.history.threadFailed} />

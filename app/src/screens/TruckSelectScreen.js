@@ -3,9 +3,9 @@ import TruckCard from "../components/cards/TruckCard.js";
 import { useWords } from "../components/common/useWords.js";
 import { useTruckSelect } from "../components/truckSelect/useTruckSelect.js";
 import Header from "../components/views/Header.js";
+import LinkTiles from "../components/views/LinkTiles.js";
 import ListState from "../components/views/ListState.js";
 import Page from "../components/views/Page.js";
-import ShiftLinks from "../components/views/ShiftLinks.js";
 import { SPACE } from "../theme.js";
 
 const TruckSelectScreen = () => {
@@ -16,7 +16,13 @@ const TruckSelectScreen = () => {
       head={<Header title={words.title} />}
       notices={state.notices}
       banners={state.banners}
-      foot={<ShiftLinks onOpen={actions.open} onCallDispatch={actions.callDispatch} />}
+      foot={
+        <LinkTiles
+          screens={["History", "Settings"]}
+          onOpen={actions.open}
+          onCallDispatch={actions.callDispatch}
+        />
+      }
     >
       <ListState
         items={state.rows}

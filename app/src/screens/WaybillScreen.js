@@ -10,7 +10,7 @@ import Placeholder from "../components/views/Placeholder.js";
 const WaybillScreen = ({ job, route }) => {
   const { documents: words } = useWords();
   const { state, actions } = useWaybill(job, route.params.waybill);
-  const { waybill, file, hasFailed, elsewhere } = state;
+  const { waybill, file, failure } = state;
   return (
     <Frame
       head={<Header title={words.version(waybill)} onBack={actions.back} />}
@@ -18,15 +18,10 @@ const WaybillScreen = ({ job, route }) => {
     >
       <Notices notices={state.warnings} />
       <View style={styles.sheet}>
-        {file && !hasFailed ? (
+        {file && !failure ? (
           <WaybillViewer file={file} mimeType={waybill.mimeType} onTrouble={actions.report} />
         ) : (
-          <Placeholder
-            icon="broken-image"
-            text={hasFailed && words.cannotShow}
-            hint={hasFailed && words.askAgain}
-            action={elsewhere}
-          />
+          <Placeholder {...failure} />
         )}
       </View>
     </Frame>

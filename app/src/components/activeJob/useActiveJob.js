@@ -62,7 +62,7 @@ export const useActiveJob = (job) => {
       navigate: navigateTo(needsNavigation(job, position) && stops.current),
       callCustomer: dial(job.contactPhone),
       callDispatch,
-      open: (screen) => navigation.navigate(screen),
+      open: (screen) => navigation.navigate(screen, { jobId: job.id }),
       back: navigation.goBack,
     },
   };

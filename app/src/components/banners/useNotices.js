@@ -1,15 +1,35 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { hasReached } from "@tow/rules";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectActiveJob, selectNotices, selectOffers } from "../../store/selectors/index.js";
+import {
+  selectActiveJob,
+  selectHour12,
+  selectJobs,
+  selectNotices,
+  selectOffers,
+} from "../../store/selectors/index.js";
 import { useWords } from "../common/useWords.js";
 
-const ICONS = { comment: "chat", waybill: "description", changed: "edit" };
-const SCREENS = { comment: "Comments", waybill: "Documents" };
+const ICONS = { comment: "chat", waybill: "description", changed: "edit", missedChange: "edit" };
+const SCREENS = {
+  comment: "Comments",
+  waybill: "Documents",
+  cancelled: "JobSummary",
+  handedOver: "JobSummary",
+  missedChange: "JobSummary",
+  jobLost: "JobSummary",
+};
+
+const changesNextStop = ({ code, jobId, detail, isAdded }, job) =>
+  code === "changed" &&
+  jobId === job?.id &&
+  (isAdded || detail === (hasReached(job.status, "on_scene") ? "dropoff" : "pickup"));
 
 /**
- * What dispatch has said, newest first, as props for `Notices`. A job's screen passes its `jobId`,
- * and gets no other job's but the active one's. `except` lists the codes that it does not want.
+ * Ringing offers and what dispatch has said, newest first, as props for `Notices`. A job's screen
+ * passes its `jobId`, and gets no other job's but the active one's, and a line for unread comments.
+ * `except` lists the codes that the screen shows in its own way.
  */
 export const useNotices = ({ jobId, except = [] } = {}) => {
   const navigation = useNavigation();
@@ -17,37 +37,60 @@ export const useNotices = ({ jobId, except = [] } = {}) => {
   const isFocused = useIsFocused();
   const notices = useSelector(selectNotices);
   const offers = useSelector(selectOffers);
-  const activeJobId = useSelector((state) => selectActiveJob(state)?.id);
+  const jobs = useSelector(selectJobs);
+  const activeJob = useSelector(selectActiveJob);
+  const hour12 = useSelector(selectHour12);
   if (!isFocused) return [];
+
+  const opener = (screen, params) => ({
+    label: words.warnings.open,
+    onPress: () => navigation.navigate(screen, params, { pop: true }),
+  });
 
   const ofOffer = (offer) => ({
     id: offer.id,
+    code: "offer",
+    jobId: offer.id,
+    staysInView: true,
     icon: "notifications-active",
     title: words.alerts.offer(offer),
-    action: {
-      label: words.warnings.open,
-      onPress: () => navigation.navigate("JobOffer", { offer }),
-    },
+    action: opener("JobOffer", { offer }),
   });
 
-  const ofNotice = (notice) => {
-    const screen = notice.jobId === activeJobId && SCREENS[notice.code];
-    const open = () => navigation.navigate(screen, undefined, { pop: true });
-    return {
-      id: notice.id,
-      code: notice.code,
-      jobId: notice.jobId,
-      icon: ICONS[notice.code] ?? "campaign",
-      text: words.notice(notice),
-      action: screen && { label: words.warnings.open, onPress: open },
-      onDismiss: screen !== "Comments" && (() => driverApp.dismissNotice(notice.id)),
-    };
+  const actionOf = ({ code, jobId: id }) => {
+    const [screen, job] = [SCREENS[code], jobs.find((it) => it.id === id)];
+    const isNoUse = screen === "JobSummary" && [jobId, activeJob?.id].includes(id);
+    return screen && job && job.status !== "offered" && !isNoUse && opener(screen, { jobId: id });
   };
 
+  const ofNotice = (notice) => ({
+    id: notice.id,
+    code: notice.code,
+    jobId: notice.jobId,
+    staysInView: changesNextStop(notice, activeJob),
+    icon: ICONS[notice.code] ?? "campaign",
+    text: words.notice(notice, hour12),
+    action: actionOf(notice),
+    onDismiss:
+      (notice.code !== "comment" || notice.jobId !== activeJob?.id) &&
+      (() => driverApp.dismissNotice(notice.id)),
+  });
+
+  // Its text is left out, since "leave it at the yard" would be read as being about this job.
+  const ofOtherJob = (notice) => ({
+    ...ofNotice(notice),
+    text: words.warnings.otherJob(notice),
+    onDismiss: null,
+  });
+
   const belongsHere = (notice) =>
-    !jobId || !notice.jobId || [jobId, activeJobId].includes(notice.jobId);
+    !jobId || !notice.jobId || [jobId, activeJob?.id].includes(notice.jobId);
+  const isLastComment = (notice) =>
+    notice === notices.find((it) => it.code === "comment" && it.jobId === notice.jobId);
   return [
-    ...(except.includes("offer") ? [] : offers.map(ofOffer).reverse()),
-    ...notices.filter((it) => belongsHere(it) && !except.includes(it.code)).map(ofNotice),
-  ];
+    ...offers.map(ofOffer).reverse(),
+    ...notices
+      .filter((it) => belongsHere(it) || isLastComment(it))
+      .map((it) => (belongsHere(it) ? ofNotice(it) : ofOtherJob(it))),
+  ].filter((it) => !except.includes(it.code) || (jobId && it.jobId !== jobId));
 };

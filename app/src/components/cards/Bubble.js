@@ -15,23 +15,27 @@ const textOf = (comment, words) =>
     ? words.comments.cancelRequest(comment.body.slice(CANCEL_REQUEST_PREFIX.length).trim())
     : comment.body;
 
-const Bubble = ({ comment, isOwn, onRetry }) => {
+const Bubble = ({ ref, comment, isOwn, onRetry }) => {
   const styles = useStyles();
   const words = useWords();
   const isLargeText = useIsLargeText();
-  const { authorName, sentAt, state } = comment;
+  const { authorType, authorName, sentAt, state } = comment;
   const hasFailed = state === "failed";
-  const author = !isOwn && (authorName ?? words.comments.dispatch);
+  const office = authorType === "dispatch" && words.comments.dispatch;
+  const author = isOwn ? [] : new Set([office, authorName]);
   return (
     <View style={[styles.message, isOwn && styles.ownMessage]}>
-      <View style={[styles.bubble, isLargeText && styles.wide, isOwn && styles.ownBubble]}>
+      <View
+        ref={ref}
+        style={[styles.bubble, isLargeText && styles.wide, isOwn && styles.ownBubble]}
+      >
         <AppText selectable color={isOwn ? "onAction" : "text"}>
           {textOf(comment, words)}
         </AppText>
       </View>
       <Row style={[styles.wide, isOwn && styles.ownFacts]}>
         <AppText type="caption" color="muted">
-          {[author, words.timeOf(sentAt)].filter(Boolean).join(" · ")}
+          {[...author, words.timeOf(sentAt)].filter(Boolean).join(" · ")}
         </AppText>
         {isOwn && (
           <StatusText icon={ICONS[state]} isError={hasFailed} text={words.comments.states[state]} />

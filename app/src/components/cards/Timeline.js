@@ -4,15 +4,15 @@ import AppText from "../ui/AppText.js";
 import Row from "../ui/Row.js";
 import StatusText from "../ui/StatusText.js";
 
-/** The steps taken so far, each with its time. */
-const Timeline = ({ steps }) => {
+/** The steps taken so far, each with its time, and the `ending` of a job that was cut short. */
+const Timeline = ({ steps, ending }) => {
   const words = useWords();
-  return steps
+  return [...steps, ...(ending ? [ending] : [])]
     .filter(({ at }) => at)
-    .map(({ status, at, state, isByDispatch }) => (
-      <View key={status}>
+    .map(({ status, name = words.status[status], at, state, isByDispatch }) => (
+      <View key={name}>
         <Row isSpread>
-          <AppText type="bold">{words.status[status]}</AppText>
+          <AppText type="bold">{name}</AppText>
           <AppText type="secondary" color="muted">
             {words.timeOf(at)}
           </AppText>

@@ -6,8 +6,8 @@ import { selectDraft, selectThread } from "../../store/selectors/index.js";
 import { useNotices } from "../banners/useNotices.js";
 import { useBusy } from "../common/useBusy.js";
 import { useWords } from "../common/useWords.js";
-import { useMarkRead } from "./useMarkRead.js";
-import { useStayAtEnd } from "./useStayAtEnd.js";
+import { useReading } from "./useReading.js";
+import { useThreadScroll } from "./useThreadScroll.js";
 
 export const useComments = (job) => {
   const navigation = useNavigation();
@@ -17,8 +17,8 @@ export const useComments = (job) => {
   const [draft, setDraft] = useState(useSelector((state) => selectDraft(state, job.id)));
   const [error, setError] = useState(null);
   const [, run] = useBusy();
-  const { isAtEnd, showEnd, scrolling } = useStayAtEnd();
-  const { hasUnseen } = useMarkRead(job.id, isAtEnd);
+  const reading = useReading(job.id);
+  const { showEnd, showUnread, scrolling } = useThreadScroll(reading);
 
   const type = (text) => {
     setDraft(text);
@@ -42,7 +42,8 @@ export const useComments = (job) => {
       thread,
       driverId,
       scrolling,
-      hasUnseen,
+      refOf: reading.refOf,
+      unseenAt: reading.unseenAt,
       composer: { draft, error },
       notices: useNotices({ jobId: job.id, except: ["comment"] }),
     },
@@ -50,7 +51,7 @@ export const useComments = (job) => {
       type,
       send: () => send(draft),
       reply: send,
-      showEnd,
+      showUnread,
       retry: driverApp.retryComments,
       back: navigation.goBack,
     },

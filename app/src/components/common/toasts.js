@@ -1,6 +1,7 @@
 import Toast from "react-native-toast-message";
 
-export const showToast = (text) => Toast.show({ text1: text });
+/** `about` names the job, since another may be on screen by the time this is read. */
+export const showToast = (text, about) => Toast.show({ text1: text, text2: about });
 export const hideToast = () => Toast.hide();
 
 /** Why a call did not succeed, from its code. The server's own message is for programmers. */

@@ -16,7 +16,8 @@ export const useDocuments = (job) => {
 
   const open = async (waybill) => {
     const isSaved = waybill.localPath || (await driverApp.downloadWaybill(waybill));
-    if (isSaved && navigation.isFocused()) navigation.navigate("Waybill", { waybill });
+    if (isSaved && navigation.isFocused())
+      navigation.navigate("Waybill", { jobId: job.id, waybill });
   };
 
   return {

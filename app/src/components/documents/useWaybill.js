@@ -9,16 +9,18 @@ import { useWords } from "../common/useWords.js";
 
 export const useWaybill = (job, waybill) => {
   const navigation = useNavigation();
-  const { documents: words, cannotOpen } = useWords();
+  const { documents: words, cannotOpen, retry } = useWords();
   const newest = useSelector((state) => selectWaybills(state, job.id)[0]);
   const notices = useNotices({ jobId: job.id, except: ["waybill"] });
   const [file, setFile] = useState(null);
   const [{ trouble, openElsewhere }, setTrouble] = useState({});
+  const isOutOfReach = trouble === "outOfReach";
 
   useEffect(() => {
-    const fail = () => setTrouble({ trouble: "failed" });
+    if (isOutOfReach) return;
+    const fail = () => setTrouble({ trouble: "outOfReach" });
     driverApp.openWaybill(waybill).then((opened) => (opened ? setFile(opened) : fail()), fail);
-  }, [waybill]);
+  }, [waybill, isOutOfReach]);
 
   const elsewhere = openElsewhere && {
     label: words.openElsewhere,
@@ -31,18 +33,32 @@ export const useWaybill = (job, waybill) => {
       text: words.replacedBy(newest),
       action: {
         label: words.openNewest,
-        onPress: () => navigation.replace("Waybill", { waybill: newest }),
+        onPress: () => navigation.replace("Waybill", { jobId: job.id, waybill: newest }),
       },
     },
     trouble === "textMissing" && { id: trouble, text: words.textMissing, action: elsewhere },
   ];
 
+  const failures = {
+    failed: {
+      icon: "broken-image",
+      text: words.cannotShow,
+      hint: words.askAgain,
+      action: elsewhere,
+    },
+    outOfReach: {
+      icon: "cloud-off",
+      text: words.notFetched,
+      hint: words.checkSignal,
+      action: { label: retry, onPress: () => setTrouble({}) },
+    },
+  };
+
   return {
     state: {
       waybill,
       file,
-      hasFailed: trouble === "failed",
-      elsewhere,
+      failure: failures[trouble],
       notices,
       warnings: warnings.filter(Boolean),
     },

@@ -7,6 +7,7 @@ import {
   selectSharing,
   selectUnsent,
 } from "../../store/selectors/index.js";
+import { useIsLargeText } from "../../theme.js";
 import { useNotices } from "../banners/useNotices.js";
 import { useOfflineBanner } from "../banners/useOfflineBanner.js";
 import { usePhoneWarnings } from "../banners/usePhoneWarnings.js";
@@ -29,10 +30,12 @@ export const useHome = () => {
   const unsentBanner = useOfflineBanner(now);
   const duty = useDuty(job?.id);
 
-  const isIdle = !job && offers.length === 0;
+  const isRinging = offers.length > 0;
+  const isIdle = !job && !isRinging;
   // "No jobs" would be half the truth while dispatch still has the driver on the last one.
   const isHeldUp = isIdle && hasWaitingSteps && unsentBanner?.id === "stuck";
   const dutyHint = duty.onDuty ? words.waitHint : words.dutyHint;
+  const banners = [useTrackingBanner(now), !isHeldUp && unsentBanner].filter(Boolean);
 
   return {
     state: {
@@ -47,9 +50,10 @@ export const useHome = () => {
         text: isHeldUp ? unsentBanner.title : words.empty,
         hint: hasWaitingSteps ? words.busyHint : dutyHint,
       },
-      notices: useNotices({ except: ["offer"] }),
-      banners: [useTrackingBanner(now), !isHeldUp && unsentBanner].filter(Boolean),
-      phoneWarnings: usePhoneWarnings(),
+      // Large text can push an offer's card out of view, so there it is a notice too.
+      notices: useNotices({ except: useIsLargeText() ? [] : ["offer"] }),
+      banners: isRinging ? [] : banners,
+      lastBanners: [...(isRinging ? banners : []), ...usePhoneWarnings()],
     },
     actions: {
       callDispatch: useSystemApps().callDispatch,

@@ -36,10 +36,11 @@ export const useJobOffer = (opened) => {
   // "Job taken", said of the last offer, would be read as this one's.
   useEffect(() => void hideToast(), []);
 
+  const tell = (text) => showToast(text, words.jobNamed(job));
   const back = () => navigation.isFocused() && navigation.goBack();
   const leave = (why) => {
     back();
-    showToast(words.offer.closed[why]);
+    tell(words.offer.closed[why]);
   };
 
   const accept = async () => {
@@ -49,13 +50,13 @@ export const useJobOffer = (opened) => {
     // The navigator opens the job.
     if (result === "accepted") return;
     if (result ?? closedAs) leave(result ?? closedAs);
-    else showToast(explain(words, outcome));
+    else tell(explain(words, outcome));
   };
 
   const decline = useReason(async (reason) => {
     const { result, ...outcome } = await driverApp.decline(job.id, reason);
     if (!result) return explain(words, outcome);
-    if (result === "accepted") showToast(words.offer.alreadyYours);
+    if (result === "accepted") tell(words.offer.alreadyYours);
     else leave(result);
     return null;
   });

@@ -59,7 +59,12 @@ export const useSignIn = () => {
       togglePassword: () => setIsPasswordShown(!isPasswordShown),
       submit: () => run(submit),
       erase: useSelector(selectCanErase) ? driverApp.confirmShiftChange : null,
-      abandonShiftChange: driverApp.abandonShiftChange,
+      abandonShiftChange: () => {
+        // The phone goes back to the last driver.
+        setPassword("");
+        setIsPasswordShown(false);
+        driverApp.abandonShiftChange();
+      },
     },
   };
 };

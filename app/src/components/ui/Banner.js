@@ -1,5 +1,13 @@
 import { View } from "react-native";
-import { BORDER, RADIUS, SPACE, themed, useIsLargeText } from "../../theme.js";
+import {
+  BORDER,
+  RADIUS,
+  SPACE,
+  themed,
+  useColors,
+  useIsLargeText,
+  useIsSmallPhone,
+} from "../../theme.js";
 import { useWords } from "../common/useWords.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
@@ -7,19 +15,21 @@ import IconButton from "./IconButton.js";
 import Tappable from "./Tappable.js";
 
 // With less room than this for the words, a button goes under them.
-const LEAST_WORDS_WIDTH = 170;
+const LEAST_WORDS_WIDTH = 160;
 
 /** Amber, or grey when its `tone` is quiet. `action` is `{label, onPress}`. */
 const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }) => {
   const styles = useStyles();
+  const colors = useColors();
   const words = useWords();
   const isLargeText = useIsLargeText();
+  const hasIcon = !(useIsSmallPhone() && (action || onDismiss)) && !isLargeText;
   const ink = tone === "quiet" ? "text" : "onWarning";
   return (
     <View role={tone === "quiet" ? "status" : "alert"} style={[styles.banner, styles[tone]]}>
       <View style={styles.body}>
         <View style={[styles.message, isLargeText && styles.wholeLine]}>
-          {!isLargeText && <Icon name={icon} color={ink} />}
+          {hasIcon && <Icon name={icon} color={ink} />}
           <View style={styles.words}>
             {title && (
               <AppText type="bold" color={ink}>
@@ -34,7 +44,7 @@ const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }
           </View>
         </View>
         {action && (
-          <Tappable style={styles.action} onPress={action.onPress}>
+          <Tappable style={[styles.action, { borderColor: colors[ink] }]} onPress={action.onPress}>
             <AppText type="bold" color={ink} center>
               {action.label}
             </AppText>
@@ -82,7 +92,6 @@ const useStyles = themed((colors) => ({
     marginVertical: SPACE.xs / 2,
     paddingHorizontal: SPACE.s,
     borderWidth: BORDER.tile,
-    borderColor: colors.onWarning,
     borderRadius: RADIUS.control,
   },
 }));

@@ -39,7 +39,7 @@ const WaybillViewer = ({ file, mimeType, onTrouble }) => {
     window.addEventListener("message", onMessage, { signal });
     fetchViewerPage(signal).then(
       (page) => frame.setAttribute("srcdoc", page),
-      () => signal.aborted || report("failed", typed),
+      () => signal.aborted || report("outOfReach", typed),
     );
     return () => controller.abort();
   }, [file, mimeType, language]);

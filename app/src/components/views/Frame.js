@@ -7,14 +7,14 @@ import Notices from "./Notices.js";
  * Every screen's frame: a `head`, pinned `notices`, a middle that its children fill, and a pinned
  * `foot` that stays above the keyboard. It clears the status bar, unless it `isFullBleed`.
  */
-const Frame = ({ head, notices = [], foot, isFullBleed, children }) => {
+const Frame = ({ head, notices = [], foot, isFullBleed, isCrowded, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {!isFullBleed && <View style={{ height: top }} />}
       {head}
-      <Notices notices={notices} />
+      <Notices notices={notices} isCrowded={isCrowded} />
       {children}
       {foot && <View style={styles.foot}>{foot}</View>}
       <View style={{ height: bottom }} />

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { SPACE, TARGET } from "../../theme.js";
 import { useScrollToWarnings } from "../common/useScrollToWarnings.js";
@@ -11,7 +11,8 @@ const ROOMY_FROM_HEIGHT = 760;
 
 /** The panel under the map. It claims the room to show its `glance` whole; `children` scroll. */
 const JobPanel = ({ status, banners, glance, children }) => {
-  const scroller = useScrollToWarnings(banners, status);
+  const scroller = useRef(null);
+  useScrollToWarnings(scroller, banners, status);
   const [glanceHeight, setGlanceHeight] = useState(null);
   const { gap, peek } = useWindowDimensions().height >= ROOMY_FROM_HEIGHT ? ROOMY : TIGHT;
   return (

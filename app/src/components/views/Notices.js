@@ -13,28 +13,32 @@ const isEndingAndComment = (a, b) => ENDINGS.includes(a.code) && b.code === "com
 const goTogether = (a, b) =>
   a.jobId === b.jobId && (isEndingAndComment(a, b) || isEndingAndComment(b, a));
 
-/** The newest notice in full, and the rest folded into one line. They never take the whole screen. */
-const Notices = ({ notices }) => {
+/**
+ * Each that `staysInView`, then the newest, and the rest folded into one line. They never take the
+ * whole screen, and take less of one that `isCrowded`.
+ */
+const Notices = ({ notices, isCrowded }) => {
   const { warnings } = useWords();
   const [unfoldedUnder, setUnfoldedUnder] = useState(null);
   const [newest, ...older] = notices;
   if (!newest) return null;
-  const inFull = [newest, older.find((notice) => goTogether(newest, notice))].filter(Boolean);
-  const foldedCount = notices.length - inFull.length;
+  const partner = older.filter((notice) => goTogether(newest, notice)).slice(0, 1);
+  const inFull = [...new Set([...notices.filter((it) => it.staysInView), newest, ...partner])];
+  const folded = notices.filter((notice) => !inFull.includes(notice));
   const isUnfolded = unfoldedUnder === newest.id;
   return (
     <ScrollView
-      key={newest.id}
+      key={`${inFull[0].id} ${newest.id}`}
       persistentScrollbar
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
+      style={[styles.strip, isCrowded && styles.low]}
       contentContainerStyle={styles.stack}
     >
-      <Banners banners={isUnfolded ? notices : inFull} />
-      {foldedCount > 0 && (
+      <Banners banners={isUnfolded ? [...inFull, ...folded] : inFull} />
+      {folded.length > 0 && (
         <Button
-          label={isUnfolded ? warnings.fewer : warnings.more(foldedCount)}
+          label={isUnfolded ? warnings.fewer : warnings.more(folded.length)}
           icon={isUnfolded ? "expand-less" : "expand-more"}
           look="plain"
           size="small"
@@ -48,7 +52,8 @@ const Notices = ({ notices }) => {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, maxHeight: "38%" },
-  stack: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+  low: { maxHeight: "27%" },
+  stack: { gap: SPACE.xs, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
 });
 
 export default Notices;

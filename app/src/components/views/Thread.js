@@ -19,7 +19,7 @@ const SystemComment = ({ comment: { system, body, sentAt } }) => {
 };
 
 /** After a hand-over, a thread holds another driver's comments too. */
-const Thread = ({ thread, driverId, onRetry }) =>
+const Thread = ({ thread, driverId, refOf, onRetry }) =>
   thread.map((comment) =>
     comment.system ? (
       <SystemComment key={comment.id} comment={comment} />
@@ -27,6 +27,7 @@ const Thread = ({ thread, driverId, onRetry }) =>
       <Bubble
         key={comment.id}
         comment={comment}
+        ref={refOf(comment.id)}
         isOwn={comment.state !== "sent" || comment.authorId === driverId}
         onRetry={onRetry}
       />

@@ -4,19 +4,26 @@ import Toast from "react-native-toast-message";
 import { RADIUS, SPACE, themed } from "../../theme.js";
 import AppText from "../ui/AppText.js";
 
-const ToastBody = ({ text }) => {
+const ToastBody = ({ text, about }) => {
   const styles = useStyles();
   return (
     <View role="alert" style={styles.toast}>
       <AppText type="strong" color="page" center>
         {text}
       </AppText>
+      {about && (
+        <AppText color="page" center>
+          {about}
+        </AppText>
+      )}
     </View>
   );
 };
 
 // A hidden toast is only moved off screen, where a screen reader would still find it.
-const LOOKS = { success: ({ text1, isVisible }) => isVisible && <ToastBody text={text1} /> };
+const LOOKS = {
+  success: ({ text1, text2, isVisible }) => isVisible && <ToastBody text={text1} about={text2} />,
+};
 
 /** Toasts never take a tap, so they cannot block what is under them. */
 const ToastHost = () => (

@@ -4,13 +4,18 @@ import { useWords } from "../common/useWords.js";
 import Button from "../ui/Button.js";
 import Row from "../ui/Row.js";
 
-/** The foot of Home and of Truck Select. */
-const ShiftLinks = ({ onOpen, onCallDispatch }) => {
+/** A screen's foot: the `screens` that it leads to, and Call dispatch if there is a number. */
+const LinkTiles = ({ screens, onOpen, onCallDispatch }) => {
   const words = useWords();
   const isLargeText = useIsLargeText();
+  const looks = {
+    History: { label: words.history.title, icon: "history" },
+    Settings: { label: words.settings.title, icon: "settings" },
+    Comments: { label: words.comments.title, icon: "chat" },
+    Documents: { label: words.documents.title, icon: "description" },
+  };
   const links = [
-    { label: words.history.title, icon: "history", onPress: () => onOpen("History") },
-    { label: words.settings.title, icon: "settings", onPress: () => onOpen("Settings") },
+    ...screens.map((screen) => ({ ...looks[screen], onPress: () => onOpen(screen) })),
     { label: words.callDispatch, icon: "headset-mic", onPress: onCallDispatch, style: styles.call },
   ];
   return (
@@ -37,4 +42,4 @@ const styles = StyleSheet.create({
   call: { flexGrow: 1, flexShrink: 1 },
 });
 
-export default ShiftLinks;
+export default LinkTiles;
