@@ -1,6 +1,7 @@
 import { useActiveJob } from "../components/activeJob/useActiveJob.js";
 import Estimate from "../components/cards/Estimate.js";
 import FoldedNotes from "../components/cards/FoldedNotes.js";
+import JobTerms from "../components/cards/JobTerms.js";
 import NextStop from "../components/cards/NextStop.js";
 import Stepper from "../components/cards/Stepper.js";
 import Stop from "../components/cards/Stop.js";
@@ -24,6 +25,7 @@ const ActiveJobScreen = ({ job }) => {
     <>
       <Stepper reference={job.reference} steps={state.steps} />
       <Estimate eta={state.eta} />
+      <JobTerms job={job} now={state.now} />
       <NextStop stop={stops.current} onNavigate={actions.navigate} />
       {stops.upcoming && <Stop stop={stops.upcoming} />}
       <Vehicle job={job} />

@@ -1,6 +1,7 @@
 import Countdown from "../components/cards/Countdown.js";
 import DutySwitch from "../components/cards/DutySwitch.js";
 import Estimate from "../components/cards/Estimate.js";
+import JobTerms from "../components/cards/JobTerms.js";
 import Stops from "../components/cards/Stops.js";
 import { useWords } from "../components/common/useWords.js";
 import { useHome } from "../components/home/useHome.js";
@@ -51,12 +52,14 @@ const HomeScreen = ({ driver }) => {
             <Chip type="bold" text={status[job.status]} />
           </Row>
           <Estimate eta={state.eta} />
+          <JobTerms job={job} now={state.now} />
           <Stops job={job} />
         </Card>
       )}
       {offers.map(({ offer, countdown }) => (
         <Card key={offer.id} label={words.offer(offer)} onPress={() => actions.openOffer(offer)}>
           <Countdown heading={offer.reference} countdown={countdown} />
+          <JobTerms job={offer} now={state.now} />
           <Stops job={offer} />
         </Card>
       ))}

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import Countdown from "../components/cards/Countdown.js";
 import Facts from "../components/cards/Facts.js";
+import JobTerms from "../components/cards/JobTerms.js";
 import OfferFigures from "../components/cards/OfferFigures.js";
 import Stops from "../components/cards/Stops.js";
 import { useWords } from "../components/common/useWords.js";
@@ -44,6 +45,7 @@ const JobOffer = ({ offer }) => {
       contentStyle={styles.content}
     >
       <Countdown heading={job.reference} countdown={countdown} />
+      <JobTerms job={job} now={state.now} />
       <Stops job={job} />
       {countdown && state.eta && <OfferFigures eta={state.eta} tow={state.tow} />}
       <Facts

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import Facts from "../components/cards/Facts.js";
 import { endingOf } from "../components/cards/HistoryRow.js";
+import JobTerms from "../components/cards/JobTerms.js";
 import Stops from "../components/cards/Stops.js";
 import Timeline from "../components/cards/Timeline.js";
 import { useWords } from "../components/common/useWords.js";
@@ -38,11 +39,13 @@ const JobSummaryScreen = ({ job }) => {
         </AppText>
       </View>
       <View style={styles.card}>
+        <JobTerms job={job} />
         <Stops job={job} />
         <Facts
           facts={[
             [words.vehicle, job.vehicleDesc],
             [words.notes, job.notes],
+            [words.receivedBy, job.receivedBy],
             [words.history.reasons[endingOf(job)], job.cancelReason],
           ]}
         />

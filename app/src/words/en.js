@@ -64,8 +64,6 @@ export default {
   unit: ({ unitNumber }) => `Unit ${unitNumber}`,
   vehicle: "Vehicle",
   notes: "Notes",
-  client: "Client",
-  due: "Due",
   receivedBy: "Received by",
   roadside: "Roadside job, no tow",
   jobNamed: ({ reference }) => `Job ${reference}`,

@@ -64,8 +64,6 @@ export default {
   unit: ({ unitNumber }) => `Unidad ${unitNumber}`,
   vehicle: "Vehículo",
   notes: "Notas",
-  client: "Por cuenta de",
-  due: "Hora prometida",
   receivedBy: "Recibió",
   roadside: "Auxilio vial, sin traslado",
   jobNamed: ({ reference }) => `Servicio ${reference}`,

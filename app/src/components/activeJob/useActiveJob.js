@@ -45,6 +45,7 @@ export const useActiveJob = (job) => {
       map: { ...mapOf(job, position, route), fetchJson: driverApp.fetchMapData },
       steps: progressOf(job),
       stops,
+      now,
       eta,
       unread,
       lacksWaybill,

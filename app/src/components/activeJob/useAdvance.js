@@ -1,4 +1,4 @@
-import { LIMITS, nextStep, stopOfStep } from "@tow/rules";
+import { LIMITS, isBlank, nextStep, stopOfStep } from "@tow/rules";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
@@ -11,11 +11,14 @@ export const useAdvance = (job, now) => {
   const words = useWords();
   const next = nextStep(job);
   const [asked, setAsked] = useState(null);
+  const [receivedBy, setReceivedBy] = useState("");
+  const isDelivery = next === "delivered";
   const metres = useSelector((state) => selectDistanceToStop(state, job, next, now));
 
   const confirm = async () => {
+    const extras = isDelivery && !isBlank(receivedBy) ? { receivedBy: receivedBy.trim() } : {};
     try {
-      const isTaken = await driverApp.advance(job.id, asked.status);
+      const isTaken = await driverApp.advance(job.id, asked.status, extras);
       if (isTaken && asked.status === "completed") showToast(words.job.completed(job));
     } catch {
       setAsked({ ...asked, error: words.notSaved });
@@ -27,6 +30,12 @@ export const useAdvance = (job, now) => {
     isAsking: asked?.status === next,
     wrongPlace: metres > LIMITS.wrongPlaceM && { kind: stopOfStep(job, next).kind, metres },
     error: asked?.error,
+    isDelivery,
+    receivedBy,
+    setReceivedBy,
+    // It outlasts the field's focus, or Confirm would move from under the finger that took it.
+    isTyping: asked?.isTyping,
+    startTyping: () => setAsked({ ...asked, isTyping: true }),
     ask: () => setAsked({ status: next }),
     close: () => setAsked(null),
     confirm,

@@ -1,3 +1,4 @@
+import { serviceOf, stopsOf } from "@tow/rules";
 import { useWords } from "../common/useWords.js";
 import AppText from "../ui/AppText.js";
 import Row from "../ui/Row.js";
@@ -17,7 +18,8 @@ const HistoryRow = ({ job, onPress }) => {
   const ending = endingOf(job);
   return (
     <TileRow {...MARKS[ending]} title={job.reference} onPress={onPress}>
-      <AppText type="secondary">{job.dropAddress}</AppText>
+      <AppText type="secondary">{stopsOf(job).at(-1).address}</AppText>
+      {serviceOf(job) === "roadside" && <StatusText icon="build" text={words.roadside} />}
       <Row>
         <AppText type="bold" color={MARKS[ending].color}>
           {words.history.endings[ending]}

@@ -17,7 +17,7 @@ const Figure = ({ name, value, detail }) => (
   </View>
 );
 
-/** What an offer is decided on: how far the pickup is, and how long the tow. */
+/** What an offer is decided on: how far the pickup is, and how long the tow, if it is one. */
 const OfferFigures = ({ eta, tow }) => {
   const styles = useStyles();
   const { offer: words, eta: why, estimate, distance } = useWords();
@@ -28,11 +28,13 @@ const OfferFigures = ({ eta, tow }) => {
         value={!eta.why && estimate(eta.etaSeconds, eta.approximate)}
         detail={eta.why ? why[eta.why] : distance(eta.distanceM)}
       />
-      <Figure
-        name={words.towLength}
-        value={distance(tow.distanceM)}
-        detail={tow.approximate && words.straightLine}
-      />
+      {tow && (
+        <Figure
+          name={words.towLength}
+          value={distance(tow.distanceM)}
+          detail={tow.approximate && words.straightLine}
+        />
+      )}
     </Row>
   );
 };

@@ -41,6 +41,7 @@ export const useHome = () => {
     state: {
       truck: useSelector((state) => state.persisted.shift.truck),
       duty,
+      now,
       sharing: useSelector((state) => selectSharing(state, now)),
       job,
       eta: useSelector((state) => job && selectEta(state, job, now), shallowEqual),

@@ -70,6 +70,7 @@ export const useJobOffer = (opened) => {
   return {
     state: {
       job,
+      now,
       countdown: closedAs ? null : countdownOf(job, now),
       eta: useSelector((state) => selectEta(state, job, now), shallowEqual),
       tow: useSelector((state) => selectTow(state, job), shallowEqual),

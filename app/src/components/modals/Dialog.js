@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TARGET, themed, useIsLargeText } from "../../theme.js";
@@ -7,12 +8,16 @@ import TapShield from "../ui/TapShield.js";
 /**
  * A dialog on a scrim that ignores taps. It keeps clear of the page's pinned button, so the second
  * half of a double tap can never confirm, unless it `hasField` and needs that room for the keyboard.
+ * A field comes last, and is kept in view while the driver `isTyping`.
  */
-const Dialog = ({ title, buttons, hasField, onClose, children }) => {
+const Dialog = ({ title, buttons, isTyping, hasField = isTyping, onClose, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   // Large text leaves no room to pin the buttons.
   const isLargeText = useIsLargeText();
+  const scroller = useRef(null);
+  const showField = () =>
+    isTyping && !isLargeText && scroller.current?.scrollToEnd({ animated: false });
   const clearance = {
     marginTop: top + SPACE.m,
     marginBottom: bottom + (hasField ? SPACE.m : TARGET.main + SPACE.xl),
@@ -22,10 +27,12 @@ const Dialog = ({ title, buttons, hasField, onClose, children }) => {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.dialog, clearance]}>
           <ScrollView
+            ref={scroller}
             persistentScrollbar
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.stack}
+            onLayout={showField}
           >
             <AppText role="heading" type="title" color="action">
               {title}

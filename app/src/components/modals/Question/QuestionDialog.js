@@ -4,9 +4,8 @@ import Button from "../../ui/Button.js";
 import StatusText from "../../ui/StatusText.js";
 import Dialog from "../Dialog.js";
 
-/** One sentence, `choices` (props for a Button each), and a text-only way out. */
+/** Any `warnings`, one sentence, `choices` (props for a Button each), and a text-only way out. */
 const QuestionDialog = ({
-  title,
   text,
   warnings = [],
   error,
@@ -14,12 +13,14 @@ const QuestionDialog = ({
   closeLabel,
   onClose,
   children,
+  ...dialog
 }) => (
   <Dialog
-    title={title}
+    {...dialog}
     onClose={onClose}
     buttons={
       <>
+        <StatusText isError text={error} />
         {choices.map((choice) => (
           <Button key={choice.label} {...choice} />
         ))}
@@ -27,12 +28,11 @@ const QuestionDialog = ({
       </>
     }
   >
-    <AppText>{text}</AppText>
-    {children}
     {warnings.filter(Boolean).map((warning) => (
       <Banner key={warning} text={warning} />
     ))}
-    <StatusText isError text={error} />
+    <AppText>{text}</AppText>
+    {children}
   </Dialog>
 );
 

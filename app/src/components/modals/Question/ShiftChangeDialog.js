@@ -3,6 +3,7 @@ import { useColors } from "../../../theme.js";
 import { useHasJustChanged } from "../../common/useHasJustChanged.js";
 import { useWords } from "../../common/useWords.js";
 import AppText from "../../ui/AppText.js";
+import Banner from "../../ui/Banner.js";
 import QuestionDialog from "./QuestionDialog.js";
 
 /** The last driver's work on its way to dispatch. It closes by itself once that has gone. */
@@ -15,7 +16,6 @@ const ShiftChangeDialog = ({ shiftChange: { name, blockedBy }, unsent, onErase, 
     <QuestionDialog
       title={words.title}
       text={unsent.total > 0 ? words.left(name, unsent) : words.finishing(name)}
-      warnings={[onErase && words.loss(name, unsent)]}
       choices={onErase ? [{ label: words.erase, look: "danger", disabled, onPress: onErase }] : []}
       closeLabel={words.backOut}
       onClose={onClose}
@@ -24,6 +24,7 @@ const ShiftChangeDialog = ({ shiftChange: { name, blockedBy }, unsent, onErase, 
       <AppText role="status" type="secondary">
         {blockedBy ? words.blocked[blockedBy](name) : words.sending}
       </AppText>
+      {onErase && <Banner text={words.loss(name, unsent)} />}
     </QuestionDialog>
   );
 };
