@@ -1,4 +1,4 @@
-import { expect, test } from "./phone.js";
+import { expect, expectInSight, test } from "./phone.js";
 import { PICKUP } from "./town.js";
 
 const JOB = {
@@ -8,10 +8,6 @@ const JOB = {
   vehicleDesc: "Nissan Versa gris, placas ABC-123-D",
   notes: "La llanta delantera está trabada. El encargado tiene las llaves.",
   contactPhone: "55 5555 0142",
-};
-
-const expectInSight = async (...parts) => {
-  for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
 };
 
 test("the map's labels stay whole, and clear of Back, on any phone", async ({

@@ -125,6 +125,10 @@ export const phoneOn = (page, language = "en") => {
 export const expectAtDispatch = (fetchJob, expected) =>
   expect.poll(fetchJob).toMatchObject(expected);
 
+export const expectInSight = async (...parts) => {
+  for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
+};
+
 export const sendWaybill = async (dispatch, job, file = textPdf()) =>
   dispatch.post(`/dispatch/jobs/${job.id}/waybills`, await file, AS_PDF);
 

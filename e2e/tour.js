@@ -96,6 +96,7 @@ const thePapers = async ({ phone, dispatch, job, story, see }) => {
   await dispatch.post(`${path}/comments`, { body: story.comment });
   await see("job-notices", button(words.warnings.more(1)));
   await tap(words.comments.title);
+  await see("comments-notice", button(words.comments.replies[0]));
   await tap(words.dismiss);
   await tap(words.comments.replies[0]);
   await expect(text(words.comments.states.sent)).toBeVisible();
@@ -114,6 +115,10 @@ const theEnd = async ({ phone, dispatch, job, story, see }) => {
   await see("job-offline", text(/ min ap+rox\./));
   await phone.regainSignal();
   await expect(text(words.job.reached)).toBeVisible();
+  await phone.advance(words.status.in_transit);
+  await tap(words.job.advance("delivered"));
+  await see("confirm-delivered", phone.field(words.receivedBy));
+  await phone.choose(words.job.notYet);
   await dispatch.post(`/dispatch/jobs/${job.id}/reassign`, { reason: story.reason });
   await see("handed-over", text(words.home.empty));
   await tap(words.dismiss);

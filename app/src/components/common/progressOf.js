@@ -8,5 +8,7 @@ export const progressOf = (job) =>
     if (tap) return { status, at: tap.at, state: "waiting" };
     if (!event && !hasReached(job.status, status)) return { status };
     const isByDispatch = event?.recordedBy === "dispatch";
-    return { status, at: event?.at, state: "reached", isByDispatch };
+    // The driver's own tap can arrive after dispatch has recorded the step, and be the earlier.
+    const at = event?.tappedAt < event?.at ? event.tappedAt : event?.at;
+    return { status, at, state: "reached", isByDispatch };
   });
