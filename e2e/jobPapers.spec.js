@@ -93,6 +93,45 @@ test("a cut-off download is not marked as available, and can be retried", async 
   await expect(phone.button(/Version 1/)).toContainText("Available offline");
 });
 
+test("after a cancellation with the car on the truck, the summary answers and shows the waybill", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const { job } = await phone.startJob(dispatch);
+  const path = `/dispatch/jobs/${job.id}`;
+  await sendWaybill(dispatch, job);
+  await phone.advance("En route", "On scene", "Loaded");
+  await expectAtDispatch(
+    () => dispatch.get(`${path}/waybills`),
+    [{ deliveredAt: expect.any(String) }],
+  );
+  await dispatch.post(`${path}/cancel`, { reason: "Not covered" });
+  await expect(phone.text(/^Dispatch cancelled/)).toBeVisible();
+  await phone.tap("Open");
+  await expect(phone.text("Cancelled").last().locator("..")).toHaveText(/^Cancelled\d+:\d\d/);
+
+  await phone.tap("Comments");
+  await phone.field("Message").fill("Where do I leave it?");
+  await phone.tap("Send");
+  await expectAtDispatch(
+    () => dispatch.get(`${path}/comments`),
+    [{ body: "Where do I leave it?" }],
+  );
+  await phone.tap("Back");
+
+  // A browser may clear its files at any time.
+  await phone.tap("Documents");
+  await expect(phone.text("Available offline")).toBeVisible();
+  await page.evaluate(() => caches.delete("waybills"));
+  await phone.loseSignal();
+  await phone.tap(/Version 1/);
+  await expect(phone.text("The waybill could not be downloaded.")).toBeVisible();
+  await phone.regainSignal();
+  await phone.tap("Retry");
+  await expect(page.getByTitle("Waybill").contentFrame().getByText("Page 1 of 1")).toBeVisible();
+});
+
 test("markup in a name, an address and a comment shows as text", async ({
   phone,
   dispatch,

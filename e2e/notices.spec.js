@@ -1,6 +1,7 @@
-import { WHOLE_JOB, expect, expectAtDispatch, sendWaybill, test } from "./phone.js";
+import { signIn } from "../testing/client.js";
+import { WHOLE_JOB, expect, expectAtDispatch, expectInSight, sendWaybill, test } from "./phone.js";
 
-test("what dispatch says shows on any screen, folds, and never heads another job", async ({
+test("what dispatch says shows on any screen, folds, and on another job is one line", async ({
   phone,
   dispatch,
 }) => {
@@ -36,12 +37,12 @@ test("what dispatch says shows on any screen, folds, and never heads another job
 
   await phone.tap("Back");
   await phone.acceptOffer(await dispatch.offer(driver, { reference: "M2" }));
-  await expect(phone.text(/M1/)).toBeHidden();
+  await expect(phone.text(/M1/)).toHaveText(["Dispatch wrote about job M1"]);
   await phone.advance(...WHOLE_JOB);
   await phone.tap("History");
   await phone.tap(/M2/);
   await expect(phone.text("Vehicle")).toBeVisible();
-  await expect(phone.text(/job M1/)).toBeHidden();
+  await expect(phone.text(/job M1/)).toHaveText(["Dispatch wrote about job M1"]);
 
   await phone.tap("Back");
   await phone.tap("Back");
@@ -53,16 +54,37 @@ test("what dispatch says shows on any screen, folds, and never heads another job
   await expectAtDispatch(fetchComment, { readAt: expect.any(String) });
 });
 
-test("a new comment leaves the reader where they are, and is not read until seen", async ({
+test("a thread opens at the first unread, and each comment is read once it has been seen", async ({
   phone,
   dispatch,
   page,
+  server,
 }) => {
-  const { job } = await phone.startJob(dispatch);
+  const { driver, job } = await phone.startJob(dispatch);
   const path = `/dispatch/jobs/${job.id}/comments`;
+  const otherPhone = await signIn(server.url, driver);
+  for (let line = 1; line <= 4; line += 1) {
+    await otherPhone.post(`/jobs/${job.id}/comments`, {
+      id: crypto.randomUUID(),
+      body: `Mine ${line}`,
+    });
+  }
   for (let line = 1; line <= 15; line += 1) await dispatch.post(path, { body: `Line ${line}` });
+  await expect(phone.button("Comments")).toContainText("15");
   await phone.tap("Comments");
-  await expect(phone.text("Line 15")).toBeInViewport();
+  await expectInSight(phone.text("Line 1"));
+  await expect(phone.text("Mine 1")).not.toBeInViewport();
+  const fetchRead = async () =>
+    (await dispatch.get(path)).filter(({ readAt }) => readAt).map(({ body }) => body);
+  await expect.poll(fetchRead).toEqual(expect.arrayContaining(["Line 1", "Line 5"]));
+  await expect(phone.text("Line 11")).not.toBeInViewport();
+  expect(await fetchRead()).not.toContain("Line 11");
+  await phone.tap("New comment below");
+  await expect.poll(fetchRead).toContain("Line 11");
+  await phone.text("Line 11").hover();
+  await page.mouse.wheel(0, 2000);
+  await expect.poll(fetchRead).toHaveLength(15);
+
   await phone.field("Message").fill("Half typed");
   await phone.text("Line 15").hover();
   await page.mouse.wheel(0, -2000);
@@ -84,8 +106,8 @@ test("a new comment leaves the reader where they are, and is not read until seen
   await expect(phone.button("Send")).toBeDisabled();
   await phone.field("Message").fill("");
   await phone.button("Got it").dblclick();
-  await expect(phone.text("Sent")).toHaveCount(1);
-  expect((await dispatch.get(path)).slice(16)).toMatchObject([{ body: "Got it" }]);
+  await expect(phone.text("Sent")).toHaveCount(5);
+  expect((await dispatch.get(path)).slice(20)).toMatchObject([{ body: "Got it" }]);
 });
 
 test("a job completed offline is in History at once, whole, and its thread is read there", async ({

@@ -22,7 +22,9 @@ test("an offer that another driver takes leaves Home, and answers Job taken, but
   await expect(phone.text("Job taken")).toBeVisible();
   await phone.tap("Accept");
   await expect(phone.text("No jobs right now")).toBeVisible();
-  await expect(phone.text("Job taken")).toBeVisible();
+  await expect(phone.page.getByRole("alert").filter({ hasText: "Job taken" })).toContainText(
+    second.reference,
+  );
 
   await phone.openOffer(await dispatch.offer(driver));
   await expect(phone.button("Accept")).toBeVisible();
@@ -54,6 +56,14 @@ test("an open offer sounds, says what changed, keeps its bar, and stops when it 
   await expect(phone.dialog).toBeHidden();
   await expect(page.getByRole("timer")).toBeHidden();
   await expect.poll(isSounding).toBe(false);
+
+  const next = await dispatch.offer(driver);
+  await expect(phone.text(`New offer ${next.reference}`)).toBeInViewport();
+  await phone.tap("Open");
+  await expect(page.getByRole("progressbar", { name: next.reference })).toBeVisible();
+  await expect(phone.dialog).toBeHidden();
+  await phone.tap("Back");
+  await expect(phone.duty).toBeVisible();
 });
 
 test("a decline that arrives too late says what happened instead", async ({

@@ -119,6 +119,7 @@ test("a disabled driver is told why, and their unsent step waits for them", asyn
   await phone.signIn(await dispatch.addDriver());
   await expect(phone.dialog).toContainText("Ana López has 1 status update");
   await phone.choose("Go back");
+  await expect(phone.field("Password")).toBeEmpty();
   await dispatch.patch(`/dispatch/drivers/${driver.id}`, { active: true });
   await phone.signIn(driver);
   await expectAtDispatch(fetchJob, { status: "en_route" });

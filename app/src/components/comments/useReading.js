@@ -42,6 +42,7 @@ export const useReading = (jobId) => {
       if (read.length > 0) driverApp.markRead(jobId, read);
       setUnseen(left[0] && (left[0].y < frame.top ? "above" : "below"));
     };
+    look();
     const timer = setInterval(look, LOOK_EVERY_MS);
     return () => clearInterval(timer);
   }, [isLooking, unread, jobId]);

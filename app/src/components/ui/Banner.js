@@ -52,7 +52,13 @@ const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }
         )}
       </View>
       {onDismiss && (
-        <IconButton label={words.dismiss} icon="close" color={ink} onPress={onDismiss} />
+        <IconButton
+          label={words.dismiss}
+          icon="close"
+          color={ink}
+          style={[styles.dismiss, isLargeText && styles.atTop]}
+          onPress={onDismiss}
+        />
       )}
     </View>
   );
@@ -61,7 +67,7 @@ const Banner = ({ tone, icon = "warning-amber", title, text, action, onDismiss }
 const useStyles = themed((colors) => ({
   banner: {
     flexDirection: "row",
-    alignItems: "flex-start",
+    alignItems: "center",
     paddingVertical: SPACE.xs,
     paddingHorizontal: SPACE.s,
     borderRadius: RADIUS.control,
@@ -70,7 +76,6 @@ const useStyles = themed((colors) => ({
   quiet: { backgroundColor: colors.bubble },
   body: {
     flex: 1,
-    alignSelf: "center",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
@@ -83,6 +88,8 @@ const useStyles = themed((colors) => ({
     alignItems: "center",
     gap: SPACE.s,
   },
+  dismiss: { marginRight: -SPACE.s },
+  atTop: { alignSelf: "flex-start" },
   wholeLine: { flexBasis: "100%" },
   words: { flex: 1, paddingVertical: BORDER.tile },
   action: {
