@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
 import { selectUnread } from "../../store/selectors/index.js";
@@ -26,26 +26,26 @@ export const useReading = (jobId) => {
   const seenEdges = useRef(new Set());
   const [unseen, setUnseen] = useState(null);
 
+  const look = useEffectEvent(async () => {
+    const views = [scroller.current, ...unread.map(({ id }) => bubbles.current.get(id))];
+    const [frame, ...boxes] = await Promise.all(views.map(edgesOf));
+    const edges = unread.flatMap(({ id }, index) =>
+      Object.entries(boxes[index]).map(([side, y]) => ({ id, key: `${id} ${side}`, y })),
+    );
+    for (const { key, y } of edges) {
+      if (y >= frame.top && y < frame.bottom) seenEdges.current.add(key);
+    }
+    const left = edges.filter(({ key }) => !seenEdges.current.has(key));
+    const read = unread.map(({ id }) => id).filter((id) => !left.some((it) => it.id === id));
+    if (read.length > 0) driverApp.markRead(jobId, read);
+    setUnseen(left[0] && (left[0].y < frame.top ? "above" : "below"));
+  });
+
   useEffect(() => {
     if (!isLooking) return undefined;
-    const look = async () => {
-      const views = [scroller.current, ...unread.map(({ id }) => bubbles.current.get(id))];
-      const [frame, ...boxes] = await Promise.all(views.map(edgesOf));
-      const edges = unread.flatMap(({ id }, index) =>
-        Object.entries(boxes[index]).map(([side, y]) => ({ id, key: `${id} ${side}`, y })),
-      );
-      for (const { key, y } of edges) {
-        if (y >= frame.top && y < frame.bottom) seenEdges.current.add(key);
-      }
-      const left = edges.filter(({ key }) => !seenEdges.current.has(key));
-      const read = unread.map(({ id }) => id).filter((id) => !left.some((it) => it.id === id));
-      if (read.length > 0) driverApp.markRead(jobId, read);
-      setUnseen(left[0] && (left[0].y < frame.top ? "above" : "below"));
-    };
-    look();
-    const timer = setInterval(look, LOOK_EVERY_MS);
+    const timer = setInterval(() => look(), LOOK_EVERY_MS);
     return () => clearInterval(timer);
-  }, [isLooking, unread, jobId]);
+  }, [isLooking]);
 
   return {
     scroller,
