@@ -6,11 +6,12 @@ import { firstUndelivered } from "../undelivered.js";
 
 const PRIVATE = fieldsWhere(({ driverSees }) => driverSees === "whileActive");
 
-/** The revision that the driver saw. Receipts tell, where the phone's own word is missing or void. */
-const seenRevision = async (ctx, job, { revision, epoch = ctx.actor.epoch }) => {
-  const stated = Math.min(revision ?? Infinity, job.revision);
-  if (revision !== undefined && epoch === ctx.actor.epoch) return stated;
-  return Math.min(stated, ((await firstUndelivered(ctx, job)) ?? Infinity) - 1);
+/** The edits that the driver had not seen. A revision says so only within its epoch. */
+const unseenEdits = async (ctx, job, { revision, epoch = ctx.actor.epoch, seenAt }) => {
+  if (revision !== undefined && epoch === ctx.actor.epoch) return editsOf(ctx, job, revision);
+  if (seenAt) return (await editsOf(ctx, job)).filter(({ at }) => at > Date.parse(seenAt));
+  const unconfirmed = await firstUndelivered(ctx, job);
+  return unconfirmed === null ? [] : editsOf(ctx, job, unconfirmed - 1);
 };
 
 /**
@@ -19,11 +20,9 @@ const seenRevision = async (ctx, job, { revision, epoch = ctx.actor.epoch }) => 
  * where the truck stood, or the job was done.
  */
 export const missedBy = async (ctx, job, tap) => {
-  const seen = await seenRevision(ctx, job, tap);
-  if (seen === job.revision) return {};
   const stops = [job.status, tap.toStatus].flatMap((status) => stopOfStep(job, status)?.kind ?? []);
   const shown = {};
-  for (const { at, details } of (await editsOf(ctx, job, seen)).reverse()) {
+  for (const { at, details } of (await unseenEdits(ctx, job, tap)).reverse()) {
     for (const { field, stop, notice } of DETAILS) {
       const counts = at <= tap.at || tap.toStatus === "completed" || stops.includes(stop);
       if (counts && notice && field in details.changes) shown[field] = details.changes[field].old;
@@ -38,7 +37,7 @@ export const missedBy = async (ctx, job, tap) => {
 
 /** Whether the driver can be shown to have tapped without the job's drop-off. Receipts alone cannot. */
 export const precedesDropoff = async (ctx, job, tap) => {
-  if (tap.revision !== undefined) return true;
+  if (tap.revision !== undefined || tap.seenAt) return true;
   const added = (await editsOf(ctx, job)).find(({ details }) => "dropAddress" in details.changes);
   return tap.at < added.at;
 };

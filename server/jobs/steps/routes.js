@@ -32,8 +32,12 @@ const Step = record(
     at: time,
     timeUncertain: boolean,
     assignmentSeq,
-    revision: described(revision, "That of the job as the driver saw it. Left out, receipts tell"),
+    revision: described(revision, "That of the job as the driver saw it"),
     epoch,
+    seenAt: described(
+      time,
+      "Its `updatedAt`, for use in another epoch. With neither, receipts tell",
+    ),
     ...receiver,
   },
 );

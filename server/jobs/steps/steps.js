@@ -1,4 +1,5 @@
 import { STEPS, STOP_FIELDS, nextStep } from "@tow/rules";
+import { Refusal } from "../../http/refusal.js";
 import { reportedTime } from "../../http/times.js";
 import { logDetails, requireUnchanged } from "../orders/details.js";
 import { findJob, findOwnJob } from "../queries.js";
@@ -43,6 +44,17 @@ const takeOtherTap = async (ctx, job, tap) => {
   return jobCancelled();
 };
 
+const takeNewTap = async (ctx, job, tap) => {
+  const missed = await missedBy(ctx, job, tap);
+  const take = async (changes) => (await moveJob(ctx, job, { ...tap, missed }, changes)).forDriver;
+  if (tap.toStatus === nextStep(job)) return take(receiverOf(job, tap));
+  // Only a roadside job that has since become a tow has another next step as the driver had it.
+  if (tap.toStatus === nextStep({ ...job, ...missed }) && (await precedesDropoff(ctx, job, tap))) {
+    return take(await logDetails(ctx, job, NO_DROPOFF));
+  }
+  return takeOtherTap(ctx, job, tap);
+};
+
 /**
  * Resolves to the driver's Job, or to the refusal for a cancelled job: that one is not
  * thrown, because its comment to dispatch must still commit.
@@ -53,18 +65,9 @@ export const takeStep = async (ctx, caller, jobId, step, onTaken) => {
   const tap = { ...step, ...times, recordedBy: "driver", driverId };
   const job = await findOwnJob(ctx, caller, jobId, tap);
   if (await findTap(ctx, tap)) return driverView(ctx, job);
-  const missed = await missedBy(ctx, job, tap);
-  let changes = receiverOf(job, tap);
-  if (tap.toStatus !== nextStep(job)) {
-    // Only a roadside job that has since become a tow has another next step as the driver had it.
-    const endsAsRoadside =
-      tap.toStatus === nextStep({ ...job, ...missed }) && (await precedesDropoff(ctx, job, tap));
-    if (!endsAsRoadside) return takeOtherTap(ctx, job, tap);
-    changes = await logDetails(ctx, job, NO_DROPOFF);
-  }
-  const { forDriver } = await moveJob(ctx, job, { ...tap, missed }, changes);
-  ctx.afterCommit(() => onTaken(forDriver));
-  return forDriver;
+  const answer = await takeNewTap(ctx, job, tap);
+  if (!(answer instanceof Refusal)) ctx.afterCommit(() => onTaken(answer));
+  return answer;
 };
 
 /** Dispatch records the next step, for a driver who phoned it in. */

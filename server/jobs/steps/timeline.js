@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { LIMITS, distanceM, hasEnded, isRealPlace, stopOfStep } from "@tow/rules";
+import { hasEnded } from "@tow/rules";
 import { announceDriver } from "../../fleet/roster.js";
 import { endFlagsOfKind, raiseFlag } from "../attention/flags.js";
 import { tellOpenOffers } from "../lists/driverLists.js";
@@ -7,6 +7,7 @@ import { loadSearchText } from "../lists/searchText.js";
 import { actingKey, endOfLog, isMovedFar } from "../log.js";
 import { reviseJob } from "../revise.js";
 import { loadEvents } from "../views/related.js";
+import { placeStep } from "./place.js";
 
 export const eventsOf = async ({ tx }, job) => (await loadEvents(tx, [job])).get(job.id);
 
@@ -28,16 +29,6 @@ const noteMissed = async (ctx, job, eventId, { missed = {} }, previous) => {
     await raiseFlag(ctx, job.id, "missed_change", { eventId, assignmentSeq: job.assignmentSeq });
   }
   return JSON.stringify(missed);
-};
-
-/** Where a step was confirmed. It is judged against the stop as that stands now, and flagged. */
-const placeStep = async (ctx, job, eventId, step) => {
-  if (!isRealPlace(step)) return { lat: null, lng: null, distanceToStopM: null };
-  const stop = stopOfStep(job, step.toStatus);
-  const distanceToStopM = stop && Math.round(distanceM(step, stop));
-  if (distanceToStopM > LIMITS.wrongPlaceM)
-    await raiseFlag(ctx, job.id, "wrong_place", { eventId, assignmentSeq: job.assignmentSeq });
-  return { lat: step.lat, lng: step.lng, distanceToStopM };
 };
 
 /** Adds an event, as part of the job's next revision. Resolves to its time. */

@@ -98,6 +98,17 @@ test("with no revision, or one from another epoch, receipts say what the driver 
   }
 });
 
+test("in another epoch, the time of the job that the driver saw says what they had", async () => {
+  const { edit, tap, flaggedSteps } = await offlineAt("loaded");
+  const { revision, updatedAt } = (await edit({ notes: "Gate 2" })).body;
+  const claim = { revision: revision + 50, epoch: "before a restore", seenAt: updatedAt };
+  await tap("in_transit", claim);
+  server.travel(MINUTE_MS);
+  await edit(YARD);
+  await tap("delivered", claim);
+  assert.deepEqual(await flaggedSteps(), ["delivered"]);
+});
+
 test("a roadside job has four steps, and neither a drop-off nor a waybill", async () => {
   const create = (fields) =>
     dispatch.send("POST", "/dispatch/jobs", { ...TRIP, reference: "J", ...fields });

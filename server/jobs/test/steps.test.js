@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { STEPS } from "@tow/rules";
 import { MINUTE_MS, toIso } from "../../http/times.js";
 import { advance, expectFields, expectOutcome, pluck, sharedServer } from "../../test/checks.js";
+import { pointAt } from "../../../testing/client.js";
 import { listen } from "../../../testing/socket.js";
 
 const server = await sharedServer({ accessSeconds: 86_400 });
@@ -145,6 +146,53 @@ test("On scene and Delivered are measured from their stops, and flagged beyond 5
   assert.deepEqual(pluck(events, "distanceToStopM"), [null, null, 500, null, null, 2000, null]);
   assert.deepEqual(pluck(attention, "kind"), ["missed_change", "wrong_place"]);
   expectFields(attention[1], { kind: "wrong_place", eventId: events[5].id, comment: null });
+});
+
+test("a late tap is not in the wrong place if the truck had stopped there, and a pass is no stop", async () => {
+  for (const [fixesAtPickup, expected] of [
+    [12, []],
+    [1, ["wrong_place"]],
+  ]) {
+    const { driver, job, report, path } = await onJob();
+    const lats = [-2, -1, ...Array(fixesAtPickup).fill(0), 1, 2, 3, 4].map(
+      (n) => job.pickupLat + n / 500,
+    );
+    const points = lats.map((lat, n) =>
+      pointAt(server.now() + n * 15_000, {
+        jobId: job.id,
+        lat,
+        speed: fixesAtPickup > 1 && lat === job.pickupLat ? 0 : 14,
+      }),
+    );
+    server.travel(points.length * 15_000);
+    await driver.post("/locations/batch", { points });
+    await report("en_route");
+    await report("on_scene", { lat: lats.at(-1), lng: job.pickupLng });
+    assert.deepEqual(pluck((await dispatch.get(path)).attention, "kind"), expected);
+  }
+});
+
+test("steps and comments sent again after a restore are taken with their times", async () => {
+  const { driver, job, report, path } = await onJob();
+  const restore = await server.backUp();
+  const minute = (n) => toIso(Date.parse(job.updatedAt) + n * MINUTE_MS);
+  const sendAll = async () => {
+    server.travel(10 * MINUTE_MS);
+    for (const [n, status] of STEPS.entries())
+      if (n > 0) await report(status, { at: minute(n), receivedBy: "Sr. Peña" });
+    await driver.post(`/jobs/${job.id}/comments`, { id: "c1", body: "Here", sentAt: minute(2) });
+  };
+  await sendAll();
+  const { epoch } = await driver.get("/me");
+  await restore();
+  assert.notEqual((await driver.get("/me")).epoch, epoch);
+  expectFields(await dispatch.get(path), { status: "accepted" });
+
+  await sendAll();
+  const done = await dispatch.get(path);
+  expectFields(done, { status: "completed", endedAt: minute(6), receivedBy: "Sr. Peña" });
+  assert.deepEqual(pluck(done.events, "at"), [...STEPS.keys()].map(minute));
+  assert.deepEqual(pluck(await dispatch.get(`${path}/comments`), "sentAt"), [minute(2)]);
 });
 
 test("who received the car comes with Delivered alone, also after dispatch has recorded it", async () => {
