@@ -36,7 +36,5 @@ export const nextStep = (job) =>
   stepsOf(job).find((_step, index, steps) => steps[index - 1]?.status === job.status)?.status ??
   null;
 
-export const nextStatus = (status) => (isActive(status) ? STEPS[STEPS.indexOf(status) + 1] : null);
-
 /** Whether a job in `status` has taken `step`. A cancelled job counts as having taken none. */
 export const hasReached = (status, step) => STEPS.indexOf(status) >= STEPS.indexOf(step);

@@ -1,4 +1,4 @@
-import { dispatchRoom } from "../live/rooms.js";
+import { tellDispatch } from "../live/tellDispatch.js";
 import { tellDrivers } from "../live/tellDrivers.js";
 import { bothViews } from "./views/dispatchJob.js";
 
@@ -16,7 +16,7 @@ export const reviseForDispatch = async (ctx, { id }, changes = {}) => {
     .returningAll()
     .executeTakeFirst();
   const views = await bothViews(ctx, job);
-  ctx.emit(dispatchRoom(ctx.companyId), eventFor(changes), views.forDispatch);
+  await tellDispatch(ctx, eventFor(changes), views.forDispatch);
   return views;
 };
 

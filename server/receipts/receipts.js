@@ -3,7 +3,7 @@ import { presentComment } from "../jobs/comments/schemas.js";
 import { findOwnJob } from "../jobs/queries.js";
 import { reviseForDispatch } from "../jobs/revise.js";
 import { clearUndelivered } from "../jobs/undelivered.js";
-import { dispatchRoom } from "../live/rooms.js";
+import { tellDispatch } from "../live/tellDispatch.js";
 import { markWaybillsSaved } from "../waybills/waybills.js";
 
 /**
@@ -26,7 +26,7 @@ const stamp = async ({ tx, now }, { jobId, driverId }, column, ids) => {
 const announceComments = async (ctx, jobId, ids) => {
   const comments = await commentsWhere(ctx, { jobId }).where("comments.id", "in", ids).execute();
   for (const comment of comments) {
-    ctx.emit(dispatchRoom(ctx.companyId), "comment:updated", presentComment(comment));
+    await tellDispatch(ctx, "comment:updated", presentComment(comment));
   }
 };
 

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 import { fileTypeFromBuffer } from "file-type";
 import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
@@ -26,12 +27,13 @@ export const screenHeaders = async ({ mediaType, headers }) => {
   if (Number(headers["content-length"]) > LIMITS.waybillBytes) throw tooLarge(LIMITS.waybillBytes);
 };
 
-async function* withinLimit(request) {
+async function* withinLimit(request, onChunk) {
   let size = 0;
   try {
     for await (const chunk of request.iterator({ destroyOnReturn: false })) {
       size += chunk.length;
       if (size > LIMITS.waybillBytes) throw tooLarge(LIMITS.waybillBytes);
+      await onChunk(chunk);
       yield chunk;
     }
   } catch (error) {
@@ -48,15 +50,21 @@ const isOfType = async (head, mimeType) =>
     : (await fileTypeFromBuffer(head))?.mime === mimeType;
 
 /** Stores the request's file, checks that a driver could open it, and issues it. */
-export const uploadWaybill = async ({ waybillFiles, idempotent, readCtx }, request) => {
+export const uploadWaybill = async ({ waybillFiles, idempotent, readCtx, limits }, request) => {
   const { caller, params, mediaType: mimeType, raw } = request;
   await findJob(readCtx(caller), params.id);
-  return waybillFiles.withUpload(withinLimit(raw), async ({ id, sizeBytes }) => {
+  const hash = createHash("sha256");
+  const chunks = withinLimit(raw, (chunk) => {
+    hash.update(chunk);
+    return limits.spendUpload(caller, chunk.length);
+  });
+  return waybillFiles.withUpload(chunks, async ({ id, sizeBytes }) => {
     const firstBytes = (count) => waybillFiles.read(id, { start: 0, end: count - 1 });
     const head = await buffer(firstBytes(Math.min(sizeBytes, HEAD_BYTES)));
     if (!(await isOfType(head, mimeType))) throw unsupportedType();
     if (mimeType === PDF) await checkPdf(firstBytes(sizeBytes), sizeBytes);
     else await checkPicture(firstBytes(sizeBytes), mimeType);
-    return idempotent(request, (ctx) => issueWaybill(ctx, params.id, { id, mimeType, sizeBytes }));
+    const issue = (ctx) => issueWaybill(ctx, params.id, { id, mimeType, sizeBytes });
+    return idempotent(request, issue, { mimeType, sha256: hash.digest("hex") });
   });
 };

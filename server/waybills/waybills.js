@@ -4,7 +4,7 @@ import { conflict, notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
 import { addToLog } from "../jobs/log.js";
 import { findJob, findOwnJob } from "../jobs/queries.js";
-import { dispatchRoom } from "../live/rooms.js";
+import { tellDispatch } from "../live/tellDispatch.js";
 import { tellDrivers } from "../live/tellDrivers.js";
 import { keepUpload } from "./files.js";
 
@@ -55,7 +55,7 @@ export const findWaybill = async (ctx, caller, waybillId) => {
 
 /** Makes an upload, `{id, mimeType, sizeBytes}`, the job's next waybill. */
 export const issueWaybill = async (ctx, jobId, upload) => {
-  const { tx, companyId, now } = ctx;
+  const { tx, now } = ctx;
   const job = await findJob(ctx, jobId);
   const { assignedDriverId } = job;
   if (serviceOf(job) === "roadside")
@@ -70,7 +70,7 @@ export const issueWaybill = async (ctx, jobId, upload) => {
   await tx.insertInto("waybills").values(row).execute();
   await addToLog(ctx, job, "waybill", { waybillId: row.id, version });
   const waybill = presentWaybill(row);
-  ctx.emit(dispatchRoom(companyId), "waybill:issued", waybill);
+  await tellDispatch(ctx, "waybill:issued", waybill);
   if (assignedDriverId) await tellDrivers(ctx, [assignedDriverId], "waybill:issued", waybill);
   return waybill;
 };
@@ -78,7 +78,7 @@ export const issueWaybill = async (ctx, jobId, upload) => {
 const setSavedAt = async (ctx, savedAt, narrow) => {
   const query = narrow(ctx.tx.updateTable("waybills").set({ savedAt }));
   for (const row of await query.returningAll().execute()) {
-    ctx.emit(dispatchRoom(ctx.companyId), "waybill:updated", presentWaybill(row));
+    await tellDispatch(ctx, "waybill:updated", presentWaybill(row));
   }
 };
 

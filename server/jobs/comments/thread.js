@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { hasEnded, isCancelRequest } from "@tow/rules";
 import { conflict, invalid } from "../../http/refusal.js";
 import { reportedTime } from "../../http/times.js";
-import { dispatchRoom } from "../../live/rooms.js";
+import { tellDispatch } from "../../live/tellDispatch.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
 import { endFlagsOfKind, raiseFlag, settleFlags } from "../attention/flags.js";
 import { isMovedFar } from "../log.js";
@@ -74,7 +74,7 @@ const appendComment = async (ctx, job, fields) => {
     .execute();
   const stored = await commentsWhere(ctx, { jobId: job.id, seq: row.seq }).executeTakeFirst();
   const comment = presentComment(stored);
-  ctx.emit(dispatchRoom(ctx.companyId), "comment", comment);
+  await tellDispatch(ctx, "comment", comment);
   await tellDrivers(ctx, await readersOf(ctx, job, stored), "comment", comment);
   return comment;
 };

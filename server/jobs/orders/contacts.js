@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { changedDetails, fieldsWhere } from "@tow/rules";
+import { amendFirstAnswers } from "../../http/idempotency.js";
 import { DAY_MS } from "../../http/times.js";
 import { loadSearchText } from "../lists/searchText.js";
 import { addToLog, editsOf } from "../log.js";
@@ -37,7 +38,8 @@ const erase = async (ctx, jobs) => {
       .where("id", "=", job.id)
       .execute();
   }
-  /*AMEND*/
+  const jobIds = jobs.map(({ id }) => id);
+  await amendFirstAnswers(ctx, jobIds, NO_CONTACT);
 };
 
 export const eraseContact = async (ctx, jobId) => {

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { DAY_MS, MINUTE_MS, toIso } from "../../http/times.js";
 import { advance, expectFields, expectOutcome, pluck, sharedServer } from "../../test/checks.js";
 import { signIn } from "../../../testing/client.js";
+import { AS_PNG, PNG } from "../../../testing/files.js";
 import { listen } from "../../../testing/socket.js";
 
 const server = await sharedServer();
@@ -83,4 +84,31 @@ test("history holds a driver's own ended jobs of the last 30 days, newest first"
   server.travel(2 * DAY_MS);
   driver = await signIn(url, driver);
   assert.deepEqual(await history(), [cancelled.id]);
+});
+
+test("the log and the thread name the key behind each deed, also once it is revoked", async () => {
+  const company = await server.newCompany();
+  const driver = await company.driverOnDuty();
+  const desk = await company.addKey("Marta", "dispatch");
+  const { id } = await desk.offer(driver, { contactName: "Sra. Núñez" });
+  const path = `/dispatch/jobs/${id}`;
+  await driver.post(`/jobs/${id}/accept`);
+  await desk.patch(path, { notes: "Gate 2" });
+  await desk.post(`${path}/comments`, { body: "Hurry" });
+  await desk.post(`${path}/waybills`, PNG, AS_PNG);
+  await desk.post(`${path}/steps`, { toStatus: "en_route", reason: "Phoned in" });
+  for (const deed of ["reassign", "cancel"]) await desk.post(`${path}/${deed}`, { reason: "Fire" });
+  await desk.post(`${path}/corrections`, { reason: "Forgot", cancelCode: "no_truck" });
+  await desk.delete(`${path}/contact`);
+  await company.delete(`/dispatch/keys/${desk.key.id}`);
+
+  const log = await company.get(`${path}/log`);
+  const [accepted] = log.splice(2, 1);
+  expectFields(accepted, { toStatus: "accepted", by: undefined });
+  assert.equal(
+    pluck(log, "kind").join(" "),
+    "created offered edited waybill step reassigned step corrected contact_erased",
+  );
+  for (const { by } of log) assert.deepEqual(by, { id: desk.key.id, name: "Marta" });
+  assert.deepEqual(pluck(await driver.get(`/jobs/${id}/comments`), "authorName"), ["Marta"]);
 });
