@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import swagger from "@fastify/swagger";
 import swaggerUi from "@fastify/swagger-ui";
 import { registerPublic } from "./route.js";
@@ -13,6 +14,7 @@ const RefusalBody = {
       field: { ...string, description: "The field at fault, as a dotted path" },
       reason: { ...string, description: "What is wrong with it, such as `too_long`" },
       limit: { ...number, description: "The limit that it passed" },
+      retryAfterSeconds: { ...number, description: "Past a rate limit, as `Retry-After`" },
     },
   ),
   additionalProperties: true,
@@ -23,8 +25,15 @@ const refusal = (description) => ({
   content: { "application/json": { schema: RefusalBody } },
 });
 
+const refusalsOf = ({ access, needs, repeatable, refusals } = {}) => ({
+  ...refusals,
+  ...(access === "dispatch" && needs !== "read" && { 403: `forbidden, without ${needs} access` }),
+  ...(repeatable && { 422: [refusals?.[422], "idempotency_mismatch"].filter(Boolean).join(", ") }),
+  default: "An error that any call can give",
+});
+
 const addRefusals = ({ schema, url, route }) => {
-  const refusals = { ...route.config?.refusals, default: "An error that any call can give" };
+  const refusals = refusalsOf(route.config);
   const response = { ...schema?.response, ...route.config?.answers };
   for (const [status, codes] of Object.entries(refusals)) response[status] = refusal(codes);
   return { schema: { ...schema, response }, url };
@@ -50,15 +59,12 @@ export const registerReference = async (app) => {
       info: {
         title: "Towing API",
         version: VERSION,
-        description:
-          "Errors are `{code, message}`. Besides those listed, a call can answer 400 `invalid`, " +
-          "401 `unauthorized`, 403 `account_disabled`, 404 `not_found`, 413 `too_large`, " +
-          "500 `internal`, or 503 `busy`, `disk_full` or `database_unavailable`.",
+        description: readFileSync(new URL("reference.md", import.meta.url), "utf8"),
       },
       components: {
         securitySchemes: {
           driver: bearer("A driver's accessToken"),
-          dispatch: bearer("A company's dispatchKey"),
+          dispatch: bearer("One of a company's dispatch keys"),
         },
       },
     },

@@ -1,7 +1,13 @@
 import { id, record, text } from "./schemas.js";
 import { validatorCompiler } from "./validation.js";
 
-const IDEMPOTENCY = { type: "object", properties: { "idempotency-key": text(200) } };
+const idempotencyKey = {
+  ...text(200),
+  description:
+    "For 7 days, a repeat of a call that succeeded gets the first answer and changes nothing. " +
+    "With another body it gets 422 `idempotency_mismatch`, whose `id` is the first answer's",
+};
+const IDEMPOTENCY = { type: "object", properties: { "idempotency-key": idempotencyKey } };
 
 const paramsOf = (url) => {
   const names = [...url.matchAll(/:(\w+)/g)].map(([, name]) => [name, id]);
