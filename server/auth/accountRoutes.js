@@ -1,6 +1,13 @@
 import { LIMITS } from "@tow/rules";
 import { findDriver } from "../fleet/roster.js";
-import { ListedDriver, displayName, phone, username, withPhoneOrNull } from "../fleet/schemas.js";
+import {
+  ListedDriver,
+  displayName,
+  externalId,
+  phone,
+  username,
+  withPhoneOrNull,
+} from "../fleet/schemas.js";
 import { routesFor } from "../http/route.js";
 import { boolean, record, text } from "../http/schemas.js";
 import { changesIn } from "../http/validation.js";
@@ -35,7 +42,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx, hashCost }) => {
     {
       summary: "Issue a driver's credentials",
       creates: true,
-      body: record({ username, password, displayName }, { phone }),
+      body: record({ username, password, displayName }, { phone, externalId }),
       answer: ListedDriver,
       refusals: { 409: "username_taken" },
     },
@@ -49,7 +56,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx, hashCost }) => {
     "PATCH /dispatch/drivers/:id",
     {
       summary: "Rename, disable or enable a driver, or set a new password",
-      body: record({}, { active: boolean, password, displayName, phone }),
+      body: record({}, { active: boolean, password, displayName, phone, externalId }),
       answer: ListedDriver,
     },
     async (request) => {

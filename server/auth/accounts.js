@@ -3,10 +3,14 @@ import { endSessions } from "./sessions.js";
 import { conflict } from "../http/refusal.js";
 import { driverRoom } from "../live/rooms.js";
 import { announceShift, clearDuty } from "../fleet/duty.js";
+import { freeExternalId } from "../fleet/externalIds.js";
 import { nameKey } from "../fleet/names.js";
 import { announceDriver, findDriver, updateDriver } from "../fleet/roster.js";
 
-export const addDriver = async (ctx, { username, displayName, phone, passwordHash }) => {
+export const addDriver = async (
+  ctx,
+  { username, displayName, phone, externalId, passwordHash },
+) => {
   const { id } = await ctx.tx
     .insertInto("drivers")
     .values({
@@ -16,6 +20,7 @@ export const addDriver = async (ctx, { username, displayName, phone, passwordHas
       usernameKey: nameKey(username),
       displayName,
       phone,
+      externalId: await freeExternalId(ctx, "drivers", { externalId }),
       passwordHash,
       active: 1,
     })
@@ -27,9 +32,17 @@ export const addDriver = async (ctx, { username, displayName, phone, passwordHas
   return announceDriver(ctx, id);
 };
 
-export const editDriver = async (ctx, driverId, { active, displayName, phone, passwordHash }) => {
+export const editDriver = async (ctx, driverId, given) => {
+  const { active, displayName, phone, passwordHash } = given;
   const before = await findDriver(ctx, driverId);
-  const changes = { displayName, phone, passwordHash, active: Number(active ?? before.active) };
+  const externalId = await freeExternalId(ctx, "drivers", { ...given, id: driverId });
+  const changes = {
+    displayName,
+    phone,
+    externalId,
+    passwordHash,
+    active: Number(active ?? before.active),
+  };
   await updateDriver(ctx, driverId, changes);
 
   // A disabled driver's sessions stay, so that the phone can be told why it is refused. They end
