@@ -3,7 +3,6 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sql } from "kysely";
 import * as broken from "./simulation/brokenApps.js";
-import { failWrites, patchyLink } from "./simulation/moves/faults.js";
 import { simulateShift } from "./simulation/shift.js";
 import { openWorld } from "./support/world.js";
 
@@ -56,7 +55,7 @@ catches("an app that never records one fix in ten", /point was lost/, {
 });
 catches("an app that loses points long after a write failed", /point was lost/, {
   createApp: broken.losesPointsLongAfterFailedWrite,
-  faults: [failWrites],
+  faults: ["failWrites"],
 });
 catches("an app that sends a backlog out of order", /backlog was sent out of order/, {
   createApp: broken.sendsBacklogOutOfOrder,
@@ -79,7 +78,7 @@ for (const [table, [column, wrong]] of Object.entries(FORGETFUL)) {
     update ${table} set ${column} = hex(randomblob(8)) where ${column} = new.${column}; end`;
   catches(`a server that has no duplicate check for ${table}`, wrong, {
     ...withTrigger(forget),
-    faults: [patchyLink],
+    faults: ["patchyLink"],
   });
 }
 

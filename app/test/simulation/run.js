@@ -4,16 +4,19 @@ import { once } from "node:events";
 import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 
-const USAGE = "Usage: npm run simulate -- SHIFTS [FIRST_SEED] [--long] [--cores N]";
+const USAGE = "Usage: npm run simulate -- SHIFTS [FIRST_SEED] [--long] [--cores N] [--cast NAME] [--spell NAME] [--faults NAME,NAME]";
+const TEXT = { type: "string" };
 const WORK = ["shifts", "hours", "steps", "comments", "points", "jobsEnded"];
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { long: { type: "boolean", default: false }, cores: { type: "string" } },
+  options: { long: { type: "boolean" }, cores: TEXT, cast: TEXT, spell: TEXT, faults: TEXT },
 });
 const [shifts, firstSeed = 1] = positionals.map(Number);
 const cores = Number(values.cores ?? availableParallelism());
-const progressEvery = values.long ? 10 : 250;
+const { long: isLong, cast, spell, faults } = values;
+const chosen = { isLong, cast, spell, faults: faults?.split(",") };
+const progressEvery = isLong ? 10 : 250;
 const totals = { shifts: 0, failures: 0 };
 
 const list = (names) => names.map((name) => `${name} ${Math.round(totals[name] ?? 0)}`).join(", ");
@@ -30,7 +33,7 @@ const noteShift = ({ seed, wrongs, counts }) => {
 const startWorker = (_, index, { length }) =>
   fork(
     new URL("worker.js", import.meta.url),
-    [firstSeed + index, firstSeed + shifts, length, values.long],
+    [firstSeed + index, firstSeed + shifts, length, JSON.stringify(chosen)],
     { execArgv: ["--max-semi-space-size=64"], env: { NODE_ENV: "production", ...process.env } },
   );
 

@@ -1,5 +1,5 @@
 import { STEPS, hasReached } from "@tow/rules";
-import { isNearClockChange, isTimeOf } from "./times.js";
+import { isNearClockChange, isTimeOf, timeOfDay } from "./times.js";
 
 const takenAt = ({ at, tappedAt }) => (tappedAt && tappedAt < at ? tappedAt : at);
 
@@ -31,7 +31,7 @@ function* checkEvent(event, previous, allTaps, { ledger }) {
   else if (timeUncertain) {
     if (!taps.some(isNearClockChange)) yield `Step ${toStatus} is uncertain for no reason`;
   } else if (!taps.some((tap) => isTimeOf(time, tap) || isHeldBack(time, tap, previous, allTaps))) {
-    yield `Step ${toStatus} does not have the time of its tap`;
+    yield `Step ${toStatus} does not have the time of its tap, ${timeOfDay(taps[0])}, but ${time}`;
   }
 }
 

@@ -4,7 +4,7 @@ import { someDelay } from "../weather.js";
 // Building the server takes as long as several shifts, so most outages leave its process alone.
 const RESTART_CHANCE = 0.02;
 
-export const patchyLink = (_shift, { weather }) => weather.patchy();
+const patchyLink = (_shift, { weather }) => weather.patchy();
 const oneBadLink = (_shift, { weather }) => weather.oneKindOfBad();
 const noSignal = (_shift, { weather }) => weather.noSignal();
 const goodLink = (_shift, { weather }) => weather.fair();
@@ -45,7 +45,7 @@ const stopFixes = ({ count }, { phone }) => {
   phone.gps.idle();
 };
 
-export const failWrites = ({ count, dice }, handset) => {
+const failWrites = ({ count, dice }, handset) => {
   let writesLeft = 1 + dice.below(6);
   handset.phone.storage.writeFault = () => {
     if (writesLeft === 0 || dice.chance(0.3)) return null;
@@ -74,10 +74,12 @@ const EVERY_SHIFT = [
 // These are rare on real phones, and a shift that has one has it often.
 const SOME_SHIFTS = [[failWrites, failWrites], [changeClock, changeClock], [reboot]];
 
+const faultNamed = (name) => [...EVERY_SHIFT, ...SOME_SHIFTS.flat()].find((it) => it.name === name);
+
 /** Returns what makes one thing go wrong, mostly on the phone that the driver is holding. */
 export const createFaults = (shift) => {
   const { dice } = shift;
-  const { faults = [...EVERY_SHIFT, ...SOME_SHIFTS.filter(() => dice.chance(0.3)).flat()] } = shift;
+  const faults = shift.faults?.map(faultNamed) ?? [...EVERY_SHIFT, ...SOME_SHIFTS.filter(() => dice.chance(0.3)).flat()];
   return () =>
     dice.pick(faults)(shift, dice.chance(0.5) ? shift.handset : dice.pick(shift.handsets));
 };
