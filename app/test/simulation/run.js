@@ -4,7 +4,8 @@ import { once } from "node:events";
 import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 
-const USAGE = "Usage: npm run simulate -- SHIFTS [FIRST_SEED] [--long] [--cores N] [--cast NAME] [--spell NAME] [--faults NAME,NAME]";
+const USAGE =
+  "Usage: npm run simulate -- SHIFTS [FIRST_SEED] [--long] [--cores N] [--cast NAME] [--spell NAME] [--faults NAME,NAME]";
 const TEXT = { type: "string" };
 const WORK = ["shifts", "hours", "steps", "comments", "points", "jobsEnded"];
 

@@ -13,7 +13,8 @@ export function* checkComments(job, { ledger }) {
     const { authorId, sentAt } = stored[index];
     const isLater = ({ handset, at }) => handset === entry.handset && at > entry.at;
     if (authorId !== entry.driver.id) yield "A comment is under another's name";
-    if (!isTimeOf(sentAt, entry)) yield `A comment of ${timeOfDay(entry)} has the wrong time, ${sentAt}`;
+    if (!isTimeOf(sentAt, entry))
+      yield `A comment of ${timeOfDay(entry)} has the wrong time, ${sentAt}`;
     if (entries.slice(0, index).some(isLater)) yield "A comment is out of order";
   }
   if (made.some((entry) => entry.wasShown && !entry.mayBeLost && !entries.includes(entry))) {

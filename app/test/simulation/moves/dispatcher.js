@@ -33,8 +33,9 @@ const comment = (shift, job) =>
 
 const edit = (shift, job) => {
   const field = shift.dice.pick(EDITED_FIELDS);
+  const pin = field === "dropAddress" && { dropLat: job.dropLat, dropLng: job.dropLng };
   return tell(shift, job, { kind: "edit", field }, (value) =>
-    shift.world.server.dispatch(`PATCH /dispatch/jobs/${job.id}`, { [field]: value }),
+    shift.world.server.dispatch(`PATCH /dispatch/jobs/${job.id}`, { [field]: value, ...pin }),
   );
 };
 

@@ -79,7 +79,10 @@ const faultNamed = (name) => [...EVERY_SHIFT, ...SOME_SHIFTS.flat()].find((it) =
 /** Returns what makes one thing go wrong, mostly on the phone that the driver is holding. */
 export const createFaults = (shift) => {
   const { dice } = shift;
-  const faults = shift.faults?.map(faultNamed) ?? [...EVERY_SHIFT, ...SOME_SHIFTS.filter(() => dice.chance(0.3)).flat()];
+  const faults = shift.faults?.map(faultNamed) ?? [
+    ...EVERY_SHIFT,
+    ...SOME_SHIFTS.filter(() => dice.chance(0.3)).flat(),
+  ];
   return () =>
     dice.pick(faults)(shift, dice.chance(0.5) ? shift.handset : dice.pick(shift.handsets));
 };
