@@ -74,12 +74,20 @@ export const createFakeLocation = (isInFront) => {
 };
 
 /** `sounded` lists every alert so far, and `showing` holds those that are still up. */
-export const createFakeAlerts = () => {
+export const createFakeAlerts = (timeline) => {
+  const held = new Map();
+  const sound = (alert) => {
+    if (alerts.access !== "granted") return;
+    alerts.sounded.push(alert);
+    alerts.showing.set(alert.id, alert);
+    alerts.onSound(alert);
+  };
   const alerts = {
     access: "granted",
     answer: "granted",
     sounded: [],
     showing: new Map(),
+    onSound: () => {},
     open: (native) => ({
       readAccess: native(() => alerts.access),
       // A phone asks once. After that only its settings can change the answer.
@@ -87,11 +95,17 @@ export const createFakeAlerts = () => {
         if (alerts.access === "undetermined") alerts.access = alerts.answer;
       }),
       show: native((alert) => {
-        if (alerts.access !== "granted") return;
-        alerts.sounded.push(alert);
-        alerts.showing.set(alert.id, alert);
+        timeline.cancel(held.get(alert.id));
+        if (!alert.afterSeconds) return sound(alert);
+        held.set(
+          alert.id,
+          timeline.after(alert.afterSeconds * 1000, () => sound(alert)),
+        );
       }),
-      dismiss: native((id) => alerts.showing.delete(id)),
+      dismiss: native((id) => {
+        timeline.cancel(held.get(id));
+        alerts.showing.delete(id);
+      }),
     }),
   };
   return alerts;
@@ -102,10 +116,15 @@ export const createFakeRinger = () => {
   const ringer = {
     isRinging: false,
     played: [],
+    onSound: () => {},
     open: (native) => ({
       start: native(() => void (ringer.isRinging = true)),
       stop: native(() => void (ringer.isRinging = false)),
-      playOnce: native((kind) => void (ringer.isRinging || ringer.played.push(kind))),
+      playOnce: native((kind) => {
+        if (ringer.isRinging) return;
+        ringer.played.push(kind);
+        ringer.onSound({ kind });
+      }),
     }),
   };
   return ringer;

@@ -43,7 +43,7 @@ export const createFakePhone = ({
     tokenStore: createFakeTokenStore(),
     files: createFakeFiles(),
     location: createFakeLocation(isInFront),
-    alerts: createFakeAlerts(),
+    alerts: createFakeAlerts(timeline),
     ringer: createFakeRinger(),
     display: createFakeDisplay(),
     battery: createFakeBattery(),

@@ -36,6 +36,21 @@ test("an offer and a reminder have their own sounds, and get through a Focus and
   ]);
 });
 
+test("the system holds a reminder for later, until it is shown sooner or dismissed", async () => {
+  const reminder = { id: "reminder", title: "T", body: "B", kind: "reminder" };
+  for (const end of [() => alerts.dismiss(reminder.id), () => alerts.show(reminder, "en")]) {
+    await alerts.show({ ...reminder, afterSeconds: 80 }, "en");
+    expect(device.scheduled.get(reminder.id).trigger).toEqual({
+      type: "timeInterval",
+      seconds: 80,
+      channelId: "reminders",
+    });
+    expect(device.notifications.size).toBe(0);
+    await end();
+    expect(device.scheduled.size).toBe(0);
+  }
+});
+
 test("notifications read as not yet asked, as refused, and as refused when offers are silenced", async () => {
   Object.assign(device, { allowsNotifications: false }).permission.notifications = null;
   expect(await alerts.readAccess()).toBe("undetermined");

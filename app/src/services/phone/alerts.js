@@ -1,6 +1,8 @@
 import {
   AndroidAudioUsage,
   AndroidImportance,
+  SchedulableTriggerInputTypes,
+  cancelScheduledNotificationAsync,
   dismissNotificationAsync,
   getNotificationChannelAsync,
   getPermissionsAsync,
@@ -57,16 +59,25 @@ export const alerts = {
     await requestPermissionsAsync();
   },
 
-  show: async ({ id, title, body, isOffer, kind = isOffer ? "offer" : "message" }, language) => {
+  /** With `afterSeconds` the system holds it, and shows it even if none of the app is running. */
+  show: async (
+    { id, title, body, afterSeconds, isOffer, kind = isOffer ? "offer" : "message" },
+    language,
+  ) => {
     // After an update, the first alert may come before the app has been opened.
     await makeChannels(language);
     const { channelId, sound } = KINDS[kind];
+    const later = { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: afterSeconds };
+    await cancelScheduledNotificationAsync(id);
     await scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound, interruptionLevel: "timeSensitive" },
-      trigger: { channelId },
+      trigger: { channelId, ...(afterSeconds > 0 && later) },
     });
   },
 
-  dismiss: (id) => dismissNotificationAsync(id),
+  dismiss: async (id) => {
+    await cancelScheduledNotificationAsync(id);
+    await dismissNotificationAsync(id);
+  },
 };

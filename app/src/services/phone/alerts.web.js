@@ -10,7 +10,16 @@ export const alerts = {
     return permission === "default" ? "undetermined" : permission;
   },
   requestAccess: async () => window.Notification?.requestPermission(),
-  show: async ({ id, title, body, isOffer, kind = isOffer ? "offer" : "message" }) => {
+  show: async ({
+    id,
+    title,
+    body,
+    afterSeconds,
+    isOffer,
+    kind = isOffer ? "offer" : "message",
+  }) => {
+    // A browser cannot hold one for later.
+    if (afterSeconds > 0) return;
     // Without `renotify`, one that replaces another makes no sound.
     const options = {
       body,

@@ -44,7 +44,7 @@ export const notifications = {
     if (!device.permission.notifications) return;
     if (trigger?.seconds) {
       const dueAt = Date.now() + trigger.seconds * 1000;
-      return void device.scheduled.set(request.identifier, { ...request, dueAt });
+      return void device.scheduled.set(request.identifier, { ...request, trigger, dueAt });
     }
     const channelId = device.channels.has(trigger?.channelId)
       ? trigger.channelId
