@@ -3,9 +3,9 @@ import { listOf, record, string, text } from "../http/schemas.js";
 import { spanFields, spanOf } from "../jobs/lists/span.js";
 import { findJob } from "../jobs/queries.js";
 import { jobsCsv } from "./csv.js";
-import { jobLog } from "./log.js";
+import { jobLog, LogEntry } from "./log.js";
 import { jobReport } from "./report.js";
-import { LogEntry, Report } from "./schemas.js";
+import { Report } from "./schemas.js";
 
 const timeZone = { ...text(100), description: "Such as America/Mexico_City, for local times" };
 
