@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from "./deskFixtures.js";
+import { loseSignal, regainSignal } from "./signal.js";
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -19,11 +20,16 @@ const mapOn = (page) => page.getByLabel("Where the truck is");
 test("the customer follows the truck until the job ends", async ({ page, dispatch, phone }) => {
   const driver = await dispatch.driverOnDuty({}, { unitNumber: "<b>7</b>", plate: "<img src=x>" });
   const job = await dispatch.offer(driver);
-  await dispatch.patch("/dispatch/company", { name: "Grúas <i>Sol</i>", phone: "(55) 5555-0100" });
+  await dispatch.patch("/dispatch/company", {
+    name: "Grúas <i>Sol</i>",
+    phone: "044 33 1234 5678 / 33 8765 4321 (24 hrs)",
+    country: "MX",
+  });
   await openLink(page, dispatch, job, "/");
   await expectWords(page, "We are finding you a driver");
   const call = page.getByRole("link", { name: "Call Grúas <i>Sol</i>" });
-  await expect(call).toHaveAttribute("href", "tel:5555550100");
+  await expect(call).toHaveAttribute("href", "tel:+523312345678");
+  await expect(page.getByText("Or call 33 8765 4321")).toHaveAttribute("href", "tel:+523387654321");
   await expect(mapOn(page).getByText("Pickup")).toBeInViewport();
 
   await driver.post(`/jobs/${job.id}/accept`);
@@ -63,11 +69,11 @@ test("old news and a lost connection are said plainly", async ({
   await expectWords(page, "may be out of date");
   await expect(mapOn(page)).toBeVisible();
 
-  await context.setOffline(true);
+  await loseSignal(context);
   await expectWords(page, "No connection");
   await expectWords(page, /Position updated 1\d min ago/);
   await phone.locate(driver, job);
-  await context.setOffline(false);
+  await regainSignal(context);
   await expectWords(page, "Position updated just now");
   await expect(page.getByRole("status")).toHaveText("");
 });
@@ -75,7 +81,7 @@ test("old news and a lost connection are said plainly", async ({
 test.describe("on a phone set to Spanish", () => {
   test.use({ locale: "es-MX", viewport: { width: 320, height: 568 } });
 
-  test("a link tells of another truck, and says so when it is revoked", async ({
+  test("a link tells of a hand-over, and says so when it is revoked", async ({
     page,
     dispatch,
   }) => {
@@ -83,7 +89,7 @@ test.describe("on a phone set to Spanish", () => {
     await openLink(page, dispatch, job);
     await expectWords(page, "Un operador tomó tu servicio");
     await dispatch.post(`/dispatch/jobs/${job.id}/reassign`, { reason: "Flat tyre" });
-    await expectWords(page, "Viene otra grúa");
+    await expectWords(page, "Estamos buscando otro operador");
     await expect(page.getByRole("button", { name: "Acercar" })).toBeVisible();
     await expectAccessible(page);
 

@@ -102,6 +102,10 @@ export const readableRange = ({ lowSeconds = null, highSeconds = null }) =>
     ? { lowSeconds, highSeconds }
     : { lowSeconds: null, highSeconds: null };
 
+/** A phone that has gone quiet may be anywhere, so its last estimate is no longer a promise. */
+export const hasGoneQuiet = (position, estimatedAt, now) =>
+  isSilent(position, now) && isSilent({ recordedAt: estimatedAt }, now);
+
 const reportedEstimate = (job) =>
   job.etaSeconds === null
     ? null
@@ -122,7 +126,7 @@ const reportedEstimate = (job) =>
 export const expectedArrival = ({ job, position, now, estimate = reportedEstimate(job) }) => {
   if (!estimate) return null;
   const { computedAt, etaSeconds, lowSeconds, highSeconds } = estimate;
-  if (isSilent(position, now) && isSilent({ recordedAt: computedAt }, now)) return null;
+  if (hasGoneQuiet(position, computedAt, now)) return null;
   // A truck that has yet to leave is as far away as it was.
   const hasLeft = isUnderWay(job.status) && !estimate.isBeforeStep;
   const leftAt = hasLeft ? Math.min(computedAt, now) : now;

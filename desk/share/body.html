@@ -18,6 +18,7 @@
       <p id="positionAge" data-line hidden></p>
     </div>
     <a id="call" data-line hidden></a>
+    <a id="otherCall" data-line hidden></a>
     <noscript>This page needs JavaScript. Esta página necesita JavaScript.</noscript>
   </div>
 </main>

@@ -3,6 +3,9 @@ import { SHARE_WORDS } from "./words/index.js";
 
 const MINUTE_MS = 60_000;
 
+const doClocksChange = (from, to) =>
+  new Date(from).getTimezoneOffset() !== new Date(to).getTimezoneOffset();
+
 /** Gives `describe`, which words the page by the id of each line's element. */
 export const createDescriber = (language, times) => {
   const [words, shared] = [SHARE_WORDS[language], SHARED_WORDS[language]];
@@ -21,34 +24,49 @@ export const createDescriber = (language, times) => {
       .join(" – ");
   };
 
+  /** Across the end of summer time, a clock time could mean either of two hours, so none is given. */
+  const describeTime = (arrival, now) => {
+    const { seconds, lowSeconds, highSeconds, at, latestAt, approximate } = arrival;
+    const isClockClear = !doClocksChange(now, (latestAt ?? at) + MINUTE_MS);
+    if (!latestAt) {
+      return {
+        estimate: words.timeLeft(shared.estimate(seconds, approximate)),
+        detail: isClockClear && words.around(times.recent(at, now)),
+      };
+    }
+    const spans = [lowSeconds, highSeconds].map((end) => shared.estimate(end));
+    return {
+      estimate: isClockClear ? windowOf(arrival, now) : words.timeLeft(spans.join(" – ")),
+      detail: words.likely(shared.estimate(seconds, approximate)),
+    };
+  };
+
   const describeArrival = (state, now) => {
     const stop = isActive(state.status) && nextStop(state);
     if (!stop) return { detail: words.detail[state.status] };
-    const { position } = state;
-    const isLost = position && isSilent(position, now);
-    const arrival = !isLost && expectedArrival({ job: state, position, now });
+    const arrival = expectedArrival({ job: state, position: state.position, now });
     if (!arrival) return { detail: words.noEstimate };
-    const timeLeft = shared.estimate(arrival.seconds, state.etaApproximate);
     return {
       arrival: words.arrival[stop.target],
-      ...(arrival.latestAt
-        ? { estimate: windowOf(arrival, now) }
-        : {
-            estimate: words.timeLeft(timeLeft),
-            detail: words.around(times.recent(arrival.at, now)),
-          }),
+      ...describeTime(arrival, now),
       estimateAge: words.estimateAge(ageOf(state.etaUpdatedAt, now)),
     };
   };
 
+  const headlineOf = ({ status, service, isReplacingTruck }) => {
+    if (isReplacingTruck && !hasEnded(status))
+      return isActive(status) ? words.replacing : words.findingAnother;
+    return (service === "roadside" && words.roadside[status]) || words.headline[status];
+  };
+
   const describeJob = (state, now) => {
-    const { status, truck, position, isReplacingTruck } = state;
+    const { status, truck, position } = state;
     const isWorking = isActive(status);
     const whereabouts = position
       ? words.positionAge(ageOf(position.recordedAt, now))
       : words.noPosition;
     return {
-      headline: isReplacingTruck && !hasEnded(status) ? words.replacing : words.headline[status],
+      headline: headlineOf(state),
       ...describeArrival(state, now),
       truck: truck && isWorking && words.truck(truck),
       positionAge: isWorking && whereabouts,
@@ -56,13 +74,14 @@ export const createDescriber = (language, times) => {
     };
   };
 
-  /** `company` is the last one that the link named, so it can be called once the link is gone. */
-  return ({ state, company, isGone, isOffline, now }) => ({
+  /** `company` and `calls` are the last that the link gave, so they outlast it. */
+  return ({ state, company, calls = [], isGone, isOffline, now }) => ({
     heading: company?.name ?? words.heading,
     headline: words.loading,
     ...(state && describeJob(state, now)),
     ...(isGone && words.gone),
     ...(isOffline && { warning: words.offline }),
-    call: company?.phone && words.call(company.name),
+    call: calls[0] && words.call(company.name),
+    otherCall: calls[1] && words.otherCall(calls[1].label),
   });
 };

@@ -74,3 +74,9 @@
 #call:active {
   background: var(--pressed);
 }
+
+#otherCall {
+  align-self: center;
+  padding: 12px 15px;
+  color: inherit;
+}

@@ -1,4 +1,4 @@
-import { createTimeFormat, hasEnded, pickLanguage, telUrl } from "@tow/rules";
+import { createTimeFormat, hasEnded, pickLanguage } from "@tow/rules";
 import { fetchFromServer, serverNow } from "../clock.js";
 import { createDescriber } from "./describe.js";
 import { SHARE_WORDS } from "./words/index.js";
@@ -10,7 +10,7 @@ const STATE_PATH = `${window.location.pathname.replace(/\/$/, "")}/state`;
 
 const language = pickLanguage(navigator.languages);
 const describe = createDescriber(language, createTimeFormat({ language }));
-const [map, call] = ["map", "call"].map((id) => document.getElementById(id));
+const [map, ...callLinks] = ["map", "call", "otherCall"].map((id) => document.getElementById(id));
 let known = {};
 
 const showWords = () => {
@@ -21,7 +21,7 @@ const showWords = () => {
     if (line.textContent !== text) line.textContent = text;
     line.hidden = !text;
   }
-  if (known.company?.phone) call.href = telUrl(known.company.phone);
+  callLinks.forEach((link, index) => (link.href = known.calls?.[index]?.url ?? ""));
 };
 
 // The map is nearly all of the page's weight, so the words do not wait for it.
@@ -34,10 +34,10 @@ const showMap = async () => {
 
 const ask = async () => {
   const response = await fetchFromServer(STATE_PATH);
-  if (response.status === 404) return { isGone: true, company: known.company };
+  if (response.status === 404) return { isGone: true, company: known.company, calls: known.calls };
   if (!response.ok) throw new Error(`The server answered ${response.status}`);
   const state = await response.json();
-  return { state, company: state.company };
+  return { state, company: state.company, calls: state.calls };
 };
 
 const poll = async () => {

@@ -2,7 +2,7 @@ import { hashSecret } from "../auth/secrets.js";
 import { conflict } from "../http/refusal.js";
 import { HOUR_MS } from "../http/times.js";
 import { findJob } from "../jobs/queries.js";
-import { dispatchRoom } from "../live/rooms.js";
+import { tellDispatch } from "../live/tellDispatch.js";
 
 const MOST_LINKS = 50;
 
@@ -28,7 +28,7 @@ export const addLink = async (ctx, jobId, token) => {
 export const revokeLinks = async (ctx, jobId) => {
   await findJob(ctx, jobId);
   await ctx.tx.updateTable("shareLinks").set({ revoked: 1 }).where("jobId", "=", jobId).execute();
-  ctx.emit(dispatchRoom(ctx.companyId), "links:revoked", { jobId });
+  await tellDispatch(ctx, "links:revoked", { jobId });
 };
 
 export const findSharedJob = (db, token, now) =>

@@ -1,10 +1,11 @@
 import fastifyStatic from "@fastify/static";
+import { SERVICES } from "@tow/rules";
 import { bearerOf } from "../auth/guard.js";
 import { deriveSecret, newSecret } from "../auth/secrets.js";
 import { CompanyContact } from "../fleet/schemas.js";
 import { DIST } from "../http/pages.js";
 import { routesFor } from "../http/route.js";
-import { boolean, number, orNull, record, string, time } from "../http/schemas.js";
+import { boolean, listOf, number, oneOf, orNull, record, string, time } from "../http/schemas.js";
 import { status } from "../jobs/schemas.js";
 import { estimateFields } from "../jobs/views/schemas.js";
 import { addLink, findSharedJob, revokeLinks } from "./links.js";
@@ -12,7 +13,12 @@ import { sharedState } from "./state.js";
 
 const SharedState = record({
   status,
+  service: oneOf(SERVICES),
   company: CompanyContact,
+  calls: {
+    ...listOf(record({ label: string, url: string })),
+    description: "The numbers in its `phone`, to dial",
+  },
   pickup: { ...orNull(record({ lat: number, lng: number })), description: "Until On scene" },
   isReplacingTruck: { ...boolean, description: "From a hand-over until the next truck arrives" },
   ...estimateFields,

@@ -1,4 +1,5 @@
-import { hasReached, isActive, isSilent, pickupOf } from "@tow/rules";
+import { hasGoneQuiet, hasReached, isActive, pickupOf, serviceOf } from "@tow/rules";
+import { phoneNumbersIn } from "@tow/rules/phoneNumbers";
 import { findCompany } from "../fleet/company.js";
 import { driverPosition } from "../fleet/positions.js";
 import { findDriver } from "../fleet/roster.js";
@@ -24,10 +25,7 @@ const progressOf = async (ctx, job) => {
       ? { lat: point.lat, lng: point.lng, recordedAt: toIso(point.recordedAt) }
       : null;
   const estimate = presentEstimate(job, await eventsOf(ctx, job));
-  // A phone that has gone quiet may be anywhere, so its last estimate is no longer a promise.
-  const isQuiet = [position, { recordedAt: estimate.etaUpdatedAt }].every((sign) =>
-    isSilent(sign, ctx.now),
-  );
+  const isQuiet = hasGoneQuiet(position, estimate.etaUpdatedAt, ctx.now);
   return { ...(isQuiet ? NO_ESTIMATE : estimate), position };
 };
 
@@ -36,11 +34,14 @@ export const sharedState = async ({ db, readCtx, now }, token) => {
   const job = await findSharedJob(db, token, now());
   if (!job) throw notFound("link");
   const ctx = readCtx(job);
-  const { name, phone } = await findCompany(ctx);
+  const { name, phone, country } = await findCompany(ctx);
   const isTruckAwaited = job.status !== "cancelled" && !hasReached(job.status, "on_scene");
   return {
     status: job.status,
-    company: { name, phone },
+    service: serviceOf(job),
+    company: { name, phone, country },
+    // Read here, since the rules for numbers weigh more than all the rest of the page.
+    calls: phoneNumbersIn(phone ?? "", country),
     pickup: isTruckAwaited ? pickupOf(job) : null,
     isReplacingTruck: isTruckAwaited && job.assignmentSeq > 1,
     truck: await truckOf(ctx, job),

@@ -5,6 +5,8 @@ import { shapeOf } from "../../../testing/catalogues.js";
 import { createDescriber } from "../describe.js";
 import { SHARE_WORDS } from "../words/index.js";
 
+process.env.TZ = "Europe/Madrid";
+
 const MADE_AT = new Date(2030, 2, 4, 14, 0, 20).getTime();
 const later = (minutes) => MADE_AT + minutes * 60_000;
 const iso = (time) => new Date(time).toISOString();
@@ -55,16 +57,44 @@ test("an estimate goes when it has run out, or when the truck has fallen silent"
   }
 });
 
-test("after a hand-over it says that another truck is coming, unless the tow is cancelled", () => {
+test("a window says the time that the phone and the desk do, and when that is approximate", () => {
+  assert.equal(pageAt(2).detail, "Most likely in 10 min");
+  assert.equal(pageAt(2, { etaApproximate: true }).detail, "Most likely in 10 min approx.");
+});
+
+test("across the end of summer time, the wait is given and no clock time", () => {
+  const pageBefore = (minutes, changes) => {
+    const now = Date.parse("2030-10-27T01:00:00Z") - minutes * 60_000;
+    return pageAt((now - MADE_AT) / 60_000, { etaUpdatedAt: iso(now), ...changes });
+  };
+  assert.equal(pageBefore(30).estimate, "02:40 – 02:46");
+  for (const minutes of [16.5, 13, 5])
+    assert.equal(pageBefore(minutes).estimate, "In 10 min – 16 min");
+  assert.equal(pageBefore(5, { etaLowSeconds: null, etaHighSeconds: null }).detail, false);
+  assert.equal(pageBefore(0).estimate, "02:10 – 02:16");
+});
+
+test("after a hand-over it says that another truck is coming only once one is", () => {
   const headlines = ["offered", "en_route", "cancelled"].map(
     (status) => pageAt(0, { status, isReplacingTruck: true }).headline,
   );
-  const { replacing, headline } = SHARE_WORDS.en;
-  assert.deepEqual(headlines, [replacing, replacing, headline.cancelled]);
+  const { findingAnother, replacing, headline } = SHARE_WORDS.en;
+  assert.deepEqual(headlines, [findingAnother, replacing, headline.cancelled]);
 });
 
-test("the company can be called if it has a number, even once the link is gone", () => {
-  const gone = (phone) =>
-    pageAt(0, {}, { state: null, isGone: true, company: { name: "Acme", phone } });
-  assert.deepEqual([gone("555").call, gone(null).call], ["Call Acme", null]);
+test("a roadside job does not end as a tow", () => {
+  const ended = (service) => pageAt(0, { status: "completed", service }).headline;
+  assert.deepEqual(["tow", "roadside"].map(ended), [
+    "This tow is complete",
+    "This service is complete",
+  ]);
+});
+
+test("the company can be called on its numbers, even once the link is gone", () => {
+  const callsWith = (...calls) => {
+    const page = pageAt(0, {}, { state: null, isGone: true, company: { name: "Acme" }, calls });
+    return [page.call, page.otherCall];
+  };
+  assert.deepEqual(callsWith({ label: "555" }, { label: "556" }), ["Call Acme", "Or call 556"]);
+  assert.deepEqual(callsWith(), [undefined, undefined]);
 });

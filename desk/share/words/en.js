@@ -1,9 +1,10 @@
 export default {
   title: "Your tow truck",
-  heading: "Follow your tow",
+  heading: "Follow your truck",
   loading: "Loading…",
   map: "Where the truck is",
   call: (company) => `Call ${company}`,
+  otherCall: (number) => `Or call ${number}`,
   headline: {
     offered: "We are finding you a driver",
     accepted: "A driver has taken your job",
@@ -15,6 +16,8 @@ export default {
     completed: "This tow is complete",
     cancelled: "This tow was cancelled",
   },
+  roadside: { completed: "This service is complete", cancelled: "This service was cancelled" },
+  findingAnother: "We are finding you another driver",
   replacing: "Another truck is coming",
   detail: {
     offered: "This page updates by itself.",
@@ -23,6 +26,7 @@ export default {
   },
   arrival: { pickup: "Expected to reach you", dropoff: "Expected at the drop-off" },
   timeLeft: (estimate) => `In ${estimate}`,
+  likely: (estimate) => `Most likely in ${estimate}`,
   around: (time) => `Around ${time}`,
   noEstimate: "There is no arrival estimate right now.",
   truck: ({ unitNumber, plate }) => `Truck ${unitNumber}, plate ${plate}`,
@@ -35,6 +39,6 @@ export default {
   silent: "The truck has not reported lately, so this may be out of date.",
   gone: {
     headline: "This link no longer works",
-    detail: "The tow has ended, or the link was withdrawn. Ask the towing company for a new one.",
+    detail: "The job has ended, or the link was withdrawn. Ask the towing company for a new one.",
   },
 };

@@ -4,6 +4,7 @@ export default {
   loading: "Cargando…",
   map: "Dónde está la grúa",
   call: (company) => `Llamar a ${company}`,
+  otherCall: (number) => `O llama al ${number}`,
   headline: {
     offered: "Estamos buscando una grúa para ti",
     accepted: "Un operador tomó tu servicio",
@@ -15,6 +16,8 @@ export default {
     completed: "Este servicio terminó",
     cancelled: "Este servicio se canceló",
   },
+  roadside: { completed: "Este auxilio vial terminó", cancelled: "Este auxilio vial se canceló" },
+  findingAnother: "Estamos buscando otro operador para ti",
   replacing: "Viene otra grúa",
   detail: {
     offered: "Esta página se actualiza sola.",
@@ -23,6 +26,7 @@ export default {
   },
   arrival: { pickup: "Llegada estimada", dropoff: "Llegada estimada al destino" },
   timeLeft: (estimate) => `En ${estimate}`,
+  likely: (estimate) => `Lo más probable: en ${estimate}`,
   around: (time) => `Hora aproximada: ${time}`,
   noEstimate: "Por ahora no hay hora estimada de llegada.",
   truck: ({ unitNumber, plate }) => `Grúa ${unitNumber}, placas ${plate}`,

@@ -25,7 +25,9 @@ test("a link shows the truck, its estimate and its position, and nothing else", 
   const { etaUpdatedAt } = await driver.post(`/jobs/${job.id}/eta`, { etaSeconds: 300 });
   assert.deepEqual(await stateOf(link), {
     status: "accepted",
-    company: { name: "Harbour Towing", phone: null },
+    service: "tow",
+    company: { name: "Harbour Towing", phone: null, country: null },
+    calls: [],
     pickup: { lat: job.pickupLat, lng: job.pickupLng },
     isReplacingTruck: false,
     etaSeconds: 300,
