@@ -1,6 +1,6 @@
-import { isSupportedCountry } from "libphonenumber-js";
+import numberingPlans from "libphonenumber-js/min/metadata";
 import { invalid } from "../http/refusal.js";
-import { dispatchRoom } from "../live/rooms.js";
+import { tellDispatch } from "../live/tellDispatch.js";
 import { tellDrivers } from "../live/tellDrivers.js";
 
 /** What drivers and customers know of the company. */
@@ -15,7 +15,7 @@ export const findCompany = ({ tx, companyId }) =>
 
 const countryCodeOf = (typed) => {
   const code = typed?.toUpperCase() || null;
-  if (code === null || isSupportedCountry(code)) return code;
+  if (code === null || Object.hasOwn(numberingPlans.countries, code)) return code;
   const details = { field: "country", reason: "not_allowed" };
   throw invalid("country must be a two-letter ISO 3166 code", details);
 };
@@ -36,6 +36,7 @@ export const editCompany = async (ctx, { country, ...changes }) => {
     "resync",
     { company: presentContact(company) },
   );
-  ctx.emit(dispatchRoom(companyId), "company:updated", company);
+  await tellDispatch(ctx, "company:updated", company);
+  ctx.afterCommit(() => ctx.hooks.wakeSweep?.("periods"));
   return company;
 };

@@ -28,6 +28,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx }) => {
     "PATCH /dispatch/company",
     {
       summary: "Set what drivers and customers see of the company, and how long data is kept",
+      needs: "owner",
       body: record({}, companyFields),
       answer: Company,
     },

@@ -30,9 +30,7 @@ export const tellShift = async (ctx, driver) => {
   const shift = await describeShift(ctx, driver);
   const [{ mark }] = await nextMarks(ctx, [driver.id]);
   const onDuty = sessionRoom(driver.dutySessionId);
-  ctx.afterCommit((io) => {
-    const tell = (phones, isDutyHere) => phones.emit("resync", { ...shift, isDutyHere }, mark);
-    if (shift.onDuty) tell(io.to(onDuty), true);
-    tell(io.to(driverRoom(driver.id)).except(onDuty), false);
-  });
+  const tell = (phones, isDutyHere) => ctx.emit(phones, "resync", { ...shift, isDutyHere }, mark);
+  if (shift.onDuty) tell(onDuty, true);
+  tell({ room: driverRoom(driver.id), except: onDuty }, false);
 };

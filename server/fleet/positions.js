@@ -10,6 +10,7 @@ export const presentPoint = (point) => ({
   heading: point.heading,
   accuracyM: point.accuracyM,
   recordedAt: toIso(point.recordedAt),
+  ...(point.timeUncertain && { timeUncertain: true }),
 });
 
 /** The latest point of each of a company's drivers who has any, by driver id. */

@@ -1,6 +1,6 @@
 import { notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
-import { dispatchRoom } from "../live/rooms.js";
+import { tellDispatch } from "../live/tellDispatch.js";
 import { sortedBy } from "./names.js";
 import { companyPositions, driverPosition, presentPoint } from "./positions.js";
 
@@ -26,6 +26,7 @@ export const driversAtWork = (tx) =>
     .selectAll("drivers")
     .select([
       "sessions.id as dutySessionId",
+      "sessions.appVersion as dutyAppVersion",
       "onDutySince",
       "trucks.id as truckId",
       "jobs.id as activeJobId",
@@ -46,6 +47,7 @@ const presentToDispatch = (driver, position) => ({
   ...presentDriver(driver),
   externalId: driver.externalId,
   phone: driver.phone,
+  appVersion: driver.dutySessionId ? driver.dutyAppVersion : driver.appVersion,
   onDuty: driver.dutySessionId !== null,
   onDutySince: toIso(driver.onDutySince),
   truckId: driver.truckId,
@@ -69,6 +71,7 @@ export const describeDriver = async (ctx, driverId) =>
 
 export const announceDriver = async (ctx, driverId) => {
   const view = await describeDriver(ctx, driverId);
-  ctx.emit(dispatchRoom(ctx.companyId), "driver:updated", view);
+  await tellDispatch(ctx, "driver:updated", view);
+  await ctx.hooks.driverChanged?.(ctx, driverId);
   return view;
 };

@@ -26,17 +26,20 @@ export const byExternalId = record({}, { externalId: text(100) });
 
 export const truckFields = { unitNumber: text(40), plate: text(40), type: oneOf(TRUCK_TYPES) };
 
-export const LocationPoint = record({
-  id: string,
-  driverId: string,
-  jobId: orNull(string),
-  lat: number,
-  lng: number,
-  speed: orNull(number),
-  heading: orNull(number),
-  accuracyM: number,
-  recordedAt: time,
-});
+export const LocationPoint = record(
+  {
+    id: string,
+    driverId: string,
+    jobId: orNull(string),
+    lat: number,
+    lng: number,
+    speed: orNull(number),
+    heading: orNull(number),
+    accuracyM: number,
+    recordedAt: time,
+  },
+  { timeUncertain: { ...boolean, description: "Given if the phone could only guess the time" } },
+);
 
 const driverFields = {
   id: string,
@@ -52,6 +55,10 @@ export const ListedDriver = record({
   ...driverFields,
   externalId,
   phone: orNull(string),
+  appVersion: {
+    ...orNull(string),
+    description: "Of the phone on duty, or else the last heard from. Null before app 3.0.0",
+  },
   onDuty: boolean,
   onDutySince: orNull(time),
   truckId: orNull(string),

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { conflict, notFound } from "../http/refusal.js";
 import { toIso } from "../http/times.js";
-import { dispatchRoom } from "../live/rooms.js";
+import { tellDispatch } from "../live/tellDispatch.js";
 import { tellDrivers } from "../live/tellDrivers.js";
 import { freeExternalId } from "./externalIds.js";
 import { nameKey, sortedBy } from "./names.js";
@@ -40,7 +40,7 @@ export const findTruck = async (ctx, truckId) =>
 
 const announceTruck = async (ctx, truckId) => {
   const truck = await findTruck(ctx, truckId);
-  ctx.emit(dispatchRoom(ctx.companyId), "truck:updated", truck);
+  await tellDispatch(ctx, "truck:updated", truck);
   return truck;
 };
 

@@ -26,6 +26,8 @@ const COLUMNS = {
     ["clockSetBack", INT, orElse(0)],
     ["trackErased", INT, orElse(0)],
   ],
+  points: [["timeUncertain", INT]],
+  positions: [["timeUncertain", INT]],
   offers: [["round", INT, orElse(0)]],
   flags: [
     ["assignmentSeq", INT],
@@ -71,7 +73,7 @@ const fillColumns = async (db) => {
         where events."jobId" = flags."jobId" and events.id = "eventId"))`.execute(db);
   await sql`
     update drivers set ("truckPhoneId", "truckPhoneSince") =
-      (select id, "onDutySince" from sessions
+      (select coalesce("deviceHash", id), "onDutySince" from sessions
         where "driverId" = drivers.id and "onDuty" = 1)`.execute(db);
 };
 

@@ -2,6 +2,7 @@
 import { nextSeq } from "../../db/companyTx.js";
 import { findTruck } from "../../fleet/trucks.js";
 import { addressWaitingComments } from "../undelivered.js";
+import { withoutHidden } from "../views/driverJob.js";
 
 export const beginAssignment = async (ctx, job, driverId, truckId) => {
   const { unitNumber, plate } = await findTruck(ctx, truckId);
@@ -16,7 +17,7 @@ export const beginAssignment = async (ctx, job, driverId, truckId) => {
 /** Ends the job's assignment. Resolves to the row that its driver is shown from now on. */
 export const freezeAssignment = async ({ tx, now }, job, cancelReason) => {
   const ofJob = { jobId: job.id };
-  const frozen = {
+  const frozen = withoutHidden({
     ...job,
     revision: job.revision + 1,
     status: "cancelled",
@@ -27,7 +28,7 @@ export const freezeAssignment = async ({ tx, now }, job, cancelReason) => {
       lastCommentSeq: (await nextSeq(tx, "comments", ofJob)) - 1,
       lastWaybillVersion: (await nextSeq(tx, "waybills", ofJob, "version")) - 1,
     },
-  };
+  });
   await tx
     .updateTable("assignments")
     .set({ handedOverAt: now, frozenJob: JSON.stringify(frozen) })

@@ -4,7 +4,7 @@ import { conflict, invalid } from "../../http/refusal.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
 import { endFlagsOfKind } from "../attention/flags.js";
 import { tellOpenOffers } from "../lists/driverLists.js";
-import { offerJob, setOffer } from "../offers/offering.js";
+import { closeLapsedOffers, offerJob, setOffer } from "../offers/offering.js";
 import { applyDetails, requireUnchanged } from "../orders/details.js";
 import { findJob } from "../queries.js";
 import { jobEnded } from "../refusals.js";
@@ -28,6 +28,7 @@ const takeFromDriver = async (ctx, job, reason) => {
   const driverId = job.assignedDriverId;
   await addEvent(ctx, job, { toStatus: "offered", recordedBy: "dispatch", reason });
   await setOffer(ctx, { jobId: job.id, driverId }, { state: "handed_over" });
+  await closeLapsedOffers(ctx, job.id);
   await endFlagsOfKind(ctx, job.id, ["cancel_request", "tracking_lost"]);
   await awaitReceipt(ctx, job);
   await updateDriver(ctx, driverId, { lostJobAt: ctx.now });

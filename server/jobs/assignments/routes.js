@@ -1,6 +1,7 @@
 import { routesFor } from "../../http/route.js";
 import { message, record } from "../../http/schemas.js";
-import { offerFields, pickupFields, seenAssignmentSeq } from "../schemas.js";
+import { offerFields } from "../offers/schemas.js";
+import { pickupFields, seenAssignmentSeq } from "../schemas.js";
 import { DispatchJob } from "../views/schemas.js";
 import { reassignJob } from "./reassign.js";
 
