@@ -101,12 +101,21 @@ test("calls and Navigate hand over to the phone's own apps, and a far step is wa
   const opened = () => page.evaluate(() => window.opened);
   const { job } = await phone.startJob(dispatch);
   await expect(phone.button(/^Call/)).toHaveCount(0);
-  await dispatch.patch("/dispatch/company", { phone: "(55) 5555-0100" });
-  await dispatch.patch(`/dispatch/jobs/${job.id}`, { contactPhone: "+52 55 5555 0142" });
+  await dispatch.patch("/dispatch/company", {
+    phone: "(55) 5555-0100 / 55 5555 0101",
+    country: "MX",
+  });
+  await dispatch.patch(`/dispatch/jobs/${job.id}`, {
+    contactPhone: "044 55 5555 0142 - 3387654321",
+  });
   await phone.tap("Call customer");
   await expect.poll(opened).toBe("tel:+525555550142");
+  await phone.tap("Call 33 8765 4321");
+  await expect.poll(opened).toBe("tel:+523387654321");
+  await phone.tap("Dispatch: 55 5555 0101");
+  await expect.poll(opened).toBe("tel:+525555550101");
   await phone.tap("Call dispatch");
-  await expect.poll(opened).toBe("tel:5555550100");
+  await expect.poll(opened).toBe("tel:+525555550100");
 
   await phone.advance("En route");
   await phone.tap("Advance to On scene");
@@ -122,5 +131,5 @@ test("calls and Navigate hand over to the phone's own apps, and a far step is wa
 
   await phone.tap("Back");
   await phone.tap("Call dispatch");
-  await expect.poll(opened).toBe("tel:5555550100");
+  await expect.poll(opened).toBe("tel:+525555550100");
 });

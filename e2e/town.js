@@ -7,6 +7,7 @@ const [[pickup], [dropoff]] = [breakdowns, garages];
 
 export const YARD = yard;
 export const PICKUP = pickup;
+export const DROPOFF = dropoff;
 
 const TOWN_TRIP = {
   pickupLat: pickup.lat,
@@ -15,6 +16,14 @@ const TOWN_TRIP = {
   dropLat: dropoff.lat,
   dropLng: dropoff.lng,
   dropAddress: `${dropoff.name}, ${dropoff.address}`,
+};
+
+/** The fields that make an order in the town a roadside job. */
+export const ROADSIDE = {
+  service: "roadside",
+  dropLat: undefined,
+  dropLng: undefined,
+  dropAddress: undefined,
 };
 
 export const importTown = (dataDir) => {

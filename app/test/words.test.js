@@ -48,6 +48,14 @@ test("a changed stop says how far its pin moved, and a changed time reads as one
   assert.match(told(due, true), /Dec 10, 6:30\sPM$/);
 });
 
+test("a range names its unit once where it can", () => {
+  assert.equal(wordsFor("en").eta.range({ lowSeconds: 480, highSeconds: 840 }), "8 to 14 min");
+  assert.equal(
+    wordsFor("es").eta.range({ lowSeconds: 3000, highSeconds: 3900 }),
+    "50 min a 1 h 5 min",
+  );
+});
+
 test("unsent work is counted and listed in each language's grammar", () => {
   const unsent = { steps: 1, comments: 0, detach: true, points: 1200 };
   assert.match(

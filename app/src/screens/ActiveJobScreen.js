@@ -1,4 +1,6 @@
+import { serviceOf } from "@tow/rules";
 import { useActiveJob } from "../components/activeJob/useActiveJob.js";
+import CallButtons from "../components/cards/CallButtons.js";
 import Estimate from "../components/cards/Estimate.js";
 import FoldedNotes from "../components/cards/FoldedNotes.js";
 import JobTerms from "../components/cards/JobTerms.js";
@@ -17,7 +19,7 @@ import JobShortcuts from "../components/views/JobShortcuts.js";
 import MapHead from "../components/views/MapHead.js";
 
 const ActiveJobScreen = ({ job }) => {
-  const { job: words } = useWords();
+  const { job: words, call } = useWords();
   const { state, actions } = useActiveJob(job);
   const { advance, cancelRequest, stops } = state;
 
@@ -33,10 +35,11 @@ const ActiveJobScreen = ({ job }) => {
       <JobShortcuts
         unread={state.unread}
         onComments={() => actions.open("Comments")}
-        onDocuments={() => actions.open("Documents")}
+        onDocuments={serviceOf(job) === "tow" && (() => actions.open("Documents"))}
         onCallCustomer={actions.callCustomer}
         onCallDispatch={actions.callDispatch}
       />
+      <CallButtons calls={actions.otherCalls.customer} labelOf={call} />
     </>
   );
 
@@ -52,6 +55,7 @@ const ActiveJobScreen = ({ job }) => {
           job={job}
           stop={stops.other}
           steps={state.steps}
+          dispatchCalls={actions.otherCalls.dispatch}
           onCancelRequest={cancelRequest.open}
         />
       </JobPanel>

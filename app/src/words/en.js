@@ -1,8 +1,8 @@
 import { SHARED_WORDS } from "@tow/rules";
 import { grammarOf } from "./grammar.js";
 
-const { distance, locale, status, stop } = SHARED_WORDS.en;
-const { count, listed } = grammarOf({ locale, and: "and" });
+const { distance, estimate, locale, status, stop } = SHARED_WORDS.en;
+const { count, listed, range } = grammarOf({ locale, estimate, to: "to", and: "and" });
 
 const unsentWork = ({ steps, comments, detach, points }) =>
   listed(
@@ -32,10 +32,10 @@ const CAUSES = {
 const because = (cause) => CAUSES[cause] ?? "the server refused it";
 
 /** What dispatch did to a detail, after "Dispatch" or "dispatch had". */
-const change = ({ reference, detail, value, movedM, isPinOnly, isAdded }) => {
+const change = ({ code, reference, detail, value, movedM, isPinOnly, isAdded }) => {
   const what = `the ${DETAILS[detail]} of job ${reference}`;
-  if (!value) return `removed ${what}.`;
-  if (isAdded) return `made job ${reference} a tow, to: ${value}`;
+  if (isAdded) return `made job ${reference} a tow${value ? `, to: ${value}` : "."}`;
+  if (!value) return `${code === "changed" ? "removed" : "changed"} ${what}.`;
   if (isPinOnly) return `moved ${what} by ${distance(movedM)}. The address is the same.`;
   return `changed ${what}: ${value}${movedM ? ` (the pin moved ${distance(movedM)})` : ""}`;
 };
@@ -273,7 +273,7 @@ export default {
   eta: {
     noPosition: "No position, so no estimate",
     working: "Estimating…",
-    range: (low, high) => `${low} to ${high}`,
+    range,
     arrival: (kind, time) => `${stop[kind]} at ${time}`,
   },
 
@@ -300,6 +300,7 @@ export default {
     navigate: "Navigate",
     callCustomer: "Call customer",
     customer: "Customer",
+    dispatchNumber: (number) => `Dispatch: ${number}`,
     map: "Map of the job",
     noWaybill: "No waybill received",
     unread: (number) => `${number} unread`,
@@ -441,6 +442,7 @@ export default {
     changed: (notice) => `Dispatch ${change(notice)}`,
     missedChange: (notice) => `You missed a change. Dispatch had ${change(notice)}`,
     jobGoesOn: ({ reference }) => `Dispatch did not cancel job ${reference}. The job goes on.`,
+    jobBack: ({ reference }) => `Dispatch has job ${reference} as yours again. Call dispatch.`,
     jobLost: ({ reference }) => `Dispatch no longer has job ${reference} for you. Call dispatch.`,
     comment: ({ reference, body }) => `Dispatch, about job ${reference}: ${body}`,
     waybill: ({ reference, version }) =>
@@ -451,6 +453,7 @@ export default {
     dutyEnded: () => "Dispatch ended your duty.",
     dutyMoved: () => "Your shift moved to another phone, so this one stopped tracking.",
     dutyEndedElsewhere: () => "Your duty was ended from another phone.",
+    shiftLost: () => "Dispatch no longer has you on duty. Go on duty again.",
     detachDropped: ({ unitNumber }) =>
       `Unit ${unitNumber} was not detached, because you signed in before that was sent. It is still yours.`,
     stepTakenElsewhere: ({ reference, toStatus }) =>

@@ -1,8 +1,8 @@
 import { SHARED_WORDS } from "@tow/rules";
 import { grammarOf } from "./grammar.js";
 
-const { distance, locale, status, stop } = SHARED_WORDS.es;
-const { count, listed } = grammarOf({ locale, and: "y" });
+const { distance, estimate, locale, status, stop } = SHARED_WORDS.es;
+const { count, listed, range } = grammarOf({ locale, estimate, to: "a", and: "y" });
 
 const unsentWork = ({ steps, comments, detach, points }) =>
   listed(
@@ -32,10 +32,11 @@ const CAUSES = {
 const because = (cause) => CAUSES[cause] ?? "el servidor lo rechazó";
 
 /** What dispatch did to a detail, after "Cabina". */
-const change = ({ reference, detail, value, movedM, isPinOnly, isAdded }) => {
+const change = ({ code, reference, detail, value, movedM, isPinOnly, isAdded }) => {
   const what = `${DETAILS[detail]} del servicio ${reference}`;
-  if (!value) return `quitó ${what}.`;
-  if (isAdded) return `convirtió el servicio ${reference} en traslado a: ${value}`;
+  if (isAdded)
+    return `convirtió el servicio ${reference} en traslado${value ? ` a: ${value}` : "."}`;
+  if (!value) return `${code === "changed" ? "quitó" : "cambió"} ${what}.`;
   if (isPinOnly) return `movió ${distance(movedM)} ${what}. La dirección es la misma.`;
   return `cambió ${what}: ${value}${movedM ? ` (el punto se movió ${distance(movedM)})` : ""}`;
 };
@@ -275,7 +276,7 @@ export default {
   eta: {
     noPosition: "Sin posición no hay tiempo estimado",
     working: "Calculando…",
-    range: (low, high) => `${low} a ${high}`,
+    range,
     arrival: (kind, time) => `${stop[kind]}: ${time}`,
   },
 
@@ -302,6 +303,7 @@ export default {
     navigate: "Navegar",
     callCustomer: "Llamar al cliente",
     customer: "Cliente",
+    dispatchNumber: (number) => `Cabina: ${number}`,
     map: "Mapa del servicio",
     noWaybill: "No ha llegado la carta porte",
     unread: (number) => `${number} sin leer`,
@@ -442,6 +444,8 @@ export default {
     changed: (notice) => `Cabina ${change(notice)}`,
     missedChange: (notice) => `No viste un cambio a tiempo. Cabina ${change(notice)}`,
     jobGoesOn: ({ reference }) => `Cabina no canceló el servicio ${reference}. El servicio sigue.`,
+    jobBack: ({ reference }) =>
+      `Cabina vuelve a tener el servicio ${reference} a tu nombre. Llama a cabina.`,
     jobLost: ({ reference }) =>
       `Cabina ya no tiene el servicio ${reference} a tu nombre. Llama a cabina.`,
     comment: ({ reference, body }) => `Cabina, sobre el servicio ${reference}: ${body}`,
@@ -453,6 +457,7 @@ export default {
     dutyEnded: () => "Cabina te puso fuera de servicio.",
     dutyMoved: () => "Tu turno pasó a otro teléfono, así que este dejó de rastrear.",
     dutyEndedElsewhere: () => "Saliste de servicio desde otro teléfono.",
+    shiftLost: () => "Cabina ya no te tiene en servicio. Entra en servicio otra vez.",
     detachDropped: ({ unitNumber }) =>
       `No dejaste la unidad ${unitNumber}, porque iniciaste sesión antes de que eso se enviara. Sigue contigo.`,
     stepTakenElsewhere: ({ reference, toStatus }) =>

@@ -14,7 +14,7 @@ import { useTrackingBanner } from "../banners/useTrackingBanner.js";
 import { selectEta } from "../common/selectEta.js";
 import { progressOf } from "../common/progressOf.js";
 import { useNow } from "../common/useNow.js";
-import { useSystemApps } from "../common/useSystemApps.js";
+import { useCalls, useDispatchCalls, useSystemApps } from "../common/useSystemApps.js";
 import { useWords } from "../common/useWords.js";
 import { mapOf, needsNavigation, stopsAround } from "./jobViews.js";
 import { useAdvance } from "./useAdvance.js";
@@ -36,7 +36,8 @@ export const useActiveJob = (job) => {
   const hasWaybill = useSelector((state) => selectWaybills(state, job.id).length > 0);
   const lacksWaybill = !hasWaybill && hasReached(job.status, "loaded");
   const cancelRequest = useCancelRequest(job);
-  const { dial, callDispatch, navigateTo } = useSystemApps();
+  const { navigateTo } = useSystemApps();
+  const [customer, dispatch] = [useCalls(job.contactPhone), useDispatchCalls()];
   const stops = stopsAround(job);
   useFocusEffect(watchJob);
 
@@ -61,8 +62,9 @@ export const useActiveJob = (job) => {
     },
     actions: {
       navigate: navigateTo(needsNavigation(job, position) && stops.current),
-      callCustomer: dial(job.contactPhone),
-      callDispatch,
+      callCustomer: customer[0]?.dial,
+      callDispatch: dispatch[0]?.dial,
+      otherCalls: { customer: customer.slice(1), dispatch: dispatch.slice(1) },
       open: (screen) => navigation.navigate(screen, { jobId: job.id }),
       back: navigation.goBack,
     },

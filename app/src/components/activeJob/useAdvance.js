@@ -16,7 +16,11 @@ export const useAdvance = (job, now) => {
   const metres = useSelector((state) => selectDistanceToStop(state, job, next, now));
 
   const confirm = async () => {
-    const extras = isDelivery && !isBlank(receivedBy) ? { receivedBy: receivedBy.trim() } : {};
+    const extras = {
+      // An edit that arrived behind the dialog has not been seen.
+      revision: asked.revision,
+      ...(isDelivery && !isBlank(receivedBy) && { receivedBy: receivedBy.trim() }),
+    };
     try {
       const isTaken = await driverApp.advance(job.id, asked.status, extras);
       if (isTaken && asked.status === "completed") showToast(words.job.completed(job));
@@ -36,7 +40,7 @@ export const useAdvance = (job, now) => {
     // It outlasts the field's focus, or Confirm would move from under the finger that took it.
     isTyping: asked?.isTyping,
     startTyping: () => setAsked({ ...asked, isTyping: true }),
-    ask: () => setAsked({ status: next }),
+    ask: () => setAsked({ status: next, revision: job.revision }),
     close: () => setAsked(null),
     confirm,
   };

@@ -5,34 +5,42 @@ import AppText from "../ui/AppText.js";
 import Chip from "../ui/Chip.js";
 import Row from "../ui/Row.js";
 
-const Figure = ({ name, value, detail }) => (
+const Figure = ({ name, value, details }) => (
   <View style={useStyles().figure}>
     <Chip text={name} />
     {value && <AppText type="strong">{value}</AppText>}
-    {detail && (
-      <AppText type="secondary" color="muted">
+    {details.filter(Boolean).map((detail) => (
+      <AppText key={detail} type="secondary" color="muted">
         {detail}
       </AppText>
-    )}
+    ))}
   </View>
 );
 
 /** What an offer is decided on: how far the pickup is, and how long the tow, if it is one. */
 const OfferFigures = ({ eta, tow }) => {
   const styles = useStyles();
-  const { offer: words, eta: why, estimate, distance } = useWords();
+  const { offer: words, eta: etaWords, estimate, distance } = useWords();
   return (
     <Row style={styles.row}>
       <Figure
         name={words.timeToPickup}
-        value={!eta.why && estimate(eta.etaSeconds, eta.approximate)}
-        detail={eta.why ? why[eta.why] : distance(eta.distanceM)}
+        value={!eta.why && estimate(eta.seconds, eta.approximate)}
+        details={
+          eta.why
+            ? [etaWords[eta.why]]
+            : [
+                eta.highSeconds && etaWords.range(eta),
+                distance(eta.distanceM),
+                eta.approximate && words.straightLine,
+              ]
+        }
       />
       {tow && (
         <Figure
           name={words.towLength}
           value={distance(tow.distanceM)}
-          detail={tow.approximate && words.straightLine}
+          details={[tow.approximate && words.straightLine]}
         />
       )}
     </Row>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { BORDER, SPACE, TARGET, themed } from "../../theme.js";
+import CallButtons from "../cards/CallButtons.js";
 import Facts from "../cards/Facts.js";
 import Stop from "../cards/Stop.js";
 import Timeline from "../cards/Timeline.js";
@@ -11,9 +12,9 @@ import Icon from "../ui/Icon.js";
 import Tappable from "../ui/Tappable.js";
 
 /** What Active Job keeps under its fold. `stop` is the one that is not next. */
-const JobDetails = ({ job, stop, steps, onCancelRequest }) => {
+const JobDetails = ({ job, stop, steps, dispatchCalls, onCancelRequest }) => {
   const styles = useStyles();
-  const { job: words } = useWords();
+  const { job: words, receivedBy } = useWords();
   const [showsTimes, setShowsTimes] = useState(false);
   const contact = [job.contactName, job.contactPhone].filter(Boolean).join(" · ");
   return (
@@ -23,7 +24,13 @@ const JobDetails = ({ job, stop, steps, onCancelRequest }) => {
         <AppText color="danger">{words.cancelRequest}</AppText>
       </Tappable>
       {stop && <Stop stop={stop} />}
-      <Facts facts={[[words.customer, contact]]} />
+      <Facts
+        facts={[
+          [words.customer, contact],
+          [receivedBy, job.receivedBy],
+        ]}
+      />
+      <CallButtons calls={dispatchCalls} labelOf={words.dispatchNumber} />
       <Button
         label={words.stepTimes}
         icon={showsTimes ? "expand-less" : "expand-more"}

@@ -4,7 +4,7 @@ import { useWords } from "../common/useWords.js";
 import RoundButton from "../ui/RoundButton.js";
 import Row from "../ui/Row.js";
 
-/** A call has no button when there is no number to dial. */
+/** One with nothing to open has no button. */
 const JobShortcuts = ({ unread, onComments, onDocuments, onCallCustomer, onCallDispatch }) => {
   const words = useWords();
   const shortcuts = [

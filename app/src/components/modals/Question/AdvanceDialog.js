@@ -3,7 +3,7 @@ import { useWords } from "../../common/useWords.js";
 import Field from "../../ui/Field.js";
 import QuestionDialog from "./QuestionDialog.js";
 
-const LONGEST_NAME = DETAILS.find(({ field }) => field === "receivedBy")?.limit;
+const LONGEST_NAME = DETAILS.find(({ field }) => field === "receivedBy").limit;
 
 /** Its warnings never block the step. `form` is from `useAdvance`. */
 const AdvanceDialog = ({ job, form, lacksWaybill }) => {
