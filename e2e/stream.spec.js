@@ -1,4 +1,5 @@
 import { expect, expectAtDispatch, test } from "./phone.js";
+import { YARD } from "./town.js";
 
 // What the phone sends by the clock, whatever dispatch does.
 const ROUTINE = /\/(locations\/batch|eta|route|map|app\/)/;
@@ -19,8 +20,6 @@ test("ten edits and comments cost no reconnect, no refetch and at most one reque
     const { pathname } = new URL(request.url());
     if (!ROUTINE.test(pathname)) calls.push(`${request.method()} ${pathname}`);
   });
-  // An upload's answer says how far the stream has got, so a phone that is behind refetches then.
-  const upload = () => page.waitForResponse("**/locations/batch");
 
   for (let round = 1; round <= 5; round += 1) {
     await dispatch.patch(path, { vehicleDesc: `Van ${round}` });
@@ -32,7 +31,6 @@ test("ten edits and comments cost no reconnect, no refetch and at most one reque
     () => dispatch.get(`${path}/comments`),
     Array(5).fill({ deliveredAt: expect.any(String) }),
   );
-  await upload();
   const receipt = `POST /jobs/${job.id}/receipts`;
   expect(new Set(calls)).toEqual(new Set([receipt]));
   expect(calls.length).toBeLessThanOrEqual(10);
@@ -41,7 +39,11 @@ test("ten edits and comments cost no reconnect, no refetch and at most one reque
   await phone.tap("Got it");
   await expect(phone.text("Sent")).toBeVisible();
   await phone.tap("Back");
-  await upload();
+  // An upload's answer says how far the stream has got, so a phone that is behind refetches then.
+  await Promise.all([
+    page.waitForResponse("**/locations/batch"),
+    phone.moveTo({ lat: YARD.lat + 0.001, lng: YARD.lng }),
+  ]);
   await phone.advance("On scene");
   await expect(phone.text("Dispatch has it")).toBeVisible();
   expect(calls.filter((call) => call !== receipt)).toEqual([`POST /jobs/${job.id}/status`]);
