@@ -1,4 +1,5 @@
 import "./mockModules.js";
+import { phoneNumbersIn } from "@tow/rules/phoneNumbers";
 import { AppState, Linking, Share } from "react-native";
 import { alerts } from "../../src/services/phone/alerts";
 import { files } from "../../src/services/phone/files";
@@ -123,7 +124,7 @@ test("Android's location switch has its own page, and the app's page serves othe
 });
 
 test("a number goes to the dialler as digits", async () => {
-  await openDialler("+52 (55) 1234-5678");
+  await openDialler(phoneNumbersIn("(55) 1234-5678", "MX")[0].url);
   expect(Linking.openURL).toHaveBeenCalledWith("tel:+525512345678");
 });
 

@@ -1,4 +1,3 @@
-import { telUrl } from "@tow/rules";
 import { Linking } from "react-native";
 import { isApple } from "./host";
 import { ringer } from "./ringer.js";
@@ -11,7 +10,7 @@ export const tryOfferSound = () => ringer.playOnce("offer");
 
 // Each of these rejects on a device that has no app for it, such as a tablet with no dialler.
 
-export const openDialler = (number) => Linking.openURL(telUrl(number));
+export const openDialler = (url) => Linking.openURL(url);
 
 export const openNavigation = ({ lat, lng }) =>
   Linking.openURL(isApple ? `maps://?daddr=${lat},${lng}&dirflg=d` : `geo:0,0?q=${lat},${lng}`);
