@@ -8,10 +8,26 @@ import { describeMe } from "./me.js";
 import { Me, Truck } from "./schemas.js";
 import { listTrucks } from "./trucks.js";
 
-const chosenAt = {
-  ...time,
-  description: "When the driver tapped. A shift changed since on another phone is left alone",
+const choiceFields = {
+  chosenAt: {
+    ...time,
+    description: "When the driver tapped. A shift changed since on another phone is left alone",
+  },
+  onlyHere: {
+    ...boolean,
+    description:
+      "Whether to leave alone a duty that another phone holds. By default, only during a job",
+  },
 };
+
+const choiceIn = ({ chosenAt, onlyHere }, { now }) => ({
+  chosenAt: reportedTime(chosenAt, now),
+  onlyHere,
+});
+
+const DetachedTruck = record(Truck.properties, {
+  truckReleasedAt: { ...time, description: "Given if dispatch had already released the truck" },
+});
 
 export default async (app, { inCompanyTx, readCtx }) => {
   const route = routesFor(app, "driver", "Driver: shift");
@@ -26,13 +42,13 @@ export default async (app, { inCompanyTx, readCtx }) => {
     "PUT /me/duty",
     {
       summary: "Go on or off duty. Duty ends with the session that last turned it on",
-      body: record({ onDuty: boolean }, { chosenAt }),
+      body: record({ onDuty: boolean }, choiceFields),
       answer: Me,
       refusals: { 409: "no_truck" },
     },
     ({ caller, body }, reply) =>
       answerDriver(inCompanyTx, reply, async (ctx) => {
-        await setDuty(ctx, caller, body.onDuty, reportedTime(body.chosenAt, ctx.now));
+        await setDuty(ctx, caller, body.onDuty, choiceIn(body, ctx));
         return describeMe(ctx, caller);
       }),
   );
@@ -54,13 +70,13 @@ export default async (app, { inCompanyTx, readCtx }) => {
     "POST /trucks/:id/detach",
     {
       summary: "Give the truck back and go off duty",
-      body: record({}, { chosenAt }),
-      answer: Truck,
+      body: record({}, choiceFields),
+      answer: DetachedTruck,
       refusals: { 409: "job_active, truck_taken" },
     },
     ({ caller, params, body }, reply) =>
       answerDriver(inCompanyTx, reply, (ctx) =>
-        detachTruck(ctx, caller, params.id, reportedTime(body.chosenAt, ctx.now)),
+        detachTruck(ctx, caller, params.id, choiceIn(body, ctx)),
       ),
   );
 };

@@ -20,7 +20,8 @@ export const noteShiftChoice = (ctx, { driverId, sessionId }, chosenAt = ctx.now
 /** A time still to come was stored before the server's clock was set back, and proves nothing. */
 export const happenedSince = (ctx, time, chosenAt) => time > chosenAt && time <= ctx.now;
 
-export const isSuperseded = (ctx, driver, { sessionId }, chosenAt) => {
-  const byOther = driver.shiftChosenBy === sessionId ? driver.otherChoiceAt : driver.shiftChosenAt;
-  return happenedSince(ctx, byOther, chosenAt);
-};
+export const otherPhoneChoseAt = (driver, { sessionId }) =>
+  driver.shiftChosenBy === sessionId ? driver.otherChoiceAt : driver.shiftChosenAt;
+
+export const isSuperseded = (ctx, driver, caller, chosenAt) =>
+  happenedSince(ctx, otherPhoneChoseAt(driver, caller), chosenAt);

@@ -22,7 +22,7 @@ const announce = (desks, { position, late }) => {
  * Returns `upload(caller, points)`, which resolves once the points are on disk. Uploads that
  * arrive together share one transaction, and so one sync to disk.
  */
-export const createIntake = ({ db, io, now }) => {
+export const createIntake = ({ db, io, now, clock }) => {
   const waiting = [];
   let isDraining = false;
 
@@ -49,10 +49,12 @@ export const createIntake = ({ db, io, now }) => {
     isDraining = false;
   };
 
-  return ({ companyId, driverId }, points) =>
-    new Promise((resolve, reject) => {
-      const screened = screenPoints(points, driverId, now());
-      waiting.push({ companyId, driverId, resolve, reject, ...screened });
+  return async ({ companyId, driverId, phoneId }, points) => {
+    await clock.check();
+    const screened = screenPoints(points, driverId, { now: now(), latestDate: clock.latestDate() });
+    return new Promise((resolve, reject) => {
+      waiting.push({ companyId, driverId, phoneId, resolve, reject, ...screened });
       if (!isDraining) drain();
     });
+  };
 };

@@ -31,7 +31,14 @@ const BatchResult = record({
   rejected: listOf(
     record({
       id: orNull(string),
-      code: oneOf(["invalid", "inaccurate", "in_future", "wrong_driver", "wrong_job"]),
+      code: oneOf([
+        "invalid",
+        "inaccurate",
+        "in_future",
+        "wrong_driver",
+        "wrong_job",
+        "not_on_duty",
+      ]),
     }),
   ),
 });
@@ -45,6 +52,10 @@ export default async (app, services) => {
     "POST /locations/batch",
     {
       summary: "Upload points. A bad one is rejected alone, and a known id is stored once",
+      schema: {
+        description:
+          "A point is `not_on_duty` if it was recorded after the duty was taken from this phone, by another phone or by dispatch, and before it next went on duty",
+      },
       body: batchOf(UploadedPoint),
       checkedAs: batchOf({}),
       answer: BatchResult,

@@ -1,5 +1,5 @@
 import { LIMITS, isRealPlace, measuredOrNull } from "@tow/rules";
-import { id, latitude, longitude, number, orNull, record, time } from "../http/schemas.js";
+import { boolean, id, latitude, longitude, number, orNull, record, time } from "../http/schemas.js";
 import { DAY_MS } from "../http/times.js";
 import { compileCheck } from "../http/validation.js";
 
@@ -12,17 +12,17 @@ const heading = orNull({ ...number, maximum: 360 });
 
 export const UploadedPoint = record(
   { id, lat: latitude, lng: longitude, accuracyM: { ...number, minimum: 0 }, recordedAt: time },
-  { driverId: orNull(id), jobId: orNull(id), speed, heading },
+  { driverId: orNull(id), jobId: orNull(id), speed, heading, timeUncertain: boolean },
 );
 
 const isWellFormed = compileCheck(UploadedPoint);
 
-const faultOf = (point, driverId, now) => {
+const faultOf = (point, driverId, { now, latestDate }) => {
   if (!isWellFormed(point) || !isRealPlace(point)) return "invalid";
   if (point.accuracyM > LIMITS.worstAccuracyM) return "inaccurate";
-  const ageMs = now - Date.parse(point.recordedAt);
-  if (ageMs > OLDEST_MS) return "invalid";
-  if (ageMs < -LIMITS.pointFutureMs) return "in_future";
+  const recordedAt = Date.parse(point.recordedAt);
+  if (recordedAt < now - OLDEST_MS) return "invalid";
+  if (recordedAt > latestDate) return "in_future";
   if (point.driverId && point.driverId !== driverId) return "wrong_driver";
   return null;
 };
@@ -37,14 +37,15 @@ const toRow = (point, driverId) => ({
   heading: measuredOrNull(point.heading),
   accuracyM: point.accuracyM,
   recordedAt: Date.parse(point.recordedAt),
+  timeUncertain: point.timeUncertain ? 1 : null,
 });
 
 /** Splits an upload into rows to store and points to reject, each on its own. */
-export const screenPoints = (points, driverId, now) => {
+export const screenPoints = (points, driverId, times) => {
   const rows = [];
   const rejected = [];
   for (const point of points) {
-    const code = faultOf(point, driverId, now);
+    const code = faultOf(point, driverId, times);
     if (code) rejected.push({ id: typeof point?.id === "string" ? point.id : null, code });
     else rows.push(toRow(point, driverId));
   }

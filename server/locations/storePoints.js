@@ -1,5 +1,6 @@
 import { LIMITS } from "@tow/rules";
 import { precompiled } from "../db/precompiled.js";
+import { lapsesOf } from "../fleet/truckPhone.js";
 import { currentEpoch } from "../live/epoch.js";
 
 // Twice the time that a phone holds points back to share a request.
@@ -28,7 +29,13 @@ const findDrivers = precompiled((db, drivers) =>
   db
     .selectFrom("drivers")
     .leftJoin("positions", "positions.driverId", "drivers.id")
-    .select(["drivers.id", currentEpoch.as("epoch"), "syncVersion", "recordedAt as positionAt"])
+    .select([
+      "drivers.id",
+      currentEpoch.as("epoch"),
+      "syncVersion",
+      "lapses",
+      "recordedAt as positionAt",
+    ])
     .where("drivers.id", "in", idsOf(drivers)),
 );
 
@@ -63,13 +70,40 @@ const movePositions = precompiled((db, rows) => {
     .returning(["driverId", "id"]);
 });
 
+/** Notes that these jobs' tracks have grown behind the truck, so that their reports are made again. */
+const noteLatePoints = async (tx, jobIds, receivedAt) => {
+  if (jobIds.length === 0) return;
+  await tx
+    .insertInto("latePoints")
+    .values([...new Set(jobIds)].sort().map((jobId) => ({ jobId, receivedAt, uploads: 1 })))
+    .onConflict((clash) =>
+      clash
+        .column("jobId")
+        .doUpdateSet((eb) => ({ receivedAt, uploads: eb("latePoints.uploads", "+", eb.lit(1)) })),
+    )
+    .execute();
+};
+
 const newestOfEachDriver = (points) => {
   const oldestFirst = points.toSorted((a, b) => a.recordedAt - b.recordedAt);
   return [...new Map(oldestFirst.map((point) => [point.driverId, point])).values()];
 };
 
+/** Why each row that is not to be stored is refused. */
+const faultsIn = (uploads, drivers, holds) => {
+  const faults = new Map();
+  for (const { driverId, phoneId, rows } of uploads) {
+    const hadLapsed = lapsesOf(drivers.get(driverId), phoneId);
+    for (const row of rows) {
+      if (hadLapsed(row.recordedAt)) faults.set(row, "not_on_duty");
+      else if (row.jobId && !holds.has(holdOf(row))) faults.set(row, "wrong_job");
+    }
+  }
+  return faults;
+};
+
 /**
- * Stores several uploads, each `{driverId, rows, rejected}`. Resolves to a result for each:
+ * Stores several uploads, each `{driverId, phoneId, rows, rejected}`. Resolves to a result for each:
  * its `answer`, the driver's new `position` if it holds one, and its job points that came `late`.
  */
 export const storePoints = async (store, uploads, now) => {
@@ -78,32 +112,35 @@ export const storePoints = async (store, uploads, now) => {
   const holds = new Map(holders.map((holder) => [holdOf(holder), holder]));
   const found = await findDrivers(store, distinctIds(uploads, "driverId"));
   const drivers = new Map(found.map((driver) => [driver.id, driver]));
-  const isOwn = (row) => !row.jobId || holds.has(holdOf(row));
+  const faults = faultsIn(uploads, drivers, holds);
 
-  const ownRows = allRows.filter(isOwn).sort(byKey);
+  const ownRows = allRows.filter((row) => !faults.has(row)).sort(byKey);
   const insertedKeys = new Set((await insertPoints(store, ownRows)).map(keyOf));
   // Of rows with one id, the first is the one that was stored.
   const fresh = new Set(ownRows.filter((row) => insertedKeys.delete(keyOf(row))));
 
   const latestPossible = now + LIMITS.pointFutureMs;
-  const newest = newestOfEachDriver([...fresh]).sort(byKey);
+  const present = [...fresh].filter(({ recordedAt }) => recordedAt <= latestPossible);
+  const newest = newestOfEachDriver(present).sort(byKey);
   const moves = await movePositions(
     store,
     newest.map((point) => ({ ...point, latestPossible })),
   );
   const movedKeys = new Set(moves.map(keyOf));
 
-  return uploads.map(({ driverId, rows, rejected }) => {
+  const results = uploads.map(({ driverId, rows, rejected }) => {
     const { epoch, syncVersion, positionAt } = drivers.get(driverId);
     const stored = rows.filter((row) => fresh.has(row));
-    const foreign = rows.filter((row) => !isOwn(row)).map(({ id }) => ({ id, code: "wrong_job" }));
+    const refused = rows
+      .filter((row) => faults.has(row))
+      .map((row) => ({ id: row.id, code: faults.get(row) }));
     const lateBefore = Math.max(now - LATE_MS, positionAt ?? 0);
     const isLate = (row) => row.recordedAt < lateBefore || holds.get(holdOf(row)).endedAt !== null;
     return {
       answer: {
         accepted: stored.length,
-        duplicates: rows.length - stored.length - foreign.length,
-        rejected: [...rejected, ...foreign],
+        duplicates: rows.length - stored.length - refused.length,
+        rejected: [...rejected, ...refused],
         epoch,
         syncVersion,
       },
@@ -111,4 +148,7 @@ export const storePoints = async (store, uploads, now) => {
       late: stored.filter((row) => row.jobId && isLate(row)),
     };
   });
+  const lateJobIds = results.flatMap(({ late }) => late.map(({ jobId }) => jobId));
+  await noteLatePoints(store.tx, lateJobIds, now);
+  return results;
 };

@@ -47,7 +47,7 @@ test("a driver takes one free truck, and may repeat that", async () => {
   );
   await expectOutcome(act(luis, "attach", truck), "409 truck_taken");
   await expectOutcome(act(luis, "detach", truck), "409 truck_taken");
-  await expectOutcome(act(ana, "attach", spare), "409 already_attached");
+  expectFields((await act(ana, "attach", spare)).body, { code: "already_attached", truck: held });
 });
 
 test("duty needs a truck, ends with it, and dispatch follows each change", async () => {
@@ -89,7 +89,13 @@ test("dispatch frees a forgotten truck, and its driver is told", async () => {
 test("the driver can tell that dispatch released the truck, until they take one again", async () => {
   const driver = await dispatch.driverOnDuty();
   await release(driver.truck);
-  assert.ok(Date.parse((await driver.get("/me")).truckReleasedAt) > 0);
+  const [{ truckReleasedAt }, next] = [await driver.get("/me"), await newDriver()];
+  assert.ok(Date.parse(truckReleasedAt) > 0);
+  const detach = async () => (await act(driver, "detach", driver.truck)).body;
+  expectFields(await detach(), { attachedDriverId: null, truckReleasedAt });
+  await act(next, "attach", driver.truck);
+  expectFields(await detach(), { code: "truck_taken", truckReleasedAt });
+  await act(next, "detach", driver.truck);
   await act(driver, "attach", driver.truck);
   await act(driver, "detach", driver.truck);
   expectFields(await driver.get("/me"), { truck: null, truckReleasedAt: null });
@@ -118,7 +124,8 @@ test("a truck out of service is hidden from drivers, and one that is held stays 
   expectFields((await edit({ plate: "NEW-1" })).body, { active: false });
   assert.deepEqual(await driver.get("/trucks"), []);
   assert.deepEqual(pluck(await company.get("/dispatch/trucks"), "active"), [false]);
-  await expectOutcome(act(driver, "attach", truck), "404 not_found");
+  const { body } = await expectOutcome(act(driver, "attach", truck), "404 not_found");
+  assert.equal(body.reason, "out_of_service");
   await edit({ active: true });
   await expectOutcome(act(driver, "attach", truck), "200");
 });
@@ -173,3 +180,24 @@ test("the company's country is taken as typed, checked, and sent to its drivers"
   expectFields((await driver.get("/me")).company, { country: "MX", keepPositionsDays: undefined });
   expectFields((await edit({ country: "", keepPositionsDays: null })).body, unset);
 });
+
+for (const [list, add] of Object.entries({ drivers: "addDriver", trucks: "addTruck" })) {
+  test(`${list} are found by the company's own ids, and read one at a time`, async () => {
+    const [company, other] = [await newCompany(), await newCompany()];
+    const [first, second] = [await company[add]({ externalId: " E-1 " }), await company[add]()];
+    await other[add]({ externalId: "E-1" });
+    const path = `/dispatch/${list}`;
+    const found = await company.get(`${path}/${first.id}`);
+    expectFields(found, { id: first.id, externalId: "E-1" });
+    assert.deepEqual(await company.get(`${path}?externalId=E-1`), [found]);
+    assert.deepEqual(await company.get(`${path}?externalId=E-2`), []);
+
+    await assert.rejects(company[add]({ externalId: "E-1" }), /409.*external_id_taken/);
+    const edit = ({ id }, changes) => company.send("PATCH", `${path}/${id}`, changes);
+    await expectOutcome(edit(second, { externalId: "E-1" }), "409 external_id_taken");
+    await expectOutcome(edit(first, { externalId: "E-1" }), "200");
+    expectFields((await edit(first, { active: true })).body, { externalId: "E-1" });
+    expectFields((await edit(first, { externalId: "" })).body, { externalId: null });
+    await expectOutcome(edit(second, { externalId: "E-1" }), "200");
+  });
+}

@@ -12,7 +12,7 @@ import {
   tally,
 } from "../../test/checks.js";
 
-const server = await sharedServer({ accessSeconds: 86_400 });
+const server = await sharedServer({ accessSeconds: 86_400, isSweeping: false });
 const { url, dispatch } = server;
 const REASON = "Truck broke down";
 const ROADSIDE = { pickupLat: 19.44, pickupLng: -99.12, pickupAddress: "Km 4, Mill Road" };
@@ -110,16 +110,17 @@ test("to the driver who lost it, a job reads as cancelled, and nothing that foll
 
 test("their queued steps are reported as late, and their points and comments stay theirs", async () => {
   const { first, second, job, own, path, handTo, tap } = await scene("en_route");
+  const points = [pointAt(server.now(), { jobId: job.id })];
   await handTo(second);
   for (const status of ["on_scene", "loaded", "on_scene"]) {
     await expectOutcome(tap(status), "409 job_cancelled");
   }
   await first.post(`${own}/comments`, { id: "c1", body: "The keys are under the mat" });
-  const points = [pointAt(server.now(), { jobId: job.id })];
   expectFields(await first.post("/locations/batch", { points }), { accepted: 1 });
 
   const { status, attention } = await dispatch.get(path);
   assert.deepEqual([status, pluck(attention, "kind")], ["accepted", ["late_steps", "comment"]]);
+  assert.deepEqual(pluck(attention, "assignmentSeq"), [1, 1]);
   const [late, note] = await dispatch.get(`${path}/comments`);
   assert.deepEqual(late.system, { code: "late_steps", toStatus: "loaded", after: "handover" });
   expectFields(note, { authorId: first.id, authorName: first.displayName });
@@ -218,4 +219,10 @@ test("two desks that reassign during a step leave one hand-over and no driver", 
     "offered",
   ]);
   assert.deepEqual([attention.length, assignedDriverId], [isCounted ? 0 : 1, null]);
+});
+
+test("a job changes hands at most 20 times", async () => {
+  const { first, reassign, handTo } = await scene("accepted");
+  for (let count = 0; count < 20; count++) await handTo(first);
+  expectFields((await reassign([first])).body, { code: "too_many_handovers", limit: 20 });
 });

@@ -13,7 +13,7 @@ import { pointAt } from "../../../testing/client.js";
 import { AS_PNG, PNG } from "../../../testing/files.js";
 import { listen } from "../../../testing/socket.js";
 
-const server = await sharedServer();
+const server = await sharedServer({ isSweeping: false });
 const { app, url, dispatch, newCompany } = server;
 
 const ago = (seconds, fields) => pointAt(Date.now() - seconds * 1000, fields);
@@ -26,7 +26,11 @@ const positionOf = async ({ id }) =>
 test("a batch whose answer is lost is stored once, and comes back exactly, in order", async () => {
   const { driver, job } = await dispatch.driverOnJob();
   const fields = { driverId: driver.id, jobId: job.id, lat: 19.4326081, lng: -99.1332081 };
-  const points = [ago(45, fields), ago(30, { ...fields, id: `"odd' \\ é🚚` }), ago(15, fields)];
+  const points = [
+    ago(45, fields),
+    ago(30, { ...fields, id: `"odd' \\ é🚚` }),
+    ago(15, { ...fields, timeUncertain: true }),
+  ];
   const receipt = await upload(driver, points.toReversed());
   expectFields(receipt, { accepted: 3, duplicates: 0, rejected: [] });
   expectFields(await upload(driver, points), { accepted: 0, duplicates: 3, rejected: [] });

@@ -1,0 +1,36 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { pointAt } from "../../../testing/client.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../http/times.js";
+import { advance, expectFields, pluck, sharedServer } from "../../test/checks.js";
+
+const server = await sharedServer({ accessSeconds: 30 * 86_400, isSweeping: false });
+const { dispatch } = server;
+
+const restart = () => server.stop().then(server.resume);
+
+for (const [when, follow] of Object.entries({ running: () => {}, stopped: restart })) {
+  test(`no point is lost when the clock goes back an hour with the server ${when}`, async () => {
+    server.travel(2 * DAY_MS);
+    const { driver, job } = await dispatch.driverOnJob();
+    await server.app.services.sweep.run();
+    const upload = (...times) =>
+      driver.post("/locations/batch", {
+        points: times.map((at) => pointAt(at, { jobId: job.id })),
+      });
+    const oldNow = server.now();
+    assert.deepEqual(pluck((await upload(oldNow + HOUR_MS)).rejected, "code"), ["in_future"]);
+
+    server.travel(-HOUR_MS);
+    await follow();
+    const newNow = server.now();
+    expectFields(await upload(oldNow, newNow, oldNow + 30 * MINUTE_MS), { accepted: 3 });
+    await follow();
+    expectFields(await upload(oldNow + HOUR_MS, oldNow + 2 * DAY_MS), { accepted: 1 });
+    const { position } = await dispatch.get(`/dispatch/drivers/${driver.id}`);
+    assert.equal(Date.parse(position.recordedAt), newNow);
+
+    await advance(driver, job, "completed");
+    assert.equal((await dispatch.get(`/dispatch/jobs/${job.id}/track`)).length, 4);
+  });
+}
