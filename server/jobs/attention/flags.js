@@ -38,8 +38,6 @@ export const findFlag = ({ tx }, jobId, id) =>
 // Each resolves to whether any flag ended.
 export const settleFlags = async (ctx, jobId, ids) =>
   ids.length > 0 && endFlagsWhere(ctx, jobId, "id", "in", ids);
-export const settleCommentFlags = (ctx, jobId) =>
-  endFlagsWhere(ctx, jobId, "commentSeq", "is not", null);
 export const endFlagsOfKind = (ctx, jobId, kinds) => endFlagsWhere(ctx, jobId, "kind", "in", kinds);
 export const endFlagOfComment = (ctx, { jobId, seq }) =>
   endFlagsWhere(ctx, jobId, "commentSeq", "=", seq);

@@ -1,9 +1,11 @@
 import { invalid, notFound } from "../../http/refusal.js";
 import { tellDrivers } from "../../live/tellDrivers.js";
 import { addToLog } from "../log.js";
+import { requireUnchanged } from "../orders/details.js";
 import { findJob } from "../queries.js";
 import { jobCancelled, jobTaken } from "../refusals.js";
 import { reviseJob } from "../revise.js";
+import { dispatchView } from "../views/dispatchJob.js";
 
 const openOffers = async ({ tx, companyId }, job, driverIds, expiresAt) => {
   const known = await tx
@@ -23,7 +25,7 @@ const openOffers = async ({ tx, companyId }, job, driverIds, expiresAt) => {
 };
 
 /** Only saves waiting for the sweep's next turn, which would find the same work. */
-export const wakeSweep = (ctx) => ctx.afterCommit(() => ctx.hooks.workIsDue?.());
+export const wakeSweep = (ctx) => ctx.afterCommit(() => ctx.hooks.wakeSweep?.("offers"));
 
 export const setOffer = ({ tx }, { jobId, driverId }, changes) =>
   tx
@@ -46,6 +48,14 @@ export const closeOffers = async (ctx, jobId, reason, kept = []) => {
   await tellDrivers(ctx, driverIds, "offer:closed", { jobId, reason });
 };
 
+/** After a hand-over, those who let an offer run out may be asked again. */
+export const closeLapsedOffers = ({ tx }, jobId) =>
+  tx
+    .updateTable("offers")
+    .set({ state: "closed" })
+    .where((eb) => eb.and({ jobId, state: "open" }))
+    .execute();
+
 /** Sends a revised job to the drivers who could accept it now, and returns dispatch's view. */
 export const tellOffered = async (ctx, { forDriver, forDispatch }, event) => {
   const driverIds = forDispatch.offers
@@ -56,13 +66,13 @@ export const tellOffered = async (ctx, { forDriver, forDispatch }, event) => {
 };
 
 /** Revises a job with `changes` and a new round of offers, which may be to nobody. */
-export const startRound = async (ctx, job, { driverIds, seconds }, changes) => {
+export const startRound = async (ctx, job, { driverIds, seconds, automatic }, changes) => {
   const round = { offeredAt: null, offerExpiresAt: ctx.now, foundNobody: 0 };
   if (driverIds.length > 0) {
     const expiresAt = ctx.now + seconds * 1000;
     Object.assign(round, { offeredAt: ctx.now, offerExpiresAt: expiresAt });
     await openOffers(ctx, job, driverIds, expiresAt);
-    await addToLog(ctx, job, "offered", { driverIds, expiresAt });
+    await addToLog(ctx, job, "offered", { driverIds, expiresAt, automatic });
   }
   return tellOffered(ctx, await reviseJob(ctx, job, { ...round, ...changes }), "job:offered");
 };
@@ -81,10 +91,24 @@ export const offerJob = (ctx, job, { offerTo = [], autoOffer, offerSeconds }, ch
   });
 };
 
-export const offerAgain = async (ctx, jobId, round) => {
+/** The queue passing an offer on is no other dispatcher's doing, and so no change to be shown. */
+const requireRoundUnchanged = (ctx, job, expected = {}) => {
+  const autoOffer = job.autoOfferSeconds !== null;
+  const seen = autoOffer && expected.autoOffer ? { ...expected, offeredAt: undefined } : expected;
+  return requireUnchanged(ctx, { ...job, autoOffer }, seen);
+};
+
+export const offerAgain = async (ctx, jobId, { expected, ...round }) => {
+  if (round.autoOffer === undefined && !round.offerTo?.length) {
+    const details = { field: "offerTo", reason: round.offerTo ? "empty" : "required" };
+    throw invalid("offerTo must name a driver, unless autoOffer is given", details);
+  }
   const job = await findJob(ctx, jobId);
   if (job.status === "cancelled") throw jobCancelled();
   if (job.status !== "offered") throw jobTaken();
+  await requireRoundUnchanged(ctx, job, expected);
+  const isQueuedSo = round.autoOffer && job.autoOfferSeconds === Math.round(round.offerSeconds);
+  if (isQueuedSo && !round.offerTo?.length) return dispatchView(ctx, job);
   await closeOffers(ctx, jobId, "withdrawn", round.offerTo);
   return offerJob(ctx, job, round);
 };

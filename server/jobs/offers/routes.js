@@ -2,13 +2,14 @@ import { LIMITS } from "@tow/rules";
 import { routesFor } from "../../http/route.js";
 import { boolean, orNull, record, text } from "../../http/schemas.js";
 import { answerDriver } from "../../live/tellDrivers.js";
-import { tellOpenOffers } from "../lists/driverLists.js";
-import { offerFields } from "../schemas.js";
+import { Expected } from "../schemas.js";
 import { DispatchJob, Job } from "../views/schemas.js";
 import { acceptOffer, declineOffer } from "./answering.js";
+import { followDrivers } from "./followDrivers.js";
 import { offerAgain } from "./offering.js";
+import { offerFields } from "./schemas.js";
 
-const { offerTo, offerSeconds } = offerFields;
+const expected = { ...Expected, properties: { ...Expected.properties, autoOffer: boolean } };
 
 const Decline = record(
   {},
@@ -19,7 +20,7 @@ const Decline = record(
 );
 
 export default async (app, { inCompanyTx, idempotent, hooks }) => {
-  hooks.shiftChanged = (ctx, driver) => tellOpenOffers(ctx, driver.id);
+  Object.assign(hooks, followDrivers);
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
 
@@ -27,10 +28,14 @@ export default async (app, { inCompanyTx, idempotent, hooks }) => {
     "POST /dispatch/jobs/:id/offer",
     {
       summary: "Offer a job afresh; open offers to other drivers close",
+      schema: {
+        description:
+          "Give `offerTo`, which ends an automatic offer, or `autoOffer`. False alone offers it to nobody",
+      },
       repeatable: true,
-      body: record({ offerTo: { ...offerTo, minItems: 1 } }, { offerSeconds }),
+      body: record({}, { ...offerFields, expected }),
       answer: DispatchJob,
-      refusals: { 409: "job_taken, job_cancelled" },
+      refusals: { 409: "job_taken, job_cancelled, job_changed" },
     },
     (request) => idempotent(request, (ctx) => offerAgain(ctx, request.params.id, request.body)),
   );

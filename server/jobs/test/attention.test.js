@@ -4,7 +4,7 @@ import { listen } from "../../../testing/socket.js";
 import { DAY_MS } from "../../http/times.js";
 import { advance, expectFields, expectOutcome, pluck, sharedServer } from "../../test/checks.js";
 
-const server = await sharedServer({ accessSeconds: 30 * 86_400 });
+const server = await sharedServer({ accessSeconds: 30 * 86_400, isSweeping: false });
 const REQUEST = "[CANCEL REQUEST] Flat tyre";
 const LOST = "[SYSTEM] Location is off";
 
@@ -41,18 +41,22 @@ test("each cause has its own flag, which stands until it is settled", async () =
   expectFields(await driver.get(own), { cancelRequestId: comments[0].id });
 
   const [phone, desk] = [await listen(server.url, driver), await listen(server.url, dispatch)];
+  await say("Still there?");
+  await settle((await flags()).at(-1));
+  assert.deepEqual(await phone.rest(), ["comment"]);
+  await desk.rest();
   await settle(request);
   expectFields(await phone.next("job:updated"), { cancelRequestId: null });
   expectFields(await desk.next("job:updated"), { attention: [], unanswered: null });
 });
 
-test("a reply that names no flags settles those that comments raised, and no others", async () => {
+test("a reply that names no flags settles those of plain comments, and no others", async () => {
   const { driver, job, kinds, say, reply } = await onJob();
   await advance(driver, job, "en_route");
   await driver.step(job.id, "on_scene", { lat: 19.5, lng: -99.1 });
   for (const body of [REQUEST, LOST, "Anyone?"]) await say(body);
   await reply();
-  assert.deepEqual(await kinds(), ["wrong_place"]);
+  assert.deepEqual(await kinds(), ["wrong_place", "cancel_request", "tracking_lost"]);
 });
 
 test("a flag of one job cannot be settled through another", async () => {
@@ -101,4 +105,10 @@ test("a system comment has a code, and its prefix alone makes none", async () =>
   expectFields(await say("[SYSTEM] Typed by hand", { system: undefined }), { system: null });
   assert.deepEqual(await kinds(), ["tracking_lost", "tracking_lost", "comment"]);
   await assert.rejects(say("Forged", { system: { code: "late_steps" } }), /400.*system.code/);
+});
+
+test("a job keeps the latest flags of each kind, so a flood of comments hides no request", async () => {
+  const { flags, say } = await onJob();
+  for (const body of [REQUEST, ..."abcdefgh"]) await say(body);
+  assert.deepEqual(pluck(pluck(await flags(), "comment"), "body"), [REQUEST, ..."defgh"]);
 });

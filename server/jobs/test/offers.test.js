@@ -11,7 +11,7 @@ import {
 import { TRIP, signIn } from "../../../testing/client.js";
 import { listen } from "../../../testing/socket.js";
 
-const server = await sharedServer({ accessSeconds: 86_400 });
+const server = await sharedServer({ accessSeconds: 86_400, isSweeping: false });
 const { url, dispatch } = server;
 
 const crew = (count) => Promise.all(times(count, () => dispatch.driverOnDuty()));
@@ -203,4 +203,14 @@ test("a clock that steps back does not reopen an offer of a job that another dri
   server.travel(-90_000);
   assert.deepEqual(await slow.get("/jobs"), []);
   await expectOutcome(slow.send("GET", `/jobs/${job.id}`), "404 not_found");
+});
+
+test("a job shows its whole latest round, and only so many offers before it", async () => {
+  const drivers = await Promise.all(times(33, () => dispatch.addDriver()));
+  const job = await dispatch.offer(drivers);
+  const { offers } = (await offerAgain(job, [drivers[0]])).body;
+  assert.deepEqual(
+    [job.offers.length, offers.length, offers.at(-1).driverId],
+    [33, 31, drivers[0].id],
+  );
 });
