@@ -11,7 +11,6 @@ import { createPriority } from "./db/priority.js";
 import feedRoutes from "./feed/routes.js";
 import fleetDispatchRoutes from "./fleet/dispatchRoutes.js";
 import fleetRoutes from "./fleet/routes.js";
-import { sweepExpired } from "./housekeeping.js";
 import { applyConventions } from "./http/conventions.js";
 import { answerError } from "./http/errors.js";
 import { registerHealth } from "./http/health.js";
@@ -28,6 +27,7 @@ import jobRoutes from "./jobs/routes.js";
 import { beginEpoch } from "./live/epoch.js";
 import { joinServers } from "./live/fanOut.js";
 import { createSocketServer } from "./live/socketServer.js";
+import { watchClock } from "./locations/clockWatch.js";
 import locationRoutes from "./locations/routes.js";
 import placeRoutes from "./places/routes.js";
 import receiptRoutes from "./receipts/routes.js";
@@ -38,6 +38,7 @@ import routingRoutes from "./routing/routes.js";
 import shareRoutes from "./share/routes.js";
 import { serveSockets } from "./sockets/serveSockets.js";
 import streetRoutes from "./streets/routes.js";
+import { createSweep } from "./sweep/sweep.js";
 import { createWaybillFiles } from "./waybills/files.js";
 import waybillRoutes from "./waybills/routes.js";
 import { createDeliveries } from "./webhooks/delivery.js";
@@ -91,6 +92,8 @@ const createServices = async (app, { databaseUrl, ...settings }) => {
   };
   services.estimator = createEstimator(services);
   services.webhooks = createDeliveries(services);
+  services.clock = await watchClock(services);
+  services.sweep = createSweep(services);
   return services;
 };
 
@@ -104,6 +107,7 @@ export const buildApp = async ({
   logger = false,
   now = Date.now,
   plugins = [],
+  isSweeping = true,
   ...settings
 }) => {
   const stamp = createStamp(now);
@@ -135,9 +139,9 @@ export const buildApp = async ({
   }
   registerPublic(app, leadRootToDesk);
 
-  const sweep = () => sweepExpired(services, now()).catch((error) => app.log.error(error));
-  const sweeper = setInterval(sweep, 10 * MINUTE_MS).unref();
-  app.addHook("preClose", async () => clearInterval(sweeper));
-  app.addHook("onListen", services.webhooks.start).addHook("preClose", services.webhooks.stop);
+  for (const { start, stop } of [services.sweep, services.webhooks]) {
+    if (isSweeping) app.addHook("onListen", start);
+    app.addHook("preClose", stop);
+  }
   return app;
 };

@@ -44,7 +44,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx, hashCost }) => {
       creates: true,
       body: record({ username, password, displayName }, { phone, externalId }),
       answer: ListedDriver,
-      refusals: { 409: "username_taken" },
+      refusals: { 409: "username_taken, external_id_taken" },
     },
     async (request) => {
       const fields = await accountIn(request.body, request.body.username, saltFor(request));
@@ -58,6 +58,7 @@ export default async (app, { inCompanyTx, idempotent, readCtx, hashCost }) => {
       summary: "Rename, disable or enable a driver, or set a new password",
       body: record({}, { active: boolean, password, displayName, phone, externalId }),
       answer: ListedDriver,
+      refusals: { 409: "external_id_taken" },
     },
     async (request) => {
       const driver = await findDriver(readCtx(request.caller), request.params.id);

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { endSessions } from "./sessions.js";
 import { conflict } from "../http/refusal.js";
 import { driverRoom } from "../live/rooms.js";
-import { announceShift, clearDuty } from "../fleet/duty.js";
+import { announceShift, endDuty } from "../fleet/duty.js";
 import { freeExternalId } from "../fleet/externalIds.js";
 import { nameKey } from "../fleet/names.js";
 import { announceDriver, findDriver, updateDriver } from "../fleet/roster.js";
@@ -48,9 +48,7 @@ export const editDriver = async (ctx, driverId, given) => {
   // A disabled driver's sessions stay, so that the phone can be told why it is refused. They end
   // when the account is enabled again, so that a lost phone does not come back to life with it.
   if (passwordHash || (active && !before.active)) await endSessions(ctx, { driverId });
-  if (active === false) {
-    await clearDuty(ctx.tx, driverId);
-    ctx.afterCommit((io) => io.in(driverRoom(driverId)).disconnectSockets(true));
-  }
-  return announceShift(ctx, { driverId });
+  if (active !== false) return announceShift(ctx, { driverId });
+  ctx.afterCommit((io) => io.in(driverRoom(driverId)).disconnectSockets(true));
+  return endDuty(ctx, driverId);
 };

@@ -80,7 +80,8 @@ export const endSessions = async (ctx, scope) => {
   const ended = await matching(tx.deleteFrom("sessions")).returningAll().execute();
   for (const session of ended) {
     ctx.afterCommit((io) => io.in(sessionRoom(session.id)).disconnectSockets(true));
-    if (session.onDuty) await announceShift(ctx, { driverId: session.driverId });
+    if (session.onDuty)
+      await announceShift(ctx, { driverId: session.driverId }, { wasOnDuty: true });
   }
 };
 

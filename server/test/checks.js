@@ -3,9 +3,9 @@ import { after } from "node:test";
 import { STEPS } from "@tow/rules";
 import { startTestServer } from "../../testing/server.js";
 
-/** A server that a file's tests share, each with a company of its own. */
+/** A server that a file's tests share, each with a company of its own. It sweeps only when asked. */
 export const sharedServer = async (options) => {
-  const server = await startTestServer(options);
+  const server = await startTestServer({ isSweeping: false, ...options });
   after(() => server.close());
   return server;
 };
@@ -47,4 +47,14 @@ export const advance = async (driver, job, status) => {
   const steps = STEPS.slice(STEPS.indexOf(job.status) + 1, STEPS.indexOf(status) + 1);
   for (const step of steps) job = await driver.step(job.id, step);
   return job;
+};
+
+/** What a reader `followed` is how the feed begins, and the feed has each revision of each job once. */
+export const expectWholeFeed = async (dispatch, followed) => {
+  const events = await dispatch.events();
+  assert.deepEqual(events.slice(0, followed.length), followed);
+  for (const { id, revision } of await dispatch.get("/dispatch/jobs?limit=1000")) {
+    const revisions = events.filter(({ type, jobId }) => type.startsWith("job:") && jobId === id);
+    assert.equal(revisions.length, revision);
+  }
 };
