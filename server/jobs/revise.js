@@ -1,5 +1,6 @@
 import { tellDispatch } from "../live/tellDispatch.js";
 import { tellDrivers } from "../live/tellDrivers.js";
+import { reviewFlags } from "./attention/review.js";
 import { bothViews } from "./views/dispatchJob.js";
 
 const eventFor = ({ status }) => (status === "cancelled" ? "job:cancelled" : "job:updated");
@@ -15,6 +16,7 @@ export const reviseForDispatch = async (ctx, { id }, changes = {}) => {
     .where("id", "=", id)
     .returningAll()
     .executeTakeFirst();
+  await reviewFlags(ctx, job);
   const views = await bothViews(ctx, job);
   await tellDispatch(ctx, eventFor(changes), views.forDispatch);
   return views;

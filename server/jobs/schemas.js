@@ -41,8 +41,6 @@ export const detailFields = (isWanted) =>
 
 export const pickupFields = detailFields(({ stop }) => stop === "pickup");
 
-export { offerFields } from "./offers/schemas.js";
-
 export const assignmentSeq = {
   type: "integer",
   minimum: 1,
