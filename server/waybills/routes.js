@@ -11,7 +11,10 @@ const Waybill = record({
   jobId: string,
   version: integer,
   issuedAt: time,
-  savedAt: { ...orNull(time), description: "When the driver's phone first held the file" },
+  savedAt: {
+    ...orNull(time),
+    description: "When the driver's phone first held the file. A hand-over clears it",
+  },
   fileKey: string,
   mimeType: oneOf(MIME_TYPES),
   sizeBytes: integer,
@@ -33,7 +36,11 @@ export default async (app, services) => {
       creates: true,
       onRequest: screenHeaders,
       body: FILE,
-      schema: { consumes: MIME_TYPES },
+      schema: {
+        consumes: MIME_TYPES,
+        description:
+          "A file that a driver could not open gets 422, whose `reason` is `password`, `damaged` or `too_complex`. A job has at most 20",
+      },
       checkedAs: {},
       answer: Waybill,
       refusals: {

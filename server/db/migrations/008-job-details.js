@@ -86,8 +86,8 @@ const fillLog = async (db) => {
 };
 
 // Copies of the rules of this release, so that a later change to them leaves the migration alone.
-const searchTextOf = (job, assignments) =>
-  [
+const searchTextOf = (job, assignments) => {
+  const values = [
     ...[job.reference, job.pickupAddress, job.dropAddress, job.vehicleDesc],
     ...[job.contactName, job.contactPhone],
     ...assignments.flatMap(({ unitNumber, plate, frozenJob }) => [
@@ -95,11 +95,16 @@ const searchTextOf = (job, assignments) =>
       plate,
       JSON.parse(frozenJob)?.pickupAddress,
     ]),
-  ]
-    .filter(Boolean)
-    .map((text) => text.normalize("NFKD").replace(/[\p{M}\p{Pd}\p{Cf}\s.,#()+]/gu, ""))
-    .join("\n")
-    .toLowerCase();
+  ].filter(Boolean);
+  const keys = values.map((text) =>
+    text
+      .normalize("NFKD")
+      .replace(/[\p{M}\p{Pd}\p{Cf}\s.,#()+]/gu, "")
+      .toLowerCase(),
+  );
+  const shortNumbers = values.flatMap((text) => text.match(/(?<!\d)\d\d?(?!\d)/g) ?? []);
+  return [...new Set([...keys, ...shortNumbers]), ""].join("\n");
+};
 
 const fillSearchText = async (db) => {
   const page = db.selectFrom("jobs").selectAll().orderBy("id").limit(1000);

@@ -39,7 +39,7 @@ export const Comment = record({
     ...orNull(time),
     description: "When the phone of the driver that dispatch wrote to said that it had stored it",
   },
-  readAt: orNull(time),
+  readAt: { ...orNull(time), description: "When that driver had it on screen" },
   state: oneOf(["sent"]),
 });
 

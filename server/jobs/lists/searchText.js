@@ -9,21 +9,28 @@ const SEARCHED = fieldsWhere(({ isSearched }) => isSearched);
 
 /** Text with no case, accents or separators, so that "abc 123" is "ABC-123". */
 const searchKey = (text) => foldText(text).replace(/[\p{Pd}\p{Cf}\s.,#()+]/gu, "");
-const wordsOf = (text) => [...new Set(text.split(/[\s,]+/).map(searchKey))].filter(Boolean);
+const wordsOf = (text) =>
+  text
+    .split(/[\s,]+/)
+    .map(searchKey)
+    .filter(Boolean);
+const shortNumbersIn = (text) => text.match(/(?<!\d)\d\d?(?!\d)/g) ?? [];
 
-/** One line a value, and the reference first. A truck is kept as it was, and so is an earlier stop. */
-export const searchTextOf = (job, { assignments = [], events = [] } = {}) =>
-  [
+/**
+ * One line a value, and the reference first; then one for each short number in them. A truck is
+ * kept as it was, and so is an earlier stop.
+ */
+export const searchTextOf = (job, { assignments = [], events = [] } = {}) => {
+  const values = [
     ...[job, workedTo(job, events)].flatMap((details) => SEARCHED.map((field) => details?.[field])),
     ...assignments.flatMap((held) => [
       held.unitNumber,
       held.plate,
       asAssigned(job, held).pickupAddress,
     ]),
-  ]
-    .filter((text, index, all) => text && all.indexOf(text) === index)
-    .map((text) => `${searchKey(text)}\n`)
-    .join("");
+  ].filter(Boolean);
+  return [...new Set([...values.map(searchKey), ...values.flatMap(shortNumbersIn)]), ""].join("\n");
+};
 
 export const loadSearchText = async ({ tx }, job) =>
   searchTextOf(job, {
@@ -35,6 +42,16 @@ const literal = (key) => key.replace(/[!%_]/g, "!$&");
 const isLike = (pattern) => sql`"searchText" like ${pattern} escape '!'`;
 
 export const hasReference = (reference) => isLike(`${literal(searchKey(reference))}\n%`);
+
+const holds = (key) => isLike(`%${literal(key)}%`);
+
+// The 5 of "Calle 5" is in most phone numbers, so it must stand alone, or beside its neighbour.
+const holdsWord = (words, index) => {
+  const [before, word, after] = [words[index - 1], words[index], words[index + 1]];
+  if (words.length === 1 || shortNumbersIn(word)[0] !== word) return holds(word);
+  const keys = [`\n${word}\n`, before && before + word, after && word + after];
+  return sql`(${sql.join(keys.filter(Boolean).map(holds), sql` or `)})`;
+};
 
 // Few jobs change hands, so few need their assignments read. Ids are written out, since a large
 // fleet's would pass the limit on parameters.
@@ -60,9 +77,9 @@ export const wordConditions = async ({ tx, companyId }, text = "") => {
     id,
     names: wordsOf(`${displayName} ${displayName.replace(/\p{Pd}/gu, " ")} ${username}`),
   }));
-  return words.map((word) => {
+  return words.map((word, index) => {
     const named = drivers.filter(({ names }) => names.some((name) => name.startsWith(word)));
-    const isInText = isLike(`%${literal(word)}%`);
+    const isInText = holdsWord(words, index);
     return named.length > 0 ? sql`(${isInText} or ${wasHeldBy(named)})` : isInText;
   });
 };

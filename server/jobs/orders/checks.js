@@ -1,5 +1,5 @@
 // What a schema cannot say of a job's details, because it depends on the rest of the job.
-import { LIMITS, STOP_FIELDS, isRealPlace, serviceOf } from "@tow/rules";
+import { LIMITS, STOP_FIELDS, isRealPlace } from "@tow/rules";
 import { conflict, invalid } from "../../http/refusal.js";
 import { hasReference } from "../lists/searchText.js";
 import { eventsOf, takenAt } from "../steps/timeline.js";
@@ -22,8 +22,7 @@ const requireSoundStops = (job, details) => {
   for (const { lat, lng, address } of Object.values(STOP_FIELDS)) {
     const given = [lat, lng, address].filter((field) => field in details);
     if (given.every((field) => (details[field] ?? job[field] ?? null) === null)) continue;
-    const why = serviceOf(job) === "tow" ? "for this stop" : "to make this job a tow";
-    requireFields(edited, [lat, lng, address], why);
+    requireFields(edited, [lat, lng, address], "for this stop");
     if (address in details) requireFields(details, [lat, lng], `with ${address}`);
     // It is what a program sends when it has no place.
     if (!isRealPlace({ lat: edited[lat], lng: edited[lng] })) {

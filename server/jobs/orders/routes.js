@@ -47,6 +47,10 @@ export default async (app, { inCompanyTx, idempotent }) => {
     "PATCH /dispatch/jobs/:id",
     {
       summary: "Edit a job",
+      schema: {
+        description:
+          "An edit whose values are already in place succeeds, and makes no new revision. A stop at 0,0 is refused, and a tow cannot lose its drop-off",
+      },
       body: Edit,
       answer: DispatchJob,
       refusals: { 409: "job_ended, job_changed, reference_open, external_id_taken" },
@@ -61,7 +65,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
   dispatchRoute(
     "POST /dispatch/jobs/:id/cancel",
     {
-      summary: "Cancel a job",
+      summary: "Cancel a job. One that is already cancelled stays as it is",
       body: record({ reason: message }, { code: correctable.cancelCode, expected: Expected }),
       answer: DispatchJob,
       refusals: { 409: "job_ended, job_changed" },

@@ -77,6 +77,10 @@ export default async (app, { inCompanyTx, idempotent, jobs }) => {
     "POST /dispatch/jobs/:id/steps",
     {
       summary: "Record the next step for a driver who phones it in",
+      schema: {
+        description:
+          "It cannot be taken back. If the driver's own tap arrives later, it adds `tappedAt` and its position to the event. Their next steps keep their true times, which may be before this one's `at`",
+      },
       repeatable: true,
       body: RecordedStep,
       answer: DispatchJob,

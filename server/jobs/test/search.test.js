@@ -75,6 +75,16 @@ test("a job is found by its contact, its client, and every driver and truck that
   for (const q of ["ortiz", "felix other"]) assert.deepEqual(await find({ q }), [], q);
 });
 
+test("a short number is found as a number, and not among the digits of a longer one", async () => {
+  const { add, find } = await newDesk();
+  await add("fifth", { pickupAddress: "Calle 5, Centro" });
+  await add("ninth", { pickupAddress: "Calle 9, Centro", contactPhone: "5512345678" });
+  for (const q of ["calle 5", "5 calle", "centro 5"])
+    assert.deepEqual(await find({ q }), ["fifth"], q);
+  for (const q of ["centro 55 1234", "56 78", "78"])
+    assert.deepEqual(await find({ q }), ["ninth"], q);
+});
+
 test("a day is the local one of the zone that is named, however long it is", async () => {
   const { ask } = await newDesk();
   const dayIn = (timeZone, day) =>

@@ -31,7 +31,10 @@ export const eventFields = {
   timeUncertain: described(boolean, "The true time is not known, because a clock was wrong"),
   lat: orNull(number),
   lng: orNull(number),
-  distanceToStopM: described(orNull(integer), "For On scene and Delivered, with a position"),
+  distanceToStopM: described(
+    orNull(integer),
+    "For On scene and Delivered with a position: to the stop as it stood when the step arrived",
+  ),
   missed: described(listOf(string), "The fields whose change the driver had not seen"),
 };
 
@@ -46,7 +49,7 @@ export const estimateFields = {
 const jobFields = {
   id: string,
   companyId: string,
-  revision: described(integer, "Grows with each change"),
+  revision: described(integer, "Grows with each change. Never replace a job with an older one"),
   status,
   service: oneOf(SERVICES),
   ...detailFields(({ driverSees }) => driverSees !== "never"),
