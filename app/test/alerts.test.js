@@ -7,8 +7,7 @@ const world = await sharedWorld();
 const { server } = world;
 
 const sounded = (phone) => phone.alerts.sounded.map(({ title, body }) => `${title}: ${body}`);
-const moveDropoff = (job) =>
-  server.dispatch(`PATCH /dispatch/jobs/${job.id}`, { dropAddress: "The yard", dropLat: 19.5 });
+const moveDropoff = (job) => world.edit(job, { dropAddress: "The yard", dropLat: 19.5 });
 
 /** How the app comes to hear of things while it is not in front. */
 const BEHIND = {
@@ -54,7 +53,7 @@ for (const [how, hear] of Object.entries(BEHIND)) {
       await hear(phone);
     }
     assert.deepEqual(sounded(phone), [
-      `Dispatch: Dispatch changed the drop-off of job ${job.reference}: The yard`,
+      `Dispatch: Dispatch changed the drop-off of job ${job.reference}: The yard (the pin moved 5.3 km)`,
       `Dispatch, about job ${job.reference}: Call`,
       `Dispatch: Dispatch cancelled job ${job.reference}: Customer left`,
     ]);

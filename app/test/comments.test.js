@@ -6,16 +6,21 @@ import {
   selectDraft,
   selectThread,
   selectUnread,
+  selectWaybills,
 } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, answered, slow } from "./support/link.js";
-import { noticesOn, sharedWorld } from "./support/stories.js";
-import { loseSignal, switchNetwork, unsent } from "./support/world.js";
+import { codesOn, noticesOn, sharedWorld } from "./support/stories.js";
+import { MINUTE, loseSignal, switchNetwork, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
 
 const statesOf = (phone, job) => selectThread(phone.state(), job.id).map(({ state }) => state);
 const received = async (job) => (await server.comments(job)).map(({ body }) => body);
+const settleFlags = async (job) => {
+  const [{ id }] = (await server.job(job)).attention;
+  await server.dispatch(`DELETE /dispatch/jobs/${job.id}/attention/${id}`);
+};
 
 test("a comment goes by the socket, trimmed, and turns from pending to sent", async () => {
   const { phone, job } = await world.onJob();
@@ -123,15 +128,51 @@ test("dispatch's comments arrive live, and count as unread until read, through a
   assert.deepEqual(unread(), ["Never mind"]);
 });
 
-test("a cancel request waits for dispatch until dispatch answers", async () => {
+test("a cancel request waits for dispatch until it is settled, and the driver then reads that the job goes on", async () => {
   const { phone, job } = await world.onJob();
   await phone.app.sendComment(job.id, cancelRequestBody(" Truck broke down "));
   await world.moment();
   assert.equal(selectCancelRequest(phone.state(), job.id).state, "sent");
   assert.deepEqual(await received(job), ["[CANCEL REQUEST] Truck broke down"]);
-  await world.write(job, "Stay there");
+  assert.deepEqual(codesOn(phone), []);
+  await settleFlags(job);
   await world.moment();
-  assert.equal(selectCancelRequest(phone.state(), job.id), null);
+  assert.deepEqual(
+    [selectCancelRequest(phone.state(), job.id), codesOn(phone)],
+    [null, ["jobGoesOn"]],
+  );
+});
+
+test("the driver reads that the job goes on, though the phone never saw the request arrive", async () => {
+  const { phone, job } = await world.onJob();
+  phone.link.weather = ANSWER_LOST;
+  await phone.app.sendComment(job.id, cancelRequestBody("Unsafe scene"));
+  await world.moment();
+  loseSignal(phone);
+  await settleFlags(job);
+  await world.regainSignal(phone);
+  await world.pass(11_000);
+  assert.deepEqual(
+    [selectCancelRequest(phone.state(), job.id), codesOn(phone)],
+    [null, ["jobGoesOn"]],
+  );
+});
+
+test("a driver who learns of a cancellation a day late can still answer, and open the waybill", async () => {
+  const { phone, job } = await world.onJob({ status: "loaded" });
+  phone.kill();
+  await world.issueWaybill(job);
+  await server.cancel(job);
+  await world.pass(24 * 60 * MINUTE);
+  await phone.launch();
+  await world.pass(MINUTE);
+  await phone.app.sendComment(job.id, "Where do I leave it?");
+  assert.ok(await phone.finish(phone.app.openWaybill(selectWaybills(phone.state(), job.id)[0])));
+  await world.moment();
+  assert.deepEqual(
+    [statesOf(phone, job), await received(job)],
+    [["sent"], ["Where do I leave it?"]],
+  );
 });
 
 test("what dispatch wrote after cancelling reaches a driver who had no signal", async () => {

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { isSystemComment } from "@tow/rules";
 import { CLEAR, REQUEST_LOST, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
 import { MINUTE, unsent } from "./support/world.js";
@@ -104,7 +103,7 @@ test("after a restart on duty the driver is asked once to open the app, and disp
   phone.reboot();
   await world.pass(65 * MINUTE);
   assert.deepEqual(titles(phone), ["El rastreo se detuvo"]);
-  const reports = (await server.comments(job)).filter(isSystemComment);
+  const reports = (await server.comments(job)).filter(({ system }) => system);
   assert.deepEqual(
     reports.map(({ system }) => system),
     [{ code: "tracking_lost", cause: "stopped" }],
@@ -142,7 +141,7 @@ test("an offer that was ringing when the phone was locked gets its notification"
   await world.moment();
   phone.lock();
   await world.moment();
-  assert.deepEqual([phone.ringer.isRinging, phone.alerts.sounded[0].isOffer], [false, true]);
+  assert.deepEqual([phone.ringer.isRinging, phone.alerts.sounded[0].kind], [false, "offer"]);
 });
 
 const HUNG_CALLS = {
@@ -167,3 +166,15 @@ for (const [name, hang] of Object.entries(HUNG_CALLS)) {
     assert.equal(titles(phone).length, 1);
   });
 }
+
+test("a parked phone whose receiver sleeps for hours has not lost its tracking", async () => {
+  const { phone, job } = await world.onJob();
+  phone.lock();
+  for (let nap = 0; nap < 3; nap += 1) {
+    phone.gps.park();
+    await world.pass(MINUTE);
+    phone.gps.idle();
+    await world.pass(30 * MINUTE);
+  }
+  assert.deepEqual([titles(phone), await server.comments(job)], [[], []]);
+});

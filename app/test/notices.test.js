@@ -1,19 +1,18 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { AS_PNG, PNG } from "../../testing/files.js";
+import { DETAILS } from "@tow/rules";
 import { selectNotices, selectWaybills } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, NO_SIGNAL } from "./support/link.js";
-import { noticesOn, sharedWorld } from "./support/stories.js";
+import { codesOn, noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
 const CONTACT = { contactName: "Marta Ruiz", contactPhone: "55 1234 5678" };
 
-const codesOn = (phone) => selectNotices(phone.state()).map(({ code }) => code);
 const isStored = (phone, text) => [...phone.storage.values.values()].join().includes(text);
 const edit = async (job, fields) => {
-  await server.dispatch(`PATCH /dispatch/jobs/${job.id}`, fields);
+  await world.edit(job, fields);
   await world.moment();
 };
 
@@ -44,7 +43,7 @@ test("an edit to an open offer is told, and goes when the offer closes", async (
 test("a new waybill is told until it is opened", async () => {
   const { phone, job } = await world.onJob();
   for (let version = 1; version <= 2; version += 1) {
-    await server.dispatch(`POST /dispatch/jobs/${job.id}/waybills`, PNG, AS_PNG);
+    await world.issueWaybill(job);
     await world.moment();
   }
   assert.deepEqual(noticesOn(phone), [`Version 2 replaces the waybill of job ${job.reference}.`]);
@@ -75,7 +74,7 @@ for (const [name, end] of Object.entries(ENDINGS)) {
     assert.deepEqual(comments(), [
       `Dispatch, about job ${job.reference}: Take it back to 35 Mason St`,
     ]);
-    await phone.finish(phone.app.markRead(job.id));
+    for (const { id } of selectNotices(phone.state())) await phone.app.dismissNotice(id);
     await world.moment();
     await waitDays();
     assert.deepEqual([comments(), phone.state().persisted.jobs], [[], {}]);
@@ -145,10 +144,52 @@ test("duty that dispatch ends stops the tracking, and is explained", async () =>
 test("the comments and waybills that a job had before it was accepted are told", async () => {
   const { driver, phone } = await world.onDuty();
   const job = await server.offer(driver);
-  await server.dispatch(`POST /dispatch/jobs/${job.id}/waybills`, PNG, AS_PNG);
+  await world.issueWaybill(job);
   await world.moment();
   await world.write(job, "Bring skates");
   await phone.finish(phone.app.accept(job.id));
   await world.moment();
   assert.deepEqual(codesOn(phone), ["comment", "waybill"]);
+});
+
+test("each detail that the driver sees and dispatch can edit is told before it is confirmed", async () => {
+  const { phone, job } = await world.onJob();
+  const VALUES = {
+    text: "Other",
+    phone: "55 8765 4321",
+    lat: 10,
+    lng: 10,
+    time: job.offerExpiresAt,
+  };
+  for (const row of DETAILS.filter((it) => it.isEditable && it.driverSees !== "never")) {
+    const current = await server.job(job);
+    const wholeStop = DETAILS.filter(({ stop }) => stop && stop === row.stop);
+    const fields = Object.fromEntries(wholeStop.map(({ field }) => [field, current[field]]));
+    await edit(job, { ...fields, [row.field]: VALUES[row.type] });
+    const [notice] = selectNotices(phone.state());
+    assert.equal(notice?.detail, row.notice, row.field);
+    assert.doesNotMatch(noticesOn(phone)[0], /undefined|null|NaN/);
+    assert.equal((await server.job(job)).undeliveredSince, null);
+    await phone.app.dismissNotice(notice.id);
+  }
+});
+
+test("a moved pin says how far it is from the last one that the driver knew", async () => {
+  const { phone, job } = await world.onJob();
+  const moveBy = async (degrees, fields) => {
+    await edit(job, { dropLat: job.dropLat + degrees, ...fields });
+    return selectNotices(phone.state()).map(({ movedM, isPinOnly }) => [movedM, isPinOnly]);
+  };
+  assert.deepEqual(await moveBy(0.01), [[1112, true]]);
+  assert.deepEqual(await moveBy(0.02, { dropAddress: "Yard 2" }), [[2224, false]]);
+  await phone.app.dismissNotice(selectNotices(phone.state())[0].id);
+  assert.deepEqual(await moveBy(0.03), [[1112, true]]);
+});
+
+test("a contact that dispatch erases leaves the phone, with the notice that named it", async () => {
+  const { phone, job } = await world.onJob({ fields: CONTACT });
+  await edit(job, { contactPhone: "55 8765 4321" });
+  await server.dispatch(`DELETE /dispatch/jobs/${job.id}/contact`);
+  await world.moment();
+  assert.deepEqual([isStored(phone, "Marta"), isStored(phone, "8765 4321")], [false, false]);
 });

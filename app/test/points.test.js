@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { LIMITS, distanceM } from "@tow/rules";
 import { selectEstimate, selectJob, selectPoints } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, answered } from "./support/link.js";
-import { assertTime, noticesOn, sharedWorld } from "./support/stories.js";
+import { assertTime, codesOn, noticesOn, sharedWorld } from "./support/stories.js";
 import {
   MINUTE,
   fixAt,
@@ -121,13 +121,14 @@ test("one point is dated next year; dispatch's marker follows the normal ones", 
   }
 });
 
-test("past 5,000 the oldest go; a step and the newest point go first, and then the rest in order", async () => {
+test("past 5,000 the oldest go, and the driver is told; a step and the newest point go first, and then the rest in order", async () => {
   const { driver, phone, job } = await world.onJob();
   loseSignal(phone);
   const fixes = await queuePoints(phone, LIMITS.pointsWaiting + 125);
   await world.advance(phone, job, "en_route");
   await phone.launch();
   assert.equal(unsent(phone).points, LIMITS.pointsWaiting);
+  assert.deepEqual(codesOn(phone), ["pointsDropped"]);
   assert.ok(phone.storage.size() < 1.5e6);
 
   phone.link.mend();

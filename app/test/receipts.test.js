@@ -1,14 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { AS_PNG, PNG } from "../../testing/files.js";
 import { selectNotices } from "../src/store/selectors/index.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal } from "./support/world.js";
 
 const world = await sharedWorld();
-const { server } = world;
-
-const edit = (job, fields) => server.dispatch(`PATCH /dispatch/jobs/${job.id}`, fields);
+const { server, edit } = world;
 
 /** What the desk shows as having reached the phone. */
 const receiptsOf = async (job) => {
@@ -27,7 +24,7 @@ test("dispatch sees when a comment, an edit, a waybill and a cancellation reach 
   loseSignal(phone);
   await world.write(job, "Use the north gate");
   await edit(job, { notes: "No keys" });
-  await server.dispatch(`POST /dispatch/jobs/${job.id}/waybills`, PNG, AS_PNG);
+  await world.issueWaybill(job);
   await world.pass(MINUTE);
   assert.deepEqual(await receiptsOf(job), []);
   await world.regainSignal(phone);
@@ -86,4 +83,57 @@ test("a comment that was read on one phone is not unread on the driver's other",
   await phone.finish(phone.app.markRead(job.id));
   await world.moment();
   assert.deepEqual(noticesOn((await world.signedIn({ driver })).phone), []);
+});
+
+test("only the comments that have been on screen count as read", async () => {
+  const { phone, job } = await world.onJob();
+  const comments = [await world.write(job, "One"), await world.write(job, "Two")];
+  await world.moment();
+  await phone.app.markRead(job.id, [comments[0].id]);
+  await world.moment();
+  assert.deepEqual(
+    (await server.comments(job)).map(({ readAt }) => readAt !== null),
+    [true, false],
+  );
+  const [{ body, authorName }] = selectNotices(phone.state());
+  assert.deepEqual([body, authorName], ["Two", comments[1].authorName]);
+});
+
+test("what is unread follows the driver to a new phone, and an old cancellation does not", async () => {
+  const { driver, job } = await world.onJob();
+  await server.cancel(job);
+  await world.write(job, "Leave it at the yard");
+  await world.moment();
+  const { phone } = await world.signedIn({ driver });
+  assert.match(noticesOn(phone).join("\n"), /^[^\n]*Leave it at the yard$/);
+});
+
+for (const isOffline of [false, true]) {
+  test(`a saved waybill is confirmed again when its job comes back${isOffline ? ", with no signal meanwhile" : ""}`, async () => {
+    const { driver, phone, job } = await world.onJob();
+    await world.issueWaybill(job);
+    await world.moment();
+    if (isOffline) loseSignal(phone);
+    await server.reassign(job, driver);
+    await world.moment();
+    await world.regainSignal(phone);
+    await phone.finish(phone.app.accept(job.id));
+    await world.moment();
+    assert.deepEqual(await receiptsOf(job), ["waybill", "job"]);
+  });
+}
+
+test("a comment to the last driver is not the next one's to read, and a reply finds its addressee", async () => {
+  const [first, next] = [await world.onJob(), await world.onDuty()];
+  const { job } = first;
+  await world.write(job, "Hurry");
+  await server.reassign(job, next.driver);
+  await next.phone.finish(next.phone.app.accept(job.id));
+  await server.dispatch(`POST /dispatch/jobs/${job.id}/comments`, {
+    body: "Go home",
+    assignmentSeq: 1,
+  });
+  await world.moment();
+  assert.deepEqual(noticesOn(next.phone), []);
+  assert.match(noticesOn(first.phone).join(), /Go home.*Hurry/);
 });

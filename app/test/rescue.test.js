@@ -14,15 +14,10 @@ import { MINUTE, loseSignal, shownStatus, unsent } from "./support/world.js";
 const world = await sharedWorld();
 const { server } = world;
 
-const reassign = (job, driver) =>
-  server.dispatch(`POST /dispatch/jobs/${job.id}/reassign`, {
-    reason: "Truck broke down",
-    offerTo: [driver.id],
-  });
+const { reassign } = server;
 const record = (job, toStatus) =>
   server.dispatch(`POST /dispatch/jobs/${job.id}/steps`, { toStatus, reason: "Phoned in" });
-const handOverOf = (job) =>
-  `Dispatch handed job ${job.reference} over to another truck: Truck broke down`;
+const handOverOf = (job) => `Dispatch took you off job ${job.reference}: Truck broke down`;
 
 test("a hand-over frees the driver, drops their queued steps, and is in History", async () => {
   const [{ phone, job }, other] = [await world.onJob(), await world.onDuty()];
@@ -102,10 +97,14 @@ test("a recorded step moves the screen on, and a job that dispatch completes say
   );
 });
 
-test("the distance to a step's stop is known only with a position, for a step that has a stop", async () => {
+test("the distance to a step's stop is known only with a fresh position, for a step that has a stop", async () => {
   const { phone, job } = await world.onJob();
   const metresFor = (step) => selectDistanceToStop(phone.state(), job, step, phone.app.now());
   assert.equal(metresFor("on_scene"), null);
   await world.locate(phone, 500);
   assert.deepEqual([metresFor("on_scene"), metresFor("loaded")], [1500, null]);
+  await world.pass(2 * MINUTE);
+  assert.equal(metresFor("on_scene"), null);
+  await world.advanceTo(phone, job, "on_scene");
+  assert.deepEqual(await world.flagsOf(job), []);
 });

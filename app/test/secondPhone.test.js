@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PASSWORD } from "../../testing/client.js";
-import { selectActiveJob } from "../src/store/selectors/index.js";
+import { selectActiveJob, selectIsDutyElsewhere } from "../src/store/selectors/index.js";
 import { REQUEST_LOST, slow } from "./support/link.js";
-import { sharedWorld } from "./support/stories.js";
-import { MINUTE, loseSignal, shownStatus } from "./support/world.js";
+import { codesOn, sharedWorld } from "./support/stories.js";
+import { MINUTE, loseSignal, shownStatus, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -41,13 +41,76 @@ for (const [name, mishap] of Object.entries(MISHAPS)) {
   });
 }
 
-test("signing out on a second phone ends the duty of one that died", async () => {
-  const { driver, phone: dead, truck } = await world.onDuty();
-  dead.kill();
-  const { phone } = await world.signedIn({ driver });
-  await signOut(phone, false);
+test("signing out on a second phone ends the first one's duty only if the driver chooses, and it says so", async () => {
+  const { driver, phone: truck } = await world.onJob();
+  truck.lock();
+  for (const endDuty of [false, true]) {
+    const { phone } = await world.signedIn({ driver });
+    assert.equal(selectIsDutyElsewhere(phone.state()), true);
+    await phone.finish(phone.app.signOut({ endDuty }));
+    await world.moment();
+    assert.deepEqual(
+      [(await shiftOf(driver)).onDuty, truck.location.isRunning],
+      [!endDuty, !endDuty],
+    );
+  }
+  assert.deepEqual([codesOn(truck), truck.alerts.sounded.length], [["dutyEndedElsewhere"], 1]);
+});
+
+test("signing out on a phone that has yet to hear that it lost the duty ends nothing", async () => {
+  const { driver, phone: first, truck } = await world.onDuty();
+  loseSignal(first);
+  const { phone: second } = await world.signedIn({ driver });
+  await second.app.setDuty(true);
+  await world.pass(MINUTE);
+  await signOut(first, true);
+  await world.regainSignal(first);
+  assert.deepEqual(
+    [await shiftOf(driver), first.tokenStore.text],
+    [{ onDuty: true, truckId: truck.id }, null],
+  );
+});
+
+const takeOver = async (driver) => (await world.signedIn({ driver })).phone.app.setDuty(true);
+
+const DISPLACEMENTS = {
+  dutyMoved: takeOver,
+  dutyEnded: ({ id }) => server.dispatch(`POST /dispatch/drivers/${id}/end-duty`),
+};
+for (const [code, displace] of Object.entries(DISPLACEMENTS)) {
+  test(`a phone with no signal is the truck only until ${code}, through a restart of the server`, async () => {
+    const { driver, phone } = await world.onDuty();
+    loseSignal(phone);
+    await world.locate(phone, 0);
+    await displace(driver);
+    await world.pass(MINUTE);
+    await world.locate(phone, 500);
+    await server.restart(0);
+    await world.regainSignal(phone);
+    assert.deepEqual((await server.track(driver)).length, 1);
+    assert.deepEqual(
+      [codesOn(phone), phone.location.isRunning, unsent(phone).total],
+      [[code], false, 0],
+    );
+  });
+}
+
+test("a whole spell of duty with no signal counts, on a phone that had been replaced", async () => {
+  const { driver, phone } = await world.onDuty();
+  await takeOver(driver);
   await world.moment();
-  assert.deepEqual(await shiftOf(driver), { onDuty: false, truckId: truck.id });
+  loseSignal(phone);
+  for (const northM of [0, 500]) {
+    await world.pass(MINUTE);
+    await phone.app.setDuty(true);
+    await world.locate(phone, northM);
+    await phone.app.setDuty(false);
+  }
+  await world.regainSignal(phone);
+  assert.deepEqual(
+    [(await server.track(driver)).length, (await shiftOf(driver)).onDuty],
+    [2, false],
+  );
 });
 
 test("a sign-in says what it waits for, and ends on today's shift and not the last one's", async () => {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PASSWORD } from "../../testing/client.js";
-import { selectActiveJob } from "../src/store/selectors/index.js";
+import { selectActiveJob, selectIsStranded } from "../src/store/selectors/index.js";
 import { ANSWER_LOST, NO_SIGNAL, PORTAL, REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, shownStatus, unsent } from "./support/world.js";
@@ -168,4 +168,29 @@ test("no token or password reaches plain storage, the store, an address or a rep
   for (const secret of [first, accessToken, refreshToken, dataToken, PASSWORD]) {
     assert.ok(!text.includes(secret));
   }
+});
+
+test("work that waits after a sign-out is stranded by a new password, and Sign-in knows it", async () => {
+  const { driver, phone, job } = await world.onJob();
+  loseSignal(phone);
+  await world.advance(phone, job, "en_route");
+  await phone.finish(phone.app.signOut({}));
+  assert.equal(selectIsStranded(phone.state()), false);
+  await server.endSessions(driver);
+  await world.regainSignal(phone);
+  await phone.launch();
+  assert.equal(selectIsStranded(phone.state()), true);
+  await world.signIn(phone, driver);
+  await world.moment();
+  assert.deepEqual(await world.statusesOf(job), ["en_route"]);
+});
+
+test("a renamed driver has the new name at once, and after a restart with no signal", async () => {
+  const { driver, phone } = await world.signedIn();
+  await server.dispatch(`PATCH /dispatch/drivers/${driver.id}`, { displayName: "Ana Ruiz" });
+  await world.moment();
+  assert.equal(phone.state().session.driver.displayName, "Ana Ruiz");
+  loseSignal(phone);
+  await phone.launch();
+  assert.equal(phone.state().session.driver.displayName, "Ana Ruiz");
 });

@@ -36,13 +36,13 @@ const FAULTS = [
   ["timeout", "no_answer"],
 ];
 for (const [failure, fault] of FAULTS) {
-  test(`${failure} stays on Sign-in as ${fault}, and stores nothing`, async () => {
+  test(`${failure} stays on Sign-in as ${fault}, and stores only a line of the log`, async () => {
     const { login, phone, signIn, phase } = await openApp();
     login.failure = failure;
     assert.equal(await signIn(), fault);
     assert.deepEqual(
-      [phase(), phone.tokenStore.text, phone.storage.size()],
-      ["signedOut", null, 0],
+      [phase(), phone.tokenStore.text, [...phone.storage.values.keys()]],
+      ["signedOut", null, ["tow.log"]],
     );
   });
 }

@@ -95,12 +95,10 @@ test("storage from a later release is left as it is", async () => {
   const { phone } = await withStepWaiting();
   phone.kill();
   phone.storage.put(keyOf(phone, "steps"), JSON.stringify({ format: 999, data: "new shape" }));
-  const before = [...phone.storage.values];
+  const records = () => [...phone.storage.values].filter(([key]) => key !== "tow.log");
+  const before = records();
   await phone.launch();
-  assert.deepEqual(
-    [phone.state().session.phase, [...phone.storage.values]],
-    ["unreadable", before],
-  );
+  assert.deepEqual([phone.state().session.phase, records()], ["unreadable", before]);
 });
 
 test("a damaged part of the outbox is told once, and the rest is sent", async () => {

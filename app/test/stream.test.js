@@ -7,9 +7,7 @@ import { noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, switchNetwork } from "./support/world.js";
 
 const world = await sharedWorld();
-const { server } = world;
-
-const edit = (job, fields) => server.dispatch(`PATCH /dispatch/jobs/${job.id}`, fields);
+const { server, edit } = world;
 
 /** Returns what counts the sockets opened and the refetches made from now on. */
 const meter = ({ link }) => {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { selectOffers } from "../src/store/selectors/index.js";
+import { selectOffers, selectThread } from "../src/store/selectors/index.js";
 import { slow } from "./support/link.js";
 import { assertTime, noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, unsent } from "./support/world.js";
@@ -232,4 +232,31 @@ test("a changed clock is put right exactly, on a link that is slow and lopsided 
   };
   const { errorMs } = await tapAfter({ before: setClock(30 * MINUTE), after }, scene);
   assert.equal(errorMs, 0);
+});
+
+test("when the server's clock goes back an hour, the thread keeps its order and no point is lost", async (t) => {
+  t.after(() => server.setClockError(0));
+  const { driver, phone, job } = await world.onJob();
+  await world.write(job, "Go to yard A");
+  phone.lock();
+  phone.gps.drive(100);
+  await world.pass(MINUTE);
+  loseSignal(phone);
+  await world.pass(2 * MINUTE);
+  server.setClockError(-60 * MINUTE);
+  await world.regainSignal(phone);
+  await world.write(job, "No, yard B");
+  await world.pass(MINUTE);
+  await phone.unlock();
+  await world.pass(4000);
+  phone.gps.idle();
+  await world.until(() => unsent(phone).points === 0);
+  const { length } = await server.dispatch(`GET /dispatch/jobs/${job.id}/track`);
+  assert.equal(length, Math.round(phone.gps.metres / (200 / 3.6)));
+  assert.ok(server.now() - Date.parse((await server.driver(driver)).position.recordedAt) < MINUTE);
+  assert.deepEqual(
+    selectThread(phone.state(), job.id).map(({ body }) => body),
+    ["Go to yard A", "No, yard B"],
+  );
+  assert.match(noticesOn(phone).join("\n"), /^.*yard B\n.*yard A$/);
 });

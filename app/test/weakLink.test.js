@@ -6,7 +6,14 @@ import { AS_PNG, PNG } from "../../testing/files.js";
 import { selectDownload, selectStuckCount, selectWaybills } from "../src/store/selectors/index.js";
 import { REQUEST_LOST, answered, narrow, slow } from "./support/link.js";
 import { noticesOn, sharedWorld } from "./support/stories.js";
-import { MINUTE, loseSignal, queuePoints, sentBatches, unsent } from "./support/world.js";
+import {
+  MINUTE,
+  loseSignal,
+  queuePoints,
+  sentBatches,
+  switchNetwork,
+  unsent,
+} from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -212,3 +219,38 @@ for (const [taken, name] of ["before", "between", "after"].entries()) {
     assert.match(noticesOn(phone).join(), /north gate/);
   });
 }
+
+for (const [bitsPerSecond, upSeconds] of [
+  [100_000, 8],
+  [100_000, 20],
+  [400_000, 6],
+  [400_000, 25],
+]) {
+  test(`at ${bitsPerSecond} bit/s, on a link that breaks every ${upSeconds} s, a waybill costs under twice its size`, async () => {
+    const { phone, job } = await world.onJob();
+    phone.link.weather = narrow(bitsPerSecond, 300);
+    const file = await issue(job, 1_500_000);
+    while (!isSaved(phone, job)) {
+      await world.pass(upSeconds * 1000);
+      switchNetwork(phone);
+    }
+    const bytes = phone.link.sent(FILE).reduce((sum, request) => sum + request.bytes, 0);
+    assert.ok(savedFile(phone, job).equals(file) && bytes < 2 * file.length, `${bytes} bytes`);
+  });
+}
+
+test("after a 429 nothing is sent until its Retry-After is over, and nothing is dropped", async () => {
+  const { phone, job } = await world.onJob();
+  phone.link.when(STATUS_CALL, answered(429, {}, { "retry-after": "40" }), 1);
+  await world.advanceTo(phone, job, "en_route");
+  phone.link.requests.length = 0;
+  await phone.app.sendComment(job.id, "Hi");
+  await world.locate(phone);
+  await world.pass(38_000);
+  assert.deepEqual([phone.link.requests, unsent(phone).total], [[], 3]);
+  await world.pass(20_000);
+  assert.deepEqual(
+    [await world.statusesOf(job), unsent(phone).total, noticesOn(phone)],
+    [["en_route"], 0, []],
+  );
+});

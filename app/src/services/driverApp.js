@@ -4,6 +4,7 @@ import { createHttp } from "./api/http.js";
 import { createClock } from "./clock/index.js";
 import { createCommands } from "./commands/index.js";
 import { driveCues } from "./cues.js";
+import { createFaultLog } from "./faultLog.js";
 import { createPhoneSettings } from "./phoneSettings.js";
 import { createSessions } from "./session/sessions.js";
 import { createTracking } from "./tracking.js";
@@ -11,14 +12,20 @@ import { createTracking } from "./tracking.js";
 const READ_ACCESS_EVERY_MS = 5000;
 
 /**
- * The whole app without its screens. `phone` holds everything that belongs to the device; see
+ * The whole app without its screens. `host` holds everything that belongs to the device; see
  * phone/index.js. Nothing here keeps a timer: the screens call `tick`, and behind other apps the
  * location task calls `runInBackground`.
  */
-export const createDriverApp = (phone) => {
-  const { alerts, battery, display, locale, location, report, ringer, storage } = phone;
+export const createDriverApp = (host) => {
+  const { alerts, battery, display, locale, location, ringer, storage } = host;
   const store = createStore();
-  const clock = createClock(phone);
+  const clock = createClock(host);
+  const faults = createFaultLog({ storage, store, now: host.now });
+  const report = (error, source = "Caught") => {
+    host.report(error);
+    faults.noteError(error, source);
+  };
+  const phone = { ...host, report, log: faults.note, logError: faults.noteError };
   const send = createHttp(phone, clock);
   const { currentSync, latestServices, ...sessions } = createSessions({
     phone,
@@ -27,9 +34,9 @@ export const createDriverApp = (phone) => {
     send,
   });
   const isSignedIn = () => store.getState().session.phase === "signedIn";
-  const { noteTracking, ...commands } = createCommands({ latestServices, isSignedIn });
+  const { noteUpdatesStarted, ...commands } = createCommands({ latestServices, isSignedIn });
   const { recordFixes } = commands;
-  const tracking = createTracking({ location, store, clock, recordFixes, noteTracking });
+  const tracking = createTracking({ phone, store, clock, recordFixes, noteUpdatesStarted });
   const settings = createPhoneSettings({ store, storage, locale, alerts, battery, report });
   driveCues({ store, ringer, display, report });
 
@@ -52,6 +59,8 @@ export const createDriverApp = (phone) => {
     ...commands,
     store,
     now: clock.now,
+    readLog: faults.read,
+    logUncaught: (error) => faults.noteError(error, "Uncaught"),
     setLanguage: settings.setLanguage,
     askForAlerts: settings.askForAlerts,
 

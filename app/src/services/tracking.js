@@ -12,7 +12,8 @@ const selectWanted = (state) => {
 };
 
 /** Keeps the phone's location updates running exactly while the driver is on duty on this phone. */
-export const createTracking = ({ location, store, clock, recordFixes, noteTracking }) => {
+export const createTracking = ({ phone, store, clock, recordFixes, noteUpdatesStarted }) => {
+  const { location, logError } = phone;
   const enqueue = serialQueue();
   const set = (facts) => store.dispatch(deviceChanged(facts));
 
@@ -20,10 +21,13 @@ export const createTracking = ({ location, store, clock, recordFixes, noteTracki
     location.start(recordFixes, selectLanguage(store.getState())).then(
       () => {
         set({ updatesStartedAt: clock.now(), hasStartFailed: false });
-        return noteTracking(true);
+        return noteUpdatesStarted();
       },
-      // Going behind in that instant is no fault: the next return to the front starts it.
-      () => set({ hasStartFailed: store.getState().device.isInFront }),
+      (error) => {
+        logError(error, "Starting location");
+        // Going behind in that instant is no fault: the next return to the front starts it.
+        set({ hasStartFailed: store.getState().device.isInFront });
+      },
     );
 
   const stop = async () => {
@@ -48,12 +52,7 @@ export const createTracking = ({ location, store, clock, recordFixes, noteTracki
         () => set({ locationAccess: store.getState().device.locationAccess ?? "undetermined" }),
       ),
 
-    /** For a run behind other apps: stops updates that nobody wants, or finds that they have stopped. */
-    review: async () => {
-      await apply();
-      if (!selectIsTracking(store.getState())) return;
-      const isRunning = await location.isTracking().catch(() => true);
-      if (!store.getState().device.isInFront) await noteTracking(isRunning);
-    },
+    /** For a run behind other apps, which may be one that nobody wants any more. */
+    review: apply,
   };
 };

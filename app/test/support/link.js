@@ -20,8 +20,8 @@ export const narrow = (bitsPerSecond, roundTripMs = 2 * HOP_MS) => ({
 });
 export const duplicated = (copyAfterMs) => ({ copyAfterMs });
 /** An answer in the server's name, for what it cannot be made to say on demand. */
-export const answered = (status, body = {}) => ({
-  forged: { status, data: JSON.stringify(body) },
+export const answered = (status, body = {}, headers = {}) => ({
+  forged: { status, headers, data: JSON.stringify(body) },
   isStamped: true,
 });
 export const cutOff = { alter: (data) => data.slice(0, -5) };

@@ -85,9 +85,9 @@ export const sendLocalRequest = ({ timeline, server, link, fateOf }, config) =>
 
     // A request that has left the phone arrives, whatever the phone does next.
     const answer = async () => {
-      const stamp = fate.isStamped && { "towing-time": new Date(timeline.now()).toISOString() };
+      const stamp = fate.isStamped && { "towing-time": new Date(server.now()).toISOString() };
       const given = fate.forged
-        ? { headers: { ...stamp }, ...fate.forged }
+        ? { ...fate.forged, headers: { ...stamp, ...fate.forged.headers } }
         : await serve(server, request);
       record.status = given.status;
       if (fate.copyAfterMs >= 0) timeline.after(fate.copyAfterMs, () => serve(server, request));

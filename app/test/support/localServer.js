@@ -46,6 +46,7 @@ export const openLocalServer = async (timeline, { prepare, ...options } = {}) =>
 
   const server = {
     app: () => app,
+    now,
     dispatch,
     callAs,
     isDown: false,
@@ -81,6 +82,14 @@ export const openLocalServer = async (timeline, { prepare, ...options } = {}) =>
     shiftOf: ({ id }) => findDriver({ tx: app.services.db, companyId }, id),
     cancel: ({ id }, reason = "Customer left") =>
       dispatch(`POST /dispatch/jobs/${id}/cancel`, { reason }),
+
+    reassign: ({ id }, driver) =>
+      dispatch(`POST /dispatch/jobs/${id}/reassign`, {
+        reason: "Truck broke down",
+        offerTo: [driver.id],
+      }),
+
+    sweep: () => app.services.sweep.run(),
 
     expireTokens: () => app.services.db.deleteFrom("accessTokens").execute(),
 

@@ -1,4 +1,4 @@
-import { STEPS } from "@tow/rules";
+import { hasReached, stepsOf } from "@tow/rules";
 import { PASSWORD } from "../../../testing/client.js";
 import { selectJob, selectUnsent } from "../../src/store/selectors/index.js";
 import { placeAt } from "../fakes/fakeGps.js";
@@ -85,8 +85,9 @@ export const openWorld = async (options) => {
 
   /** Takes each step up to `status`, a second apart. */
   const advanceTo = async (phone, job, status) => {
-    const from = STEPS.indexOf(shownStatus(phone, job));
-    for (const step of STEPS.slice(from + 1, STEPS.indexOf(status) + 1)) {
+    const shown = selectJob(phone.state(), job.id);
+    for (const { status: step } of stepsOf(shown)) {
+      if (hasReached(shown.status, step) || !hasReached(status, step)) continue;
       await advance(phone, job, step);
       await moment();
     }

@@ -36,7 +36,7 @@ export const createApiClient = ({ request, store, clock, stream, onLinkBack }) =
     const isBack = outcome.isAnswered && !lastUpload.isAnswered;
     lastUpload = { ...lastUpload, endedAt: clock.now(), isAnswered: outcome.isAnswered };
     if (isSuccess(outcome)) stream.hear(outcome.data.syncVersion);
-    else if (outcome.isAnswered) store.dispatch(refetchWanted());
+    else if (outcome.isAnswered && !outcome.retryAfterMs) store.dispatch(refetchWanted());
     if (isBack) onLinkBack();
     return outcome;
   };

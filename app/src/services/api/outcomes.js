@@ -10,11 +10,12 @@ export const kindOf = (status, code) => {
   return isRefusal ? "refused" : "later";
 };
 
-export const outcomeOf = (status, data) => ({
+export const outcomeOf = (status, data, retryAfterSeconds = data?.retryAfterSeconds) => ({
   kind: kindOf(status, data?.code),
   isAnswered: true,
   code: data?.code,
   data,
+  ...(status === 429 && { retryAfterMs: 1000 * (Number(retryAfterSeconds) || 1) }),
 });
 
 /** The server may or may not have acted. */

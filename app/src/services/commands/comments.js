@@ -18,15 +18,19 @@ export const saveDraft = ({ store }, jobId, text) =>
     ({ persisted }) => jobId in persisted.jobs && draftChanged({ jobId, text }),
   );
 
-/** Only those on the screen now: one that arrives before this is stored has not been read. */
-export const markRead = ({ store }, jobId) => {
-  const ids = selectUnread(store.getState(), jobId).map(({ id }) => id);
-  return store.commitBestEffort(commentsRead({ jobId, ids }));
-};
+/** By default, all that are unread now: one that arrives before this is stored has not been read. */
+export const markRead = (
+  { store, clock },
+  jobId,
+  ids = selectUnread(store.getState(), jobId).map(({ id }) => id),
+) => store.commitBestEffort(commentsRead({ jobId, ids, now: clock.now() }));
 
 /** Dismissing a comment's notice, which holds its whole text, counts as reading it. */
-export const dismissNotice = ({ store }, id) =>
+export const dismissNotice = ({ store, clock }, id) =>
   store.commitBestEffort((state) => {
     const { code, jobId } = selectNotices(state).find((notice) => notice.id === id) ?? {};
-    return [code === "comment" && commentsRead({ jobId, ids: [id] }), noticeDismissed(id)];
+    return [
+      code === "comment" && commentsRead({ jobId, ids: [id], now: clock.now() }),
+      noticeDismissed(id),
+    ];
   });

@@ -1,14 +1,17 @@
-import { filterFixes } from "@tow/rules";
+import { LIMITS, filterFixes, watchTruck } from "@tow/rules";
 import { clockChanged } from "../../store/persisted/clock.js";
-import { fixesHeld } from "../../store/persisted/latest.js";
+import { fixesHeard, pointsTimed, updatesStarted } from "../../store/persisted/fixGaps.js";
+import { fixesHeld, truckWatched } from "../../store/persisted/latest.js";
+import { noticeRaised } from "../../store/persisted/notices.js";
 import { queued } from "../../store/persisted/outbox.js";
-import { trackingChecked } from "../../store/persisted/shift.js";
+import { trackingRedated } from "../../store/persisted/shift.js";
 import { fixSeen } from "../../store/runtime/live.js";
 import {
   selectActiveJob,
   selectIsTracking,
   selectLastFix,
   selectLastPoint,
+  selectPoints,
 } from "../../store/selectors/index.js";
 import { dateFixes } from "../clock/fixDates.js";
 
@@ -27,6 +30,20 @@ const toPoint = ({ clock, newId }, fix, job) => ({
   doubt: clock.doubtAt(fix.recordedAt),
 });
 
+const queuePoints = (points, now) => (state) => {
+  const { shift, truckWatch, lastSentPoint } = state.persisted;
+  const job = selectActiveJob(state);
+  const lastAt = Math.max(shift.trackingSince, selectLastPoint(state)?.recordedAt ?? 0);
+  const isFull = selectPoints(state).length + points.length > LIMITS.pointsWaiting;
+  return [
+    // Once for each time without a signal.
+    isFull && noticeRaised({ id: `dropped ${lastSentPoint?.id}`, code: "pointsDropped", at: now }),
+    queued({ lane: "points", items: points }),
+    pointsTimed([lastAt, ...points.map(({ recordedAt }) => recordedAt)]),
+    truckWatched(job ? watchTruck(truckWatch, job, points) : null),
+  ];
+};
+
 /** Queues those of `fixes` that the rules keep. Each carries its own date, as `timestamp`. */
 export const recordFixes = ({ store, clock, newId }, fixes) =>
   store.commitBestEffort((state) => {
@@ -41,11 +58,13 @@ export const recordFixes = ({ store, clock, newId }, fixes) =>
     if (skewMs !== undefined) clock.noteFixSkew(skewMs);
 
     const [now, lastFix] = [clock.now(), selectLastFix(state)];
+    const isRedated = shift.trackingSince > now + LIMITS.pointFutureMs;
+    const since = isRedated ? now - LIMITS.pointFutureMs : shift.trackingSince;
     const { kept, newest, suspects } = filterFixes(dated, {
       lastKept: selectLastPoint(state),
       lastFix,
       suspects: heldFixes.suspects,
-      since: shift.trackingSince,
+      since,
       now,
     });
     const isOutdated = lastFix?.recordedAt > newest?.recordedAt && lastFix.recordedAt <= now;
@@ -57,10 +76,11 @@ export const recordFixes = ({ store, clock, newId }, fixes) =>
     return [
       clockChanged(clock.snapshot()),
       holdsOthers && fixesHeld({ undated: held, suspects }),
-      points.length > 0 && queued({ lane: "points", items: points }),
+      isRedated && trackingRedated(since),
+      fixes.length > 0 && fixesHeard(now),
+      points.length > 0 && queuePoints(points, now),
     ];
   });
 
-/** Notes whether the system is running the location updates that the app asked for. */
-export const noteTracking = ({ store }, isRunning) =>
-  store.commitBestEffort(trackingChecked(isRunning));
+export const noteUpdatesStarted = ({ store, clock }) =>
+  store.commitBestEffort(updatesStarted(clock.now()));

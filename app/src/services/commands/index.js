@@ -1,21 +1,12 @@
-import { historyFetched, oldThreadFetched } from "../../store/persisted/history.js";
 import { NO_ANSWER } from "../api/outcomes.js";
 import { retryComments } from "../sync/commentQueue.js";
-import { applyComments } from "../sync/serverUpdates.js";
 import { dismissNotice, markRead, saveDraft, sendComment } from "./comments.js";
-import { noteTracking, recordFixes } from "./fixes.js";
+import { noteUpdatesStarted, recordFixes } from "./fixes.js";
 import { accept, decline } from "./offers.js";
+import { dismissLostJob, loadHistory, loadThread } from "./pastJobs.js";
 import { attach, detach, loadTrucks, noteLocationAsked, setDuty } from "./shift.js";
 import { advance } from "./steps.js";
 import { downloadWaybill, openWaybill } from "./waybills.js";
-
-const loadHistory = ({ api }) => api.callInto("GET /jobs?scope=history", historyFetched);
-
-const loadThread = ({ api }, jobId) =>
-  api.callInto(`GET /jobs/${jobId}/comments`, (comments) => [
-    applyComments(jobId, comments),
-    oldThreadFetched({ jobId, comments }),
-  ]);
 
 /** Resolves to the street map's JSON at `path`, fetched when the link is free, or to null. */
 const fetchMapData = ({ scheduler, wantedMapData }, path) => {
@@ -45,7 +36,7 @@ export const createCommands = ({ latestServices, isSignedIn }) => {
     setDuty: command(setDuty),
     noteLocationAsked: command(noteLocationAsked),
     recordFixes: command(recordFixes),
-    noteTracking: command(noteTracking),
+    noteUpdatesStarted: command(noteUpdatesStarted),
     accept: command(accept, NO_ANSWER),
     decline: command(decline, NO_ANSWER),
     advance: confirmation(advance, false),
@@ -59,5 +50,6 @@ export const createCommands = ({ latestServices, isSignedIn }) => {
     loadHistory: command(loadHistory, NO_ANSWER),
     fetchMapData: command(fetchMapData, null),
     dismissNotice: command(dismissNotice),
+    dismissLostJob: command(dismissLostJob),
   };
 };

@@ -1,11 +1,11 @@
 // Accepting and declining need the server, and are never queued. Each resolves to its outcome, with
 // the `result`: "accepted", why the offer is closed, or null while it may still be open.
-import { isActive } from "@tow/rules";
 import { offerMarked } from "../../store/persisted/jobs.js";
 import { answeringChanged, refetchWanted } from "../../store/runtime/live.js";
-import { selectJob } from "../../store/selectors/index.js";
+import { selectActiveJob, selectJob } from "../../store/selectors/index.js";
 import { NO_ANSWER, isSuccess } from "../api/outcomes.js";
-import { applyJob, fetchJob } from "../sync/serverUpdates.js";
+import { fetchJob } from "../sync/fetches.js";
+import { applyJob } from "../sync/serverUpdates.js";
 import { flushSteps } from "./steps.js";
 
 const CLOSED_AS = {
@@ -31,8 +31,7 @@ const answer = ({ store, scheduler, answerQueue }, jobId, send) =>
     store.dispatch(answeringChanged(false));
     // With no answer it may have been taken all the same, and this finds out.
     if (!isSuccess(outcome)) store.dispatch(refetchWanted());
-    const isOurs =
-      outcome.code === "job_yours" || isActive(selectJob(store.getState(), jobId)?.status);
+    const isOurs = outcome.code === "job_yours" || selectActiveJob(store.getState())?.id === jobId;
     return { ...outcome, result: isOurs ? "accepted" : closedAs };
   });
 

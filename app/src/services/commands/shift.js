@@ -1,18 +1,20 @@
 import { clockChanged } from "../../store/persisted/clock.js";
 import { trucksFetched } from "../../store/persisted/latest.js";
-import { dutyChosen, locationAsked } from "../../store/persisted/shift.js";
-import { refetchWanted } from "../../store/runtime/live.js";
-import { NO_ANSWER, isSuccess } from "../api/outcomes.js";
+import { detachAsked, dutyChosen, locationAsked } from "../../store/persisted/shift.js";
+import { selectIsDutyElsewhere } from "../../store/selectors/index.js";
+import { NO_ANSWER, isSuccess, outcomeOf } from "../api/outcomes.js";
 import { NO_TRUCK, applyMe } from "../sync/shiftUpdates.js";
 import { flushSteps } from "./steps.js";
 
-export const dutyChange = (clock, onDuty) => [
-  dutyChosen({ onDuty, stamp: clock.stamp() }),
+export const dutyChange = (clock, choice) => [
+  dutyChosen({ ...choice, stamp: clock.stamp() }),
   clockChanged(clock.snapshot()),
 ];
 
+/** Going off duty ends another phone's only if this one was showing that it held the duty. */
 export const setDuty = async ({ store, clock, scheduler }, onDuty) => {
-  await store.commitBestEffort(dutyChange(clock, onDuty));
+  const onlyHere = !selectIsDutyElsewhere(store.getState());
+  await store.commitBestEffort(dutyChange(clock, { onDuty, onlyHere }));
   scheduler.retryNow("sendDuty");
 };
 
@@ -20,17 +22,26 @@ export const noteLocationAsked = ({ store }) => store.commitBestEffort(locationA
 
 export const loadTrucks = ({ api }) => api.callInto("GET /trucks", trucksFetched);
 
-const changeTruck = async ({ api, store, scheduler }, line, meFrom) => {
-  const apply = (truck, syncVersion) => applyMe(meFrom(truck), syncVersion);
-  const outcome = await scheduler.runFirst(() => api.callInto(line, apply));
-  if (!isSuccess(outcome)) store.dispatch(refetchWanted());
-  return outcome;
+/** Succeeds if the driver ends up with `wantedId`, as they may when the answer is lost or a refusal. */
+const changeTruck = async ({ api, store, scheduler }, wantedId, send) => {
+  const outcome = await scheduler.runFirst(send);
+  const isAsWanted = () => store.getState().persisted.shift.truck?.id === wantedId;
+  if (isSuccess(outcome)) return outcome;
+  if (!isAsWanted()) await api.callInto("GET /me", applyMe);
+  return isAsWanted() ? outcomeOf(200) : outcome;
 };
 
-export const attach = (services, truckId) =>
-  changeTruck(services, `POST /trucks/${truckId}/attach`, (truck) => ({ truck }));
+export const attach = ({ api, store, scheduler }, truckId) =>
+  changeTruck({ api, store, scheduler }, truckId, () =>
+    api.callInto(`POST /trucks/${truckId}/attach`, (truck, version) => applyMe({ truck }, version)),
+  );
 
-export const detach = async (services, truckId) =>
-  (await flushSteps(services))
-    ? changeTruck(services, `POST /trucks/${truckId}/detach`, () => NO_TRUCK)
-    : NO_ANSWER;
+export const detach = async ({ api, store, scheduler }, truckId) => {
+  if (!(await flushSteps({ store, scheduler }))) return NO_ANSWER;
+  await store.commitBestEffort(detachAsked());
+  const apply = ({ truckReleasedAt }, version) =>
+    applyMe({ ...NO_TRUCK, truckReleasedAt }, version);
+  return changeTruck({ api, store, scheduler }, undefined, () =>
+    api.callInto(`POST /trucks/${truckId}/detach`, apply, { onlyHere: false }),
+  );
+};

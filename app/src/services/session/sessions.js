@@ -1,12 +1,28 @@
 import { NOTHING_PERSISTED, persistedReplaced } from "../../store/persisted/index.js";
+import { noticeRaised } from "../../store/persisted/notices.js";
 import { sessionStarted } from "../../store/persisted/shift.js";
-import { halted, signedIn, signedOut } from "../../store/runtime/session.js";
+import { driverChanged, halted, signedIn, signedOut } from "../../store/runtime/session.js";
+import { selectLeftBehind } from "../../store/selectors/index.js";
 import { dutyChange } from "../commands/shift.js";
 import { serialQueue } from "../concurrency.js";
+import { onChangeOf } from "../onChangeOf.js";
 import { openPersistence } from "../storage/persistence.js";
 import { startSync } from "../sync/index.js";
 import { createSessionStore } from "./sessionStore.js";
 import { createSignIn } from "./signIn.js";
+
+/** A driver who signs in again keeps the truck that they had yet to give back. */
+const tellDroppedDetach =
+  (at) =>
+  ({ session, persisted: { shift } }) =>
+    session.truckToDetach &&
+    shift.truck &&
+    noticeRaised({
+      id: `detach ${at}`,
+      code: "detachDropped",
+      at,
+      unitNumber: shift.truck.unitNumber,
+    });
 
 /** Opens, hands over and ends sessions. At most one is running. */
 export const createSessions = ({ phone, store, clock, send }) => {
@@ -52,7 +68,8 @@ export const createSessions = ({ phone, store, clock, send }) => {
       logOut: () => logOut(tokens),
       onEnded: (reason) => {
         stop();
-        return sessionStore.clearTokens(showSignedOut({ reason: owner.leaving ? null : reason }));
+        const isDone = owner.leaving && selectLeftBehind(store.getState()).total === 0;
+        return sessionStore.clearTokens(showSignedOut({ reason: isDone ? null : reason }));
       },
     });
     ({ services } = sync);
@@ -70,7 +87,11 @@ export const createSessions = ({ phone, store, clock, send }) => {
     store.dispatch(stored.tokens && !owner.leaving ? signedIn(owner.driver) : signedOut(owner));
   };
 
-  const loadOrHalt = () => load().catch(() => store.dispatch(halted("unreadable")));
+  const loadOrHalt = () =>
+    load().catch((error) => {
+      phone.logError(error, "Reading storage");
+      store.dispatch(halted("unreadable"));
+    });
 
   /** Resolves to why it failed, or to null. */
   const admit = ({ driver, ...tokens }) =>
@@ -78,7 +99,7 @@ export const createSessions = ({ phone, store, clock, send }) => {
       if (sync) logOut(sync.tokens);
       stop();
       // Before the new tokens are stored, so that no crash lets them resume the old tracking.
-      await persistence?.commitBestEffort(sessionStarted());
+      await persistence?.commitBestEffort([tellDroppedDetach(clock.now()), sessionStarted()]);
       await shut();
       const fault = await sessionStore
         .switchDriver({ driver, deviceKey }, { ...tokens, driverId: driver.id })
@@ -89,6 +110,21 @@ export const createSessions = ({ phone, store, clock, send }) => {
       await loadOrHalt();
       return fault;
     });
+
+  onChangeOf(
+    store,
+    ({ persisted }) => persisted.shift.driver,
+    (driver) => {
+      const shown = store.getState().session.driver;
+      const isRenamed = ["username", "displayName"].some(
+        (name) => driver?.[name] !== shown?.[name],
+      );
+      if (!driver || driver.id !== shown?.id || !isRenamed) return;
+      owner = { ...owner, driver };
+      store.dispatch(driverChanged(driver));
+      sessionStore.saveOwner(owner).catch(() => {});
+    },
+  );
 
   const currentSync = () => sync;
   const signIn = createSignIn({
@@ -119,13 +155,17 @@ export const createSessions = ({ phone, store, clock, send }) => {
         store.dispatch(halted("elsewhere"));
       }),
 
-    /** Leaves at once. The old session lives on only to send what waits, and then to log out. */
-    signOut: ({ detach }) =>
+    /**
+     * Leaves at once. The old session lives on only to send what waits, and then to log out.
+     * A duty that another phone holds goes on, unless `endDuty`.
+     */
+    signOut: ({ detach, endDuty = false }) =>
       enqueue(async () => {
         if (!sync || owner.leaving) return;
         const leaving = { truckId: detach ? store.getState().persisted.shift.truck?.id : null };
-        // Whether or not this phone knows of a duty: it may have been begun on another.
-        await persistence.commitBestEffort(dutyChange(clock, false));
+        await persistence.commitBestEffort(
+          dutyChange(clock, { onDuty: false, onlyHere: !endDuty }),
+        );
         await sessionStore.saveOwner({ ...owner, leaving });
         showSignedOut({ leaving });
       }),

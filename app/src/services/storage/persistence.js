@@ -10,7 +10,7 @@ import { serialQueue } from "../concurrency.js";
 
 // Written in this order and before the outbox, so that an item never leaves storage before the
 // record of what became of it has arrived there, nor arrives before what is known of its time.
-const RESULTS = ["clock", "notices", "shift", "jobs", "threads"];
+const RESULTS = ["clock", "notices", "lost", "shift", "jobs", "threads"];
 // These can be fetched or worked out again, so failing to write one holds up nothing.
 const CACHES = Object.keys(NOTHING_PERSISTED).filter(
   (name) => ![...RESULTS, "outbox"].includes(name),
@@ -66,7 +66,7 @@ const reduce = (state, change) => {
  * A change is an action, a list of changes, or a function from the state so far to a change. They run
  * one at a time, so a function can check the state and act on it with no race.
  */
-export const openPersistence = async ({ storage, newId, now }, store, driverId) => {
+export const openPersistence = async ({ storage, newId, now, logError }, store, driverId) => {
   const prefix = prefixOf(driverId);
   const found = await readRecords(storage, prefix);
   const written = new Map([...recordsOf(NOTHING_PERSISTED), ...found]);
@@ -96,6 +96,8 @@ export const openPersistence = async ({ storage, newId, now }, store, driverId) 
     }
   };
 
+  const logFailure = (error) => void logError(error, "Writing storage");
+
   const apply = (change, save) =>
     enqueue(async () => {
       const state = store.getState();
@@ -113,6 +115,7 @@ export const openPersistence = async ({ storage, newId, now }, store, driverId) 
       return apply(change, async (next, current) => {
         await write(current);
         await write(next).catch(async (error) => {
+          logFailure(error);
           await write(current).catch(() => {});
           throw error;
         });
@@ -121,7 +124,7 @@ export const openPersistence = async ({ storage, newId, now }, store, driverId) 
 
     /** For what must show even with storage full. What was not written goes with the next change. */
     commitBestEffort: async (change) =>
-      !isClosed && apply(change, (next) => write(next).catch(() => {})),
+      !isClosed && apply(change, (next) => write(next).catch(logFailure)),
 
     /** Resolves once the changes that are under way have ended. */
     close: () => {

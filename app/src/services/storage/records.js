@@ -1,7 +1,7 @@
 import { upgrade } from "./upgrades.js";
 
 /** Raise this when a stored shape changes, and add its step to upgrades.js. */
-const FORMAT = 2;
+const FORMAT = 3;
 
 // iOS keeps all values of up to 1,024 characters in one file, which it rewrites whole.
 const OWN_FILE_LENGTH = 1025;

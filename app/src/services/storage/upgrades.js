@@ -1,4 +1,4 @@
-import { SYSTEM_PREFIX } from "@tow/rules";
+import { SYSTEM_PREFIX, distanceM } from "@tow/rules";
 
 const mapValues = (object, map) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value)]));
@@ -24,6 +24,15 @@ const asTextNotice = ({ id, text, isDismissed }) => {
   const [, kind, jobId] = id.match(/^(cancelled|changed) (\S+)/) ?? [];
   return { id, code: "text", at: 0, text, jobId, endsWithJob: kind === "changed" };
 };
+
+const withFormat3Details = (job) => ({
+  service: "tow",
+  client: null,
+  dueAt: null,
+  receivedBy: null,
+  workedTo: null,
+  ...job,
+});
 
 /** By format, then by record: what turns it into the next format. Other records stay as they are. */
 const UPGRADES = {
@@ -55,6 +64,21 @@ const UPGRADES = {
           )
           .map(({ id }) => id),
       })),
+  },
+  2: {
+    shift: ({ edits: _edits, isTrackingStopped: _isTrackingStopped, ...shift }) => ({
+      ...shift,
+      driver: null,
+      onlyHere: true,
+      unsentStart: shift.dutyWanted ? shift.dutyStamp : null,
+      isDetaching: false,
+      asOf: 0,
+      isUnchecked: false,
+    }),
+    jobs: (jobs) => mapValues(jobs, withFormat3Details),
+    history: (jobs) => jobs?.map(withFormat3Details) ?? null,
+    estimates: (estimates) =>
+      mapValues(estimates, (it) => ({ distanceM: Math.round(distanceM(it.from, it.stop)), ...it })),
   },
 };
 

@@ -1,6 +1,7 @@
 import { liveReset, refetchWanted, serverSilent } from "../../store/runtime/live.js";
 import { authorize } from "../api/authorize.js";
 import { createApiClient } from "../api/client.js";
+import { createRateLimit } from "../api/rateLimit.js";
 import { watchForStalls } from "../api/stalls.js";
 import { serialQueue } from "../concurrency.js";
 import { scopeStore } from "../storage/scopeStore.js";
@@ -19,7 +20,8 @@ import { finishSignOut, sendDetach } from "./tasks/finishSignOut.js";
 import { makeEstimates } from "./tasks/makeEstimates.js";
 import { measureTows } from "./tasks/measureTows.js";
 import { openSocket } from "./tasks/openSocket.js";
-import { fetchFirstPapers, refetch } from "./tasks/refetch.js";
+import { checkKeptJobs, fetchFirstPapers, refetch } from "./tasks/refetch.js";
+import { dismissReminder, remindOfSteps } from "./tasks/remindOfSteps.js";
 import { reportTrackingLost } from "./tasks/reportTrackingLost.js";
 import { saveClock } from "./tasks/saveClock.js";
 import { sendComments } from "./tasks/sendComments.js";
@@ -34,7 +36,7 @@ import { sendSteps } from "./tasks/sendSteps.js";
 export const startSync = (session) => {
   const { phone, clock, send, persistence, tokens, leaving } = session;
   const { logOut, onRefreshed, onDetached, onEnded } = session;
-  const { alerts, files, newId, report, timers } = phone;
+  const { alerts, files, newId, report, ringer, timers } = phone;
   let hasClosed = false;
   const isClosed = () => hasClosed;
 
@@ -49,10 +51,24 @@ export const startSync = (session) => {
     link.abortHung();
     scheduler.retryNow();
   };
-  const request = authorize({ send: link.send, tokens, isClosed, onRefreshed, onRefused: onEnded });
+  const limit = createRateLimit(phone.now);
+  const request = authorize({
+    send: limit.honour(link.send),
+    tokens,
+    isClosed,
+    onRefreshed,
+    onRefused: onEnded,
+  });
   const stream = createStream({ store, now: phone.now });
   const api = createApiClient({ request, store, clock, stream, onLinkBack });
-  const socket = createSocket({ phone, store, stream, token: tokens.dataToken, onHeartbeat: tick });
+  const socket = createSocket({
+    phone,
+    limit,
+    store,
+    stream,
+    token: tokens.dataToken,
+    onHeartbeat: tick,
+  });
   const wantedWaybills = createRequestQueue(isClosed);
   const wantedMapData = createRequestQueue(isClosed);
   store.dispatch(liveReset());
@@ -75,7 +91,10 @@ export const startSync = (session) => {
         fetchFirstPapers: signedIn(fetchFirstPapers({ api, store })),
         sendReceipts: signedIn(sendReceipts({ api, store })),
       },
-      { sendPosition: signedIn(sendPosition({ api, store, clock })) },
+      {
+        sendPosition: signedIn(sendPosition({ api, store, clock })),
+        checkKeptJobs: checkKeptJobs({ api, store }),
+      },
       {
         sendPoints: sendPoints({ api, store, clock }),
         sendEstimate: signedIn(sendEstimate({ api, store })),
@@ -96,6 +115,7 @@ export const startSync = (session) => {
       reportTrackingLost: signedIn(reportTrackingLost({ store, clock, scheduler, newId })),
       expireOffers: expireOffers({ store, clock }),
       announceAlerts: announceAlerts({ store, clock, alerts, leaving, report }),
+      remindOfSteps: remindOfSteps({ store, clock, alerts, ringer, report }),
       evictJobs: evictJobs({ store, clock }),
       cleanUpFiles: cleanUpFiles({ store, files, isClosed }),
       saveClock: saveClock({ api, store, clock }),
@@ -144,6 +164,7 @@ export const startSync = (session) => {
       socket.close();
       [wantedWaybills, wantedMapData].forEach((queue) => queue.close());
       dismissAlerts({ store, alerts, report });
+      dismissReminder({ store, alerts, report });
     },
   };
 };

@@ -12,7 +12,7 @@ const RESTED = { failures: 0, waitMs: 0 };
  * Tasks that share the link have a priority. One does not start while a more urgent one is getting
  * on, and is never stopped once it has started.
  */
-export const createScheduler = ({ now, random, report }, { isClosed, heardAt }) => {
+export const createScheduler = ({ now, random, report, log }, { isClosed, heardAt }) => {
   const slots = new Map();
   const taps = new Set();
   const slotsOf = (names) =>
@@ -38,8 +38,10 @@ export const createScheduler = ({ now, random, report }, { isClosed, heardAt }) 
   const work = async (slot) => {
     while (isReady(slot)) {
       Object.assign(slot, { startedAt: now(), wasRetried: false });
-      if (await slot.task.run().catch(report)) Object.assign(slot, RESTED);
+      if (await slot.task.run().catch((error) => report(error, slot.name)))
+        Object.assign(slot, RESTED);
       else if (!slot.wasRetried) {
+        log(`${slot.name} failed`);
         const waitMs = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** slot.failures);
         slot.failures += 1;
         slot.waitMs = waitMs * (0.5 + random() / 2);
@@ -72,7 +74,7 @@ export const createScheduler = ({ now, random, report }, { isClosed, heardAt }) 
 
   const add = (tasks, priority) => {
     for (const [name, task] of Object.entries(tasks)) {
-      slots.set(name, { task, priority, startedAt: 0, ...RESTED });
+      slots.set(name, { name, task, priority, startedAt: 0, ...RESTED });
     }
   };
 

@@ -1,25 +1,53 @@
 import { noticeRaised } from "../../store/persisted/notices.js";
-import { shiftReceived } from "../../store/persisted/shift.js";
-
-const raise = (code, time) => noticeRaised({ id: `${code} ${time}`, code, at: Date.parse(time) });
-
-/** Tells the driver what dispatch did to their shift, where `me` shows that it was dispatch. */
-const shiftNotice = (shift, me) => {
-  if (shift.truck && !me.truck && me.truckReleasedAt) {
-    return raise("truckReleased", me.truckReleasedAt);
-  }
-  const wasEnded =
-    shift.trackingSince !== null && Date.parse(me.dutyEndedAt) >= shift.trackingSince;
-  return wasEnded && !me.onDuty && raise("dutyEnded", me.dutyEndedAt);
-};
+import { dutyLost, shiftReceived } from "../../store/persisted/shift.js";
 
 export const NO_TRUCK = { truck: null, onDuty: false, isDutyHere: false };
+
+const wasEndedByDispatch = (shift, me) =>
+  shift.trackingSince !== null && Date.parse(me.dutyEndedAt) >= shift.trackingSince;
+
+/** A restore may have undone this phone's choice. Sent again, it still yields to any newer one. */
+const mayHaveLostDuty = (shift, me) =>
+  shift.isUnchecked &&
+  shift.dutyWanted === null &&
+  Boolean(me.truck && shift.dutyStamp) &&
+  me.isDutyHere === (shift.trackingSince === null) &&
+  !wasEndedByDispatch(shift, me);
+
+const endOfDuty = (shift, me) => {
+  if (me.onDuty) return "dutyMoved";
+  if (wasEndedByDispatch(shift, me)) return "dutyEnded";
+  return shift.isUnchecked ? "shiftLost" : "dutyEndedElsewhere";
+};
+
+/** Tells the driver of a change to their shift that they did not make on this phone. */
+const tellDriver =
+  (me) =>
+  ({ persisted: { shift, clock } }) => {
+    if (shift.truck && me.truck === null && me.truckReleasedAt) {
+      const [at, { unitNumber }] = [Date.parse(me.truckReleasedAt), shift.truck];
+      return noticeRaised({
+        id: `truckReleased ${me.truckReleasedAt}`,
+        code: "truckReleased",
+        at,
+        unitNumber,
+      });
+    }
+    const isEnded = shift.trackingSince !== null && me.isDutyHere === false && !shift.dutyWanted;
+    if (!isEnded || (shift.isDetaching && !me.truck)) return null;
+    const id = `duty ${shift.trackingSince}`;
+    return noticeRaised({ id, code: endOfDuty(shift, me), at: clock.syncedAt });
+  };
 
 /** `me` is all or part of `GET /me`, as of that number. */
 export const applyMe =
   (me, syncVersion = me.syncVersion) =>
   ({ persisted: { shift } }) =>
-    !(syncVersion < shift.asOf) && [shiftNotice(shift, me), shiftReceived({ ...me, syncVersion })];
+    !(syncVersion < shift.asOf) && [
+      mayHaveLostDuty(shift, me) && dutyLost(),
+      tellDriver(me),
+      shiftReceived({ ...me, syncVersion }),
+    ];
 
 /**
  * Resolves to `{chosenAt}`, the earliest that the tap can have been, so that a late choice never

@@ -1,6 +1,6 @@
 import { offerMarked } from "../../store/persisted/jobs.js";
 import { refetchWanted, socketChanged } from "../../store/runtime/live.js";
-import { NO_ANSWER, outcomeOf } from "../api/outcomes.js";
+import { NO_ANSWER, isSuccess, outcomeOf } from "../api/outcomes.js";
 import { applyComments, applyJob, applyWaybills } from "./serverUpdates.js";
 import { applyMe } from "./shiftUpdates.js";
 
@@ -18,7 +18,7 @@ const EVENTS = {
 };
 
 /** The one socket. A task opens it, so it comes back by itself however it was lost. */
-export const createSocket = ({ phone, store, stream, token, onHeartbeat }) => {
+export const createSocket = ({ phone, limit, store, stream, token, onHeartbeat }) => {
   let socket = null;
   let heardVersion = 0;
   let abandon = () => {};
@@ -40,19 +40,21 @@ export const createSocket = ({ phone, store, stream, token, onHeartbeat }) => {
     onHeartbeat();
   };
 
-  /** Resolves to whether it connected. */
-  const open = () =>
+  const connect = () =>
     new Promise((resolve) => {
       const opening = phone.openSocket(token);
       [socket, heardVersion] = [opening, 0];
-      abandon = () => resolve(false);
+      abandon = () => resolve(NO_ANSWER);
       const on = (event, handle) =>
         opening.on(event, (...args) => socket === opening && handle(...args));
       on("connect", () => {
         store.dispatch(socketChanged(true));
-        resolve(true);
+        resolve(outcomeOf(200));
       });
-      on("connect_error", close);
+      on("connect_error", (error) => {
+        if (error?.data) resolve(outcomeOf(error.data.status, error.data));
+        close();
+      });
       on("disconnect", () => {
         close();
         // Whether the link or the session was lost is for HTTP to find out.
@@ -79,12 +81,13 @@ export const createSocket = ({ phone, store, stream, token, onHeartbeat }) => {
 
   return {
     isClosed: () => socket === null,
-    open,
+    /** Resolves to whether it connected. */
+    open: () => limit.honour(connect)().then(isSuccess),
     close,
     /** A socket that has died can look open for over a minute. */
     closeIfMissed: (version) => {
       if (socket?.connected && heardVersion < version) close();
     },
-    sendComment,
+    sendComment: limit.honour(sendComment),
   };
 };

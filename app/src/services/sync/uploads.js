@@ -20,13 +20,20 @@ export const isTimeForPoints = ({ api, store, clock }) => {
   return msSinceUpload({ api, clock }) >= UPLOAD_EVERY_MS;
 };
 
+/** Points wait behind going on duty, without which the server may not take this phone for the truck. */
+export const selectMayUpload = (state) => !state.persisted.shift.unsentStart;
+
 /** Uploads stored points with their true times. With those still unknown, it has no answer. */
-export const uploadPoints = async ({ api, clock }, points) => {
-  if (!(await api.checkTimeOf(points.at(-1)))) return NO_ANSWER;
-  return api.upload(
-    points.map(({ doubt, ...point }) => ({
-      ...point,
-      recordedAt: clock.resolve({ at: point.recordedAt, doubt }).at,
-    })),
-  );
+export const uploadPoints = async ({ api, clock }, stored) => {
+  if (!(await api.checkTimeOf(stored.at(-1)))) return NO_ANSWER;
+  const points = stored.map(({ doubt, ...point }) => {
+    const { at, isUncertain } = clock.resolve({ at: point.recordedAt, doubt });
+    return { ...point, recordedAt: at, ...(isUncertain && { timeUncertain: true }) };
+  });
+  const outcome = await api.upload(points);
+  const jobless = outcome.data?.rejected?.filter(({ code }) => code === "wrong_job") ?? [];
+  if (jobless.length === 0) return outcome;
+  // A restore has lost their job, but they are still where the truck was.
+  const isJobless = (point) => jobless.some(({ id }) => id === point.id);
+  return api.upload(points.map((point) => (isJobless(point) ? { ...point, jobId: null } : point)));
 };

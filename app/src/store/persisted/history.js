@@ -8,7 +8,13 @@ const KEPT_MS = LIMITS.historyDays * 86_400_000;
 export const newestFirst = (a, b) => Date.parse(b.endedAt) - Date.parse(a.endedAt);
 
 // A whole event is most of a job's size, and all of History is read at each start.
-const briefly = ({ toStatus, at, recordedBy }) => ({ toStatus, at, recordedBy });
+const briefly = ({ toStatus, at, tappedAt, timeUncertain, recordedBy }) => ({
+  toStatus,
+  at,
+  recordedBy,
+  ...(tappedAt && { tappedAt }),
+  ...(timeUncertain && { timeUncertain }),
+});
 
 const bounded = (jobs) =>
   jobs

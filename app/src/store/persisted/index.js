@@ -2,9 +2,20 @@ import { combineSlices, createAction } from "@reduxjs/toolkit";
 import { clock } from "./clock.js";
 import { drafts } from "./drafts.js";
 import { estimates } from "./estimates.js";
+import { fixGaps } from "./fixGaps.js";
 import { history } from "./history.js";
 import { jobs } from "./jobs.js";
-import { announced, heldFixes, lastSentPoint, mayWaitFrom, route, trucks } from "./latest.js";
+import {
+  announced,
+  heldFixes,
+  lastSentPoint,
+  mayWaitFrom,
+  reminder,
+  route,
+  truckWatch,
+  trucks,
+} from "./latest.js";
+import { lost } from "./lost.js";
 import { notices } from "./notices.js";
 import { outbox } from "./outbox.js";
 import { receipts } from "./receipts.js";
@@ -17,6 +28,7 @@ import { waybills } from "./waybills.js";
 export const persistedReducer = combineSlices(
   clock,
   notices,
+  lost,
   shift,
   jobs,
   threads,
@@ -30,6 +42,9 @@ export const persistedReducer = combineSlices(
   route,
   lastSentPoint,
   heldFixes,
+  fixGaps,
+  truckWatch,
+  reminder,
   announced,
   mayWaitFrom,
   stream,

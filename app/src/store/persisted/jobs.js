@@ -1,11 +1,14 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { isOlderRevision } from "@tow/rules";
-import { epochBegan } from "./stream.js";
+import { fieldsWhere, isOlderRevision } from "@tow/rules";
+import { epochBegan, markUnchecked } from "./stream.js";
 
 /** In a new epoch the server's word stands, whatever its revision. */
 export const isOldNews = (job, known) => isOlderRevision(job, known) && !known.isUnchecked;
 
-export const withoutContact = ({ contactName: _name, contactPhone: _phone, ...job }) => job;
+const CONTACT = fieldsWhere(({ driverSees }) => driverSees === "whileActive");
+
+export const withoutContact = (job) =>
+  Object.fromEntries(Object.entries(job).filter(([field]) => !CONTACT.includes(field)));
 
 /** The server's jobs by id: offers, the held job, and jobs that ended lately. */
 export const jobs = createSlice({
@@ -28,23 +31,27 @@ export const jobs = createSlice({
     contactForgotten: (state, { payload: jobId }) => {
       state[jobId] = withoutContact(state[jobId]);
     },
+    /** Unlike a forgotten job, it keeps its thread and its waybills. */
+    jobRemoved: (state, { payload: jobId }) => {
+      delete state[jobId];
+    },
     jobsForgotten: (state, { payload: ids }) => {
       for (const id of ids) delete state[id];
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(epochBegan, (state) => {
-      for (const job of Object.values(state)) job.isUnchecked = true;
-    }),
+    builder.addCase(epochBegan, (state) => markUnchecked(Object.values(state))),
 });
 
-export const { jobReceived, offerMarked, contactForgotten, jobsForgotten } = jobs.actions;
+export const { jobReceived, offerMarked, contactForgotten, jobRemoved, jobsForgotten } =
+  jobs.actions;
 
-/** A slice of things by job id, which go when their job does. */
-export const createPerJobSlice = (name, reducers) =>
+/** A slice of things by job id, which go when their job does. `onEpoch` reduces `epochBegan`. */
+export const createPerJobSlice = (name, reducers, onEpoch = () => {}) =>
   createSlice({
     name,
     initialState: {},
     reducers,
-    extraReducers: (builder) => builder.addCase(jobsForgotten, jobs.caseReducers.jobsForgotten),
+    extraReducers: (builder) =>
+      builder.addCase(jobsForgotten, jobs.caseReducers.jobsForgotten).addCase(epochBegan, onEpoch),
   });

@@ -4,10 +4,14 @@ import { dutyChosen, shiftReceived } from "./shift.js";
 
 const DISMISSED_KEPT = 50;
 
+export const DUTY_NOTICES = ["dutyEnded", "dutyMoved", "dutyEndedElsewhere", "shiftLost"];
+
 const isSameTopic = (a, b) =>
   a.endsWithJob && a.jobId === b.jobId && a.code === b.code && a.detail === b.detail;
 
 const remove = (state, isOver) => (state.some(isOver) ? state.filter((it) => !isOver(it)) : state);
+
+const removeCodes = (state, codes) => remove(state, ({ code }) => codes.includes(code));
 
 const endWithJobs = (state, ids) => remove(state, (it) => it.endsWithJob && ids.includes(it.jobId));
 
@@ -33,14 +37,17 @@ export const notices = createSlice({
       return marked.filter((notice) => !forgotten.includes(notice));
     },
     jobNoticesEnded: (state, { payload: jobId }) => endWithJobs(state, [jobId]),
+    /** For what is no longer so, and would be news if it happened again. */
+    noticesUndone: (state, { payload: ids }) => remove(state, ({ id }) => ids.includes(id)),
   },
   extraReducers: (builder) =>
     builder
       .addCase(jobsForgotten, (state, { payload: ids }) => endWithJobs(state, ids))
-      .addCase(shiftReceived, (state, { payload: { truck } }) =>
-        remove(state, ({ code }) => truck && ["truckReleased", "dutyRefused"].includes(code)),
-      )
-      .addCase(dutyChosen, (state) => remove(state, ({ code }) => code === "dutyEnded")),
+      .addCase(shiftReceived, (state, { payload: { truck } }) => {
+        if (truck === undefined) return state;
+        return removeCodes(state, truck ? ["truckReleased", "dutyRefused"] : ["detachDropped"]);
+      })
+      .addCase(dutyChosen, (state) => removeCodes(state, DUTY_NOTICES)),
 });
 
-export const { noticeRaised, noticeDismissed, jobNoticesEnded } = notices.actions;
+export const { noticeRaised, noticeDismissed, jobNoticesEnded, noticesUndone } = notices.actions;

@@ -11,7 +11,8 @@ const CAPS = { steps: Infinity, comments: Infinity, points: LIMITS.pointsWaiting
 const sizeOf = (chunks) => chunks.reduce((total, chunk) => total + chunk.items.length, 0);
 
 /** What waits in a lane, oldest first. */
-export const itemsOf = (lane, chunks) => chunks.flatMap((chunk) => chunk.items).slice(-CAPS[lane]);
+export const itemsOf = (lane, chunks) =>
+  [].concat(...chunks.map(({ items }) => items)).slice(-CAPS[lane]);
 
 /**
  * Each lane is a list of chunks, `{number, items}`, stored under a key each, so that queueing an

@@ -13,3 +13,6 @@ export const stream = createSlice({
 });
 
 export const { epochBegan, refetchFinished } = stream.actions;
+
+/** A new epoch may follow a restore, so what the last one said holds only until it is checked. */
+export const markUnchecked = (records) => records.forEach((record) => (record.isUnchecked = true));

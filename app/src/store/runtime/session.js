@@ -33,6 +33,9 @@ export const session = createSlice({
       state.reason = owner?.reason ?? null;
       state.truckToDetach = owner?.leaving?.truckId ?? null;
     },
+    driverChanged: (state, { payload }) => {
+      state.driver = payload;
+    },
     signInWaited: (state, { payload }) => {
       state.waitingFor = payload;
     },
@@ -42,4 +45,5 @@ export const session = createSlice({
   },
 });
 
-export const { halted, signedIn, signedOut, signInWaited, shiftChangeNoted } = session.actions;
+export const { halted, signedIn, signedOut, driverChanged, signInWaited, shiftChangeNoted } =
+  session.actions;

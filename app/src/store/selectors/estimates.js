@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { distanceM, dropoffOf, isSameStop, nextStop, pickupOf } from "@tow/rules";
+import { distanceM, isSameStop, nextStop, stopsOf } from "@tow/rules";
 
 const NONE = [];
 
@@ -10,16 +10,20 @@ export const selectEstimate = (state, job) => {
 };
 
 export const stopsKeyOf = (job) =>
-  [job.id, job.pickupLat, job.pickupLng, job.dropLat, job.dropLng].join();
+  [job.id, ...stopsOf(job).flatMap(({ lat, lng }) => [lat, lng])].join();
 
 export const selectRoute = ({ persisted: { route } }, job) =>
   route?.stopsKey === stopsKeyOf(job) ? route.points : NONE;
 
-/** The tow's length: by road once that is known, and until then in a straight line. */
+/** The tow's length: by road once that is known, and until then in a straight line. Null with no tow. */
 export const selectTow = createSelector(
   [(state, job) => state.live.tows[stopsKeyOf(job)], (_state, job) => job],
-  (roadM, job) => ({
-    distanceM: roadM ?? Math.round(distanceM(pickupOf(job), dropoffOf(job))),
-    approximate: !Number.isFinite(roadM),
-  }),
+  (roadM, job) => {
+    const [from, to] = stopsOf(job);
+    if (!to) return null;
+    return {
+      distanceM: roadM ?? Math.round(distanceM(from, to)),
+      approximate: !Number.isFinite(roadM),
+    };
+  },
 );

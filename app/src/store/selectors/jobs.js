@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { hasEnded, hasReached, isActive } from "@tow/rules";
+import { asWorked, hasEnded, hasReached, isActive, nextStep } from "@tow/rules";
 import { newestFirst } from "../persisted/history.js";
 import { selectSteps } from "./outbox.js";
 import { selectOnDuty } from "./shift.js";
@@ -17,7 +17,8 @@ const withSteps = (job, steps) => {
   const waiting = isActive(job.status) ? steps.filter(isAhead) : NONE;
   const last = waiting.at(-1);
   const endedAt = last?.toStatus === "completed" ? last.at : job.endedAt;
-  return { ...job, status: last?.toStatus ?? job.status, endedAt, waiting };
+  const receivedBy = job.receivedBy ?? waiting.find((step) => step.receivedBy)?.receivedBy ?? null;
+  return { ...job, status: last?.toStatus ?? job.status, endedAt, receivedBy, waiting };
 };
 
 /** Jobs as the driver sees them: the server's, plus the steps that are still `waiting`. */
@@ -26,9 +27,21 @@ export const selectJobs = createSelector(
   (jobs, steps) => Object.values(jobs).map((job) => withSteps(job, steps)),
 );
 
-export const selectJob = (state, jobId) => selectJobs(state).find((job) => job.id === jobId);
+/** Jobs that this driver was on and the server no longer gives them, as they were last shown. */
+export const selectLostJobs = (state) => state.persisted.lost.jobs;
+
+export const selectLostJob = (state, jobId) => selectLostJobs(state).find(({ id }) => id === jobId);
+
+export const selectJob = (state, jobId) =>
+  selectJobs(state).find(({ id }) => id === jobId) ?? selectLostJob(state, jobId);
 
 export const selectActiveJob = (state) => selectJobs(state).findLast((job) => isActive(job.status));
+
+/** The step that the driver seems to have forgotten, until it is taken. */
+export const selectReminder = (state) => {
+  const [job, { shown }] = [selectActiveJob(state), state.persisted.reminder];
+  return job && shown?.jobId === job.id && shown.toStatus === nextStep(job) ? shown : null;
+};
 
 export const isOpenOffer = (job) => job.status === "offered" && !job.closedAs;
 
@@ -40,7 +53,7 @@ export const selectOffers = createSelector(
       .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
 );
 
-/** Ended jobs, newest first, with those that the server has yet to hear of. Null until known. */
+/** Ended jobs as they were worked, newest first, with those still to be sent. Null until known. */
 export const selectHistory = createSelector(
   [selectJobs, (state) => state.persisted.history],
   (jobs, fetched) => {
@@ -55,7 +68,9 @@ export const selectHistory = createSelector(
     return [
       ...recent.filter((job) => !isListed(job)),
       ...older.map((job) => ({ ...job, waiting: NONE })),
-    ].sort(newestFirst);
+    ]
+      .map(asWorked)
+      .sort(newestFirst);
   },
 );
 

@@ -2,7 +2,10 @@ import { createSelector } from "@reduxjs/toolkit";
 import { itemsOf } from "../persisted/outbox.js";
 
 const selectLane = (lane) =>
-  createSelector([(state) => state.persisted.outbox[lane]], (chunks) => itemsOf(lane, chunks));
+  createSelector(
+    [({ persisted }) => persisted.outbox[lane], ({ persisted }) => persisted.lost[lane]],
+    (chunks, lost) => (lost ? [...lost, ...itemsOf(lane, chunks)] : itemsOf(lane, chunks)),
+  );
 
 export const selectSteps = selectLane("steps");
 export const selectWaitingComments = selectLane("comments");

@@ -1,14 +1,19 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { selectJobs } from "./jobs.js";
 import { isFromDispatch } from "./threads.js";
 
 const idsOf = (records) => records.map(({ id }) => id);
 
-const receiptFor = (revision, thread, waybills = []) => ({
-  ...(revision > 0 && { revision }),
-  storedCommentIds: idsOf((thread?.comments ?? []).filter(isFromDispatch)),
-  readCommentIds: thread?.readIds ?? [],
-  savedWaybillIds: idsOf(waybills.filter(({ localPath }) => localPath)),
-});
+const receiptFor = (job, revision, thread, waybills = []) => {
+  const isHeld = job.status !== "offered" && !job.handedOver;
+  return {
+    // Not before the steps that wait, which the server may judge by what had reached the phone.
+    ...(revision > 0 && job.waiting.length === 0 && { revision }),
+    storedCommentIds: idsOf((thread?.comments ?? []).filter(isFromDispatch)),
+    readCommentIds: thread?.readIds ?? [],
+    savedWaybillIds: idsOf(waybills.filter(({ localPath }) => isHeld && localPath)),
+  };
+};
 
 /** The part of `receipt` that is not in `sent`. */
 const newsIn = ({ revision, ...lists }, sent) => ({
@@ -22,12 +27,22 @@ const newsIn = ({ revision, ...lists }, sent) => ({
 
 /** For each job that has one to send: the whole `receipt`, and the `news` in it. */
 export const selectDueReceipts = createSelector(
-  ["jobs", "receipts", "threads", "waybills"].map((name) => (state) => state.persisted[name]),
+  [
+    selectJobs,
+    ...["receipts", "threads", "waybills"].map((name) => (state) => state.persisted[name]),
+  ],
   (jobs, receipts, threads, waybills) =>
-    Object.keys(jobs)
-      .map((jobId) => {
-        const receipt = receiptFor(receipts[jobId]?.revision, threads[jobId], waybills[jobId]);
-        return { jobId, receipt, news: newsIn(receipt, receipts[jobId]?.sent ?? {}) };
+    jobs
+      .filter((job) => !job.isUnchecked)
+      .map((job) => {
+        const { revision, sent = {} } = receipts[job.id] ?? {};
+        const receipt = receiptFor(job, revision, threads[job.id], waybills[job.id]);
+        return {
+          jobId: job.id,
+          assignmentSeq: job.assignmentSeq,
+          receipt,
+          news: newsIn(receipt, sent),
+        };
       })
       .filter(({ news }) => Object.keys(news).length > 0),
 );

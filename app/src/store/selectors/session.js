@@ -13,6 +13,10 @@ export const selectLeftBehind = createSelector(
   }),
 );
 
+/** The server has ended the session that would have sent it, so only its driver's sign-in can. */
+export const selectIsStranded = (state) =>
+  state.session.reason !== null && selectLeftBehind(state).total > 0;
+
 /** Only once sending cannot go on. With no signal it still can, later. */
 export const selectCanErase = ({ session }) =>
   ["session_ended", "server_refuses"].includes(session.shiftChange?.blockedBy);

@@ -25,23 +25,26 @@ export const selectThread = createSelector(
 
 export const isFromDispatch = (comment) => comment.authorType === "dispatch";
 
-/** `readAt` is the server's, for one that the driver read on another phone. */
-export const unreadIn = (thread) =>
-  (thread?.comments ?? NONE).filter(
-    (comment) => isFromDispatch(comment) && !comment.readAt && !thread.readIds.includes(comment.id),
-  );
+export const selectDriverId = ({ session }) => (session.driver ?? session.lastDriver)?.id;
+
+/** One to an earlier driver is only context. `readAt` is for one that was read on another phone. */
+export const unreadIn = (thread, driverId) =>
+  (thread?.comments ?? NONE)
+    .filter((comment) => isFromDispatch(comment) && (comment.addresseeId ?? driverId) === driverId)
+    .filter(({ id, readAt }) => !readAt && !thread.readIds.includes(id));
 
 export const selectUnread = createSelector(
-  [(state, jobId) => state.persisted.threads[jobId]],
-  (thread) => unreadIn(thread),
+  [(state, jobId) => state.persisted.threads[jobId], selectDriverId],
+  unreadIn,
 );
 
 /** The driver's cancel request, from the tap until dispatch settles it. */
 export const selectCancelRequest = (state, jobId) => {
   const job = state.persisted.jobs[jobId];
+  if (!job) return null;
   const isWaiting = (comment) =>
     comment.state === "sent"
-      ? comment.id === job?.cancelRequestId
+      ? comment.id === job.cancelRequestId
       : isCancelRequest(comment) && isSameAssignment(comment, job);
   return selectThread(state, jobId).findLast(isWaiting) ?? null;
 };

@@ -1,4 +1,5 @@
-import { distanceM, stopOfStep } from "@tow/rules";
+import { createSelector } from "@reduxjs/toolkit";
+import { distanceM, isFreshFix, stopOfStep } from "@tow/rules";
 import { selectIsOffline, selectOnDuty } from "./shift.js";
 
 const POSITION_LASTS_MS = 5 * 60_000;
@@ -13,17 +14,30 @@ export const selectLastFix = (state) => state.live.fix ?? selectLastPoint(state)
 /** The last known position, or null once it is too old to act on. */
 export const selectPosition = (state, now) => {
   const fix = selectLastFix(state);
-  return fix && now - fix.recordedAt < POSITION_LASTS_MS ? fix : null;
+  return fix && Math.abs(now - fix.recordedAt) < POSITION_LASTS_MS ? fix : null;
 };
+
+/** As `selectPosition`, for judging where a step is taken, which needs a far newer one. */
+export const selectFreshPosition = (state, now) =>
+  isFreshFix(selectLastFix(state), now) ? selectLastFix(state) : null;
 
 /** Metres to where that step is taken. Null with no position, or for a step that has no place. */
 export const selectDistanceToStop = (state, job, toStatus, now) => {
-  const [position, stop] = [selectPosition(state, now), stopOfStep(job, toStatus)];
+  const [position, stop] = [selectFreshPosition(state, now), stopOfStep(job, toStatus)];
   return position && stop ? Math.round(distanceM(position, stop)) : null;
 };
 
 export const selectIsTracking = ({ session, persisted }) =>
   session.phase === "signedIn" && persisted.shift.trackingSince !== null;
+
+export const selectIsDutyElsewhere = (state) => selectOnDuty(state) && !selectIsTracking(state);
+
+/**
+ * Whether the system has all but stopped the fixes, as Android does at a restart until the app is
+ * opened. One silence proves nothing: a parked phone switches its receiver off.
+ */
+export const selectIsTrackingStopped = (state) =>
+  selectIsTracking(state) && state.persisted.fixGaps.silences >= 2;
 
 /** Why this phone is not producing points, or null when it is. */
 export const selectTrackingFault = (state, now) => {
@@ -44,3 +58,18 @@ export const selectSharing = (state, now) => {
   const hasArrived = shift.onDuty && Math.abs(now - lastSentPoint?.recordedAt) < SEEN_WITHIN_MS;
   return hasArrived ? "seen" : "starting";
 };
+
+export const selectPhoneCheck = createSelector(
+  [
+    (state) => selectLastFix(state)?.recordedAt ?? null,
+    (state) => state.persisted.lastSentPoint?.sentAt ?? null,
+    (state) => state.persisted.fixGaps.longest,
+    (state) => state.live.isSocketOpen,
+  ],
+  (lastFixAt, lastUploadAt, longestGap, isSocketOpen) => ({
+    lastFixAt,
+    lastUploadAt,
+    longestGap,
+    isSocketOpen,
+  }),
+);

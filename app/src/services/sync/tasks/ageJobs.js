@@ -4,8 +4,9 @@ import {
   isOpenOffer,
   selectDueReceipts,
   selectJobs,
+  selectLostJob,
+  selectNotices,
   selectSteps,
-  selectUnread,
   selectWaitingComments,
 } from "../../../store/selectors/index.js";
 import { archive } from "../serverUpdates.js";
@@ -14,20 +15,26 @@ const ENDED_KEPT_MS = 12 * 3_600_000;
 // Its screen goes on saying why it closed.
 const OFFER_KEPT_MS = 2 * 60_000;
 
-const isOld = (job, now) =>
-  job.status === "offered"
-    ? Date.parse(job.offerExpiresAt) + OFFER_KEPT_MS <= now
-    : // From when the server heard of the end, or a late answer could bring the job back.
-      hasEnded(job.status) && Date.parse(job.updatedAt) + ENDED_KEPT_MS <= now;
+const isOld = (job, thread, now) => {
+  if (job.status === "offered") return Date.parse(job.offerExpiresAt) + OFFER_KEPT_MS <= now;
+  // From when the server heard of the end, or a late answer could bring the job back; or from when
+  // the driver last read about it, since they may want to answer.
+  const touchedAt = Math.max(Date.parse(job.updatedAt), thread?.readAt ?? 0);
+  return hasEnded(job.status) && touchedAt + ENDED_KEPT_MS <= now;
+};
 
-const isSettled = (state, { id }) =>
-  selectUnread(state, id).length === 0 &&
+const isSettled = (state, { id, status, isUnchecked }) =>
+  (status === "offered" || !isUnchecked) &&
+  !selectLostJob(state, id) &&
+  !selectNotices(state).some(({ jobId }) => jobId === id) &&
   [selectSteps, selectWaitingComments, selectDueReceipts].every((select) =>
     select(state).every(({ jobId }) => jobId !== id),
   );
 
 const selectSpentJobs = (state, now) =>
-  Object.values(state.persisted.jobs).filter((job) => isOld(job, now) && isSettled(state, job));
+  Object.values(state.persisted.jobs).filter(
+    (job) => isOld(job, state.persisted.threads[job.id], now) && isSettled(state, job),
+  );
 
 /** Forgets old offers, and moves jobs that ended a while ago to the history, with their threads. */
 export const evictJobs = ({ store, clock }) => ({
@@ -36,7 +43,7 @@ export const evictJobs = ({ store, clock }) => ({
     store.commitBestEffort((state) => {
       const spent = selectSpentJobs(state, clock.now());
       return [
-        ...spent.filter((job) => hasEnded(job.status)).map((job) => archive(state, job)),
+        ...spent.filter((job) => hasEnded(job.status)).map(archive),
         jobsForgotten(spent.map(({ id }) => id)),
       ];
     }),

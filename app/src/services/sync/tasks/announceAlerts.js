@@ -1,7 +1,8 @@
 import { hasOfferExpired } from "@tow/rules";
 import { alertsAnnounced } from "../../../store/persisted/latest.js";
+import { DUTY_NOTICES } from "../../../store/persisted/notices.js";
 import {
-  selectIsTracking,
+  selectIsTrackingStopped,
   selectJob,
   selectLanguage,
   selectNotices,
@@ -9,32 +10,36 @@ import {
 } from "../../../store/selectors/index.js";
 import { wordsFor } from "../../../words/index.js";
 
-const FROM_DISPATCH = [
+const SOUNDED = [
   "cancelled",
   "handedOver",
   "completedByDispatch",
   "changed",
+  "missedChange",
+  "jobGoesOn",
+  "jobLost",
+  "jobBack",
   "comment",
   "waybill",
   "truckReleased",
-  "dutyEnded",
+  ...DUTY_NOTICES,
 ];
 
 const offerAlert = (offer) => ({
   id: offer.id,
   // An offer that is made again sounds again.
   round: offer.offerExpiresAt,
-  isOffer: true,
+  kind: "offer",
   word: ({ alerts }) => [alerts.offer(offer), offer.pickupAddress],
 });
 
 const noticeAlert = (notice) => ({
   id: notice.id,
   round: 1,
-  word: (words) =>
+  word: (words, hour12) =>
     notice.code === "comment"
       ? [words.alerts.comment(notice), notice.body]
-      : [words.alerts.dispatch, words.notice(notice)],
+      : [words.alerts.dispatch, words.notice(notice, hour12)],
 });
 
 const REOPEN_ALERT = {
@@ -48,13 +53,13 @@ const selectAlerts = (state, now) => [
     .filter((offer) => !hasOfferExpired(offer, now))
     .map(offerAlert),
   ...selectNotices(state)
-    .filter(({ code }) => FROM_DISPATCH.includes(code))
+    .filter(({ code }) => SOUNDED.includes(code))
     .filter(
       ({ endsWithJob, jobId }) => !endsWithJob || selectJob(state, jobId).status !== "offered",
     )
     .map(noticeAlert)
     .reverse(),
-  ...(selectIsTracking(state) && state.persisted.shift.isTrackingStopped ? [REOPEN_ALERT] : []),
+  ...(selectIsTrackingStopped(state) ? [REOPEN_ALERT] : []),
 ];
 
 /** Sounds the phone once for each alert while the app is not in front, and ends it when it is over. */
@@ -65,7 +70,8 @@ export const announceAlerts = ({ store, clock, alerts, leaving, report }) => {
     const { announced } = state.persisted;
     const current = leaving() ? [] : selectAlerts(state, clock.now());
     // In front an offer rings, and it still gets its notification if the app then goes behind.
-    const isFresh = ({ id, round, isOffer }) => announced[id] !== round && !(isOffer && isInFront);
+    const isFresh = ({ id, round, kind }) =>
+      announced[id] !== round && !(kind === "offer" && isInFront);
     const isOver = (id) => !current.some((alert) => alert.id === id);
     return { state, fresh: current.filter(isFresh), over: Object.keys(announced).filter(isOver) };
   };
@@ -73,9 +79,9 @@ export const announceAlerts = ({ store, clock, alerts, leaving, report }) => {
   const run = async () => {
     const { state, fresh, over } = plan();
     const language = selectLanguage(state);
-    for (const { id, isOffer = false, word } of state.device.isInFront ? [] : fresh) {
-      const [title, body] = word(wordsFor(language));
-      await alerts.show({ id, title, body, isOffer }, language).catch(report);
+    for (const { id, kind = "message", word } of state.device.isInFront ? [] : fresh) {
+      const [title, body] = word(wordsFor(language), state.device.hour12);
+      await alerts.show({ id, title, body, kind }, language).catch(report);
     }
     for (const id of over) await alerts.dismiss(id).catch(report);
     // Noted last, so that a kill in between sounds it twice and not never.

@@ -1,6 +1,6 @@
 import { selectIsOffline, selectPoints } from "../../../store/selectors/index.js";
 import { isSuccess } from "../../api/outcomes.js";
-import { UPLOAD_EVERY_MS, msSinceUpload, selectIsAtWork } from "../uploads.js";
+import { UPLOAD_EVERY_MS, msSinceUpload, selectIsAtWork, selectMayUpload } from "../uploads.js";
 
 const EVERY_MS = { offline: 2000, withoutSocket: 10_000, idle: 60_000 };
 
@@ -21,7 +21,8 @@ export const checkForNews = ({ api, store, clock }) => {
     isDue: () => {
       const state = store.getState();
       const everyMs = selectEveryMs(state);
-      if (selectPoints(state).length > 0 || everyMs === Infinity) return false;
+      const hasPointsToSend = selectPoints(state).length > 0 && selectMayUpload(state);
+      if (hasPointsToSend || everyMs === Infinity) return false;
       return hasFailed || msSinceUpload({ api, clock }) >= everyMs;
     },
     run: async () => {

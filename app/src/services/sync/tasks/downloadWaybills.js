@@ -1,21 +1,11 @@
 import { waybillFiled } from "../../../store/persisted/waybills.js";
 import { downloadChanged } from "../../../store/runtime/live.js";
 import { selectActiveJob, selectDownload, selectWaybills } from "../../../store/selectors/index.js";
-import { fetchPiece, fileNameOf } from "../waybillFiles.js";
-
-const PIECE_BYTES = { first: 32_000, least: 8000, most: 2_000_000 };
-// Long enough that the round trip before each is a small loss, and short enough to lose in a break.
-const PIECE_MS = 20_000;
-const FASTEST_GROWTH = 8;
+import { createPieceSizer, fetchPiece, fileNameOf } from "../waybillFiles.js";
 
 const selectNewestUnsaved = (state) => {
   const [newest] = selectWaybills(state, selectActiveJob(state)?.id);
   return newest && !newest.localPath ? newest : undefined;
-};
-
-const nextPieceBytes = (bytes, tookMs) => {
-  const fitting = Math.round(bytes * Math.min(FASTEST_GROWTH, PIECE_MS / Math.max(tookMs, 1)));
-  return Math.min(PIECE_BYTES.most, Math.max(PIECE_BYTES.least, fitting));
 };
 
 /**
@@ -24,7 +14,7 @@ const nextPieceBytes = (bytes, tookMs) => {
  */
 export const downloadWaybills = ({ api, store, clock, files, wantedWaybills }) => {
   const next = () => wantedWaybills.next() ?? selectNewestUnsaved(store.getState());
-  let pieceBytes = PIECE_BYTES.first;
+  let pieces = createPieceSizer();
   let unfinishedId = null;
 
   const run = async () => {
@@ -40,24 +30,25 @@ export const downloadWaybills = ({ api, store, clock, files, wantedWaybills }) =
     show({ state: "running", share });
 
     const startedAt = clock.now();
-    const piece = await fetchPiece({ api, files }, waybill, pieceBytes).catch(() => null);
+    const piece = await fetchPiece({ api, files }, waybill, pieces.next(sizeBytes)).catch(
+      () => null,
+    );
     if (!piece) {
-      pieceBytes = Math.min(pieceBytes, PIECE_BYTES.first);
+      pieces.lost();
       show({ state: "failed", share });
       wantedWaybills.answer(id, null);
       return false;
     }
     const { heldBytes, wasInterrupted } = piece;
     if (heldBytes < sizeBytes) {
-      // The app itself cuts a call when the link changes. That is no failure, but the pace is unknown.
-      pieceBytes = wasInterrupted
-        ? PIECE_BYTES.first
-        : nextPieceBytes(pieceBytes, clock.now() - startedAt);
+      // The app itself cuts a call when the link changes. That is no failure for the driver to see.
+      if (wasInterrupted) pieces.lost();
+      else pieces.arrived(clock.now() - startedAt);
       unfinishedId = id;
       show({ state: "running", share: heldBytes / sizeBytes });
       return true;
     }
-    pieceBytes = PIECE_BYTES.first;
+    pieces = createPieceSizer();
     await store.commitBestEffort(waybillFiled({ ...waybill, localPath: fileNameOf(waybill) }));
     show(null);
     wantedWaybills.answer(id, true);

@@ -10,8 +10,9 @@ export const sendDetach = ({ api, store, clock, onDetached }) => ({
   },
   run: async () => {
     const { session, persisted } = store.getState();
-    const data = await choiceTime({ api, clock }, persisted.shift.dutyStamp);
-    if (!data) return false;
+    const time = await choiceTime({ api, clock }, persisted.shift.dutyStamp);
+    if (!time) return false;
+    const data = { ...time, onlyHere: persisted.shift.onlyHere };
     const apply = (truck, version) => !truck.attachedDriverId && applyMe(NO_TRUCK, version);
     const outcome = await api.callInto(`POST /trucks/${session.truckToDetach}/detach`, apply, data);
     if (!isFinal(outcome)) return false;

@@ -1,4 +1,11 @@
-import { estimateRequest, isEstimateDue, isSameStop, makeEstimate, nextStop } from "@tow/rules";
+import {
+  distanceM,
+  estimateRequest,
+  isEstimateDue,
+  isSameStop,
+  makeEstimate,
+  nextStop,
+} from "@tow/rules";
 import { estimateMade } from "../../../store/persisted/estimates.js";
 import {
   isSameAssignment,
@@ -44,7 +51,7 @@ export const makeEstimates = ({ api, store, clock, timers }) => {
     const made = makeEstimate({ ...ask, route });
     const estimate = {
       ...made,
-      distanceM: route?.distanceM,
+      distanceM: route?.distanceM ?? Math.round(distanceM(made.from, made.stop)),
       mayRetry: !isFinal(outcome),
       ...fields,
     };

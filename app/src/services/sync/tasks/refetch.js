@@ -4,28 +4,29 @@ import { refetchFinished } from "../../../store/persisted/stream.js";
 import { refetchStarted, refetchWanted } from "../../../store/runtime/live.js";
 import { assignmentKeyOf, selectActiveJob } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
-import { applyJobList, applyUndelivered } from "../listUpdates.js";
-import { applyComments, applyWaybills, fetchJob } from "../serverUpdates.js";
+import { fetchJob, fetchThread, fetchWaybills } from "../fetches.js";
+import { applyJobList, applyUnseen } from "../listUpdates.js";
 import { applyMe } from "../shiftUpdates.js";
 
 // An answer can overtake an event that is still on its way.
 const SOCKET_LAG_MS = 1000;
 
-const areAllDone = async (work) => (await Promise.all(work)).every(Boolean);
+const isHeld = ({ status }) => isActive(status);
 
-const fetchPapers = (api, id) =>
-  areAllDone([
-    api.callInto(`GET /jobs/${id}/comments`, (list) => applyComments(id, list)).then(isFinal),
-    api.callInto(`GET /jobs/${id}/waybills`, (list) => applyWaybills(id, list)).then(isFinal),
-  ]);
+const mayBeOnTruck = ({ status, events }) =>
+  status === "cancelled" && events.some(({ toStatus }) => toStatus === "loaded");
+
+const areAllFinal = async (calls) => (await Promise.all(calls)).flat().every(isFinal);
+
+const fetchPapers = (services, id) =>
+  Promise.all([fetchThread(services, id), fetchWaybills(services, id)]);
 
 // However long ago a job ended, dispatch may have said where to leave the car.
-const fetchUndelivered = async (api) => {
-  const list = await api.call("GET /jobs?scope=undelivered");
-  if (!isSuccess(list)) return isFinal(list);
-  const fetchThread = (job) =>
-    api.callInto(`GET /jobs/${job.id}/comments`, (it) => applyUndelivered(job, it)).then(isFinal);
-  return areAllDone(list.data.map(fetchThread));
+const fetchUnseen = async ({ api }) => {
+  const list = await api.call("GET /jobs?scope=unseen");
+  const fetchOne = (job) =>
+    api.callInto(`GET /jobs/${job.id}/comments`, (comments) => applyUnseen(job, comments));
+  return isSuccess(list) ? Promise.all(list.data.map(fetchOne)) : list;
 };
 
 /** Fetches everything that the phone keeps a copy of: after each connect, and on a gap in the stream. */
@@ -44,15 +45,17 @@ export const refetch = ({ api, store, clock, stream, socket }) => {
       return [applyMe(me.data), shiftKnown(), applyJobList(list.data, before, clock.now())];
     });
 
-    const isHeld = ({ status }) => isActive(status);
     const isMissing = ({ id }) => !list.data.some((job) => job.id === id);
-    const isWhole = await areAllDone([
+    const missing = Object.values(before).filter(isMissing);
+    const isWhole = await areAllFinal([
       // Being absent from a list never ends a held job: only the server's word on that job does.
-      ...Object.values(before)
-        .filter((job) => isHeld(job) && isMissing(job))
-        .map(async ({ id }) => (await fetchJob({ api, store }, id)) && fetchPapers(api, id)),
-      ...list.data.filter(isHeld).map(({ id }) => fetchPapers(api, id)),
-      fetchUndelivered(api),
+      ...missing.filter(isHeld).map(async ({ id }) => {
+        const outcome = await fetchJob({ api, store }, id);
+        return isSuccess(outcome) ? fetchPapers({ api, store }, id) : outcome;
+      }),
+      ...missing.filter(mayBeOnTruck).map(({ id }) => fetchWaybills({ api }, id)),
+      ...list.data.filter(isHeld).map(({ id }) => fetchPapers({ api, store }, id)),
+      fetchUnseen({ api }),
     ]);
     return isWhole && stream.takeAnswer(me, refetchFinished(version));
   };
@@ -87,9 +90,27 @@ export const fetchFirstPapers = ({ api, store }) => {
     isDue: () => Boolean(activeJob()) && assignmentKeyOf(activeJob()) !== fetchedKey,
     run: async () => {
       const job = activeJob();
-      const isDone = await fetchPapers(api, job.id);
+      const isDone = await areAllFinal([fetchPapers({ api, store }, job.id)]);
       if (isDone) fetchedKey = assignmentKeyOf(job);
       return isDone;
+    },
+  };
+};
+
+/** In a new epoch, compares the jobs that no refetch covers with the server's, one at a time. */
+export const checkKeptJobs = ({ api, store }) => {
+  const next = () => {
+    const { jobs, threads } = store.getState().persisted;
+    const isUnchecked = (job) => job.isUnchecked || threads[job.id]?.isUnchecked;
+    return Object.values(jobs).find((job) => job.status !== "offered" && isUnchecked(job));
+  };
+
+  return {
+    isDue: () => next() !== undefined,
+    run: async () => {
+      const { id, isUnchecked } = next();
+      const outcome = await (isUnchecked ? fetchJob : fetchThread)({ api, store }, id);
+      return isSuccess(outcome) || outcome.code === "not_found";
     },
   };
 };

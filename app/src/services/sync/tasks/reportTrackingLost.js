@@ -3,16 +3,17 @@ import { trackingLossChanged } from "../../../store/persisted/shift.js";
 import {
   assignmentKeyOf,
   selectActiveJob,
+  selectIsDutyElsewhere,
   selectIsTracking,
-  selectOnDuty,
+  selectIsTrackingStopped,
 } from "../../../store/selectors/index.js";
 import { queueComment, retryComments } from "../commentQueue.js";
 
 const selectCause = (state) => {
   const { locationAccess, hasStartFailed } = state.device;
-  if (!selectIsTracking(state) && selectOnDuty(state)) return null;
+  if (selectIsDutyElsewhere(state)) return null;
   if (locationAccess !== "granted") return locationAccess;
-  const isStopped = hasStartFailed || state.persisted.shift.isTrackingStopped;
+  const isStopped = hasStartFailed || selectIsTrackingStopped(state);
   return isStopped && selectIsTracking(state) ? "stopped" : null;
 };
 

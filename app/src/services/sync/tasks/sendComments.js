@@ -3,7 +3,7 @@ import { settled } from "../../../store/persisted/outbox.js";
 import { commentSettled, commentsFailed, commentsSending } from "../../../store/runtime/live.js";
 import { selectWaitingCommentIds, selectWaitingComments } from "../../../store/selectors/index.js";
 import { NO_ANSWER, isFinal, isSuccess } from "../../api/outcomes.js";
-import { applyComments } from "../serverUpdates.js";
+import { applySentComment } from "../serverUpdates.js";
 
 // Long enough for the driver to see Failed and tap Retry.
 const REPLAY_AFTER_MS = 10_000;
@@ -14,16 +14,18 @@ export const sendComments = ({ api, store, clock, stream, socket, leaving }) => 
 
   const isDue = () => {
     const [id] = waitingIds();
-    const { live, device } = store.getState();
+    const { live, device, persisted } = store.getState();
     if (!id) return false;
-    if (id in live.sending || leaving() || !device.isInFront) return true;
+    const isUnwatched = leaving() || !device.isInFront || persisted.lost.comments.length > 0;
+    if (id in live.sending || isUnwatched) return true;
     const waitedMs = Math.abs(clock.now() - Math.max(live.commentFailedAt, live.reachableSince));
     return live.isReachable && waitedMs >= REPLAY_AFTER_MS;
   };
 
   const deliver = async ({ doubt, ...stored }) => {
     if (!(await api.checkTimeOf({ doubt }))) return NO_ANSWER;
-    const comment = { ...stored, sentAt: clock.resolve({ at: stored.sentAt, doubt }).at };
+    const { at: sentAt, isUncertain } = clock.resolve({ at: stored.sentAt, doubt });
+    const comment = { ...stored, sentAt, ...(isUncertain && { timeUncertain: true }) };
     return store.getState().live.sending[comment.id] === "socket"
       ? socket.sendComment(comment)
       : api.call(`POST /jobs/${comment.jobId}/comments`, { data: comment });
@@ -50,7 +52,7 @@ export const sendComments = ({ api, store, clock, stream, socket, leaving }) => 
     };
     const removal = settled({ lane: "comments", id });
     await (isSuccess(outcome)
-      ? stream.takeAnswer(outcome, [applyComments(jobId, [outcome.data]), removal])
+      ? stream.takeAnswer(outcome, [applySentComment(outcome.data, clock.now()), removal])
       : store.commitBestEffort([noticeRaised(refusal), removal]));
     store.dispatch(commentSettled(id));
     return true;

@@ -1,19 +1,33 @@
 import { noticeRaised } from "../../../store/persisted/notices.js";
-import { dutySettled } from "../../../store/persisted/shift.js";
+import { dutySettled, shiftReceived } from "../../../store/persisted/shift.js";
+import { selectPoints } from "../../../store/selectors/index.js";
 import { isSuccess } from "../../api/outcomes.js";
-import { NO_TRUCK, applyMe, choiceTime } from "../shiftUpdates.js";
+import { applyMe, choiceTime } from "../shiftUpdates.js";
 
-/** Duty is not a queue: only the driver's latest choice waits to be sent. */
+/** The server takes a spell's points only from a phone that it knows to have been on duty for it. */
+const selectNextChoice = (state) => {
+  const { dutyWanted, dutyStamp, unsentStart, onlyHere } = state.persisted.shift;
+  if (unsentStart && selectPoints(state).length > 0) return { onDuty: true, stamp: unsentStart };
+  return { onDuty: dutyWanted, stamp: dutyStamp, ...(!dutyWanted && { onlyHere }) };
+};
+
+/** Duty is not a queue: the driver's latest choice is sent, after the start of any unsent spell. */
 export const sendDuty = ({ api, store, clock, newId }) => ({
   isDue: () => store.getState().persisted.shift.dutyWanted !== null,
   run: async () => {
-    const { dutyWanted: onDuty, dutyStamp: stamp } = store.getState().persisted.shift;
+    const { stamp, ...choice } = selectNextChoice(store.getState());
     const time = await choiceTime({ api, clock }, stamp);
     if (!time) return false;
-    const apply = (me) => [dutySettled({ onDuty, stamp }), applyMe(me)];
-    const outcome = await api.callInto("PUT /me/duty", apply, { onDuty, ...time });
+    const sent = dutySettled({ ...choice, stamp });
+    const outcome = await api.callInto("PUT /me/duty", (me) => [sent, applyMe(me)], {
+      ...choice,
+      ...time,
+    });
     if (outcome.kind !== "refused") return isSuccess(outcome);
-    const refusal = noticeRaised({ id: newId(), code: "dutyRefused", at: clock.now() });
-    return store.commitBestEffort([apply(NO_TRUCK), refusal]);
+    return store.commitBestEffort([
+      sent,
+      shiftReceived({ onDuty: false, isDutyHere: false }),
+      noticeRaised({ id: newId(), code: "dutyRefused", at: clock.now() }),
+    ]);
   },
 });

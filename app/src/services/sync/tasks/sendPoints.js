@@ -4,7 +4,7 @@ import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
 import { selectIsOffline, selectIsTracking, selectPoints } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
-import { isTimeForPoints, uploadPoints } from "../uploads.js";
+import { isTimeForPoints, selectMayUpload, uploadPoints } from "../uploads.js";
 
 /** Uploads the oldest batch of waiting location points. */
 export const sendPoints = ({ api, store, clock }) => {
@@ -14,7 +14,7 @@ export const sendPoints = ({ api, store, clock }) => {
     const state = store.getState();
     const { shift, lastSentPoint } = state.persisted;
     const waiting = selectPoints(state).length;
-    if (waiting === 0) return false;
+    if (waiting === 0 || !selectMayUpload(state)) return false;
     const isFirstOfDuty =
       shift.trackingSince <= clock.now() && !(lastSentPoint?.recordedAt >= shift.trackingSince);
     return (
@@ -35,7 +35,9 @@ export const sendPoints = ({ api, store, clock }) => {
     if (!isFinal(outcome)) return false;
 
     const last = batch.at(-1);
-    const isWhole = isSuccess(outcome) && outcome.data.rejected.length === 0;
+    // Those from after this phone had stopped being the truck are no loss, and that has its own notice.
+    const isWhole =
+      isSuccess(outcome) && outcome.data.rejected.every(({ code }) => code === "not_on_duty");
     return store.commitBestEffort(({ persisted }) => [
       // One notice a spell of duty, however many batches are affected.
       !isWhole &&
@@ -44,7 +46,7 @@ export const sendPoints = ({ api, store, clock }) => {
           code: "pointsRejected",
           at: clock.now(),
         }),
-      pointSent(last),
+      pointSent({ ...last, sentAt: clock.now() }),
       settled({ lane: "points", id: last.id }),
     ]);
   };

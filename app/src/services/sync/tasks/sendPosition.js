@@ -1,7 +1,7 @@
 import { LIMITS } from "@tow/rules";
 import { selectIsOffline, selectPoints } from "../../../store/selectors/index.js";
 import { isFinal } from "../../api/outcomes.js";
-import { UPLOAD_EVERY_MS, uploadPoints } from "../uploads.js";
+import { UPLOAD_EVERY_MS, selectMayUpload, uploadPoints } from "../uploads.js";
 
 /**
  * Sends the newest point ahead of a backlog, so that dispatch sees where the truck is before how it
@@ -16,6 +16,7 @@ export const sendPosition = ({ api, store, clock }) => {
       return (
         points.length > LIMITS.pointsPerBatch &&
         points.at(-1).id !== last.id &&
+        selectMayUpload(store.getState()) &&
         !selectIsOffline(store.getState()) &&
         Math.abs(clock.now() - last.sentAt) >= UPLOAD_EVERY_MS
       );

@@ -6,13 +6,16 @@ import { isFinal } from "../../api/outcomes.js";
 export const sendReceipts = ({ api, store }) => ({
   isDue: () => selectDueReceipts(store.getState()).length > 0,
   run: async () => {
-    const [{ jobId, receipt, news }] = selectDueReceipts(store.getState());
+    const [{ jobId, assignmentSeq, receipt, news }] = selectDueReceipts(store.getState());
+    const { epoch } = store.getState().persisted.stream;
     // News is shown even when storage refuses it, but it would then go with the process.
     if (!(await store.flush())) return false;
-    if (!isFinal(await api.call(`POST /jobs/${jobId}/receipts`, { data: news }))) return false;
-    await store.commitBestEffort(
-      ({ persisted }) => jobId in persisted.jobs && receiptSent({ jobId, receipt }),
-    );
+    const data = news.revision && epoch ? { ...news, epoch } : news;
+    if (!isFinal(await api.call(`POST /jobs/${jobId}/receipts`, { data }))) return false;
+    await store.commitBestEffort(({ persisted: { jobs, stream } }) => {
+      const stillHolds = jobs[jobId]?.assignmentSeq === assignmentSeq && stream.epoch === epoch;
+      return stillHolds && receiptSent({ jobId, receipt });
+    });
     return true;
   },
 });

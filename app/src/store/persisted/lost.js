@@ -1,0 +1,27 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { settled } from "./outbox.js";
+
+const remove = (list = [], id) => {
+  const index = list.findIndex((item) => item.id === id);
+  if (index >= 0) list.splice(index, 1);
+};
+
+/**
+ * What a restored server turned out to lack. Its `steps` and `comments` are sent again, ahead of the
+ * outbox. Its `jobs` stay as the driver last saw them, to read.
+ */
+export const lost = createSlice({
+  name: "lost",
+  initialState: { steps: [], comments: [], jobs: [] },
+  reducers: {
+    lossFound: (state, { payload: { kind, items } }) => {
+      const isNew = ({ id }) => !state[kind].some((known) => known.id === id);
+      for (const item of items.filter(isNew)) state[kind].push(item);
+    },
+    lostJobDropped: (state, { payload: jobId }) => remove(state.jobs, jobId),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(settled, (state, { payload: { lane, id } }) => remove(state[lane], id)),
+});
+
+export const { lossFound, lostJobDropped } = lost.actions;
