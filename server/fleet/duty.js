@@ -6,7 +6,7 @@ import { notePastDuty, setTruckPhone } from "./truckPhone.js";
 
 export const noTruck = () => conflict("no_truck", "Take a truck first");
 
-export const clearDuty = (tx, driverId) =>
+const clearDuty = (tx, driverId) =>
   tx
     .updateTable("sessions")
     .set({ onDuty: 0, onDutySince: null })

@@ -93,8 +93,12 @@ const advanceQueue = async ({ inCompanyTx, readCtx, estimator }, company) => {
 
 /** Offers waiting jobs to free drivers. Resolves to whether there may be more to do. */
 export const makeAutoOffers = async (services) => {
-  const companies = await queuedJobs(services.readCtx({})).select("companyId").distinct().execute();
-  const turns = await Promise.allSettled(companies.map((each) => advanceQueue(services, each)));
+  // Asked for distinct companies, SQLite would walk every job that there has ever been.
+  const queued = await queuedJobs(services.readCtx({})).select("companyId").execute();
+  const companyIds = [...new Set(queued.map(({ companyId }) => companyId))];
+  const turns = await Promise.allSettled(
+    companyIds.map((companyId) => advanceQueue(services, { companyId })),
+  );
   const failed = turns.find(({ status }) => status === "rejected");
   if (failed) throw failed.reason;
   return turns.some(({ value }) => value);
