@@ -78,6 +78,7 @@ const createServices = async (app, { databaseUrl, ...settings }) => {
     ...settings,
     db,
     freeBytes,
+    giveWay,
     hooks,
     io,
     log,

@@ -1,5 +1,5 @@
-import { createTurns } from "../db/turns.js";
 import { Refusal, unauthorized } from "../http/refusal.js";
+import { createCallerTurns } from "../http/turns.js";
 import { followAppVersion } from "./appVersions.js";
 import { ACCESS_LEVELS, companyByKey, driverByAccessToken } from "./callers.js";
 
@@ -15,7 +15,7 @@ const requireAccess = ({ access }, needs) => {
 /** Sets `request.caller`. A route that does not say who may call it is closed to everyone. */
 export const guardRoutes = (app, services) => {
   const { db, limits, now } = services;
-  const inTurn = createTurns();
+  const awaitTurn = createCallerTurns(services);
   app.decorateRequest("caller", null);
   app.addHook("onRequest", async (request, reply) => {
     const { access, needs } = request.routeOptions.config;
@@ -23,7 +23,7 @@ export const guardRoutes = (app, services) => {
     const identify = IDENTIFIERS[access];
     const token = bearerOf(request);
     if (!identify || !token) throw unauthorized();
-    await inTurn(token);
+    await awaitTurn(token, reply);
     const caller = (request.caller = await identify(db, token, now()));
     if (access === "driver") reply.header("Towing-Epoch", caller.epoch);
     await limits.spendCall(caller);

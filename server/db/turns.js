@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import pLimit from "p-limit";
 
-/** Returns `inQueue(name, work)`. Each name has a queue of its own, which runs `width` at a time. */
+/** Returns `inQueue(name, work)`. Each name's queue runs `work(hasWaited)`, `width` at a time. */
 export const createQueues = (width) => {
   const queues = new Map();
   return async (name, work) => {
@@ -9,7 +9,7 @@ export const createQueues = (width) => {
     const queue = queues.get(name);
     queue.size += 1;
     try {
-      return await queue.run(work);
+      return await queue.run(work, queue.size > width);
     } finally {
       queue.size -= 1;
       if (queue.size === 0) queues.delete(name);

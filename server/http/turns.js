@@ -1,0 +1,34 @@
+import { finished } from "node:stream";
+import { setTimeout as sleep } from "node:timers/promises";
+import { createQueues, createTurns } from "../db/turns.js";
+
+// A download on a slow link holds up the next for no longer than this.
+const PATIENCE_MS = 2000;
+// Long enough for the calls that arrived during a read to begin.
+const REST_MS = 2;
+
+const untilSent = ({ raw }) =>
+  new Promise((resolve) => {
+    const timer = setTimeout(resolve, PATIENCE_MS);
+    finished(raw, () => resolve(clearTimeout(timer)));
+  });
+
+/**
+ * Returns `awaitTurn(token, reply)`, which keeps a caller's burst from holding up other callers. Its
+ * writes begin one in each turn of the event loop. Its reads of one route, which may be long lists,
+ * are answered one at a time, with the changes that are under way in between.
+ */
+export const createCallerTurns = ({ giveWay }) => {
+  const [inTurn, inQueue] = [createTurns(), createQueues(1)];
+  return (token, reply) => {
+    const { method, routeOptions } = reply.request;
+    if (method !== "GET" && method !== "HEAD") return inTurn(token);
+    return new Promise((begin) => {
+      inQueue(`${token} ${routeOptions.url}`, async (hasWaited) => {
+        if (hasWaited) await sleep(REST_MS).then(giveWay);
+        begin();
+        await untilSent(reply);
+      });
+    });
+  };
+};
