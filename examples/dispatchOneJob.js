@@ -1,31 +1,49 @@
-// A fleet application in small: it offers one job to every free driver and follows it to its end.
+// A fleet application in small: it sends one job, and follows it to its end through the feed.
 // Usage: TOWING_URL=http://127.0.0.1:8080 TOWING_DISPATCH_KEY=... node examples/dispatchOneJob.js [WAYBILL.pdf]
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
-import { io } from "socket.io-client";
+import { setTimeout as sleep } from "node:timers/promises";
 
-const url = process.env.TOWING_URL;
-const key = process.env.TOWING_DISPATCH_KEY;
-const waybillFile = process.argv[2];
+const { TOWING_URL: url, TOWING_DISPATCH_KEY: key } = process.env;
+if (!url || !key) throw new Error("Set TOWING_URL and TOWING_DISPATCH_KEY.");
+const waybill = process.argv[2] && (await readFile(process.argv[2]));
 
-const call = async (method, path, body, headers) => {
-  const response = await fetch(`${url}/dispatch${path}`, {
-    method,
-    headers: { authorization: `Bearer ${key}`, "content-type": "application/json", ...headers },
-    body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
-  });
-  const answer = await response.json();
-  if (!response.ok) throw new Error(`${answer.code}: ${answer.message}`);
-  return answer;
+const MOST_TRIES = 60;
+
+const send = async (address, request) => {
+  const response = await fetch(address, request);
+  const waitSeconds = Number(response.headers.get("retry-after"));
+  return { status: response.status, waitSeconds, answer: await response.json() };
 };
 
-const drivers = await call("GET", "/drivers");
-const free = drivers.filter((driver) => driver.onDuty && !driver.activeJobId);
-if (free.length === 0) throw new Error("No driver is on duty and free.");
+// With the same Idempotency-Key each time, a call whose answer was lost is safe to send again.
+const call = async (method, path, body, type = "application/json") => {
+  const request = {
+    method,
+    headers: {
+      authorization: `Bearer ${key}`,
+      "content-type": type,
+      "idempotency-key": randomUUID(),
+    },
+    body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
+  };
+  for (let tries = 0; tries < MOST_TRIES; tries++) {
+    const { status, waitSeconds, answer } = await send(`${url}/dispatch${path}`, request).catch(
+      () => ({}),
+    );
+    if (status < 300) return answer;
+    if (status < 500 && status !== 429) throw new Error(`${answer.code}: ${answer.message}`);
+    await sleep((waitSeconds || 1) * 1000);
+  }
+  throw new Error(`${url} does not answer.`);
+};
 
-// With your own order's id as the key, sending the order again cannot make a second job.
+// Taken before the job exists, so that none of its events is missed. A real application stores it.
+let { next } = await call("GET", "/events?after=latest");
+
 const orderId = randomUUID();
-const order = {
+let job = await call("POST", "/jobs", {
+  externalId: orderId,
   reference: `ORDER-${orderId.slice(0, 4)}`,
   pickupLat: 19.4326,
   pickupLng: -99.1332,
@@ -34,30 +52,20 @@ const order = {
   dropLng: -99.1132,
   dropAddress: "Northgate Garage, 400 Mill Road",
   vehicleDesc: "Grey Nissan Versa, ABC-123",
-  offerTo: free.map((driver) => driver.id),
-};
-let job = await call("POST", "/jobs", order, { "idempotency-key": orderId });
-console.log(`Offered ${job.reference} to ${free.map((driver) => driver.displayName).join(", ")}`);
+  autoOffer: true,
+});
+console.log(`Sent ${job.reference}, which goes to the soonest free truck`);
 
 const link = await call("POST", `/jobs/${job.id}/share`);
 console.log(`Send the customer ${url}${link.path}`);
-if (waybillFile) {
-  const asPdf = { "content-type": "application/pdf" };
-  await call("POST", `/jobs/${job.id}/waybills`, await readFile(waybillFile), asPdf);
+if (waybill) await call("POST", `/jobs/${job.id}/waybills`, waybill, "application/pdf");
+
+// An event says only what changed, so the job itself is read again.
+for (let shown = 0; !job.endedAt;) {
+  const page = await call("GET", `/events?after=${next}`);
+  if (page.events.some(({ jobId }) => jobId === job.id)) job = await call("GET", `/jobs/${job.id}`);
+  for (const { at, toStatus } of job.events.slice(shown)) console.log(at, toStatus);
+  shown = job.events.length;
+  next = page.next;
+  if (page.events.length === 0) await sleep(1000);
 }
-
-const socket = io(url, { transports: ["websocket"], auth: { token: key } });
-
-// Events can come late or twice, so only a higher revision replaces what is known.
-const take = (news) => {
-  if (news.id !== job.id || news.revision <= job.revision) return;
-  for (const { at, toStatus } of news.events.slice(job.events.length)) console.log(at, toStatus);
-  job = news;
-  if (job.endedAt) socket.close();
-};
-
-// Events can also be missed, so the job is fetched after each connect and each resync.
-const refetch = () => call("GET", `/jobs/${job.id}`).then(take, console.error);
-
-socket.on("job:updated", take).on("job:cancelled", take);
-socket.on("connect", refetch).on("resync", refetch);
