@@ -75,6 +75,33 @@ test("a driver's token opens no dispatch route, and a dispatch key no driver's",
   }
 });
 
+const OWNERS_CALLS = /^\w+ \/dispatch\/keys|^PATCH \/dispatch\/company/;
+const ofDispatch = table.filter(({ access }) => access === "dispatch");
+
+test("a read key reads all but the keys, and is refused every other call", async () => {
+  const { dispatchKey: token } = await mine.dispatch.addKey("Accounts", "read");
+  const before = await mine.dispatch.events();
+  const mayRead = ({ line }) => /^(GET|HEAD)/.test(line) && !OWNERS_CALLS.test(line);
+  for (const call of ofDispatch) {
+    const request = mine.requestFor(call);
+    const expected = mayRead(call) ? (await mine.send(request)).status : 403;
+    const { status, body } = await mine.send({ ...request, token });
+    assert.equal(status, expected, call.line);
+    if (status === 403 && call.method !== "HEAD") assert.equal(body.code, "forbidden");
+  }
+  assert.deepEqual(await mine.dispatch.events(), before);
+});
+
+test("a dispatch key may do all but manage the keys and the company", async () => {
+  const { dispatch, requestFor, send } = await setScene(server);
+  const { dispatchKey: token } = await dispatch.addKey("Marta", "dispatch");
+  for (const call of ofDispatch) {
+    const { status } = await send({ ...requestFor(call), token });
+    assert.notEqual(status, 401, call.line);
+    assert.equal(status === 403, OWNERS_CALLS.test(call.line), call.line);
+  }
+});
+
 test("another company's records do not exist, and are left as they were", async () => {
   const snapshot = () =>
     Promise.all(

@@ -1,11 +1,13 @@
 import assert from "node:assert/strict";
 import { existsSync, readdirSync } from "node:fs";
 import { after, test } from "node:test";
+import { Webhook } from "standardwebhooks";
 import { openDatabase } from "../db/open.js";
-import { expectOutcome, pluck, times } from "./checks.js";
+import { expectFields, expectOutcome, pluck, times } from "./checks.js";
+import { startReceiver } from "./receiver.js";
 import { clientFor, dispatchFor } from "../../testing/client.js";
 import { addCompanyTo, freePort, serve, towing } from "../../testing/command.js";
-import { listen, openSocket } from "../../testing/socket.js";
+import { eventually, listen, openSocket } from "../../testing/socket.js";
 import { scratchStore } from "../../testing/stores.js";
 
 const store = await scratchStore();
@@ -53,6 +55,38 @@ test("rotate-key shuts out the old key, open sockets included, and nobody else",
   const drivers = await dispatchFor(server.url, JSON.parse(stdout)).get("/dispatch/drivers");
   assert.deepEqual(pluck(drivers, "id"), [driver.id]);
   assert.deepEqual(await phone.rest(), []);
+});
+
+const printedBy = async (...args) => JSON.parse((await towing([...args, ...store.args])).stdout);
+
+test("keys are added, listed and revoked by name, but never the last owner's", async () => {
+  const { id } = await addCompanyTo(store, "Keyed Towing");
+  const { key, ...marta } = await printedBy("key", "add", "keyed towing", "Marta");
+  assert.equal(marta.access, "dispatch");
+  const desk = await listen(server.url, { dispatchKey: key });
+  assert.deepEqual((await printedBy("key", "list", id))[1], marta);
+  await expectFailure(["key", "revoke", id, "Keyed Towing", ...store.args], /last owner key/);
+
+  assert.deepEqual(await printedBy("key", "revoke", id, "marta"), marta);
+  await expectOutcome(clientFor(server.url, key).send("GET", "/dispatch/me"), "401 unauthorized");
+  await desk.next("disconnect");
+});
+
+test("a webhook that is added beside a running server gets its events, until it is removed", async (t) => {
+  const dispatch = dispatchFor(server.url, await addCompanyTo(store, "Hooked Towing"));
+  const receiver = await startReceiver(t, (response) => response.writeHead(503).end());
+  const { url } = receiver;
+  const add = ["webhook", "add", "Hooked Towing"];
+  await expectFailure([...add, url.replace("http", "ftp"), ...store.args], /Give an http/);
+  const { id, secret } = await printedBy(...add, url);
+  const truck = await dispatch.addTruck();
+  const { body, headers } = await eventually(() => receiver.posts[0]);
+  assert.equal(new Webhook(secret).verify(body, headers).truckId, truck.id);
+
+  const [listed] = await printedBy("webhook", "list");
+  expectFields(listed, { id, url, behind: 1, secret: undefined });
+  assert.deepEqual(await printedBy("webhook", "remove", id), { id, url });
+  await expectFailure(["webhook", "remove", dispatch.id, url, ...store.args], /there are none/);
 });
 
 test("commands that start together on an empty database all migrate it safely", async (t) => {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { expectOutcome, sharedServer } from "./checks.js";
 import { AS_PDF, PDF, TRIP } from "../../testing/client.js";
+import { pdfOfSize } from "../../testing/files.js";
 import { listen } from "../../testing/socket.js";
 
 const server = await sharedServer();
@@ -34,6 +35,34 @@ test("every creating call gives a repeat the first answer, after a restart too",
   assert.deepEqual(await sendAll(), first);
   assert.deepEqual([await desk.rest(), await phone.rest()], [[], []]);
   assert.equal((await dispatch.get("/dispatch/jobs")).length, 2);
+});
+
+test("a key that comes again with another body is refused, and names what it made", async () => {
+  const company = await server.newCompany();
+  const path = `/dispatch/jobs/${(await company.driverOnJob()).job.id}`;
+  const account = { username: "rosa", password: "long enough", displayName: "Rosa" };
+  const calls = [
+    ["/dispatch/drivers", account, { ...account, password: "another password" }],
+    ["/dispatch/trucks", TRUCK, { ...TRUCK, unitNumber: "T-2" }],
+    ["/dispatch/jobs", { ...TRIP, reference: "J-1" }, { ...TRIP, reference: "J-2" }],
+    [`${path}/comments`, { body: "Yard A" }, { body: "Yard B" }],
+    [`${path}/waybills`, pdfOfSize(2000), pdfOfSize(2000), AS_PDF],
+    [`${path}/reassign`, { reason: "Flat tyre" }, { reason: "No fuel" }],
+  ];
+  for (const [address, body, otherBody, type] of calls) {
+    const { id } = await company.post(address, body, { ...KEY, ...type });
+    const before = await company.events();
+    const again = company.send("POST", address, otherBody, { ...KEY, ...type });
+    assert.equal((await expectOutcome(again, "422 idempotency_mismatch")).body.id, id, address);
+    assert.deepEqual(await company.events(), before);
+  }
+});
+
+test("a repeat may have its fields in another order", async () => {
+  const company = await server.newCompany();
+  const first = await company.post("/dispatch/trucks", TRUCK, KEY);
+  const reversed = Object.fromEntries(Object.entries(TRUCK).reverse());
+  assert.deepEqual(await company.post("/dispatch/trucks", reversed, KEY), first);
 });
 
 test("a key belongs to one company", async () => {

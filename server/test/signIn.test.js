@@ -3,8 +3,8 @@ import { test } from "node:test";
 import { hashPassword, inHashingTurn } from "../auth/passwords.js";
 import { MINUTE_MS } from "../http/times.js";
 import { expectFields, expectOutcome, sharedServer, tally, times } from "./checks.js";
-import { PASSWORD, signIn } from "../../testing/client.js";
-import { eventually } from "../../testing/socket.js";
+import { PASSWORD, clientFor, signIn } from "../../testing/client.js";
+import { eventually, listen } from "../../testing/socket.js";
 
 const server = await sharedServer();
 const { dispatch, anyone, url } = server;
@@ -43,11 +43,19 @@ test("a password keeps its case and its inner spaces, and may be pasted with pad
   }
 });
 
-test("a new password has 8 to 128 characters and no outer spaces, and a refused one changes nothing", async () => {
+test("a new password has 8 to 128 characters and no outer spaces, is not easily guessed, and a refused one changes nothing", async () => {
   const { id, username } = await dispatch.addDriver();
-  const reasons = { a: "too_short", "abc ": "too_short", "password ": "outer_spaces" };
+  const reasons = {
+    a: "too_short",
+    "abc ": "too_short",
+    "password ": "outer_spaces",
+    password: "too_common",
+    12345678: "too_common",
+    Qwerty123: "too_common",
+    [username.toUpperCase()]: "same_as_username",
+  };
   for (const [password, reason] of [...Object.entries(reasons), ["a".repeat(129), "too_long"]]) {
-    const account = { username: "never", displayName: "N", password };
+    const account = { username, displayName: "N", password };
     for (const call of [
       dispatch.send("POST", "/dispatch/drivers", account),
       dispatch.send("PATCH", `/dispatch/drivers/${id}`, { password }),
@@ -102,6 +110,23 @@ test("a driver has at most 20 sessions: the longest unused ends, and never the o
     [onDuty, ...others].map(async (session) => (await session.send("GET", "/me")).status),
   );
   assert.deepEqual(statuses, [200, 401, ...times(19, () => 200)]);
+});
+
+test("the roster has the app's version from sign-in on, and follows an update", async () => {
+  const { id, username } = await dispatch.addDriver();
+  const as = (version) => ({ "Towing-App-Version": version });
+  const listed = async () => (await dispatch.get(`/dispatch/drivers/${id}`)).appVersion;
+  const session = await anyone.post("/auth/login", { username, password: PASSWORD }, as("3.0.0"));
+  assert.equal(await listed(), "3.0.0");
+
+  const desk = await listen(url, dispatch);
+  for (const version of ["3.0.0", "3.1.0", "3.1.0", "<b>3</b>", "9".repeat(41)]) {
+    await clientFor(url, session.accessToken).get("/me", undefined, as(version));
+  }
+  assert.deepEqual([await listed(), await desk.rest()], ["3.1.0", ["driver:updated"]]);
+  // An older app gives none.
+  await logIn(username, PASSWORD);
+  assert.equal(await listed(), null);
 });
 
 test("a session has at most 20 access tokens, its newest", async () => {

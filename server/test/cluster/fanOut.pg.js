@@ -62,6 +62,14 @@ test("logout, disabling and a new password close sockets on the other server", a
   }
 });
 
+test("revoking a key closes its sockets on the other server", async () => {
+  const marta = await dispatch.addKey("Marta");
+  const desk = await listen(b.url, marta);
+  await dispatch.delete(`/dispatch/keys/${marta.key.id}`);
+  await expectOutcome(onB(marta).send("GET", "/dispatch/me"), "401 unauthorized");
+  assert.equal(await desk.next("disconnect"), "io server disconnect");
+});
+
 test("guesses are counted across servers", async () => {
   const credentials = { username: (await dispatch.addDriver()).username, password: "wrong" };
   const guess = (n) => clientFor([a, b][n % 2].url).send("POST", "/auth/login", credentials);
