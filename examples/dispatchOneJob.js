@@ -4,7 +4,8 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { setTimeout as sleep } from "node:timers/promises";
 
-const { TOWING_URL: url, TOWING_DISPATCH_KEY: key } = process.env;
+const url = process.env.TOWING_URL;
+const key = process.env.TOWING_DISPATCH_KEY;
 if (!url || !key) throw new Error("Set TOWING_URL and TOWING_DISPATCH_KEY.");
 const waybill = process.argv[2] && (await readFile(process.argv[2]));
 
