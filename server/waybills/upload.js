@@ -6,7 +6,7 @@ import { Refusal, invalid, tooLarge } from "../http/refusal.js";
 import { findJob } from "../jobs/queries.js";
 import { checkPdf } from "./checkPdf.js";
 import { checkPicture } from "./checkPicture.js";
-import { issueWaybill } from "./waybills.js";
+import { issueWaybill, nextWaybillVersion } from "./waybills.js";
 
 export const MIME_TYPES = Object.keys(WAYBILL_EXTENSIONS);
 const PDF = "application/pdf";
@@ -52,7 +52,9 @@ const isOfType = async (head, mimeType) =>
 /** Stores the request's file, checks that a driver could open it, and issues it. */
 export const uploadWaybill = async ({ waybillFiles, idempotent, readCtx, limits }, request) => {
   const { caller, params, mediaType: mimeType, raw } = request;
-  await findJob(readCtx(caller), params.id);
+  const job = await findJob(readCtx(caller), params.id);
+  // A full job is refused before the file is read, unless this may be a repeat of its last upload.
+  if (!request.headers["idempotency-key"]) await nextWaybillVersion(readCtx(caller), job);
   const hash = createHash("sha256");
   const chunks = withinLimit(raw, (chunk) => {
     hash.update(chunk);

@@ -53,18 +53,23 @@ export const findWaybill = async (ctx, caller, waybillId) => {
   return waybill;
 };
 
+/** Refuses a job that can have no more. */
+export const nextWaybillVersion = async ({ tx }, job) => {
+  if (serviceOf(job) === "roadside") {
+    throw conflict("roadside_job", "A roadside job has no waybill");
+  }
+  const version = await nextSeq(tx, "waybills", { jobId: job.id }, "version");
+  if (version <= MOST_WAYBILLS) return version;
+  const limit = MOST_WAYBILLS;
+  throw conflict("too_many_waybills", `A job has at most ${limit} waybills`, { limit });
+};
+
 /** Makes an upload, `{id, mimeType, sizeBytes}`, the job's next waybill. */
 export const issueWaybill = async (ctx, jobId, upload) => {
   const { tx, now } = ctx;
   const job = await findJob(ctx, jobId);
   const { assignedDriverId } = job;
-  if (serviceOf(job) === "roadside")
-    throw conflict("roadside_job", "A roadside job has no waybill");
-  const version = await nextSeq(tx, "waybills", { jobId }, "version");
-  if (version > MOST_WAYBILLS) {
-    const limit = MOST_WAYBILLS;
-    throw conflict("too_many_waybills", `A job has at most ${limit} waybills`, { limit });
-  }
+  const version = await nextWaybillVersion(ctx, job);
   const row = { ...upload, jobId, version, issuedAt: now, savedAt: null };
   await keepUpload(tx, upload.id);
   await tx.insertInto("waybills").values(row).execute();
