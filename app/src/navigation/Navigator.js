@@ -18,12 +18,19 @@ import HomeScreen from "../screens/HomeScreen.js";
 import JobOfferScreen from "../screens/JobOfferScreen.js";
 import JobSummaryScreen from "../screens/JobSummaryScreen.js";
 import LocationPermissionScreen from "../screens/LocationPermissionScreen.js";
+import LostJobScreen from "../screens/LostJobScreen.js";
+import PhoneCheckScreen from "../screens/PhoneCheckScreen.js";
 import SettingsScreen from "../screens/SettingsScreen.js";
 import SignInScreen from "../screens/SignInScreen.js";
 import StartingScreen from "../screens/StartingScreen.js";
 import TruckSelectScreen from "../screens/TruckSelectScreen.js";
 import WaybillScreen from "../screens/WaybillScreen.js";
-import { selectActiveJob, selectEndedJob, selectJob } from "../store/selectors/index.js";
+import {
+  selectActiveJob,
+  selectEndedJob,
+  selectJob,
+  selectLostJob,
+} from "../store/selectors/index.js";
 import { useColors } from "../theme.js";
 import { useGate } from "./useGate.js";
 
@@ -55,15 +62,17 @@ const withNamedJob = (select, Screen) => {
 
 // One that was handed over and is on offer again is not the driver's to write on.
 const selectOwnJob = (state, jobId) => {
-  const job = selectJob(state, jobId);
+  const job = selectLostJob(state, jobId) ?? selectJob(state, jobId);
   return job?.status === "offered" ? undefined : job;
 };
 
 const ACCOUNT = {
   LocationPermission: LocationPermissionScreen,
   Settings: withDriver(SettingsScreen),
+  PhoneCheck: PhoneCheckScreen,
   History: HistoryScreen,
   JobSummary: withNamedJob(selectEndedJob, JobSummaryScreen),
+  LostJob: withNamedJob(selectLostJob, LostJobScreen),
   Comments: withNamedJob(selectOwnJob, CommentsScreen),
   Documents: withNamedJob(selectOwnJob, DocumentsScreen),
   Waybill: withNamedJob(selectOwnJob, WaybillScreen),

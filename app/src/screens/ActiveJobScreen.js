@@ -5,6 +5,7 @@ import Estimate from "../components/cards/Estimate.js";
 import FoldedNotes from "../components/cards/FoldedNotes.js";
 import JobTerms from "../components/cards/JobTerms.js";
 import NextStop from "../components/cards/NextStop.js";
+import Reminder from "../components/cards/Reminder.js";
 import Stepper from "../components/cards/Stepper.js";
 import Stop from "../components/cards/Stop.js";
 import Vehicle from "../components/cards/Vehicle.js";
@@ -43,12 +44,19 @@ const ActiveJobScreen = ({ job }) => {
     </>
   );
 
+  const foot = (
+    <>
+      {state.reminder && <Reminder reminder={state.reminder} onPress={advance.ask} />}
+      <Button size="main" label={words.advance(advance.next)} onPress={advance.ask} />
+    </>
+  );
+
   return (
     <Frame
       isFullBleed
       head={<MapHead map={state.map} onBack={actions.back} />}
       notices={state.notices}
-      foot={<Button size="main" label={words.advance(advance.next)} onPress={advance.ask} />}
+      foot={foot}
     >
       <JobPanel status={job.status} banners={state.banners} glance={glance}>
         <JobDetails

@@ -2,6 +2,7 @@ import Countdown from "../components/cards/Countdown.js";
 import DutySwitch from "../components/cards/DutySwitch.js";
 import Estimate from "../components/cards/Estimate.js";
 import JobTerms from "../components/cards/JobTerms.js";
+import LostJobCards from "../components/cards/LostJobCards.js";
 import Stops from "../components/cards/Stops.js";
 import { useWords } from "../components/common/useWords.js";
 import { useHome } from "../components/home/useHome.js";
@@ -63,6 +64,7 @@ const HomeScreen = ({ driver }) => {
           <Stops job={offer} />
         </Card>
       ))}
+      <LostJobCards jobs={state.lostJobs} onOpen={actions.open} />
       <Banners banners={state.lastBanners} />
       {state.idle && <Placeholder {...state.idle} />}
       {duty.isLeaving && (

@@ -10,7 +10,7 @@ import TileRow from "../components/ui/TileRow.js";
 import Header from "../components/views/Header.js";
 import Page from "../components/views/Page.js";
 import PhoneLinks from "../components/views/PhoneLinks.js";
-import { BORDER, ICON, RADIUS, themed } from "../theme.js";
+import { BORDER, ICON, RADIUS, themed, useIsSmallPhone } from "../theme.js";
 
 const initialsOf = (name) =>
   name
@@ -22,9 +22,10 @@ const initialsOf = (name) =>
 
 const SettingsScreen = ({ driver }) => {
   const styles = useStyles();
-  const { settings: words, unit, ok } = useWords();
+  const { settings: words, phoneCheck, unit, ok } = useWords();
   const { state, actions } = useSettings();
   const { truck, dialog } = state;
+  const isSmallPhone = useIsSmallPhone();
 
   const foot = (
     <>
@@ -41,11 +42,13 @@ const SettingsScreen = ({ driver }) => {
       notices={state.notices}
       foot={foot}
     >
-      <View style={styles.ring}>
-        <AppText aria-hidden type="figure" color="action">
-          {initialsOf(driver.displayName)}
-        </AppText>
-      </View>
+      {!isSmallPhone && (
+        <View style={styles.ring}>
+          <AppText aria-hidden type="figure" color="action">
+            {initialsOf(driver.displayName)}
+          </AppText>
+        </View>
+      )}
       <View>
         <Facts
           facts={[
@@ -60,6 +63,7 @@ const SettingsScreen = ({ driver }) => {
             onPress={actions.detach}
           />
         )}
+        <TileRow icon="fact-check" title={phoneCheck.title} onPress={actions.checkPhone} />
       </View>
       <PhoneLinks {...actions.links} />
       {dialog?.name === "blocked" && (
@@ -74,6 +78,7 @@ const SettingsScreen = ({ driver }) => {
         <SignOutDialog
           hasTruck={Boolean(truck)}
           hasJob={state.hasJob}
+          isDutyElsewhere={state.isDutyElsewhere}
           unsent={state.unsent}
           error={dialog.error}
           onSignOut={actions.signOut}

@@ -5,6 +5,7 @@ import { useWords } from "../components/common/useWords.js";
 import ShiftChangeDialog from "../components/modals/Question/ShiftChangeDialog.js";
 import { useSignIn } from "../components/signIn/useSignIn.js";
 import AppText from "../components/ui/AppText.js";
+import Banner from "../components/ui/Banner.js";
 import Button from "../components/ui/Button.js";
 import Field from "../components/ui/Field.js";
 import IconButton from "../components/ui/IconButton.js";
@@ -15,13 +16,35 @@ import { BORDER, ICON, SPACE, themed } from "../theme.js";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false, spellCheck: false };
 
-const SignInScreen = () => {
+const Welcome = () => {
   const styles = useStyles();
   const { signIn: words, phone } = useWords();
-  const { state, actions } = useSignIn();
-  const { unsent } = state;
-  const passwordField = useRef(null);
   const { height } = useWindowDimensions();
+  return (
+    <>
+      <View style={styles.brand}>
+        <TruckArt kind="front" size={Math.min(ICON.hero, height / 8)} />
+        <AppText role="heading" type="headline" color="action" center>
+          {phone.appName}
+        </AppText>
+      </View>
+      <View style={styles.caption}>
+        <View style={styles.rule} />
+        <AppText type="secondary" color="muted" center>
+          {words.caption}
+        </AppText>
+        <View style={styles.rule} />
+      </View>
+    </>
+  );
+};
+
+const SignInScreen = () => {
+  const styles = useStyles();
+  const { signIn: words } = useWords();
+  const { state, actions } = useSignIn();
+  const { unsent, strandedFor } = state;
+  const passwordField = useRef(null);
 
   const foot = (
     <>
@@ -37,19 +60,11 @@ const SignInScreen = () => {
 
   return (
     <Page head={<PhoneLinks {...actions.links} />} foot={foot} contentStyle={styles.content}>
-      <View style={styles.brand}>
-        <TruckArt kind="front" size={Math.min(ICON.hero, height / 8)} />
-        <AppText role="heading" type="headline" color="action" center>
-          {phone.appName}
-        </AppText>
-      </View>
-      <View style={styles.caption}>
-        <View style={styles.rule} />
-        <AppText type="secondary" color="muted" center>
-          {words.caption}
-        </AppText>
-        <View style={styles.rule} />
-      </View>
+      {strandedFor ? (
+        <Banner text={`${words.kept(unsent)} ${words.stranded(strandedFor)}`} />
+      ) : (
+        <Welcome />
+      )}
       <Field
         {...AS_TYPED}
         label={words.username}
@@ -79,10 +94,12 @@ const SignInScreen = () => {
           onPress={actions.togglePassword}
         />
       </Field>
-      <StatusText
-        icon={unsent.total > 0 ? "cloud-upload" : "info-outline"}
-        text={unsent.total > 0 ? words.kept(unsent) : words.issued}
-      />
+      {!strandedFor && (
+        <StatusText
+          icon={unsent.total > 0 ? "cloud-upload" : "info-outline"}
+          text={unsent.total > 0 ? words.kept(unsent) : words.issued}
+        />
+      )}
       {state.shiftChange && (
         <ShiftChangeDialog
           shiftChange={state.shiftChange}

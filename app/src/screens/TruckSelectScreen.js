@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import LostJobCards from "../components/cards/LostJobCards.js";
 import TruckCard from "../components/cards/TruckCard.js";
 import { useWords } from "../components/common/useWords.js";
 import { useTruckSelect } from "../components/truckSelect/useTruckSelect.js";
@@ -24,6 +25,7 @@ const TruckSelectScreen = () => {
         />
       }
     >
+      <LostJobCards jobs={state.lostJobs} onOpen={actions.open} />
       <ListState
         items={state.rows}
         hasFailed={state.hasFailed}

@@ -106,10 +106,11 @@ export default {
     elsewhere: { text: "The app is open in another tab.", action: "Use it here" },
   },
 
-  /** By the server's error code. */
+  /** By the server's error code, or its finer `reason`. */
   refusals: {
     truck_taken: "Another driver just took that truck. Pick another.",
-    already_attached: "You already have a truck.",
+    out_of_service: "Dispatch took that truck out of service. Pick another.",
+    already_attached: "An earlier choice went through, so you already have a truck.",
     job_active: "Finish your current job first.",
     no_truck: "Take a truck first.",
     not_found: "Dispatch has removed that.",
@@ -220,7 +221,6 @@ export default {
     empty: "No trucks yet. Ask dispatch to add one.",
     loading: "Loading the trucks…",
     failed: "The trucks could not be loaded.",
-    outOfService: "Dispatch took that truck out of service. Pick another.",
     attachUnanswered: "No answer came, so the truck may already be yours. Tap it again.",
     detachUnanswered: "No answer came, so the truck may still be yours. Try again.",
   },
@@ -369,7 +369,6 @@ export default {
       completed: status.completed,
       cancelled: status.cancelled,
       handedOver: "Handed over",
-      lost: "Missing job",
     },
     reasons: { cancelled: "Why it was cancelled", handedOver: "Why it was handed over" },
     partial: "Only the jobs saved on this phone are shown. There may be more.",
@@ -378,7 +377,7 @@ export default {
 
   lostJob: {
     title: "Dispatch no longer has this job for you",
-    text: "Call them. It stays here for you to read.",
+    text: "Call dispatch. It stays here for you to read.",
     remove: "Remove from this phone",
     removeTitle: "Remove this job?",
     removeText: "Its stops, contact and waybill are erased from this phone, for good.",
@@ -408,6 +407,7 @@ export default {
     notConnected: "Not connected",
     unsent: (unsent) => unsentWork(unsent) ?? "Nothing",
     trySound: "Try the offer sound",
+    noSound: "The sound could not be played.",
     shareLog: "Share the log",
     logHint: "The log lists the app's faults. It holds no password, place or message.",
   },

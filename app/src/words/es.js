@@ -109,7 +109,8 @@ export default {
 
   refusals: {
     truck_taken: "Otro operador acaba de tomar esa grúa. Elige otra.",
-    already_attached: "Ya tienes una grúa.",
+    out_of_service: "Cabina sacó esa grúa de servicio. Elige otra.",
+    already_attached: "Tu elección anterior sí llegó, así que ya tienes una grúa.",
     job_active: "Primero termina tu servicio actual.",
     no_truck: "Primero toma una grúa.",
     not_found: "Cabina ya lo quitó.",
@@ -223,7 +224,6 @@ export default {
     empty: "Todavía no hay grúas. Pide a cabina que agregue una.",
     loading: "Cargando las grúas…",
     failed: "No se pudieron cargar las grúas.",
-    outOfService: "Cabina sacó esa grúa de servicio. Elige otra.",
     attachUnanswered: "No llegó respuesta, así que quizá la grúa ya es tuya. Tócala otra vez.",
     detachUnanswered: "No llegó respuesta, así que quizá la grúa sigue contigo. Intenta de nuevo.",
   },
@@ -371,7 +371,6 @@ export default {
       completed: status.completed,
       cancelled: status.cancelled,
       handedOver: "Reasignado",
-      lost: "Sin registro",
     },
     reasons: { cancelled: "Por qué se canceló", handedOver: "Por qué se reasignó" },
     partial: "Solo se ven los servicios guardados en este teléfono. Puede haber más.",
@@ -380,7 +379,7 @@ export default {
 
   lostJob: {
     title: "Cabina ya no tiene este servicio a tu nombre",
-    text: "Llámales. Aquí lo puedes seguir consultando.",
+    text: "Llama a cabina. Aquí lo puedes seguir consultando.",
     remove: "Quitar de este teléfono",
     removeTitle: "¿Quitar el servicio?",
     removeText:
@@ -411,6 +410,7 @@ export default {
     notConnected: "Sin conectar",
     unsent: (unsent) => unsentWork(unsent) ?? "Nada",
     trySound: "Probar el sonido de oferta",
+    noSound: "No se pudo reproducir el sonido.",
     shareLog: "Compartir el registro",
     logHint: "El registro lista las fallas de la app. No tiene contraseñas, lugares ni mensajes.",
   },

@@ -4,6 +4,7 @@ import { shallowEqual, useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
 import {
   selectPosition,
+  selectReminder,
   selectRoute,
   selectUnread,
   selectWaybills,
@@ -48,6 +49,7 @@ export const useActiveJob = (job) => {
       stops,
       now,
       eta,
+      reminder: useSelector((state) => selectReminder(state, now), shallowEqual),
       unread,
       lacksWaybill,
       notices: useNotices({ jobId: job.id }),

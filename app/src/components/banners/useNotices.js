@@ -18,7 +18,6 @@ const SCREENS = {
   cancelled: "JobSummary",
   handedOver: "JobSummary",
   missedChange: "JobSummary",
-  jobLost: "JobSummary",
 };
 
 const changesNextStop = ({ code, jobId, detail, isAdded }, job) =>
@@ -58,6 +57,7 @@ export const useNotices = ({ jobId, except = [] } = {}) => {
   });
 
   const actionOf = ({ code, jobId: id }) => {
+    if (code === "jobLost") return id !== jobId && opener("LostJob", { jobId: id });
     const [screen, job] = [SCREENS[code], jobs.find((it) => it.id === id)];
     const isNoUse = screen === "JobSummary" && [jobId, activeJob?.id].includes(id);
     return screen && job && job.status !== "offered" && !isNoUse && opener(screen, { jobId: id });

@@ -5,5 +5,7 @@ export const showToast = (text, about) => Toast.show({ text1: text, text2: about
 export const hideToast = () => Toast.hide();
 
 /** Why a call did not succeed, from its code. The server's own message is for programmers. */
-export const explain = (words, { kind, code }) =>
-  words.refusals[code] ?? (kind === "refused" ? words.refused : words.noAnswer);
+export const explain = (words, { kind, code, data }, noAnswer = words.noAnswer) =>
+  words.refusals[data?.reason] ??
+  words.refusals[code] ??
+  (kind === "refused" ? words.refused : noAnswer);

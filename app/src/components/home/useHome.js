@@ -3,6 +3,7 @@ import { hasOfferExpired } from "@tow/rules";
 import { shallowEqual, useSelector } from "react-redux";
 import {
   selectActiveJob,
+  selectLostJobs,
   selectOffers,
   selectSharing,
   selectUnsent,
@@ -23,6 +24,7 @@ export const useHome = () => {
   const navigation = useNavigation();
   const { home: words } = useWords();
   const job = useSelector(selectActiveJob);
+  const lostJobs = useSelector(selectLostJobs);
   const stored = useSelector(selectOffers);
   const now = useNow(stored.length > 0 ? 250 : 1000);
   const offers = stored.filter((offer) => !hasOfferExpired(offer, now));
@@ -31,7 +33,7 @@ export const useHome = () => {
   const duty = useDuty(job?.id);
 
   const isRinging = offers.length > 0;
-  const isIdle = !job && !isRinging;
+  const isIdle = !job && !isRinging && lostJobs.length === 0;
   // "No jobs" would be half the truth while dispatch still has the driver on the last one.
   const isHeldUp = isIdle && hasWaitingSteps && unsentBanner?.id === "stuck";
   const dutyHint = duty.onDuty ? words.waitHint : words.dutyHint;
@@ -44,6 +46,7 @@ export const useHome = () => {
       now,
       sharing: useSelector((state) => selectSharing(state, now)),
       job,
+      lostJobs,
       eta: useSelector((state) => job && selectEta(state, job, now), shallowEqual),
       offers: offers.map((offer) => ({ offer, countdown: countdownOf(offer, now) })),
       idle: isIdle && {
@@ -52,14 +55,14 @@ export const useHome = () => {
         hint: hasWaitingSteps ? words.busyHint : dutyHint,
       },
       // Large text can push an offer's card out of view, so there it is a notice too.
-      notices: useNotices({ except: useIsLargeText() ? [] : ["offer"] }),
+      notices: useNotices({ except: useIsLargeText() ? ["jobLost"] : ["jobLost", "offer"] }),
       banners: isRinging ? [] : banners,
       lastBanners: [...(isRinging ? banners : []), ...usePhoneWarnings()],
     },
     actions: {
       callDispatch: useSystemApps().callDispatch,
       openOffer: (offer) => navigation.navigate("JobOffer", { offer }),
-      open: (screen) => navigation.navigate(screen),
+      open: navigation.navigate,
     },
   };
 };

@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import Constants from "expo-constants";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { isSuccess } from "../../services/api/outcomes.js";
-import { driverApp } from "../../services/phone/index.js";
-import { selectActiveJob, selectUnsent } from "../../store/selectors/index.js";
+import { appVersion, driverApp } from "../../services/phone/index.js";
+import {
+  selectActiveJob,
+  selectIsDutyElsewhere,
+  selectUnsent,
+} from "../../store/selectors/index.js";
 import { useNotices } from "../banners/useNotices.js";
 import { explain, showToast } from "../common/toasts.js";
 import { useBusy } from "../common/useBusy.js";
@@ -24,22 +27,24 @@ export const useSettings = () => {
   const detach = async () => {
     if (jobId) return open("blocked");
     const outcome = await driverApp.detach(truck.id);
-    if (!isSuccess(outcome)) showToast(explain(words, outcome));
+    if (!isSuccess(outcome)) showToast(explain(words, outcome, words.trucks.detachUnanswered));
   };
 
   return {
     state: {
       truck,
       hasJob: Boolean(jobId),
+      isDutyElsewhere: useSelector(selectIsDutyElsewhere),
       unsent: useSelector(selectUnsent),
       dialog: opened?.jobId === jobId ? opened : null,
       isBusy,
       notices: useNotices(),
-      version: Constants.expoConfig.version,
+      version: appVersion,
     },
     actions: {
       links: usePhoneLinks(),
       detach: () => run(detach),
+      checkPhone: () => navigation.navigate("PhoneCheck"),
       askSignOut: () => open("signOut"),
       signOut: (options) => driverApp.signOut(options).catch(() => open("signOut", words.notSaved)),
       closeDialog: () => setOpened(null),

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
-import { selectCanErase, selectLeftBehind } from "../../store/selectors/index.js";
+import { selectCanErase, selectIsStranded, selectLeftBehind } from "../../store/selectors/index.js";
 import { useBusy } from "../common/useBusy.js";
 import { usePhoneLinks } from "../common/usePhoneLinks.js";
 import { useWords } from "../common/useWords.js";
@@ -45,6 +45,7 @@ export const useSignIn = () => {
       isBusy,
       shiftChange,
       unsent: useSelector(selectLeftBehind),
+      strandedFor: useSelector(selectIsStranded) && lastDriver,
       usernameError: fault === "no_username" && words.faults[fault],
       passwordError: fault === "no_password" && !password && words.faults[fault],
       status: statusOf(),

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { isSuccess } from "../../services/api/outcomes.js";
 import { driverApp } from "../../services/phone/index.js";
+import { selectLostJobs } from "../../store/selectors/index.js";
 import { useNotices } from "../banners/useNotices.js";
 import { useOfflineBanner } from "../banners/useOfflineBanner.js";
 import { useTrackingBanner } from "../banners/useTrackingBanner.js";
@@ -30,7 +31,7 @@ export const useTruckSelect = () => {
   const attach = async (truckId) => {
     const outcome = await driverApp.attach(truckId);
     if (isSuccess(outcome)) return;
-    showToast(explain(words, outcome));
+    showToast(explain(words, outcome, words.trucks.attachUnanswered));
     reload();
   };
 
@@ -48,14 +49,15 @@ export const useTruckSelect = () => {
       // A tap that was aimed before the list moved would take the wrong truck.
       hasJustMoved: useHasJustChanged(rows?.map(({ truck }) => truck.id).join()),
       hasFailed,
-      notices: useNotices(),
+      lostJobs: useSelector(selectLostJobs),
+      notices: useNotices({ except: ["jobLost"] }),
       banners: [useTrackingBanner(now), useOfflineBanner(now)].filter(Boolean),
     },
     actions: {
       attach: (truckId) => run(() => attach(truckId), truckId),
       reload,
       callDispatch: useSystemApps().callDispatch,
-      open: (screen) => navigation.navigate(screen),
+      open: navigation.navigate,
     },
   };
 };

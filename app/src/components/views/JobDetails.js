@@ -11,12 +11,13 @@ import Button from "../ui/Button.js";
 import Icon from "../ui/Icon.js";
 import Tappable from "../ui/Tappable.js";
 
+export const contactOf = (job) => [job.contactName, job.contactPhone].filter(Boolean).join(" · ");
+
 /** What Active Job keeps under its fold. `stop` is the one that is not next. */
 const JobDetails = ({ job, stop, steps, dispatchCalls, onCancelRequest }) => {
   const styles = useStyles();
   const { job: words, receivedBy } = useWords();
   const [showsTimes, setShowsTimes] = useState(false);
-  const contact = [job.contactName, job.contactPhone].filter(Boolean).join(" · ");
   return (
     <View style={styles.details}>
       <Tappable style={styles.cancel} onPress={onCancelRequest}>
@@ -26,7 +27,7 @@ const JobDetails = ({ job, stop, steps, dispatchCalls, onCancelRequest }) => {
       {stop && <Stop stop={stop} />}
       <Facts
         facts={[
-          [words.customer, contact],
+          [words.customer, contactOf(job)],
           [receivedBy, job.receivedBy],
         ]}
       />

@@ -1,22 +1,38 @@
 import { useWords } from "../../common/useWords.js";
 import QuestionDialog from "./QuestionDialog.js";
 
-const SignOutDialog = ({ hasTruck, hasJob, unsent, error, onSignOut, onClose }) => {
+const SignOutDialog = ({
+  hasTruck,
+  hasJob,
+  isDutyElsewhere,
+  unsent,
+  error,
+  onSignOut,
+  onClose,
+}) => {
   const { settings: words } = useWords();
-  const canDetach = hasTruck && !hasJob;
-  const detachToo = { label: words.signOutAndDetach, onPress: () => onSignOut({ detach: true }) };
-  const signOutOnly = {
-    label: words.signOut,
-    look: canDetach ? "outline" : "solid",
-    onPress: () => onSignOut({ detach: false }),
+  const choice = (label, look, options) => ({ label, look, onPress: () => onSignOut(options) });
+
+  const question = () => {
+    if (isDutyElsewhere) {
+      const choices = [
+        choice(words.signOut, "solid", { endDuty: false }),
+        choice(words.signOutAndEnd, "outline", { endDuty: true }),
+      ];
+      return { text: words.signOutElsewhere, choices };
+    }
+    const text = hasJob ? words.signOutOnJob : words.signOutText;
+    if (hasJob || !hasTruck) return { text, choices: [choice(words.signOut, "solid", {})] };
+    const detachToo = choice(words.signOutAndDetach, "solid", { detach: true });
+    return { text, choices: [detachToo, choice(words.signOut, "outline", {})] };
   };
+
   return (
     <QuestionDialog
       title={words.signOutTitle}
-      text={hasJob ? words.signOutOnJob : words.signOutText}
+      {...question()}
       warnings={[unsent.total > 0 && words.signOutUnsent(unsent)]}
       error={error}
-      choices={canDetach ? [detachToo, signOutOnly] : [signOutOnly]}
       closeLabel={words.stay}
       onClose={onClose}
     />
