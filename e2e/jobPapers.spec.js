@@ -1,3 +1,4 @@
+import { clientFor } from "../testing/client.js";
 import { expect, expectAtDispatch, sendWaybill, test } from "./phone.js";
 
 const MARKUP = `<img src=x onerror="throw new Error('ran')"><b>bold</b>`;
@@ -26,7 +27,11 @@ test("comments go both ways, and count as unread until seen", async ({ phone, di
   expect((await dispatch.get(path)).slice(2)).toMatchObject([{ body: "🚚".repeat(500) }]);
 });
 
-test("a cancel request needs a reason, and waits for dispatch", async ({ phone, dispatch }) => {
+test("a cancel request needs a reason, and waits for dispatch", async ({
+  phone,
+  dispatch,
+  server,
+}) => {
   const { job, fetchJob } = await phone.startJob(dispatch);
   await phone.tap("Cancel request");
   await phone.choose("Send request");
@@ -44,11 +49,17 @@ test("a cancel request needs a reason, and waits for dispatch", async ({ phone, 
   await expect(phone.text("Cancel request: Road closed")).toBeVisible();
   await phone.tap("Back");
   const path = `/dispatch/jobs/${job.id}/comments`;
-  await dispatch.post(path, { body: "The customer has a dog", settles: [] });
+  const { key } = await dispatch.post("/dispatch/keys", { name: "Marta", access: "dispatch" });
+  await clientFor(server.url, key).post(path, { body: "The customer has a dog" });
   await expect(phone.text(/The customer has a dog/)).toBeVisible();
   await expect(phone.text(/Waiting for dispatch/)).toBeVisible();
-  await dispatch.post(path, { body: "Take Mill Road" });
+  const settles = (await fetchJob()).attention.map(({ id }) => id);
+  await dispatch.post(path, { body: "Take Mill Road", settles });
   await expect(phone.text(/Waiting for dispatch/)).toBeHidden();
+  await expect(phone.text(/The job goes on\.$/)).toBeInViewport();
+  await expect(phone.text(/Take Mill Road/)).toBeInViewport();
+  await phone.tap("Comments");
+  await expect(phone.text(/^Dispatch · Marta · /)).toBeVisible();
 });
 
 test("No waybill received shows from Loaded on and before Delivered, and never blocks", async ({

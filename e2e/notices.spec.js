@@ -1,5 +1,13 @@
 import { signIn } from "../testing/client.js";
-import { WHOLE_JOB, expect, expectAtDispatch, expectInSight, sendWaybill, test } from "./phone.js";
+import {
+  WHOLE_JOB,
+  expect,
+  expectAtDispatch,
+  expectInSight,
+  renameDropoff,
+  sendWaybill,
+  test,
+} from "./phone.js";
 
 test("what dispatch says shows on any screen, folds, and on another job is one line", async ({
   phone,
@@ -8,8 +16,7 @@ test("what dispatch says shows on any screen, folds, and on another job is one l
   const { driver, job } = await phone.startJob(dispatch, { reference: "M1" });
   const path = `/dispatch/jobs/${job.id}`;
   await phone.tap("Comments");
-  for (let edit = 1; edit <= 8; edit += 1)
-    await dispatch.patch(path, { dropAddress: `Yard ${edit}` });
+  for (let edit = 1; edit <= 8; edit += 1) await renameDropoff(dispatch, job, `Yard ${edit}`);
   await expect(phone.text(/^Dispatch changed/)).toHaveText([
     "Dispatch changed the drop-off of job M1: Yard 8",
   ]);

@@ -93,6 +93,15 @@ export const phoneOn = (page, language = "en") => {
     }
   };
 
+  /** Drives there in five minutes, and stands for two. It needs `page.clock`, and no signal. */
+  const parkAt = async ({ lat, lng }) => {
+    for (const [index, wait] of ["05:00", "00:40", "00:40", "00:40"].entries()) {
+      await page.clock.fastForward(wait);
+      await moveTo({ lat: lat + index * 1e-6, lng });
+      await page.waitForTimeout(100);
+    }
+  };
+
   return {
     page,
     words,
@@ -112,6 +121,7 @@ export const phoneOn = (page, language = "en") => {
     signOut,
     moveTo,
     jumpTo,
+    parkAt,
     loseSignal: () => loseSignal(page.context()),
     regainSignal: () => regainSignal(page.context()),
     /** From the next load, the page's `window.sound` is the last one that it played. */
@@ -128,6 +138,9 @@ export const expectAtDispatch = (fetchJob, expected) =>
 export const expectInSight = async (...parts) => {
   for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
 };
+
+export const renameDropoff = (dispatch, { id, dropLat, dropLng }, dropAddress) =>
+  dispatch.patch(`/dispatch/jobs/${id}`, { dropAddress, dropLat, dropLng });
 
 export const sendWaybill = async (dispatch, job, file = textPdf()) =>
   dispatch.post(`/dispatch/jobs/${job.id}/waybills`, await file, AS_PDF);

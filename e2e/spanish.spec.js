@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import { expect, expectAtDispatch, sendWaybill, test } from "./phone.js";
+import { expect, expectAtDispatch, renameDropoff, sendWaybill, test } from "./phone.js";
 
 const PARTS = ["rules", "app/src", "desk", "desk/share", "street-map"];
 const WORD = /\p{L}{3,}/gu;
@@ -108,7 +108,7 @@ test("a whole job in Spanish leaves no English in the app, on the desk or for th
   await phone.choose("Enviar solicitud");
   await expect(desk.getByRole("article")).toContainText("El cliente no está");
   await dispatch.post(`${path}/comments`, { body: TYPED.comment });
-  await dispatch.patch(path, { dropAddress: TYPED.dropAddress });
+  await renameDropoff(dispatch, job, TYPED.dropAddress);
   await phone.tap("Mensajes");
   await expect(page.getByRole("note")).toContainText("ubicación");
   await expect(phone.text(/^Cabina cambió el destino/)).toBeVisible();

@@ -1,6 +1,6 @@
 import { STEPS } from "@tow/rules";
 import { signIn } from "../testing/client.js";
-import { WHOLE_JOB, expect, expectAtDispatch, test } from "./phone.js";
+import { WHOLE_JOB, expect, expectAtDispatch, renameDropoff, test } from "./phone.js";
 
 test("a whole job offline, reloaded between steps, arrives in order with its tap times", async ({
   phone,
@@ -154,7 +154,7 @@ test("the app comes back by itself after the server restarts", async ({
   await phone.advance("En route");
   await server.resume();
   await expect(phone.text("Dispatch has it")).toBeVisible({ timeout: 30_000 });
-  await dispatch.patch(`/dispatch/jobs/${job.id}`, { dropAddress: "The police pound" });
+  await renameDropoff(dispatch, job, "The police pound");
   await expect(phone.text(/changed the drop-off of job .*: The police pound$/)).toBeVisible();
   await expect(phone.text("The police pound")).toBeVisible();
   expect((await fetchJob()).status).toBe("en_route");

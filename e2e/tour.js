@@ -1,5 +1,5 @@
 import { absentFontPdf, textPdf } from "./documents.js";
-import { expect, sendWaybill } from "./phone.js";
+import { expect, renameDropoff, sendWaybill } from "./phone.js";
 
 const STORIES = {
   en: {
@@ -92,7 +92,7 @@ const thePapers = async ({ phone, dispatch, job, story, see }) => {
   await see("documents", text(words.documents.replaced));
   await tap(words.back);
 
-  await dispatch.patch(path, { dropAddress: story.dropAddress });
+  await renameDropoff(dispatch, job, story.dropAddress);
   await dispatch.post(`${path}/comments`, { body: story.comment });
   await see("job-notices", button(words.warnings.more(1)));
   await tap(words.comments.title);

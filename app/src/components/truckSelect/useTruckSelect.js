@@ -6,7 +6,7 @@ import { selectLostJobs } from "../../store/selectors/index.js";
 import { useNotices } from "../banners/useNotices.js";
 import { useOfflineBanner } from "../banners/useOfflineBanner.js";
 import { useTrackingBanner } from "../banners/useTrackingBanner.js";
-import { explain, showToast } from "../common/toasts.js";
+import { explain, hideToast, showToast } from "../common/toasts.js";
 import { useBusy } from "../common/useBusy.js";
 import { useHasJustChanged } from "../common/useHasJustChanged.js";
 import { useNow } from "../common/useNow.js";
@@ -29,6 +29,7 @@ export const useTruckSelect = () => {
   const [attachingId, run] = useBusy();
 
   const attach = async (truckId) => {
+    hideToast();
     const outcome = await driverApp.attach(truckId);
     if (isSuccess(outcome)) return;
     showToast(explain(words, outcome, words.trucks.attachUnanswered));

@@ -5,13 +5,13 @@ import { useWords } from "../common/useWords.js";
 import Button from "../ui/Button.js";
 import Banners from "./Banners.js";
 
-const ENDINGS = ["cancelled", "handedOver"];
+const RULINGS = ["cancelled", "handedOver", "jobGoesOn"];
 
-const isEndingAndComment = (a, b) => ENDINGS.includes(a.code) && b.code === "comment";
+const isRulingAndComment = (a, b) => RULINGS.includes(a.code) && b.code === "comment";
 
 // The comment beside a cancellation may say where to leave the car, so neither hides the other.
 const goTogether = (a, b) =>
-  a.jobId === b.jobId && (isEndingAndComment(a, b) || isEndingAndComment(b, a));
+  a.jobId === b.jobId && (isRulingAndComment(a, b) || isRulingAndComment(b, a));
 
 /**
  * Each that `staysInView`, then the newest, and the rest folded into one line. They never take the
