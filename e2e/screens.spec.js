@@ -28,6 +28,7 @@ for (const [name, { textScale = 1, ...options }] of Object.entries(LOOKS)) {
     test("every screen fits, suits gloves and is accessible", async ({
       phone,
       dispatch,
+      server,
       page,
     }, info) => {
       test.slow();
@@ -43,7 +44,7 @@ for (const [name, { textScale = 1, ...options }] of Object.entries(LOOKS)) {
         expect.soft(await page.evaluate(misfitControls), screen).toEqual([]);
         expect.soft(await page.evaluate(brokenWords), screen).toEqual([]);
       };
-      await tour({ phone, dispatch, look });
+      await tour({ phone, dispatch, server, look });
       await expect(phone.text(phone.words.shiftChange.erase)).toHaveCSS(
         "font-size",
         textScale === 1 ? "20px" : "32px",

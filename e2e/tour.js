@@ -1,5 +1,6 @@
 import { absentFontPdf, textPdf } from "./documents.js";
 import { expect, renameDropoff, sendWaybill } from "./phone.js";
+import { DROPOFF, PICKUP, ROADSIDE } from "./town.js";
 
 const STORIES = {
   en: {
@@ -131,10 +132,39 @@ const theEnd = async ({ phone, dispatch, job, story, see }) => {
   await tap(words.back);
   await tap(words.settings.title);
   await see("settings", button(words.settings.detach));
+  await tap(words.phoneCheck.title);
+  await see("phone-check", button(words.phoneCheck.shareLog));
+  await tap(words.back);
   await tap(words.settings.signOut);
   await see("sign-out", phone.dialog);
   await phone.choose(words.settings.stay);
   await tap(words.back);
+};
+
+const theLostJob = async ({ phone, dispatch, server, driver, see }) => {
+  const { words, button, text, tap } = phone;
+  const restore = await server.backUp();
+  const job = await dispatch.offer(driver, {
+    ...ROADSIDE,
+    reference: "AT-1043",
+    client: "Seguros Atlas",
+    dueAt: new Date(Date.now() + 30 * 60_000).toISOString(),
+    contactName: "Luis Mora",
+    contactPhone: "55 5555 0143 / 55 5555 0144",
+  });
+  await phone.openOffer(job);
+  await see("offer-roadside", text(/^\d+ min$/));
+  await tap(words.offer.accept);
+  await see("job-roadside", text(words.job.reached));
+  for (const place of [DROPOFF, PICKUP]) await phone.jumpTo(place);
+  await see("job-reminder", button(words.job.reminder({ kind: "set_off" })));
+  await restore();
+  const card = button(new RegExp(words.lostJob.title));
+  await see("home-lost-job", card);
+  await card.click();
+  await see("lost-job", button(words.lostJob.remove));
+  await tap(words.lostJob.remove);
+  await phone.choose(words.lostJob.confirm);
 };
 
 const theShiftChange = async ({ phone, dispatch, driver, see }) => {
@@ -150,7 +180,7 @@ const theShiftChange = async ({ phone, dispatch, driver, see }) => {
 };
 
 /** Works a shift through every screen and dialog, and calls `look(name)` at each. */
-export const tour = async ({ phone, dispatch, look }) => {
+export const tour = async ({ phone, dispatch, server, look }) => {
   const see = async (name, landmark) => {
     await expect(landmark).toBeVisible();
     await look(name);
@@ -165,7 +195,7 @@ export const tour = async ({ phone, dispatch, look }) => {
     contactName: "Rosa Vidal",
     contactPhone: "55 5555 0142",
   });
-  for (const part of [theOffer, thePapers, theEnd, theShiftChange]) {
-    await part({ phone, dispatch, driver, job, story, see });
+  for (const part of [theOffer, thePapers, theEnd, theLostJob, theShiftChange]) {
+    await part({ phone, dispatch, server, driver, job, story, see });
   }
 };
