@@ -115,3 +115,34 @@ test("detaching, or a release by dispatch, leads back to Truck Select", async ({
   await phone.tap("Settings");
   await expect(phone.button("Sign out")).toBeVisible();
 });
+
+test("a truck taken out of service says so, and one whose answer was lost is still taken", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  const [retired, truck] = [await dispatch.addTruck(), await dispatch.addTruck()];
+  await phone.signIn(await dispatch.addDriver());
+  await page.route(`**/${retired.id}/attach`, async (route) => {
+    await dispatch.patch(`/dispatch/trucks/${retired.id}`, { active: false });
+    await route.continue();
+  });
+  await phone.tap(new RegExp(retired.unitNumber));
+  await expect(phone.text(/^Dispatch took that truck out of service/)).toBeVisible();
+
+  await page.route("**/attach", (route) => route.abort());
+  await phone.tap(new RegExp(truck.unitNumber));
+  await expect(phone.text(/^No answer came/)).toBeVisible();
+  await page.route("**/attach", (route) => route.fetch().then(() => route.abort()));
+  await phone.tap(new RegExp(truck.unitNumber));
+  await phone.tap("Settings");
+  await expect(phone.text(/^No answer came/)).toBeHidden({ timeout: 1000 });
+
+  await page.route("**/detach", async (route) => {
+    await dispatch.post(`/dispatch/trucks/${truck.id}/release`);
+    await route.continue();
+  });
+  await phone.tap("Detach truck");
+  await expect(phone.text("Choose a truck")).toBeVisible();
+  await expect(phone.text(/^Dispatch released your truck/)).toBeVisible();
+});

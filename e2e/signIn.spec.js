@@ -1,5 +1,5 @@
 import { WHOLE_JOB, expect, expectAtDispatch, test } from "./phone.js";
-import { importTown } from "./town.js";
+import { ROADSIDE, importTown } from "./town.js";
 
 test("credentials work as people type them, with Enter, and the password can be shown", async ({
   phone,
@@ -181,6 +181,47 @@ test("the next driver watches the last one's work go, cannot erase it, and then 
   }
   await expect(phone.text("Choose a truck")).toBeVisible();
   expect((await fetchJob()).status).toBe("on_scene");
+});
+
+test("signing out leaves another phone's shift running, unless the driver ends it", async ({
+  phone,
+  dispatch,
+}) => {
+  const driver = await dispatch.driverOnDuty();
+  const fetchDriver = () => dispatch.get(`/dispatch/drivers/${driver.id}`);
+  await phone.signIn(driver);
+  await phone.tap("Settings");
+  await dispatch.patch(`/dispatch/drivers/${driver.id}`, { displayName: "Ana Ruiz" });
+  await expect(phone.text(/^Ana Ruiz/)).toBeVisible();
+  await phone.tap("Sign out");
+  await expect(phone.dialog).toContainText("Your shift is on another phone");
+  await Promise.all([phone.page.waitForResponse("**/auth/logout"), phone.choose("Sign out")]);
+  expect(await fetchDriver()).toMatchObject({ onDuty: true });
+
+  await phone.signIn(driver);
+  await phone.tap("Track here");
+  await expect(phone.duty).toContainText("Dispatch can see your location");
+  await driver.put("/me/duty", { onDuty: true });
+  await expect(phone.text(/^Your shift moved to another phone/)).toBeVisible();
+  await phone.signOut("End shift and sign out");
+  await expectAtDispatch(fetchDriver, { onDuty: false });
+});
+
+test("work stranded by a new password says how to send it, and a dropped detach is told", async ({
+  phone,
+  dispatch,
+}) => {
+  const { driver, fetchJob } = await phone.startJob(dispatch, ROADSIDE);
+  await phone.loseSignal();
+  await phone.advance("En route", "On scene", "Completed");
+  await phone.signOut("Detach and sign out");
+  const password = "a new password";
+  await dispatch.patch(`/dispatch/drivers/${driver.id}`, { password });
+  await phone.regainSignal();
+  await expect(phone.text(/3 status updates.*until Ana López signs in again/)).toBeInViewport();
+  await phone.signIn({ ...driver, password });
+  await expectAtDispatch(fetchJob, { status: "completed" });
+  await expect(phone.text(new RegExp(`${driver.truck.unitNumber} was not detached`))).toBeVisible();
 });
 
 test("a second tab takes over, so two never write one outbox", async ({

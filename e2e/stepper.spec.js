@@ -1,6 +1,7 @@
 import { STEPS } from "@tow/rules";
 import { signIn } from "../testing/client.js";
-import { WHOLE_JOB, expect, expectAtDispatch, renameDropoff, test } from "./phone.js";
+import { WHOLE_JOB, expect, expectAtDispatch, renameDropoff, sendWaybill, test } from "./phone.js";
+import { DROPOFF, PICKUP } from "./town.js";
 
 test("a whole job offline, reloaded between steps, arrives in order with its tap times", async ({
   phone,
@@ -158,4 +159,100 @@ test("the app comes back by itself after the server restarts", async ({
   await expect(phone.text(/changed the drop-off of job .*: The police pound$/)).toBeVisible();
   await expect(phone.text("The police pound")).toBeVisible();
   expect((await fetchJob()).status).toBe("en_route");
+});
+
+test("forgotten steps are asked for one at a time, with no signal, and only a confirmation takes them", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  await page.clock.install();
+  await phone.watchSound();
+  await phone.startJob(dispatch);
+  await phone.installed();
+  await phone.loseSignal();
+  await phone.parkAt(PICKUP);
+  await expect(phone.button("On your way?")).toBeInViewport();
+  await expect.poll(() => page.evaluate(() => window.sound.src)).toContain("reminder");
+  await phone.tap("On your way?");
+  await phone.choose("Confirm");
+
+  await phone.tap("Arrived at the pickup?");
+  await expect(phone.dialog).toContainText("On scene?");
+  await phone.choose("Not yet");
+  await page.reload();
+  await expect(phone.button("Arrived at the pickup?")).toBeInViewport();
+  await phone.advance("On scene");
+  await expect(phone.button(/\?$/)).toBeHidden();
+
+  await phone.parkAt(DROPOFF);
+  for (const question of ["Left the pickup?", "Left the pickup?", "Arrived at the drop-off?"]) {
+    await phone.tap(question);
+    await phone.choose("Confirm");
+    await expect(phone.dialog).toBeHidden();
+  }
+  await expect(phone.button("Advance to Completed")).toBeVisible();
+  await expect(phone.button(/\?$/)).toBeHidden();
+});
+
+test("a drop-off changed while the driver delivered with no signal is told, and History has theirs", async ({
+  phone,
+  dispatch,
+}) => {
+  const { job, fetchJob } = await phone.startJob(dispatch);
+  await phone.advance("En route", "On scene", "Loaded", "In transit");
+  await expectAtDispatch(fetchJob, { status: "in_transit" });
+  await phone.loseSignal();
+  await renameDropoff(dispatch, job, "The police pound");
+  await phone.tap("Advance to Delivered");
+  await phone.field("Received by").fill("Rosa Vidal");
+  await phone.choose("Confirm");
+  await phone.advance("Completed");
+  await phone.tap("History");
+  await expect(phone.text(/^Only the jobs saved on this phone/)).toBeVisible();
+
+  await phone.regainSignal();
+  await expect(phone.text(/^You missed a change.*drop-off.*: The police pound$/)).toBeVisible();
+  await expect(phone.text(/^Only the jobs saved/)).toBeHidden();
+  await expectAtDispatch(fetchJob, { status: "completed", receivedBy: "Rosa Vidal" });
+  await expect(phone.button(new RegExp(job.reference))).toContainText(job.dropAddress);
+  await phone.tap("Open");
+  await expect(phone.text(job.dropAddress)).toBeVisible();
+  await expect(phone.text("Rosa Vidal")).toBeVisible();
+});
+
+test("a job that a restored server has lost stays on the phone to read, until it is removed", async ({
+  phone,
+  dispatch,
+  server,
+  page,
+}) => {
+  const driver = await phone.startShift(dispatch);
+  const restore = await server.backUp();
+  const job = await dispatch.offer(driver, { contactName: "Rosa", contactPhone: "5555 0142" });
+  await phone.acceptOffer(job);
+  await sendWaybill(dispatch, job);
+  await phone.advance("En route", "On scene", "Loaded");
+  await phone.tap("Documents");
+  await expect(phone.text("Available offline")).toBeVisible();
+  await phone.tap("Back");
+  await restore();
+
+  const card = phone.button(new RegExp(`${job.reference}. Dispatch no longer has`));
+  await expect(card).toContainText("Call dispatch", { timeout: 30_000 });
+  await expect(phone.text("No jobs right now")).toBeHidden();
+  await page.reload();
+  await card.click();
+  for (const kept of [job.pickupAddress, job.dropAddress, "Rosa · 5555 0142", "Loaded"]) {
+    await expect(phone.text(kept)).toBeVisible();
+  }
+  await phone.tap("Documents");
+  await phone.tap(/Version 1/);
+  await expect(page.getByTitle("Waybill").contentFrame().getByText("Page 1 of 1")).toBeVisible();
+  await phone.tap("Back");
+  await phone.tap("Back");
+  await phone.tap("Remove from this phone");
+  await phone.choose("Remove");
+  await expect(phone.text("No jobs right now")).toBeVisible();
+  await expect(phone.button("Dismiss")).toBeHidden();
 });

@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import { expect, test } from "./phone.js";
+import { YARD } from "./town.js";
 
 const FILES = new URL("../app/src/services/phone/files.web.js", import.meta.url);
 
@@ -59,4 +60,38 @@ test("an offer's sound loops until it is answered, and then the screen is kept o
   await expect.poll(heard).toEqual({ loop: true, isPlaying: true, keptOn: null });
   await phone.acceptOffer(job);
   await expect.poll(heard).toEqual({ loop: true, isPlaying: false, keptOn: "screen" });
+});
+
+test("Phone check shows the phone's state, plays the sound, and shares a log that outlives a restart", async ({
+  phone,
+  dispatch,
+  page,
+}) => {
+  await phone.watchSound();
+  const { job } = await phone.startJob(dispatch);
+  await page.evaluate(() => {
+    window.dispatchEvent(new ErrorEvent("error", { error: new RangeError("Planted") }));
+  });
+  await phone.advance("En route");
+  await page.reload();
+  await phone.tap("Back");
+  await phone.tap("Settings");
+  await phone.tap("Phone check");
+  const check = (name) => page.getByRole("listitem").filter({ hasText: new RegExp(`^${name}`) });
+  await expect(check("Location")).toContainText("Allowed");
+  await expect(check("Notifications")).toContainText("Not allowed");
+  await expect(check("Live connection")).toContainText("Connected");
+  for (const name of ["Last position", "Last upload"])
+    await expect(check(name)).toContainText(/\d:\d\d/);
+  await phone.tap("Try the offer sound");
+  await expect.poll(() => page.evaluate(() => window.sound?.src)).toContain("offer");
+
+  await phone.loseSignal();
+  await phone.moveTo({ lat: YARD.lat + 0.001, lng: YARD.lng });
+  await expect(check("Live connection")).toContainText("Not connected");
+  await expect(check("Waiting to send")).toContainText("location point");
+  const [download] = await Promise.all([page.waitForEvent("download"), phone.tap("Share the log")]);
+  const log = fs.readFileSync(await download.path(), "utf8");
+  expect(log).toMatch(/^Version \d.*RangeError/s);
+  for (const secret of [job.pickupAddress, YARD.lat.toFixed(2)]) expect(log).not.toContain(secret);
 });

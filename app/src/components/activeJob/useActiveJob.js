@@ -49,7 +49,7 @@ export const useActiveJob = (job) => {
       stops,
       now,
       eta,
-      reminder: useSelector((state) => selectReminder(state, now), shallowEqual),
+      reminder: useSelector(selectReminder),
       unread,
       lacksWaybill,
       notices: useNotices({ jobId: job.id }),

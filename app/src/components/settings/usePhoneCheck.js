@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Platform } from "react-native";
-import { shallowEqual, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { appVersion, driverApp } from "../../services/phone/index.js";
 import { shareText, tryOfferSound } from "../../services/phone/systemApps.js";
 import { selectPhoneCheck, selectUnsent } from "../../store/selectors/index.js";
@@ -12,10 +12,7 @@ export const usePhoneCheck = () => {
   const navigation = useNavigation();
   const { phoneCheck: words, location, settings, estimate, timeOf, cannotOpen } = useWords();
   const { locationAccess, alertAccess, isBatteryRestricted } = useSelector(({ device }) => device);
-  const { lastFixAt, lastUploadAt, longestGap, isSocketOpen } = useSelector(
-    selectPhoneCheck,
-    shallowEqual,
-  );
+  const { lastFixAt, lastUploadAt, longestGap, isSocketOpen } = useSelector(selectPhoneCheck);
   const unsent = useSelector(selectUnsent);
 
   const verdict = (isGood, good, bad) => ({ isGood, value: isGood ? good : bad });
