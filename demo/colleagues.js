@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import { COLLEAGUES } from "./company.js";
 import { onGlobe } from "./town.js";
 
-const ROUND_MS = 5000;
-const ROUNDS_A_POINT = 6;
+const ROUND_MS = 1000;
+const ROUNDS_A_POINT = 30;
 
 /** One driver's phone, on the driver API. It signs in when it has no token that works. */
 const phoneOf = (app, credentials) => {
@@ -25,7 +25,7 @@ const phoneOf = (app, credentials) => {
 
 /**
  * Puts the sample drivers on duty, parked around the town, so that the desk has trucks to rank.
- * Nobody is there to drive, so they decline what they are offered. Resolves to a way to stop.
+ * Nobody is there to drive, so they decline, and an automatic offer passes on. Resolves to a way to stop.
  */
 export const startColleagues = async (app, password) => {
   const parked = COLLEAGUES.map(({ username, spot }) => ({

@@ -69,12 +69,12 @@ const tick = async () => {
 };
 
 const sendSampleJob = async () => {
-  const { driver, language } = lookAround();
+  const { language } = lookAround();
   const { position, jobsSent = 0 } = memory.values;
   const turn = Math.max(jobsSent, turnAfter(desk.jobs));
   memory.change({ jobsSent: turn + 1 });
   const trip = sampleJob({ places: setup.places, position, turn, language });
-  const { id } = await call("/dispatch/jobs", { ...trip, offerTo: [driver.id] });
+  const { id } = await call("/dispatch/jobs", trip);
   steerDesk({ job: id });
   await refresh();
 };

@@ -22,18 +22,21 @@ export const turnAfter = (jobs) => {
   return Math.max(FIRST_NUMBER - 1, ...numbers) + 1 - FIRST_NUMBER;
 };
 
-/** The body of `POST /dispatch/jobs`, less `offerTo`. Each `turn` gives another job. */
+/** The body of `POST /dispatch/jobs`. Each `turn` gives another job. */
 export const sampleJob = ({ places, position, turn, language }) => {
   const pickup = awayFrom(position, places.breakdowns, turn);
   const { breakdowns } = DEMO_WORDS[language];
-  const [vehicleDesc, notes] = breakdowns[turn % breakdowns.length];
+  const [vehicleDesc, notes, service = "tow"] = breakdowns[turn % breakdowns.length];
   return {
     reference: `AT-${FIRST_NUMBER + turn}`,
     ...stopFields("pickup", pickup),
-    ...stopFields("drop", awayFrom(pickup, places.garages, turn)),
+    ...(service === "tow" && stopFields("drop", awayFrom(pickup, places.garages, turn))),
+    service,
     vehicleDesc,
     notes,
     contactName: "Alex Rivera",
     contactPhone: "555-0142",
+    client: "Alderford Mutual",
+    autoOffer: true,
   };
 };

@@ -45,7 +45,7 @@ export default {
   },
   breakdowns: [
     ["Grey Nissan Versa, KLM-204", "Will not start. The owner is waiting beside it."],
-    ["Red Toyota Corolla, JRT-881", "Two flat tyres. The keys are at reception."],
+    ["Red Toyota Corolla, JRT-881", "Flat battery. It only needs a jump start.", "roadside"],
     ["White Ford Transit, BXD-517", "Overheated. The van is empty."],
     ["Blue Honda Civic, PWA-936", "Front damage, and the steering is locked."],
   ],

@@ -44,7 +44,7 @@ export default {
   },
   breakdowns: [
     ["Nissan Versa gris, KLM-204", "No arranca. El dueño espera junto al auto."],
-    ["Toyota Corolla rojo, JRT-881", "Dos llantas ponchadas. Las llaves están en recepción."],
+    ["Toyota Corolla rojo, JRT-881", "Sin batería. Solo necesita paso de corriente.", "roadside"],
     ["Ford Transit blanca, BXD-517", "Se calentó. La camioneta va vacía."],
     ["Honda Civic azul, PWA-936", "Golpe de frente, con la dirección trabada."],
   ],
