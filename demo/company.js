@@ -90,7 +90,7 @@ export const ensureCompany = async (services) => {
     // A company with a number was set up before, and what the desk has changed since stays.
     if ((await findCompany(ctx)).phone) return;
     await editCompany(ctx, { phone: PHONE });
-    const units = (await listTrucks(ctx)).map(({ unitNumber }) => unitNumber);
+    const units = (await listTrucks(ctx, {})).map(({ unitNumber }) => unitNumber);
     for (const { holder, ...fields } of TRUCKS) {
       if (units.includes(fields.unitNumber)) continue;
       const truck = await addTruck(ctx, fields);
