@@ -74,7 +74,7 @@ const sendSampleJob = async () => {
   const turn = Math.max(jobsSent, turnAfter(desk.jobs));
   memory.change({ jobsSent: turn + 1 });
   const trip = sampleJob({ places: setup.places, position, turn, language });
-  const { id } = await call("/dispatch/jobs", trip);
+  const { id } = await call("/dispatch/jobs", { ...trip, autoOffer: true });
   steerDesk({ job: id });
   await refresh();
 };

@@ -22,7 +22,7 @@ export const turnAfter = (jobs) => {
   return Math.max(FIRST_NUMBER - 1, ...numbers) + 1 - FIRST_NUMBER;
 };
 
-/** The body of `POST /dispatch/jobs`. Each `turn` gives another job. */
+/** The body of `POST /dispatch/jobs`, less whom to offer it to. Each `turn` gives another job. */
 export const sampleJob = ({ places, position, turn, language }) => {
   const pickup = awayFrom(position, places.breakdowns, turn);
   const { breakdowns } = DEMO_WORDS[language];
@@ -37,6 +37,5 @@ export const sampleJob = ({ places, position, turn, language }) => {
     contactName: "Alex Rivera",
     contactPhone: "555-0142",
     client: "Alderford Mutual",
-    autoOffer: true,
   };
 };
