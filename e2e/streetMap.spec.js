@@ -150,6 +150,17 @@ test("credits OpenStreetMap on an imported map, and keeps a truck clear of the c
   await expect.poll(gap).toBeGreaterThanOrEqual(0);
 });
 
+test("a job across the 180th meridian is framed as closely as any other", async ({ page }) => {
+  const show = await openMap(page);
+  await show({
+    stops: [
+      { kind: "pickup", lat: -16.8, lng: 179.995 },
+      { kind: "dropoff", lat: -16.8, lng: -179.995 },
+    ],
+  });
+  for (const name of ["Pickup", "Drop-off"]) await expect(page.getByText(name)).toBeInViewport();
+});
+
 test("a blank map says why, in its language, and nothing can be picked on it", async ({ page }) => {
   await page.route("**/map/about", (route) => route.fulfill({ json: { bounds: null } }));
   const show = await openMap(page);

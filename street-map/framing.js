@@ -16,14 +16,16 @@ const cornersOf = (line) => {
   return line.length > 0 ? [bounds.getNorthWest(), bounds.getSouthEast()] : [];
 };
 
-/** A fleet is framed by its corners, so that fitting costs the same however many trucks it has. */
+/** Many places are framed by their corners, so that fitting costs the same however many they are. */
+const outermost = (places) => (places.length > 1 ? cornersOf(places) : places);
+
 const truckThings = (trucks) => {
   const room = trucks.some(({ label, state }) => label || state) ? NAMED_TRUCK_ROOM : TRUCK_ROOM;
-  return (trucks.length > 1 ? cornersOf(trucks) : trucks).map((place) => ({ place, room }));
+  return outermost(trucks).map((place) => ({ place, room }));
 };
 
 const thingsIn = ({ stops, trucks, route, track }) => [
-  ...stops.map((place) => ({ place, room: STOP_ROOM })),
+  ...outermost(stops).map((place) => ({ place, room: STOP_ROOM })),
   ...truckThings(trucks),
   ...cornersOf([...route, ...track]).map((place) => ({ place, room: LINE_ROOM })),
 ];

@@ -7,11 +7,14 @@ import { MAP_WORDS } from "./words/index.js";
 
 const CREDIT_PX = 18;
 
-const useOnGlobe = (places) =>
-  useMemo(
-    () => (places ?? []).filter((at) => Number.isFinite(at?.lat) && Number.isFinite(at.lng)),
-    [places],
-  );
+/** Real places, on the same side of the 180th meridian as the longitude `near`, if one is given. */
+const useOnGlobe = (places, near) =>
+  useMemo(() => {
+    const turns = (lng) => Math.round(((near ?? lng) - lng) / 360);
+    return (places ?? [])
+      .filter((at) => Number.isFinite(at?.lat) && Number.isFinite(at.lng))
+      .map((at) => (turns(at.lng) ? { ...at, lng: at.lng + 360 * turns(at.lng) } : at));
+  }, [places, near]);
 
 /**
  * A street map that fills its parent, drawn from our own server's tiles.
@@ -33,13 +36,15 @@ const StreetMap = ({ label, language = "en", zoomButtons, blankNote, fetchJson, 
   const words = MAP_WORDS[language];
   const coveredPx = props.padding?.bottom ?? 0;
   const creditPx = about?.fromOpenStreetMap ? CREDIT_PX : 0;
+  // A fleet is grouped by a library that knows only one turn of the globe.
+  const near = props.trucks?.length > 1 ? null : props.stops?.[0]?.lng;
   const shown = {
     language,
     dark: Boolean(props.dark),
-    stops: useOnGlobe(props.stops),
-    trucks: useOnGlobe(props.trucks),
-    route: useOnGlobe(props.route),
-    track: useOnGlobe(props.track),
+    stops: useOnGlobe(props.stops, near),
+    trucks: useOnGlobe(props.trucks, near),
+    route: useOnGlobe(props.route, near),
+    track: useOnGlobe(props.track, near),
     padding: { ...props.padding, bottom: coveredPx + creditPx },
     fitKey: props.fitKey,
     onPick: about?.bounds ? props.onPick : undefined,

@@ -55,14 +55,15 @@ export const createMarkers = (map, onTruckGlide) => {
     clusters.show(drawn.clusters, { language });
   };
 
+  const namedStops = () => stops.markers().filter((marker) => pillOf(marker).hasChildNodes());
+
   /** How far a pill must slide to be read whole: away from a close stop, and off the map's side. */
   const shiftOf = (marker) => {
     const pointOf = (each) => map.latLngToContainerPoint(each.getLatLng());
     const { x, y } = pointOf(marker);
     const half = pillOf(marker).offsetWidth / 2;
-    const neighbour = stops
-      .markers()
-      .filter((other) => other !== marker && stops.markers().includes(marker))
+    const neighbour = namedStops()
+      .filter((other, _index, named) => other !== marker && named.includes(marker))
       .map(pointOf)
       .find((other) => Math.abs(other.x - x) < half * 2 && Math.abs(other.y - y) < 75);
     const middle = neighbour ? x + Math.sign(x - neighbour.x) * Math.max(0, half - 16) : x;
@@ -72,7 +73,7 @@ export const createMarkers = (map, onTruckGlide) => {
 
   const arrange = () => {
     map.getContainer().style.setProperty("--scale", markerScale(map));
-    const all = [stops, trucks, clusters].flatMap((group) => group.markers());
+    const all = [...namedStops(), ...trucks.markers(), ...clusters.markers()];
     all.map(shiftOf).forEach((px, at) => pillOf(all[at]).style.setProperty("--shift", `${px}px`));
   };
 
@@ -85,7 +86,7 @@ export const createMarkers = (map, onTruckGlide) => {
     arrange,
     truckPosition: () => trucks.markers()[0]?.getLatLng(),
     stopPills: () =>
-      stops.markers().map((marker) => ({
+      namedStops().map((marker) => ({
         at: marker.getLatLng(),
         width: pillOf(marker).offsetWidth,
         shift: shiftOf(marker),
