@@ -1,10 +1,11 @@
 import { useSelector } from "react-redux";
 import { useChime } from "./chime.js";
-import CompanyView from "./fleet/CompanyView.js";
+import CompanyView from "./company/CompanyView.js";
 import DriversView from "./fleet/DriversView.js";
 import TrucksView from "./fleet/TrucksView.js";
 import { useHashRoute, viewLink } from "./hashRoute.js";
 import JobsView from "./jobs/JobsView.js";
+import SheetView from "./sheet/SheetView.js";
 import { api } from "./store/api.js";
 import { selectJobLists } from "./store/selectors.js";
 import LanguageButtons from "./ui/LanguageButtons.js";
@@ -13,7 +14,8 @@ import Notice from "./ui/Notice.js";
 import { useTitle } from "./ui/useTitle.js";
 import { useWords } from "./words/useWords.js";
 
-const VIEWS = { jobs: JobsView, drivers: DriversView, trucks: TrucksView, company: CompanyView };
+const TABS = { jobs: JobsView, drivers: DriversView, trucks: TrucksView, company: CompanyView };
+const VIEWS = { ...TABS, sheet: SheetView };
 
 // Every answer sets the desk's clock, and a desk that only listens would get none.
 const KEEP_CLOCK_SET = { pollingInterval: 60_000 };
@@ -28,20 +30,23 @@ const Desk = ({ onSignOut }) => {
     api.useDriversQuery(),
     api.useTrucksQuery(),
     api.useMapQuery(),
+    api.useCurrentKeyQuery(),
     api.useCompanyQuery(undefined, KEEP_CLOCK_SET),
   ];
   const isCutOff = useSelector((state) => state.connection.isCutOff);
   const waiting = useSelector((state) => selectJobLists(state).flagged.length);
-  useTitle(waiting ? `(${waiting}) ${words.desk.title}` : words.desk.title);
+  // The title names the file that a job sheet is printed to.
+  const printed = useSelector(({ jobs }) => view === "sheet" && jobs[route.jobId]?.reference);
+  useTitle(printed || (waiting ? `(${waiting}) ${words.desk.title}` : words.desk.title));
   useChime(queries.every(({ data }) => data));
 
   return (
     <div className="desk">
-      <header className="top">
+      <header className="top on-screen">
         <img src="/desk/icon.svg" alt="" width="32" height="32" />
         <h1>{words.desk.dispatch}</h1>
         <nav aria-label={words.desk.sections}>
-          {Object.keys(VIEWS).map((id) => (
+          {Object.keys(TABS).map((id) => (
             <a key={id} href={viewLink(id)} aria-current={id === view ? "page" : undefined}>
               {words.desk.views[id]}
               {id === "jobs" && waiting > 0 && (
@@ -58,7 +63,9 @@ const Desk = ({ onSignOut }) => {
           {words.desk.signOut}
         </button>
       </header>
-      <div role="status">{isCutOff && <Notice>{words.desk.cutOff}</Notice>}</div>
+      <div role="status" className="on-screen">
+        {isCutOff && <Notice>{words.desk.cutOff}</Notice>}
+      </div>
       <main>
         <Loaded queries={queries}>
           <View jobId={route.jobId} />

@@ -36,13 +36,13 @@ export const useChime = (isLoaded) => {
   const store = useStore();
   useEffect(() => {
     if (!isLoaded) return undefined;
-    const flagsNow = () => selectJobLists(store.getState()).flagKeys;
+    const flagsNow = () => selectJobLists(store.getState()).flagIds;
     let known = flagsNow();
     return store.subscribe(() => {
       if (flagsNow() === known) return;
       const before = new Set(known);
       known = flagsNow();
-      if (known.some((key) => !before.has(key))) playChime();
+      if (known.some((id) => !before.has(id))) playChime();
     });
   }, [store, isLoaded]);
 };

@@ -38,6 +38,7 @@ export const guardRoute = (guard) => {
 export const viewLink = (view) => `#view=${view}`;
 export const jobLink = (job) => `#job=${job.id}`;
 export const openJob = (job) => window.location.assign(jobLink(job));
+export const openSheet = (job) => window.location.assign(`${jobLink(job)}&view=sheet`);
 
 /** Returns a value given in the address, such as #key=..., and wipes it from there. */
 export const takeFromAddress = (name) => {

@@ -5,6 +5,7 @@ import "./styles/theme.css";
 import "./styles/controls.css";
 import "./styles/layout.css";
 import "./styles/jobs.css";
+import "./styles/sheet.css";
 
 createRoot(document.getElementById("desk")).render(
   <WordsProvider>

@@ -5,6 +5,15 @@ import { importTown, inTown } from "./town.js";
 
 export const MARKUP = `<img src=x onerror="throw 1"><b>bold</b>`;
 
+export const NEW_JOB = {
+  Reference: "TOW-77",
+  "Pickup address": "12 Harbour Street",
+  "Pickup coordinates": "19,4326; -99,1332",
+  "Drop-off address": "Northgate Garage",
+  "Drop-off coordinates": "19.45° N, 99.11° W",
+  Vehicle: "Grey Versa",
+};
+
 const deskOn = (page, dispatch) => {
   const button = (name, within = page) => within.getByRole("button", { name, exact: true });
   const dialog = page.getByRole("dialog");
@@ -17,13 +26,13 @@ const deskOn = (page, dispatch) => {
     card: (list, job) => region(list).getByRole("link", { name: job.reference }),
     row: (text) => page.getByRole("listitem").filter({ hasText: text }),
     /** Resolves once the socket is connected, so that what follows arrives live. */
-    open: async (job) => {
+    open: async (job, key = dispatch.dispatchKey) => {
       const connected = page
         .waitForEvent("websocket")
         .then((socket) =>
           socket.waitForEvent("framereceived", ({ payload }) => payload.startsWith("40")),
         );
-      await page.goto(`/desk/#key=${dispatch.dispatchKey}${job ? `&job=${job.id}` : ""}`);
+      await page.goto(`/desk/#key=${key}${job ? `&job=${job.id}` : ""}`);
       await connected;
       await expect(page.getByRole("search", { includeHidden: true })).toBeAttached();
     },
@@ -43,6 +52,16 @@ const deskOn = (page, dispatch) => {
     submit: async (name) => {
       await button(name, dialog).click();
       await expect(dialog).toHaveCount(0);
+    },
+    /** Presses a button, and expects its form to stay with this refusal. */
+    expectRefusal: async (name, text, within = dialog) => {
+      await button(name, within).click();
+      await expect(within.getByRole("alert")).toContainText(text);
+    },
+    /** Presses a button. The server acts on the call to `url`, and its answer is lost. */
+    async loseAnswer(name, url, within) {
+      await page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+      await this.expectRefusal(name, "No answer", within);
     },
   };
 };

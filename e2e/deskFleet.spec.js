@@ -1,3 +1,4 @@
+import { clientFor } from "../testing/client.js";
 import { expect, test } from "./deskFixtures.js";
 
 test("a driver is issued, given a new password, disabled and enabled", async ({
@@ -9,7 +10,14 @@ test("a driver is issued, given a new password, disabled and enabled", async ({
   const taken = await dispatch.addDriver();
   const username = `${taken.username}.2`;
   const signIn = async (password) =>
-    (await server.anyone.send("POST", "/auth/login", { username, password })).status;
+    (
+      await server.anyone.send(
+        "POST",
+        "/auth/login",
+        { username, password },
+        { "towing-app-version": "3.0.0" },
+      )
+    ).status;
   await desk.open();
   await page.getByRole("link", { name: "Drivers" }).click();
 
@@ -21,6 +29,8 @@ test("a driver is issued, given a new password, disabled and enabled", async ({
   for (const [Password, why] of [
     ["a", /at least 8/],
     ["long enough ", /Remove the spaces/],
+    ["12345678", /commonest/],
+    [username, /cannot be the username/],
   ]) {
     await desk.fill({ Username: username, Password });
     await desk.button("Add driver").click();
@@ -31,6 +41,7 @@ test("a driver is issued, given a new password, disabled and enabled", async ({
   const row = desk.row("Bo Chen");
   await expect(row).toContainText("Off duty");
   expect(await signIn("first password")).toBe(200);
+  await expect(row).toContainText("App 3.0.0");
 
   await desk.button("Reset password", row).click();
   const generated = await desk.dialog.getByLabel("New password", { exact: true }).inputValue();
@@ -100,7 +111,6 @@ test("who is free, and where, follows the drivers live, and a forgotten duty is 
 }) => {
   await desk.open();
   await expect(desk.region("On duty: 0 free")).toBeVisible();
-  await expect(desk.region("Arrival estimates")).toContainText("No finished drives");
 
   const driver = await dispatch.driverOnDuty({}, { unitNumber: "T-9" });
   await expect(desk.region("On duty: 1 free")).toContainText("No position yet");
@@ -115,7 +125,7 @@ test("who is free, and where, follows the drivers live, and a forgotten duty is 
   expect(await driver.get("/me")).toMatchObject({ onDuty: false });
 });
 
-test("the company's number is set for the drivers, and follows a colleague's change", async ({
+test("the company's number, country and periods are set beside a colleague's change", async ({
   page,
   desk,
   dispatch,
@@ -125,10 +135,75 @@ test("the company's number is set for the drivers, and follows a colleague's cha
   await page.getByRole("link", { name: "Company" }).click();
   await desk.button("Edit").click();
   await dispatch.patch("/dispatch/company", { name: "Grúas Norte" });
-  await desk.fill({ "Phone (optional)": "55 5000 1000" });
-  await desk.submit("Save");
-  await expect(desk.region("Company")).toContainText(/Grúas Norte.*55 5000 1000/);
-  expect((await driver.get("/me")).company).toEqual({ name: "Grúas Norte", phone: "55 5000 1000" });
+  await desk.fill({ "Phone (optional)": "55 5000 1000", "Keep positions for": "90" });
+  await page.getByLabel("Country").selectOption("Mexico");
+  await desk.button("Save").click();
+  expect(await desk.answer("Yes")).toContain("Positions older than 90 days will be deleted");
+  await expect(desk.region("Company")).toContainText(
+    /Grúas Norte.*55 5000 1000.*Mexico.*90 days.*No limit/,
+  );
+  await expect(desk.region("Arrival estimates")).toContainText("No finished drives");
+  expect((await driver.get("/me")).company).toEqual({
+    name: "Grúas Norte",
+    phone: "55 5000 1000",
+    country: "MX",
+  });
+});
+
+test("a key is made, offers only what it may do, signs what it does, and is revoked", async ({
+  page,
+  desk,
+  dispatch,
+  phone,
+  server,
+}) => {
+  const { driver, job } = await dispatch.driverOnJob({ contactName: "Eva" });
+  await phone.say(driver, job, "Client not present");
+  const goTo = (name) => page.getByRole("navigation").getByRole("link", { name }).click();
+  const buttons = page.getByRole("main").getByRole("button");
+  const makeKey = async (Name, access) => {
+    await desk.button("New key").click();
+    await desk.fill({ Name });
+    await page.getByLabel("Access").selectOption(access);
+    await desk.submit("Make key");
+    return page.getByLabel(`Key for ${Name}`).inputValue();
+  };
+  await desk.open();
+  await goTo("Company");
+  const [auditor, marta] = [
+    await makeKey("Auditor", "Read only"),
+    await makeKey("Marta", "Dispatch"),
+  ];
+
+  await desk.open(job, auditor);
+  await page.getByRole("log").click();
+  await expect(buttons).toHaveText(["Export", "+", "−"]);
+  for (const view of ["Drivers", "Trucks", "Company"]) {
+    await goTo(view);
+    await expect(desk.region(view)).toBeVisible();
+    await expect(buttons).toHaveCount(0);
+  }
+
+  await desk.open(job, marta);
+  await page.getByLabel("Message").fill("Come back");
+  await desk.button("Send").click();
+  await expect(page.getByRole("log")).toContainText(/Come back\s*Marta,/);
+  await desk.button("Erase contact").click();
+  await desk.submit("Erase contact");
+  await expect(desk.region("Timeline")).toContainText("Contact erased By Marta");
+  await expect(desk.job).not.toContainText("Eva");
+  await goTo("Company");
+  await expect(desk.region("Company")).toBeVisible();
+  await expect(buttons).toHaveCount(0);
+
+  await desk.open();
+  await goTo("Company");
+  await desk.button("Revoke", desk.row("Marta")).click();
+  await desk.submit("Revoke");
+  await expect(desk.row("Marta")).toBeHidden();
+  expect((await clientFor(server.url, marta).send("GET", "/dispatch/jobs")).status).toBe(401);
+  await desk.button("Revoke", desk.row("In use on this desk")).click();
+  await desk.expectRefusal("Revoke", "last owner's key");
 });
 
 test("a long list draws only the rows near the screen, and scrolls to its end", async ({

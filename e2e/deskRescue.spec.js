@@ -96,8 +96,8 @@ test("a loaded car whose truck breaks down goes on with the nearest truck", asyn
   await expect(desk.dialog.getByRole("listitem").first()).toContainText(/Bo Chen T-22.*\d+ min/);
   await desk.fill({ Reason: "Clutch gone" });
   await desk.submit("Reassign");
-  await expect(customer).toContainText("Another truck is coming");
-  await expect(app.text(/over to another truck: Clutch gone/).first()).toBeVisible();
+  await expect(customer).toContainText("We are finding you another driver");
+  await expect(app.text(/took you off job .*: Clutch gone/).first()).toBeVisible();
   await expect(desk.job).toContainText("Offered to Bo Chen (waiting)");
 
   await relief.post(`/jobs/${job.id}/accept`);

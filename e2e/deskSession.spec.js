@@ -73,9 +73,38 @@ test("the desk says when it is cut off, and catches up on what it missed", async
   const next = await dispatch.offer(driver);
   await regainSignal(context);
   await expect(desk.card("Ended", job)).toContainText("Cancelled");
-  await expect(desk.card("In progress", next)).toBeVisible();
+  await expect(desk.card("Waiting for a truck", next)).toBeVisible();
   await expect(page.getByText("No connection")).toBeHidden();
   await expect(page.getByLabel("Message")).toHaveValue("Are you there?");
+});
+
+test("a desk left open through a restore is right with no reload", async ({
+  page,
+  desk,
+  dispatch,
+  server,
+}) => {
+  const { driver, job } = await dispatch.driverOnJob();
+  const restore = await server.backUp();
+  await desk.open(job);
+  await driver.step(job.id, "en_route");
+  await dispatch.post(`/dispatch/jobs/${job.id}/comments`, { body: "Come back" });
+  await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Not needed" });
+  const bo = await dispatch.driverOnDuty({ displayName: "Bo Chen" });
+  const [waiting, ended] = [await dispatch.offer(bo), await dispatch.offer(bo)];
+  await dispatch.post(`/dispatch/jobs/${ended.id}/cancel`, { reason: "Duplicate" });
+  await expect(desk.card("Waiting for a truck", waiting)).toBeVisible();
+  await expect(desk.region("Ended").getByRole("link")).toHaveCount(2);
+
+  await restore();
+  await expect(page.locator(".job-card")).toHaveText([new RegExp(`${job.reference}Accepted`)]);
+  await expect(desk.job).not.toContainText(/Come back|En route|Cancelled/);
+  await driver.step(job.id, "en_route");
+  await expect(desk.card("In progress", job)).toContainText("En route");
+  for (const view of ["Drivers", "Trucks"]) {
+    await page.getByRole("link", { name: view }).click();
+    await expect(desk.region(view).getByRole("listitem")).toHaveCount(1);
+  }
 });
 
 test("the desk speaks the browser's language, or the one chosen, refusals included", async ({
@@ -117,7 +146,7 @@ test("countdowns and ages follow the server's clock, even when it steps back", a
   const job = await dispatch.offer(driver);
   await page.clock.setSystemTime(server.now() + 600_000);
   await desk.open();
-  await expect(desk.card("In progress", job)).toContainText(/1:\d\d left/);
+  await expect(desk.card("Waiting for a truck", job)).toContainText(/1:\d\d left/);
   await expect(desk.region("On duty")).toContainText("Position 2 min ago");
 
   server.travel(-3_600_000);

@@ -1,3 +1,5 @@
+import { foldText } from "@tow/rules";
+import { refusal } from "../refusal.js";
 import { useChange } from "../store/changes.js";
 import Field from "../ui/Field.js";
 import FormDialog from "../ui/FormDialog.js";
@@ -8,8 +10,14 @@ import { AddDialog, EditDialog } from "./RecordDialogs.js";
 
 export const NewDriverDialog = ({ onClose }) => {
   const { drivers: words } = useWords();
+  const changeDriver = useChange("changeDriver");
+  const amend = async (id, { username, ...body }) => {
+    const made = await changeDriver({ id, body });
+    if (foldText(made.username) === foldText(username)) return;
+    throw refusal("username_issued", { field: "username", username: made.username });
+  };
   return (
-    <AddDialog change="addDriver" words={words} onClose={onClose}>
+    <AddDialog change="addDriver" amend={amend} words={words} onClose={onClose}>
       <NameAndPhone nameField="displayName" />
       <Field label={words.username} name="username" {...CREDENTIAL} />
       <PasswordField label={words.password} hint={words.passwordHint} />

@@ -7,7 +7,7 @@ import State from "../ui/State.js";
 import { useWords } from "../words/useWords.js";
 import { describePosition } from "./describe.js";
 
-const DriverLine = ({ id, children }) => {
+const DriverLine = ({ id, note, children }) => {
   const words = useWords();
   const driver = useSelector((state) => state.drivers[id]);
   const { displayName, username, phone, truckId, activeJobId } = driver;
@@ -17,7 +17,7 @@ const DriverLine = ({ id, children }) => {
   const whereabouts = useSelector((state) =>
     describePosition(state.positions[id], selectFleet(state).now, words),
   );
-  const facts = [username, truck ? words.truck(truck) : words.fleet.noTruck, whereabouts];
+  const facts = [username, truck ? words.truck(truck) : words.fleet.noTruck, whereabouts, note];
 
   return (
     <div className="row spread">
@@ -27,7 +27,7 @@ const DriverLine = ({ id, children }) => {
           {reference && <a href={jobLink({ id: activeJobId })}>{reference}</a>}{" "}
           {phone && <PhoneLink phone={phone} />}
         </p>
-        <small className="muted">{facts.join(" · ")}</small>
+        <small className="muted">{facts.filter(Boolean).join(" · ")}</small>
       </div>
       {children}
     </div>

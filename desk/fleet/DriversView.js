@@ -10,7 +10,7 @@ import FleetList from "./FleetList.js";
 const DriverRow = ({ id }) => {
   const { drivers: words, form } = useWords();
   const driver = useSelector((state) => state.drivers[id]);
-  const { displayName, active, onDuty, activeJobId } = driver;
+  const { displayName, active, onDuty, activeJobId, appVersion } = driver;
   const reference = useSelector((state) => state.jobs[activeJobId]?.reference);
   const confirming = ({ label, title, effect }) => ({
     label,
@@ -19,7 +19,7 @@ const DriverRow = ({ id }) => {
   });
 
   return (
-    <DriverLine id={id}>
+    <DriverLine id={id} note={appVersion && words.appVersion(appVersion)}>
       <div className="row">
         {onDuty && <ConfirmButton {...confirming(words.endDuty)} change="endDuty" call={{ id }} />}
         <DialogButton dialog={EditDriverDialog} driver={driver}>

@@ -1,5 +1,7 @@
+import { stopsOf } from "@tow/rules";
 import { useStore } from "react-redux";
-import { selectDriversByDuty, useNow } from "../store/selectors.js";
+import { isBooked } from "../jobs/waiting.js";
+import { selectDriversByDuty, selectWaitingJobs, useNow } from "../store/selectors.js";
 import DeskMap from "../ui/DeskMap.js";
 import { useWords } from "../words/useWords.js";
 
@@ -19,12 +21,21 @@ const markersOf = (state) => {
   );
 };
 
-/** Every truck on duty. It is drawn once a second, however much changes in that second. */
+// More names than these would hide the trucks.
+const MOST_NAMED = 12;
+
+const pickupsOf = (state, now) =>
+  selectWaitingJobs(state)
+    .filter((job) => !isBooked(job, now))
+    .map((job, index) => ({ ...stopsOf(job)[0], label: index < MOST_NAMED ? job.reference : "" }));
+
+/** Every truck on duty and every waiting call. It is drawn once a second, however much changes. */
 const FleetMap = () => {
   const words = useWords();
-  const store = useStore();
-  useNow();
-  return <DeskMap label={words.overview.map} trucks={markersOf(store.getState())} />;
+  const [state, now] = [useStore().getState(), useNow()];
+  return (
+    <DeskMap label={words.overview.map} stops={pickupsOf(state, now)} trucks={markersOf(state)} />
+  );
 };
 
 export default FleetMap;

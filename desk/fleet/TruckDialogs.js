@@ -1,5 +1,6 @@
-import { TRUCK_TYPES } from "@tow/rules";
+import { useChange } from "../store/changes.js";
 import Field from "../ui/Field.js";
+import SelectField from "../ui/SelectField.js";
 import { useWords } from "../words/useWords.js";
 import { AddDialog, EditDialog } from "./RecordDialogs.js";
 
@@ -9,22 +10,20 @@ const TruckFields = ({ truck }) => {
     <>
       <Field label={words.unitNumber} name="unitNumber" defaultValue={truck?.unitNumber} />
       <Field label={words.plate} name="plate" defaultValue={truck?.plate} />
-      <Field as="select" label={words.type} name="type" defaultValue={truck?.type}>
-        {TRUCK_TYPES.map((type) => (
-          <option key={type} value={type}>
-            {truckType[type]}
-          </option>
-        ))}
-      </Field>
+      <SelectField label={words.type} name="type" options={truckType} defaultValue={truck?.type} />
     </>
   );
 };
 
-export const NewTruckDialog = ({ onClose }) => (
-  <AddDialog change="addTruck" words={useWords().trucks} onClose={onClose}>
-    <TruckFields />
-  </AddDialog>
-);
+export const NewTruckDialog = ({ onClose }) => {
+  const changeTruck = useChange("changeTruck");
+  const amend = (id, body) => changeTruck({ id, body });
+  return (
+    <AddDialog change="addTruck" amend={amend} words={useWords().trucks} onClose={onClose}>
+      <TruckFields />
+    </AddDialog>
+  );
+};
 
 export const EditTruckDialog = ({ truck, onClose }) => (
   <EditDialog change="changeTruck" record={truck} name={truck.unitNumber} onClose={onClose}>

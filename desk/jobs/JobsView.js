@@ -1,24 +1,18 @@
-import { useSelector } from "react-redux";
 import Overview from "../fleet/Overview.js";
 import { viewLink } from "../hashRoute.js";
-import { api } from "../store/api.js";
-import Loaded from "../ui/Loaded.js";
 import { useWords } from "../words/useWords.js";
 import JobList from "./list/JobList.js";
 import JobPage from "./page/JobPage.js";
-
-/** A link may name a job that is too old to have been listed. */
-const UnlistedJob = ({ jobId }) => <Loaded queries={[api.useJobQuery(jobId)]} />;
+import WithJob from "./WithJob.js";
 
 const OpenJob = ({ jobId }) => {
   const words = useWords();
-  const job = useSelector(({ jobs }) => Object.hasOwn(jobs, jobId) && jobs[jobId]);
   return (
     <>
       <a className="back" href={viewLink("jobs")}>
         {words.job.back}
       </a>
-      {job ? <JobPage job={job} /> : <UnlistedJob jobId={jobId} />}
+      <WithJob jobId={jobId} page={JobPage} />
     </>
   );
 };

@@ -4,7 +4,7 @@ import { jobCall, jobPage, nextBefore, syncJobs } from "./syncJobs.js";
 
 const LIST_PAGE = 20;
 
-const DESK_TAGS = ["Jobs", "Fleet", "Company", "Map", "Accuracy"];
+const DESK_TAGS = ["Jobs", "Fleet", "Company", "Keys", "Map", "Accuracy"];
 const JOB_TAGS = ["Comments", "Waybills", "Log", "Report", "Route", "Track"];
 export const TAGS = [...DESK_TAGS, ...JOB_TAGS];
 
@@ -36,8 +36,10 @@ export const api = createApi({
 
     return {
       company: get("company", "Company"),
-      drivers: get("drivers", "Fleet", { brings: "drivers" }),
-      trucks: get("trucks", "Fleet", { brings: "trucks" }),
+      currentKey: get("me", "Keys"),
+      keys: get("keys", "Keys"),
+      drivers: get("drivers", "Fleet", { brings: "drivers", isWhole: true }),
+      trucks: get("trucks", "Fleet", { brings: "trucks", isWhole: true }),
 
       map: get("map", "Map"),
       places: get("places"),

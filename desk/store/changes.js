@@ -8,6 +8,8 @@ const [toJob, toDriver, toTruck] = ["jobs", "drivers", "trucks"].map((brings) =>
 
 const CHANGES = {
   changeCompany: ["PATCH", "company", { refreshes: "Company" }],
+  addKey: ["POST", "keys", { refreshes: "Keys" }],
+  revokeKey: ["DELETE", "keys/:id", { refreshes: "Keys" }],
   addDriver: ["POST", "drivers", toDriver],
   changeDriver: ["PATCH", "drivers/:id", toDriver],
   endDuty: ["POST", "drivers/:id/end-duty", toDriver],
@@ -15,13 +17,16 @@ const CHANGES = {
   changeTruck: ["PATCH", "trucks/:id", toTruck],
   releaseTruck: ["POST", "trucks/:id/release", toTruck],
 
-  exportJobs: ["GET", "jobs.csv", { movesFile: true }],
+  exportJobs: ["GET", "jobs.:format", { movesFile: true }],
+  fetchJob: ["GET", "jobs/:id", toJob],
   addJob: ["POST", "jobs", toJob],
   changeJob: ["PATCH", "jobs/:id", toJob],
   offerJob: ["POST", "jobs/:id/offer", toJob],
   reassignJob: ["POST", "jobs/:id/reassign", toJob],
   recordStep: ["POST", "jobs/:id/steps", toJob],
   cancelJob: ["POST", "jobs/:id/cancel", toJob],
+  correctJob: ["POST", "jobs/:id/corrections", toJob],
+  eraseContact: ["DELETE", "jobs/:id/contact", { refreshes: "Log" }],
   settleFlag: ["DELETE", "jobs/:id/attention/:flagId"],
 
   addComment: ["POST", "jobs/:id/comments", { refreshes: "Comments" }],

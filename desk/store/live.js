@@ -28,8 +28,8 @@ export const followServer = ({ dispatch, getState }, { dispatchKey, tracks }) =>
   const onJob = (job) => {
     const before = getState().jobs[job.id];
     dispatch(receive("jobs", job));
-    refetchIfShown(job.id, "Log");
-    if (courseOf(job) !== courseOf(before)) refetchIfShown(job.id, "Route", "Report");
+    refetchIfShown(job.id, "Log", "Report");
+    if (courseOf(job) !== courseOf(before)) refetchIfShown(job.id, "Route");
   };
 
   // A large fleet reports hundreds of positions a second, so they are stored together.

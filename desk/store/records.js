@@ -1,6 +1,12 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { isOlderRevision } from "@tow/rules";
 
+const DOUBTED = -1;
+
+const dropWhere = (table, isGone) => {
+  for (const [key, record] of Object.entries(table)) if (isGone(record)) delete table[key];
+};
+
 export const jobsSlice = createSlice({
   name: "jobs",
   initialState: {},
@@ -10,8 +16,13 @@ export const jobsSlice = createSlice({
         if (!isOlderRevision(job, jobs[job.id])) jobs[job.id] = job;
       }
     },
+    // A server that was restored from a backup has lower revisions, and lacks some jobs.
+    doubted: (jobs) => Object.values(jobs).forEach((job) => (job.revision = DOUBTED)),
+    doubtedDropped: (jobs) => dropWhere(jobs, (job) => job.revision === DOUBTED),
   },
 });
+
+export const { doubted, doubtedDropped } = jobsSlice.actions;
 
 /**
  * A table of records that have no revision. `asOf` is when an answer was asked for or an event was
@@ -22,12 +33,13 @@ const tableSlice = (name, keyField) =>
     name,
     initialState: {},
     reducers: {
-      received: (table, { payload: { records, asOf } }) => {
+      received: (table, { payload: { records, asOf, isWhole } }) => {
         for (const record of records) {
           const stamped = { asOf, ...record };
           const key = record[keyField];
           if (!(table[key]?.asOf > stamped.asOf)) table[key] = stamped;
         }
+        if (isWhole) dropWhere(table, (record) => record.asOf < asOf);
       },
     },
   });
@@ -44,13 +56,13 @@ const TABLES = {
   positions: positionsSlice,
 };
 
-/** Stores a record, or a list of them, in the named table. */
+/** Stores a record, or a list of them, in the named table. A list that `isWhole` replaces it. */
 export const receive =
-  (table, answer, asOf = performance.now()) =>
+  (table, answer, asOf = performance.now(), isWhole = false) =>
   (dispatch) => {
     const records = [answer].flat();
-    dispatch(TABLES[table].actions.received({ records, asOf }));
+    dispatch(TABLES[table].actions.received({ records, asOf, isWhole }));
     if (table !== "drivers") return;
     const positions = records.flatMap((driver) => driver.position ?? []);
-    dispatch(positionsSlice.actions.received({ records: positions, asOf }));
+    dispatch(positionsSlice.actions.received({ records: positions, asOf, isWhole }));
   };

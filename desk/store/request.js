@@ -6,7 +6,7 @@ export const request = (call) => async (dispatch, _getState, session) => {
   const askedAt = performance.now();
   try {
     const answer = await callDispatch(session.dispatchKey, call);
-    if (call.brings) dispatch(receive(call.brings, answer, askedAt));
+    if (call.brings) dispatch(receive(call.brings, answer, askedAt, call.isWhole));
     return answer;
   } catch (refused) {
     if (refused.code === "unauthorized") session.onRefused();

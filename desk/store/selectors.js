@@ -1,8 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { hasEnded } from "@tow/rules";
+import { hasEnded, waitingSince } from "@tow/rules";
 import { useSelector } from "react-redux";
 import { serverNow } from "../clock.js";
-import { flagsOf } from "./attention.js";
 import { dutyOf } from "./duty.js";
 
 const { compare } = new Intl.Collator(undefined, { numeric: true });
@@ -17,7 +16,7 @@ export const useNow = () => {
   return serverNow();
 };
 
-/** What duty and flags are worked out from. */
+/** What duty and estimates are worked out from. */
 export const selectFleet = createSelector(
   [selectDrivers, (state) => state.positions, selectTicks],
   (drivers, positions) => ({ drivers, positions, now: serverNow() }),
@@ -38,22 +37,43 @@ export const selectDriversByDuty = createSelector([selectDriverIds, selectFleet]
   return groups;
 });
 
-const newestIds = (jobs, field) =>
-  jobs.sort((a, b) => (a[field] < b[field]) - (a[field] > b[field])).map(({ id }) => id);
+// A call with no promised time still cannot wait for ever behind those that have one.
+const USUAL_PROMISE_MS = 60 * 60_000;
 
-/** Job ids by the desk's three lists, newest first, and a key for each flag that stands. */
-export const selectJobLists = createSelector([selectJobs, selectFleet], (jobs, fleet) => {
-  const [flagged, open, ended, flagKeys] = [[], [], [], []];
+const mostUrgent = (job) =>
+  job.dueAt ? Date.parse(job.dueAt) : waitingSince(job) + USUAL_PROMISE_MS;
+const newest = (field) => (job) => -Date.parse(job[field]);
+
+const idsInOrder = (jobs, rankOf) =>
+  jobs
+    .map((job) => ({ id: job.id, rank: rankOf(job) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ id }) => id);
+
+const isWaiting = ({ status }) => status === "offered";
+
+/** The calls that have no truck yet, most urgent first. */
+export const selectWaitingJobs = createSelector([selectJobs], (jobs) =>
+  idsInOrder(Object.values(jobs).filter(isWaiting), mostUrgent).map((id) => jobs[id]),
+);
+
+/** Job ids by the desk's four lists, and the ids of the flags that stand. */
+export const selectJobLists = createSelector([selectJobs, selectWaitingJobs], (jobs, calls) => {
+  const [flagged, open, ended, flagIds] = [[], [], [], []];
   for (const job of Object.values(jobs)) {
-    const flags = flagsOf(job, fleet);
-    flagKeys.push(...flags.map(({ id, kind }) => `${job.id} ${id ?? kind}`));
-    if (flags.length > 0) flagged.push(job);
+    flagIds.push(...job.attention.map(({ id }) => id));
+    if (isWaiting(job)) continue;
+    if (job.attention.length > 0) flagged.push(job);
     else (hasEnded(job.status) ? ended : open).push(job);
   }
+  const callIds = (areFlagged) =>
+    calls.filter((job) => job.attention.length > 0 === areFlagged).map(({ id }) => id);
   return {
-    flagged: newestIds(flagged, "createdAt"),
-    open: newestIds(open, "createdAt"),
-    ended: newestIds(ended, "endedAt"),
-    flagKeys,
+    // A driver in trouble is not buried under a rainy evening's calls.
+    flagged: [...idsInOrder(flagged, newest("createdAt")), ...callIds(true)],
+    waiting: callIds(false),
+    open: idsInOrder(open, newest("createdAt")),
+    ended: idsInOrder(ended, newest("endedAt")),
+    flagIds,
   };
 });

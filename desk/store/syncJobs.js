@@ -1,4 +1,6 @@
-import { ACTIVE_STATUSES, hasEnded } from "@tow/rules";
+import { ACTIVE_STATUSES } from "@tow/rules";
+import { currentRoute } from "../hashRoute.js";
+import { doubted, doubtedDropped } from "./records.js";
 
 const PAGE = 100;
 
@@ -14,25 +16,20 @@ export const jobCall = (id) => ({ path: `jobs/${encodeURIComponent(id)}`, brings
 /** Where the page after `jobs` starts, or undefined if that was the last. */
 export const nextBefore = (jobs, limit) => (jobs.length === limit ? jobs.at(-1).id : undefined);
 
-const isUnfinished = (job) =>
-  !hasEnded(job.status) || job.attention.length > 0 || job.undeliveredSince !== null;
-
-/** Fetches every open or flagged job, then each one that ended or was settled unseen. */
-export const syncJobs = async (_, { getState }, _options, send) => {
-  const unfinished = Object.values(getState().jobs).filter(isUnfinished);
-  const unlisted = new Set(unfinished.map(({ id }) => id));
+/** Fetches every open or flagged job, and the one on screen. Any other comes with its own list. */
+export const syncJobs = async (_, { dispatch }, _options, send) => {
+  dispatch(doubted());
   for (const filter of [{ status: ["offered", ...ACTIVE_STATUSES] }, { attention: true }]) {
     let before;
     do {
       const { data, error } = await send(jobPage({ ...filter, limit: PAGE }, before));
       if (error) return { error };
-      for (const { id } of data) unlisted.delete(id);
       before = nextBefore(data, PAGE);
     } while (before);
   }
-  for (const id of unlisted) {
-    const { error } = await send(jobCall(id));
-    if (error && error.code !== "not_found") return { error };
-  }
+  const { jobId } = currentRoute();
+  const { error } = jobId ? await send(jobCall(jobId)) : {};
+  if (error?.code === "no_answer") return { error };
+  dispatch(doubtedDropped());
   return { data: true };
 };

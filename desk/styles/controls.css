@@ -162,6 +162,7 @@ fieldset {
   flex: none;
   width: 20px;
   height: 20px;
+  margin: 3px;
   accent-color: var(--action);
 }
 

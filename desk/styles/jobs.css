@@ -53,7 +53,8 @@
   background: var(--panel);
 }
 
-.job-card .line {
+.job-card :is(.line, .wait) {
+  row-gap: 0;
   font-size: 0.875rem;
 }
 
@@ -119,6 +120,11 @@ dialog .map {
   height: auto;
 }
 
+/* The ranking under it has to stay in view. */
+dialog .map:not(:last-child) {
+  max-height: max(220px, 30vh);
+}
+
 dialog .map > * {
   position: absolute;
 }
@@ -138,6 +144,10 @@ dialog .map > * {
 
 .timeline td {
   width: 1%;
+}
+
+.report td {
+  width: auto;
 }
 
 .timeline tr > :last-child {

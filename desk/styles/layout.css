@@ -78,6 +78,10 @@ main > .pending {
   flex-wrap: wrap;
 }
 
+.row:empty {
+  display: none;
+}
+
 .spread,
 .line {
   justify-content: space-between;
@@ -110,8 +114,12 @@ form > .grows {
 
 .pair {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, max(150px, 40%)), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, max(var(--least, 150px), 40%)), 1fr));
   gap: 10px;
+}
+
+.of-times {
+  --least: 14rem;
 }
 
 .pair > button {

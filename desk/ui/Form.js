@@ -1,39 +1,36 @@
 import { nanoid } from "@reduxjs/toolkit";
-import { createContext, useRef, useState } from "react";
-import { CALLED_OFF } from "../refusal.js";
+import { createContext, useState } from "react";
+import { CALLED_OFF, isMismatch } from "../refusal.js";
 import { useWords } from "../words/useWords.js";
-import { checkControls, controlFor, fingerprintOf, valuesOf } from "./formValues.js";
+import { checkControls, controlFor, valuesOf } from "./formValues.js";
 
 /** The form's last refusal, as `{name, text, dismiss}`, when it is about one of its controls. */
 export const FieldRefusal = createContext(null);
 
 /**
- * Calls `onSubmit(values, {idempotencyKey, isRepeat, form})`, and shows the refusal that it throws
- * beside the field that it names, or else above the button. Sending the same values again reuses
- * the key, so a lost answer doubles nothing. With `keepsKey`, so does sending other values.
+ * Calls `onSubmit(values, {idempotencyKey, form})`, and shows the refusal that it throws beside the
+ * field that it names, or else above the button. The key lasts until the server is known to have
+ * used it, so a lost answer doubles nothing, whatever is changed before the next try.
  */
-const Form = ({ submitLabel, look = "solid", className = "stack", keepsKey, ...props }) => {
+const Form = ({ submitLabel, look = "solid", className = "stack", ...props }) => {
   const words = useWords();
   const [{ refused, name }, setOutcome] = useState({ refused: props.initialRefusal });
   const [isSending, setSending] = useState(false);
-  const attempt = useRef(null);
+  const [idempotencyKey, setKey] = useState(nanoid);
 
   const submit = async (event) => {
     event.preventDefault();
     if (isSending) return;
     const form = event.currentTarget;
     const data = new FormData(form, event.nativeEvent.submitter);
-    const fingerprint = keepsKey || fingerprintOf(data);
-    const isRepeat = attempt.current?.fingerprint === fingerprint;
-    if (!isRepeat) attempt.current = { fingerprint, idempotencyKey: nanoid() };
-    const { idempotencyKey } = attempt.current;
     setOutcome({});
     setSending(true);
     try {
       checkControls(form);
-      await props.onSubmit(valuesOf(data), { idempotencyKey, isRepeat, form });
-      attempt.current = null;
+      await props.onSubmit(valuesOf(data), { idempotencyKey, form });
+      setKey(nanoid());
     } catch (thrown) {
+      if (isMismatch(thrown)) setKey(nanoid());
       const control = controlFor(form, thrown.field);
       if (thrown.code !== CALLED_OFF) setOutcome({ refused: thrown, name: control?.name });
       control?.focus();

@@ -3,10 +3,14 @@ import Icon from "./Icon.js";
 
 const LOOKS = {
   saved: { icon: "pause", tone: "muted" },
+  booked: { icon: "pause", tone: "muted" },
   offered: { icon: "clock", tone: "muted" },
   completed: { icon: "check", tone: "good" },
   cancelled: { icon: "cross", tone: "error" },
   free: { icon: "check", tone: "good" },
+  deciding: { icon: "clock", tone: "muted" },
+  declined: { icon: "cross", tone: "error" },
+  handed_over: { icon: "alert", tone: "error" },
   silent: { icon: "alert", tone: "error" },
   off: { icon: "pause", tone: "muted" },
   disabled: { icon: "cross", tone: "error" },

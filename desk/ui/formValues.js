@@ -22,11 +22,6 @@ export const valuesOf = (data) =>
     ]),
   );
 
-export const fingerprintOf = (data) =>
-  JSON.stringify([...data], (_name, value) =>
-    value instanceof File ? [value.name, value.size, value.lastModified] : value,
-  );
-
 /** The values that differ from the record's. Sending only these leaves a colleague's edit standing. */
 export const changesTo = (record, values) =>
   Object.fromEntries(

@@ -2,6 +2,14 @@ export default {
   justNow: "just now",
   ago: (span) => `${span} ago`,
   between: (low, high) => `${low} to ${high}`,
+  service: { tow: "Tow", roadside: "Roadside" },
+  cancelCode: {
+    customer: "Customer cancelled",
+    gone_on_arrival: "Gone on arrival",
+    no_truck: "No truck",
+    duplicate: "Duplicate",
+    other: "Other",
+  },
 
   desk: {
     title: "Dispatch desk",
@@ -18,7 +26,8 @@ export default {
   signIn: {
     submit: "Sign in",
     key: "Dispatch key",
-    keyHint: "It was shown once, when your company was added to the server.",
+    keyHint:
+      "The first was shown when your company was added. Its owner makes more, under Company.",
   },
   form: {
     close: "Close",
@@ -37,14 +46,18 @@ export default {
   },
   states: {
     saved: "No driver yet",
+    booked: "Booked",
     free: "Free",
     busy: "On a job",
     silent: "No signal",
     off: "Off duty",
+    deciding: "Deciding on an offer",
+    declined: "Declined",
+    handed_over: "Taken off a job",
     disabled: "Disabled",
     outOfService: "Out of service",
     undelivered: "Not confirmed by the phone",
-    onPhone: "On the phone",
+    onPhone: "Stored on the phone",
     read: "Read",
   },
 
@@ -53,6 +66,11 @@ export default {
     noneFlagged: "Nothing right now.",
     chime: "Chime",
     chimeWaits: "Silent until a click",
+    waiting: "Waiting for a truck",
+    noneWaiting: "No call is waiting.",
+    waited: (span) => `Waiting ${span}`,
+    heldUntil: (time) => `Held until ${time}`,
+    due: (time) => `Due ${time}`,
     open: "In progress",
     noneOpen: "No jobs right now.",
     noOthers: "No other jobs.",
@@ -61,7 +79,7 @@ export default {
     showOlder: "Show older",
     left: (time) => `${time} left`,
     search: "Search jobs",
-    searchBy: "Reference, plate or address",
+    searchBy: "Reference, plate, name…",
     byDate: "By date",
     from: "From",
     to: "To",
@@ -71,6 +89,8 @@ export default {
     export: "Export",
     exportTitle: "Export jobs",
     exportHint: "A spreadsheet with a row for each job created on these days, and its report.",
+    format: "Format",
+    formats: { xlsx: "Excel workbook", csv: "CSV, for other programs" },
     exportFile: ({ from, to }) => `jobs ${from} to ${to}`,
   },
   flags: {
@@ -83,15 +103,25 @@ export default {
     declined: "Declined",
     unanswered: "Unanswered",
     reached_nobody: "Reached nobody",
-    silent: "Truck silent",
+    truck_silent: "Truck silent",
+    missed_change: "Missed change",
+    not_moving: "Not moving",
+    late: "Running late",
   },
   flagDetails: {
-    wrong_place: (step, distance) => `${step} was confirmed ${distance} from the stop.`,
-    not_offered: "No driver has been asked yet.",
-    declined: "Every driver who was offered it said no.",
-    unanswered: "The offer ran out.",
-    reached_nobody: "No driver who can still answer is free.",
-    silent: (span) => `No position for ${span}.`,
+    wrong_place: ({ step, distance }) => `${step} was confirmed ${distance} from the stop.`,
+    missed_change: ({ step, missed }) =>
+      `${step} was confirmed before the driver saw the change to: ${missed}.`,
+    not_offered: ({ isAutomatic }) =>
+      isAutomatic
+        ? "It goes out as soon as a suitable truck is free."
+        : "No driver is being asked.",
+    declined: () => "Every driver who was offered it said no.",
+    unanswered: () => "The offer ran out.",
+    reached_nobody: () => "No driver who can still answer is free.",
+    truck_silent: ({ span }) => `No position for ${span}.`,
+    not_moving: ({ span }) => `The truck has stood for ${span}, away from its stop.`,
+    late: ({ time }) => `The truck will not be there when it is due (${time}).`,
   },
 
   fields: {
@@ -99,6 +129,14 @@ export default {
     vehicleDesc: "Vehicle",
     contactName: "Contact name",
     contactPhone: "Contact phone",
+    client: "Payer",
+    requestedAt: "Time of the call",
+    dueAt: "Due at the pickup",
+    holdUntil: "Hold until",
+    truckType: "Truck type",
+    receivedBy: "Received by",
+    cancelCode: "Cancel code",
+    externalId: "External id",
     notes: "Notes",
   },
   job: {
@@ -116,12 +154,17 @@ export default {
     oldRoute: "The route could not be refreshed.",
     trip: "Trip",
     contact: "Contact",
+    service: "Service",
+    makeTow: "Turn into a tow",
+    holdHint: "To book ahead. Automatic offers begin then.",
+    firstPickup: "First pickup",
+    workedTo: "The driver worked to",
     cancelledBecause: "Cancelled because",
     empty: "(empty)",
   },
   receipts: {
     changes: { edit: "the edit", cancellation: "the cancellation", handover: "the hand-over" },
-    has: (name, change) => `${name}'s phone has ${change}`,
+    has: (name, change) => `${name}'s phone has stored ${change}`,
     lacks: (name, change, time) => `${name}'s phone has not confirmed ${change} (since ${time})`,
   },
   comments: {
@@ -129,6 +172,11 @@ export default {
     thread: "Thread",
     none: "No comments yet.",
     authors: { dispatch: "Dispatch", system: "System" },
+    to: "To",
+    nextDriver: "Whoever takes the job",
+    earlierDriver: (name) => `${name}, who had it before`,
+    nobody: "No driver",
+    fromTo: (author, driver) => `${author} to ${driver}`,
     message: "Message",
     placeholder: "Write to the driver",
     answers: (flag) => `This answers: ${flag}`,
@@ -144,14 +192,18 @@ export default {
       offered: "Offered",
       declined: "Declined",
       edited: "Edited",
+      corrected: "Corrected",
+      contact_erased: "Contact erased",
       reassigned: "Reassigned",
       waybill: "Waybill",
     },
     later: (span) => `${span} later`,
     uncertain: "Time uncertain",
     recorded: (reason) => `Recorded by dispatch: ${reason}`,
-    tapped: (time) => `The driver confirmed it at ${time}`,
+    tapped: (time, recorded) => `The driver confirmed it at ${time}, dispatch at ${recorded}`,
     fromStop: (distance) => `${distance} from the stop`,
+    missed: (details) => `Before seeing the change to: ${details}`,
+    by: (name) => `By ${name}`,
     takenFrom: ({ driverName, unitNumber, plate }) => `From ${driverName}, ${unitNumber}, ${plate}`,
   },
   report: {
@@ -159,9 +211,28 @@ export default {
     firstEtaSeconds: "First estimate",
     secondsToContact: "Time to contact",
     reachedPickupAt: "Reached the pickup",
+    leftPickupAt: "Left the pickup",
+    reachedDropoffAt: "Reached the drop-off",
     metresToPickup: "Driven to the pickup",
     metresLoaded: "Driven loaded",
+    tapped: "Tapped",
+    observed: "Observed",
+    byDispatch: "By dispatch",
+    partEstimated: (whole, part) => `${whole}, of which ${part} estimated`,
+    allEstimated: (whole) => `${whole}, estimated`,
+    timeUncertain: "A clock was wrong during this job, so its times may be.",
+    distanceUncertain: "A clock was wrong during this job, so its distances may be.",
     unknown: "Not known",
+  },
+  sheet: {
+    title: "Job sheet",
+    print: "Print",
+    handover: "Hand-over",
+    trucks: "Trucks and drivers",
+    corrections: "Corrections",
+    key: (timeZone) =>
+      `Tapped is when the driver confirmed a step. Observed is when the truck's own positions show it. An estimated distance is one that no positions cover. Times are in ${timeZone}.`,
+    noTrack: "No positions are on record, so the map has no track.",
   },
   waybills: {
     title: "Waybills",
@@ -196,7 +267,7 @@ export default {
   stops: {
     address: { pickup: "Pickup address", dropoff: "Drop-off address" },
     coordinates: { pickup: "Pickup coordinates", dropoff: "Drop-off coordinates" },
-    searchBy: "Street, crossing or place",
+    searchBy: "Street, crossing, place, link or Plus Code",
     paste: "Numbers or a map link",
     suggestions: "Suggestions",
     kinds: {
@@ -204,10 +275,17 @@ export default {
       street: "Street",
       crossing: "Crossing",
       place: "Place",
+      milestone: "Kilometre",
+      pin: "Pin",
       recent: "Recent",
     },
     noneFound: "No match. Keep your text, and set the coordinates.",
-    approximate: "The pin is somewhere on that street. Click the map to correct it.",
+    guess: "a guess",
+    pinGuessed: "The pin is a guess.",
+    pinLeft: "The pin is still that of the earlier address.",
+    clickToMove: "Click the map to correct it.",
+    keepPin: (stop, before) =>
+      `${stop} has a new address, but its pin is still at “${before}”. Keep that pin?`,
     needsImport: "To search addresses, the map must be imported again on the server.",
     clickSets: "A click sets",
     pick: "Pick a stop",
@@ -220,8 +298,14 @@ export default {
     again: "Offer again",
     againTitle: (reference) => `Offer ${reference} again`,
     to: "Offer to",
+    automatic: "Automatic",
+    byHand: "By hand",
+    automaticHint: "Free trucks are asked one at a time, until one accepts.",
+    isAutomatic: "Automatic offer",
+    stop: "Stop offering",
+    freeIn: (time) => `Free in ${time}`,
     ranking: {
-      noDrivers: "Add a driver first, under Drivers.",
+      noDrivers: "Nobody is on duty.",
       noPickup: "Set the pickup to see which truck is soonest.",
       loading: "Finding the soonest trucks…",
       failed: "The trucks could not be ranked. You can still choose.",
@@ -250,9 +334,11 @@ export default {
     effect: (name) =>
       `${name} is told, sees the reason, and is free again. The customer's link carries on.`,
     moved: (age) => `The vehicle is loaded, so the new pickup is where its truck was ${age}.`,
+    old: (age) =>
+      `The vehicle is loaded, and its truck last reported ${age}. Ask the driver, and set where it is now.`,
     lost: "The vehicle is loaded, but its truck has sent no position. Set where it is now.",
     waybill: ({ unitNumber, plate }) =>
-      `A waybill names the old truck (${unitNumber}, ${plate}). Upload a new one for the next.`,
+      `A waybill names the old truck (${unitNumber}, ${plate}). Upload a new one once another truck has the job.`,
   },
   recordStep: {
     title: (step) => `Record step: ${step}`,
@@ -267,19 +353,32 @@ export default {
     submit: "Cancel job",
     effect: "This cannot be undone. The driver sees the reason.",
   },
+  correction: {
+    label: "Correct",
+    title: (reference) => `Correct ${reference}`,
+    effect: "The timeline and the job sheet show the old value, the new one and the reason.",
+  },
+  erase: {
+    label: "Erase contact",
+    effect: (reference) =>
+      `The contact's name and number are erased from ${reference} and its timeline. This cannot be undone.`,
+  },
 
   overview: {
     map: "Drivers on duty",
     onDuty: (free) => `On duty: ${free} free`,
     nobody: "Nobody. A driver takes a truck in the app, then goes on duty.",
-    estimates: "Arrival estimates",
+  },
+  accuracy: {
+    title: "Arrival estimates",
     noDrives: "No finished drives to judge them by yet.",
-    accuracy: (drives, span, percent) =>
+    typical: (drives, span, percent) =>
       `Over the last ${drives === 1 ? "drive" : `${drives} drives`}, the typical estimate was off by ${span} (${percent}%).`,
   },
   fleet: {
     name: "Name",
     phone: "Phone",
+    call: (number) => `Call ${number}`,
     noTruck: "No truck",
     noPosition: "No position yet",
     positionAge: (age) => `Position ${age}`,
@@ -295,6 +394,7 @@ export default {
     resetTitle: (name) => `New password for ${name}`,
     newPassword: "New password",
     resetHint: "Give it to the driver. This signs them out at once, on every phone.",
+    appVersion: (version) => `App ${version}`,
     keepsJob: (reference) => `Job ${reference} stays theirs until it ends or is reassigned.`,
     endDuty: {
       label: "End duty",
@@ -340,6 +440,43 @@ export default {
   company: {
     purpose: "Drivers call this number from the app. Customers see both on their link.",
     noPhone: "None yet, so nobody has a button to call you.",
+    country: "Country",
+    countryHint: "Phone numbers with no country code are dialled as this country's.",
+    noCountry: "None yet, so phone numbers are dialled with no country code.",
+    keepPositionsDays: {
+      label: "Keep positions for",
+      warning: (days) =>
+        `Positions older than ${days} will be deleted for good, and those jobs lose their track. Go on?`,
+    },
+    keepContactsDays: {
+      label: "Keep contacts for",
+      warning: (days) =>
+        `The contact of every job that ended over ${days} ago will be erased for good. Go on?`,
+    },
+    periodHint: "Days. Leave it empty to keep them for ever.",
+    days: (count) => (count === 1 ? "1 day" : `${count} days`),
+    forEver: "No limit",
+  },
+  keys: {
+    title: "Keys",
+    purpose: "Give each dispatcher and each program a key of their own.",
+    new: "New key",
+    add: "Make key",
+    nameHint: "The timeline and the drivers see this name.",
+    access: "Access",
+    accesses: { owner: "Owner", dispatch: "Dispatch", read: "Read only" },
+    rights: {
+      owner: "Everything, the company and its keys too.",
+      dispatch: "Jobs, drivers and trucks.",
+      read: "Sees and exports jobs, and changes nothing.",
+    },
+    current: "In use on this desk",
+    keyOf: (name) => `Key for ${name}`,
+    shownOnce: "Copy it now. It is not shown again.",
+    revoke: "Revoke",
+    revokeTitle: (name) => `Revoke ${name}`,
+    revokeOther: "Whoever uses it is shut out at once. Timelines keep its name.",
+    revokeOwn: "This desk uses it, so you are signed out at once and need another key.",
   },
 
   refusals: {
@@ -349,6 +486,11 @@ export default {
     busy: "The server is busy. Try again in a moment.",
     database_unavailable: "The server's database does not answer. Try again in a moment.",
     disk_full: "The server's disk is full. Tell whoever runs it.",
+    forbidden: "Your key does not allow that. Ask the company's owner.",
+    too_many_requests: "This key has sent too much at once. Wait a moment and try again.",
+    idempotency_mismatch:
+      "Your earlier try did arrive, without these changes. Check it before you send this as well.",
+    last_owner_key: "This is the last owner's key. Make another first.",
     not_found: "That does not exist, or belongs to another company.",
     invalid: {
       required: "Fill this in.",
@@ -359,6 +501,8 @@ export default {
       not_allowed: "That choice is not allowed.",
       bad_format: "That cannot be read. Check what you typed.",
       outer_spaces: "Remove the spaces at the start and at the end.",
+      too_common: "That is one of the commonest passwords. Choose another.",
+      same_as_username: "The password cannot be the username.",
     },
     bad_coordinates: ({ kind }) =>
       `${kind === "pickup" ? "Pickup" : "Drop-off"} coordinates cannot be read. Give latitude, then longitude, like 19.4326, -99.1332, or a link with a pin.`,
@@ -366,6 +510,8 @@ export default {
     impossible_time: "Give a time between the previous step and now.",
     no_driver: "Choose at least one driver to offer the job to.",
     username_taken: "That username is taken",
+    username_issued: ({ username }) =>
+      `Your earlier try did add this driver, as ${username}. A username cannot be changed.`,
     unit_taken: "That unit number is taken",
     truck_taken: "A driver has this truck. Release it first.",
     job_active: "The truck is on a job. Finish or reassign that first.",
@@ -375,8 +521,20 @@ export default {
     not_assigned: "This job has no driver now.",
     wrong_step: "The job has moved on. Close this and check its timeline.",
     job_changed: "The job has just been reassigned. Close this and check its timeline.",
-    edited_meanwhile: ({ lines }) =>
-      `Someone else has just changed this job. It now has:\n${lines.join("\n")}\nSave again to replace that with yours.`,
+    changed_meanwhile: ({ lines }) =>
+      `This job has changed since you opened the form:\n${lines.join("\n")}\nNothing was done. Press the button again to go ahead anyway.`,
+    cancelled_meanwhile: ({ cancelReason }) =>
+      `This job has already been cancelled: ${cancelReason}`,
+    made_as_tow:
+      "Your earlier try did make this job, as a tow. Keep it so, or cancel it and take the call again.",
+    nothing_changed: "Change at least one detail.",
+    roadside_job: "A roadside job has no waybill. Turn it into a tow first.",
+    job_open: "This job has not ended. Close this and use Edit.",
+    too_many_comments: ({ limit }) =>
+      `Dispatch has written the ${limit} comments that a job can hold. Call the driver.`,
+    too_many_waybills: ({ limit }) => `This job has the ${limit} waybills that it can hold.`,
+    too_many_handovers: ({ limit }) =>
+      `A job can be reassigned ${limit} times. Cancel this one and make another.`,
     too_many_links: "This job has too many links. Revoke them, then copy a new one.",
     too_large: "That is too large to send.",
     unsupported_type: "That file cannot be a waybill. Choose a PDF, PNG or JPEG.",

@@ -2,6 +2,14 @@ export default {
   justNow: "hace un momento",
   ago: (span) => `hace ${span}`,
   between: (low, high) => `de ${low} a ${high}`,
+  service: { tow: "Arrastre", roadside: "Auxilio vial" },
+  cancelCode: {
+    customer: "Canceló el cliente",
+    gone_on_arrival: "Ya no estaba al llegar",
+    no_truck: "Sin grúa",
+    duplicate: "Duplicado",
+    other: "Otro",
+  },
 
   desk: {
     title: "Mesa de cabina",
@@ -18,7 +26,7 @@ export default {
   signIn: {
     submit: "Iniciar sesión",
     key: "Clave de cabina",
-    keyHint: "Se mostró una sola vez, cuando se dio de alta tu empresa en el servidor.",
+    keyHint: "La primera se mostró al dar de alta tu empresa. Su propietario crea más, en Empresa.",
   },
   form: {
     close: "Cerrar",
@@ -38,14 +46,18 @@ export default {
   },
   states: {
     saved: "Sin operador",
+    booked: "Programado",
     free: "Libre",
     busy: "Ocupado",
     silent: "Sin señal",
     off: "Fuera de turno",
+    deciding: "Con una oferta abierta",
+    declined: "Rechazó",
+    handed_over: "Se le retiró un servicio",
     disabled: "Desactivado",
     outOfService: "Fuera de servicio",
     undelivered: "El teléfono no ha confirmado",
-    onPhone: "En el teléfono",
+    onPhone: "Guardado en el teléfono",
     read: "Leído",
   },
 
@@ -54,6 +66,11 @@ export default {
     noneFlagged: "Nada por ahora.",
     chime: "Sonido",
     chimeWaits: "Suena tras un clic",
+    waiting: "Esperan grúa",
+    noneWaiting: "Nadie espera.",
+    waited: (span) => `Lleva ${span}`,
+    heldUntil: (time) => `En pausa hasta: ${time}`,
+    due: (time) => `Cita: ${time}`,
     open: "En curso",
     noneOpen: "No hay servicios por ahora.",
     noOthers: "No hay más servicios.",
@@ -62,7 +79,7 @@ export default {
     showOlder: "Ver anteriores",
     left: (time) => `Quedan ${time}`,
     search: "Buscar servicios",
-    searchBy: "Folio, placas, calle",
+    searchBy: "Folio, placas, nombre…",
     byDate: "Por fecha",
     from: "Desde",
     to: "Hasta",
@@ -72,6 +89,8 @@ export default {
     export: "Exportar",
     exportTitle: "Exportar servicios",
     exportHint: "Una hoja de cálculo con cada servicio creado en estos días, y su reporte.",
+    format: "Formato",
+    formats: { xlsx: "Libro de Excel", csv: "CSV, para otros programas" },
     exportFile: ({ from, to }) => `servicios ${from} a ${to}`,
   },
   flags: {
@@ -84,15 +103,25 @@ export default {
     declined: "Rechazado",
     unanswered: "Sin respuesta",
     reached_nobody: "No le llegó a nadie",
-    silent: "Grúa sin señal",
+    truck_silent: "Grúa sin señal",
+    missed_change: "Cambio no visto",
+    not_moving: "No avanza",
+    late: "Con retraso",
   },
   flagDetails: {
-    wrong_place: (step, distance) => `«${step}» se confirmó a ${distance} de la parada.`,
-    not_offered: "Todavía no se le ofrece a ningún operador.",
-    declined: "Todos los operadores a los que se ofreció dijeron que no.",
-    unanswered: "La oferta venció.",
-    reached_nobody: "Ningún operador que aún pueda responder está libre.",
-    silent: (span) => `Sin ubicación desde hace ${span}.`,
+    wrong_place: ({ step, distance }) => `«${step}» se confirmó a ${distance} de la parada.`,
+    missed_change: ({ step, missed }) =>
+      `«${step}» se confirmó antes de que el operador viera el cambio en: ${missed}.`,
+    not_offered: ({ isAutomatic }) =>
+      isAutomatic
+        ? "Se ofrecerá en cuanto haya una grúa adecuada libre."
+        : "No se le está ofreciendo a ningún operador.",
+    declined: () => "Todos los operadores a los que se ofreció dijeron que no.",
+    unanswered: () => "La oferta venció.",
+    reached_nobody: () => "Ningún operador que aún pueda responder está libre.",
+    truck_silent: ({ span }) => `Sin ubicación desde hace ${span}.`,
+    not_moving: ({ span }) => `La grúa lleva ${span} detenida, lejos de su parada.`,
+    late: ({ time }) => `La grúa no estará a la hora de la cita (${time}).`,
   },
 
   fields: {
@@ -100,6 +129,14 @@ export default {
     vehicleDesc: "Vehículo",
     contactName: "Contacto",
     contactPhone: "Tel. del contacto",
+    client: "Quién paga",
+    requestedAt: "Hora de la llamada",
+    dueAt: "Cita en el origen",
+    holdUntil: "En pausa hasta",
+    truckType: "Tipo de grúa",
+    receivedBy: "Recibió",
+    cancelCode: "Tipo de cancelación",
+    externalId: "Id externo",
     notes: "Notas",
   },
   job: {
@@ -117,12 +154,17 @@ export default {
     oldRoute: "No se pudo actualizar la ruta.",
     trip: "Traslado",
     contact: "Contacto",
+    service: "Servicio",
+    makeTow: "Convertir en arrastre",
+    holdHint: "Para programarlo. La oferta automática empieza entonces.",
+    firstPickup: "Primer origen",
+    workedTo: "El operador trabajó con",
     cancelledBecause: "Motivo de la cancelación",
     empty: "(vacío)",
   },
   receipts: {
     changes: { edit: "el cambio", cancellation: "la cancelación", handover: "la reasignación" },
-    has: (name, change) => `El teléfono de ${name} ya tiene ${change}`,
+    has: (name, change) => `El teléfono de ${name} ya guardó ${change}`,
     lacks: (name, change, time) => `El teléfono de ${name} no ha confirmado ${change} (${time})`,
   },
   comments: {
@@ -130,6 +172,11 @@ export default {
     thread: "Conversación",
     none: "Aún no hay mensajes.",
     authors: { dispatch: "Cabina", system: "Sistema" },
+    to: "Para",
+    nextDriver: "Quien tome el servicio",
+    earlierDriver: (name) => `${name}, que lo tenía antes`,
+    nobody: "Ningún operador",
+    fromTo: (author, driver) => `${author} para ${driver}`,
     message: "Tu mensaje",
     placeholder: "Escribe al operador",
     answers: (flag) => `Esto responde a: ${flag}`,
@@ -145,14 +192,18 @@ export default {
       offered: "Ofrecido",
       declined: "Rechazado",
       edited: "Editado",
+      corrected: "Corregido",
+      contact_erased: "Contacto borrado",
       reassigned: "Reasignado",
       waybill: "Carta porte",
     },
     later: (span) => `${span} después`,
     uncertain: "Hora incierta",
     recorded: (reason) => `Lo registró cabina: ${reason}`,
-    tapped: (time) => `El operador lo confirmó: ${time}`,
+    tapped: (time, recorded) => `El operador lo confirmó: ${time}; cabina: ${recorded}`,
     fromStop: (distance) => `A ${distance} de la parada`,
+    missed: (details) => `Antes de ver el cambio en: ${details}`,
+    by: (name) => `Por ${name}`,
     takenFrom: ({ driverName, unitNumber, plate }) =>
       `Lo tenía ${driverName}, ${unitNumber}, ${plate}`,
   },
@@ -161,9 +212,29 @@ export default {
     firstEtaSeconds: "Primer tiempo estimado",
     secondsToContact: "Tiempo de contacto",
     reachedPickupAt: "Llegada al origen",
+    leftPickupAt: "Salida del origen",
+    reachedDropoffAt: "Llegada al destino",
     metresToPickup: "Recorrido al origen",
     metresLoaded: "Recorrido con carga",
+    tapped: "Confirmado",
+    observed: "Observado",
+    byDispatch: "Por cabina",
+    partEstimated: (whole, part) => `${whole}, con ${part} por estimación`,
+    allEstimated: (whole) => `${whole}, por estimación`,
+    timeUncertain: "Un reloj falló durante este servicio, así que sus horas pueden estar mal.",
+    distanceUncertain:
+      "Un reloj falló durante este servicio, así que sus distancias pueden estar mal.",
     unknown: "Sin dato",
+  },
+  sheet: {
+    title: "Hoja de servicio",
+    print: "Imprimir",
+    handover: "Relevo",
+    trucks: "Grúas y operadores",
+    corrections: "Correcciones",
+    key: (timeZone) =>
+      `Confirmado es cuando el operador confirmó un paso. Observado es cuando lo muestran las ubicaciones de la grúa. Se estima la distancia que ninguna ubicación cubre. Horas de ${timeZone}.`,
+    noTrack: "No hay ubicaciones guardadas, así que el mapa no muestra el recorrido.",
   },
   waybills: {
     title: "Cartas porte",
@@ -199,7 +270,7 @@ export default {
   stops: {
     address: { pickup: "Dirección de origen", dropoff: "Dirección de destino" },
     coordinates: { pickup: "Coordenadas de origen", dropoff: "Coordenadas de destino" },
-    searchBy: "Calle, esquina o lugar",
+    searchBy: "Calle, esquina, lugar, enlace o Plus Code",
     paste: "Números o un enlace",
     suggestions: "Sugerencias",
     kinds: {
@@ -207,10 +278,17 @@ export default {
       street: "Calle",
       crossing: "Esquina",
       place: "Lugar",
+      milestone: "Kilómetro",
+      pin: "Pin",
       recent: "Reciente",
     },
     noneFound: "Nada coincide. Deja tu texto y pon las coordenadas.",
-    approximate: "El pin está en algún punto de esa calle. Haz clic en el mapa para corregirlo.",
+    guess: "aproximación",
+    pinGuessed: "El pin es una aproximación.",
+    pinLeft: "El pin sigue siendo el de la dirección anterior.",
+    clickToMove: "Haz clic en el mapa para corregirlo.",
+    keepPin: (stop, before) =>
+      `${stop} tiene otra dirección, pero su pin sigue en «${before}». ¿Conservar ese pin?`,
     needsImport: "Para buscar direcciones hay que volver a importar el mapa en el servidor.",
     clickSets: "Un clic marca",
     pick: "Marca una parada",
@@ -223,8 +301,14 @@ export default {
     again: "Ofrecer de nuevo",
     againTitle: (reference) => `Ofrecer ${reference} de nuevo`,
     to: "Ofrecer a",
+    automatic: "Automático",
+    byHand: "A mano",
+    automaticHint: "Se ofrece a las grúas libres, una por una, hasta que una acepte.",
+    isAutomatic: "Oferta automática",
+    stop: "Dejar de ofrecer",
+    freeIn: (time) => `Libre en ${time}`,
     ranking: {
-      noDrivers: "Primero agrega un operador, en Operadores.",
+      noDrivers: "No hay nadie en turno.",
       noPickup: "Pon el origen para ver qué grúa llega primero.",
       loading: "Buscando las grúas más cercanas…",
       failed: "No se pudieron ordenar las grúas. Aun así puedes elegir.",
@@ -253,9 +337,11 @@ export default {
     effect: (name) =>
       `${name} recibe el aviso con el motivo y queda libre. El enlace del cliente sigue funcionando.`,
     moved: (age) => `El vehículo va cargado: el nuevo origen es donde estaba su grúa ${age}.`,
+    old: (age) =>
+      `El vehículo va cargado y su grúa no reporta desde ${age}. Pregunta al operador e indica dónde está ahora.`,
     lost: "El vehículo va cargado, pero su grúa no ha enviado ubicación. Indica dónde está ahora.",
     waybill: ({ unitNumber, plate }) =>
-      `La carta porte nombra a la grúa anterior (${unitNumber}, ${plate}). Sube otra para la nueva.`,
+      `La carta porte nombra a la grúa anterior (${unitNumber}, ${plate}). Sube otra cuando otra grúa tenga el servicio.`,
   },
   recordStep: {
     title: (step) => `Registrar paso: ${step}`,
@@ -270,19 +356,32 @@ export default {
     submit: "Cancelar servicio",
     effect: "No se puede deshacer. El operador verá el motivo.",
   },
+  correction: {
+    label: "Corregir",
+    title: (reference) => `Corregir ${reference}`,
+    effect: "La bitácora y la hoja de servicio muestran el valor anterior, el nuevo y el motivo.",
+  },
+  erase: {
+    label: "Borrar contacto",
+    effect: (reference) =>
+      `El nombre y el teléfono del contacto se borran de ${reference} y de su bitácora. No se puede deshacer.`,
+  },
 
   overview: {
     map: "Operadores en turno",
     onDuty: (free) => `En turno: ${free} ${free === 1 ? "libre" : "libres"}`,
     nobody: "Nadie. El operador toma una grúa en la app y se pone en servicio.",
-    estimates: "Tiempos estimados",
+  },
+  accuracy: {
+    title: "Tiempos estimados",
     noDrives: "Aún no hay trayectos terminados para evaluarlos.",
-    accuracy: (drives, span, percent) =>
+    typical: (drives, span, percent) =>
       `En ${drives === 1 ? "el último trayecto" : `los últimos ${drives} trayectos`}, el tiempo estimado falló típicamente por ${span} (${percent}%).`,
   },
   fleet: {
     name: "Nombre",
     phone: "Teléfono",
+    call: (number) => `Llamar al ${number}`,
     noTruck: "Sin grúa",
     noPosition: "Aún sin ubicación",
     positionAge: (age) => `Ubicación de ${age}`,
@@ -298,6 +397,7 @@ export default {
     resetTitle: (name) => `Nueva contraseña para ${name}`,
     newPassword: "Nueva contraseña",
     resetHint: "Dásela al operador. Su sesión se cierra de inmediato, en todos los teléfonos.",
+    appVersion: (version) => `App ${version}`,
     keepsJob: (reference) =>
       `El servicio ${reference} sigue siendo suyo hasta cerrarlo o reasignarlo.`,
     endDuty: {
@@ -344,6 +444,43 @@ export default {
   company: {
     purpose: "Los operadores llaman a este número desde la app. El cliente ve ambos en su enlace.",
     noPhone: "Aún no hay, así que nadie tiene un botón para llamarte.",
+    country: "País",
+    countryHint: "Los teléfonos sin código de país se marcan como de este país.",
+    noCountry: "Aún no hay, así que los teléfonos se marcan sin código de país.",
+    keepPositionsDays: {
+      label: "Conservar ubicaciones por",
+      warning: (days) =>
+        `Las ubicaciones de hace más de ${days} se borrarán para siempre, y esos servicios perderán su recorrido. ¿Continuar?`,
+    },
+    keepContactsDays: {
+      label: "Conservar contactos por",
+      warning: (days) =>
+        `El contacto de cada servicio cerrado hace más de ${days} se borrará para siempre. ¿Continuar?`,
+    },
+    periodHint: "Días. Déjalo vacío para no borrar nunca.",
+    days: (count) => (count === 1 ? "1 día" : `${count} días`),
+    forEver: "Sin límite",
+  },
+  keys: {
+    title: "Claves",
+    purpose: "Dale su propia clave a cada persona de cabina y a cada programa.",
+    new: "Nueva clave",
+    add: "Crear clave",
+    nameHint: "Este nombre aparece en la bitácora y lo ven los operadores.",
+    access: "Acceso",
+    accesses: { owner: "Propietario", dispatch: "Cabina", read: "Solo lectura" },
+    rights: {
+      owner: "Todo, también la empresa y sus claves.",
+      dispatch: "Servicios, operadores y grúas.",
+      read: "Ve y exporta servicios, sin cambiar nada.",
+    },
+    current: "En uso en esta mesa",
+    keyOf: (name) => `Clave de ${name}`,
+    shownOnce: "Cópiala ahora. No se vuelve a mostrar.",
+    revoke: "Anular",
+    revokeTitle: (name) => `Anular ${name}`,
+    revokeOther: "Quien la use pierde el acceso de inmediato. Las bitácoras conservan su nombre.",
+    revokeOwn: "Esta mesa la usa: tu sesión se cierra de inmediato y necesitarás otra clave.",
   },
 
   refusals: {
@@ -353,6 +490,12 @@ export default {
     busy: "El servidor está ocupado. Inténtalo en un momento.",
     database_unavailable: "La base de datos del servidor no responde. Inténtalo en un momento.",
     disk_full: "El disco del servidor está lleno. Avisa a quien lo administra.",
+    forbidden: "Tu clave no permite eso. Pídeselo al propietario de la empresa.",
+    too_many_requests:
+      "Esta clave envió demasiado a la vez. Espera un momento e inténtalo de nuevo.",
+    idempotency_mismatch:
+      "Tu intento anterior sí llegó, sin estos cambios. Revísalo antes de enviar también este.",
+    last_owner_key: "Es la última clave de propietario. Crea otra primero.",
     not_found: "Eso no existe o es de otra empresa.",
     invalid: {
       required: "Falta este dato.",
@@ -363,6 +506,8 @@ export default {
       not_allowed: "Esa opción no está permitida.",
       bad_format: "No se puede leer. Revisa lo que escribiste.",
       outer_spaces: "Quita los espacios del principio y del final.",
+      too_common: "Es una de las contraseñas más comunes. Elige otra.",
+      same_as_username: "La contraseña no puede ser el usuario.",
     },
     bad_coordinates: ({ kind }) =>
       `No se pueden leer las coordenadas de ${kind === "pickup" ? "origen" : "destino"}. Pon la latitud y luego la longitud, como 19.4326, -99.1332, o un enlace con un pin.`,
@@ -370,6 +515,8 @@ export default {
     impossible_time: "Pon una hora entre el paso anterior y ahora.",
     no_driver: "Elige al menos un operador al que ofrecer el servicio.",
     username_taken: "Ese usuario ya existe",
+    username_issued: ({ username }) =>
+      `Tu intento anterior sí agregó a este operador, como ${username}. El usuario no se puede cambiar.`,
     unit_taken: "Ese número de unidad ya existe",
     truck_taken: "Un operador tiene esta grúa. Libérala primero.",
     job_active: "La grúa está en un servicio. Primero termínalo o reasígnalo.",
@@ -379,8 +526,20 @@ export default {
     not_assigned: "Este servicio ya no tiene operador.",
     wrong_step: "El servicio ya avanzó. Cierra esto y revisa su bitácora.",
     job_changed: "El servicio se acaba de reasignar. Cierra esto y revisa su bitácora.",
-    edited_meanwhile: ({ lines }) =>
-      `Alguien más acaba de cambiar este servicio. Ahora tiene:\n${lines.join("\n")}\nGuarda otra vez para reemplazarlo con lo tuyo.`,
+    changed_meanwhile: ({ lines }) =>
+      `Este servicio cambió desde que abriste el formulario:\n${lines.join("\n")}\nNo se hizo nada. Pulsa el botón otra vez para seguir de todos modos.`,
+    cancelled_meanwhile: ({ cancelReason }) => `Este servicio ya se canceló: ${cancelReason}`,
+    made_as_tow:
+      "Tu intento anterior sí creó este servicio, como arrastre. Déjalo así, o cancélalo y captúralo de nuevo.",
+    nothing_changed: "Cambia al menos un dato.",
+    roadside_job: "Un auxilio vial no lleva carta porte. Primero conviértelo en arrastre.",
+    job_open: "Este servicio no se ha cerrado. Cierra esto y usa Editar.",
+    too_many_comments: ({ limit }) =>
+      `Cabina ya escribió los ${limit} mensajes que admite un servicio. Llama al operador.`,
+    too_many_waybills: ({ limit }) =>
+      `Este servicio ya tiene las ${limit} cartas porte que admite.`,
+    too_many_handovers: ({ limit }) =>
+      `Un servicio se puede reasignar ${limit} veces. Cancela este y crea otro.`,
     too_many_links: "Este servicio tiene demasiados enlaces. Anúlalos y copia uno nuevo.",
     too_large: "Es demasiado grande para enviarlo.",
     unsupported_type: "Ese archivo no puede ser una carta porte. Elige un PDF, PNG o JPEG.",

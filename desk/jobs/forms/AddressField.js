@@ -1,3 +1,4 @@
+import { parseCoordinates } from "@tow/rules";
 import { useId, useState } from "react";
 import { api } from "../../store/api.js";
 import Field from "../../ui/Field.js";
@@ -5,7 +6,7 @@ import { useSettled } from "../../ui/useSettled.js";
 import { useWords } from "../../words/useWords.js";
 
 const SHORTEST_QUERY = 2;
-const LONGEST_QUERY = 200;
+const LONGEST_QUERY = 2000;
 const MOVES = { ArrowDown: 1, ArrowUp: -1 };
 
 /** An address, with suggestions from the imported map and from recent jobs as it is typed. */
@@ -28,6 +29,12 @@ const AddressField = ({ value, onChange, onChoose, ...field }) => {
   };
   const choose = (place) => {
     onChoose(place);
+    setOpen(false);
+  };
+  // Coordinates, a link or a Plus Code name one place, so there is nothing to choose among.
+  const leave = () => {
+    const pin = isCurrent ? places.find(({ kind }) => kind === "pin") : parseCoordinates(typed);
+    if (isOpen && pin) onChoose({ address: value, ...pin });
     setOpen(false);
   };
   const onKeyDown = (event) => {
@@ -53,7 +60,11 @@ const AddressField = ({ value, onChange, onChoose, ...field }) => {
           onMouseDown={(event) => event.preventDefault()}
           onClick={() => choose(place)}
         >
-          {place.label} <small className="muted">{words.stops.kinds[place.kind]}</small>
+          {place.label}{" "}
+          <small className={place.guess ? "flag" : "muted"}>
+            {words.stops.kinds[place.kind]}
+            {place.guess && `, ${words.stops.guess}`}
+          </small>
         </li>
       ))}
     </ul>
@@ -75,7 +86,7 @@ const AddressField = ({ value, onChange, onChoose, ...field }) => {
       below={<div className="drops-down">{suggestions || nothing}</div>}
       onChange={type}
       onKeyDown={onKeyDown}
-      onBlur={() => setOpen(false)}
+      onBlur={leave}
     />
   );
 };

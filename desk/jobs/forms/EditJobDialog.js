@@ -1,43 +1,32 @@
 import { stopsOf } from "@tow/rules";
-import { useRef } from "react";
-import { refusal } from "../../refusal.js";
 import { useChange } from "../../store/changes.js";
 import FormDialog from "../../ui/FormDialog.js";
 import { isEmpty } from "../../ui/formValues.js";
 import { useWords } from "../../words/useWords.js";
-import { describeDetails } from "../describeDetails.js";
 import StopPicker from "./StopPicker.js";
-import { useOffMapCheck } from "./stops.js";
+import { useStopCheck } from "./stops.js";
 import TripFields, { changesToTrip, readTrip } from "./TripFields.js";
 import { useReferenceCheck } from "./useReferenceCheck.js";
 import { useStops } from "./useStops.js";
-
-const pick = (job, fields) => Object.fromEntries(fields.map((field) => [field, job[field]]));
+import { useUnlessChanged } from "./useUnlessChanged.js";
 
 /** Sends only what was changed here, and never over a colleague's edit that has not been shown. */
-const EditJobDialog = ({ job, onClose }) => {
+const EditJobDialog = ({ job, asTow, onClose }) => {
   const words = useWords();
   const changeJob = useChange("changeJob");
-  const askIfOffMap = useOffMapCheck();
   const askIfReferenceOpen = useReferenceCheck();
-  const editor = useStops(stopsOf(job));
-  const seen = useRef(job);
+  const editor = useStops(stopsOf(job), asTow);
+  const askAboutStops = useStopCheck(editor);
+  const unlessChanged = useUnlessChanged(job);
 
   const save = async (values) => {
-    const changes = changesToTrip(job, readTrip(values));
+    const changes = changesToTrip(job, readTrip(values, job));
     if (isEmpty(changes)) return;
-    await askIfOffMap(changes);
-    const expected = pick(seen.current, Object.keys(changes));
+    await askAboutStops(changes);
     const change = (body) => changeJob({ id: job.id, body });
-    await askIfReferenceOpen({ ...changes, expected }, change).catch((refused) => {
-      if (refused.code !== "job_changed") throw refused;
-      // The change may be this dialog's own, whose answer was lost.
-      if (isEmpty(changesToTrip(refused.job, [changes]))) return;
-      const theirs = pick(refused.job, refused.fields);
-      seen.current = { ...seen.current, ...theirs };
-      const lines = describeDetails(theirs, words).map(([name, text]) => `${name}: ${text}`);
-      throw refusal("edited_meanwhile", { lines });
-    });
+    await unlessChanged(Object.keys(changes), (expected) =>
+      askIfReferenceOpen({ ...changes, expected }, change),
+    );
   };
 
   return (

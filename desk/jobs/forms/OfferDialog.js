@@ -3,20 +3,23 @@ import { useChange } from "../../store/changes.js";
 import DeskMap from "../../ui/DeskMap.js";
 import FormDialog from "../../ui/FormDialog.js";
 import { useWords } from "../../words/useWords.js";
-import OfferFields from "./OfferFields.js";
+import OfferFields, { WithoutOffer } from "./OfferFields.js";
 import { useCatchUp } from "./useCatchUp.js";
 import { useOffer } from "./useOffer.js";
+import { useUnlessChanged } from "./useUnlessChanged.js";
 
 const OfferDialog = ({ job, onClose }) => {
   const { offer: words } = useWords();
   const offerJob = useChange("offerJob");
   const catchUp = useCatchUp();
   const [pickup] = stopsOf(job);
-  const offer = useOffer(pickup, job);
-  const send = async (values, { idempotencyKey, isRepeat }) => {
-    const body = offer.read(values);
-    const offered = await offerJob({ id: job.id, body, idempotencyKey });
-    if (isRepeat) await catchUp(offered, [], body);
+  const offer = useOffer({ pickup, job });
+  const unlessChanged = useUnlessChanged(job);
+  const send = (values, { idempotencyKey }) => {
+    const offered = offer.read(values);
+    return unlessChanged(["offeredAt", "autoOffer"], (expected) =>
+      offerJob({ id: job.id, body: { ...offered, expected }, idempotencyKey }),
+    ).catch(catchUp([], offered));
   };
 
   return (
@@ -24,6 +27,7 @@ const OfferDialog = ({ job, onClose }) => {
       wide
       title={(job.offeredAt ? words.againTitle : words.firstTitle)(job.reference)}
       submitLabel={words.send}
+      buttons={job.autoOffer && <WithoutOffer>{words.stop}</WithoutOffer>}
       onSubmit={send}
       onClose={onClose}
     >

@@ -17,7 +17,7 @@ const rankingNoteOf = ({ ids, hasPickup, ranking }) => {
 /** The drivers of `offer`, which comes from `useOffer`, and their time to answer. */
 const OfferFields = ({ offer }) => {
   const { offer: words } = useWords();
-  const { ids, ranked, free, chosen, setChosen } = offer;
+  const { ids, ranked, suitable, chosen, setChosen, isAutomatic, setAutomatic } = offer;
   const refused = useFieldRefusal("offerTo", chosen.join());
   const toggle = (id) =>
     setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
@@ -26,18 +26,34 @@ const OfferFields = ({ offer }) => {
     <>
       <fieldset name="offerTo" tabIndex={-1}>
         <legend>{words.to}</legend>
+        <div className="row">
+          {[true, false].map((automatic) => (
+            <label key={automatic} className="choice">
+              <input
+                type="radio"
+                name="how"
+                checked={automatic === isAutomatic}
+                onChange={() => setAutomatic(automatic)}
+              />
+              {automatic ? words.automatic : words.byHand}
+            </label>
+          ))}
+        </div>
         {refused ? (
           <small role="alert" className="error">
             {refused}
           </small>
         ) : (
-          <small className="muted">{words.ranking[rankingNoteOf(offer)]}</small>
+          <small className="muted">
+            {isAutomatic && words.automaticHint} {words.ranking[rankingNoteOf(offer)]}
+          </small>
         )}
         <div className="choices scrolls">
           <WindowedList ids={ids} rowPx={ROW_PX}>
             {(id) => (
               <DriverChoice
                 id={id}
+                job={offer.job}
                 rank={ranked.find(({ driverId }) => driverId === id)}
                 isChosen={chosen.includes(id)}
                 onToggle={() => toggle(id)}
@@ -54,8 +70,8 @@ const OfferFields = ({ offer }) => {
           min={1}
           defaultValue={LIMITS.offerSeconds}
         />
-        {free.length > 1 && (
-          <button type="button" onClick={() => setChosen(free)}>
+        {suitable.length > 1 && (
+          <button type="button" onClick={() => setChosen(suitable)}>
             {words.allFree}
           </button>
         )}

@@ -6,6 +6,7 @@ import Field from "../../ui/Field.js";
 import FormDialog from "../../ui/FormDialog.js";
 import MessageField from "../../ui/MessageField.js";
 import { useWords } from "../../words/useWords.js";
+import DetailField from "./DetailField.js";
 
 // The field holds whole minutes.
 const SLACK_MS = 60_000;
@@ -25,8 +26,14 @@ const RecordStepDialog = ({ job, onClose }) => {
   const words = useWords();
   const recordStep = useChange("recordStep");
   const toStatus = nextStep(job);
-  const record = ({ reason, at }, { idempotencyKey }) => {
-    const body = { toStatus, reason, at: readTime(job, at), assignmentSeq: job.assignmentSeq };
+  const record = ({ reason, at, receivedBy }, { idempotencyKey }) => {
+    const body = {
+      toStatus,
+      reason,
+      receivedBy,
+      at: readTime(job, at),
+      assignmentSeq: job.assignmentSeq,
+    };
     return recordStep({ id: job.id, body, idempotencyKey });
   };
 
@@ -46,6 +53,7 @@ const RecordStepDialog = ({ job, onClose }) => {
         required={false}
         hint={words.recordStep.timeHint}
       />
+      {toStatus === "delivered" && <DetailField name="receivedBy" />}
     </FormDialog>
   );
 };

@@ -7,8 +7,12 @@ import AddressField from "./AddressField.js";
 /** The address and coordinates of each stop of `editor`, which comes from `useStops`. */
 const StopFields = ({ editor }) => {
   const { stops: words, refusal } = useWords();
-  const { search } = api.useMapQuery().data;
-  const fieldsOf = ({ kind, address, coordinates, place, isApproximate }) => (
+  const { search, bounds } = api.useMapQuery().data;
+  const hintOf = (kind, { isPinLeft, isGuess }) => {
+    const doubt = isPinLeft ? words.pinLeft : isGuess && words.pinGuessed;
+    return doubt && (editor.picking === kind && bounds ? `${doubt} ${words.clickToMove}` : doubt);
+  };
+  const fieldsOf = ({ kind, address, coordinates, place, ...doubts }) => (
     <div key={kind} className="stack" onFocus={() => editor.setPicking(kind)}>
       <AddressField
         label={words.address[kind]}
@@ -23,7 +27,7 @@ const StopFields = ({ editor }) => {
         name={STOP_FIELDS[kind].lat}
         placeholder={words.paste}
         value={coordinates}
-        hint={isApproximate && words.approximate}
+        hint={hintOf(kind, doubts)}
         error={coordinates && !place && refusal({ code: "bad_coordinates", kind })}
         onChange={({ target }) => editor.setCoordinates(kind, target.value)}
       />

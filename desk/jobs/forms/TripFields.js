@@ -1,39 +1,51 @@
-import { DETAILS, STOP_FIELDS } from "@tow/rules";
-import Field from "../../ui/Field.js";
 import { changesTo, isEmpty } from "../../ui/formValues.js";
+import SelectField from "../../ui/SelectField.js";
 import { useWords } from "../../words/useWords.js";
+import DetailField, { readDetails } from "./DetailField.js";
 import StopFields from "./StopFields.js";
-import { readStop } from "./stops.js";
+import { readStops } from "./stops.js";
 
 /** A job's details from a form that holds `TripFields`, in groups that change as one. */
-export const readTrip = (values) => [
-  ...Object.keys(STOP_FIELDS).map((kind) => readStop(values, kind)),
-  ...DETAILS.filter(({ field, stop }) => !stop && field in values).map(({ field }) => ({
-    [field]: values[field] || null,
-  })),
+export const readTrip = (values, job) => [
+  ...readStops(values),
+  ...Object.entries(readDetails(values, job)).map(([name, value]) => ({ [name]: value })),
 ];
 
 /** The details of `trip` that differ from the job's, as fields for the API. */
 export const changesToTrip = (job, trip) =>
   Object.assign({}, ...trip.filter((detail) => !isEmpty(changesTo(job, detail))));
 
-const TripFields = ({ job, editor }) => {
-  const words = useWords();
-  const detail = (name) => {
-    const required = Boolean(DETAILS.find(({ field }) => field === name).isRequired);
-    const label = required ? words.fields[name] : words.form.optional(words.fields[name]);
-    return { name, label, required, defaultValue: job?.[name] };
-  };
+const TripFields = ({ job, editor, onTruckType }) => {
+  const { job: words, service } = useWords();
+  const detail = (name, props) => <DetailField name={name} job={job} {...props} />;
   return (
     <div className="stack">
-      <Field {...detail("reference")} />
-      <StopFields editor={editor} />
-      <Field {...detail("vehicleDesc")} />
       <div className="pair">
-        <Field {...detail("contactName")} />
-        <Field {...detail("contactPhone")} type="tel" />
+        {detail("reference")}
+        {job?.service !== "tow" && (
+          <SelectField
+            label={words.service}
+            name="service"
+            options={service}
+            value={editor.isTow ? "tow" : "roadside"}
+            onChange={({ target }) => editor.setTow(target.value === "tow")}
+          />
+        )}
       </div>
-      <Field {...detail("notes")} as="textarea" rows={2} />
+      <StopFields editor={editor} />
+      <div className="pair">
+        {detail("vehicleDesc")}
+        {detail("truckType", { onChange: ({ target }) => onTruckType?.(target.value) })}
+        {detail("contactName")}
+        {detail("contactPhone")}
+      </div>
+      {detail("notes")}
+      <div className="pair of-times">
+        {detail("client")}
+        {detail("requestedAt")}
+        {detail("dueAt")}
+        {detail("holdUntil", { hint: words.holdHint })}
+      </div>
     </div>
   );
 };

@@ -1,51 +1,78 @@
 import { skipToken } from "@reduxjs/toolkit/query";
+import { offerObstacle } from "@tow/rules";
 import { useState } from "react";
-import { shallowEqual, useSelector, useStore } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import { refusal } from "../../refusal.js";
 import { api } from "../../store/api.js";
-import { selectDriversByDuty } from "../../store/selectors.js";
+import { selectDriversByDuty, selectFleet, selectWaitingJobs } from "../../store/selectors.js";
 import { useSettled } from "../../ui/useSettled.js";
 
 const NONE = [];
 // Trucks move, and drivers become free, while a call is being taken.
 const KEEP_RANKED = { pollingInterval: 10_000 };
 
-const useRanking = (pickup) => {
+const useRanking = (pickup, type) => {
   const settled = useSettled(pickup && JSON.stringify([pickup.lat, pickup.lng]));
   const [lat, lng] = settled ? JSON.parse(settled) : [];
-  return api.useNearestQuery(settled ? { lat, lng } : skipToken, KEEP_RANKED);
+  const query = { lat, lng, type: type ?? "", busy: true };
+  return api.useNearestQuery(settled ? query : skipToken, KEEP_RANKED);
 };
 
-/** Whom to offer a job to: free trucks ranked for `pickup`, then every other driver. */
-export const useOffer = (pickup, job) => {
-  const ranking = useRanking(pickup);
+/** Why this driver should not be offered `job`, or a new one, or null. */
+export const selectObstacle = (state, driverId, job) => {
+  const { drivers, now } = selectFleet(state);
+  return offerObstacle(drivers[driverId], {
+    job: state.jobs[job?.id],
+    jobs: selectWaitingJobs(state),
+    now,
+  });
+};
+
+const selectOnDuty = (state) => {
+  const { free, silent, busy } = selectDriversByDuty(state);
+  return [...free, ...silent, ...busy].filter((id) => state.drivers[id].onDuty);
+};
+
+/**
+ * How to offer a job: automatically, or to drivers chosen from the trucks ranked for `pickup` and
+ * the others on duty.
+ */
+export const useOffer = ({ pickup, job, truckType = job?.truckType }) => {
+  const ranking = useRanking(pickup, truckType);
   const ranked = (pickup && ranking.currentData) ?? NONE;
   const rankedIds = ranked.map(({ driverId }) => driverId);
-  const free = useSelector((state) => selectDriversByDuty(state).free, shallowEqual);
-
+  const onDuty = useSelector(selectOnDuty, shallowEqual);
   // The rest keep the order that they had at the start, so that no row moves under the pointer.
-  const store = useStore();
-  const [others] = useState(() => {
-    const { disabled, ...groups } = selectDriversByDuty(store.getState());
-    return Object.values(groups).flat();
-  });
+  const [atStart] = useState(onDuty);
 
-  // The soonest is proposed, passing over those who have already been asked if there is another.
-  const candidates = rankedIds.filter((id) => free.includes(id));
-  const isNew = (id) =>
-    !job?.offers.some(({ driverId, state }) => driverId === id && state !== "closed");
-  const proposed = candidates.find(isNew) ?? candidates[0] ?? (free.length === 1 && free[0]);
+  const suitable = useSelector((state) => {
+    const hasType = (id) =>
+      !truckType || state.trucks[state.drivers[id].truckId]?.type === truckType;
+    return selectDriversByDuty(state).free.filter(
+      (id) => hasType(id) && !selectObstacle(state, id, job),
+    );
+  }, shallowEqual);
+  const proposed =
+    suitable.length === 1 ? suitable[0] : rankedIds.find((id) => suitable.includes(id));
+  const [isAutomatic, setAutomatic] = useState(!job?.autoOffer);
   const [ticked, setTicked] = useState(null);
-  const chosen = ticked ?? (proposed ? [proposed] : NONE);
+  const chosen = isAutomatic ? NONE : (ticked ?? (proposed ? [proposed] : NONE));
+  const listed = new Set([...onDuty, ...chosen]);
 
   return {
-    ids: [...new Set([...rankedIds, ...others, ...free])],
+    ids: [...new Set([...rankedIds, ...atStart, ...listed])].filter((id) => listed.has(id)),
+    job,
     hasPickup: Boolean(pickup),
     ranking,
     ranked,
-    free,
+    suitable,
+    isAutomatic,
+    setAutomatic,
     chosen,
-    setChosen: setTicked,
+    setChosen: (ids) => {
+      setAutomatic(false);
+      setTicked(ids);
+    },
     markers: ranked.map(({ driverId: id, lat, lng, truck }) => ({
       id,
       lat,
@@ -54,10 +81,14 @@ export const useOffer = (pickup, job) => {
       isPinned: true,
     })),
     /** The offer for the API, from the values of a form that holds `OfferFields`. */
-    read: ({ withoutOffer, offerSeconds }) => {
-      if (withoutOffer) return {};
+    read: (values) => {
+      const offerSeconds = Number(values.offerSeconds);
+      if (values.withoutOffer) return { autoOffer: false };
+      if (isAutomatic) return { autoOffer: true, offerSeconds };
       if (chosen.length === 0) throw refusal("no_driver", { field: "offerTo" });
-      return { offerTo: chosen, offerSeconds: Number(offerSeconds) };
+      // A second try goes to the same drivers, whoever is soonest by then.
+      setTicked(chosen);
+      return { offerTo: chosen, offerSeconds };
     },
   };
 };

@@ -1,44 +1,62 @@
+import { formatCoordinates, parseCoordinates } from "@tow/rules";
 import { useState } from "react";
-import { formatCoordinates, parseCoordinates } from "./coordinates.js";
 
 // In full, so that a stop that was not touched reads back as it was.
 const draftOf = ({ kind, address = "", lat, lng }) => ({
   kind,
   address,
-  coordinates: lat === undefined ? "" : `${lat}, ${lng}`,
+  pinnedFor: address,
+  coordinates: address && `${lat}, ${lng}`,
 });
 
+// What is added after a comma, such as a flat or a gate, is still at the same place.
+const stopOf = (draft) => {
+  const [address, pinnedFor] = [draft.address.trim(), draft.pinnedFor.trim()];
+  const isPinLeft = Boolean(pinnedFor) && !`${address},`.startsWith(`${pinnedFor},`);
+  return { ...draft, place: parseCoordinates(draft.coordinates), isPinLeft };
+};
+
 /** The stops of a form, as they are typed, chosen from suggestions or picked on the map. */
-export const useStops = (initialStops) => {
-  const [drafts, setDrafts] = useState(() => initialStops.map(draftOf));
-  const [picking, setPicking] = useState(drafts[0].kind);
+export const useStops = ([pickup, dropoff], startsAsTow = Boolean(dropoff)) => {
+  const [drafts, setDrafts] = useState(() => [pickup, dropoff ?? { kind: "dropoff" }].map(draftOf));
+  const [isTow, setTow] = useState(startsAsTow);
+  const [aimedAt, setPicking] = useState(pickup.kind);
   // The map follows what is typed or chosen, but stays put under the pointer.
   const [fitKey, setFitKey] = useState(0);
-  const stops = drafts.map((draft) => ({ ...draft, place: parseCoordinates(draft.coordinates) }));
+  const stops = (isTow ? drafts : drafts.slice(0, 1)).map(stopOf);
+  const picking = isTow ? aimedAt : pickup.kind;
 
-  const set = (kind, changes) =>
-    setDrafts(drafts.map((draft) => (draft.kind === kind ? { ...draft, ...changes } : draft)));
+  const change = (kind, changesOf) =>
+    setDrafts(drafts.map((it) => (it.kind === kind ? { ...it, ...changesOf(it) } : it)));
+  const setPin = (kind, coordinates) =>
+    change(kind, ({ address }) => ({ coordinates, pinnedFor: address, isGuess: false }));
 
   return {
     stops,
     pins: stops.flatMap(({ kind, place }) => (place ? { kind, ...place } : [])),
     fitKey,
+    isTow,
+    setTow,
     picking,
     setPicking,
-    setAddress: (kind, address) => set(kind, { address }),
+    setAddress: (kind, address) => change(kind, () => ({ address })),
     setCoordinates: (kind, coordinates) => {
-      set(kind, { coordinates, isApproximate: false });
+      setPin(kind, coordinates);
       if (parseCoordinates(coordinates)) setFitKey(fitKey + 1);
     },
-    choose: (kind, found) => {
-      const isApproximate = found.kind === "street";
-      set(kind, { address: found.label, coordinates: formatCoordinates(found), isApproximate });
+    choose: (kind, { address, ...place }) => {
+      const isGuess = place.guess || place.kind === "street";
+      const coordinates = formatCoordinates(place);
+      change(kind, () => ({ address, pinnedFor: address, coordinates, isGuess }));
       setFitKey(fitKey + 1);
+      const guessed = !isGuess && stops.find((stop) => stop.kind !== kind && stop.isGuess);
+      setPicking(guessed ? guessed.kind : kind);
     },
     pick: (place) => {
-      set(picking, { coordinates: formatCoordinates(place), isApproximate: false });
-      const unset = drafts.find(({ kind, coordinates }) => kind !== picking && !coordinates);
-      if (unset) setPicking(unset.kind);
+      setPin(picking, formatCoordinates(place));
+      // On an empty form, two clicks set both stops.
+      const other = stops.find(({ kind }) => kind !== picking);
+      if (other && stops.every(({ coordinates }) => !coordinates)) setPicking(other.kind);
     },
   };
 };

@@ -3,8 +3,9 @@ import { useChange } from "../../store/changes.js";
 import Field from "../../ui/Field.js";
 import FormDialog from "../../ui/FormDialog.js";
 import { saveFile } from "../../ui/saveFile.js";
+import SelectField from "../../ui/SelectField.js";
 import { useWords } from "../../words/useWords.js";
-import { dayOf, faultOfDays, LAST_DAY, spanOfDays } from "./days.js";
+import { dayOf, faultOfDays, LAST_DAY, localTimeZone } from "../../days.js";
 
 const ExportDialog = ({ onClose }) => {
   const { list: words } = useWords();
@@ -12,12 +13,11 @@ const ExportDialog = ({ onClose }) => {
   const today = dayOf(serverNow());
   const firstOfMonth = today.replace(/\d\d$/, "01");
 
-  const download = async (days) => {
+  const download = async ({ format, ...days }) => {
     const fault = faultOfDays(days);
     if (fault) throw fault;
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-    const file = await exportJobs({ query: { ...spanOfDays(days), timeZone } });
-    saveFile(file, `${words.exportFile(days)}.csv`);
+    const file = await exportJobs({ format, query: { ...days, timeZone: localTimeZone() } });
+    saveFile(file, `${words.exportFile(days)}.${format}`);
   };
 
   return (
@@ -38,6 +38,7 @@ const ExportDialog = ({ onClose }) => {
         />
         <Field label={words.to} name="to" type="date" max={LAST_DAY} defaultValue={today} />
       </div>
+      <SelectField label={words.format} name="format" options={words.formats} />
     </FormDialog>
   );
 };

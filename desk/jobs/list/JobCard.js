@@ -1,4 +1,4 @@
-import { expectedArrival, formatCountdown, offerMsLeft } from "@tow/rules";
+import { expectedArrival } from "@tow/rules";
 import { memo } from "react";
 import { useSelector } from "react-redux";
 import { jobLink } from "../../hashRoute.js";
@@ -8,16 +8,27 @@ import State from "../../ui/State.js";
 import { useWords } from "../../words/useWords.js";
 import { holderOf, nameOf, uninformedOf } from "../holder.js";
 import JobStatus from "../JobStatus.js";
-import { useFlags } from "../useFlags.js";
+import { countdownOf, describeWait } from "../waiting.js";
 
 const figureOf = (job, { positions, now }, words) => {
   if (job.endedAt) return words.time(job.endedAt, now);
   if (job.status === "offered") {
-    const leftMs = job.declinedByAll ? 0 : offerMsLeft(job, now);
-    return leftMs > 0 && words.list.left(formatCountdown(leftMs));
+    const countdown = countdownOf(job, now);
+    return countdown && words.list.left(countdown);
   }
   const arrival = expectedArrival({ job, position: positions[job.assignedDriverId], now });
-  return arrival && words.estimate(arrival.seconds, job.etaApproximate);
+  return arrival && words.estimate(arrival.seconds, arrival.approximate);
+};
+
+const Wait = ({ job }) => {
+  const words = useWords();
+  const wait = useSelector((state) => describeWait(job, selectFleet(state).now, words));
+  const due = useSelector((state) => job.dueAt && words.time(job.dueAt, selectFleet(state).now));
+  return (
+    <span className="row spread wait">
+      <span>{wait}</span> {due && <b>{words.list.due(due)}</b>}
+    </span>
+  );
 };
 
 const JobCard = ({ id, isCurrent }) => {
@@ -26,7 +37,7 @@ const JobCard = ({ id, isCurrent }) => {
   const figure = useSelector((state) => figureOf(job, selectFleet(state), words));
   const holder = holderOf(job);
   const name = useSelector(({ drivers }) => holder && nameOf(holder, drivers));
-  const kinds = [...new Set(useFlags(job).map(({ kind }) => kind))];
+  const kinds = [...new Set(job.attention.map(({ kind }) => kind))];
   return (
     <a className="job-card" href={jobLink(job)} aria-current={isCurrent}>
       <span className="row spread">
@@ -37,6 +48,7 @@ const JobCard = ({ id, isCurrent }) => {
         <span className="clipped">{name ?? job.pickupAddress}</span>
         <span className="figure">{figure}</span>
       </span>
+      {job.status === "offered" && <Wait job={job} />}
       {kinds.map((kind) => (
         <span key={kind} className="flag">
           <Icon name="alert" />

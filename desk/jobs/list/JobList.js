@@ -4,7 +4,7 @@ import { useSettled } from "../../ui/useSettled.js";
 import { useWords } from "../../words/useWords.js";
 import NewJobDialog from "../forms/NewJobDialog.js";
 import DayLists from "./DayLists.js";
-import { faultOfDays } from "./days.js";
+import { faultOfDays } from "../../days.js";
 import ExportDialog from "./ExportDialog.js";
 import FoundJobs from "./FoundJobs.js";
 import SearchFields, { isSearching, NO_SEARCH } from "./SearchFields.js";
@@ -19,7 +19,9 @@ const JobList = ({ jobId }) => {
         <DialogButton dialog={NewJobDialog} look="solid">
           {words.newJob.title}
         </DialogButton>
-        <DialogButton dialog={ExportDialog}>{words.list.export}</DialogButton>
+        <DialogButton dialog={ExportDialog} needs="read">
+          {words.list.export}
+        </DialogButton>
       </div>
       <SearchFields search={typed} onChange={setTyped} />
       {isSearching(search) ? (

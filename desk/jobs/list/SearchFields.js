@@ -1,6 +1,6 @@
 import Field from "../../ui/Field.js";
 import { useWords } from "../../words/useWords.js";
-import { faultOfDays, LAST_DAY } from "./days.js";
+import { faultOfDays, LAST_DAY } from "../../days.js";
 
 const LONGEST_QUERY = 200;
 

@@ -1,30 +1,40 @@
+import { useAccess } from "../../store/access.js";
 import { useChange } from "../../store/changes.js";
 import { useNow } from "../../store/selectors.js";
 import Form from "../../ui/Form.js";
 import Notice from "../../ui/Notice.js";
 import { useWords } from "../../words/useWords.js";
+import { nameDetails } from "../details.js";
 import { textOf } from "./commentText.js";
 
-const detailOf = (job, { kind, at, comment, eventId }, now, words) => {
+const detailOf = (job, { kind, since, comment, eventId }, now, words) => {
   if (comment) return textOf(comment, words);
-  if (kind === "silent") return words.flagDetails.silent(words.span((now - Date.parse(at)) / 1000));
-  if (kind !== "wrong_place") return words.flagDetails[kind];
-  const { toStatus, distanceToStopM } = job.events.find(({ id }) => id === eventId);
-  return words.flagDetails.wrong_place(words.status[toStatus], words.distance(distanceToStopM));
+  const step = job.events.find(({ id }) => id === eventId);
+  return words.flagDetails[kind]({
+    isAutomatic: job.autoOffer,
+    span: words.span(Math.max(0, now - Date.parse(since)) / 1000),
+    time: words.time(since, now),
+    step: step && words.status[step.toStatus],
+    distance: step && words.distance(step.distanceToStopM),
+    missed: step?.missed && nameDetails(step.missed, words),
+  });
 };
 
-/** One cause for attention. A flag of the server's stays until it is answered or settled here. */
+/** One cause for attention. It stays until its cause ends, or it is answered or settled here. */
 const FlagNotice = ({ job, flag, onReply }) => {
   const words = useWords();
   const now = useNow();
   const settleFlag = useChange("settleFlag");
-  const actions = flag.id && (
+  const earlier = job.assignments.find(
+    (held) => held.handedOverAt && held.seq === flag.assignmentSeq,
+  );
+  const actions = useAccess("dispatch") && (
     <Form
       submitLabel={flag.kind === "comment" ? words.job.markRead : words.job.settle}
       look="outlined"
       onSubmit={() => settleFlag({ id: job.id, flagId: flag.id })}
       buttons={
-        flag.comment && (
+        (flag.comment || flag.eventId) && (
           <button type="button" onClick={() => onReply(flag)}>
             {words.job.reply}
           </button>
@@ -35,7 +45,11 @@ const FlagNotice = ({ job, flag, onReply }) => {
 
   return (
     <Notice action={actions}>
-      <strong>{words.flags[flag.kind]}.</strong> {detailOf(job, flag, now, words)}
+      <strong>
+        {words.flags[flag.kind]}
+        {earlier && ` (${earlier.driverName})`}.
+      </strong>{" "}
+      {detailOf(job, flag, now, words)}
     </Notice>
   );
 };

@@ -1,7 +1,9 @@
 import { hasReached } from "@tow/rules";
-import { useRef, useState } from "react";
+import { useRef } from "react";
+import { useDispatch } from "react-redux";
+import { useAccess } from "../../store/access.js";
+import { draftChanged } from "../../store/drafts.js";
 import JobStatus from "../JobStatus.js";
-import { useFlags } from "../useFlags.js";
 import Comments from "./Comments.js";
 import FlagNotice from "./FlagNotice.js";
 import JobActions from "./JobActions.js";
@@ -16,12 +18,11 @@ import Trip from "./Trip.js";
 import Waybills from "./Waybills.js";
 
 const JobPage = ({ job }) => {
-  const flags = useFlags(job);
+  const dispatch = useDispatch();
+  const mayShare = useAccess("dispatch");
   const messageRef = useRef(null);
-  // The flag that the message being typed will answer.
-  const [answeredId, setAnsweredId] = useState(null);
-  const reply = (flag) => {
-    setAnsweredId(flag.id);
+  const reply = ({ id: flagId, assignmentSeq }) => {
+    dispatch(draftChanged({ jobId: job.id, flagId, assignmentSeq }));
     messageRef.current.focus();
   };
   const hasReport =
@@ -36,29 +37,24 @@ const JobPage = ({ job }) => {
             <JobStatus job={job} />
           </p>
         </div>
-        <JobActions job={job} isFlagged={flags.length > 0} />
+        <JobActions job={job} />
       </header>
-      {flags.map((flag) => (
-        <FlagNotice key={flag.id ?? flag.kind} job={job} flag={flag} onReply={reply} />
+      {job.attention.map((flag) => (
+        <FlagNotice key={flag.id} job={job} flag={flag} onReply={reply} />
       ))}
       {job.status === "offered" ? <Offers job={job} /> : <Progress job={job} />}
       <Receipts job={job} />
       <JobMap job={job} />
       <div className="columns">
         <div className="sections">
-          <Comments
-            job={job}
-            messageRef={messageRef}
-            answeredId={answeredId}
-            onAnswer={setAnsweredId}
-          />
+          <Comments job={job} messageRef={messageRef} />
           <Timeline job={job} />
         </div>
         <div className="sections">
           <Trip job={job} />
           {hasReport && <Report job={job} />}
-          <Waybills job={job} />
-          <ShareLink job={job} />
+          {job.service === "tow" && <Waybills job={job} />}
+          {mayShare && <ShareLink job={job} />}
         </div>
       </div>
     </article>

@@ -13,11 +13,10 @@ const Estimate = ({ job, target, position, now }) => {
     const why = job.etaSeconds === null ? words.job.noEstimate : words.job.oldEstimate;
     return <p className="figure muted">{why}</p>;
   }
-  const secondsTo = (time) => time && (time - now) / 1000;
-  const range = words.range(secondsTo(arrival.earliestAt), secondsTo(arrival.latestAt));
+  const range = words.range(arrival);
   return (
     <p className="figure">
-      <b>{words.estimate(arrival.seconds, job.etaApproximate)}</b> {range && `(${range}) `}
+      <b>{words.estimate(arrival.seconds, arrival.approximate)}</b> {range && `(${range}) `}
       <small className="muted">
         {words.job.estimatedTo[target](words.age(job.etaUpdatedAt, now))}
       </small>

@@ -12,9 +12,14 @@ const receiptOf = ({ deliveredAt, readAt }) => {
   return deliveredAt ? "onPhone" : "undelivered";
 };
 
-const Comment = ({ comment, now }) => {
+const Comment = ({ job, comment, now }) => {
   const words = useWords();
   const from = comment.system ? "system" : comment.authorType;
+  const author = (!comment.system && comment.authorName) || words.comments.authors[from];
+  const addressee =
+    from === "dispatch" &&
+    job.assignmentSeq > 1 &&
+    job.assignments.find(({ seq }) => seq === comment.assignmentSeq);
   return (
     <div className={`comment from-${from}`}>
       <p className="typed">
@@ -22,7 +27,9 @@ const Comment = ({ comment, now }) => {
         {textOf(comment, words)}
       </p>
       <small className="muted">
-        {words.comments.authors[from] ?? comment.authorName}, {words.time(comment.sentAt, now)}{" "}
+        {addressee ? words.comments.fromTo(author, addressee.driverName) : author},{" "}
+        {words.time(comment.sentAt, now)}{" "}
+        {comment.timeUncertain && <span className="error">{words.log.uncertain} </span>}
         {from === "dispatch" && <State of={receiptOf(comment)} />}
       </small>
     </div>
@@ -30,7 +37,7 @@ const Comment = ({ comment, now }) => {
 };
 
 /** Follows new comments, unless the reader has scrolled back. */
-const Thread = ({ comments }) => {
+const Thread = ({ job, comments }) => {
   const words = useWords();
   const now = useNow();
   const box = useRef(null);
@@ -53,7 +60,7 @@ const Thread = ({ comments }) => {
     >
       {comments.length === 0 && <p className="muted">{words.comments.none}</p>}
       {comments.map((comment) => (
-        <Comment key={comment.id} comment={comment} now={now} />
+        <Comment key={comment.seq} job={job} comment={comment} now={now} />
       ))}
     </div>
   );

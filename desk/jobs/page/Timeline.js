@@ -10,8 +10,7 @@ const LATE_S = 60;
 /** A step confirmed with no signal reaches dispatch later, so both times are shown. */
 const Entry = ({ entry, now }) => {
   const words = useWords();
-  const { receivedAt, timeUncertain } = entry;
-  const at = entry.recordedAt ?? entry.at;
+  const { at, receivedAt, timeUncertain } = entry;
   const { title, notes, warning } = describeEntry(entry, words, now);
   const delay = (Date.parse(receivedAt) - Date.parse(at)) / 1000;
   return (

@@ -1,6 +1,7 @@
 import { fileTypeFromBlob } from "file-type";
 import { LIMITS, WAYBILL_EXTENSIONS } from "@tow/rules";
 import { refusal } from "../../refusal.js";
+import { useAccess } from "../../store/access.js";
 import { api } from "../../store/api.js";
 import { useChange } from "../../store/changes.js";
 import { useNow } from "../../store/selectors.js";
@@ -44,6 +45,7 @@ const Version = ({ job, waybill: { id, version, issuedAt, mimeType, savedAt }, i
 const Waybills = ({ job }) => {
   const { waybills: words } = useWords();
   const waybills = api.useWaybillsQuery(job.id);
+  const mayUpload = useAccess("dispatch");
   const addWaybill = useChange("addWaybill");
 
   const upload = async (values, { idempotencyKey, form }) => {
@@ -68,14 +70,16 @@ const Waybills = ({ job }) => {
           ))}
         </ul>
       </Loaded>
-      <Form submitLabel={words.upload} look="outlined" onSubmit={upload}>
-        <FileField
-          label={words.file}
-          name="file"
-          accept={Object.keys(WAYBILL_EXTENSIONS).join()}
-          hint={words.accepted(LIMITS.waybillBytes / 1024 ** 2)}
-        />
-      </Form>
+      {mayUpload && (
+        <Form submitLabel={words.upload} look="outlined" onSubmit={upload}>
+          <FileField
+            label={words.file}
+            name="file"
+            accept={Object.keys(WAYBILL_EXTENSIONS).join()}
+            hint={words.accepted(LIMITS.waybillBytes / 1024 ** 2)}
+          />
+        </Form>
+      )}
     </Section>
   );
 };

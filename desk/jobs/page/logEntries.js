@@ -1,24 +1,20 @@
 import { LIMITS } from "@tow/rules";
-import { describeDetails } from "../describeDetails.js";
+import { describeChanges, nameDetails } from "../details.js";
 
 const MOST_NAMED = 5;
 
-const offered = ({ drivers }, words) => {
+const offered = ({ drivers, automatic }, words) => {
   const names = drivers.slice(0, MOST_NAMED).map(({ name }) => name);
   if (drivers.length > MOST_NAMED) names.push(words.offer.more(drivers.length - MOST_NAMED));
-  return { notes: [names.join(", ")] };
+  return { ...(automatic && { title: words.offer.isAutomatic }), notes: [names.join(", ")] };
 };
 
-const edited = ({ changes }, words) => {
-  const [before, after] = ["old", "new"].map((side) => {
-    const values = Object.entries(changes).map(([field, change]) => [field, change[side]]);
-    return describeDetails(Object.fromEntries(values), words);
-  });
-  return { notes: after.map(([name, text], index) => `${name}: ${before[index][1]} → ${text}`) };
-};
+const changed = ({ changes, reason }, words) => ({
+  notes: [...describeChanges(changes, words), reason],
+});
 
 const step = (entry, words, now) => {
-  const { toStatus, driverName, recordedBy, reason, tappedAt, distanceToStopM } = entry;
+  const { toStatus, driverName, recordedBy, reason, tappedAt, distanceToStopM, missed } = entry;
   const isRecorded = recordedBy === "dispatch" && toStatus !== "cancelled";
   const distance = distanceToStopM !== null && words.log.fromStop(words.distance(distanceToStopM));
   const isFar = distanceToStopM > LIMITS.wrongPlaceM;
@@ -27,8 +23,9 @@ const step = (entry, words, now) => {
     notes: [
       toStatus === "accepted" && driverName,
       isRecorded ? words.log.recorded(reason) : reason,
-      tappedAt && words.log.tapped(words.time(tappedAt, now)),
+      tappedAt && words.log.tapped(words.time(tappedAt, now), words.time(entry.recordedAt, now)),
       !isFar && distance,
+      missed?.length > 0 && words.log.missed(nameDetails(missed, words)),
     ],
     warning: isFar && distance,
   };
@@ -36,7 +33,8 @@ const step = (entry, words, now) => {
 
 const DESCRIBERS = {
   offered,
-  edited,
+  edited: changed,
+  corrected: changed,
   step,
   declined: ({ driverName, reason }) => ({
     notes: [reason ? `${driverName}: ${reason}` : driverName],
@@ -48,5 +46,6 @@ const DESCRIBERS = {
 /** An entry of a job's log, as `{title, notes, warning?}`. */
 export const describeEntry = (entry, words, now) => {
   const { notes = [], ...rest } = DESCRIBERS[entry.kind]?.(entry, words, now) ?? {};
-  return { title: words.log.kinds[entry.kind], ...rest, notes: notes.filter(Boolean) };
+  const by = entry.by && words.log.by(entry.by.name);
+  return { title: words.log.kinds[entry.kind], ...rest, notes: [...notes, by].filter(Boolean) };
 };

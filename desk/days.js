@@ -1,11 +1,12 @@
-import { refusal } from "../../refusal.js";
+import { refusal } from "./refusal.js";
 
-/** This computer's date at `time`, as a date field holds it. */
-export const dayOf = (time) => {
+/** This computer's date and time at `time`, as a date-and-time field holds it. */
+export const minuteOf = (time) => {
   const date = new Date(time);
-  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return parts.map((part) => String(part).padStart(2, "0")).join("-");
+  return new Date(date - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16);
 };
+
+export const dayOf = (time) => minuteOf(time).slice(0, 10);
 
 /** The last day that a date field takes, which also keeps its year to four digits. */
 export const LAST_DAY = "2999-12-31";
@@ -18,3 +19,5 @@ export const spanOfDays = ({ from, to }) => ({
 
 export const faultOfDays = ({ from, to }) =>
   from && to && from > to ? refusal("days_reversed", { field: "to" }) : null;
+
+export const localTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;

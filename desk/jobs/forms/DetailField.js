@@ -1,0 +1,47 @@
+import Field from "../../ui/Field.js";
+import SelectField from "../../ui/SelectField.js";
+import { useWords } from "../../words/useWords.js";
+import { PLAIN_DETAILS } from "../details.js";
+import { LAST_DAY, minuteOf } from "../../days.js";
+
+const LONGEST_LINE = 500;
+// The server sets it for a new job that leaves it out.
+const ALWAYS_SET = "requestedAt";
+const CONTROLS = {
+  phone: { type: "tel" },
+  time: { type: "datetime-local", max: `${LAST_DAY}T23:59` },
+};
+
+const typedOf = (job, name) => {
+  const value = job?.[name] ?? "";
+  return value && PLAIN_DETAILS[name].type === "time" ? minuteOf(value) : value;
+};
+
+/** The plain details among a form's values. A time of `job` that was left alone keeps its seconds. */
+export const readDetails = (values, job) => {
+  const read = (name) => {
+    if (!values[name]) return null;
+    if (values[name] === typedOf(job, name)) return job[name];
+    return PLAIN_DETAILS[name].type === "time"
+      ? new Date(values[name]).toISOString()
+      : values[name];
+  };
+  const names = Object.keys(values).filter(
+    (name) => name in PLAIN_DETAILS && (values[name] || name !== ALWAYS_SET),
+  );
+  return Object.fromEntries(names.map((name) => [name, read(name)]));
+};
+
+/** The control for a plain detail, as its row of the table describes it. */
+const DetailField = ({ name, job, ...props }) => {
+  const words = useWords();
+  const { type, limit, isRequired } = PLAIN_DETAILS[name];
+  const required = Boolean(isRequired || (job && name === ALWAYS_SET));
+  const label = required ? words.fields[name] : words.form.optional(words.fields[name]);
+  const field = { name, label, required, defaultValue: typedOf(job, name), ...props };
+  if (type === "choice") return <SelectField {...field} options={{ "": "", ...words[name] }} />;
+  if (limit > LONGEST_LINE) return <Field {...field} as="textarea" rows={2} />;
+  return <Field {...field} {...CONTROLS[type]} />;
+};
+
+export default DetailField;
