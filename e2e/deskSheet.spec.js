@@ -1,11 +1,11 @@
-import { distanceM, LIMITS } from "@tow/rules";
+import { distanceM, LIMITS, stopsOf } from "@tow/rules";
 import { PDFDocument } from "pdf-lib";
 import { pointAt } from "../testing/client.js";
 import { expect, townTest as test } from "./deskFixtures.js";
 import { YARD } from "./town.js";
 
 const POINT_EVERY_MS = 15_000;
-const standingAt = (place) => Array(16).fill({ ...place, speed: 0 });
+const standingAt = ({ lat, lng }) => Array(16).fill({ lat, lng, speed: 0 });
 
 /** The truck passes these places, and the server's clock keeps up. */
 const drive = async (server, driver, job, places) => {
@@ -43,10 +43,7 @@ test("a tow that changed trucks is corrected, and its sheet is one true page in 
   const take = async (driver, ...steps) => {
     for (const step of steps) await driver.step(job.id, step);
   };
-  const [pickup, dropoff] = [
-    { lat: job.pickupLat, lng: job.pickupLng },
-    { lat: job.dropLat, lng: job.dropLng },
-  ];
+  const [pickup] = stopsOf(job);
   const loaded = await roadAhead();
   const firstHalf = loaded.splice(0, loaded.length / 2);
   await ana.post(`/jobs/${job.id}/accept`);
