@@ -10,8 +10,8 @@ export { scratchFolder } from "./stores.js";
  * A real server on a free port, with one company, `dispatch`. Options go to `startServer`;
  * `prepare(dataDir)` runs first, to import a map. `travel(ms)` moves the server's clock on.
  */
-export const startTestServer = async ({ prepare, ...options } = {}) => {
-  const store = await scratchStore();
+export const startTestServer = async ({ prepare, store, ...options } = {}) => {
+  store ??= await scratchStore();
   const { dataDir, databaseUrl } = store;
   await prepare?.(dataDir);
   let travelledMs = 0;

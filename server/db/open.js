@@ -12,9 +12,11 @@ const getMigrations = async () => {
   return Object.fromEntries(await Promise.all(files.map(load)));
 };
 
+export const migratorOf = (db) => new Migrator({ db, provider: { getMigrations } });
+
 /** Applies what is pending in one transaction, which servers that start together take in turn. */
 const migrate = async (db) => {
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const { error } = await migratorOf(db).migrateToLatest();
   if (/previously executed migration .* is missing/.test(error?.message)) {
     throw new Error("a newer release of towing has upgraded it. Run that release, or a later one.");
   }

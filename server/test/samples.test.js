@@ -1,16 +1,12 @@
 import assert from "node:assert/strict";
-import { readFileSync, readdirSync, writeFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import { test } from "node:test";
-import { gunzipSync } from "node:zlib";
-import { sqliteFile } from "../db/sqlite.js";
 import { advance } from "./checks.js";
-import { clientFor, signIn } from "../../testing/client.js";
-import { startTestServer } from "../../testing/server.js";
+import { clientFor, dispatchFor, signIn } from "../../testing/client.js";
+import { SAMPLES, serveSample } from "../../testing/released.js";
 import { openSocket } from "../../testing/socket.js";
 
-const FOLDER = new URL("samples/", import.meta.url);
-const read = (name) => readFileSync(new URL(name, FOLDER));
-const releases = readdirSync(FOLDER).flatMap((name) => name.match(/^.+(?=\.sqlite\.gz$)/) ?? []);
+const releases = readdirSync(SAMPLES).flatMap((name) => name.match(/^.+(?=\.sqlite\.gz$)/) ?? []);
 assert.ok(releases.length > 0);
 
 /** `now` without the fields that have been added since `then`. */
@@ -24,16 +20,9 @@ const asKnownThen = (now, then) => {
 
 for (const release of releases) {
   test(`the data of release ${release} opens whole, and work goes on`, async (t) => {
-    const { madeAt, dispatchKey, driver, otherTokens, jobId, waybillId, answers } = JSON.parse(
-      read(`${release}.json`),
-    );
-    const server = await startTestServer({
-      databaseUrl: undefined,
-      now: () => madeAt,
-      prepare: (dataDir) =>
-        writeFileSync(sqliteFile(dataDir), gunzipSync(read(`${release}.sqlite.gz`))),
-    });
+    const { server, sample } = await serveSample(release);
     t.after(server.close);
+    const { dispatchKey, driver, otherTokens, jobId, waybillId, answers } = sample;
 
     const tokens = { driver: driver.accessToken, dispatch: dispatchKey, ...otherTokens };
     for (const [caller, byPath] of Object.entries(answers)) {
@@ -51,5 +40,8 @@ for (const release of releases) {
     assert.match(String(file), /^%PDF-.*%%EOF\n$/s);
     const { status } = await advance(phone, await phone.get(`/jobs/${jobId}`), "completed");
     assert.equal(status, "completed");
+    const dispatch = dispatchFor(server.url, { dispatchKey });
+    assert.equal((await dispatch.get("/dispatch/me")).access, "owner");
+    assert.ok((await dispatch.events()).some((event) => event.jobId === jobId));
   });
 }

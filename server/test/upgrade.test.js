@@ -76,6 +76,12 @@ await storeAsReleased(
     firstAnswers: [
       {
         companyId: "c",
+        key: JSON.stringify(["/dispatch/jobs", null, "1"]),
+        answer: JSON.stringify({ id: "j", contactName: "Sra. Núñez" }),
+        createdAt: now,
+      },
+      {
+        companyId: "c",
         key: JSON.stringify(["/dispatch/jobs/:id/waybills", "j", "1"]),
         answer: JSON.stringify(firstAnswer),
         createdAt: now,
@@ -115,4 +121,13 @@ test("each truck is where the release last saw it", async () => {
 test("a call repeated across the upgrade gets its first answer, which lacks the new fields", async () => {
   const headers = { ...AS_PNG, "idempotency-key": "1" };
   assert.deepEqual(await dispatch.post("/dispatch/jobs/j/waybills", PNG, headers), firstAnswer);
+});
+
+test("an answer that was kept before the upgrade loses an erased contact too", async () => {
+  const order = { ...TRIP, reference: "J-1", contactName: "Sra. Núñez" };
+  const repeat = () => dispatch.post("/dispatch/jobs", order, { "idempotency-key": "1" });
+  await dispatch.patch("/dispatch/jobs/j", order);
+  assert.equal((await repeat()).contactName, order.contactName);
+  await dispatch.delete("/dispatch/jobs/j/contact");
+  assert.deepEqual(await repeat(), { id: "j", contactName: null });
 });
