@@ -25,21 +25,24 @@ export const createCommentTaker = (services) => {
     return { comment: answer, ...mark };
   };
 
-  const take = async (socket, payload) => {
-    await limits.spendCall(socket.data);
-    return inTurn(socket.handshake.auth.token, () => store(socket, payload));
-  };
-
   return (socket) => {
     let refused = 0;
+    // A refusal waits its turn too, since a burst's acknowledgements would add up.
+    const take = async (payload) => {
+      const refusal = await limits.spendCall(socket.data).then(
+        () => null,
+        (error) => error,
+      );
+      if (refusal && ++refused > MOST_REFUSED) socket.conn.close();
+      return inTurn(socket.handshake.auth.token, () =>
+        refusal ? Promise.reject(refusal) : store(socket, payload),
+      );
+    };
+
     socket.on("comment", async (...given) => {
       const acknowledge = given.at(-1);
-      const answer = await take(socket, given[0]).catch((error) => ({
-        error: explain(error, log),
-      }));
+      const answer = await take(given[0]).catch((error) => ({ error: explain(error, log) }));
       if (typeof acknowledge === "function") acknowledge({ epoch: socket.data.epoch, ...answer });
-      if (answer.error?.status === 429) refused += 1;
-      if (refused > MOST_REFUSED) socket.conn.close();
     });
   };
 };
