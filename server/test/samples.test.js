@@ -18,6 +18,12 @@ const asKnownThen = (now, then) => {
   );
 };
 
+// A job's offers were listed by username, and now are in the order asked.
+const byDriver = (answer) =>
+  JSON.parse(JSON.stringify(answer), (name, value) =>
+    name === "offers" ? value.toSorted((a, b) => a.driverId.localeCompare(b.driverId)) : value,
+  );
+
 for (const release of releases) {
   test(`the data of release ${release} opens whole, and work goes on`, async (t) => {
     const { server, sample } = await serveSample(release);
@@ -28,7 +34,7 @@ for (const release of releases) {
     for (const [caller, byPath] of Object.entries(answers)) {
       for (const [path, then] of Object.entries(byPath)) {
         const now = await clientFor(server.url, tokens[caller]).get(path);
-        assert.deepEqual(asKnownThen(now, then), then, path);
+        assert.deepEqual(asKnownThen(byDriver(now), byDriver(then)), byDriver(then), path);
       }
     }
     await server.anyone.post("/auth/refresh", { refreshToken: driver.refreshToken });
