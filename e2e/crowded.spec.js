@@ -40,7 +40,10 @@ test("on the smallest phone, notices never push what matters out of view", async
   await test.step("Delivered shows its warnings, and its field over a keyboard", async () => {
     await tap(words.job.advance("delivered"));
     await look("delivered");
-    await expectInSight(...(await phone.dialog.getByRole("alert").all()));
+    await expectInSight(
+      ...(await phone.dialog.getByRole("alert").all()),
+      phone.field(words.receivedBy),
+    );
     await expect(phone.dialog.getByRole("alert").first()).toContainText(words.job.noWaybill);
     await phone.field(words.receivedBy).fill(" Rosa Vidal ");
     await page.setViewportSize({ width: 320, height: 310 });

@@ -8,6 +8,7 @@ const JOB = {
   vehicleDesc: "Nissan Versa gris, placas ABC-123-D",
   notes: "La llanta delantera está trabada. El encargado tiene las llaves.",
   contactPhone: "55 5555 0142",
+  client: "Seguros Atlas",
 };
 
 test("the map's labels stay whole, and clear of Back, on any phone", async ({
@@ -48,7 +49,17 @@ for (const locale of ["en-GB", "es-MX"]) {
       const { words, text, button } = phone;
       const look = (name) => page.screenshot({ path: info.outputPath(`${name}.png`) });
       await dispatch.patch("/dispatch/company", { phone: "55 5555 0100" });
-      await phone.openOffer(await dispatch.offer(await phone.startShift(dispatch), JOB));
+      // A company has a range only once it has driven many legs.
+      await page.route("**/route/eta", async (route) => {
+        const response = await route.fetch();
+        const learned = { etaSeconds: 600, lowSeconds: 480, highSeconds: 840 };
+        await route.fulfill({ response, json: { ...(await response.json()), ...learned } });
+      });
+      await page.clock.install();
+      const dueAt = new Date(Date.now() + 30 * 60_000).toISOString();
+      await phone.openOffer(
+        await dispatch.offer(await phone.startShift(dispatch), { ...JOB, dueAt }),
+      );
       const distances = text(/^[\d.]+ k?m$/);
       await expect(distances).toHaveCount(2);
       await look("offer");
@@ -68,9 +79,17 @@ for (const locale of ["en-GB", "es-MX"]) {
         text(/^\d+ min$/),
       );
       await expectInSight(button(words.job.callCustomer), button(words.callDispatch));
+      await expectInSight(
+        text("10 min"),
+        text(/^8 \S+ 14 min$/),
+        text(words.job.forClient(JOB.client)),
+      );
       await look("en-route");
 
+      await page.unrouteAll({ behavior: "wait" });
       await phone.loseSignal();
+      await page.clock.fastForward("01:00");
+      await expectInSight(text("9 min"), text(/^7 \S+ 13 min$/));
       await phone.advance(
         ...["on_scene", "loaded", "in_transit"].map((step) => words.status[step]),
       );

@@ -1,4 +1,5 @@
 import { expect, test } from "./phone.js";
+import { YARD } from "./town.js";
 
 test("an offer that another driver takes leaves Home, and answers Job taken, but not over the next", async ({
   phone,
@@ -177,14 +178,16 @@ for (const minutes of [10, -10]) {
   });
 }
 
-test("an offer that arrives while the driver is on another screen is announced", async ({
+test("an offer is announced on another screen, and off the map is measured in a straight line", async ({
   phone,
   dispatch,
 }) => {
   const driver = await phone.startShift(dispatch);
   await phone.tap("History");
-  const job = await dispatch.offer(driver);
+  const job = await dispatch.offer(driver, { pickupLat: YARD.lat + 1, pickupLng: YARD.lng });
   await expect(phone.text(`New offer ${job.reference}`)).toBeVisible();
   await phone.tap("Open");
   await expect(phone.button("Accept")).toBeVisible();
+  await expect(phone.text("2 h 47 min approx.")).toBeVisible();
+  await expect(phone.text("111.2 km")).toBeVisible();
 });

@@ -28,10 +28,10 @@ const ActiveJobScreen = ({ job }) => {
     <>
       <Stepper reference={job.reference} steps={state.steps} />
       <Estimate eta={state.eta} />
-      <JobTerms job={job} now={state.now} />
       <NextStop stop={stops.current} onNavigate={actions.navigate} />
       {stops.upcoming && <Stop stop={stops.upcoming} />}
       <Vehicle job={job} />
+      <JobTerms job={job} now={state.now} />
       <FoldedNotes notes={job.notes} />
       <JobShortcuts
         unread={state.unread}

@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACE, TARGET, themed, useIsLargeText } from "../../theme.js";
+import { RADIUS, SPACE, TARGET, themed, useIsLargeText, useIsSmallPhone } from "../../theme.js";
 import AppText from "../ui/AppText.js";
 import TapShield from "../ui/TapShield.js";
 
@@ -15,6 +15,7 @@ const Dialog = ({ title, buttons, isTyping, hasField = isTyping, onClose, childr
   const { top, bottom } = useSafeAreaInsets();
   // Large text leaves no room to pin the buttons.
   const isLargeText = useIsLargeText();
+  const isSmallPhone = useIsSmallPhone();
   const scroller = useRef(null);
   const showField = () =>
     isTyping && !isLargeText && scroller.current?.scrollToEnd({ animated: false });
@@ -25,7 +26,7 @@ const Dialog = ({ title, buttons, isTyping, hasField = isTyping, onClose, childr
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.dialog, clearance]}>
+        <View style={[styles.dialog, isSmallPhone && styles.tight, clearance]}>
           <ScrollView
             ref={scroller}
             persistentScrollbar
@@ -61,6 +62,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.panel,
     boxShadow: colors.shadow,
   },
+  tight: { width: "94%", gap: SPACE.s, padding: SPACE.m },
   stack: { gap: SPACE.s },
 }));
 
