@@ -67,7 +67,6 @@ export const createFakeLocation = (isInFront) => {
         Object.assign(location, { isRunning: true, hasService: true, language });
       }),
       stop: native(() => void (location.isRunning = false)),
-      isTracking: native(() => location.isRunning && location.hasService),
     }),
   };
   return location;

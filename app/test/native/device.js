@@ -27,6 +27,8 @@ export const device = (global.device ??= {
   network: { type: "CELLULAR", isConnected: true, isInternetReachable: true },
   updates: null,
   hasService: false,
+  /** Its notification was swiped away, or its channel switched off. The service goes on. */
+  isServiceHidden: false,
   isLocked: false,
 });
 

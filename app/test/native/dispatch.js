@@ -16,7 +16,9 @@ export const startDispatch = async () => {
   process.env.EXPO_PUBLIC_SERVER_URL = scene.url;
   return {
     ...scene,
-    ...Object.fromEntries(["offer", "get", "post", "waybill"].map((name) => [name, asker(name)])),
+    ...Object.fromEntries(
+      ["offer", "get", "post", "waybill", "passTime"].map((name) => [name, asker(name)]),
+    ),
     stop: () => {
       child.disconnect();
       return once(child, "exit");

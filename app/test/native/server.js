@@ -13,6 +13,7 @@ const ASKS = {
   }),
   offer: dispatch.offer,
   get: dispatch.get,
+  passTime: server.travel,
   post: dispatch.post,
   waybill: (jobId) => dispatch.post(`/dispatch/jobs/${jobId}/waybills`, PDF, AS_PDF),
 };

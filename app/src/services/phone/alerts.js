@@ -60,10 +60,7 @@ export const alerts = {
   },
 
   /** With `afterSeconds` the system holds it, and shows it even if none of the app is running. */
-  show: async (
-    { id, title, body, afterSeconds, isOffer, kind = isOffer ? "offer" : "message" },
-    language,
-  ) => {
+  show: async ({ id, title, body, afterSeconds, kind = "message" }, language) => {
     // After an update, the first alert may come before the app has been opened.
     await makeChannels(language);
     const { channelId, sound } = KINDS[kind];

@@ -10,14 +10,7 @@ export const alerts = {
     return permission === "default" ? "undetermined" : permission;
   },
   requestAccess: async () => window.Notification?.requestPermission(),
-  show: async ({
-    id,
-    title,
-    body,
-    afterSeconds,
-    isOffer,
-    kind = isOffer ? "offer" : "message",
-  }) => {
+  show: async ({ id, title, body, afterSeconds, kind }) => {
     // A browser cannot hold one for later.
     if (afterSeconds > 0) return;
     // Without `renotify`, one that replaces another makes no sound.

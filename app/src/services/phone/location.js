@@ -1,9 +1,7 @@
 import * as Location from "expo-location";
-import { getPermissionsAsync, getPresentedNotificationsAsync } from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
 import { wordsFor } from "../../words/index.js";
 import { BATCH_EVERY_MS, FIX_EVERY_MS } from "./fixRate.js";
-import { isIos } from "./host";
 import { readAccess, requestAccess, toFix } from "./locationAccess.js";
 import { stopReminder } from "./stopReminder.js";
 
@@ -20,16 +18,6 @@ const UPDATES = {
   showsBackgroundLocationIndicator: true,
 };
 
-const isRegistered = () => Location.hasStartedLocationUpdatesAsync(TASK);
-
-// Nothing tells whether Android's service is running, but its notification is up exactly while it
-// is, and is the only one of ours that expo-notifications did not make.
-const hasLostService = async () => {
-  if (isIos || !(await getPermissionsAsync()).granted) return false;
-  const shown = await getPresentedNotificationsAsync();
-  return !shown.some(({ request }) => request.identifier.includes("foreign_notifications"));
-};
-
 export const location = {
   readAccess,
   requestAccess,
@@ -42,10 +30,9 @@ export const location = {
   },
   stop: async () => {
     await stopReminder.cancel();
-    if (await isRegistered()) await Location.stopLocationUpdatesAsync(TASK);
+    const isRegistered = await Location.hasStartedLocationUpdatesAsync(TASK);
+    if (isRegistered) await Location.stopLocationUpdatesAsync(TASK);
   },
-  /** After a restart or an update, Android brings the task back without its service. */
-  isTracking: async () => (await isRegistered()) && !(await hasLostService()),
 };
 
 // Android reports an accuracy that it does not know as 0.

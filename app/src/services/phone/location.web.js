@@ -31,7 +31,6 @@ export const location = {
   requestAccess,
   start,
   stop: () => enqueue(endWatch),
-  isTracking: () => enqueue(() => watch !== null),
 };
 
 export const defineLocationTask = () => {};

@@ -54,8 +54,8 @@ export const notifications = {
   getAllScheduledNotificationsAsync: async () => [...device.scheduled.values()],
   cancelScheduledNotificationAsync: async (id) => void device.scheduled.delete(id),
   getPresentedNotificationsAsync: async () => {
-    const hasService = device.hasService && device.permission.notifications;
-    const requests = [...device.notifications.values(), ...(hasService ? [SERVICE] : [])];
+    const isShown = device.hasService && !device.isServiceHidden && device.permission.notifications;
+    const requests = [...device.notifications.values(), ...(isShown ? [SERVICE] : [])];
     return requests.map((request) => ({ request }));
   },
   dismissNotificationAsync: async (id) => device.notifications.delete(id),
