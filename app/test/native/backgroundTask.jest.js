@@ -1,4 +1,5 @@
 import "./mockModules.js";
+import { waitFor } from "@testing-library/react-native";
 import { BATCH_EVERY_MS } from "../../src/services/phone/fixRate.js";
 import { device, isIos, reboot, runLocationTask } from "./device.js";
 import { startDispatch } from "./dispatch.js";
@@ -23,10 +24,13 @@ beforeAll(async () => {
   Object.assign(device.permission, { foreground: true, background: true, notifications: true });
   const app = coldStart();
   await app.open();
+  app.wentBehind();
   await app.signIn(dispatch.driver.username, dispatch.driver.password);
   await app.attach(dispatch.truck.id);
   await app.setDuty(true);
-  await app.tick();
+  const isOnDuty = () => expect(app.store.getState().persisted.shift.onDuty).toBe(true);
+  await waitFor(isOnDuty, { timeout: 20_000 });
+  await app.yieldStorage();
   const updates = { taskName: "tow-location" };
   Object.assign(device, { isLocked: true, updates, hasService: !isIos });
 });
