@@ -135,7 +135,7 @@ test("the company's number, country and periods are set beside a colleague's cha
   await page.getByRole("link", { name: "Company" }).click();
   await desk.button("Edit").click();
   await dispatch.patch("/dispatch/company", { name: "Grúas Norte" });
-  await desk.fill({ "Phone (optional)": "55 5000 1000", "Keep positions for": "90" });
+  await desk.fill({ "Phone (optional)": "55 5000 1000", "Days to keep positions": "90" });
   await page.getByLabel("Country").selectOption("Mexico");
   await desk.button("Save").click();
   expect(await desk.answer("Yes")).toContain("Positions older than 90 days will be deleted");

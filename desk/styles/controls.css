@@ -124,6 +124,7 @@ button[aria-disabled="true"] {
   min-width: 0;
   font: inherit;
   resize: vertical;
+  scroll-margin-bottom: 2rem;
 }
 
 .field :focus-visible {
@@ -171,7 +172,7 @@ fieldset {
   justify-content: end;
   row-gap: 0;
   min-height: 48px;
-  padding-right: 5px;
+  padding: 3px 5px 3px 0;
 }
 
 .driver-choice .grows {

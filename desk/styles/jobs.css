@@ -147,6 +147,7 @@ dialog .map > * {
 }
 
 .report td {
+  white-space: normal;
   width: auto;
 }
 

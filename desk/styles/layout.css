@@ -118,7 +118,7 @@ form > .grows {
   gap: 10px;
 }
 
-.of-times {
+.roomy {
   --least: 14rem;
 }
 

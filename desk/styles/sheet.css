@@ -61,6 +61,12 @@
   gap: 5px;
 }
 
+@media screen and (width < 840px) {
+  .sheet {
+    zoom: calc((100vw - 45px) / 210mm);
+  }
+}
+
 @page {
   margin: 12mm;
 }

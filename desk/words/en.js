@@ -155,6 +155,7 @@ export default {
     trip: "Trip",
     contact: "Contact",
     service: "Service",
+    anyTruck: "Any",
     makeTow: "Turn into a tow",
     holdHint: "To book ahead. Automatic offers begin then.",
     firstPickup: "First pickup",
@@ -438,22 +439,23 @@ export default {
     },
   },
   company: {
-    purpose: "Drivers call this number from the app. Customers see both on their link.",
+    purpose:
+      "Drivers call this number from the app. Customers see it, and the name, on their link.",
     noPhone: "None yet, so nobody has a button to call you.",
     country: "Country",
     countryHint: "Phone numbers with no country code are dialled as this country's.",
     noCountry: "None yet, so phone numbers are dialled with no country code.",
     keepPositionsDays: {
-      label: "Keep positions for",
+      label: "Days to keep positions",
       warning: (days) =>
         `Positions older than ${days} will be deleted for good, and those jobs lose their track. Go on?`,
     },
     keepContactsDays: {
-      label: "Keep contacts for",
+      label: "Days to keep contacts",
       warning: (days) =>
         `The contact of every job that ended over ${days} ago will be erased for good. Go on?`,
     },
-    periodHint: "Days. Leave it empty to keep them for ever.",
+    periodHint: "Leave it empty to keep them for ever.",
     days: (count) => (count === 1 ? "1 day" : `${count} days`),
     forEver: "No limit",
   },

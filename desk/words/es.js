@@ -51,9 +51,9 @@ export default {
     busy: "Ocupado",
     silent: "Sin señal",
     off: "Fuera de turno",
-    deciding: "Con una oferta abierta",
+    deciding: "Con otra oferta",
     declined: "Rechazó",
-    handed_over: "Se le retiró un servicio",
+    handed_over: "Fue relevado",
     disabled: "Desactivado",
     outOfService: "Fuera de servicio",
     undelivered: "El teléfono no ha confirmado",
@@ -155,6 +155,7 @@ export default {
     trip: "Traslado",
     contact: "Contacto",
     service: "Servicio",
+    anyTruck: "Cualquiera",
     makeTow: "Convertir en arrastre",
     holdHint: "Para programarlo. La oferta automática empieza entonces.",
     firstPickup: "Primer origen",
@@ -442,22 +443,23 @@ export default {
     },
   },
   company: {
-    purpose: "Los operadores llaman a este número desde la app. El cliente ve ambos en su enlace.",
+    purpose:
+      "Los operadores llaman a este número desde la app. El cliente lo ve en su enlace, con el nombre.",
     noPhone: "Aún no hay, así que nadie tiene un botón para llamarte.",
     country: "País",
     countryHint: "Los teléfonos sin código de país se marcan como de este país.",
     noCountry: "Aún no hay, así que los teléfonos se marcan sin código de país.",
     keepPositionsDays: {
-      label: "Conservar ubicaciones por",
+      label: "Días que se guardan las ubicaciones",
       warning: (days) =>
         `Las ubicaciones de hace más de ${days} se borrarán para siempre, y esos servicios perderán su recorrido. ¿Continuar?`,
     },
     keepContactsDays: {
-      label: "Conservar contactos por",
+      label: "Días que se guardan los contactos",
       warning: (days) =>
         `El contacto de cada servicio cerrado hace más de ${days} se borrará para siempre. ¿Continuar?`,
     },
-    periodHint: "Días. Déjalo vacío para no borrar nunca.",
+    periodHint: "Déjalo vacío para no borrar nunca.",
     days: (count) => (count === 1 ? "1 día" : `${count} días`),
     forEver: "Sin límite",
   },

@@ -32,14 +32,14 @@ export const readDetails = (values, job) => {
   return Object.fromEntries(names.map((name) => [name, read(name)]));
 };
 
-/** The control for a plain detail, as its row of the table describes it. */
-const DetailField = ({ name, job, ...props }) => {
+/** The control for a plain detail, as its row of the table describes it. `none` names no choice. */
+const DetailField = ({ name, job, none = "", ...props }) => {
   const words = useWords();
   const { type, limit, isRequired } = PLAIN_DETAILS[name];
   const required = Boolean(isRequired || (job && name === ALWAYS_SET));
   const label = required ? words.fields[name] : words.form.optional(words.fields[name]);
   const field = { name, label, required, defaultValue: typedOf(job, name), ...props };
-  if (type === "choice") return <SelectField {...field} options={{ "": "", ...words[name] }} />;
+  if (type === "choice") return <SelectField {...field} options={{ "": none, ...words[name] }} />;
   if (limit > LONGEST_LINE) return <Field {...field} as="textarea" rows={2} />;
   return <Field {...field} {...CONTROLS[type]} />;
 };

@@ -33,14 +33,17 @@ const TripFields = ({ job, editor, onTruckType }) => {
         )}
       </div>
       <StopFields editor={editor} />
-      <div className="pair">
+      <div className="pair roomy">
         {detail("vehicleDesc")}
-        {detail("truckType", { onChange: ({ target }) => onTruckType?.(target.value) })}
+        {detail("truckType", {
+          none: words.anyTruck,
+          onChange: ({ target }) => onTruckType?.(target.value),
+        })}
         {detail("contactName")}
         {detail("contactPhone")}
       </div>
       {detail("notes")}
-      <div className="pair of-times">
+      <div className="pair roomy">
         {detail("client")}
         {detail("requestedAt")}
         {detail("dueAt")}
