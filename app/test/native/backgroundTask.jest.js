@@ -1,4 +1,5 @@
 import "./mockModules.js";
+import { setImmediate as drainPromises } from "node:timers/promises";
 import { waitFor } from "@testing-library/react-native";
 import { BATCH_EVERY_MS } from "../../src/services/phone/fixRate.js";
 import { device, isIos, reboot, runLocationTask } from "./device.js";
@@ -30,7 +31,8 @@ beforeAll(async () => {
   await app.setDuty(true);
   const isOnDuty = () => expect(app.store.getState().persisted.shift.onDuty).toBe(true);
   await waitFor(isOnDuty, { timeout: 20_000 });
-  await app.yieldStorage();
+  // That ends this runtime, which stops the updates as it goes.
+  await app.yieldStorage().then(drainPromises);
   const updates = { taskName: "tow-location" };
   Object.assign(device, { isLocked: true, updates, hasService: !isIos });
 });
