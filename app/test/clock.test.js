@@ -80,6 +80,7 @@ const holds = (happenings, check) =>
     { seed: 1, numRuns: 1000 },
   );
 
+const sumOfChanges = (list) => list.reduce((sum, [name, ms]) => sum + (name === "set" ? ms : 0), 0);
 const isTrue = ({ errorMs }) => Math.abs(errorMs) <= 5000;
 const anything = fc.array(happening("wait", "sleep", "look", "restart", "reboot", "tap", "tap"));
 
@@ -90,6 +91,15 @@ test("on a phone that stays awake, every tap is true however often the clock is 
   holds(
     fc.array(fc.oneof(change, happening("wait", "look", "restart", "tap", "tap"))),
     (tap) => isTrue(tap) && !tap.isUncertain,
+  ));
+
+test("however often the clock is changed among sleeps and restarts, no wrong time is unmarked", () =>
+  holds(
+    fc
+      .array(fc.oneof(change, happening("wait", "sleep", "restart", "reboot", "tap", "tap")))
+      // Changes that cancel out leave nothing for the server's time to show.
+      .filter((list) => Math.abs(sumOfChanges(list)) > 6000),
+    (tap) => isTrue(tap) || tap.isUncertain,
   ));
 
 test("after one change among any sleeps and restarts, each tap is true or marked uncertain", () =>

@@ -244,3 +244,30 @@ test("an answer from before a restore that arrives after it does not count", asy
     ["en_route", ["en_route"]],
   );
 });
+
+test("a job that was accepted and cancelled since the backup can be offered and cancelled anew", async () => {
+  const { driver, phone } = await world.onDuty();
+  const job = await server.offer([]);
+  const backup = server.backUp();
+  for (const reason of ["Gone", "Still gone"]) {
+    await server.dispatch(`POST /dispatch/jobs/${job.id}/offer`, { offerTo: [driver.id] });
+    await world.moment();
+    assert.equal(shownStatus(phone, job), "offered");
+    await phone.finish(phone.app.accept(job.id));
+    await server.cancel(job, reason);
+    await world.moment();
+    assert.deepEqual(noticesOn(phone), [`Dispatch cancelled job ${job.reference}: ${reason}`]);
+    await restore(backup);
+  }
+});
+
+test("a driver who has signed out with no signal still completes a job again", async () => {
+  const { phone, job } = await world.onJob({ status: "delivered" });
+  const backup = server.backUp();
+  await world.advanceTo(phone, job, "completed");
+  loseSignal(phone);
+  await phone.finish(phone.app.signOut({}));
+  await restore(backup);
+  await world.regainSignal(phone);
+  assert.deepEqual([(await server.job(job)).status, phone.tokenStore.text], ["completed", null]);
+});

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { AS_PDF, PASSWORD, PDF } from "../../testing/client.js";
+import { PASSWORD } from "../../testing/client.js";
 import { selectCanErase, selectLeftBehind } from "../src/store/selectors/session.js";
 import { CLEAR, REQUEST_LOST, answered, slow } from "./support/link.js";
 import { sharedWorld } from "./support/stories.js";
@@ -33,7 +33,7 @@ const startShiftChange = async (phone, { username }) => {
 const withUnsentWork = async () => {
   const scene = await world.onJob({ status: "delivered" });
   const { phone, job } = scene;
-  await server.dispatch(`POST /dispatch/jobs/${job.id}/waybills`, PDF, AS_PDF);
+  await world.issueWaybill(job);
   await world.moment();
   loseSignal(phone);
   await world.locate(phone);
@@ -52,7 +52,7 @@ const withStrandedWork = async () => {
 
 const assertArrived = async ({ driver, job }) => {
   assert.equal((await server.job(job)).status, "completed");
-  assert.equal((await server.comments(job)).length, 1);
+  assert.equal((await server.comments(job)).filter(({ system }) => !system).length, 1);
   assert.equal((await server.track(driver)).length, 1);
 };
 

@@ -1,8 +1,10 @@
 import { correctSpans, offsetWithin } from "./corrections.js";
 
 const JUMP_MS = 2000;
-// A phone sleeps this long between two runs of the location task as a matter of course.
-const SHORT_SLEEP_MS = 90_000;
+// Twice as long as a phone sleeps between two runs of the location task.
+const SHORT_SLEEP_MS = 30_000;
+// No answer and no fresh fix takes this long to come.
+const LONGEST_LAG_MS = 90_000;
 const CORRECTIONS_KEPT = 200;
 
 const UNSET = {
@@ -73,7 +75,10 @@ export const createClock = ({ now, uptime }) => {
         offsetMs,
         spans: [],
         corrections: [...corrections, ...correctSpans(spans, errorMs)].slice(-CORRECTIONS_KEPT),
-        fixes: { ...fixes, isCurrent: fixes.isCurrent && Math.abs(errorMs) < JUMP_MS },
+        fixes:
+          Math.abs(errorMs) < JUMP_MS && spans.every(({ jumpMs }) => jumpMs >= 0)
+            ? fixes
+            : UNSET.fixes,
       },
       errorMs !== 0 || spans.some(({ id, isShort }) => !isShort || id === stampedSpanId),
     );
@@ -126,7 +131,7 @@ export const createClock = ({ now, uptime }) => {
       const { spans, fixes } = current();
       if (fixes.isCurrent && Math.abs(skewMs - fixes.skewMs) < JUMP_MS) return;
       // Fixes that the satellites date show a change that another may undo before the server is heard.
-      const wasSet = Math.abs(skewMs - (fixes.skewMs ?? skewMs)) > SHORT_SLEEP_MS;
+      const wasSet = Math.abs(skewMs - (fixes.skewMs ?? skewMs)) > LONGEST_LAG_MS;
       const noted = wasSet ? spans.map((span) => ({ ...span, wasSet })) : spans;
       change({ spans: noted, fixes: { skewMs, isCurrent: true } }, true);
     },
@@ -136,7 +141,7 @@ export const createClock = ({ now, uptime }) => {
       const [wall, steady] = [now(), uptime()];
       return (serverTime) => {
         const tripMs = now() - wall;
-        const wasSetMeanwhile = tripMs < uptime() - steady - JUMP_MS || tripMs >= SHORT_SLEEP_MS;
+        const wasSetMeanwhile = tripMs < uptime() - steady - JUMP_MS || tripMs >= LONGEST_LAG_MS;
         if (!wasSetMeanwhile) measure(serverTime - now(), serverTime - wall);
       };
     },

@@ -1,6 +1,6 @@
 import { clockChanged } from "../../store/persisted/clock.js";
 import { trucksFetched } from "../../store/persisted/latest.js";
-import { detachAsked, dutyChosen, locationAsked } from "../../store/persisted/shift.js";
+import { detachingChanged, dutyChosen, locationAsked } from "../../store/persisted/shift.js";
 import { selectIsDutyElsewhere } from "../../store/selectors/index.js";
 import { NO_ANSWER, isSuccess, outcomeOf } from "../api/outcomes.js";
 import { NO_TRUCK, applyMe } from "../sync/shiftUpdates.js";
@@ -38,10 +38,12 @@ export const attach = ({ api, store, scheduler }, truckId) =>
 
 export const detach = async ({ api, store, scheduler }, truckId) => {
   if (!(await flushSteps({ store, scheduler }))) return NO_ANSWER;
-  await store.commitBestEffort(detachAsked());
+  await store.commitBestEffort(detachingChanged(true));
   const apply = ({ truckReleasedAt }, version) =>
     applyMe({ ...NO_TRUCK, truckReleasedAt }, version);
-  return changeTruck({ api, store, scheduler }, undefined, () =>
+  const outcome = await changeTruck({ api, store, scheduler }, undefined, () =>
     api.callInto(`POST /trucks/${truckId}/detach`, apply, { onlyHere: false }),
   );
+  if (outcome.kind === "refused") await store.commitBestEffort(detachingChanged(false));
+  return outcome;
 };

@@ -1,5 +1,9 @@
 import { shiftChangeNoted } from "../../store/runtime/session.js";
-import { selectCanErase, selectLeftBehind } from "../../store/selectors/session.js";
+import {
+  selectCanErase,
+  selectIsLeavingUnfinished,
+  selectLeftBehind,
+} from "../../store/selectors/index.js";
 import { isSuccess } from "../api/outcomes.js";
 import { withTimeout } from "../concurrency.js";
 
@@ -20,8 +24,8 @@ export const startShiftChange = ({ store, send, timers, currentSync, name }) => 
   const countLeft = () => {
     const state = store.getState();
     // A session that has ended took its duty with it.
-    const isDutyUnsent = Boolean(currentSync()) && state.persisted.shift.dutyWanted === false;
-    return selectLeftBehind(state).total + Number(isDutyUnsent);
+    const isUnfinished = Boolean(currentSync()) && selectIsLeavingUnfinished(state);
+    return selectLeftBehind(state).total + Number(isUnfinished);
   };
 
   const blockedBy = () => {

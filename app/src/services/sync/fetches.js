@@ -1,6 +1,7 @@
 // Each of these fetches a part of one job, commits it, and resolves to the call's outcome.
 import { oldThreadFetched } from "../../store/persisted/history.js";
 import { threadChecked } from "../../store/persisted/threads.js";
+import { selectLostJob } from "../../store/selectors/index.js";
 import { loseJob, resendComments } from "./restores.js";
 import { applyComments, applyJob, applyWaybills } from "./serverUpdates.js";
 
@@ -17,7 +18,9 @@ export const fetchThread = async ({ api, store }, jobId) => {
     oldThreadFetched({ jobId, comments }),
   ]);
   if (outcome.kind === "refused")
-    await store.commitBestEffort(threadChecked({ jobId, lostIds: [] }));
+    await store.commitBestEffort(
+      (state) => !selectLostJob(state, jobId) && threadChecked({ jobId, lostIds: [] }),
+    );
   return outcome;
 };
 

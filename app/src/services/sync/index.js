@@ -67,7 +67,7 @@ export const startSync = (session) => {
     store,
     stream,
     token: tokens.dataToken,
-    onHeartbeat: tick,
+    onWake: tick,
   });
   const wantedWaybills = createRequestQueue(isClosed);
   const wantedMapData = createRequestQueue(isClosed);

@@ -22,4 +22,5 @@ export const applyJobList = (listed, before, now) => (state) => {
 };
 
 /** In one change, or a job that ended long ago would be forgotten before its thread had come. */
-export const applyUnseen = (job, comments) => [applyJob(job), applyComments(job.id, comments)];
+export const applyUnseen = (job, comments, epoch) => (state) =>
+  epoch === state.persisted.stream.epoch && [applyJob(job), applyComments(job.id, comments)];

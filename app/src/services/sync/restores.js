@@ -1,10 +1,11 @@
 // After a restore the phones are the backup. Each of these returns a change to commit.
-import { STEPS } from "@tow/rules";
+import { STEPS, hasEnded, isActive } from "@tow/rules";
 import { jobReceived, jobRemoved } from "../../store/persisted/jobs.js";
 import { lossFound, lostJobDropped } from "../../store/persisted/lost.js";
 import { jobNoticesEnded, noticeRaised, noticesUndone } from "../../store/persisted/notices.js";
 import { threadChecked } from "../../store/persisted/threads.js";
 import {
+  isSameAssignment,
   selectDriverId,
   selectJob,
   selectSteps,
@@ -32,7 +33,7 @@ const asStep = (job, event) => ({
 });
 
 /** Queues again the steps of `shown`, the phone's job, that the server's `job` lacks. */
-export const resendSteps = (shown, job) => (state) => {
+const resendSteps = (shown, job) => (state) => {
   const isLacking = (event) =>
     !job.events.some(
       (it) => it.toStatus === event.toStatus && (wasTapped(it) || !wasTapped(event)),
@@ -66,10 +67,10 @@ export const resendComments = (jobId, listed) => (state) => {
 };
 
 /** For a job whose cancellation or hand-over the server has forgotten. */
-export const bringBack = (known, job) => {
+const bringBack = (known, job) => {
   const notice = { ...jobNotice(known, "jobBack"), endsWithJob: true };
   const ids = [notice, cancellationNotice(known), cancellationNotice(job)].map(({ id }) => id);
-  return [noticesUndone(ids), noticeRaised(notice)];
+  return [noticesUndone(ids), isActive(job.status) && noticeRaised(notice)];
 };
 
 /** For a job that the server no longer gives to this driver. */
@@ -77,7 +78,8 @@ export const loseJob = (jobId) => (state) => {
   const known = state.persisted.jobs[jobId];
   if (!known) return null;
   if (["offered", "cancelled"].includes(known.status)) {
-    return jobReceived({ ...known, isUnchecked: false });
+    // It may yet be offered again, under any revision.
+    return jobReceived({ ...known, revision: 0, isUnchecked: false });
   }
   return [
     lossFound({ kind: "jobs", items: [{ ...selectJob(state, jobId), isLost: true }] }),
@@ -91,3 +93,15 @@ export const dropLostJob = (job) => [
   lostJobDropped(job.id),
   noticesUndone([jobNotice(job, "jobLost").id]),
 ];
+
+/** Compares a job with `shown`, the phone's copy from an earlier epoch. */
+export const checkJob = (shown, job) => {
+  if (shown.status === "offered" || job.assignmentSeq > shown.assignmentSeq) return null;
+  const hadLeft = shown.status === "cancelled" || !isSameAssignment(shown, job);
+  return [
+    job.status === "offered"
+      ? loseJob(job.id)
+      : isSameAssignment(shown, job) && resendSteps(shown, job),
+    hadLeft && !hasEnded(job.status) && bringBack(shown, job),
+  ];
+};

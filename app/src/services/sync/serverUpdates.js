@@ -21,7 +21,7 @@ import {
   missedChangeNotices,
   missedHandOverNotice,
 } from "./jobNotices.js";
-import { bringBack, dropLostJob, loseJob, resendSteps } from "./restores.js";
+import { checkJob, dropLostJob } from "./restores.js";
 
 const ORDERS = fieldsWhere(({ notice, driverSees }) => notice && driverSees === "always");
 
@@ -84,17 +84,6 @@ const followJob = (job) => (state) => {
   return isDone ? followCompletedJob(known, job) : followOpenJob(known, job);
 };
 
-/** Compares the first copy of a job in a new epoch with the one from before. */
-const checkJob = (shown, job) => {
-  if (shown.status === "offered" || job.assignmentSeq > shown.assignmentSeq) return null;
-  if (job.status === "offered") return loseJob(job.id);
-  const hadLeft = shown.status === "cancelled" || !isSameAssignment(shown, job);
-  return [
-    isSameAssignment(shown, job) && resendSteps(shown, job),
-    hadLeft && isActive(job.status) && bringBack(shown, job),
-  ];
-};
-
 export const applyJob = (job) => (state) => {
   const [known, lost] = [state.persisted.jobs[job.id], selectLostJob(state, job.id)];
   // Also for an older revision: a job that has been offered again was still taken away.
@@ -111,7 +100,7 @@ export const applyJob = (job) => (state) => {
   if (isOldNews(job, known)) return always;
   return [
     always,
-    known?.isUnchecked && checkJob(selectJob(state, job.id), job),
+    (known?.isUnchecked || known?.revision === 0) && checkJob(selectJob(state, job.id), job),
     lost && job.status !== "offered" && [checkJob(lost, job), dropLostJob(lost)],
     followJob(job),
   ];

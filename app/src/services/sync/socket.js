@@ -18,7 +18,7 @@ const EVENTS = {
 };
 
 /** The one socket. A task opens it, so it comes back by itself however it was lost. */
-export const createSocket = ({ phone, limit, store, stream, token, onHeartbeat }) => {
+export const createSocket = ({ phone, limit, store, stream, token, onWake }) => {
   let socket = null;
   let heardVersion = 0;
   let abandon = () => {};
@@ -37,7 +37,7 @@ export const createSocket = ({ phone, limit, store, stream, token, onHeartbeat }
     if (!payload || isOnUnknownJob) return store.dispatch(refetchWanted());
     const change = EVENTS[event](payload, mark?.syncVersion);
     await (mark ? stream.takeEvent(mark, change) : store.commitBestEffort(change));
-    onHeartbeat();
+    onWake();
   };
 
   const connect = () =>
@@ -61,7 +61,7 @@ export const createSocket = ({ phone, limit, store, stream, token, onHeartbeat }
         store.dispatch(refetchWanted());
       });
       // On a parked Android with no fixes, this is the only clock that still runs.
-      opening.io.on("ping", onHeartbeat);
+      opening.io.on("ping", onWake);
       for (const event of Object.keys(EVENTS)) on(event, (...args) => receive(event, ...args));
     });
 

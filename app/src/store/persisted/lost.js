@@ -16,7 +16,8 @@ export const lost = createSlice({
   reducers: {
     lossFound: (state, { payload: { kind, items } }) => {
       const isNew = ({ id }) => !state[kind].some((known) => known.id === id);
-      for (const item of items.filter(isNew)) state[kind].push(item);
+      // A second restore can only have gone further back.
+      if (items.some(isNew)) state[kind].unshift(...items.filter(isNew));
     },
     lostJobDropped: (state, { payload: jobId }) => remove(state.jobs, jobId),
   },

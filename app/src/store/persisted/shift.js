@@ -54,8 +54,8 @@ export const shift = createSlice({
       if (isLatest) state.dutyWanted = null;
       if (isLatest || onDuty) state.unsentStart = state.dutyWanted ? state.dutyStamp : null;
     },
-    detachAsked: (state) => {
-      state.isDetaching = true;
+    detachingChanged: (state, { payload }) => {
+      state.isDetaching = payload;
     },
     /** The clock has been put back past the start of this duty. */
     trackingRedated: (state, { payload }) => {
@@ -88,7 +88,7 @@ export const {
   dutyChosen,
   dutyLost,
   dutySettled,
-  detachAsked,
+  detachingChanged,
   trackingRedated,
   sessionStarted,
   locationAsked,

@@ -43,6 +43,12 @@ export const selectReminder = (state) => {
   return job && shown?.jobId === job.id && shown.toStatus === nextStep(job) ? shown : null;
 };
 
+/** A job with steps or comments that the server, in its new epoch, may turn out to lack. */
+export const selectUncheckedJob = ({ persisted: { jobs, threads } }) =>
+  Object.values(jobs).find(
+    (job) => job.status !== "offered" && (job.isUnchecked || threads[job.id]?.isUnchecked),
+  );
+
 export const isOpenOffer = (job) => job.status === "offered" && !job.closedAs;
 
 export const selectOffers = createSelector(

@@ -1,4 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { selectUncheckedJob } from "./jobs.js";
 import { selectUnsent } from "./outbox.js";
 
 /** What the last driver confirmed on this phone, and the server has still to hear of. */
@@ -12,6 +13,10 @@ export const selectLeftBehind = createSelector(
     total: total + detach,
   }),
 );
+
+/** What a session has still to do after a sign-out, besides sending what is left behind. */
+export const selectIsLeavingUnfinished = (state) =>
+  state.persisted.shift.dutyWanted !== null || selectUncheckedJob(state) !== undefined;
 
 /** The server has ended the session that would have sent it, so only its driver's sign-in can. */
 export const selectIsStranded = (state) =>

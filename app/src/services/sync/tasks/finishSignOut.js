@@ -1,4 +1,8 @@
-import { selectLeftBehind, selectUnsent } from "../../../store/selectors/index.js";
+import {
+  selectIsLeavingUnfinished,
+  selectLeftBehind,
+  selectUnsent,
+} from "../../../store/selectors/index.js";
 import { isFinal } from "../../api/outcomes.js";
 import { NO_TRUCK, applyMe, choiceTime } from "../shiftUpdates.js";
 
@@ -26,7 +30,7 @@ export const finishSignOut = ({ store, leaving, logOut, onEnded, isClosed }) => 
   isDue: () =>
     Boolean(leaving()) &&
     selectLeftBehind(store.getState()).total === 0 &&
-    store.getState().persisted.shift.dutyWanted === null,
+    !selectIsLeavingUnfinished(store.getState()),
   run: async () => {
     if (!isFinal(await logOut()) || isClosed()) return false;
     await onEnded();

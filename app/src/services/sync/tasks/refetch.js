@@ -2,7 +2,11 @@ import { isActive } from "@tow/rules";
 import { shiftKnown } from "../../../store/persisted/shift.js";
 import { refetchFinished } from "../../../store/persisted/stream.js";
 import { refetchStarted, refetchWanted } from "../../../store/runtime/live.js";
-import { assignmentKeyOf, selectActiveJob } from "../../../store/selectors/index.js";
+import {
+  assignmentKeyOf,
+  selectActiveJob,
+  selectUncheckedJob,
+} from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
 import { fetchJob, fetchThread, fetchWaybills } from "../fetches.js";
 import { applyJobList, applyUnseen } from "../listUpdates.js";
@@ -25,7 +29,9 @@ const fetchPapers = (services, id) =>
 const fetchUnseen = async ({ api }) => {
   const list = await api.call("GET /jobs?scope=unseen");
   const fetchOne = (job) =>
-    api.callInto(`GET /jobs/${job.id}/comments`, (comments) => applyUnseen(job, comments));
+    api.callInto(`GET /jobs/${job.id}/comments`, (comments) =>
+      applyUnseen(job, comments, list.epoch),
+    );
   return isSuccess(list) ? Promise.all(list.data.map(fetchOne)) : list;
 };
 
@@ -37,7 +43,7 @@ export const refetch = ({ api, store, clock, stream, socket }) => {
     const asked = api.call("GET /me");
     if (knownVersion === undefined && !isSuccess(await asked)) return false;
     const [me, list] = await Promise.all([asked, api.call("GET /jobs")]);
-    if (!isSuccess(me) || !isSuccess(list)) return false;
+    if (!isSuccess(me) || !isSuccess(list) || list.epoch !== me.epoch) return false;
     const version = Math.min(knownVersion ?? Infinity, me.data.syncVersion);
     await stream.takeAnswer(me, () => {
       stream.skipTo(version);
@@ -98,19 +104,11 @@ export const fetchFirstPapers = ({ api, store }) => {
 };
 
 /** In a new epoch, compares the jobs that no refetch covers with the server's, one at a time. */
-export const checkKeptJobs = ({ api, store }) => {
-  const next = () => {
-    const { jobs, threads } = store.getState().persisted;
-    const isUnchecked = (job) => job.isUnchecked || threads[job.id]?.isUnchecked;
-    return Object.values(jobs).find((job) => job.status !== "offered" && isUnchecked(job));
-  };
-
-  return {
-    isDue: () => next() !== undefined,
-    run: async () => {
-      const { id, isUnchecked } = next();
-      const outcome = await (isUnchecked ? fetchJob : fetchThread)({ api, store }, id);
-      return isSuccess(outcome) || outcome.code === "not_found";
-    },
-  };
-};
+export const checkKeptJobs = ({ api, store }) => ({
+  isDue: () => selectUncheckedJob(store.getState()) !== undefined,
+  run: async () => {
+    const { id, isUnchecked } = selectUncheckedJob(store.getState());
+    const outcome = await (isUnchecked ? fetchJob : fetchThread)({ api, store }, id);
+    return isSuccess(outcome) || outcome.code === "not_found";
+  },
+});
