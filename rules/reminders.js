@@ -56,7 +56,7 @@ const evidenceOf = (watch, job, now) => {
   // A short stand that the truck has driven on from was a red light.
   const lasting = stands.filter((stand) => isStay(stand) || isNearStop(spot, stand));
   const onSceneAt = hasReached(job.status, "on_scene") ? (start?.recordedAt ?? spot.to) : null;
-  const stood = standsAtStops(lasting, stops, onSceneAt);
+  const stood = standsAtStops(lasting, stops, { onSceneAt });
 
   // With a wrong pin or a quick call, the stop is where the driver said that they were at it.
   const hasLeftStart = (pin) =>

@@ -3,7 +3,8 @@ import { measuredOrNull } from "./fixes.js";
 import { distanceM, placeBetween } from "./geo.js";
 
 // The one rule for where a truck stood. A spot is a run of fixes in one place, `{lat, lng, from, to}`
-// with its centre, and a stand is a spot that lasted longer than most red lights.
+// with its centre, and a stand is a spot that lasted longer than most red lights. One that the truck
+// was not seen to leave has `unseenFrom`, the time of its last fix.
 
 const STAND_MS = 80_000;
 const STAY_MS = 150_000;
@@ -56,7 +57,7 @@ const endBefore = (spot, next) => {
   const to = next.recordedAt - 1000 * straightLineSeconds(spot, next);
   if (to - spot.to < SILENCE_MS) return spot;
   if (distanceM(spot, next) <= WAKING_M) return { ...spot, to };
-  return spot.isAtRest ? { ...spot, to, isEndUnseen: true } : spot;
+  return spot.isAtRest ? { ...spot, to, unseenFrom: spot.to } : spot;
 };
 
 /**
@@ -84,7 +85,7 @@ export const readTrail = (trail, now) => {
   const last = trail.stray ? spotAt(trail.stray) : trail.spot;
   const isParked = last?.isAtRest && now - last.to >= SILENCE_MS;
   const { stands, spot } = extendTrail(trail, isParked ? [{ ...last, recordedAt: now }] : []);
-  if (spot && isStand(spot)) stands.push({ ...spot, isEndUnseen: true });
+  if (spot && isStand(spot)) stands.push({ ...spot, unseenFrom: last.to });
   return { stands, spot };
 };
 
@@ -108,8 +109,8 @@ export const standsAt = (stands, stop) => {
  * A job's stands by stop, `{pickup, dropoff}`. The two may be next to each other, and the truck may
  * have set out from the drop-off, so that one counts only after the pickup, or else `onSceneAt`.
  */
-export const standsAtStops = (stands, [pickup, dropoff], onSceneAt) => {
-  const near = standsAt(stands, pickup);
+export const standsAtStops = (stands, [pickup, dropoff], { onSceneAt, deliveredAt = Infinity }) => {
+  const near = standsAt(stands, pickup).filter(({ from }) => from < deliveredAt);
   if (!dropoff) return { pickup: near, dropoff: [] };
   const nearer = near.filter((stand) => distanceM(stand, pickup) <= distanceM(stand, dropoff));
   const atPickup = nearer.length > 0 ? nearer : near.slice(0, 1);
@@ -123,15 +124,15 @@ export const standsAtStops = (stands, [pickup, dropoff], onSceneAt) => {
 };
 
 /**
- * `{reachedAt, leftAt}` for the stands at one stop: from the first stay to the last, or else the
- * longest stand. Null with none, and `leftAt` is null until the truck is seen to go.
+ * `{reachedAt, lastAt, leftAt}` for the stands at one stop: from the first stay to the last, or else
+ * the longest stand. Null with none. `leftAt` is `lastAt` if the truck was seen to go, and else null.
  */
 export const visitOf = (stands) => {
   if (stands.length === 0) return null;
   const longest = stands.reduce((a, b) => (b.to - b.from > a.to - a.from ? b : a));
   const visit = isStay(longest) ? stands.filter(isStay) : [longest];
   const last = visit.at(-1);
-  return { reachedAt: visit[0].from, leftAt: last.isEndUnseen ? null : last.to };
+  return { reachedAt: visit[0].from, lastAt: last.to, leftAt: last.unseenFrom ? null : last.to };
 };
 
 export const visitTo = (stands, stop) => visitOf(standsAt(stands, stop));

@@ -1,74 +1,68 @@
 import { distanceM } from "@tow/rules";
 
-// Fixes within this reach of a place's centre are at that place.
-const LEAST_REACH_M = 70;
-const REACH_PER_ACCURACY = 2;
-// After this long at one place the truck is parked, and fixes that wander off and return are drift.
-const PARKED_MS = 60_000;
+// A way is a track without the drift of a truck that stands. It is a list of places, each with the
+// times `from` and `to` that the truck was there.
+
+const DRIFT_M = 70;
 const FURTHEST_DRIFT_M = 250;
-const LONGEST_DRIFT_MS = 5 * 60_000;
-// More than this is a drive around the block.
-const MOST_DRIFT_PLACES = 2;
+// A phone records every 15 s or 50 m, so it has missed several points in a gap.
+const GAP = { ms: 90_000, leastM: 200, alwaysM: 1000 };
 
-const placeAt = (point) => ({
-  centre: { lat: point.lat, lng: point.lng },
-  fixes: 1,
-  first: point,
-  last: point,
-  metres: 0,
-});
+const isBeside = (a, b) => distanceM(a, b) <= DRIFT_M;
 
-const isParked = ({ first, last }) => last.recordedAt - first.recordedAt >= PARKED_MS;
-
-const isAt = ({ centre }, point) =>
-  distanceM(centre, point) <= Math.max(LEAST_REACH_M, REACH_PER_ACCURACY * point.accuracyM);
-
-const mayBeDrift = ([place, ...since], point) =>
-  isParked(place) &&
-  since.length <= MOST_DRIFT_PLACES &&
-  point.recordedAt - place.last.recordedAt <= LONGEST_DRIFT_MS &&
-  distanceM(place.centre, point) <= FURTHEST_DRIFT_M;
-
-const absorb = (place, point) => {
-  place.fixes += 1;
-  place.centre.lat += (point.lat - place.centre.lat) / place.fixes;
-  place.centre.lng += (point.lng - place.centre.lng) / place.fixes;
-  place.metres += distanceM(place.last, point);
-  place.last = point;
+/** The stands, and between them the points that are in none. */
+const placesOf = (points, stands) => {
+  const places = [];
+  let next = 0;
+  for (const { lat, lng, speed, heading, recordedAt } of points) {
+    if (recordedAt >= stands[next]?.from) places.push({ ...stands[next++], isStand: true });
+    else if (!(recordedAt <= stands[next - 1]?.to)) {
+      places.push({ lat, lng, speed, heading, from: recordedAt, to: recordedAt });
+    }
+  }
+  return places;
 };
 
-/** The way through a place and on to the next. Where the truck was parked, it was at the centre. */
-const metresThrough = (place, next) => {
-  const [within, exit] = isParked(place) ? [0, place.centre] : [place.metres, place.last];
-  return within + (next ? distanceM(exit, isParked(next) ? next.centre : next.first) : 0);
+/** Fixes that went to one place near a stand, and came back. More is a drive around the block. */
+const isDrift = (stand, since) =>
+  since.every((place) => isBeside(since[0], place) && distanceM(stand, place) <= FURTHEST_DRIFT_M);
+
+export const wayOf = (points, stands) => {
+  const way = [];
+  for (const place of placesOf(points, stands)) {
+    if (place.isStand) {
+      while (way.length > 0 && !way.at(-1).isStand && isBeside(way.at(-1), place)) {
+        place.from = way.pop().from;
+      }
+      const before = way.findLastIndex(({ isStand }) => isStand);
+      const isBack = before >= 0 && isBeside(way[before], place);
+      if (isBack && isDrift(way[before], way.slice(before + 1))) way.length = before + 1;
+    }
+    const last = way.at(-1);
+    if (!last?.isStand || !isBeside(last, place)) way.push(place);
+    else Object.assign(last, { to: place.to, unseenFrom: place.unseenFrom });
+  }
+  return way;
 };
 
-/** Measures a track, given its points oldest first, leaving out the drift of a truck that stands. */
-export const createOdometer = () => {
-  let metres = 0;
-  let passed;
-  // The place that the truck is known to have reached, then those that may be drift around it.
-  let places = [];
+/** Where the truck was at a time, or null if its phone was silent then. */
+export const placeAt = (way, time) => {
+  const place = way.findLast(({ from }) => from <= time);
+  return place && time - (place.unseenFrom ?? place.to) <= GAP.ms ? place : null;
+};
 
-  const add = (point) => {
-    const index = [0, places.length - 1].find((at) => places[at] && isAt(places[at], point));
-    if (index === undefined) places.push(placeAt(point));
-    else {
-      absorb(places[index], point);
-      places = places.slice(0, index + 1);
-    }
-    while (places.length > 1 && !mayBeDrift(places, point)) {
-      if (passed) metres += metresThrough(passed, places[0]);
-      passed = places.shift();
-    }
+/** Whether nobody knows which way the truck went from one place to the next. */
+export const isGap = (from, to) => {
+  const isFollowed = to.from - from.to <= GAP.ms && !from.unseenFrom;
+  return distanceM(from, to) > (isFollowed ? GAP.alwaysM : GAP.leastM);
+};
+
+/** The `metres` along a way that its points cover, and the `gaps` that they leave, as pairs of places. */
+export const measureWay = (way) => {
+  const hops = way.slice(1).map((place, index) => [way[index], place]);
+  const covered = hops.filter((hop) => !isGap(...hop) && !hop.some(({ isGuess }) => isGuess));
+  return {
+    metres: covered.reduce((sum, hop) => sum + distanceM(...hop), 0),
+    gaps: hops.filter((hop) => isGap(...hop)),
   };
-
-  /** Null until there are two points. */
-  const read = () => {
-    const last = passed ? [passed, ...places] : places;
-    if (last.length < 2 && !(last[0]?.fixes > 1)) return null;
-    return last.reduce((sum, place, index) => sum + metresThrough(place, last[index + 1]), metres);
-  };
-
-  return { add, read };
 };

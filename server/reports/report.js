@@ -1,49 +1,72 @@
-import { distanceM } from "@tow/rules";
+import { stopsOf } from "@tow/rules";
 import { toIso } from "../http/times.js";
-import { loadAssignments, loadEvents } from "../jobs/views/related.js";
-import { trackPages } from "../locations/tracks.js";
-import { approachesOf, isDuring, legsOf, timeOf } from "./legs.js";
-import { createOdometer } from "./odometer.js";
+import { takenAt } from "../jobs/steps/timeline.js";
+import { loader } from "../jobs/views/related.js";
+import { recordedDetails } from "../jobs/views/worked.js";
+import { measureDistances } from "./distances.js";
+import { loadTimelines, loadWork } from "./work.js";
 
-const AT_PICKUP_M = 150;
+export const OBSERVED_TIMES = ["reachedPickupAt", "leftPickupAt", "reachedDropoffAt"];
 
-/** Unknown while a leg is under way, and when no leg has a track. */
-const metresOf = (legs, wanted) => {
-  const chosen = legs.filter(({ kind }) => kind === wanted);
-  const known = chosen.map(({ odometer }) => odometer.read()).filter((metres) => metres !== null);
-  if (known.length === 0 || chosen.some(({ to }) => to === null)) return null;
-  return Math.round(known.reduce((sum, metres) => sum + metres));
+const loadLatePoints = loader("latePoints", (late) => late.select("jobId"));
+
+/** When this step was first taken, or null. */
+export const timeOf = (events, status) => {
+  const event = events.find(({ toStatus }) => toStatus === status);
+  return event ? takenAt(event) : null;
 };
 
-/** A job's report, from its rows and one pass over its track. */
-export const measureJob = async (tx, job, { events, assignments }) => {
-  const legs = legsOf(assignments, events).map((leg) => ({ ...leg, odometer: createOdometer() }));
-  const approaches = approachesOf(job, assignments);
-  const isAtPickup = (point) =>
-    approaches.some((to) => isDuring(to, point) && distanceM(point, to.pickup) <= AT_PICKUP_M);
-
-  let reachedPickupAt = null;
-  for await (const points of trackPages(tx, { jobId: job.id })) {
-    reachedPickupAt ??= points.find(isAtPickup)?.recordedAt ?? null;
-    for (const leg of legs) {
-      for (const point of points) if (isDuring(leg, point)) leg.odometer.add(point);
-    }
-  }
-  const onSceneAt = timeOf(events, "on_scene");
+/** All that a report takes from a job's points. It names no place and no person, and outlives them. */
+export const measureJob = async (ctx, roads, allWork) => {
+  // Trucks after the one that loaded the car were sent to where it left it.
+  const atPickup = allWork.slice(
+    0,
+    allWork.findIndex(({ steps }) => steps.loaded) + 1 || undefined,
+  );
+  const visits = atPickup.map(({ stops }) => stops.pickup.visit);
   return {
-    firstEtaSeconds: job.firstEtaSeconds,
-    secondsToContact: onSceneAt === null ? null : Math.round((onSceneAt - job.createdAt) / 1000),
-    reachedPickupAt: toIso(reachedPickupAt),
-    metresToPickup: metresOf(legs, "toPickup"),
-    metresLoaded: metresOf(legs, "loaded"),
+    reachedPickupAt: visits.find(Boolean)?.reachedAt ?? null,
+    leftPickupAt: visits.at(-1)?.leftAt ?? null,
+    reachedDropoffAt: allWork.at(-1)?.stops.dropoff?.visit?.reachedAt ?? null,
+    ...(await measureDistances(ctx, roads, allWork)),
+    timeUncertain: allWork.some(({ points }) => points.some((point) => point.timeUncertain)),
   };
 };
 
-/** Resolves to a function from one of these jobs to its `{events, assignments}`. */
-export const loadTimelines = async (tx, jobs) => {
-  const [events, assignments] = [await loadEvents(tx, jobs), await loadAssignments(tx, jobs)];
-  return ({ id }) => ({ events: events.get(id), assignments: assignments.get(id) });
+/** A truck that comes before a booked time has kept nobody waiting. */
+const secondsToContact = ({ requestedAt, holdUntil }, at) =>
+  at === null ? null : Math.max(0, Math.round((at - Math.max(requestedAt, holdUntil)) / 1000));
+
+const reportOf = (job, events, measures) => ({
+  ...measures,
+  firstEtaSeconds: job.firstEtaSeconds,
+  secondsToContact: secondsToContact(job, timeOf(events, "on_scene")),
+  observedSecondsToContact: secondsToContact(job, measures.reachedPickupAt),
+  timeUncertain: job.clockSetBack === 1 || [measures, ...events].some((it) => it.timeUncertain),
+});
+
+/**
+ * Each of these jobs as `{job, events, assignments, report}`, with times in milliseconds. The job has
+ * the stops between which the car really went. One that is not yet settled is measured now.
+ */
+export const loadRecords = async (ctx, roads, jobs) => {
+  const timelineOf = await loadTimelines(ctx.tx, jobs);
+  const late = await loadLatePoints(ctx.tx, jobs);
+  const records = [];
+  for (const job of jobs) {
+    const timeline = timelineOf(job);
+    const isSettled = job.measures && (job.trackErased || late.get(job.id).length === 0);
+    const measures = isSettled
+      ? JSON.parse(job.measures)
+      : await measureJob(ctx, roads, await loadWork(ctx, job, timeline));
+    const report = reportOf(job, timeline.events, measures);
+    records.push({ ...timeline, job: recordedDetails(job, timeline), report });
+  }
+  return records;
 };
 
-export const jobReport = async ({ tx }, job) =>
-  measureJob(tx, job, (await loadTimelines(tx, [job]))(job));
+export const jobReport = async (ctx, roads, row) => {
+  const [{ job, report }] = await loadRecords(ctx, roads, [row]);
+  const times = OBSERVED_TIMES.map((field) => [field, toIso(report[field])]);
+  return { ...report, ...Object.fromEntries(times), pickup: stopsOf(job)[0] };
+};

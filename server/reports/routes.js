@@ -1,15 +1,32 @@
 import { routesFor } from "../http/route.js";
-import { listOf, record, string, text } from "../http/schemas.js";
+import { listOf, record, string } from "../http/schemas.js";
 import { spanFields, spanOf } from "../jobs/lists/span.js";
 import { findJob } from "../jobs/queries.js";
-import { jobsCsv } from "./csv.js";
+import { jobsCsv } from "./exports/csv.js";
+import { jobsXlsx } from "./exports/xlsx.js";
 import { jobLog, LogEntry } from "./log.js";
 import { jobReport } from "./report.js";
 import { Report } from "./schemas.js";
+import { followSteps } from "./settle.js";
 
-const timeZone = { ...text(100), description: "Such as America/Mexico_City, for local times" };
+const EXPORTS = [
+  {
+    file: "jobs.csv",
+    summary: "Jobs with their reports, oldest first. Given a `timeZone`, times are local",
+    type: "text/csv; charset=utf-8",
+    write: jobsCsv,
+  },
+  {
+    file: "jobs.xlsx",
+    summary: "The CSV's rows as a workbook, with text as text, and numbers and times as such",
+    type: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+    write: jobsXlsx,
+  },
+];
 
-export default async (app, { readCtx }) => {
+export default async (app, services) => {
+  const { readCtx, roads } = services;
+  followSteps(app, services);
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: reports");
   const ofJob =
     (read) =>
@@ -27,21 +44,28 @@ export default async (app, { readCtx }) => {
   dispatchRoute(
     "GET /dispatch/jobs/:id/report",
     { summary: "A job's times and distances, each null when unknown", answer: Report },
-    ofJob(jobReport),
+    ofJob((ctx, job) => jobReport(ctx, roads, job)),
   );
 
-  dispatchRoute(
-    "GET /dispatch/jobs.csv",
-    {
-      summary: "Jobs with their reports, oldest first, for a spreadsheet",
-      query: record({}, { ...spanFields, timeZone }),
-      answer: string,
-      schema: { produces: ["text/csv"] },
-    },
-    ({ caller, query }, reply) => {
-      const csv = jobsCsv(readCtx(caller), spanOf(query), query.timeZone);
-      reply.header("Content-Disposition", 'attachment; filename="jobs.csv"');
-      return reply.type("text/csv; charset=utf-8").send(csv);
-    },
-  );
+  for (const { file, summary, type, write } of EXPORTS) {
+    dispatchRoute(
+      `GET /dispatch/${file}`,
+      {
+        summary,
+        query: record({}, spanFields),
+        answer: string,
+        schema: { produces: [type.split(";")[0]] },
+      },
+      ({ caller, query }, reply) => {
+        const wanted = {
+          ctx: readCtx(caller),
+          roads,
+          span: spanOf(query),
+          timeZone: query.timeZone,
+        };
+        reply.header("Content-Disposition", `attachment; filename="${file}"`);
+        return reply.type(type).send(write(wanted));
+      },
+    );
+  }
 };

@@ -1,94 +1,83 @@
-import { addLeg, recentAccuracy } from "./learning/accuracy.js";
-import { roadTimesOf, samplesOf, standsOf, timeLeft } from "./learning/drive.js";
-import { expectedSeconds } from "./learning/learn.js";
-import { addObservation, createLessons } from "./learning/lessons.js";
-import { outlineOf } from "./learning/outline.js";
+import { noteArrival } from "../jobs/estimates/given.js";
+import { Refusal } from "../http/refusal.js";
+import { finishedLegs } from "./learning/finishedLegs.js";
+import { expectedSeconds, hasLearned } from "./learning/learn.js";
+import { createLessons } from "./learning/lessons.js";
+import { addObservation, amendObservation, pointsObserved } from "./learning/observations.js";
+import { NOTHING_OBSERVED, observeLeg } from "./learning/observe.js";
+import { errandOf, lineOutlineOf, outlineOf } from "./learning/outline.js";
 import { rangeOf } from "./learning/range.js";
-import { unroutedAs } from "./refusals.js";
 
-const SHORTEST_LEG_M = 200;
-const SHORTEST_REST_M = 100;
-// Nobody drives three times as fast as the engine: such a leg is two steps tapped at once.
-const FASTEST_SHARE = 1 / 3;
+const askFor = ({ from, to, truck }) => ({ stops: [from, to], truckType: truck?.type });
 
-const isDriven = ({ outline, drivenSeconds }, shortestM) =>
-  outline.metres >= shortestM && drivenSeconds >= outline.seconds * FASTEST_SHARE;
-
-/** Road times, corrected by what each company's own finished legs have taught. */
+/** Times by road, or else by the straight line, corrected by what each company's legs have taught. */
 export const createEstimator = ({ db, inCompanyTx, roads, now }) => {
   const lessons = createLessons({ db, inCompanyTx });
   const ignored = [];
 
-  const outline = async (trip, isBackground) => {
-    const stops = [trip.from, trip.to];
-    return outlineOf(await roads.route({ stops, truckType: trip.truck?.type, isBackground }), trip);
+  const answer = (lesson, outline, { from, underWay }) => {
+    const etaSeconds = expectedSeconds(lesson, { outline, at: now(), underWay, speed: from.speed });
+    const range = rangeOf(lesson.misses, { etaSeconds, underWay });
+    return { etaSeconds, ...range, distanceM: outline.metres };
   };
 
-  const exampleFrom = async (leg, stands, from, at) => ({
-    outline: await outline({ ...leg, from }, true),
-    ...timeLeft(leg, stands, at),
-  });
+  const routeOutline = async (trip) => {
+    const route = await roads.routeInBackground(askFor(trip));
+    return route ? outlineOf(route, errandOf(trip)) : undefined;
+  };
 
-  const observeTrack = async (leg, stands) => {
-    const examples = [];
-    for (const point of samplesOf(leg, stands)) {
-      const example = await exampleFrom(leg, stands, point, point.recordedAt).catch(
-        unroutedAs(null),
-      );
-      if (example && isDriven(example, SHORTEST_REST_M)) {
-        examples.push({ ...example, underWay: true, speed: point.speed });
-      }
-    }
-    return { endedAt: leg.endedAt, examples, roadTimes: roadTimesOf(leg, stands) };
+  const store = async (leg, write) => {
+    const { companyId } = leg;
+    const observation =
+      leg.from && leg.endedAt ? await observeLeg(leg, routeOutline) : NOTHING_OBSERVED;
+    await inCompanyTx({ companyId }, async (ctx) => {
+      await write(ctx, leg, observation);
+      if (leg.key) await noteArrival(ctx, leg);
+    });
+    await lessons.latest(companyId);
+    await lessons.saveIfDue(companyId);
+    return observation !== NOTHING_OBSERVED;
   };
 
   return {
     /**
      * A trip is `{companyId, from, to, truck?, underWay?}`. Its truck is `{type, isLoaded}`, and
-     * `from` may have a `heading` and a `speed`.
+     * `from` may have a `heading` and a `speed`. With no route, it is refused until the line is learned.
      */
     estimate: async (trip) => {
-      const { companyId, from, underWay } = trip;
-      const asked = { outline: await outline(trip), at: now(), underWay, speed: from.speed };
-      const lesson = await lessons.latest(companyId);
-      const etaSeconds = expectedSeconds(lesson, asked);
-      const range = rangeOf(lesson.misses, { etaSeconds, underWay });
-      return { etaSeconds, ...range, distanceM: asked.outline.metres };
+      const { road, line } = await lessons.latest(trip.companyId);
+      const errand = errandOf(trip);
+      try {
+        const outline = outlineOf(await roads.route(askFor(trip)), errand);
+        return { ...answer(road, outline, trip), approximate: false };
+      } catch (error) {
+        if (!(error instanceof Refusal) || !hasLearned(line)) throw error;
+        return { ...answer(line, lineOutlineOf(errand), trip), approximate: true };
+      }
     },
 
     /**
-     * Learns from a finished trip, with its `startedAt`, `endedAt` and any `track`, and scores the
-     * estimate that was on offer when it began. Resolves to whether it counted as a drive.
+     * Learns from a trip that was no job, with its `startedAt`, `endedAt` and any `track`. Resolves
+     * to whether it counted as a drive.
      */
-    learnFrom: async (trip) => {
-      const leg = { track: [], ...trip };
-      const { companyId, startedAt, endedAt } = leg;
-      const stands = standsOf(leg);
-      const departure = await exampleFrom(leg, stands, leg.from, startedAt);
-      if (!isDriven(departure, SHORTEST_LEG_M)) return false;
-      const observation = await observeTrack(leg, stands);
-      observation.examples.unshift(departure);
-      const estimatedSeconds = await lessons.asOf(companyId, startedAt, (lesson) =>
-        expectedSeconds(lesson, { outline: departure.outline, at: startedAt }),
-      );
-      await inCompanyTx({ companyId }, async (ctx) => {
-        await addLeg(ctx, { startedAt, endedAt, estimatedSeconds });
-        await addObservation(ctx, observation);
-      });
-      await lessons.save(companyId);
-      return true;
+    learnFrom: (trip) => store({ track: [], ...trip }, addObservation),
+
+    /** Learns the leg that the step `eventId` has just ended, and again any that has gained points. */
+    learnFromWork: async (work, eventId) => {
+      if (ignored.some((matches) => matches(work.job))) return;
+      for (const leg of finishedLegs(work)) {
+        const known = await pointsObserved(db, leg);
+        if (known === undefined && leg.endedBy === eventId) await store(leg, addObservation);
+        if (known < leg.points) await store(leg, amendObservation);
+      }
     },
 
-    /** For a trip already learned from, whose track has grown. Its earlier points are `isKnown`. */
-    learnFromLatePoints: async (leg) => {
-      const observation = await observeTrack(leg, standsOf(leg));
-      await inCompanyTx({ companyId: leg.companyId }, (ctx) => addObservation(ctx, observation));
-    },
-
-    accuracy: (companyId) => recentAccuracy(db, companyId),
+    legsLearned: async (companyId) => (await lessons.latest(companyId)).road.legs,
+    accuracy: async (companyId) => ({ legs: (await lessons.latest(companyId)).road.legs }),
+    relearn: lessons.relearn,
+    forgetBefore: lessons.forgetBefore,
 
     /** Jobs for which `matches(job)` holds, such as simulated ones, teach nothing. */
     ignoreJobs: (matches) => void ignored.push(matches),
-    ignores: (job) => ignored.some((matches) => matches(job)),
   };
 };

@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 import simplify from "simplify-js";
-import { dropoffOf, hasReached, pickupOf } from "@tow/rules";
+import { hasReached, stopsOf } from "@tow/rules";
 import { driverPosition } from "../fleet/positions.js";
 import { unroutedAs } from "./refusals.js";
 import { truckOfDriver } from "./trucks.js";
@@ -36,10 +36,12 @@ export const createRoadAhead = ({ db, roads }) => {
     const position = driverId && (await driverPosition(db, driverId));
     const truckType = driverId ? (await truckOfDriver(db, driverId)).type : undefined;
     const isPickupAhead = !position || !hasReached(job.status, "on_scene");
-    const [pickup, dropoff] = [pickupOf(job), dropoffOf(job)];
+    const stops = stopsOf(job)
+      .slice(isPickupAhead ? 0 : 1)
+      .map(({ lat, lng }) => ({ lat, lng }));
     return Promise.all([
-      position ? lineOf({ stops: [position, isPickupAhead ? pickup : dropoff], truckType }) : [],
-      isPickupAhead ? tows.fetch(JSON.stringify({ stops: [pickup, dropoff], truckType })) : [],
+      position && stops[0] ? lineOf({ stops: [position, stops[0]], truckType }) : [],
+      stops[1] ? tows.fetch(JSON.stringify({ stops, truckType })) : [],
     ]).then((lines) => lines.flat(), unroutedAs([]));
   };
 };

@@ -3,7 +3,7 @@ import { Refusal } from "../http/refusal.js";
 import { mapFolder } from "../streets/mapFolder.js";
 import { findBuilder, openEngine } from "./engine.js";
 import { engineCalls, metresOf, secondsOf } from "./engineCalls.js";
-import { unavailable } from "./refusals.js";
+import { unavailable, unroutedAs } from "./refusals.js";
 import { createRouteQueue } from "./routeQueue.js";
 import { sizeOf } from "./truckSizes.js";
 import { createWayFinder } from "./wayFinder.js";
@@ -47,5 +47,9 @@ export const openRoads = async ({ dataDir, log }) => {
     };
   };
 
-  return { route };
+  /** Waits its turn behind every estimate. Null where there is no route. */
+  const routeInBackground = (trip) =>
+    route({ ...trip, isBackground: true }).catch(unroutedAs(null));
+
+  return { route, routeInBackground };
 };

@@ -5,8 +5,8 @@ import { listOf } from "../http/schemas.js";
 import { streamListIn } from "../http/streamList.js";
 import { findVisibleJob } from "../jobs/queries.js";
 import { trackPages } from "../locations/tracks.js";
+import { recentAccuracy } from "./accuracy.js";
 import { createRoadAhead } from "./jobRoute.js";
-import { followSteps } from "./learning/followSteps.js";
 import { nearestTrucks } from "./nearest.js";
 import {
   Accuracy,
@@ -32,12 +32,15 @@ export default async (app, services) => {
   const driverRoute = routesFor(app, "driver", "Driver: estimates");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: estimates");
   const roadAhead = createRoadAhead(services);
-  followSteps(app, services);
 
   driverRoute(
     "POST /route/eta",
     {
       summary: "The time by road for the driver's truck, corrected by the company's finished legs",
+      schema: {
+        description:
+          "With no route, it is the straight line as the company's legs have taught it. It is refused only until five are known",
+      },
       body: Trip,
       answer: Estimate,
       refusals: { 422: "no_route", 503: "routing_unavailable" },
@@ -65,10 +68,10 @@ export default async (app, services) => {
   dispatchRoute(
     "GET /dispatch/estimates/accuracy",
     {
-      summary: "How far off the last 100 legs' estimates were, each as it stood when its leg began",
+      summary: "How far off the estimates were that phones gave as the last 100 legs began",
       answer: Accuracy,
     },
-    ({ caller }) => estimator.accuracy(caller.companyId),
+    ({ caller }) => recentAccuracy(readCtx(caller)),
   );
 
   dispatchRoute(
@@ -78,11 +81,11 @@ export default async (app, services) => {
       query: NearestQuery,
       answer: listOf(NearTruck),
     },
-    ({ caller, query: { lat, lng, type, limit } }) => {
+    ({ caller, query: { lat, lng, ...wanted } }) => {
       const to = { lat, lng };
       if (!isRealPlace(to))
         throw invalid("lat and lng must not both be 0", { field: "lat", reason: "not_allowed" });
-      return nearestTrucks(readCtx(caller), estimator, { to, type, limit });
+      return nearestTrucks(readCtx(caller), estimator, { to, ...wanted });
     },
   );
 };

@@ -16,10 +16,11 @@ import {
 const Line = listOf(record({ lat: number, lng: number }));
 
 const estimateFields = {
-  etaSeconds: integer,
-  lowSeconds: orNull(integer),
-  highSeconds: orNull(integer),
+  etaSeconds: { ...integer, description: "As many trucks arrive before it as after" },
+  lowSeconds: { ...orNull(integer), description: "A tenth of trucks arrive sooner" },
+  highSeconds: { ...orNull(integer), description: "A tenth of trucks arrive later" },
   distanceM: integer,
+  approximate: { ...boolean, description: "By the straight line, since there is no route" },
 };
 
 export const Trip = record(
@@ -45,14 +46,22 @@ export const JobRoute = record({ points: Line }, { track: Line });
 
 export const NearestQuery = record(
   { lat: latitude, lng: longitude },
-  { type: oneOf(TRUCK_TYPES), limit: { ...integer, minimum: 1, maximum: 50, default: 5 } },
+  {
+    type: oneOf(TRUCK_TYPES),
+    limit: { ...integer, minimum: 1, maximum: 50, default: 5 },
+    busy: {
+      ...boolean,
+      default: false,
+      description: "Also drivers who are In transit or Delivered",
+    },
+  },
 );
 
 export const NearTruck = record({
   driverId: string,
   truck: record({ id: string, unitNumber: string, plate: string, type: oneOf(TRUCK_TYPES) }),
   ...estimateFields,
-  approximate: boolean,
+  freeInSeconds: { ...integer, description: "0 for a free truck. `etaSeconds` includes it" },
   lat: number,
   lng: number,
   positionAt: time,

@@ -1,15 +1,14 @@
+import { placeBetween } from "@tow/rules";
 import { metresOf } from "./engineCalls.js";
 import { fits, SMALL_CAR } from "./truckSizes.js";
 
 const LONGEST_END_M = 3000;
 const MOST_TRIES = 8;
 
-const middleOf = ({ from, to }) => ({
-  lat: (from.lat + to.lat) / 2,
-  lon: (from.lng + to.lng) / 2,
-  minimum_reachability: 0,
-  node_snap_tolerance: 0,
-});
+const middleOf = ({ from, to }) => {
+  const { lat, lng } = placeBetween(from, to, 0.5);
+  return { lat, lon: lng, minimum_reachability: 0, node_snap_tolerance: 0 };
+};
 
 /** How many of the first `segments` a truck may have to leave out: none, or up to a limit's end. */
 const cutsInto = async (segments, size, locate) => {

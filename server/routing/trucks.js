@@ -1,7 +1,5 @@
 import { hasReached } from "@tow/rules";
 
-const describe = ({ type, status }) => ({ type, isLoaded: hasReached(status, "loaded") });
-
 /** The driver's truck, as the estimator needs it. Its type is undefined when they hold none. */
 export const truckOfDriver = async (db, driverId) => {
   const truck = await db
@@ -12,15 +10,5 @@ export const truckOfDriver = async (db, driverId) => {
     .select(["type", "status"])
     .where("attachedDriverId", "=", driverId)
     .executeTakeFirst();
-  return describe(truck ?? {});
-};
-
-/** The truck that took a job, which its driver may have left since. */
-export const truckForJob = async (db, { truckId, status }) => {
-  const { type } = await db
-    .selectFrom("trucks")
-    .select("type")
-    .where("id", "=", truckId)
-    .executeTakeFirstOrThrow();
-  return describe({ type, status });
+  return { type: truck?.type, isLoaded: hasReached(truck?.status, "loaded") };
 };

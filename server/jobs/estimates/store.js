@@ -3,6 +3,7 @@ import { reportedTime } from "../../http/times.js";
 import { findOwnJob } from "../queries.js";
 import { reviseForDispatch } from "../revise.js";
 import { driverView } from "../views/driverJob.js";
+import { noteGivenEstimate } from "./given.js";
 import { hasEstimate, stopKey } from "./present.js";
 
 const isForNextStop = (job, { target, stopLat, stopLng }) => {
@@ -11,9 +12,9 @@ const isForNextStop = (job, { target, stopLat, stopLng }) => {
   return stopLat === undefined || isSameStop(stop, { ...stop, lat: stopLat, lng: stopLng });
 };
 
-const rangeOf = ({ etaSeconds, lowSeconds, highSeconds, approximate }) => {
+const rangeOf = ({ etaSeconds, lowSeconds, highSeconds }) => {
   const [low, high] = [lowSeconds ?? Infinity, highSeconds ?? -Infinity];
-  return !approximate && low <= etaSeconds && etaSeconds <= high
+  return low <= etaSeconds && etaSeconds <= high
     ? { etaLowSeconds: Math.round(low), etaHighSeconds: Math.round(high) }
     : { etaLowSeconds: null, etaHighSeconds: null };
 };
@@ -27,6 +28,7 @@ export const storeEstimate = async (ctx, caller, jobId, estimate) => {
 
   const stop = nextStop(job);
   const etaSeconds = Math.round(estimate.etaSeconds);
+  await noteGivenEstimate(ctx, job, { etaSeconds, at });
   const { forDriver } = await reviseForDispatch(ctx, job, {
     etaSeconds,
     ...rangeOf(estimate),

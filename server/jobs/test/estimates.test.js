@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS, MINUTE_MS, toIso } from "../../http/times.js";
 import { advance, expectFields, expectOutcome, sharedServer } from "../../test/checks.js";
-import { listen } from "../../../testing/socket.js";
+import { TRIP, pointAt } from "../../../testing/client.js";
+import { eventually, listen } from "../../../testing/socket.js";
 
 const server = await sharedServer({ accessSeconds: 86_400 });
 const { url, dispatch } = server;
@@ -20,6 +21,12 @@ test("an estimate is rounded, stored on the job and sent to dispatch", async () 
   expectFields(await report({ etaSeconds: 720.6, approximate: true }), stored);
   expectFields(await desk.next("job:updated"), stored);
   expectFields(await report({ etaSeconds: 0 }), { etaSeconds: 0, etaApproximate: false });
+});
+
+test("the first estimate to the pickup is kept for the report", async () => {
+  const { job, report } = await onJob();
+  for (const etaSeconds of [400, 200]) await report({ etaSeconds });
+  expectFields(await dispatch.get(`/dispatch/jobs/${job.id}/report`), { firstEtaSeconds: 400 });
 });
 
 test("an older estimate, or one for another stop, changes nothing", async () => {
@@ -60,11 +67,11 @@ test("with no map, routing is unavailable and a job's road is empty", async () =
   assert.deepEqual(await driver.get(`/jobs/${job.id}/route`), { points: [], track: [] });
 });
 
-test("a range is kept only around an estimate by road", async () => {
+test("a range is kept only around its estimate", async () => {
   const { report } = await onJob();
-  const estimate = { etaSeconds: 600, lowSeconds: 450.4, highSeconds: 850 };
+  const estimate = { etaSeconds: 600, lowSeconds: 450.4, highSeconds: 850, approximate: true };
   expectFields(await report(estimate), { etaLowSeconds: 450, etaHighSeconds: 850 });
-  for (const fault of [{ approximate: true }, { lowSeconds: null }, { highSeconds: 599 }]) {
+  for (const fault of [{ lowSeconds: null }, { highSeconds: 599 }]) {
     const job = await report({ ...estimate, ...fault });
     expectFields(job, { etaSeconds: 600, etaLowSeconds: null, etaHighSeconds: null });
   }
@@ -107,4 +114,37 @@ test("after the server's clock steps back, new estimates are taken", async () =>
   server.travel(-HOUR_MS);
   const { etaSeconds, etaUpdatedAt, updatedAt } = await report({ etaSeconds: 500 });
   assert.deepEqual([etaSeconds, etaUpdatedAt], [500, updatedAt]);
+});
+
+test("accuracy is of the estimate that the phone gave as a leg began, up to when the truck stopped", async () => {
+  const company = await server.newCompany();
+  const accuracy = () => company.get("/dispatch/estimates/accuracy");
+  const drive = async (estimates, { isTapLate } = {}) => {
+    const { driver, job } = await company.driverOnJob();
+    const report = (etaSeconds) => etaSeconds && driver.post(`/jobs/${job.id}/eta`, { etaSeconds });
+    await report(estimates.parked);
+    server.travel(20 * MINUTE_MS);
+    await driver.step(job.id, "en_route");
+    await report(estimates.leaving);
+    server.travel(10 * MINUTE_MS);
+    await report(estimates.arriving);
+    const points = [pointAt(server.now(), { jobId: job.id, speed: 0 })];
+    if (isTapLate) await driver.post("/locations/batch", { points });
+    server.travel(isTapLate ? 10 * MINUTE_MS : 0);
+    await driver.step(job.id, "on_scene", { lat: TRIP.pickupLat, lng: TRIP.pickupLng });
+  };
+  const errorOf = async (legs) => {
+    await eventually(async () => (await accuracy()).legs === legs);
+    return (await accuracy()).medianErrorPercent;
+  };
+  assert.deepEqual(await accuracy(), {
+    legs: 0,
+    medianErrorPercent: null,
+    medianErrorSeconds: null,
+  });
+  await drive({});
+  await drive({ parked: 300, leaving: 480, arriving: 5 }, { isTapLate: true });
+  assert.equal(await errorOf(1), 20);
+  await drive({ parked: 840 });
+  assert.equal(await errorOf(2), (20 + 40) / 2);
 });

@@ -1,19 +1,23 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
+import { standsOf } from "@tow/rules";
 import { times } from "../../test/checks.js";
-import { createOdometer } from "../odometer.js";
+import { measureWay, wayOf } from "../odometer.js";
 
 const METRES_A_DEGREE = 111_195;
 
-/** Measures `[east, north]` offsets in metres from a spot on the equator, 15 s apart. */
+/** Measures `[east, north]` offsets in metres, 15 s apart, from where the 180th meridian meets the equator. */
 const measure = (offsets, accuracyM = 12) => {
-  const odometer = createOdometer();
-  for (const [index, [east, north]] of offsets.entries()) {
-    const [lat, lng] = [north / METRES_A_DEGREE, 10 + east / METRES_A_DEGREE];
-    odometer.add({ lat, lng, accuracyM, recordedAt: index * 15_000 });
-  }
-  return odometer.read();
+  const points = offsets.map(([east, north], index) => ({
+    lat: north / METRES_A_DEGREE,
+    lng: east / METRES_A_DEGREE + (east > 0 ? -180 : 180),
+    accuracyM,
+    recordedAt: index * 15_000,
+  }));
+  const { metres, gaps } = measureWay(wayOf(points, standsOf(points)));
+  assert.deepEqual(gaps, []);
+  return metres;
 };
 
 const assertNear = (metres, expected, within) =>
@@ -38,7 +42,7 @@ test("an hour's drift adds next to nothing to a drive", () => {
 });
 
 test("fixes that leap away from a parked truck and come back are drift", () => {
-  const leaps = times(240, (n) => (n % 20 === 10 ? [180, 0] : [0, 0]));
+  const leaps = times(240, (n) => ([10, 30, 31].includes(n % 40) ? [180, 0] : [0, 0]));
   assert.equal(measure(leaps), 0);
   assert.equal(
     measure(
@@ -55,6 +59,7 @@ test("a crawl in traffic and a drive around the block both count", () => {
   assertNear(measure([...stand(0, 10), ...block, ...stand(0, 10)]), 600, 1);
 });
 
-test("fewer than two points measure nothing", () => {
-  assert.deepEqual([measure([]), measure(stand(0, 1)), measure(stand(0, 2))], [null, null, 0]);
+test("a stop on the 180th meridian is like any other", () => {
+  const parked = times(20, (n) => [n % 2 ? 5 : -5, 0]);
+  assertNear(measure([...drive(-900, 8, 100), ...parked, ...drive(0, 8, 100)]), 1600, 1);
 });

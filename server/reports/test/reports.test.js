@@ -1,127 +1,309 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { parse } from "csv-parse/sync";
-import { AS_PDF, PDF, TRIP, pointAt } from "../../../testing/client.js";
-import { DAY_MS } from "../../http/times.js";
-import { expectFields, expectInvalid, pluck, sharedServer, times } from "../../test/checks.js";
+import { distanceM, placeBetween } from "@tow/rules";
+import { pointAt } from "../../../testing/client.js";
+import { assertNear, NEEDS_ENGINE, stopsAt } from "../../../testing/routing.js";
+import { corner, importWays } from "../../../testing/smallMap.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from "../../http/times.js";
+import { expectFields, pluck, sharedServer, times } from "../../test/checks.js";
 
 let now = Date.parse("2027-03-01T18:00:00Z");
-const server = await sharedServer({ now: () => now, accessSeconds: 86_400 });
-const { dispatch } = server;
+const server = await sharedServer({
+  now: () => now,
+  prepare: importWays,
+  accessSeconds: 10 * 86_400,
+});
+const sweep = () => server.app.services.sweep.run();
 
-const north = (metres) => ({ lat: TRIP.pickupLat + metres / 111_195, lng: TRIP.pickupLng });
-
-/** Drives north from `from` metres beyond the pickup, 100 m every 15 s. */
-const drive = async (driver, job, from, metres) => {
-  const points = times(metres / 100 + 1, (n) =>
-    pointAt((now += 15_000), { ...north(from + n * 100), jobId: job.id }),
-  );
-  await driver.post("/locations/batch", { points });
-  return points;
+// Far off the map, so a gap here is filled by the straight line.
+const north = (metres) => ({ lat: 19.4 + metres / 111_195, lng: -99.1 });
+const ROADSIDE = {
+  service: "roadside",
+  dropLat: undefined,
+  dropLng: undefined,
+  dropAddress: undefined,
 };
 
-test("the log keeps offers, declines, edits, steps, hand-overs and waybills, in order", async () => {
-  const [ana, luis] = [
-    await dispatch.driverOnDuty(),
-    await dispatch.driverOnDuty({ displayName: "Luis" }),
-  ];
-  const { id } = await dispatch.offer([ana, luis]);
-  const path = `/dispatch/jobs/${id}`;
-  await luis.post(`/jobs/${id}/decline`, { reason: "Too far" });
-  await ana.post(`/jobs/${id}/accept`);
-  await dispatch.patch(path, { dropLat: 19.5, notes: "Gate 2", vehicleDesc: TRIP.vehicleDesc });
-  await dispatch.post(`${path}/steps`, { toStatus: "en_route", reason: "Phoned in" });
-  const moved = { pickupLat: 19.44, pickupLng: -99.12, pickupAddress: "Km 4" };
-  await dispatch.post(`${path}/reassign`, { reason: "Fire", offerTo: [luis.id], ...moved });
-  await dispatch.post(`${path}/waybills`, PDF, AS_PDF);
-  now += 1000;
-  await dispatch.post(`${path}/cancel`, { reason: "Car started" });
+/** A driver's phone, which records a point every 15 s and sends it if it `hasSignal`. */
+const phoneOf = (driver, jobId, start) => {
+  let place = start;
+  const waiting = [];
+  const phone = {
+    hasSignal: true,
+    send: async () => {
+      while (waiting.length > 0)
+        await driver.post("/locations/batch", { points: waiting.splice(0, 50) });
+    },
+    record: async (places, speed) => {
+      for (place of places)
+        waiting.push(pointAt((now += 15_000), { ...place, speed, heading: null, jobId }));
+      if (phone.hasSignal) await phone.send();
+      return toIso(now);
+    },
+    driveTo: (goal) => {
+      const hops = Math.round(distanceM(place, goal) / 100);
+      return phone.record(
+        times(hops, (n) => placeBetween(place, goal, (n + 1) / hops)),
+        7,
+      );
+    },
+    stand: (minutes) => phone.record(Array(4 * minutes).fill(place), 0),
+    reappearAt: (goal) => {
+      now += 3 * MINUTE_MS;
+      return phone.record([goal], 7);
+    },
+    tap: async (...steps) => {
+      for (const step of steps) await driver.step(jobId, step, place);
+    },
+  };
+  return phone;
+};
 
-  const log = await dispatch.get(`${path}/log`);
-  assert.equal(
-    pluck(log, "kind").join(" "),
-    "created offered declined step edited step reassigned edited offered waybill step",
-  );
-  assert.deepEqual(pluck(log[1].drivers, "name"), [ana.displayName, "Luis"]);
-  expectFields(log[2], { driverId: luis.id, driverName: "Luis", reason: "Too far" });
-  assert.deepEqual(log[4].changes, {
-    dropLat: { old: TRIP.dropLat, new: 19.5 },
-    dropLng: { old: TRIP.dropLng, new: TRIP.dropLng },
-    dropAddress: { old: TRIP.dropAddress, new: TRIP.dropAddress },
-    notes: { old: "", new: "Gate 2" },
-  });
-  expectFields(log[5], { toStatus: "en_route", recordedBy: "dispatch", reason: "Phoned in" });
-  expectFields(log[6], { driverId: ana.id, unitNumber: ana.truck.unitNumber, reason: "Fire" });
-  expectFields(log[10], { toStatus: "cancelled", reason: "Car started" });
-});
-
-test("a report adds up both trucks of a job that was handed over loaded", async () => {
-  const { driver: first, job } = await dispatch.driverOnJob();
-  const second = await dispatch.driverOnDuty();
-  const [own, path] = [`/jobs/${job.id}`, `/dispatch/jobs/${job.id}`];
-  const report = () => dispatch.get(`${path}/report`);
-  assert.deepEqual(Object.values(await report()), Array(5).fill(null));
-
-  for (const etaSeconds of [400, 200]) await first.post(`${own}/eta`, { etaSeconds });
-  await first.step(job.id, "en_route");
-  const approach = await drive(first, job, -2000, 2000);
-  expectFields(await report(), { metresToPickup: null });
-  for (const step of ["on_scene", "loaded", "in_transit"]) await first.step(job.id, step);
-  await drive(first, job, 0, 1000);
-  const { lat: pickupLat, lng: pickupLng } = north(1000);
-  const roadside = { pickupLat, pickupLng, pickupAddress: "Km 1" };
-  await dispatch.post(`${path}/reassign`, { reason: "Fire", offerTo: [second.id], ...roadside });
-  await second.post(`${own}/accept`);
-  await drive(first, job, 1000, 900);
-
-  await second.step(job.id, "en_route");
-  await drive(second, job, 500, 500);
-  for (const step of ["on_scene", "loaded", "in_transit"]) await second.step(job.id, step);
-  await drive(second, job, 1000, 3000);
-  await second.step(job.id, "delivered");
-  await drive(second, job, 4000, 700);
-  assert.deepEqual(await report(), {
-    firstEtaSeconds: 400,
-    secondsToContact: 21 * 15,
-    reachedPickupAt: approach.at(-2).recordedAt,
-    metresToPickup: 2500,
-    metresLoaded: 4000,
-  });
-});
-
-test("the CSV has a row for each job in the span, keeps accents, and runs no formula", async () => {
+/** A job in a company of its own, accepted a minute ago 2 km from the pickup of a 3 km tow. */
+const onJob = async (fields, start = north(-2000)) => {
   const company = await server.newCompany();
-  await company.offer([], { reference: "Too early" });
-  now = Date.parse("2027-03-03T02:00:00Z");
-  const typed = { reference: "=1+1", vehicleDesc: 'Grúa "Ñandú";@SUM(A1)', notes: "-2\nPeña" };
-  const { driver, job } = await company.driverOnJob(typed);
-  for (let n = 0; n < 110; n++) await company.offer([], { reference: `J${n}` });
-  now += 60_000;
-  for (const step of ["en_route", "on_scene"]) await driver.step(job.id, step);
-  now += DAY_MS;
-  await company.offer([], { reference: "Too late" });
-
-  const path = "/dispatch/jobs.csv?from=2027-03-03&to=2027-03-03T23:00:00Z";
-  const rowsOf = (bytes) => parse(bytes, { bom: true, columns: true });
-  const bytes = await company.get(path);
-  assert.match(String(bytes), /^\ufeffreference,/);
-  const [row, ...others] = rowsOf(bytes);
-  assert.deepEqual(
-    pluck(others, "reference"),
-    times(110, (n) => `J${n}`),
-  );
-  expectFields(row, {
-    reference: "'=1+1",
-    vehicleDesc: typed.vehicleDesc,
-    notes: "'-2\nPeña",
-    pickupLng: "-99.1332",
-    driverName: "Ana López",
-    createdAt: job.createdAt,
-    secondsToContact: "60",
-    metresLoaded: "",
+  const { driver, job } = await company.driverOnJob({
+    ...stopsAt(north(0), north(3000)),
+    ...fields,
   });
-  const [local] = rowsOf(await company.get(`${path}&timeZone=America/Mexico_City`));
-  expectFields(local, { createdAt: "2027-03-02 20:00:00", endedAt: "" });
-  await expectInvalid(company.send("GET", `${path}&timeZone=Mars`), "timeZone");
-  assert.equal(rowsOf(await company.get("/dispatch/jobs.csv")).length, 113);
+  const path = `/dispatch/jobs/${job.id}`;
+  const phone = phoneOf(driver, job.id, start);
+  await phone.stand(1);
+  await phone.tap("en_route");
+  return {
+    company,
+    job,
+    path,
+    phone,
+    report: () => company.get(`${path}/report`),
+    flags: async () => pluck((await company.get(path)).attention, "kind"),
+    row: async () =>
+      parse(await company.get("/dispatch/jobs.csv"), { bom: true, columns: true })[0],
+    phoneIn: async (...steps) => {
+      for (const toStatus of steps)
+        await company.post(`${path}/steps`, { toStatus, reason: "By phone" });
+    },
+  };
+};
+
+const tow = async (phone) => {
+  await phone.driveTo(north(0));
+  await phone.tap("on_scene");
+  await phone.stand(10);
+  await phone.tap("loaded", "in_transit");
+  await phone.driveTo(north(3000));
+  await phone.stand(5);
+  await phone.tap("delivered", "completed");
+};
+
+const ALL_MEASURED = {
+  metresToPickup: 2000,
+  estimatedMetresToPickup: 0,
+  metresLoaded: 3000,
+  estimatedMetresLoaded: 0,
+};
+
+test("a report has the tapped and the observed times, and late taps move no metres", async () => {
+  const { job, phone, report, flags, row } = await onJob({
+    requestedAt: toIso(now - 4 * MINUTE_MS),
+  });
+  const reachedPickupAt = await phone.driveTo(north(0));
+  expectFields(await report(), {
+    reachedPickupAt: null,
+    secondsToContact: null,
+    metresToPickup: null,
+  });
+  const leftPickupAt = await phone.stand(10);
+  expectFields(await report(), { reachedPickupAt, leftPickupAt: null });
+  await phone.driveTo(north(1200));
+  await phone.tap("on_scene", "loaded", "in_transit");
+  const reachedDropoffAt = await phone.driveTo(north(3000));
+  await phone.stand(5);
+  await phone.driveTo(north(4000));
+  await phone.tap("delivered", "completed");
+  assert.deepEqual(await report(), {
+    ...ALL_MEASURED,
+    firstEtaSeconds: null,
+    observedSecondsToContact: 10 * 60,
+    secondsToContact: 23 * 60,
+    reachedPickupAt,
+    leftPickupAt,
+    reachedDropoffAt,
+    timeUncertain: false,
+    distanceUncertain: false,
+    pickup: { address: job.pickupAddress, ...north(0) },
+  });
+  assert.deepEqual(await flags(), []);
+  expectFields(await row(), {
+    leftPickupAt,
+    observedSecondsToContact: "600",
+    completedAt: toIso(now),
+  });
+});
+
+test("a truck that passes the pickup and comes round reached it when it stopped", async () => {
+  const { phone, report } = await onJob();
+  await phone.driveTo(north(800));
+  expectFields(await report(), { reachedPickupAt: null });
+  await phone.driveTo(north(400));
+  await phone.tap("on_scene");
+  const reachedPickupAt = await phone.driveTo(north(0));
+  await phone.stand(3);
+  expectFields(await report(), { reachedPickupAt, metresToPickup: 3600 });
+});
+
+test("the rest of a tow whose phone died is estimated, and no arrival is claimed", async () => {
+  const { phone, report, phoneIn } = await onJob();
+  await phone.driveTo(north(0));
+  await phone.tap("on_scene", "loaded", "in_transit");
+  await phone.driveTo(north(400));
+  await phoneIn("delivered", "completed");
+  expectFields(await report(), {
+    ...ALL_MEASURED,
+    estimatedMetresLoaded: 2600,
+    reachedDropoffAt: null,
+  });
+});
+
+test("a gap is filled by the road between its ends", NEEDS_ENGINE, async () => {
+  const BLOCK_M = 331;
+  const { phone, report, phoneIn } = await onJob(stopsAt(corner(5, 4), corner(2, 8)), corner(1, 1));
+  await phone.driveTo(corner(2, 1));
+  await phone.reappearAt(corner(4, 4));
+  await phone.driveTo(corner(5, 4));
+  await phone.tap("on_scene");
+  now += HOUR_MS;
+  await phoneIn("loaded", "in_transit", "delivered");
+  const found = await report();
+  const blocks = {
+    metresToPickup: 7,
+    estimatedMetresToPickup: 5,
+    metresLoaded: 7,
+    estimatedMetresLoaded: 7,
+  };
+  for (const [field, count] of Object.entries(blocks))
+    assertNear(found[field], count * BLOCK_M, 0.02);
+});
+
+test("a pin that is far from where the truck was tracked to adds no metres", async () => {
+  const { phone, report } = await onJob(stopsAt(north(-900), north(5000)));
+  await tow(phone);
+  expectFields(await report(), { ...ALL_MEASURED, reachedPickupAt: null, reachedDropoffAt: null });
+});
+
+test("points that come after a job was settled mend its report, and clear a tap that was only late", async () => {
+  const { phone, report, flags } = await onJob();
+  phone.hasSignal = false;
+  const reachedPickupAt = await phone.driveTo(north(0));
+  await phone.stand(10);
+  await phone.driveTo(north(3000));
+  await phone.tap("on_scene", "loaded", "in_transit", "delivered", "completed");
+  now += HOUR_MS;
+  await sweep();
+  expectFields(await report(), {
+    reachedPickupAt: null,
+    estimatedMetresToPickup: 2000,
+    estimatedMetresLoaded: 3000,
+  });
+  assert.deepEqual(await flags(), ["wrong_place"]);
+
+  await phone.send();
+  expectFields(await report(), { ...ALL_MEASURED, reachedPickupAt });
+  await sweep();
+  expectFields(await report(), { ...ALL_MEASURED, reachedPickupAt });
+  assert.deepEqual(await flags(), []);
+});
+
+test("a job handed over loaded keeps its real pickup, and adds up both trucks while each had it", async () => {
+  const { company, job, path, phone, report, row } = await onJob();
+  const reachedPickupAt = await phone.driveTo(north(0));
+  const leftPickupAt = await phone.stand(5);
+  await phone.tap("on_scene", "loaded", "in_transit");
+  await phone.driveTo(north(1000));
+  const relief = await company.driverOnDuty({ displayName: "Luis" });
+  const moved = { pickupLat: north(1000).lat, pickupLng: north(1000).lng, pickupAddress: "Km 1" };
+  await company.post(`${path}/reassign`, { reason: "Fire", offerTo: [relief.id], ...moved });
+  await relief.post(`/jobs/${job.id}/accept`);
+  await phone.driveTo(north(1900));
+
+  const second = phoneOf(relief, job.id, north(500));
+  await second.stand(1);
+  await second.driveTo(north(1000));
+  await second.stand(5);
+  await second.tap("en_route", "on_scene", "loaded", "in_transit");
+  await second.driveTo(north(3000));
+  await second.tap("delivered");
+  expectFields(await report(), {
+    ...ALL_MEASURED,
+    metresToPickup: 2500,
+    reachedPickupAt,
+    leftPickupAt,
+  });
+  expectFields(await row(), { pickupAddress: job.pickupAddress, driverName: "Ana López / Luis" });
+});
+
+test("a cancelled job's distance ends when it did, whatever the phone goes on to record", async () => {
+  const { company, path, phone, report } = await onJob();
+  await phone.driveTo(north(-1000));
+  await company.post(`${path}/cancel`, { reason: "Car started" });
+  await phone.driveTo(north(0));
+  await phone.stand(5);
+  expectFields(await report(), { metresToPickup: 1000, reachedPickupAt: null, metresLoaded: null });
+});
+
+test("a roadside job has nothing loaded, and one that was booked counts from its time", async () => {
+  const { company, path, phone, report, row } = await onJob(ROADSIDE);
+  await company.patch(path, { holdUntil: toIso(now + 6 * MINUTE_MS) });
+  await phone.driveTo(north(0));
+  await phone.stand(3);
+  await phone.tap("on_scene", "completed");
+  expectFields(await report(), {
+    secondsToContact: 120,
+    observedSecondsToContact: 0,
+    metresToPickup: 2000,
+  });
+  expectFields(await row(), {
+    service: "roadside",
+    dropAddress: "",
+    metresLoaded: "",
+    reachedDropoffAt: "",
+  });
+});
+
+test("a report outlives its points and its contact, and follows a corrected time of call", async () => {
+  const { company, job, path, phone, report, row } = await onJob({ contactName: "Rosa" });
+  await tow(phone);
+  const before = await report();
+  await company.patch("/dispatch/company", { keepPositionsDays: 1, keepContactsDays: 1 });
+  now += 2 * DAY_MS;
+  await sweep();
+  await sweep();
+  assert.deepEqual(await company.get(`${path}/track`), []);
+  assert.deepEqual(await report(), before);
+
+  const requestedAt = toIso(Date.parse(job.createdAt) - MINUTE_MS);
+  await company.post(`${path}/corrections`, { reason: "Call log", requestedAt });
+  expectFields(await row(), {
+    contactName: "",
+    metresLoaded: "3000",
+    observedSecondsToContact: String(before.observedSecondsToContact + 60),
+  });
+});
+
+test("after the server's clock goes back, times say so and distances are only estimated", async () => {
+  const { phone, report } = await onJob();
+  await phone.driveTo(north(-1000));
+  await sweep();
+  now -= HOUR_MS;
+  await sweep();
+  await tow(phone);
+  expectFields(await report(), {
+    ...ALL_MEASURED,
+    estimatedMetresToPickup: 2000,
+    estimatedMetresLoaded: 3000,
+    reachedPickupAt: null,
+    timeUncertain: true,
+    distanceUncertain: true,
+  });
 });

@@ -1,8 +1,11 @@
+import { degreesEast, placeBetween } from "@tow/rules";
+
 /** Places share this many slots, so what a company has learned has one size on any map. */
 export const SLOTS = 2 ** 18;
 
 const CELL_DEGREES = 0.001;
 const PIECE_M = 40;
+const MOST_PIECES = 500;
 
 /** The slot for a list of whole numbers. Stored lessons depend on it. */
 export const slotOf = (...numbers) => {
@@ -30,7 +33,7 @@ export const squareOf = ({ lat, lng }, degrees) => [
 
 /** The compass direction from one place to another, from 0 to 1 for a whole turn. */
 export const directionOf = (from, to) => {
-  const east = (to.lng - from.lng) * Math.cos((from.lat * Math.PI) / 180);
+  const east = degreesEast(from, to) * Math.cos((from.lat * Math.PI) / 180);
   return (Math.atan2(east, to.lat - from.lat) / (2 * Math.PI) + 1) % 1;
 };
 
@@ -40,10 +43,9 @@ export const cellOf = (place, direction) =>
 
 /** Calls `visit(place, share)` at even steps along a straight line. */
 export const walk = ({ from, to, metres }, visit) => {
-  const steps = Math.max(1, Math.ceil(metres / PIECE_M));
+  const steps = Math.min(MOST_PIECES, Math.max(1, Math.ceil(metres / PIECE_M)));
   for (let step = 0.5; step < steps; step++) {
-    const between = (axis) => from[axis] + ((to[axis] - from[axis]) * step) / steps;
-    visit({ lat: between("lat"), lng: between("lng") }, 1 / steps);
+    visit(placeBetween(from, to, step / steps), 1 / steps);
   }
 };
 

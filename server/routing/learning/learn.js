@@ -1,5 +1,7 @@
+import { isNearStop } from "@tow/rules";
 import { median, pushRecent } from "../statistics.js";
-import { noteDeparture, RECENT_LEGS, runOf } from "./departures.js";
+import { aimOf, noteAim, RECENT_LEGS, runOf } from "./aim.js";
+import { lineOutlineOf } from "./outline.js";
 import { placeTraits } from "./placeTraits.js";
 import { addMiss } from "./range.js";
 import { advance, predict, update } from "./regression.js";
@@ -7,7 +9,7 @@ import { addRoadTimes, measuredSlowness } from "./roadTimes.js";
 import { sharedTraits, townShareOf } from "./traits.js";
 
 const FEWEST_LEGS = 5;
-const LARGEST_FACTOR = 6;
+const LARGEST_FACTOR = 20;
 
 const traitsOf = (lesson, trip) => ({
   shared: [
@@ -20,16 +22,18 @@ const traitsOf = (lesson, trip) => ({
   places: placeTraits(trip.outline),
 });
 
-const secondsAt = ({ aim }, { outline, underWay }, slowness) => {
-  const factor = Math.exp(slowness + (underWay ? 0 : aim * townShareOf(outline)));
+const secondsAt = (lesson, { outline, underWay }, slowness) => {
+  const factor = Math.exp(slowness + aimOf(lesson, underWay).aim * townShareOf(outline));
   return Math.round(
     outline.seconds * Math.min(LARGEST_FACTOR, Math.max(1 / LARGEST_FACTOR, factor)),
   );
 };
 
+export const hasLearned = (lesson) => lesson.legs >= FEWEST_LEGS;
+
 /** The seconds to expect for a trip, `{outline, at, underWay?, speed?}`. */
 export const expectedSeconds = (lesson, trip) =>
-  lesson.legs < FEWEST_LEGS || trip.outline.seconds < 1
+  !hasLearned(lesson) || trip.outline.seconds < 1
     ? Math.round(trip.outline.seconds)
     : secondsAt(lesson, trip, predict(lesson, traitsOf(lesson, trip)));
 
@@ -45,7 +49,7 @@ const noteMiss = (lesson, trip) => {
   const slowness = predict(lesson, traitsOf(lesson, trip));
   const etaSeconds = secondsAt(lesson, trip, slowness);
   addMiss(lesson.misses, { etaSeconds, underWay: trip.underWay }, trip.tookSeconds);
-  if (!trip.underWay) noteDeparture(lesson, slownessOf(trip) - slowness);
+  noteAim(lesson, trip.underWay, slownessOf(trip) - slowness);
 };
 
 const fit = (lesson, observation) => {
@@ -77,7 +81,7 @@ const fitFirst = (lesson) => {
  * or from a point on the way: `{outline, underWay, speed, drivenSeconds, tookSeconds}`.
  */
 export const learn = (lesson, observation) => {
-  const isStarted = lesson.legs >= FEWEST_LEGS;
+  const isStarted = hasLearned(lesson);
   if (departureOf(observation)) lesson.legs += 1;
   if (isStarted) {
     for (const trip of tripsOf(observation)) noteMiss(lesson, trip);
@@ -85,5 +89,21 @@ export const learn = (lesson, observation) => {
   } else {
     lesson.firstObservations.push(observation);
     if (lesson.legs === FEWEST_LEGS) fitFirst(lesson);
+  }
+};
+
+const OUTLINES = {
+  road: ({ outline }) => outline,
+  // A stop just across the motorway says nothing of how long a straight line takes.
+  line: ({ errand }) => errand && !isNearStop(...errand.ends) && lineOutlineOf(errand),
+};
+
+/** Teaches a company's two lessons: the `road` what has a route, and the `line` every leg. */
+export const learnBoth = (lessons, observation) => {
+  for (const [way, outlineFor] of Object.entries(OUTLINES)) {
+    const examples = observation.examples
+      .map((example) => ({ ...example, outline: outlineFor(example) }))
+      .filter(({ outline }) => outline);
+    if (examples.length > 0) learn(lessons[way], { ...observation, examples });
   }
 };

@@ -1,124 +1,124 @@
-import { promisify } from "node:util";
-import zlib from "node:zlib";
+import { setTimeout as sleep } from "node:timers/promises";
 import { LRUCache } from "lru-cache";
-import { nextSeq } from "../../db/companyTx.js";
-import { inPages } from "../../db/pages.js";
-import { pushRecent } from "../statistics.js";
-import { beforeLearning, undo } from "./hindsight.js";
-import { learn } from "./learn.js";
-import { openLesson, packLesson } from "./lesson.js";
-import { fromFirstRelease } from "./outline.js";
+import { MINUTE_MS } from "../../http/times.js";
+import { learnBoth } from "./learn.js";
+import { LESSON_VERSION, newLessons, packLessons, unpackLessons } from "./lesson.js";
+import {
+  deleteObservations,
+  emptyObservations,
+  lastObservedBefore,
+  newestOf,
+  readObservations,
+} from "./observations.js";
 
 const COMPANIES_CACHED = 100;
+// The saved copy stays this far behind, so that the legs since can be learned again once amended.
+const OPEN_LEGS = 100;
 const SAVE_EVERY = 200;
-const CHANGES_KEPT = 100;
-// Few enough to learn in a few milliseconds, before other requests get their turn.
-const PAGE_ROWS = 4;
-
-const [gzip, gunzip] = [zlib.gzip, zlib.gunzip].map(promisify);
-
-export const addObservation = async ({ tx, companyId, now }, observation) => {
-  const seq = await nextSeq(tx, "observations", { companyId });
-  const row = { companyId, seq, receivedAt: now, body: JSON.stringify(observation) };
-  await tx.insertInto("observations").values(row).execute();
-};
-
-const readObservation = (body) => {
-  const observation = JSON.parse(body);
-  for (const example of observation.examples) {
-    if (!example.outline.roads) example.outline = fromFirstRelease(example.outline);
-  }
-  return observation;
-};
+const LEGS_KEPT = 2000;
+// A phone gives up after 3 s. By then it gets what has been learned so far.
+const LONGEST_WAIT_MS = 2000;
+// However many of a company's legs are amended, learning again takes this share of a minute at most.
+const RELEARNING_SHARE = 0.05;
 
 /**
- * Each company's lesson. Every server process learns the same stored observations in the same order,
+ * Each company's lessons. Every server process learns the same stored observations in the same order,
  * and so gives the same estimates. A copy is saved now and then, for a process to start from.
  */
 export const createLessons = ({ db, inCompanyTx }) => {
   const companies = new LRUCache({ max: COMPANIES_CACHED, memoMethod: () => ({}) });
 
+  const savedCopy = (companyId) =>
+    db.selectFrom("lessons").where((eb) => eb.and({ companyId, version: LESSON_VERSION }));
+
+  const savedSeq = async (companyId) =>
+    (await savedCopy(companyId).select("seq").executeTakeFirst())?.seq ?? 0;
+
   const load = async (companyId) => {
-    const saved = await db
-      .selectFrom("lessons")
-      .selectAll()
-      .where("companyId", "=", companyId)
-      .executeTakeFirst();
-    const lesson = openLesson(saved && { notes: saved.notes, tables: await gunzip(saved.tables) });
-    return { lesson, changes: [], savedSeq: lesson.seq };
+    const saved = await savedCopy(companyId).selectAll().executeTakeFirst();
+    return saved ? unpackLessons(saved) : newLessons();
   };
 
-  const catchUp = async (company, companyId, lastSeq) => {
-    // What a process has missed for this long may be in the saved copy only.
-    if (!company.lesson || lastSeq - company.lesson.seq > SAVE_EVERY) {
-      Object.assign(company, await load(companyId));
+  const learnThrough = async (lessons, companyId, through) => {
+    for await (const observation of readObservations(db, companyId, {
+      after: lessons.seq,
+      through,
+    })) {
+      learnBoth(lessons, observation);
     }
-    const { lesson, changes } = company;
-    const unlearned = () =>
-      db
-        .selectFrom("observations")
-        .selectAll()
-        .where("companyId", "=", companyId)
-        .where("seq", ">", lesson.seq)
-        .orderBy("seq");
-    for await (const page of inPages(unlearned, PAGE_ROWS)) {
-      for (const { seq, receivedAt, body } of page) {
-        const observation = readObservation(body);
-        pushRecent(changes, { receivedAt, ...beforeLearning(lesson, observation) }, CHANGES_KEPT);
-        learn(lesson, observation);
-        lesson.seq = seq;
-      }
-    }
+    return Object.assign(lessons, { seq: Math.max(lessons.seq, through) });
   };
 
-  const upToDate = async (companyId) => {
-    const company = companies.memo(companyId);
-    const seq = (await nextSeq(db, "observations", { companyId })) - 1;
-    while (!company.lesson || company.lesson.seq < seq) {
-      company.catchingUp ??= catchUp(company, companyId, seq).finally(
-        () => delete company.catchingUp,
-      );
-      await company.catchingUp;
+  const catchUp = async (company, companyId, { seq, amendment }) => {
+    // What a process has missed for long may be in the saved copy only.
+    if (!company.lessons || (await savedSeq(companyId)) > company.lessons.seq) {
+      Object.assign(company, { lessons: await load(companyId), amendment });
     }
-    return company;
+    return learnThrough(company.lessons, companyId, seq);
+  };
+
+  const save = async (companyId, through) => {
+    const copy = await packLessons(await learnThrough(await load(companyId), companyId, through));
+    await inCompanyTx({ companyId }, async (ctx) => {
+      await ctx.tx
+        .insertInto("lessons")
+        .values({ companyId, ...copy })
+        .onConflict((clash) =>
+          clash
+            .column("companyId")
+            .doUpdateSet(copy)
+            .where((eb) =>
+              eb("lessons.seq", "<", copy.seq).or("lessons.version", "!=", copy.version),
+            ),
+        )
+        .execute();
+      await deleteObservations(ctx, copy.seq - LEGS_KEPT);
+    });
   };
 
   return {
-    latest: async (companyId) => (await upToDate(companyId)).lesson,
-
-    /** Resolves to `read(lesson)`, for the lesson as it was at `time`. */
-    asOf: async (companyId, time, read) => {
-      const { lesson, changes } = await upToDate(companyId);
-      return read(
-        undo(
-          lesson,
-          changes.filter(({ receivedAt }) => receivedAt > time),
-        ),
-      );
+    /** Resolves to `{road, line}`. */
+    latest: async (companyId) => {
+      const company = companies.memo(companyId);
+      const newest = (company.newest = await newestOf(db, companyId));
+      while (!(company.lessons?.seq >= newest.seq)) {
+        company.catchingUp ??= Promise.race([
+          catchUp(company, companyId, newest).finally(() => delete company.catchingUp),
+          sleep(LONGEST_WAIT_MS, null, { ref: false }),
+        ]);
+        if (!(await company.catchingUp)) break;
+      }
+      return company.lessons ?? newLessons();
     },
 
-    /** Saves a copy if one is due, and drops the observations that no process needs any more. */
-    save: async (companyId) => {
-      const company = await upToDate(companyId);
-      const { seq } = company.lesson;
-      if (company.savedSeq > 0 && seq - company.savedSeq < SAVE_EVERY) return;
-      company.savedSeq = seq;
-      const { notes, tables } = packLesson(company.lesson);
-      const copy = { seq, notes, tables: await gzip(tables, { level: 1 }) };
-      await inCompanyTx({ companyId }, async ({ tx }) => {
-        await tx
-          .insertInto("lessons")
-          .values({ companyId, ...copy })
-          .onConflict((clash) =>
-            clash.column("companyId").doUpdateSet(copy).where("lessons.seq", "<", seq),
-          )
-          .execute();
-        await tx
-          .deleteFrom("observations")
-          .where("companyId", "=", companyId)
-          .where("seq", "<", seq - 2 * SAVE_EVERY)
-          .execute();
-      });
+    /** Learns again the lessons that `latest` found amended. Until then it gives them as they were. */
+    relearn: async () => {
+      for (const [companyId, company] of [...companies.entries()]) {
+        const began = performance.now();
+        if (!(company.newest?.amendment > company.amendment) || began < company.restsUntil)
+          continue;
+        const { seq, amendment } = await newestOf(db, companyId);
+        const lessons = await learnThrough(await load(companyId), companyId, seq);
+        Object.assign(company, { lessons, amendment });
+        const tookMs = performance.now() - began;
+        company.restsUntil =
+          Math.max(company.restsUntil ?? -Infinity, began - MINUTE_MS) + tookMs / RELEARNING_SHARE;
+      }
+    },
+
+    saveIfDue: async (companyId) => {
+      const company = companies.memo(companyId);
+      const through = (await newestOf(db, companyId)).seq - OPEN_LEGS;
+      if (through < (await savedSeq(companyId)) + SAVE_EVERY) return;
+      await (company.saving ??= save(companyId, through).finally(() => delete company.saving));
+    },
+
+    /** Keeps what the legs from before `time` taught, and nothing of where they went. */
+    forgetBefore: async (companyId, time) => {
+      const through = await lastObservedBefore(db, companyId, time);
+      if (!through) return;
+      await save(companyId, through);
+      await inCompanyTx({ companyId }, (ctx) => emptyObservations(ctx, through));
     },
   };
 };

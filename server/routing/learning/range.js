@@ -1,7 +1,6 @@
 import { pushRecent, quantiles } from "../statistics.js";
 
-// Misses trail off slowly on the late side, so these hold 80% in less time than 10 and 90% do.
-const CHANCES = [0.07, 0.87];
+const CHANCES = [0.1, 0.9];
 const MISSES_KEPT = 120;
 const ENOUGH_MISSES = 100;
 const FEWEST_MISSES = 20;
@@ -28,7 +27,7 @@ const missesLike = (misses, etaSeconds, underWay) => {
   return found.length >= FEWEST_MISSES ? found : null;
 };
 
-/** The times that 80% of like estimates' trips fell between, or nulls until enough are known. */
+/** The times that left a tenth of like trips on each side, or nulls until enough are known. */
 export const rangeOf = (misses, { etaSeconds, underWay }) => {
   const like =
     (underWay && missesLike(misses, etaSeconds, true)) || missesLike(misses, etaSeconds, false);

@@ -36,7 +36,7 @@ const columnOf = (lesson, name) => {
 /** The log of a trip's time over the engine's. Traits that no leg has shown change nothing. */
 export const predict = ({ columns, sharedEffects, placeEffects }, { shared, places }) =>
   sumOf(shared, ([name, amount]) => amount * (sharedEffects[columns[name]] ?? 0)) +
-  sumOf(places, ([slot, amount]) => amount * placeEffects.at(slot));
+  sumOf(places, ([slot, amount]) => amount * placeEffects[slot]);
 
 /** Lets time pass up to `at`: what held lately fades, and every other effect may drift a little. */
 export const advance = (lesson, at, run) => {

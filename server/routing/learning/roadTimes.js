@@ -21,8 +21,7 @@ export const measuredSlowness = ({ cellSeconds, cellMetres, usualSlowness }, out
   const extraSeconds = sumOf(outline.cells, ([slot, seconds, metres]) => {
     if (metres === 0) return 0;
     const usualPace = (factor * seconds) / metres;
-    const pace =
-      (cellSeconds.at(slot) + USUAL_PACE_M * usualPace) / (cellMetres.at(slot) + USUAL_PACE_M);
+    const pace = (cellSeconds[slot] + USUAL_PACE_M * usualPace) / (cellMetres[slot] + USUAL_PACE_M);
     return (pace - usualPace) * metres;
   });
   return Math.log(Math.max(0.1, 1 + extraSeconds / (factor * outline.seconds)));

@@ -1,17 +1,20 @@
 import assert from "node:assert/strict";
 import { after, before, describe, it } from "node:test";
 import { straightLineSeconds } from "@tow/rules";
-import { askEta, NEEDS_ENGINE, uploadTrack } from "../../../testing/routing.js";
+import { askEta, NEEDS_ENGINE, stopsAt, uploadTrack } from "../../../testing/routing.js";
 import { startTestServer } from "../../../testing/server.js";
 import { corner, importWays } from "../../../testing/smallMap.js";
 import { MINUTE_MS } from "../../http/times.js";
+import { advance } from "../../test/checks.js";
 
 // On the east bank, by the low bridge.
 const PICKUP = corner(9, 0);
 
 describe("GET /dispatch/nearest", NEEDS_ENGINE, () => {
   let server;
-  before(async () => (server = await startTestServer({ prepare: importWays })));
+  before(
+    async () => (server = await startTestServer({ prepare: importWays, accessSeconds: 86_400 })),
+  );
   after(() => server.close());
 
   const newFleet = async () => {
@@ -35,11 +38,11 @@ describe("GET /dispatch/nearest", NEEDS_ENGINE, () => {
     assert.deepEqual(await units(), ["low across", "same bank", "tall across"]);
     assert.deepEqual(await units("&type=flatbed&limit=1"), ["same bank"]);
 
-    const [{ driverId, truck, approximate, positionAt, lat, lng, ...estimate }] = await rank();
+    const [{ driverId, truck, freeInSeconds, positionAt, lat, lng, ...estimate }] = await rank();
     assert.deepEqual(estimate, (await askEta(low, corner(5, 0), PICKUP)).body);
     assert.deepEqual(
-      [driverId, truck.id, approximate, { lat, lng }],
-      [low.id, low.truck.id, false, corner(5, 0)],
+      [driverId, truck.id, freeInSeconds, { lat, lng }],
+      [low.id, low.truck.id, 0, corner(5, 0)],
     );
     assert.ok(server.now() - Date.parse(positionAt) < MINUTE_MS);
   });
@@ -86,6 +89,45 @@ describe("GET /dispatch/nearest", NEEDS_ENGINE, () => {
       null,
     ]);
     assert.deepEqual(found, expected);
+  });
+
+  it("with busy, ranks trucks about to finish by their time left, the usual drop-off and the drive", async () => {
+    const { company, park, rank, units } = await newFleet();
+    const GARAGE = corner(9, 2);
+    const tow = async (unitNumber, status) => {
+      const driver = await park(unitNumber, status === "delivered" ? GARAGE : corner(9, 8));
+      const { id } = await company.offer(driver, stopsAt(corner(9, 9), GARAGE));
+      return {
+        driver,
+        job: await advance(driver, await driver.post(`/jobs/${id}/accept`), status),
+      };
+    };
+    const earlier = await tow("gone quiet", "delivered");
+    server.travel(6 * MINUTE_MS);
+    await earlier.driver.step(earlier.job.id, "completed");
+    await tow("unloading", "delivered");
+    server.travel(2 * MINUTE_MS);
+    await tow("loading", "on_scene");
+    await tow("routed", "in_transit");
+    await park("free", corner(9, 5));
+    const { driver, job } = await tow("reported", "in_transit");
+    await driver.post(`/jobs/${job.id}/eta`, { etaSeconds: 900 });
+
+    const secondsFor = async (...trip) => (await askEta(driver, ...trip)).body.etaSeconds;
+    const rows = await rank("&busy=true");
+    assert.deepEqual(
+      rows.map(
+        ({ truck, freeInSeconds }) => `${truck.unitNumber} ${Math.round(freeInSeconds / 60)}`,
+      ),
+      [
+        "free 0",
+        "unloading 4",
+        `routed ${6 + Math.round((await secondsFor(corner(9, 8), GARAGE)) / 60)}`,
+        "reported 21",
+      ],
+    );
+    assert.equal(rows[3].etaSeconds - rows[3].freeInSeconds, await secondsFor(GARAGE, PICKUP));
+    assert.deepEqual(await units(), ["free"]);
   });
 
   it("names the field that is wrong", async () => {

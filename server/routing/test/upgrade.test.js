@@ -1,5 +1,8 @@
 import assert from "node:assert/strict";
+import { readFileSync, writeFileSync } from "node:fs";
 import { test } from "node:test";
+import { gunzipSync } from "node:zlib";
+import { dropoffOf, pickupOf } from "@tow/rules";
 import { dispatchFor } from "../../../testing/client.js";
 import { storeAsReleased } from "../../../testing/released.js";
 import { askEta, assertNear, NEEDS_ENGINE } from "../../../testing/routing.js";
@@ -7,6 +10,7 @@ import { startTestServer } from "../../../testing/server.js";
 import { corner, importWays } from "../../../testing/smallMap.js";
 import { scratchStore } from "../../../testing/stores.js";
 import { hashSecret } from "../../auth/secrets.js";
+import { sqliteFile } from "../../db/sqlite.js";
 import { HOUR_MS } from "../../http/times.js";
 
 const LEGS = 1000;
@@ -44,7 +48,7 @@ const releasedLeg = (index) => {
   };
 };
 
-test("legs stored by the release give times, ranges and accuracy", NEEDS_ENGINE, async (t) => {
+test("legs stored by release 1.0.0 give times, ranges and accuracy", NEEDS_ENGINE, async (t) => {
   const { dataDir, databaseUrl, remove } = await scratchStore();
   await storeAsReleased(
     { dataDir, databaseUrl },
@@ -76,4 +80,38 @@ test("legs stored by the release give times, ranges and accuracy", NEEDS_ENGINE,
   await server.stop();
   await server.resume();
   await assertLearned();
+});
+
+test("release 2's saved lesson is learned again from its legs, and its old jobs are settled", async (t) => {
+  const read = (name) => readFileSync(new URL(`../../test/samples/2.0.0.${name}`, import.meta.url));
+  const { madeAt, dispatchKey } = JSON.parse(read("json"));
+  const server = await startTestServer({
+    databaseUrl: undefined,
+    now: () => madeAt + HOUR_MS,
+    prepare: (dataDir) => writeFileSync(sqliteFile(dataDir), gunzipSync(read("sqlite.gz"))),
+  });
+  t.after(server.close);
+  const { db, estimator, sweep } = server.app.services;
+  await sweep.run();
+  const job = await db
+    .selectFrom("jobs")
+    .selectAll()
+    .where("status", "=", "completed")
+    .executeTakeFirst();
+  assert.ok(JSON.parse(job.measures).metresLoaded > 0);
+
+  // The sample has two legs of six minutes, so the third from now is the fifth.
+  const driver = await dispatchFor(server.url, { dispatchKey }).driverOnDuty();
+  const [from, to, endedAt] = [pickupOf(job), dropoffOf(job), server.now()];
+  for (let leg = 0; leg < 3; leg++) {
+    assert.equal((await askEta(driver, from, to)).status, 503);
+    await estimator.learnFrom({
+      companyId: job.companyId,
+      from,
+      to,
+      startedAt: endedAt - 360_000,
+      endedAt,
+    });
+  }
+  assertNear((await askEta(driver, from, to)).body.etaSeconds, 360, 0.1);
 });

@@ -1,0 +1,111 @@
+import { distanceM, isRealPlace, LIMITS } from "@tow/rules";
+import { isGap, measureWay, placeAt } from "./odometer.js";
+
+// A leg runs between two bounds, each `{at, place}`. The place is one on the truck's way if it was
+// seen there, and otherwise the best guess: a tap's position or the stop's pin.
+
+const FASTEST_METRES_PER_SECOND = 45;
+
+const guessAt = ({ lat, lng }) => ({ lat, lng, isGuess: true });
+
+/** A step that is taken at a stop. Tapped early or late, it still counts from when the truck was there. */
+const boundAtStop = ({ way }, step, stop) => {
+  const { visit } = stop;
+  if (visit) {
+    const at = Math.min(Math.max(step.at, visit.reachedAt), visit.lastAt);
+    return { at, place: way.findLast(({ from }) => from <= at) };
+  }
+  const { at } = step;
+  const seen = placeAt(way, at);
+  const bound = { at, isUncertain: step.timeUncertain === 1 };
+  const isTappedThere = isRealPlace(step) && distanceM(step, stop) <= LIMITS.wrongPlaceM;
+  if (isTappedThere && (!seen || isGap(seen, step))) return { ...bound, place: guessAt(step) };
+  // Dispatch often records a step because the phone has just died.
+  const isTracked = seen && (step.recordedBy === "driver" || way.at(-1).from > at);
+  return { ...bound, place: isTracked ? seen : guessAt(stop) };
+};
+
+/** A leg that never reached its stop ends with the driver's work, wherever the truck then was. */
+const endOfLeg = (work, step, stop, leftAt) => {
+  if (step || (work.end && stop.visit)) return boundAtStop(work, step ?? work.end, stop);
+  return work.end && { at: work.end.at, place: placeAt(work.way, work.end.at) ?? leftAt };
+};
+
+/** Where the truck set out from, if its points for the job begin late. */
+const originOf = async ({ tx }, { assignment: { driverId, acceptedAt }, steps, way, job }) => {
+  if (way[0]?.from <= acceptedAt + LIMITS.pointFutureMs) return null;
+  const last =
+    !job.clockSetBack &&
+    (await tx
+      .selectFrom("points")
+      .select(["lat", "lng"])
+      .where("driverId", "=", driverId)
+      .where((eb) => eb.between("recordedAt", acceptedAt - LIMITS.silentAfterMs, acceptedAt))
+      .orderBy("recordedAt", "desc")
+      .limit(1)
+      .executeTakeFirst());
+  const tap = steps.en_route;
+  const origin = last || (tap && isRealPlace(tap) && !(way[0]?.from <= tap.at) && tap);
+  return origin ? guessAt(origin) : null;
+};
+
+/** The road, unless the truck had no time for it: an end may have been put on the wrong carriageway. */
+const metresAcross = async (roads, [from, to], truckType) => {
+  const lineM = distanceM(from, to);
+  const roadM = (await roads.routeInBackground({ stops: [from, to], truckType }))?.distanceM ?? 0;
+  const furthestM = (FASTEST_METRES_PER_SECOND * (to.from - from.from)) / 1000;
+  return lineM <= furthestM && furthestM < roadM ? lineM : Math.max(lineM, roadM);
+};
+
+/** Null if fewer than two places are known. */
+const measureLeg = async (roads, { work: { way, assignment }, start, end }) => {
+  const within = way.filter(
+    ({ from, to, unseenFrom = to }) => unseenFrom >= start.at && from <= end.at,
+  );
+  const places = [...new Set([start.place, ...within, end.place])].filter(Boolean);
+  if (places.length < 2 && !places[0]?.isStand) return null;
+  const { metres, gaps } = measureWay(places);
+  let estimatedM = 0;
+  for (const gap of gaps) estimatedM += await metresAcross(roads, gap, assignment.truckType);
+  return { metres: metres + estimatedM, estimatedM };
+};
+
+/** `[metres, estimatedMetres]` of several drivers' legs. Unknown while one is under way. */
+const totalOf = async (roads, legs) => {
+  if (legs.some(({ end }) => !end)) return [null, null];
+  const known = (await Promise.all(legs.map((leg) => measureLeg(roads, leg)))).filter(Boolean);
+  if (known.length === 0) return [null, null];
+  return ["metres", "estimatedM"].map((part) =>
+    Math.round(known.reduce((sum, leg) => sum + leg[part], 0)),
+  );
+};
+
+const loadedLeg = (work, next) => {
+  const { steps, stops } = work;
+  // After a hand-over, the next truck's pickup is where this one left the car.
+  const leftAt = next && guessAt(next.stops.pickup);
+  const end = endOfLeg(work, steps.delivered, stops.dropoff, leftAt);
+  return { work, start: boundAtStop(work, steps.loaded, stops.pickup), end };
+};
+
+/** A job's distances, from the work of all its drivers. */
+export const measureDistances = async (ctx, roads, allWork) => {
+  const [toPickup, loaded] = [[], []];
+  for (const [index, work] of allWork.entries()) {
+    const end = endOfLeg(work, work.steps.on_scene, work.stops.pickup);
+    toPickup.push({ work, start: { at: 0, place: await originOf(ctx, work) }, end });
+    if (work.steps.loaded) loaded.push(loadedLeg(work, allWork[index + 1]));
+  }
+  const [metresToPickup, estimatedMetresToPickup] = await totalOf(roads, toPickup);
+  const [metresLoaded, estimatedMetresLoaded] = await totalOf(roads, loaded);
+  const distanceUncertain = [...toPickup, ...loaded].some(
+    ({ work, start, end }) => work.job.clockSetBack || start.isUncertain || end?.isUncertain,
+  );
+  return {
+    metresToPickup,
+    estimatedMetresToPickup,
+    metresLoaded,
+    estimatedMetresLoaded,
+    distanceUncertain,
+  };
+};

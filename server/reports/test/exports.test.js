@@ -1,0 +1,84 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { parse } from "csv-parse/sync";
+import ExcelJS from "exceljs";
+import { fieldsWhere } from "@tow/rules";
+import { DAY_MS } from "../../http/times.js";
+import { expectFields, expectInvalid, pluck, sharedServer, times } from "../../test/checks.js";
+
+let now = Date.parse("2027-03-01T18:00:00Z");
+const server = await sharedServer({ now: () => now, accessSeconds: 86_400 });
+const rowsOf = (bytes) => parse(bytes, { bom: true, columns: true });
+
+test("the CSV has a row for each job in the span, keeps accents, and runs no formula", async () => {
+  const company = await server.newCompany();
+  await company.offer([], { reference: "Too early" });
+  now = Date.parse("2027-03-03T02:00:00Z");
+  const typed = { reference: "=1+1", vehicleDesc: 'Grúa "Ñandú";@SUM(A1)', notes: "-2\nPeña" };
+  const { driver, job } = await company.driverOnJob(typed);
+  for (let n = 0; n < 110; n++) await company.offer([], { reference: `J${n}` });
+  now += 60_000;
+  for (const step of ["en_route", "on_scene"]) await driver.step(job.id, step);
+  now += DAY_MS;
+  await company.offer([], { reference: "Too late" });
+
+  const path = "/dispatch/jobs.csv?from=2027-03-03&to=2027-03-03T23:00:00Z";
+  const bytes = await company.get(path);
+  assert.match(String(bytes), /^\ufeffreference,/);
+  const [row, ...others] = rowsOf(bytes);
+  assert.deepEqual(
+    pluck(others, "reference"),
+    times(110, (n) => `J${n}`),
+  );
+  expectFields(row, {
+    reference: "'=1+1",
+    vehicleDesc: typed.vehicleDesc,
+    notes: "'-2\nPeña",
+    pickupLng: "-99.1332",
+    driverName: "Ana López",
+    createdAt: job.createdAt,
+    secondsToContact: "60",
+    metresLoaded: "",
+  });
+  const localDay = async (day) =>
+    rowsOf(
+      await company.get(`/dispatch/jobs.csv?from=${day}&to=${day}&timeZone=America/Mexico_City`),
+    );
+  assert.deepEqual(pluck(await localDay("2027-03-03"), "reference"), ["Too late"]);
+  const [local] = await localDay("2027-03-02");
+  expectFields(local, {
+    createdAt: "2027-03-02 20:00:00",
+    requestedAt: "2027-03-02 20:00:00",
+    enRouteAt: "2027-03-02 20:01:00",
+    endedAt: "",
+  });
+  await expectInvalid(company.send("GET", `${path}&timeZone=Mars`), "timeZone");
+  assert.equal(rowsOf(await company.get("/dispatch/jobs.csv")).length, 113);
+});
+
+test("the workbook has the CSV's rows, with text as it was typed, and numbers and times as such", async () => {
+  const company = await server.newCompany();
+  now = Date.parse("2027-03-10T02:00:00Z");
+  const references = ["000123", "12E3", "123456789012345678", "=1+1", "<Ñ & 🚗>"];
+  for (const reference of references) await company.offer([], { reference });
+
+  const query = "?timeZone=America/Mexico_City";
+  const workbook = await new ExcelJS.Workbook().xlsx.load(
+    await company.get(`/dispatch/jobs.xlsx${query}`),
+  );
+  const [header, ...cells] = workbook.worksheets[0]
+    .getSheetValues()
+    .filter(Boolean)
+    .map((row) => row.slice(1));
+  const rows = cells.map((row) => Object.fromEntries(header.map((column, n) => [column, row[n]])));
+  assert.deepEqual(header, Object.keys(rowsOf(await company.get(`/dispatch/jobs.csv${query}`))[0]));
+  assert.deepEqual(pluck(rows, "reference"), references);
+  expectFields(rows[0], {
+    pickupLng: -99.1332,
+    createdAt: new Date("2027-03-09T20:00:00Z"),
+    endedAt: undefined,
+    timeUncertain: false,
+  });
+  assert.ok(fieldsWhere(({ isExported }) => isExported).every((field) => header.includes(field)));
+  assert.equal(header.indexOf("id"), 27);
+});
