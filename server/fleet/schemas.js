@@ -92,7 +92,9 @@ export const companyFields = {
     ...orNull(text(2, 0)),
     description: "ISO 3166. Phone numbers are read as dialled there",
   },
-  keepPositionsDays: days("Older location points are deleted; a job's report stays."),
+  keepPositionsDays: days(
+    "Older points are deleted, with the places of their jobs' steps; a job's report stays.",
+  ),
   keepContactsDays: days("A job's contact is erased this long after it ends."),
 };
 

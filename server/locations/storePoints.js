@@ -71,7 +71,7 @@ const movePositions = precompiled((db, rows) => {
 });
 
 /** Notes that these jobs' tracks have grown behind the truck, so that their reports are made again. */
-const noteLatePoints = async (tx, jobIds, receivedAt) => {
+export const noteLatePoints = async (tx, jobIds, receivedAt) => {
   if (jobIds.length === 0) return;
   await tx
     .insertInto("latePoints")

@@ -2,7 +2,9 @@ import { expireEvents } from "../feed/feed.js";
 import { sweepExpired } from "../housekeeping.js";
 import { MINUTE_MS } from "../http/times.js";
 import { eraseOldContacts } from "../jobs/orders/contacts.js";
+import { settleReports } from "../reports/settle.js";
 import { makeAutoOffers } from "./autoOffers.js";
+import { deleteOldPositions } from "./oldPositions.js";
 import { repeat } from "./repeat.js";
 import { endTrackingLosses, reviewDueJobs } from "./timedFlags.js";
 
@@ -15,7 +17,9 @@ const STEPS = [
   { step: makeAutoOffers, everyMs: SECOND_MS, wokenBy: "offers" },
   { step: reviewDueJobs, everyMs: SECOND_MS, wokenBy: "offers" },
   { step: endTrackingLosses, everyMs: SECOND_MS },
+  { step: settleReports, everyMs: SECOND_MS },
   { step: ({ clock }) => clock.save(), everyMs: MINUTE_MS },
+  { step: deleteOldPositions, everyMs: MINUTE_MS, wokenBy: "periods" },
   { step: eraseOldContacts, everyMs: MINUTE_MS, wokenBy: "periods" },
   { step: expireEvents, everyMs: 10 * MINUTE_MS },
   { step: (services) => sweepExpired(services, services.now()), everyMs: 10 * MINUTE_MS },

@@ -63,9 +63,6 @@ const createIndexes = async (db) => {
 const fillColumns = async (db) => {
   await sql`update jobs set "reviewAt" = 0 where "endedAt" is null`.execute(db);
   await sql`
-    update offers set round = 1
-    where "expiresAt" = (select "offerExpiresAt" from jobs where id = "jobId")`.execute(db);
-  await sql`
     update flags set "assignmentSeq" = coalesce(
       (select "assignmentSeq" from comments
         where comments."jobId" = flags."jobId" and comments.seq = "commentSeq"),

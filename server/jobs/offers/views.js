@@ -30,8 +30,12 @@ export const loadOffers = loader("offers", (offers, db) =>
     .orderBy("usernameKey"),
 );
 
+// The offers of earlier releases all have round 0, and are told apart by their expiry.
 export const currentRound = (job, offers) =>
-  offers.filter(({ round }) => job.offeredAt !== null && round === offers.at(-1).round);
+  offers.filter(
+    ({ round, expiresAt }) =>
+      job.offeredAt !== null && round === offers.at(-1).round && expiresAt === job.offerExpiresAt,
+  );
 
 export const isDeclinedByAll = (round) =>
   round.length > 0 && round.every(({ state }) => state === "declined");
