@@ -10,10 +10,10 @@ const luckOf = (drive) => (drive * 0.618_034) % 1;
 
 /**
  * Makes up a few days of finished drives between the town's places, so that estimates have a range
- * and the desk an accuracy to show from the start. They are as slow as town traffic might be.
+ * from the start. They are as slow as town traffic might be.
  */
 export const ensureHistory = async ({ estimator, roads, now }, companyId, places) => {
-  if ((await estimator.accuracy(companyId)).legs > 0) return;
+  if ((await estimator.legsLearned(companyId)) > 0) return;
   const all = [places.yard, ...places.breakdowns, ...places.garages];
   const trips = all
     .flatMap((from) => all.map((to) => ({ from, to })))

@@ -1,1 +1,0 @@
-export { formatCoordinates, parseCoordinates } from "@tow/rules";
