@@ -7,7 +7,6 @@ export * from "./messages.js";
 export * from "./offers.js";
 export * from "./palette.js";
 export * from "./passwords.js";
-export * from "./telUrl.js";
 export * from "./positions.js";
 export * from "./revisions.js";
 export * from "./status.js";
