@@ -13,4 +13,3 @@ export const cancelRequestBody = (reason) => `${CANCEL_REQUEST_PREFIX} ${reason.
 
 export const isCancelRequest = ({ authorType, body }) =>
   authorType === "driver" && body.startsWith(CANCEL_REQUEST_PREFIX);
-export const isSystemComment = ({ system }) => Boolean(system);
