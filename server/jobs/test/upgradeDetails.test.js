@@ -1,42 +1,12 @@
 // The sample of release 2.0.0 has a job with a contact, a hand-over, a comment and a waybill.
 import assert from "node:assert/strict";
-import { readFileSync, writeFileSync } from "node:fs";
-import fs from "node:fs/promises";
-import path from "node:path";
 import { after, test } from "node:test";
-import { gunzipSync } from "node:zlib";
-import Database from "better-sqlite3";
-import { FileMigrationProvider, Kysely, Migrator } from "kysely";
 import { clientFor } from "../../../testing/client.js";
-import { startTestServer } from "../../../testing/server.js";
-import { scratchStore } from "../../../testing/stores.js";
-import { postgresEngine } from "../../db/postgres.js";
-import { sqliteFile } from "../../db/sqlite.js";
+import { serveSample } from "../../../testing/released.js";
 import { expectFields, pluck } from "../../test/checks.js";
 
-const read = (name) => readFileSync(new URL(`../../test/samples/${name}`, import.meta.url));
-const sample = JSON.parse(read("2.0.0.json"));
-
-const copyToPostgres = async ({ dataDir, databaseUrl }) => {
-  const db = new Kysely({ dialect: postgresEngine(databaseUrl, console).dialect });
-  const migrationFolder = path.join(import.meta.dirname, "../../db/migrations");
-  const provider = new FileMigrationProvider({ fs, path, migrationFolder });
-  await new Migrator({ db, provider }).migrateTo("006-lessons");
-  const source = new Database(sqliteFile(dataDir));
-  const tables = "select name from sqlite_master where type = 'table' and name not like 'kysely%'";
-  for (const { name } of source.prepare(tables).all()) {
-    const rows = source.prepare(`select * from ${name}`).all();
-    if (rows.length > 0) await db.insertInto(name).values(rows).execute();
-  }
-  source.close();
-  await db.destroy();
-};
-
-const { dataDir, databaseUrl, remove } = await scratchStore();
-writeFileSync(sqliteFile(dataDir), gunzipSync(read("2.0.0.sqlite.gz")));
-if (databaseUrl) await copyToPostgres({ dataDir, databaseUrl });
-const server = await startTestServer({ dataDir, databaseUrl, now: () => sample.madeAt });
-after(() => server.close().then(remove));
+const { server, sample } = await serveSample("2.0.0");
+after(server.close);
 
 const dispatch = clientFor(server.url, sample.dispatchKey);
 const driver = clientFor(server.url, sample.driver.accessToken);

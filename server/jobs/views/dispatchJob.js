@@ -9,7 +9,9 @@ import { firstPickupOf } from "./worked.js";
 
 const ALL_DETAILS = fieldsWhere(() => true);
 
+// An object that starts with a spread is several times slower to build.
 const presentToDispatch = (job, { events, flags, offers, assignments }, now) => ({
+  id: job.id,
   ...commonFields(job, { events, flags }),
   ...presentDetails(job, ALL_DETAILS),
   firstPickup: firstPickupOf(job, { events, assignments }),

@@ -19,6 +19,7 @@ export const presentToDriver = (job, { events, flags, assignments }) => {
   const own = events.filter(({ assignmentSeq }) => assignmentSeq === job.assignmentSeq);
   const held = assignments.find(({ seq }) => seq === job.assignmentSeq);
   return {
+    id: job.id,
     ...commonFields(job, { events: own, flags: isActive(job.status) ? flags : [] }),
     ...presentDetails(withoutHidden(job), DRIVER_DETAILS),
     awaitsReceipt: Boolean(held?.undeliveredSince),

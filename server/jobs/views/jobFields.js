@@ -36,7 +36,6 @@ const presentWorkedTo = (worked) => worked && presentDetails(worked, Object.keys
 
 /** What dispatch and any driver who may see the job are both sent. */
 export const commonFields = (job, { events, flags }) => ({
-  id: job.id,
   companyId: job.companyId,
   revision: job.revision,
   status: job.status,
