@@ -2,7 +2,7 @@ import { isActive } from "./status.js";
 import { STOP_FIELDS } from "./stops.js";
 import { TRUCK_TYPES } from "./trucks.js";
 
-export const CANCEL_CODES = ["customer", "gone_on_arrival", "no_truck", "duplicate", "other"];
+const CANCEL_CODES = ["customer", "gone_on_arrival", "no_truck", "duplicate", "other"];
 
 /**
  * `driverSees` is "always", "whileActive" or "never". Fields that people read as one detail share

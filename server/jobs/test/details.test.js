@@ -45,7 +45,7 @@ await dispatch.post(`${ended}/cancel`, { reason: "Car started" });
 for (const row of DETAILS.filter(({ isEditable }) => isEditable)) {
   const { field } = row;
 
-  test(`${field} is validated, logged, searched and announced as its row says`, async (t) => {
+  test(`${field} is validated, logged, searched, exported and announced as its row says`, async (t) => {
     const [value] = SAMPLES[row.type](row);
     const order = { ...TRIP, reference: "J" };
     await expectRefused(row, (bad) =>
@@ -62,6 +62,8 @@ for (const row of DETAILS.filter(({ isEditable }) => isEditable)) {
     assert.deepEqual(changes[field], { old: before[field], new: value });
     const found = await dispatch.get(`/dispatch/jobs?q=${String(value).slice(0, 30)}`);
     assert.deepEqual(pluck(found, "id").includes(job.id), row.isSearched);
+    const csv = String(await dispatch.get("/dispatch/jobs.csv"));
+    assert.equal(csv.includes(field) && csv.includes(value), row.isExported);
 
     if (row.driverSees === "never") {
       assert.deepEqual([await phone.rest(), edited.undeliveredSince], [[], null]);
