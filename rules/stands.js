@@ -45,11 +45,11 @@ const isAt = (spot, point) =>
     );
 
 const absorb = (spot, point) => ({
-  ...placeBetween(spot, point, 1 / (spot.fixes + 1)),
   from: spot.from,
   to: point.recordedAt,
   fixes: spot.fixes + 1,
   isAtRest: true,
+  ...placeBetween(spot, point, 1 / (spot.fixes + 1)),
 });
 
 /** A parked phone may give no fixes, so a spot lasts until the truck had to leave for the next. */

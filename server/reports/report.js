@@ -37,13 +37,13 @@ export const measureJob = async (ctx, roads, allWork) => {
 const secondsToContact = ({ requestedAt, holdUntil }, at) =>
   at === null ? null : Math.max(0, Math.round((at - Math.max(requestedAt, holdUntil)) / 1000));
 
-const reportOf = (job, events, measures) => ({
-  ...measures,
-  firstEtaSeconds: job.firstEtaSeconds,
-  secondsToContact: secondsToContact(job, timeOf(events, "on_scene")),
-  observedSecondsToContact: secondsToContact(job, measures.reachedPickupAt),
-  timeUncertain: job.clockSetBack === 1 || [measures, ...events].some((it) => it.timeUncertain),
-});
+const reportOf = (job, events, measures) =>
+  Object.assign(measures, {
+    firstEtaSeconds: job.firstEtaSeconds,
+    secondsToContact: secondsToContact(job, timeOf(events, "on_scene")),
+    observedSecondsToContact: secondsToContact(job, measures.reachedPickupAt),
+    timeUncertain: job.clockSetBack === 1 || [measures, ...events].some((it) => it.timeUncertain),
+  });
 
 /**
  * Each of these jobs as `{job, events, assignments, report}`, with times in milliseconds. The job has
@@ -60,7 +60,7 @@ export const loadRecords = async (ctx, roads, jobs) => {
       ? JSON.parse(job.measures)
       : await measureJob(ctx, roads, await loadWork(ctx, job, timeline));
     const report = reportOf(job, timeline.events, measures);
-    records.push({ ...timeline, job: recordedDetails(job, timeline), report });
+    records.push({ job: recordedDetails(job, timeline), report, ...timeline });
   }
   return records;
 };

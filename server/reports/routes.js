@@ -13,6 +13,8 @@ const EXPORTS = [
   {
     file: "jobs.csv",
     summary: "Jobs with their reports, oldest first. Given a `timeZone`, times are local",
+    description:
+      "UTF-8 with a byte order mark. Text that a spreadsheet would run as a formula, such as a number that starts with `+`, gets a leading `'`. Local times follow the zone rules in the server's Node",
     type: "text/csv; charset=utf-8",
     write: jobsCsv,
   },
@@ -43,18 +45,22 @@ export default async (app, services) => {
 
   dispatchRoute(
     "GET /dispatch/jobs/:id/report",
-    { summary: "A job's times and distances, each null when unknown", answer: Report },
+    {
+      summary: "A job's times and distances, each null when unknown",
+      schema: { description: "A distance is known once its leg has ended, also by a cancellation" },
+      answer: Report,
+    },
     ofJob((ctx, job) => jobReport(ctx, roads, job)),
   );
 
-  for (const { file, summary, type, write } of EXPORTS) {
+  for (const { file, summary, description, type, write } of EXPORTS) {
     dispatchRoute(
       `GET /dispatch/${file}`,
       {
         summary,
         query: record({}, spanFields),
         answer: string,
-        schema: { produces: [type.split(";")[0]] },
+        schema: { description, produces: [type.split(";")[0]] },
       },
       ({ caller, query }, reply) => {
         const wanted = {

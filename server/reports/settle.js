@@ -1,6 +1,6 @@
 // A job is settled when its points have been read: its measures are stored if it has ended, its legs
 // are learned from, and a tap that only came late is no longer in the wrong place.
-import { LIMITS, stepsOf, stopOfStep } from "@tow/rules";
+import { distanceM, isRealPlace, LIMITS, stepsOf, stopOfStep } from "@tow/rules";
 import { MINUTE_MS } from "../http/times.js";
 import { endFlagOfEvent } from "../jobs/attention/flags.js";
 import { findJob } from "../jobs/queries.js";
@@ -14,10 +14,12 @@ const JOBS_A_TURN = 20;
 const LAST_POINTS_MS = MINUTE_MS;
 
 const lateTapsOf = ({ job, steps, stops }) =>
-  stepsOf(job)
-    .filter(({ status, arrivesAt }) => stops[arrivesAt]?.visit && steps[status])
-    .map(({ status }) => steps[status])
-    .filter(({ distanceToStopM }) => distanceToStopM > LIMITS.wrongPlaceM);
+  stepsOf(job).flatMap(({ status, arrivesAt }) => {
+    const [step, stop] = [steps[status], stops[arrivesAt]];
+    const isLate =
+      step && stop?.visit && isRealPlace(step) && distanceM(step, stop) > LIMITS.wrongPlaceM;
+    return isLate ? step : [];
+  });
 
 /** Finds none after another upload, when the job is settled again, or if another server was first. */
 const takeNote = ({ tx }, note) =>

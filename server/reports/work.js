@@ -2,13 +2,22 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { standsAtStops, standsOf, stopsOf, visitOf } from "@tow/rules";
 import { asAssigned } from "../jobs/queries.js";
 import { takenAt } from "../jobs/steps/timeline.js";
-import { loadEvents, loader } from "../jobs/views/related.js";
+import { loader } from "../jobs/views/related.js";
 import { workedTo } from "../jobs/views/worked.js";
 import { trackPages } from "../locations/tracks.js";
 import { wayOf } from "./odometer.js";
 
 // Over a week on duty. What a job has beyond these counts as a gap.
 const MOST_POINTS = 50_000;
+
+// Only the columns that are used, since reading rows is most of an export's time.
+const loadSteps = loader("events", (events) =>
+  events
+    .select(["jobId", "id", "assignmentSeq", "toStatus", "missed", "lat", "lng"])
+    .select(["at", "tappedAt", "recordedBy", "timeUncertain"])
+    .orderBy("jobId")
+    .orderBy("seq"),
+);
 
 const loadCrews = loader("assignments", (assignments) =>
   assignments
@@ -21,7 +30,7 @@ const loadCrews = loader("assignments", (assignments) =>
 
 /** Resolves to a function from one of these jobs to its `{events, assignments}`. */
 export const loadTimelines = async (tx, jobs) => {
-  const [events, assignments] = [await loadEvents(tx, jobs), await loadCrews(tx, jobs)];
+  const [events, assignments] = [await loadSteps(tx, jobs), await loadCrews(tx, jobs)];
   return ({ id }) => ({ events: events.get(id), assignments: assignments.get(id) });
 };
 

@@ -42,6 +42,7 @@ export default async (app, services) => {
     "POST /dispatch/jobs/:id/share",
     {
       summary: "Make a link for whoever waits for the truck. It lasts until an hour after the job",
+      schema: { description: "A job has at most 50. Only its hash is stored, so keep the path" },
       creates: true,
       answer: record({ token: string, path: string }),
       refusals: { 409: "too_many_links" },
@@ -74,7 +75,14 @@ export default async (app, services) => {
 
   publicRoute(
     "GET /share/:token/state",
-    { summary: "What the link's page shows", answer: SharedState },
+    {
+      summary: "What the link's page shows",
+      schema: {
+        description:
+          "It has a position and an estimate only while the job is active and its driver on duty",
+      },
+      answer: SharedState,
+    },
     ({ params }) => sharedState(services, params.token),
   );
 };

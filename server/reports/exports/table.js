@@ -1,7 +1,8 @@
 import { tzOffset } from "@date-fns/tz";
+import { LRUCache } from "lru-cache";
 import { fieldsWhere, serviceOf, STEPS } from "@tow/rules";
 import { inPages } from "../../db/pages.js";
-import { MINUTE_MS } from "../../http/times.js";
+import { DAY_MS, MINUTE_MS } from "../../http/times.js";
 import { loadRecords, OBSERVED_TIMES, timeOf } from "../report.js";
 import { FIGURES } from "../schemas.js";
 
@@ -40,15 +41,26 @@ export const COLUMNS = [
 
 export const isTime = (column) => TIMES.has(column);
 
+/** Returns `local(ms)`, which reads in UTC as the zone's clocks did. Asking a zone is slow, so it asks by the day. */
+const createLocalClock = (timeZone) => {
+  // The library keeps a formatter for each spelling of a name.
+  const offsetAt = (ms) => tzOffset(timeZone.toLowerCase(), new Date(ms)) * MINUTE_MS;
+  const days = new LRUCache({ max: 100, memoMethod: (day) => offsetAt(day * DAY_MS) });
+  return (ms) => {
+    const day = Math.floor(ms / DAY_MS);
+    const offset = days.memo(day);
+    return ms + (offset === days.memo(day + 1) ? offset : offsetAt(ms));
+  };
+};
+
 const rowOf = ({ job, events, assignments, report }, timeZone, writeTime) => {
-  const values = { service: serviceOf(job), timeZone: timeZone ?? "UTC", ...report };
+  const values = { service: serviceOf(job), timeZone, ...report };
   for (const [column, status] of STEP_TIMES) values[column] = timeOf(events, status);
   // After a hand-over there are several, in order.
   for (const column of CREW) values[column] = assignments.map((held) => held[column]).join(" / ");
   return COLUMNS.map((column) => {
     const value = column in values ? values[column] : job[column];
-    if (value === null || !isTime(column)) return value;
-    return writeTime(timeZone ? value + tzOffset(timeZone, new Date(value)) * MINUTE_MS : value);
+    return value !== null && isTime(column) ? writeTime(value) : value;
   });
 };
 
@@ -73,9 +85,10 @@ const jobPages = ({ tx, companyId }, { from, to }) =>
  * The jobs created in a span, oldest first, as pages of rows under `COLUMNS`. `writeTime` is given
  * each time as the milliseconds that read, in UTC, as the clock did in `timeZone`.
  */
-export async function* rowPages({ ctx, roads, span, timeZone }, writeTime) {
+export async function* rowPages({ ctx, roads, span, timeZone = "UTC" }, writeTime) {
+  const local = createLocalClock(timeZone);
   for await (const jobs of jobPages(ctx, span)) {
     const records = await loadRecords(ctx, roads, jobs);
-    yield records.map((record) => rowOf(record, timeZone, writeTime));
+    yield records.map((record) => rowOf(record, timeZone, (ms) => writeTime(local(ms))));
   }
 }

@@ -1,17 +1,15 @@
 import assert from "node:assert/strict";
-import { readFileSync, writeFileSync } from "node:fs";
 import { test } from "node:test";
-import { gunzipSync } from "node:zlib";
 import { dropoffOf, pickupOf } from "@tow/rules";
 import { dispatchFor } from "../../../testing/client.js";
-import { storeAsReleased } from "../../../testing/released.js";
+import { serveSample, storeAsReleased } from "../../../testing/released.js";
 import { askEta, assertNear, NEEDS_ENGINE } from "../../../testing/routing.js";
 import { startTestServer } from "../../../testing/server.js";
 import { corner, importWays } from "../../../testing/smallMap.js";
 import { scratchStore } from "../../../testing/stores.js";
 import { hashSecret } from "../../auth/secrets.js";
-import { sqliteFile } from "../../db/sqlite.js";
 import { HOUR_MS } from "../../http/times.js";
+import { settleReports } from "../../reports/settle.js";
 
 const LEGS = 1000;
 
@@ -83,16 +81,10 @@ test("legs stored by release 1.0.0 give times, ranges and accuracy", NEEDS_ENGIN
 });
 
 test("release 2's saved lesson is learned again from its legs, and its old jobs are settled", async (t) => {
-  const read = (name) => readFileSync(new URL(`../../test/samples/2.0.0.${name}`, import.meta.url));
-  const { madeAt, dispatchKey } = JSON.parse(read("json"));
-  const server = await startTestServer({
-    databaseUrl: undefined,
-    now: () => madeAt + HOUR_MS,
-    prepare: (dataDir) => writeFileSync(sqliteFile(dataDir), gunzipSync(read("sqlite.gz"))),
-  });
+  const { server, sample } = await serveSample("2.0.0");
   t.after(server.close);
-  const { db, estimator, sweep } = server.app.services;
-  await sweep.run();
+  const { db, estimator } = server.app.services;
+  await settleReports({ ...server.app.services, now: () => sample.madeAt + HOUR_MS });
   const job = await db
     .selectFrom("jobs")
     .selectAll()
@@ -101,7 +93,7 @@ test("release 2's saved lesson is learned again from its legs, and its old jobs 
   assert.ok(JSON.parse(job.measures).metresLoaded > 0);
 
   // The sample has two legs of six minutes, so the third from now is the fifth.
-  const driver = await dispatchFor(server.url, { dispatchKey }).driverOnDuty();
+  const driver = await dispatchFor(server.url, sample).driverOnDuty();
   const [from, to, endedAt] = [pickupOf(job), dropoffOf(job), server.now()];
   for (let leg = 0; leg < 3; leg++) {
     assert.equal((await askEta(driver, from, to)).status, 503);
