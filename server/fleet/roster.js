@@ -43,18 +43,19 @@ export const findDriver = ({ tx, companyId }, driverId) =>
 export const updateDriver = ({ tx }, driverId, changes) =>
   tx.updateTable("drivers").set(changes).where("id", "=", driverId).execute();
 
-const presentToDispatch = (driver, position) => ({
-  ...presentDriver(driver),
-  externalId: driver.externalId,
-  phone: driver.phone,
-  appVersion: driver.dutySessionId ? driver.dutyAppVersion : driver.appVersion,
-  onDuty: driver.dutySessionId !== null,
-  onDutySince: toIso(driver.onDutySince),
-  truckId: driver.truckId,
-  activeJobId: driver.activeJobId,
-  handedOverAt: toIso(driver.lostJobAt),
-  position: position ? presentPoint(position) : null,
-});
+// On Node 20, fields that follow a spread take a slow path, which a list of a thousand feels.
+const presentToDispatch = (driver, position) =>
+  Object.assign(presentDriver(driver), {
+    externalId: driver.externalId,
+    phone: driver.phone,
+    appVersion: driver.dutySessionId ? driver.dutyAppVersion : driver.appVersion,
+    onDuty: driver.dutySessionId !== null,
+    onDutySince: toIso(driver.onDutySince),
+    truckId: driver.truckId,
+    activeJobId: driver.activeJobId,
+    handedOverAt: toIso(driver.lostJobAt),
+    position: position ? presentPoint(position) : null,
+  });
 
 export const listDrivers = async ({ tx, companyId }, { externalId } = {}) => {
   const drivers = await driversAtWork(tx)

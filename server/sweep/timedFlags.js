@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { LIMITS } from "@tow/rules";
 import { reviewFlags } from "../jobs/attention/review.js";
 import { noteTrackingRestored } from "../jobs/attention/tracking.js";
 import { findFlag } from "../jobs/attention/flags.js";
@@ -34,8 +35,9 @@ export const reviewDueJobs = (services) =>
     if (await reviewFlags(ctx, await findJob(ctx, id))) await reviseForDispatch(ctx, { id });
   });
 
-// A duty that ended is over only when the driver goes on duty again, whatever points follow.
-const lossesThatAreOver = ({ db }) =>
+// A duty that ended is over only when the driver goes on duty again, whatever points follow. A
+// position in the future is from before the clock went back.
+const lossesThatAreOver = ({ db, now }) =>
   db
     .selectFrom("flags")
     .innerJoin("comments", (join) =>
@@ -45,7 +47,13 @@ const lossesThatAreOver = ({ db }) =>
     .select(["flags.companyId", "flags.id as flagId", "flags.jobId", "comments.id", "comments.seq"])
     .where("kind", "=", "tracking_lost")
     .where("system", "like", '%"tracking_lost"%')
-    .where("sentAt", "<", (eb) => positionOf(eb, "authorId", "recordedAt"))
+    .where("sentAt", "<", (eb) =>
+      positionOf(eb, "authorId", "recordedAt").where(
+        "recordedAt",
+        "<=",
+        now() + LIMITS.pointFutureMs,
+      ),
+    )
     .where((eb) =>
       eb("endedAt", "is", null).or(
         eb.exists(

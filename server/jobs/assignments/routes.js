@@ -12,6 +12,13 @@ export default async (app, { idempotent, jobs }) => {
     "POST /dispatch/jobs/:id/reassign",
     {
       summary: "Take a job from its driver before Delivered, and offer it again",
+      schema: {
+        description:
+          "The job returns to `offered` with its id, events, thread, waybills and links, and the next " +
+          "driver starts from Accepted. Give the pickup if the car has moved. The driver who lost it " +
+          "is free at once, and reads it as cancelled. Their points and comments are still taken, " +
+          "and their queued steps are late steps",
+      },
       repeatable: true,
       body: record(
         { reason: message },

@@ -9,7 +9,8 @@ const KINDS = {
   comment: "the driver writes anything else",
   tracking_lost:
     "the phone loses location, or duty ends in mid-job. It ends when tracking is back, or at a hand-over",
-  late_steps: "steps arrive after a cancellation or a hand-over",
+  late_steps:
+    "steps arrive after a cancellation or a hand-over. They are refused, and one comment says how far the driver had got; it is sent again under the same id if more arrive",
   wrong_place: "On scene or Delivered is over 500 m from a stop at which the truck was not seen",
   missed_change: "a step was confirmed on details that dispatch had already changed",
   not_offered: "nobody has been asked. This and those below end with their cause",

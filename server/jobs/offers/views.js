@@ -15,7 +15,7 @@ const Offer = record({
 export const offerSchemas = {
   offers: {
     ...listOf(Offer),
-    description: `In the order asked: the latest round, and ${MOST_EARLIER_OFFERS} offers before it`,
+    description: `In the order asked: the latest round, and ${MOST_EARLIER_OFFERS} offers before it. Expiry and availability are worked out as you read`,
   },
   declinedByAll: { ...boolean, description: "Everyone in the current round has declined" },
   autoOffer: { ...boolean, description: "The server offers it, or did until it was accepted" },

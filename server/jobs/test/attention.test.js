@@ -4,7 +4,7 @@ import { listen } from "../../../testing/socket.js";
 import { DAY_MS } from "../../http/times.js";
 import { advance, expectFields, expectOutcome, pluck, sharedServer } from "../../test/checks.js";
 
-const server = await sharedServer({ accessSeconds: 30 * 86_400, isSweeping: false });
+const server = await sharedServer({ accessSeconds: 30 * 86_400 });
 const REQUEST = "[CANCEL REQUEST] Flat tyre";
 const LOST = "[SYSTEM] Location is off";
 

@@ -11,7 +11,7 @@ import {
 import { TRIP, signIn } from "../../../testing/client.js";
 import { listen } from "../../../testing/socket.js";
 
-const server = await sharedServer({ accessSeconds: 86_400, isSweeping: false });
+const server = await sharedServer({ accessSeconds: 86_400 });
 const { url, dispatch } = server;
 
 const crew = (count) => Promise.all(times(count, () => dispatch.driverOnDuty()));

@@ -12,7 +12,7 @@ import {
   tally,
 } from "../../test/checks.js";
 
-const server = await sharedServer({ accessSeconds: 86_400, isSweeping: false });
+const server = await sharedServer({ accessSeconds: 86_400 });
 const { url, dispatch } = server;
 const REASON = "Truck broke down";
 const ROADSIDE = { pickupLat: 19.44, pickupLng: -99.12, pickupAddress: "Km 4, Mill Road" };

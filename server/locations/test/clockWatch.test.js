@@ -4,7 +4,7 @@ import { pointAt } from "../../../testing/client.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../http/times.js";
 import { advance, expectFields, pluck, sharedServer } from "../../test/checks.js";
 
-const server = await sharedServer({ accessSeconds: 30 * 86_400, isSweeping: false });
+const server = await sharedServer({ accessSeconds: 30 * 86_400 });
 const { dispatch } = server;
 
 const restart = () => server.stop().then(server.resume);

@@ -13,7 +13,7 @@ import { pointAt } from "../../../testing/client.js";
 import { AS_PNG, PNG } from "../../../testing/files.js";
 import { listen } from "../../../testing/socket.js";
 
-const server = await sharedServer({ isSweeping: false });
+const server = await sharedServer();
 const { app, url, dispatch, newCompany } = server;
 
 const ago = (seconds, fields) => pointAt(Date.now() - seconds * 1000, fields);

@@ -5,7 +5,7 @@ import { listen } from "../../../testing/socket.js";
 import { HOUR_MS, MINUTE_MS, toIso } from "../../http/times.js";
 import { expectFields, pluck, sharedServer } from "../../test/checks.js";
 
-const server = await sharedServer({ accessSeconds: 86_400, isSweeping: false });
+const server = await sharedServer({ accessSeconds: 86_400 });
 const { url, dispatch } = server;
 
 /** A time that lies clear of whatever was done before and is done after. */

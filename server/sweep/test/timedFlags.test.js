@@ -161,6 +161,8 @@ test("a job with no truck is late once it is due, and a hand-over ends the last 
 
 test("lost tracking ends with a point from after it, and the thread says so", async () => {
   const { driver, job, kinds, codes, report, stand, inMinutes } = await onJob();
+  await report(driver, 5);
+  server.travel(-60 * MINUTE_MS);
   await driver.post(`/jobs/${job.id}/comments`, { id: "c1", ...LOST });
   await report(driver, 5, { recordedAt: inMinutes(-1) });
   assert.deepEqual(await kinds(), ["tracking_lost"]);
