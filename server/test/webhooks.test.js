@@ -111,9 +111,27 @@ test("a receiver that is down, silent or redirects holds up no other, and no red
   assert.deepEqual(silent.events(), [events[0], ...events]);
 });
 
-test("a post with no answer in 10 s has failed", async (t) => {
+test("a server that hangs in mid-post is taken over from after 20 s, and then changes nothing", async (t) => {
   const dispatch = await server.newCompany();
-  const silent = await hookUp(t, dispatch, () => {
+  let held;
+  const receiver = await hookUp(t, dispatch, (response) => (held = response));
+  await Promise.all([dispatch.addTruck(), dispatch.addTruck()]);
+  const hanging = deliverAfter();
+  await eventually(() => held);
+  receiver.answer = answering(200);
+  await deliverAfter(19_999);
+  assert.equal(receiver.posts.length, 1);
+
+  await deliverAfter(1);
+  held.end();
+  await hanging;
+  await deliverAfter(HOUR_MS);
+  const [first, second] = await dispatch.events();
+  assert.deepEqual(receiver.events(), [first, first, second]);
+});
+
+test("a post with no answer in 10 s has failed", async (t) => {
+  const silent = await startReceiver(t, () => {
     t.mock.timers.tick(10_000);
     t.mock.timers.reset();
   });
