@@ -136,6 +136,7 @@ test("a post with no answer in 10 s has failed", async (t) => {
     t.mock.timers.reset();
   });
   t.mock.timers.enable({ apis: ["setTimeout"] });
-  const fault = await postEvent(silent, { id: "1" }, { now: time, signal: t.signal });
+  const webhook = { url: silent.url, secret: "whsec_c2VjcmV0" };
+  const fault = await postEvent(webhook, { id: "1" }, { now: time, signal: t.signal });
   assert.equal(fault, "No answer in 10 s");
 });
