@@ -108,6 +108,9 @@ test("the desk shows what has reached the phone, and what was read", async ({
   const path = `/dispatch/jobs/${job.id}`;
   const confirm = (receipt) => driver.post(`/jobs/${job.id}/receipts`, receipt);
   await desk.open(job);
+  await dispatch.patch(path, { truckType: "heavy" });
+  await expect(desk.region("Timeline")).toContainText("Truck type: (empty) → Heavy");
+  await expect(desk.job).not.toContainText("the edit");
 
   const comment = await dispatch.post(`${path}/comments`, { body: "Take it back" });
   const waybill = await dispatch.post(`${path}/waybills`, barsPng(), {
@@ -246,5 +249,5 @@ test("a truck that goes silent needs attention until it reports, and so does one
     await phone.locate(driver, job);
   }
   await expect(desk.job).toContainText("Not moving. The truck has stood for");
-  await expect(desk.job).toContainText("Running late. The truck will not be there when it is due");
+  await expect(desk.job).toContainText("Running late. The truck is not at the pickup yet");
 });

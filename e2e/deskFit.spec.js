@@ -9,7 +9,7 @@ const DIALOGS = {
   Servicios: ["Nuevo servicio", "Exportar"],
   Operadores: ["Nuevo operador", "Terminar turno", "Cambiar contraseña", "Desactivar"],
   Grúas: ["Nueva grúa", "Liberar"],
-  Empresa: ["Editar"],
+  Empresa: ["Editar", "Nueva clave"],
 };
 const JOB_DIALOGS = [
   "Registrar paso",
@@ -47,6 +47,9 @@ test("no word of the desk is broken in Spanish, on a small phone with large text
     }
   };
   await tour(job.reference, JOB_DIALOGS);
+  await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Ya arrancó" });
+  await expect(desk.region("Reporte")).toContainText("Observado");
+  await tour("Reporte", ["Corregir"]);
   for (const [view, dialogs] of Object.entries(DIALOGS)) {
     await page.getByRole("navigation").getByRole("link", { name: view }).click();
     await expect(desk.button(dialogs[0]).first()).toBeVisible();

@@ -190,5 +190,8 @@ for (const width of [360, 800]) {
       await page.getByRole("link", { name: view }).click();
       await check(desk.region(view), MARKUP);
     }
+    await dispatch.addKey(MARKUP);
+    await page.getByRole("link", { name: "Company" }).click();
+    await check(desk.region("Keys"), MARKUP);
   });
 }

@@ -1,7 +1,7 @@
 import { distanceM, LIMITS, stopsOf } from "@tow/rules";
 import { PDFDocument } from "pdf-lib";
 import { pointAt } from "../testing/client.js";
-import { expect, townTest as test } from "./deskFixtures.js";
+import { expect, expectAccessible, townTest as test } from "./deskFixtures.js";
 import { YARD } from "./town.js";
 
 const POINT_EVERY_MS = 15_000;
@@ -117,7 +117,7 @@ test("a tow that changed trucks is corrected, and its sheet is one true page in 
     expect((await PDFDocument.load(printed)).getPageCount()).toBe(1);
   };
   await expectOnePage("A4");
-  await page.emulateMedia({ colorScheme: "dark" });
+  await expectAccessible(page);
   await desk.button("Español").click();
   await expect(desk.job).toContainText(/Hoja de servicio.*Recibió/);
   await expectOnePage("Letter");

@@ -121,7 +121,7 @@ export default {
     reached_nobody: () => "No driver who can still answer is free.",
     truck_silent: ({ span }) => `No position for ${span}.`,
     not_moving: ({ span }) => `The truck has stood for ${span}, away from its stop.`,
-    late: ({ time }) => `The truck will not be there when it is due (${time}).`,
+    late: ({ time }) => `The truck is not at the pickup yet (due ${time}).`,
   },
 
   fields: {

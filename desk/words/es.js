@@ -121,7 +121,7 @@ export default {
     reached_nobody: () => "Ningún operador que aún pueda responder está libre.",
     truck_silent: ({ span }) => `Sin ubicación desde hace ${span}.`,
     not_moving: ({ span }) => `La grúa lleva ${span} detenida, lejos de su parada.`,
-    late: ({ time }) => `La grúa no estará a la hora de la cita (${time}).`,
+    late: ({ time }) => `La grúa aún no llega al origen (cita: ${time}).`,
   },
 
   fields: {

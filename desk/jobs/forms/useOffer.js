@@ -56,8 +56,8 @@ export const useOffer = ({ pickup, job, truckType = job?.truckType }) => {
     suitable.length === 1 ? suitable[0] : rankedIds.find((id) => suitable.includes(id));
   const [isAutomatic, setAutomatic] = useState(!job?.autoOffer);
   const [ticked, setTicked] = useState(null);
-  const chosen = isAutomatic ? NONE : (ticked ?? (proposed ? [proposed] : NONE));
-  const listed = new Set([...onDuty, ...chosen]);
+  const listed = new Set(onDuty);
+  const chosen = isAutomatic ? NONE : (ticked ?? [proposed]).filter((id) => listed.has(id));
 
   return {
     ids: [...new Set([...rankedIds, ...atStart, ...listed])].filter((id) => listed.has(id)),

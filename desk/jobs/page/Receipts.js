@@ -1,3 +1,4 @@
+import { fieldsWhere } from "@tow/rules";
 import { useSelector } from "react-redux";
 import { api } from "../../store/api.js";
 import { selectFleet } from "../../store/selectors.js";
@@ -5,10 +6,15 @@ import State from "../../ui/State.js";
 import { useWords } from "../../words/useWords.js";
 import { holderOf, nameOf } from "../holder.js";
 
+const TOLD_TO_DRIVER = fieldsWhere(({ notice }) => notice);
+
+const isEditForDriver = ({ kind, changes }) =>
+  kind === "edited" && TOLD_TO_DRIVER.some((field) => field in changes);
+
 const wasChanged = (job, held, log) =>
   held.handedOverAt ||
   job.status === "cancelled" ||
-  log.some(({ kind, at }) => kind === "edited" && at >= held.acceptedAt);
+  log.some((entry) => isEditForDriver(entry) && entry.at >= held.acceptedAt);
 
 const changeFor = (job, held) => {
   if (held.handedOverAt) return "handover";
