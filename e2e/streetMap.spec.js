@@ -125,13 +125,22 @@ test("keeps everything in view until someone moves the map, and again on a new f
   await expect(page.getByText("T-11")).toBeInViewport();
 });
 
-test("a track is never drawn from one driver's point to another's", async ({ page }) => {
+test("a track is never drawn from one driver's point to another's, or across a gap", async ({
+  page,
+}) => {
   const show = await openMap(page);
   const trackOf = (...drivers) => [TRUCK, PICKUP].map((at, n) => ({ ...at, driverId: drivers[n] }));
   await show({ track: trackOf("ana", "ana") });
   await expectPainted(page, TRACK_GREY);
   await show({ track: trackOf("ana", "ben") });
   await expectPainted(page, TRACK_GREY, false);
+  for (const [apartMs, isDrawn] of [
+    [60_000, true],
+    [600_000, false],
+  ]) {
+    await show({ track: trackOf("ana", "ana").map((point, n) => ({ ...point, at: n * apartMs })) });
+    await expectPainted(page, TRACK_GREY, isDrawn);
+  }
 });
 
 test("credits OpenStreetMap on an imported map, and keeps a truck clear of the credit", async ({

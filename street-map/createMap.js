@@ -1,3 +1,4 @@
+import { distanceM } from "@tow/rules";
 import L from "leaflet";
 import { drawNames } from "./drawNames.js";
 import { drawRoute, drawStreets, drawTracks, featuresInView } from "./drawStreets.js";
@@ -9,6 +10,8 @@ import { createSheet } from "./sheet.js";
 import { createTileSource } from "./tileSource.js";
 
 const REPAINT_WHILE_DRAGGING_MS = 250;
+const GAP_MS = 90_000;
+const GAP_M = 200;
 const NOTHING = { stops: [], trucks: [], route: [], track: [] };
 
 /** What names keep away from at a stop: its pin and its pill, as lines. */
@@ -25,11 +28,21 @@ const stopOutline = ({ x, y }, { width, shift }) => {
   ].map(([across, up]) => ({ x: across, y: y - up }));
 };
 
-/** A job that was handed over has two trucks' points in its track, and no line may join them. */
-const linesByDriver = (track) =>
-  [...new Set(track.map(({ driverId }) => driverId))].map((id) =>
-    track.filter(({ driverId }) => driverId === id),
-  );
+const isGap = (from, to) => to.at - from.at > GAP_MS && distanceM(from, to) > GAP_M;
+
+/** No line joins two trucks' points after a hand-over, or crosses a stretch that has none. */
+const linesOf = (track) => {
+  const [lines, lastLines] = [[], new Map()];
+  for (const point of track) {
+    const line = lastLines.get(point.driverId);
+    if (line && !isGap(line.at(-1), point)) line.push(point);
+    else {
+      lines.push([point]);
+      lastLines.set(point.driverId, lines.at(-1));
+    }
+  }
+  return lines;
+};
 
 /** The map itself, free of React: `show` takes the component's props. */
 export const createMap = (element, { fetchJson, onAbout }) => {
@@ -61,7 +74,7 @@ export const createMap = (element, { fetchJson, onAbout }) => {
     },
     names: (colours) => {
       const { context, zoom, view, pixelOf } = nameSheet.begin();
-      const tracks = linesByDriver(shown.track).map((line) => line.map(pixelOf));
+      const tracks = linesOf(shown.track).map((line) => line.map(pixelOf));
       // Drawn here because a track is long, and the route's sheet is painted at every move.
       drawTracks(context, tracks, colours);
       const keepClear = [

@@ -23,7 +23,7 @@ const useOnGlobe = (places, near) =>
  * - `trucks`: `{id, lat, lng, heading?, label?, state?: "free" | "busy" | "silent", isPinned?}`.
  *   Those that would pile up are drawn as one, unless they are pinned
  * - `route`, the road ahead, and `track`, the way driven: `{lat, lng}`. A track is one line for
- *   each `driverId` among its points
+ *   each `driverId` among its points, broken where their times, `at`, show that some are missing
  * - `padding`: `{top, right, bottom, left}`, the pixels that something else covers
  * - `fitKey`: when it changes, the view is fitted to everything shown, or to the whole map
  * - `onPick({lat, lng})`: a click, which counts only where a map has been imported

@@ -146,11 +146,6 @@ dialog .map > * {
   width: 1%;
 }
 
-.report td {
-  white-space: normal;
-  width: auto;
-}
-
 .timeline tr > :last-child {
   padding-right: 0;
 }
@@ -170,6 +165,29 @@ dialog .map > * {
   padding-top: 0;
   color: var(--muted);
   font-weight: 400;
+}
+
+.report {
+  container-type: inline-size;
+}
+
+.report td {
+  width: auto;
+  white-space: normal;
+}
+
+/* Each row's name goes above its two times. */
+@container (width < 18rem) {
+  .report tr {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+  }
+
+  .report tr > :first-child {
+    grid-column: span 2;
+    padding-bottom: 0;
+    border: 0;
+  }
 }
 
 .thread {
