@@ -1,4 +1,4 @@
-import { distanceM, isRealPlace, LIMITS } from "@tow/rules";
+import { distanceM, isNearStop, isRealPlace, LIMITS } from "@tow/rules";
 import { isGap, measureWay, placeAt } from "./odometer.js";
 
 // A leg runs between two bounds, each `{at, place}`. The place is one on the truck's way if it was
@@ -26,9 +26,9 @@ const boundAtStop = ({ way }, step, stop) => {
 };
 
 /** A leg that never reached its stop ends with the driver's work, wherever the truck then was. */
-const endOfLeg = (work, step, stop, leftAt) => {
+const endOfLeg = (work, step, stop, lastPlace) => {
   if (step || (work.end && stop.visit)) return boundAtStop(work, step ?? work.end, stop);
-  return work.end && { at: work.end.at, place: placeAt(work.way, work.end.at) ?? leftAt };
+  return work.end && { at: work.end.at, place: placeAt(work.way, work.end.at) ?? lastPlace };
 };
 
 /** Where the truck set out from, if its points for the job begin late. */
@@ -80,21 +80,24 @@ const totalOf = async (roads, legs) => {
   );
 };
 
-const loadedLeg = (work, next) => {
+const loadedLegs = (work, next) => {
   const { steps, stops } = work;
-  // After a hand-over, the next truck's pickup is where this one left the car.
-  const leftAt = next && guessAt(next.stops.pickup);
-  const end = endOfLeg(work, steps.delivered, stops.dropoff, leftAt);
-  return { work, start: boundAtStop(work, steps.loaded, stops.pickup), end };
+  const loading = steps.loaded ?? (work.hasLoaded && stops.pickup.visit && work.end);
+  if (!loading || !stops.dropoff) return [];
+  // A hand-over moves the pickup to where this truck left the car.
+  const lastPlace =
+    next && !isNearStop(next.stops.pickup, stops.pickup) && guessAt(next.stops.pickup);
+  const end = endOfLeg(work, steps.delivered, stops.dropoff, lastPlace);
+  return [{ work, start: boundAtStop(work, loading, stops.pickup), end }];
 };
 
 /** A job's distances, from the work of all its drivers. */
 export const measureDistances = async (ctx, roads, allWork) => {
-  const [toPickup, loaded] = [[], []];
-  for (const [index, work] of allWork.entries()) {
+  const loaded = allWork.flatMap((work, index) => loadedLegs(work, allWork[index + 1]));
+  const toPickup = [];
+  for (const work of allWork) {
     const end = endOfLeg(work, work.steps.on_scene, work.stops.pickup);
     toPickup.push({ work, start: { at: 0, place: await originOf(ctx, work) }, end });
-    if (work.steps.loaded) loaded.push(loadedLeg(work, allWork[index + 1]));
   }
   const [metresToPickup, estimatedMetresToPickup] = await totalOf(roads, toPickup);
   const [metresLoaded, estimatedMetresLoaded] = await totalOf(roads, loaded);

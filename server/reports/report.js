@@ -21,7 +21,7 @@ export const measureJob = async (ctx, roads, allWork) => {
   // Trucks after the one that loaded the car were sent to where it left it.
   const atPickup = allWork.slice(
     0,
-    allWork.findIndex(({ steps }) => steps.loaded) + 1 || undefined,
+    allWork.findIndex(({ hasLoaded }) => hasLoaded) + 1 || undefined,
   );
   const visits = atPickup.map(({ stops }) => stops.pickup.visit);
   return {

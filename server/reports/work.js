@@ -64,7 +64,9 @@ const workOf = async ({ tx, now }, current, events, assignment) => {
   const stops = Object.fromEntries(
     stopsOf(job).map((stop) => [stop.kind, { ...stop, visit: visitOf(stood[stop.kind]) }]),
   );
-  return { job, assignment, steps, end, points, way: wayOf(points, stands), stops };
+  // A driver with no signal may have loaded the car before hearing that the job was taken away.
+  const hasLoaded = Boolean(steps.loaded) || current.firstLoadedSeq === assignment.seq;
+  return { job, assignment, steps, end, hasLoaded, points, way: wayOf(points, stands), stops };
 };
 
 /** The work of each of a job's drivers, in order. */

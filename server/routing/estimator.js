@@ -73,7 +73,6 @@ export const createEstimator = ({ db, inCompanyTx, roads, now }) => {
     },
 
     legsLearned: async (companyId) => (await lessons.latest(companyId)).road.legs,
-    accuracy: async (companyId) => ({ legs: (await lessons.latest(companyId)).road.legs }),
     relearn: lessons.relearn,
     forgetBefore: lessons.forgetBefore,
 

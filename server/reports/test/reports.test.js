@@ -243,6 +243,18 @@ test("a job handed over loaded keeps its real pickup, and adds up both trucks wh
   expectFields(await row(), { pickupAddress: job.pickupAddress, driverName: "Ana López / Luis" });
 });
 
+test("a car that was loaded with no signal before a cancellation was still towed", async () => {
+  const { company, path, phone, report } = await onJob();
+  phone.hasSignal = false;
+  await phone.driveTo(north(0));
+  await phone.stand(5);
+  await phone.driveTo(north(1500));
+  await company.post(`${path}/cancel`, { reason: "Insurer withdrew" });
+  await assert.rejects(phone.tap("loaded"), /job_cancelled/);
+  await phone.send();
+  expectFields(await report(), { ...ALL_MEASURED, metresLoaded: 1500 });
+});
+
 test("a cancelled job's distance ends when it did, whatever the phone goes on to record", async () => {
   const { company, path, phone, report } = await onJob();
   await phone.driveTo(north(-1000));

@@ -11,7 +11,7 @@ import {
   readObservations,
 } from "./observations.js";
 
-const COMPANIES_CACHED = 100;
+const COMPANIES_CACHED = 50;
 // The saved copy stays this far behind, so that the legs since can be learned again once amended.
 const OPEN_LEGS = 100;
 const SAVE_EVERY = 200;
@@ -45,8 +45,9 @@ export const createLessons = ({ db, inCompanyTx }) => {
       through,
     })) {
       learnBoth(lessons, observation);
+      lessons.seq = observation.seq;
     }
-    return Object.assign(lessons, { seq: Math.max(lessons.seq, through) });
+    return lessons;
   };
 
   const catchUp = async (company, companyId, { seq, amendment }) => {
@@ -117,7 +118,7 @@ export const createLessons = ({ db, inCompanyTx }) => {
     forgetBefore: async (companyId, time) => {
       const through = await lastObservedBefore(db, companyId, time);
       if (!through) return;
-      await save(companyId, through);
+      if (through > (await savedSeq(companyId))) await save(companyId, through);
       await inCompanyTx({ companyId }, (ctx) => emptyObservations(ctx, through));
     },
   };

@@ -54,7 +54,7 @@ const readExample = ({ errand, outline, ...example }) => ({
   outline: outline && (outline.roads ? outline : fromFirstRelease(outline)),
 });
 
-/** The observations after one number and up to another. */
+/** The observations after one number and up to another, each with its `seq`. */
 export async function* readObservations(db, companyId, { after, through }) {
   const page = (last) =>
     observationsOf(db, companyId)
@@ -63,9 +63,9 @@ export async function* readObservations(db, companyId, { after, through }) {
       .where("seq", "<=", through)
       .orderBy("seq");
   for await (const rows of inPages(page, PAGE_ROWS)) {
-    for (const { body } of rows) {
+    for (const { seq, body } of rows) {
       const observation = JSON.parse(body);
-      yield { ...observation, examples: observation.examples.map(readExample) };
+      yield { ...observation, seq, examples: observation.examples.map(readExample) };
     }
   }
 }
