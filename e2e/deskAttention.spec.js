@@ -165,6 +165,10 @@ test("a step in the wrong place or on old details is flagged, and an uncertain t
   await expect(desk.region("Trip")).toContainText(
     `The driver worked toDrop-off: ${job.dropAddress}`,
   );
+  await desk.button("Job sheet").click();
+  await expect(desk.job).toContainText(`Drop-off${job.dropAddress}`);
+  await expect(desk.region("Trucks and drivers")).toContainText(/En route.*Time uncertain/);
+  await expect(desk.region("Report")).toContainText("so its times may be");
 });
 
 test("after a hand-over, a reply goes to the driver who raised the flag, once", async ({
@@ -233,8 +237,11 @@ test("a truck that goes silent needs attention until it reports, and so does one
 }) => {
   const { driver, job } = await dispatch.driverOnJob();
   await phone.locate(driver, job);
+  await driver.post(`/jobs/${job.id}/eta`, { etaSeconds: 1800, approximate: false });
   server.travel(5 * 60_000);
   await desk.open(job);
+  await expect(desk.job).toContainText("No recent estimate");
+  await expect(desk.card(ATTENTION, job)).not.toContainText(" min");
   await expect(desk.card(ATTENTION, job)).toContainText("Truck silent");
   await expect(desk.job).toContainText("No position for 5 min");
   await page.getByRole("link", { name: /^Jobs/ }).click();

@@ -218,6 +218,10 @@ test("a roadside job is booked ahead from a link and a Plus Code, and turned int
   ]);
   expect(await driver.get("/jobs")).toEqual([]);
 
+  await desk.button("Offer").click();
+  await desk.submit("Stop offering");
+  await expect(desk.job).not.toContainText("Automatic offer");
+
   await desk.button("Turn into a tow").click();
   await desk.fill({ "Drop-off address": "75GRMMG3+H6" });
   await page.getByRole("listbox").getByRole("option", { name: "Pin" }).click();

@@ -45,6 +45,7 @@ test("a tow whose phone dies is finished from the desk, and the phone's return d
     await desk.button("Record step").click();
     await expect(desk.dialog.getByRole("heading")).toHaveText(`Record step: ${step}`);
     await desk.fill({ Reason: "Phoned in" });
+    if (step === "Delivered") await desk.fill({ "Received by (optional)": "R. Ortega" });
     await desk.submit("Record step");
   };
   for (const step of ["On scene", "Loaded", "In transit"]) await record(step);
@@ -58,9 +59,10 @@ test("a tow whose phone dies is finished from the desk, and the phone's return d
   );
   await expect(app.text("No jobs right now")).toBeVisible();
   await expect(app.text(/updates? waiting|refused|could not/i)).toHaveCount(0);
-  const { events, attention } = await fetchJob();
+  const { events, attention, receivedBy } = await fetchJob();
   expect(events.map(({ toStatus }) => toStatus)).toEqual(STEPS);
   expect(attention).toEqual([]);
+  expect(receivedBy).toBe("R. Ortega");
 });
 
 test("a loaded car whose truck breaks down goes on with the nearest truck", async ({

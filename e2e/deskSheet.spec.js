@@ -122,3 +122,21 @@ test("a tow that changed trucks is corrected, and its sheet is one true page in 
   await expect(desk.job).toContainText(/Hoja de servicio.*Recibió/);
   await expectOnePage("Letter");
 });
+
+test("a roadside job has four steps to record, and no drop-off or load on its sheet", async ({
+  desk,
+  dispatch,
+}) => {
+  const driver = await dispatch.driverOnDuty();
+  const noDropoff = { dropAddress: undefined, dropLat: undefined, dropLng: undefined };
+  const job = await dispatch.offer(driver, { service: "roadside", ...noDropoff });
+  await driver.post(`/jobs/${job.id}/accept`);
+  for (const step of ["en_route", "on_scene"]) await driver.step(job.id, step);
+  await desk.open(job);
+  await desk.button("Record step").click();
+  await desk.fill({ Reason: "Phoned in" });
+  await desk.submit("Record step");
+  await desk.button("Job sheet").click();
+  await expect(desk.job).toContainText(/Roadside · Completed.*Left the pickup.*By dispatch/);
+  await expect(desk.job).not.toContainText(/drop-off|loaded/i);
+});

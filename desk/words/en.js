@@ -492,6 +492,7 @@ export default {
     too_many_requests: "This key has sent too much at once. Wait a moment and try again.",
     idempotency_mismatch:
       "Your earlier try did arrive, without these changes. Check it before you send this as well.",
+    too_many_keys: "The company has too many keys. Revoke one first.",
     last_owner_key: "This is the last owner's key. Make another first.",
     not_found: "That does not exist, or belongs to another company.",
     invalid: {

@@ -497,6 +497,7 @@ export default {
       "Esta clave envió demasiado a la vez. Espera un momento e inténtalo de nuevo.",
     idempotency_mismatch:
       "Tu intento anterior sí llegó, sin estos cambios. Revísalo antes de enviar también este.",
+    too_many_keys: "La empresa tiene demasiadas claves. Anula una primero.",
     last_owner_key: "Es la última clave de propietario. Crea otra primero.",
     not_found: "Eso no existe o es de otra empresa.",
     invalid: {
