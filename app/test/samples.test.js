@@ -83,9 +83,9 @@ for (const name of readdirSync(FOLDER).filter((file) => file.endsWith(".json")))
 
 const rewriterOf = (sample) => (name, change) => {
   const key = `tow/${sample.ids.driver}/${name}`;
-  const { data } = JSON.parse(sample.storage[key]);
+  const { format, data } = JSON.parse(sample.storage[key]);
   change(data);
-  sample.storage[key] = JSON.stringify({ format: 1, data });
+  sample.storage[key] = JSON.stringify({ format, data });
 };
 
 test("the first release's notices, read marks and clock mean what they did", async (t) => {
@@ -138,4 +138,16 @@ test("the first release's automatic comments get their codes, sent or waiting", 
   await world.regainSignal(phone);
   await world.until(() => unsent(phone).total === 0);
   assert.deepEqual(codesOf(await server.comments(job)), [null, trackingLost]);
+});
+
+test("a job stored in format 2 has its distance, and a detail that is new since then is told", async (t) => {
+  const { world, server, phone, job } = await restore(t, readSample("format-2.json"));
+  phone.link.weather = NO_SIGNAL;
+  await phone.launch();
+  assert.ok(
+    select.selectEstimate(phone.state(), select.selectActiveJob(phone.state())).distanceM > 0,
+  );
+  await server.dispatch(`PATCH /dispatch/jobs/${job.id}`, { client: "Acme Insurance" });
+  await world.regainSignal(phone);
+  assert.match(noticesOn(phone).join(), /Acme Insurance/);
 });

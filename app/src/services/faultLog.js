@@ -59,6 +59,7 @@ export const createFaultLog = ({ storage, store, now }) => {
   const early = [];
   let savedAt = 0;
   let lines = null;
+  let last = {};
 
   /** Rejects while storage cannot be read, so that nothing is written over what it holds. */
   const load = async () => {
@@ -91,7 +92,11 @@ export const createFaultLog = ({ storage, store, now }) => {
     note,
     noteError: (error, source) => {
       const { persisted, session } = store.getState();
-      return note(`${source}: ${describeError(error, [persisted, session])}`);
+      // Describing walks all that is stored, and full storage gives the same error at every fix.
+      if (!error?.message || error.message !== last.message) {
+        last = { message: error?.message, text: describeError(error, [persisted, session]) };
+      }
+      return note(`${source}: ${last.text}`);
     },
     read: async () => {
       await enqueue(load).catch(() => {});
