@@ -69,6 +69,8 @@ test("by hand, only a driver who can take the job is ticked, and one about to fi
     /Able.*min/,
   ]);
   await expect(ticked).toHaveAccessibleName(/Able/);
+  await desk.button("Choose all free").click();
+  await expect(ticked).toHaveAccessibleName(/Able/);
   await desk.button("Close").click();
   await desk.answer("Yes");
 

@@ -17,7 +17,7 @@ const rankingNoteOf = ({ ids, hasPickup, ranking }) => {
 /** The drivers of `offer`, which comes from `useOffer`, and their time to answer. */
 const OfferFields = ({ offer }) => {
   const { offer: words } = useWords();
-  const { ids, ranked, suitable, chosen, setChosen, isAutomatic, setAutomatic } = offer;
+  const { ids, ranked, free, chosen, setChosen, isAutomatic, setAutomatic } = offer;
   const refused = useFieldRefusal("offerTo", chosen.join());
   const toggle = (id) =>
     setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
@@ -70,8 +70,8 @@ const OfferFields = ({ offer }) => {
           min={1}
           defaultValue={LIMITS.offerSeconds}
         />
-        {suitable.length > 1 && (
-          <button type="button" onClick={() => setChosen(suitable)}>
+        {free.length > 1 && (
+          <button type="button" onClick={offer.chooseAllFree}>
             {words.allFree}
           </button>
         )}

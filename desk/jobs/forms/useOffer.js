@@ -1,7 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { offerObstacle } from "@tow/rules";
 import { useState } from "react";
-import { shallowEqual, useSelector } from "react-redux";
+import { shallowEqual, useSelector, useStore } from "react-redux";
 import { refusal } from "../../refusal.js";
 import { api } from "../../store/api.js";
 import { selectDriversByDuty, selectFleet, selectWaitingJobs } from "../../store/selectors.js";
@@ -45,19 +45,22 @@ export const useOffer = ({ pickup, job, truckType = job?.truckType }) => {
   // The rest keep the order that they had at the start, so that no row moves under the pointer.
   const [atStart] = useState(onDuty);
 
-  const suitable = useSelector((state) => {
-    const hasType = (id) =>
-      !truckType || state.trucks[state.drivers[id].truckId]?.type === truckType;
-    return selectDriversByDuty(state).free.filter(
-      (id) => hasType(id) && !selectObstacle(state, id, job),
-    );
-  }, shallowEqual);
-  const proposed =
-    suitable.length === 1 ? suitable[0] : rankedIds.find((id) => suitable.includes(id));
+  const store = useStore();
+  const free = useSelector((state) => selectDriversByDuty(state).free, shallowEqual);
+  const isSuitable = (state, id) =>
+    (!truckType || state.trucks[state.drivers[id].truckId]?.type === truckType) &&
+    !selectObstacle(state, id, job);
+  const candidates = free.length === 1 ? free : rankedIds.filter((id) => free.includes(id));
+  const proposed = useSelector((state) => candidates.find((id) => isSuitable(state, id)));
+  // Whoever offers a job that is automatic already means to do it by hand.
   const [isAutomatic, setAutomatic] = useState(!job?.autoOffer);
   const [ticked, setTicked] = useState(null);
   const listed = new Set(onDuty);
   const chosen = isAutomatic ? NONE : (ticked ?? [proposed]).filter((id) => listed.has(id));
+  const setChosen = (ids) => {
+    setAutomatic(false);
+    setTicked(ids);
+  };
 
   return {
     ids: [...new Set([...rankedIds, ...atStart, ...listed])].filter((id) => listed.has(id)),
@@ -65,14 +68,12 @@ export const useOffer = ({ pickup, job, truckType = job?.truckType }) => {
     hasPickup: Boolean(pickup),
     ranking,
     ranked,
-    suitable,
+    free,
     isAutomatic,
     setAutomatic,
     chosen,
-    setChosen: (ids) => {
-      setAutomatic(false);
-      setTicked(ids);
-    },
+    setChosen,
+    chooseAllFree: () => setChosen(free.filter((id) => isSuitable(store.getState(), id))),
     markers: ranked.map(({ driverId: id, lat, lng, truck }) => ({
       id,
       lat,
