@@ -10,7 +10,10 @@ const EVERYTHING = `hours steps comments points jobsEnded android ios alone shar
   noSignal repeatedNetworkEvents serverRestarts serverOutages tokenExpiries sessionsEnded
   appStarts failedWrites locks sleeps reboots clockChanges gpsIdle waitsAtShiftChange
   backlogSpells restlessSpells parkedSpells lockedSpells outageSpells outOfReachSpells commentsByDispatch editsByDispatch waybillsByDispatch
-  cancellationsByDispatch recordedSteps reassignedAway reassignedToDriver`;
+  cancellationsByDispatch recordedSteps reassignedAway reassignedToDriver
+  dutyEndedSpells forgottenTapSpells chatterSpells changedUnseenSpells crossedSpells restores
+  serverClockSpells towJobs roadsideJobs turnedIntoTows automaticOffers reminders missedChanges
+  repliesByDispatch requestsHandled`;
 
 test(`${SHIFTS} shifts meet every kind of fault, and lose, double and mistime nothing`, async (t) => {
   const world = await openWorld();

@@ -61,6 +61,29 @@ catches("an app that sends a backlog out of order", /backlog was sent out of ord
   createApp: broken.sendsBacklogOutOfOrder,
   spell: "backlog",
 });
+catches("an app that refetches at each piece of news", /more than their receipts/, {
+  createApp: broken.ignoresEventNumbers,
+  spell: "chatter",
+});
+catches("an app that takes a change it never showed for seen", /not told of a missed change/, {
+  createApp: broken.claimsToHaveSeenEveryChange,
+  spell: "changedUnseen",
+});
+catches("an app that takes a stored comment for read", /unread comment was read/, {
+  createApp: broken.readsWhatItStores,
+  spell: "chatter",
+});
+catches("an app that drops who received the car", /received the car was lost/, {
+  createApp: broken.dropsWhoReceived,
+  spell: "changedUnseen",
+});
+for (const [what, wrong, createApp] of [
+  ["sounds again after a restart", /reminder sounded twice/, broken.forgetsItsReminders],
+  ["takes the step itself", /came from nowhere/, broken.advancesAtAReminder],
+  ["is silent on a locked phone", /No reminder sounded/, broken.remindsOnlyInFront],
+]) {
+  catches(`a reminder that ${what}`, wrong, { createApp, spell: "forgottenTap" });
+}
 
 const withTrigger = (trigger) => ({
   breakServer: (server) =>
@@ -92,6 +115,30 @@ catches("a server that drops the tap for a step that dispatch recorded", /tap fo
   ...withTrigger(`after update of tappedAt on events begin
     update events set tappedAt = null where id = new.id; end`),
   spell: "outOfReach",
+});
+
+catches("a server that takes any phone for the truck", /phone that was not the truck/, {
+  ...withTrigger(`after update of lapses on drivers begin
+    update drivers set lapses = '[]' where id = new.id; end`),
+  spell: "dutyEnded",
+});
+
+catches("a server that gives a reply to the job's latest driver", /not its addressee/, {
+  breakServer: (server) => {
+    const { dispatch } = server;
+    server.dispatch = (line, body, ...rest) =>
+      dispatch(line, body?.body ? { body: body.body } : body, ...rest);
+  },
+  spell: "crossedMessages",
+});
+
+catches("a server that keeps its epoch through a restore", /was lost|disagrees/, {
+  ...withTrigger(`before update on epoch begin select raise(ignore); end`),
+  spell: "restore",
+});
+
+catches("a server that never offers a waiting call", /call waits/, {
+  breakServer: (server) => void (server.sweep = async () => {}),
 });
 
 catches("a server that tells every driver of a job's changes", /learned what followed/, {

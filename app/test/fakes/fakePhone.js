@@ -51,6 +51,7 @@ export const createFakePhone = ({
   const { location, battery } = devices;
 
   const onKill = () => {
+    phone.kills += 1;
     [devices.ringer.isRinging, devices.display.isKeptAwake] = [false, false];
     gps.forgetBatch();
   };
@@ -137,6 +138,7 @@ export const createFakePhone = ({
     locale: { tags: ["en-US"], hour12: false },
     app: null,
     reports: [],
+    kills: 0,
     onStart: () => {},
     /** Given the fixes of each run, and its promise, which never settles if the app is killed. */
     onRun: () => {},

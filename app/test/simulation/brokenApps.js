@@ -2,7 +2,7 @@
 import { LIMITS } from "@tow/rules";
 import { withTimeout } from "../../src/services/concurrency.js";
 import { createDriverApp } from "../../src/services/driverApp.js";
-import { selectNotices } from "../../src/store/selectors/index.js";
+import { selectNotices, selectReminder } from "../../src/store/selectors/index.js";
 import { createFakeSocket } from "../fakes/fakeSocket.js";
 
 const withWrites = (phone, setItem) =>
@@ -73,13 +73,14 @@ export const takesSlowLinkForRefusal = (phone) => {
   return app;
 };
 
-export const takesJobThatCameBackForTheSameTurn = (phone) => {
-  const adapter = (config) => {
-    const data = config.data?.replace(/"assignmentSeq":\d+/, '"assignmentSeq":1');
-    return phone.adapter({ ...config, data });
-  };
+const withBodies = (phone, change) => {
+  const adapter = (config) =>
+    phone.adapter({ ...config, data: config.data && change(config.data) });
   return createDriverApp({ ...phone, adapter });
 };
+
+export const takesJobThatCameBackForTheSameTurn = (phone) =>
+  withBodies(phone, (body) => body.replace(/"assignmentSeq":\d+/, '"assignmentSeq":1'));
 
 export const skipsSomeFixes = (phone) => {
   const app = createDriverApp(phone);
@@ -124,3 +125,43 @@ export const sendsBacklogOutOfOrder = (phone) => {
     return answer;
   });
 };
+
+export const claimsToHaveSeenEveryChange = (phone) =>
+  withBodies(phone, (body) =>
+    body.includes("toStatus") ? body.replace(/"revision":\d+/, '"revision":999') : body,
+  );
+
+export const readsWhatItStores = (phone) =>
+  withBodies(phone, (body) => body.replace("storedCommentIds", "readCommentIds"));
+
+export const ignoresEventNumbers = (phone) => {
+  const openSocket = (token) => {
+    const socket = phone.openSocket(token);
+    const emit = socket.emit.bind(socket);
+    return Object.assign(socket, { emit: (event, payload) => emit(event, payload) });
+  };
+  return createDriverApp({ ...phone, openSocket });
+};
+
+export const forgetsItsReminders = (phone) =>
+  withWrites(
+    phone,
+    async (key, text) => key.endsWith("/reminder") || phone.storage.setItem(key, text),
+  );
+
+export const advancesAtAReminder = (phone) => {
+  const app = createDriverApp(phone);
+  app.store.subscribe(() => {
+    const reminder = selectReminder(app.store.getState());
+    if (reminder) app.advance(reminder.jobId, reminder.toStatus).catch(() => {});
+  });
+  return app;
+};
+
+export const remindsOnlyInFront = (phone) => {
+  const show = async (alert) => alert.kind === "reminder" || phone.alerts.show(alert);
+  return createDriverApp({ ...phone, alerts: { ...phone.alerts, show } });
+};
+
+export const dropsWhoReceived = (phone) =>
+  withBodies(phone, (body) => body.replace(/,"receivedBy":"[^"]*"/, ""));

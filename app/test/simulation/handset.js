@@ -1,5 +1,6 @@
 import { MINUTE } from "../support/world.js";
 import { watchFixes } from "./watchers/fixes.js";
+import { watchReminders } from "./watchers/reminders.js";
 import { watchScreen } from "./watchers/screen.js";
 import { watchTraffic } from "./watchers/traffic.js";
 import { createWeather } from "./weather.js";
@@ -24,9 +25,13 @@ export const addHandset = (shift) => {
     isSluggish: dice.chance(0.5),
     starts: 0,
     failedWrites: 0,
+    /** When its clock was set, or the server's was wrong, each `{from, to, serverErrorMs?}`. */
     clockChanges: [],
     /** Since when the driver knows this phone to be the truck, or null. */
     truckSince: null,
+    /** When duty had been taken from it, each `{from, to}`. */
+    lapses: [],
+    reminded: new Set(),
   };
 
   phone.setClockError(dice.chance(0.3) ? 0 : dice.pick(CLOCK_ERRORS));
@@ -37,6 +42,7 @@ export const addHandset = (shift) => {
   }
 
   watchFixes(shift, handset);
+  watchReminders(shift, handset);
   watchScreen(shift, handset);
   watchTraffic(shift, handset);
   shift.handsets.push(handset);

@@ -15,11 +15,33 @@ export const createLedger = () => {
     /** What dispatch did. */
     recordedSteps: [],
     messages: [],
+    handled: [],
+    returnedJobIds: [],
     /** Text that no phone of the shift may be sent, and the job that it belongs to. */
     secrets: new Map(),
     notices: new Map(),
+    /** The notices that this shift has given cause for, beyond those that any may. */
+    mayBeTold: new Set(),
+    restoredJobIds: new Set(),
+    /** From a restore until the phone has caught up with it: the turns that it can give back. */
+    restoredTurns: null,
     signOut: null,
     wrongs: [],
+
+    wasTold: (code, fields) =>
+      [...ledger.notices.values()].some((notice) =>
+        Object.entries({ code, ...fields }).every(([name, value]) => notice[name] === value),
+      ),
+    /** Whether this tap completes a roadside job for which someone else has since loaded the car. */
+    wasTowedMeanwhile: ({ jobId, toStatus, shown }) =>
+      toStatus === "completed" &&
+      shown.service === "roadside" &&
+      [...ledger.steps, ...ledger.recordedSteps].some(
+        (it) => it.jobId === jobId && it.toStatus === "loaded",
+      ),
+    isTurnLost: (jobId, assignmentSeq) =>
+      ledger.restoredTurns?.includes(`${jobId} ${assignmentSeq}`) === false,
+    wasRestored: ({ id }) => ledger.restoredJobIds.has(id),
 
     /** Each of dispatch's messages holds a token, by which it is found wherever it turns up. */
     addMessage: (message) => {
@@ -29,6 +51,7 @@ export const createLedger = () => {
     /** Whether a later edit or waybill has replaced it, or its job has since been handed over. */
     isOutdated: (message) =>
       message.wasHandedOver ||
+      message.isForgotten ||
       ledger.messages
         .slice(ledger.messages.indexOf(message) + 1)
         .some((later) => ["jobId", "kind", "field"].every((key) => later[key] === message[key])),

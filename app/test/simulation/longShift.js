@@ -1,13 +1,13 @@
-import { LIMITS, STEPS, hasReached, stepsOf, stopOfStep } from "@tow/rules";
+import { LIMITS, STEPS, hasReached, nextStep, stepsOf, stopOfStep } from "@tow/rules";
 import { stopsAt } from "../../../testing/routing.js";
 import { selectActiveJob } from "../../src/store/selectors/index.js";
 import { MINUTE } from "../support/world.js";
 import { calmDown, finishShiftChange } from "./moves/calm.js";
 import { followJob, offerJob } from "./moves/dispatcher.js";
 import { lookAtPhone, takePhoneOut } from "./moves/driver.js";
-import { createFaults } from "./moves/faults.js";
 import { confirmStep, writeComment } from "./moves/jobWork.js";
 import { freeDriver } from "./moves/offerSpells.js";
+import { backUp } from "./moves/restores.js";
 
 const HOUR = 60 * MINUTE;
 const SHIFT_MS = 10 * HOUR;
@@ -57,8 +57,11 @@ const catchUp = async (shift, status) => {
   }
 };
 
-/** What may befall a job, before one of its steps. */
-const deadZone = ({ handset }) => handset.weather.enterDeadZone(HOUR);
+/** What may befall a job, before one of its steps. It may resolve to what follows the job. */
+const deadZone = (shift) => {
+  shift.handset.weather.enterDeadZone(HOUR);
+  return () => driveTo(shift, shift.world.town.yard);
+};
 
 const changeOver = (shift) => {
   if (shift.cast !== "alone") shift.stage = "leaving";
@@ -78,6 +81,12 @@ const longHaul = async (shift) => {
   handset.weather.leaveDeadZone();
 };
 
+/** A backup, which is restored once the job is done. */
+const restore = async (shift) => {
+  const putBack = await backUp(shift);
+  return () => putBack(() => stand(shift, 3 * MINUTE));
+};
+
 const takeJob = async (shift) => {
   const { world, dice } = shift;
   await carryOn(shift, () => !shift.handset.weather.isInDeadZone);
@@ -95,20 +104,20 @@ const takeJob = async (shift) => {
 };
 
 const workJob = async (shift, befall) => {
-  const { world, dice, handset } = shift;
-  const job = await takeJob(shift);
-  const steps = stepsOf(job)
-    .map(({ status }) => status)
-    .slice(1);
-  const befallsAt = dice.pick(steps);
-  for (const status of steps) {
-    if (status === befallsAt) await befall?.(shift);
-    const stop = stopOfStep(shownJob(shift) || job, status);
+  const { dice } = shift;
+  const offered = await takeJob(shift);
+  const befallsAt = dice.pick(stepsOf(offered).slice(1)).status;
+  // A roadside job may become a tow on the way.
+  const job = () => shownJob(shift) || offered;
+  let afterwards;
+  for (let status = "en_route"; status; status = nextStep({ ...job(), status })) {
+    if (status === befallsAt) afterwards = await befall?.(shift);
+    const stop = stopOfStep(job(), status);
     if (stop) await driveTo(shift, stop);
     await stand(shift, dice.below(stop ? MINUTE : 4 * MINUTE));
     if (status === "completed" || !dice.chance(FORGOTTEN_TAPS)) await catchUp(shift, status);
   }
-  if (handset.weather.isInDeadZone) await driveTo(shift, world.town.yard);
+  await afterwards?.();
 };
 
 /** Ten hours and a dozen jobs on the town's roads, with two dead zones and one long haul. */
@@ -116,11 +125,10 @@ export const playLongShift = async (shift) => {
   const { world, dice } = shift;
   const end = world.now() + SHIFT_MS;
   const { lat, lng } = world.town.yard;
-  shift.strike = createFaults(shift);
   shift.handset.phone.gps.placeAt = () => ({ lat, lng });
   shift.handset.phone.gps.park();
 
-  const plan = [deadZone, deadZone, longHaul, changeOver];
+  const plan = [deadZone, deadZone, longHaul, changeOver, restore];
   plan.length = JOBS;
   while (plan.length > 0) await workJob(shift, ...plan.splice(dice.below(plan.length), 1));
   await driveTo(shift, world.town.yard);

@@ -7,8 +7,9 @@ import { createLedger } from "./ledger.js";
 import { playLongShift } from "./longShift.js";
 import { finishShiftChange } from "./moves/calm.js";
 import { takePhoneOut } from "./moves/driver.js";
-import { endFaults } from "./moves/faults.js";
+import { createFaults, endFaults } from "./moves/faults.js";
 import { playShortShift } from "./shortShift.js";
+import { startSweeping } from "./sweep.js";
 import { LONGEST_DELAY_MS } from "./weather.js";
 
 const CASTS = ["alone", "alone", "sharedPhone", "twoPhones"];
@@ -27,13 +28,15 @@ const begin = async (world, seed, { count, createApp, ...chosen }) => {
     turns: 0,
     drivers: [driver],
     handsets: [],
+    /** Drivers with no phone: all so far, and by job those who hold one. */
+    hired: [],
     rivals: new Map(),
   };
   shift.handset = addHandset(shift);
   const { phone } = shift.handset;
   shift.truck = (await world.onDuty({ driver, phone })).truck;
   shift.handset.truckSince = world.now();
-  return shift;
+  return Object.assign(shift, { strike: createFaults(shift), sweep: startSweeping(shift) });
 };
 
 const readJobs = ({ world: { server }, ledger }) =>
@@ -68,12 +71,23 @@ const settle = async (shift) => {
     ),
   });
   await world.pass(2 * MINUTE, () => handsets.every(({ phone }) => unsent(phone).total === 0));
+  await shift.sweep();
   await world.moment();
   const found = await read();
   if (checkShift(shift, found).length === 0) return found;
   // A backoff may have some way to run.
   await world.pass(2 * MINUTE);
+  await shift.sweep();
+  await world.moment();
   return read();
+};
+
+/** Leaves no call and no driver for the next shift's automatic offers to find. */
+const clearBoard = async ({ world: { server }, drivers, hired }) => {
+  for (const job of await server.dispatch("GET /dispatch/jobs?status=offered"))
+    await server.cancel(job);
+  for (const { id } of [...drivers, ...hired])
+    await server.dispatch(`POST /dispatch/drivers/${id}/end-duty`);
 };
 
 /**
@@ -104,5 +118,8 @@ export const simulateShift = async (world, seed, { count = () => {}, ...options 
     "pointsPastCap",
     [...shift.ledger.fixes.values()].filter((fix) => fix.wasCrowdedOut).length,
   );
-  return [...wrongs, ...world.reset().map((error) => `The app reported ${error.stack}`)];
+  count("missedChanges", shift.ledger.messages.filter(({ wasMissed }) => wasMissed).length);
+  const errors = world.reset();
+  await clearBoard(shift);
+  return [...wrongs, ...errors.map((error) => `The app reported ${error.stack}`)];
 };

@@ -1,12 +1,10 @@
-import { dispatch, offerJob } from "./moves/dispatcher.js";
+import { offerJob } from "./moves/dispatcher.js";
 import { work } from "./moves/driver.js";
-import { createFaults } from "./moves/faults.js";
-import { SPELLS } from "./moves/spells.js";
+import { SPELLS, makeMoves } from "./moves/spells.js";
 
 const MOVES = 30;
-const PAUSES_MS = [10, 50, 300, 1000, 2000, 6000];
 
-/** A few minutes in which moves and faults come too fast for the last to have played out. */
+/** A few crowded minutes, with one spell, and after it any change of driver or phone. */
 export const playShortShift = async (shift) => {
   const { world, dice, spell = dice.pick(Object.keys(SPELLS)) } = shift;
   shift.handset.phone.gps.park();
@@ -14,13 +12,11 @@ export const playShortShift = async (shift) => {
   await world.moment();
   await work(shift);
 
-  const strike = createFaults(shift);
   const changeAt = shift.cast === "alone" ? MOVES : 6 + dice.below(MOVES / 2);
-  const spellAt = dice.below(Math.min(changeAt, MOVES - 6));
-  const moves = [work, work, work, work, work, strike, strike, strike, dispatch, dispatch];
-  for (let move = 0; move < MOVES; move += 1) {
-    if (move === changeAt) shift.stage = "leaving";
-    await (move === spellAt ? SPELLS[spell] : dice.pick(moves))(shift);
-    await world.pass(dice.pick(PAUSES_MS));
-  }
+  const spellAt = dice.below(Math.min(changeAt, MOVES / 2));
+  await makeMoves(shift, spellAt);
+  await SPELLS[spell](shift);
+  await makeMoves(shift, changeAt - spellAt);
+  if (changeAt < MOVES) shift.stage = "leaving";
+  await makeMoves(shift, MOVES - changeAt);
 };

@@ -1,4 +1,4 @@
-import { isTimeOf, timeOfDay } from "./times.js";
+import { isTrueOrMarked, timeOfDay } from "./times.js";
 
 /** Each of the driver's comments is on the server once, in order, with its name and its time. */
 export function* checkComments(job, { ledger }) {
@@ -13,9 +13,10 @@ export function* checkComments(job, { ledger }) {
     const { authorId, sentAt } = stored[index];
     const isLater = ({ handset, at }) => handset === entry.handset && at > entry.at;
     if (authorId !== entry.driver.id) yield "A comment is under another's name";
-    if (!isTimeOf(sentAt, entry))
+    if (!isTrueOrMarked(stored[index], "sentAt", entry))
       yield `A comment of ${timeOfDay(entry)} has the wrong time, ${sentAt}`;
-    if (entries.slice(0, index).some(isLater)) yield "A comment is out of order";
+    if (!entry.mayComeAgain && entries.slice(0, index).some(isLater))
+      yield "A comment is out of order";
   }
   if (made.some((entry) => entry.wasShown && !entry.mayBeLost && !entries.includes(entry))) {
     yield "A comment was lost";

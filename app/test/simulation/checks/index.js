@@ -5,8 +5,9 @@ import {
   selectOffers,
 } from "../../../src/store/selectors/index.js";
 import { unsent } from "../../support/world.js";
+import { checkMissedChanges } from "./changes.js";
 import { checkComments } from "./comments.js";
-import { checkMessages } from "./messages.js";
+import { checkMessages, checkRequests, checkUnread } from "./messages.js";
 import { checkPoints } from "./points.js";
 import { checkSteps } from "./steps.js";
 
@@ -18,6 +19,8 @@ const EXPECTED_NOTICES = [
   "waybill",
   "comment",
   "completedByDispatch",
+  "missedChange",
+  "jobGoesOn",
 ];
 
 const agreesWithServer = ({ handset, driver }, jobs) => {
@@ -56,10 +59,26 @@ function* checkShifts({ ledger: { signOut }, driver, handset, stage }, shifts) {
   if (signOut.detach && left.truckId && !wasRefused) yield "A detach was lost";
 }
 
+/** With no call on offer to anyone, none may wait while this driver is free and unasked. */
+function* checkQueue({ driver }, jobs) {
+  const isOpen = ({ state }) => state === "open";
+  const isOwn = ({ driverId }) => driverId === driver.id;
+  const isBusyWith = (job) =>
+    job.offers.filter(isOwn).some(isOpen) ||
+    (isActive(job.status) && job.assignedDriverId === driver.id);
+  const isWaiting = ({ autoOffer, status, offers }) =>
+    autoOffer && status === "offered" && !offers.some(isOpen) && !offers.some(isOwn);
+  if (jobs.some(isWaiting) && !jobs.some(isBusyWith)) yield "A call waits while the driver is free";
+}
+
 function* checkPhone(shift, jobs) {
   const { ledger, handsets, handset, cast } = shift;
-  const expected = [...EXPECTED_NOTICES];
-  if (cast === "twoPhones") expected.push("stepTakenElsewhere");
+  const expected = [...EXPECTED_NOTICES, ...ledger.mayBeTold];
+  if (cast === "twoPhones") expected.push("stepTakenElsewhere", "dutyMoved");
+  if ([...ledger.fixes.values()].some(({ wasCrowdedOut }) => wasCrowdedOut)) {
+    expected.push("pointsDropped");
+    if (!ledger.wasTold("pointsDropped")) yield "The driver was not told of dropped points";
+  }
   // The first phone's detach may arrive just before the second goes on duty.
   if (cast === "twoPhones" && ledger.signOut?.detach) expected.push("dutyRefused");
   for (const { code } of ledger.notices.values()) {
@@ -67,6 +86,8 @@ function* checkPhone(shift, jobs) {
   }
   if (handsets.some(({ phone }) => unsent(phone).total > 0)) yield "The queue is not empty";
   if (handsets.some(({ phone }) => phone.quota.isSpent())) yield "Android's job quota was spent";
+  const isStillTracking = (it) => it !== handset && selectIsTracking(it.phone.state());
+  if (handsets.some(isStillTracking)) yield "Two phones take themselves for the truck";
   if (!agreesWithServer(shift, jobs)) yield "The screen disagrees with the server";
   const { ringer, state } = handset.phone;
   const hasOffer = selectOffers(state()).length > 0;
@@ -82,9 +103,13 @@ export const checkShift = (shift, { jobs, track, shifts }) => [
     ...jobs.flatMap((job) => [
       ...checkSteps(job, shift),
       ...checkComments(job, shift),
+      ...checkMissedChanges(job, shift),
       ...checkMessages(job, shift),
+      ...checkUnread(job, shift),
+      ...checkRequests(job, shift),
     ]),
     ...checkPoints(track, shift),
+    ...checkQueue(shift, jobs),
     ...checkShifts(shift, shifts),
     ...checkPhone(shift, jobs),
   ]),

@@ -1,4 +1,4 @@
-import { STEPS, hasReached } from "@tow/rules";
+import { STEPS, hasReached, stepsOf } from "@tow/rules";
 import { isNearClockChange, isTimeOf, timeOfDay } from "./times.js";
 
 const takenAt = ({ at, tappedAt }) => (tappedAt && tappedAt < at ? tappedAt : at);
@@ -14,29 +14,38 @@ const isHeldBack = (time, tap, previous, allTaps) =>
 function* checkEvent(event, previous, allTaps, { ledger }) {
   const { jobId, assignmentSeq, toStatus, recordedBy, timeUncertain } = event;
   const taps = allTaps.filter((tap) => tap.toStatus === toStatus);
-  const shown = taps.filter((tap) => tap.wasShown);
+  const shown = taps.filter((tap) => tap.wasShown && !tap.mayBeLost);
   if (new Set(shown.map((tap) => tap.handset)).size < shown.length) {
     yield `Step ${toStatus} had to be confirmed twice`;
   }
-  const wasRecorded = ledger.recordedSteps.some(
+  const recordings = ledger.recordedSteps.filter(
     (step) =>
       step.jobId === jobId && step.assignmentSeq === assignmentSeq && step.toStatus === toStatus,
   );
+  const wasRecorded = recordings.some(({ isForgotten }) => !isForgotten);
+  // A phone gives back what dispatch had recorded before a restore, and does not vouch for its time.
+  if (timeUncertain && recordings.some(({ isForgotten }) => isForgotten)) return;
+  // A tap on a turn that a restore lost may be taken for the next turn, no earlier than that allows.
+  const isOrphan = (tap) => tap.mayBeLost && tap.jobId === jobId && tap.toStatus === toStatus;
+  if (ledger.wasRestored({ id: jobId }) && ledger.steps.some(isOrphan)) return;
   if (wasRecorded !== (recordedBy === "dispatch")) yield `Step ${toStatus} has the wrong author`;
 
   const time = wasRecorded ? event.tappedAt : event.at;
   if (wasRecorded && !time) {
-    if (shown.some((tap) => !tap.mayBeLost)) yield `The tap for recorded step ${toStatus} was lost`;
+    if (shown.length > 0) yield `The tap for recorded step ${toStatus} was lost`;
   } else if (taps.length === 0) yield `Step ${toStatus} came from nowhere`;
   else if (timeUncertain) {
-    if (!taps.some(isNearClockChange)) yield `Step ${toStatus} is uncertain for no reason`;
+    if (!taps.some((tap) => isNearClockChange(tap) || isHeldBack(time, tap, previous, allTaps)))
+      yield `Step ${toStatus} is uncertain for no reason`;
   } else if (!taps.some((tap) => isTimeOf(time, tap) || isHeldBack(time, tap, previous, allTaps))) {
     yield `Step ${toStatus} does not have the time of its tap, ${timeOfDay(taps[0])}, but ${time}`;
   }
 }
 
 /** A step that came too late must be told to both sides. */
-function* checkLateStep({ toStatus }, job, { handedOverAt, driverId }, shift) {
+function* checkLateStep(tap, job, { handedOverAt, driverId }, shift) {
+  const { toStatus } = tap;
+  if (shift.ledger.wasTowedMeanwhile(tap)) return shift.ledger.mayBeTold.add("stepRefused");
   if (!handedOverAt && job.status !== "cancelled") return yield `Step ${toStatus} was lost`;
   const isReported = job.comments.some(
     ({ system, authorId }) =>
@@ -55,23 +64,37 @@ function* checkAssignment(job, assignment, shift) {
   const isOwn = ({ assignmentSeq }) => assignmentSeq === assignment.seq;
   const events = job.events.filter((event) => isOwn(event) && STEPS.includes(event.toStatus));
   const taps = shift.ledger.steps.filter((tap) => tap.jobId === job.id && isOwn(tap));
+  const steps = stepsOf(job);
 
   for (const [index, event] of events.entries()) {
     const { toStatus } = event;
-    if (toStatus !== STEPS[index]) yield `Step ${toStatus} is out of order or doubled`;
+    if (toStatus !== steps[index]?.status) yield `Step ${toStatus} is out of order or doubled`;
     if (event.driverId !== assignment.driverId) yield `Step ${toStatus} is under another's name`;
     if (index > 0) yield* checkEvent(event, events[index - 1], taps, shift);
   }
   for (const tap of taps) {
+    if (tap.mayBeLost) continue;
     if (tap.driver.id !== assignment.driverId) yield "A job had two drivers";
-    if (!tap.wasShown || tap.mayBeLost || events.some(({ toStatus }) => toStatus === tap.toStatus))
-      continue;
+    if (!tap.wasShown || events.some(({ toStatus }) => toStatus === tap.toStatus)) continue;
     yield* checkLateStep(tap, job, assignment, shift);
   }
 }
 
+function* checkReceiver(job, { ledger }) {
+  const event = job.events.find(({ toStatus }) => toStatus === "delivered");
+  const taps = ledger.steps.filter((tap) => tap.jobId === job.id && tap.toStatus === "delivered");
+  const taken = taps.filter((tap) => tap.assignmentSeq === event?.assignmentSeq);
+  if (job.receivedBy && !taps.some(({ receivedBy }) => receivedBy === job.receivedBy)) {
+    yield "Who received the car came from nowhere";
+  }
+  const isSure = ({ wasShown, mayBeLost, receivedBy }) => wasShown && !mayBeLost && receivedBy;
+  if (!job.receivedBy && taken.length > 0 && taken.every(isSure))
+    yield "Who received the car was lost";
+}
+
 /** Each driver's turn on the job has its steps once, in order, and at the times of their taps. */
 export function* checkSteps(job, shift) {
+  yield* checkReceiver(job, shift);
   for (const [index, assignment] of job.assignments.entries()) {
     const next = job.assignments[index + 1];
     if (next && !(assignment.handedOverAt && assignment.handedOverAt <= next.acceptedAt)) {

@@ -7,30 +7,40 @@ const roundTripsOf = ({ phone }) => phone.link.requests.filter(({ tripMs }) => t
 const endOf = (trip) => trip.at + trip.tripMs;
 
 /**
- * Whether the clock was changed between the server's last answer before this entry, and its first
+ * The changes of a clock between the server's last answer before this entry, and its first
  * one after. A fix is not dated until it is handed over, so its moment lasts until then.
  */
-export const isNearClockChange = ({ at, deliveredAt = at, handset }) => {
-  if (!handset?.clockChanges.length) return false;
+const clockChangesNear = ({ at, deliveredAt = at, handset }) => {
+  if (!handset?.clockChanges.length) return [];
   const trips = roundTripsOf(handset);
-  const from = trips.findLast((trip) => endOf(trip) <= at)?.at ?? 0;
+  const from = trips.findLast((trip) => endOf(trip) < at)?.at ?? 0;
   const next = trips.find((trip) => trip.at >= deliveredAt);
-  return handset.clockChanges.some((time) => from <= time && (!next || time <= endOf(next)));
+  return handset.clockChanges.filter((it) => from <= it.to && (!next || it.from <= endOf(next)));
 };
+
+export const isNearClockChange = (entry) => clockChangesNear(entry).length > 0;
 
 /** A phone knows the time as well as its quickest round trip has told it, since its clock was set. */
 export const allowedErrorMs = (entry) => {
   const { at, handset } = entry;
   if (!handset) return 0;
   if (isNearClockChange(entry)) return LONGEST_DELAY_MS;
-  const since = handset.clockChanges.findLast((time) => time <= at) ?? 0;
+  const since = handset.clockChanges.findLast(({ to }) => to <= at)?.to ?? 0;
   const trips = roundTripsOf(handset).filter((trip) => trip.at >= since && endOf(trip) <= at);
   return JITTER_MS + Math.min(LONGEST_DELAY_MS, ...trips.map(({ tripMs }) => tripMs));
 };
 
+/** Times are on the server's clock, and so are as wrong as that was. */
 export const isTimeOf = (time, entry) => {
-  const errorMs = Math.abs(Date.parse(time) - entry.at);
-  return errorMs <= JITTER_MS || errorMs <= allowedErrorMs(entry);
+  const isOn = ({ serverErrorMs = 0 }) => {
+    const errorMs = Math.abs(Date.parse(time) - entry.at - serverErrorMs);
+    return errorMs <= JITTER_MS || errorMs <= allowedErrorMs(entry);
+  };
+  return isOn({}) || clockChangesNear(entry).some(isOn);
 };
+
+/** A time may be marked as a guess, but only where the phone had cause to doubt it. */
+export const isTrueOrMarked = (row, field, entry) =>
+  row.timeUncertain ? isNearClockChange(entry) : isTimeOf(row[field], entry);
 
 export const timeOfDay = ({ at }) => new Date(at).toISOString().slice(11, 23);

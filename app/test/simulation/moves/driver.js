@@ -1,8 +1,8 @@
 import {
   selectActiveJob,
+  selectJob,
   selectNotices,
   selectOffers,
-  selectThread,
 } from "../../../src/store/selectors/index.js";
 import { confirmStep, writeComment } from "./jobWork.js";
 import { changeShift } from "./shiftChange.js";
@@ -14,18 +14,18 @@ const confirmAndDie = async (shift, job) => {
   shift.handset.phone.kill();
 };
 
-const noteRead = ({ ledger, handset }, jobId) => {
-  const thread = JSON.stringify(selectThread(handset.phone.state(), jobId));
-  for (const comment of ledger.messagesIn(thread)) comment.wasRead = true;
-};
-
-const readNotice = (shift, { id, code, jobId }) => {
-  const { phone } = shift.handset;
+/** A comment is read alone, on its notice or in its thread, and is sometimes answered. */
+const readNotice = async (shift, { id, code, jobId, body }) => {
+  const { dice, ledger, handset } = shift;
+  const { phone } = handset;
   if (code !== "comment") return phone.finish(phone.app.dismissNotice(id));
-  noteRead(shift, jobId);
-  return phone.finish(
-    shift.dice.chance(0.5) ? phone.app.markRead(jobId) : phone.app.dismissNotice(id),
+  for (const comment of ledger.messagesIn(body)) comment.wasRead = true;
+  const job = selectJob(phone.state(), jobId);
+  await phone.finish(
+    dice.chance(0.5) ? phone.app.markRead(jobId, [id]) : phone.app.dismissNotice(id),
   );
+  if (phone.isInFront() && job.status !== "offered" && dice.chance(0.4))
+    await writeComment(shift, job);
 };
 
 /** Resolves to whether the app is now in front, with its storage read. */

@@ -1,5 +1,6 @@
 import { CLOCK_ERRORS } from "../handset.js";
 import { someDelay } from "../weather.js";
+import { signOutLeftPhone } from "./shiftChange.js";
 
 // Building the server takes as long as several shifts, so most outages leave its process alone.
 const RESTART_CHANCE = 0.02;
@@ -35,7 +36,7 @@ const reboot = ({ count }, { phone }) => {
 
 const changeClock = ({ count, dice, world }, handset) => {
   count("clockChanges");
-  handset.clockChanges.push(world.now());
+  handset.clockChanges.push({ from: world.now(), to: world.now() });
   handset.phone.setClockError(dice.pick(CLOCK_ERRORS));
 };
 
@@ -70,6 +71,7 @@ const stopServer = ({ count, dice, world: { server } }) => {
 const EVERY_SHIFT = [
   ...[patchyLink, patchyLink, oneBadLink, noSignal, noSignal, goodLink, goodLink, goodLink],
   ...[kill, kill, kill, lock, sleep, stopFixes, repeatNetworkEvents, expireTokens, stopServer],
+  signOutLeftPhone,
 ];
 // These are rare on real phones, and a shift that has one has it often.
 const SOME_SHIFTS = [[failWrites, failWrites], [changeClock, changeClock], [reboot]];

@@ -1,23 +1,33 @@
-import { nextStep } from "@tow/rules";
+import { CANCEL_REQUEST_PREFIX, nextStep } from "@tow/rules";
 import { selectActiveJob } from "../../../src/store/selectors/index.js";
 
 /** `work` resolves to true once the app shows it as taken. After a kill, it may go either way. */
 const attempt = async ({ world, ledger, handset, driver }, lane, job, fields, work) => {
   const { id: jobId, assignmentSeq } = job;
   const entry = { ...fields, jobId, assignmentSeq, at: world.now(), handset, driver };
+  entry.mayBeLost = ledger.isTurnLost(jobId, assignmentSeq);
   ledger[lane].push(entry);
   if (await handset.phone.finish(work.catch(() => false))) entry.wasShown = true;
 };
 
 export const confirmStep = (shift, job) => {
   const toStatus = nextStep(job);
-  const tap = () => shift.handset.phone.app.advance(job.id, toStatus);
+  const isNamed = toStatus === "delivered" && shift.dice.chance(0.5);
+  const receivedBy = isNamed ? `Clerk ${shift.ledger.steps.length}` : undefined;
+  const tap = () =>
+    shift.handset.phone.app.advance(job.id, toStatus, { receivedBy, revision: job.revision });
   const doubleTap = () => Promise.all([tap(), tap()]).then(([a, b]) => a || b);
-  return attempt(shift, "steps", job, { toStatus }, shift.dice.chance(0.1) ? doubleTap() : tap());
+  return attempt(
+    shift,
+    "steps",
+    job,
+    { toStatus, receivedBy, shown: job },
+    shift.dice.chance(0.1) ? doubleTap() : tap(),
+  );
 };
 
 export const writeComment = (shift, job) => {
-  const body = `Comment ${shift.ledger.comments.length}`;
+  const body = `${shift.dice.chance(0.3) ? CANCEL_REQUEST_PREFIX : "Comment"} ${shift.ledger.comments.length}`;
   const sent = shift.handset.phone.app.sendComment(job.id, body).then(() => true);
   return attempt(shift, "comments", job, { body }, sent);
 };

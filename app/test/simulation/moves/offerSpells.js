@@ -1,6 +1,7 @@
 import { hasEnded } from "@tow/rules";
 import { calmDown, isFree } from "./calm.js";
-import { cancel, offerJob } from "./dispatcher.js";
+import { offerJob } from "./dispatcher.js";
+import { cancel } from "./messages.js";
 
 /** Dispatch clears the driver's slate, so that the next offer has to be heard. */
 export const freeDriver = async (shift) => {

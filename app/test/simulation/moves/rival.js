@@ -2,9 +2,10 @@ import { nextStep } from "@tow/rules";
 import { PASSWORD } from "../../../../testing/client.js";
 
 /** A second driver on duty, who calls the API with no phone and no faults, and takes jobs over. */
-export const addRival = async ({ world, ledger, dice }) => {
+export const addRival = async ({ world, ledger, dice, hired }) => {
   const { server } = world;
   const driver = await server.addDriver("Rafael Ortiz");
+  hired.push(driver);
   const call = async (line, body) => {
     // Signing in each time, because the shift's faults make tokens expire.
     const credentials = { username: driver.username, password: PASSWORD };

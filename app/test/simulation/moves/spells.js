@@ -4,10 +4,13 @@ import { selectActiveJob, selectIsTracking } from "../../../src/store/selectors/
 import { slow } from "../../support/link.js";
 import { MINUTE } from "../../support/world.js";
 import { calmDown, isFree } from "./calm.js";
-import { offerJob, rescue } from "./dispatcher.js";
-import { takePhoneOut } from "./driver.js";
+import { dispatch, offerJob, rescue } from "./dispatcher.js";
+import { takePhoneOut, work } from "./driver.js";
 import { confirmStep, workOffline } from "./jobWork.js";
+import { changedUnseen, chatter, crossedMessages } from "./newsSpells.js";
 import { offerInOutage, parkedAndLocked } from "./offerSpells.js";
+import { backUp } from "./restores.js";
+import { dutyEnded, forgottenTap } from "./truckSpells.js";
 
 // Ten minutes in ten hours.
 const QUOTA_SHARE = 1 / 60;
@@ -87,6 +90,44 @@ const backlog = async (shift) => {
   dice.pick([weather.patchy, weather.oneKindOfBad, weather.fair])();
 };
 
+const PAUSES_MS = [10, 50, 300, 1000, 2000, 6000];
+
+/** The driver, a fault or dispatch makes each move, too fast for the last to have played out. */
+export const makeMoves = async (shift, moves) => {
+  const { world, dice, strike } = shift;
+  for (let move = 0; move < moves; move += 1) {
+    await dice.pick([work, work, work, work, work, strike, strike, strike, dispatch, dispatch])(
+      shift,
+    );
+    await world.pass(dice.pick(PAUSES_MS));
+  }
+};
+
+/** The server forgets a stretch of the shift, and the work and the faults go on. */
+const restore = async (shift) => {
+  const putBack = await backUp(shift);
+  await makeMoves(shift, 4 + shift.dice.below(16));
+  await putBack(() => makeMoves(shift, shift.dice.below(8)));
+};
+
+/** The server's clock is an hour behind for a while, and every phone follows it. */
+const serverClockBack = async (shift) => {
+  const { world, dice, handset, count } = shift;
+  const setError = (errorMs) => {
+    shift.turns += 1;
+    world.server.setClockError(errorMs);
+    return shift.sweep();
+  };
+  const change = { from: world.now(), to: Infinity, serverErrorMs: -60 * MINUTE };
+  count("serverClockSpells");
+  handset.clockChanges.push(change);
+  await shift.sweep();
+  await setError(change.serverErrorMs);
+  await makeMoves(shift, 4 + dice.below(16));
+  change.to = world.now();
+  await setError(0);
+};
+
 export const SPELLS = {
   parkedAndLocked,
   offerInOutage,
@@ -94,4 +135,11 @@ export const SPELLS = {
   lockedDrive,
   outOfReach,
   backlog,
+  dutyEnded,
+  forgottenTap,
+  chatter,
+  changedUnseen,
+  crossedMessages,
+  restore,
+  serverClockBack,
 };

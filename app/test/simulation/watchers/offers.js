@@ -36,10 +36,11 @@ export const watchOffer = (shift, job) => {
   const isStillOpen = async () => {
     const { offers, offeredAt } = await world.server.job(job);
     const offer = offers.find(({ driverId }) => driverId === driver.id);
-    return offeredAt === job.offeredAt && offer.state === "open" && offer.available;
+    return offeredAt === job.offeredAt && offer?.state === "open" && offer.available;
   };
 
   const look = async () => {
+    if (!ledger.jobs.some(({ id }) => id === job.id)) return;
     if (hasSounded() || shift.driver !== driver || shift.handset !== handset) return;
     const couldHear =
       handset.weather.isWorking &&

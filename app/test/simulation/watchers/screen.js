@@ -21,6 +21,8 @@ export const watchScreen = ({ ledger }, handset) => {
         step.jobId === id &&
         step.assignmentSeq === assignmentSeq &&
         step.wasShown &&
+        !step.mayBeLost &&
+        !ledger.wasTowedMeanwhile(step) &&
         rankOf(step.toStatus) > rankOf(status),
     );
 
@@ -32,6 +34,7 @@ export const watchScreen = ({ ledger }, handset) => {
       if (!job && hasEnded(before.status)) continue;
       furthest.delete(before.id);
       if (!isBehind(job, before)) continue;
+      if (ledger.restoredTurns && !wasConfirmed(before, status)) continue;
       // What the phone heard since its last whole write goes with the process. A step may not.
       const mayForget = !isBehind(job, written.get(before.id)) && !wasConfirmed(before, status);
       if (isFirstLook && mayForget) continue;
@@ -48,7 +51,14 @@ export const watchScreen = ({ ledger }, handset) => {
   const read = (state, jobs) => {
     const notices = selectNotices(state);
     for (const notice of notices) ledger.notices.set(notice.id, notice);
-    for (const message of ledger.messagesIn(JSON.stringify(notices))) message.wasNoticed = true;
+    for (const message of ledger.messagesIn(JSON.stringify(notices))) {
+      message.wasNoticed = true;
+      if (message.isOldOn === handset)
+        ledger.wrongs.push(`An old ${message.kind} was raised as news`);
+      if (message.kind === "comment" && message.driverId !== driverId) {
+        ledger.wrongs.push("A comment was raised for someone who is not its addressee");
+      }
+    }
     for (const message of ledger.messagesIn(JSON.stringify(jobs))) message.wasOnJob = true;
   };
 

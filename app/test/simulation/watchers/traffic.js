@@ -38,6 +38,10 @@ export const watchTraffic = ({ ledger }, { phone }) => {
 
   phone.link.onReceive = (text) => {
     if (typeof text !== "string") return;
+    if (text.includes("too_many_requests")) ledger.wrongs.push("The phone met a rate limit");
+    if (ledger.messagesIn(text).some(({ isPrivate, driverId }) => isPrivate && !driverId)) {
+      ledger.wrongs.push("A reply was sent to someone who is not its addressee");
+    }
     for (const secret of ledger.secrets.keys()) {
       if (text.includes(secret)) ledger.wrongs.push("A driver learned what followed a hand-over");
     }

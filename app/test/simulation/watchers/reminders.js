@@ -1,0 +1,38 @@
+import { nextStep } from "@tow/rules";
+import { selectActiveJob } from "../../../src/store/selectors/index.js";
+
+const NOTED_WITHIN_MS = 1000;
+
+const nextStepOn = (phone) => {
+  const job = selectActiveJob(phone.state());
+  return job && `${nextStep(job)} of ${job.reference}, turn ${job.assignmentSeq}`;
+};
+
+/** Fails the shift if a step's reminder sounds again, unless the phone had no chance to note it. */
+export const watchReminders = ({ world, ledger, count }, handset) => {
+  const { phone, reminded } = handset;
+  const noted = new Set();
+
+  const hear = ({ kind }) => {
+    if (kind !== "reminder") return;
+    const [step, { failedWrites }, { kills }] = [nextStepOn(phone), handset, phone];
+    count("reminders");
+    if (noted.has(step)) ledger.wrongs.push(`A reminder sounded twice for ${step}`);
+    reminded.add(step);
+    world.after(NOTED_WITHIN_MS, () => {
+      if (step && failedWrites === handset.failedWrites && kills === phone.kills) noted.add(step);
+    });
+  };
+  phone.alerts.onSound = hear;
+  phone.ringer.onSound = hear;
+};
+
+/** Returns what fails the shift, if the step that is next now is still so and has had no reminder. */
+export const expectReminder = ({ ledger, handset: { phone, reminded } }) => {
+  const step = nextStepOn(phone);
+  return () => {
+    if (step && step === nextStepOn(phone) && !reminded.has(step)) {
+      ledger.wrongs.push(`No reminder sounded for ${step}`);
+    }
+  };
+};
