@@ -255,14 +255,15 @@ const shortLived = test.extend({
 
 shortLived(
   "a whole job with two-second access tokens never sees Sign-in",
-  async ({ phone, dispatch, page }) => {
+  async ({ phone, dispatch, server, page }) => {
     const { fetchJob } = await phone.startJob(dispatch);
     let refreshes = 0;
     page.on("request", (request) => (refreshes += request.url().endsWith("/auth/refresh")));
     for (const status of WHOLE_JOB) {
-      await page.waitForTimeout(2100);
+      server.travel(2100);
       await expect(phone.button("Sign in")).toBeHidden();
       await phone.advance(status);
+      await expect(phone.text("Waiting to send")).toBeHidden();
     }
     await expectAtDispatch(fetchJob, { status: "completed" });
     await expect(phone.text("No jobs right now")).toBeVisible();

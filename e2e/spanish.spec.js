@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import { expect, expectAtDispatch, renameDropoff, sendWaybill, test } from "./phone.js";
+import { inTown } from "./town.js";
 
 const PARTS = ["rules", "app/src", "desk", "desk/share", "street-map"];
 const WORD = /\p{L}{3,}/gu;
@@ -63,10 +64,11 @@ test.use({ locale: "es-MX" });
 
 test("a whole job in Spanish leaves no English in the app, on the desk or for the customer", async ({
   phone,
-  dispatch,
+  server,
   page,
   context,
 }) => {
+  const dispatch = inTown(await server.newCompany(TYPED.company));
   const [desk, customer] = [await context.newPage(), await context.newPage()];
   const expectSpanish = async (moment) => {
     for (const shown of [page, desk, customer]) {
@@ -74,7 +76,7 @@ test("a whole job in Spanish leaves no English in the app, on the desk or for th
     }
   };
 
-  await dispatch.patch("/dispatch/company", { name: TYPED.company, phone: "55 5555 0100" });
+  await dispatch.patch("/dispatch/company", { phone: "55 5555 0100" });
   const driver = await dispatch.addDriver({ username: `ana.${Date.now()}` });
   await dispatch.addTruck({ unitNumber: "11", plate: TYPED.plate });
   await page.goto("/app/");

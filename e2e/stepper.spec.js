@@ -199,7 +199,7 @@ test("a drop-off changed while the driver delivered with no signal is told, and 
   phone,
   dispatch,
 }) => {
-  const { job, fetchJob } = await phone.startJob(dispatch);
+  const { driver, job, fetchJob } = await phone.startJob(dispatch);
   await phone.advance("En route", "On scene", "Loaded", "In transit");
   await expectAtDispatch(fetchJob, { status: "in_transit" });
   await phone.loseSignal();
@@ -216,7 +216,11 @@ test("a drop-off changed while the driver delivered with no signal is told, and 
   await expect(phone.text(/^Only the jobs saved/)).toBeHidden();
   await expectAtDispatch(fetchJob, { status: "completed", receivedBy: "Rosa Vidal" });
   await expect(phone.button(new RegExp(job.reference))).toContainText(job.dropAddress);
+  await phone.tap("Back");
+  await phone.acceptOffer(await dispatch.offer(driver));
+  await expect(phone.text(`You missed a change to job ${job.reference}`)).toBeInViewport();
   await phone.tap("Open");
+  await expect(phone.text(/: The police pound$/)).toBeVisible();
   await expect(phone.text(job.dropAddress)).toBeVisible();
   await expect(phone.text("Rosa Vidal")).toBeVisible();
 });

@@ -202,7 +202,12 @@ export default {
       action: "Battery settings",
     },
     more: (number) => `${count(number, "more notice")}`,
-    otherJob: ({ reference }) => `Dispatch wrote about job ${reference}`,
+    /** All that another job's screen says of a notice, by its code. */
+    otherJob: {
+      comment: ({ reference }) => `Dispatch wrote about job ${reference}`,
+      missedChange: ({ reference }) => `You missed a change to job ${reference}`,
+      jobLost: ({ reference }) => `Call dispatch about job ${reference}`,
+    },
     fewer: "Show only the newest",
     open: "Open",
   },

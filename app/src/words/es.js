@@ -205,7 +205,11 @@ export default {
       action: "Ajustes de batería",
     },
     more: (number) => `${count(number, "aviso")} más`,
-    otherJob: ({ reference }) => `Cabina escribió sobre el servicio ${reference}`,
+    otherJob: {
+      comment: ({ reference }) => `Cabina escribió sobre el servicio ${reference}`,
+      missedChange: ({ reference }) => `No viste un cambio del servicio ${reference}`,
+      jobLost: ({ reference }) => `Llama a cabina por el servicio ${reference}`,
+    },
     fewer: "Ver solo el último",
     open: "Abrir",
   },

@@ -1,6 +1,6 @@
 import "./mockModules.js";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { AppState, Linking } from "react-native";
+import { AppState, Linking, Share } from "react-native";
 import { device, isIos, runLocationTask } from "./device.js";
 import { startDispatch } from "./dispatch.js";
 
@@ -114,6 +114,14 @@ test("a shift goes through every screen on the phone's own modules", async () =>
     );
   }
   await tap("Settings");
+  await tap("Phone check");
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+  await tap("Share the log");
+  await waitFor(() => expect(share).toHaveBeenCalled(), SLOW);
+  expect(share.mock.calls[0][0].message).toContain(
+    "Location: The phone's location is switched off.",
+  );
+  await tap("Back");
   await tap("Sign out");
   await tap("Detach and sign out");
   await screen.findByLabelText("Username", {}, SLOW);

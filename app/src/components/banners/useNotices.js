@@ -27,7 +27,7 @@ const changesNextStop = ({ code, jobId, detail, isAdded }, job) =>
 
 /**
  * Ringing offers and what dispatch has said, newest first, as props for `Notices`. A job's screen
- * passes its `jobId`, and gets no other job's but the active one's, and a line for unread comments.
+ * passes its `jobId`, and gets at most a line about any job but that and the active one.
  * `except` lists the codes that the screen shows in its own way.
  */
 export const useNotices = ({ jobId, except = [] } = {}) => {
@@ -57,7 +57,7 @@ export const useNotices = ({ jobId, except = [] } = {}) => {
   });
 
   const actionOf = ({ code, jobId: id }) => {
-    if (code === "jobLost") return id !== jobId && opener("LostJob", { jobId: id });
+    if (code === "jobLost") return opener("LostJob", { jobId: id });
     const [screen, job] = [SCREENS[code], jobs.find((it) => it.id === id)];
     const isNoUse = screen === "JobSummary" && [jobId, activeJob?.id].includes(id);
     return screen && job && job.status !== "offered" && !isNoUse && opener(screen, { jobId: id });
@@ -67,7 +67,7 @@ export const useNotices = ({ jobId, except = [] } = {}) => {
     id: notice.id,
     code: notice.code,
     jobId: notice.jobId,
-    staysInView: changesNextStop(notice, activeJob),
+    staysInView: notice.code === "missedChange" || changesNextStop(notice, activeJob),
     icon: ICONS[notice.code] ?? "campaign",
     text: words.notice(notice, hour12),
     action: actionOf(notice),
@@ -79,18 +79,21 @@ export const useNotices = ({ jobId, except = [] } = {}) => {
   // Its text is left out, since "leave it at the yard" would be read as being about this job.
   const ofOtherJob = (notice) => ({
     ...ofNotice(notice),
-    text: words.warnings.otherJob(notice),
-    onDismiss: null,
+    text: words.warnings.otherJob[notice.code](notice),
+    staysInView: false,
+    // Only a lost job can be found again without its notice.
+    ...(notice.code !== "jobLost" && { onDismiss: null }),
   });
 
   const belongsHere = (notice) =>
     !jobId || !notice.jobId || [jobId, activeJob?.id].includes(notice.jobId);
-  const isLastComment = (notice) =>
-    notice === notices.find((it) => it.code === "comment" && it.jobId === notice.jobId);
+  const hasLine = (notice) =>
+    notice.code in words.warnings.otherJob &&
+    notice === notices.find((it) => it.code === notice.code && it.jobId === notice.jobId);
   return [
     ...offers.map(ofOffer).reverse(),
     ...notices
-      .filter((it) => belongsHere(it) || isLastComment(it))
+      .filter((it) => belongsHere(it) || hasLine(it))
       .map((it) => (belongsHere(it) ? ofNotice(it) : ofOtherJob(it))),
   ].filter((it) => !except.includes(it.code) || (jobId && it.jobId !== jobId));
 };

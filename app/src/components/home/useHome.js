@@ -38,6 +38,8 @@ export const useHome = () => {
   const isHeldUp = isIdle && hasWaitingSteps && unsentBanner?.id === "stuck";
   const dutyHint = duty.onDuty ? words.waitHint : words.dutyHint;
   const banners = [useTrackingBanner(now), !isHeldUp && unsentBanner].filter(Boolean);
+  // A card that may be out of view is a notice too.
+  const cardsInView = useIsLargeText() || job ? [] : [isRinging ? "offer" : "jobLost"];
 
   return {
     state: {
@@ -54,8 +56,7 @@ export const useHome = () => {
         text: isHeldUp ? unsentBanner.title : words.empty,
         hint: hasWaitingSteps ? words.busyHint : dutyHint,
       },
-      // Large text can push an offer's card out of view, so there it is a notice too.
-      notices: useNotices({ except: useIsLargeText() ? ["jobLost"] : ["jobLost", "offer"] }),
+      notices: useNotices({ except: cardsInView }),
       banners: isRinging ? [] : banners,
       lastBanners: [...(isRinging ? banners : []), ...usePhoneWarnings()],
     },

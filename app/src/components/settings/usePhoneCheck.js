@@ -20,7 +20,9 @@ export const usePhoneCheck = () => {
   const checks = Object.entries({
     location: verdict(locationAccess === "granted", words.allowed, location.faults[locationAccess]),
     notifications: verdict(alertAccess === "granted", words.allowed, words.notAllowed),
-    battery: verdict(!isBatteryRestricted, words.unrestricted, words.restricted),
+    ...(Platform.OS === "android" && {
+      battery: verdict(!isBatteryRestricted, words.unrestricted, words.restricted),
+    }),
     socket: verdict(isSocketOpen, words.connected, words.notConnected),
     lastFix: { value: lastFixAt && timeOf(lastFixAt) },
     lastUpload: { value: lastUploadAt && timeOf(lastUploadAt) },
