@@ -34,6 +34,17 @@ test("on the smallest phone, notices never push what matters out of view", async
     await look("thread");
     const thread = page.locator("[tabindex='0']", { has: button(words.comments.replies[0]) });
     expect((await thread.boundingBox()).height).toBeGreaterThan(250);
+  });
+
+  await test.step("a comment taller than the thread is read only at its end", async () => {
+    const fetchLast = async () => (await dispatch.get(`${path}/comments`)).at(-1);
+    await expectAtDispatch(fetchLast, { readAt: expect.any(String) });
+    await dispatch.post(`${path}/comments`, { body: "Cuidado con la reja baja. ".repeat(16) });
+    await expect(button(words.comments.unseen.below)).toBeVisible();
+    await expectAtDispatch(fetchLast, { deliveredAt: expect.any(String), readAt: null });
+    await look("tall-comment");
+    await tap(words.comments.unseen.below);
+    await expectAtDispatch(fetchLast, { readAt: expect.any(String) });
     await tap(words.back);
   });
 

@@ -96,6 +96,9 @@ test("a shift goes through every screen on the phone's own modules", async () =>
   await see(/The car started/);
   expect([device.notifications.size, device.awakeTags.size]).toEqual([0, 0]);
   await tap("Dismiss");
+  expect(screen.getByTestId("waybill-viewer")).toBeTruthy();
+  await tap("Back");
+  await tap("Back");
   await tap("History");
   await tap(new RegExp(job.reference));
   await see("Why it was cancelled");
