@@ -39,7 +39,7 @@ test("on the smallest phone, notices never push what matters out of view", async
   await test.step("a comment taller than the thread is read only at its end", async () => {
     const fetchLast = async () => (await dispatch.get(`${path}/comments`)).at(-1);
     await expectAtDispatch(fetchLast, { readAt: expect.any(String) });
-    await dispatch.post(`${path}/comments`, { body: "Cuidado con la reja baja. ".repeat(16) });
+    await dispatch.post(`${path}/comments`, { body: "Cuidado con la reja baja. ".repeat(11) });
     await expect(button(words.comments.unseen.below)).toBeVisible();
     await expectAtDispatch(fetchLast, { deliveredAt: expect.any(String), readAt: null });
     await look("tall-comment");
@@ -74,5 +74,7 @@ test("on the smallest phone, notices never push what matters out of view", async
     await expect(text(words.offline.title)).toBeVisible();
     await look("offer");
     await expectInSight(page.getByRole("timer"), text(next.pickupAddress), text(/ya no lo cubre/));
+    await tap(words.settings.title);
+    await expectInSight(text(words.alerts.offer(next)), text(/ya no lo cubre/));
   });
 });

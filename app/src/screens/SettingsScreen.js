@@ -63,7 +63,12 @@ const SettingsScreen = ({ driver }) => {
             onPress={actions.detach}
           />
         )}
-        <TileRow icon="fact-check" title={phoneCheck.title} onPress={actions.checkPhone} />
+        <TileRow
+          icon="fact-check"
+          label={phoneCheck.title}
+          title={phoneCheck.title}
+          onPress={actions.checkPhone}
+        />
       </View>
       <PhoneLinks {...actions.links} />
       {dialog?.name === "blocked" && (

@@ -20,9 +20,10 @@ const goTogether = (a, b) =>
 const Notices = ({ notices, isCrowded }) => {
   const { warnings } = useWords();
   const [unfoldedUnder, setUnfoldedUnder] = useState(null);
-  const [newest, ...older] = notices;
+  // The next offer can come a second after a cancellation, and must not fold it away.
+  const newest = notices.find(({ code }) => code !== "offer") ?? notices[0];
   if (!newest) return null;
-  const partner = older.filter((notice) => goTogether(newest, notice)).slice(0, 1);
+  const partner = notices.filter((notice) => goTogether(newest, notice)).slice(0, 1);
   const inFull = [...new Set([...notices.filter((it) => it.staysInView), newest, ...partner])];
   const folded = notices.filter((notice) => !inFull.includes(notice));
   const isUnfolded = unfoldedUnder === newest.id;

@@ -7,7 +7,7 @@ import AppText from "../ui/AppText.js";
 const ToastBody = ({ text, about }) => {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, about && styles.twoLines]}>
       <AppText type="strong" color="page" center>
         {text}
       </AppText>
@@ -47,6 +47,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.text,
     boxShadow: colors.shadow,
   },
+  twoLines: { paddingVertical: SPACE.xs },
 }));
 
 export default ToastHost;
