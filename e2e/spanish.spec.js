@@ -70,6 +70,8 @@ test("a whole job in Spanish leaves no English in the app, on the desk or for th
 }) => {
   const dispatch = inTown(await server.newCompany(TYPED.company));
   const [desk, customer] = [await context.newPage(), await context.newPage()];
+  // A tab behind others draws a frame a second, and every tap waits for two.
+  await page.bringToFront();
   const expectSpanish = async (moment) => {
     for (const shown of [page, desk, customer]) {
       expect.soft(await foreignWordsOn(shown), `${moment}, at ${shown.url()}`).toEqual([]);
