@@ -78,17 +78,21 @@ async function* movesFor(ctx, estimator) {
 }
 
 const advanceQueue = async ({ inCompanyTx, readCtx, estimator }, company) => {
-  let moves = 0;
-  for await (const [seen, move] of movesFor(readCtx(company), estimator)) {
-    const isMade = await inCompanyTx(company, async (ctx) => {
+  const make = ([seen, move]) =>
+    inCompanyTx(company, async (ctx) => {
       const job = await findJob(ctx, seen.id);
       return job.revision === seen.revision && move(ctx, job);
     });
-    moves += 1;
-    if (!isMade || moves === MOVES_A_TURN) break;
-    await nextTurn();
+  const moves = movesFor(readCtx(company), estimator);
+  let next = await moves.next();
+  if (next.done) return false;
+  for (let count = 0, isMade = true; isMade && !next.done; await nextTurn()) {
+    count += 1;
+    // The next job's trucks are ranked while this move commits.
+    const following = count < MOVES_A_TURN ? moves.next() : moves.return();
+    [isMade, next] = await Promise.all([make(next.value), following]);
   }
-  return moves > 0;
+  return true;
 };
 
 /** Offers waiting jobs to free drivers. Resolves to whether there may be more to do. */

@@ -22,7 +22,8 @@ const positionOf = (eb, driverId, column) =>
   eb.selectFrom("positions").select(`positions.${column}`).whereRef("driverId", "=", driverId);
 
 const jobsToReview = ({ db, now }) => {
-  const jobs = db.selectFrom("jobs").select(["id", "companyId"]);
+  // Only open jobs are ever due. Unless told so, PostgreSQL may read through all the ended ones.
+  const jobs = db.selectFrom("jobs").select(["id", "companyId"]).where("endedAt", "is", null);
   const moved = jobs
     .where("watchedPointId", "is not", null)
     .where("watchedPointId", "!=", (eb) => positionOf(eb, "assignedDriverId", "id"));

@@ -19,7 +19,6 @@ export const RECENT_TRACK_MS = 2 * NOT_MOVING_MS;
 
 export const offerCauses = (job, offers, now) => {
   const isAutomatic = job.autoOfferSeconds !== null;
-  if (isAutomatic && !job.foundNobody) return [];
   const round = currentRound(job, offers);
   const heldUntil = isAutomatic || round.length === 0 ? (job.holdUntil ?? 0) : 0;
   const key = `${job.assignmentSeq} ${offers.at(-1)?.round}`;

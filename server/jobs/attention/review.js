@@ -32,10 +32,11 @@ const pointsUpTo = async ({ tx }, { driverId, recordedAt }) => {
 
 const assessWaiting = async (ctx, job) => {
   const events = job.assignmentSeq > 1 ? await rowsOf(loadEvents, ctx, job) : [];
-  const offers = await rowsOf(loadOffers, ctx, job);
-  return {
-    causes: [...offerCauses(job, offers, ctx.now), ...lateCauses(job, { events }, ctx.now)],
-  };
+  const isQueueAsking = job.autoOfferSeconds !== null && !job.foundNobody;
+  const unoffered = isQueueAsking
+    ? []
+    : offerCauses(job, await rowsOf(loadOffers, ctx, job), ctx.now);
+  return { causes: [...unoffered, ...lateCauses(job, { events }, ctx.now)] };
 };
 
 const assessActive = async (ctx, job, before) => {
