@@ -2,15 +2,18 @@ import { finished } from "node:stream";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createQueues, createTurns } from "../db/turns.js";
 
-// A download on a slow link holds up the next for no longer than this.
+// After this long, an answer that waits for a slow link no longer holds up the next.
 const PATIENCE_MS = 2000;
 // Long enough for the calls that arrived during a read to begin.
 const REST_MS = 2;
 
-const untilSent = ({ raw }) =>
+const untilSent = ({ raw, request }) =>
   new Promise((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE_MS);
-    finished(raw, () => resolve(clearTimeout(timer)));
+    const end = () => resolve(clearInterval(timer));
+    // A pipelined answer is never told that its connection has closed.
+    const isStuck = () => raw.writableNeedDrain || request.socket.destroyed;
+    const timer = setInterval(() => isStuck() && end(), PATIENCE_MS);
+    finished(raw, end);
   });
 
 /**

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
+import http from "node:http";
 import { beforeEach, test } from "node:test";
 import { LIMITS } from "@tow/rules";
 import { pointAt, signIn } from "../../testing/client.js";
@@ -84,6 +85,22 @@ test("a burst on one socket is stored in order, and another company's offer does
   assert.ok(acknowledged < 50, `The offer waited for ${acknowledged} comments`);
   await Promise.all(burst);
   assert.deepEqual(pluck(await driver.get(`/jobs/${job.id}/comments`), "id"), ids);
+});
+
+test("a download that stalls, or is given up, does not keep its caller from the next", async () => {
+  const { dispatch, url } = usual;
+  const file = Buffer.concat([PNG], LIMITS.waybillBytes);
+  const job = await dispatch.offer([]);
+  const { id } = await dispatch.post(`/dispatch/jobs/${job.id}/waybills`, file, AS_PNG);
+  const path = `/dispatch/waybills/${id}/file`;
+  const headers = { authorization: `Bearer ${dispatch.dispatchKey}` };
+  const ask = () => http.get(url + path, { headers }).on("error", () => {});
+  const [stalled] = await once(ask(), "response");
+  const givenUp = ask();
+  await once(givenUp, "finish");
+  givenUp.destroy();
+  assert.ok(file.equals(await dispatch.get(path)));
+  stalled.destroy();
 });
 
 test("a socket that sends on through thousands of refusals is closed", async () => {
