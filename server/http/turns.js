@@ -17,17 +17,18 @@ const untilSent = ({ raw, request }) =>
   });
 
 /**
- * Returns `awaitTurn(token, reply)`, which keeps a caller's burst from holding up other callers. Its
- * writes begin one in each turn of the event loop. Its reads of one route, which may be long lists,
- * are answered one at a time, with the changes that are under way in between.
+ * Returns `awaitTurn(token, reply)`, which keeps a caller's burst on one route from holding up any
+ * other call. Writes begin one in each turn of the event loop. Reads, which may be long lists, are
+ * answered one at a time, with the changes that are under way in between.
  */
 export const createCallerTurns = ({ giveWay }) => {
   const [inTurn, inQueue] = [createTurns(), createQueues(1)];
   return (token, reply) => {
     const { method, routeOptions } = reply.request;
-    if (method !== "GET" && method !== "HEAD") return inTurn(token);
+    const name = `${token} ${routeOptions.url}`;
+    if (method !== "GET" && method !== "HEAD") return inTurn(name);
     return new Promise((begin) => {
-      inQueue(`${token} ${routeOptions.url}`, async (hasWaited) => {
+      inQueue(name, async (hasWaited) => {
         if (hasWaited) await sleep(REST_MS).then(giveWay);
         begin();
         await untilSent(reply);
