@@ -14,9 +14,9 @@ const styleOf = (value) => {
 };
 
 const writeWorkbook = async (stream, wanted) => {
-  // It takes half a second to load, which most servers never need to spend.
-  const { default: ExcelJS } = await import("exceljs");
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
+  // Loading holds up every request, so it waits until needed, and takes only the streaming writer.
+  const { default: WorkbookWriter } = await import("exceljs/lib/stream/xlsx/workbook-writer.js");
+  const workbook = new WorkbookWriter({ stream, useStyles: true });
   const sheet = workbook.addWorksheet("jobs", { views: [{ state: "frozen", ySplit: 1 }] });
   sheet.columns = COLUMNS.map((header) => ({
     header,
