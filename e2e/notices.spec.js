@@ -199,3 +199,23 @@ test("a driver whose job is handed over is told, finds it in History, and can ge
   await phone.acceptOffer(job);
   await expect(phone.text(/took you off/)).toBeHidden();
 });
+
+test("what is unread follows the driver through a shift change, and an old cancellation does not", async ({
+  phone,
+  dispatch,
+}) => {
+  const { driver, job } = await phone.startJob(dispatch);
+  await dispatch.post(`/dispatch/jobs/${job.id}/cancel`, { reason: "Wrong car" });
+  await phone.tap("Dismiss");
+  await dispatch.post(`/dispatch/jobs/${job.id}/comments`, { body: "Bring the keys back" });
+  await expect(phone.text(/Bring the keys back/)).toBeVisible();
+  await phone.signOut();
+  await phone.signIn(await dispatch.addDriver());
+  await expect(phone.text("Choose a truck")).toBeVisible();
+  await expect(phone.text(/Bring the keys back/)).toBeHidden();
+  await phone.signOut();
+
+  await phone.signIn(driver);
+  await expect(phone.text(/Bring the keys back/)).toBeVisible();
+  await expect(phone.text(/Wrong car|more notice/)).toBeHidden();
+});

@@ -72,9 +72,13 @@ test("the confirmation closes when a second phone takes the step", async ({
   const { driver, job } = await phone.startJob(dispatch);
   await phone.tap("Advance to En route");
   await expect(phone.dialog).toBeVisible();
-  await (await signIn(server.url, driver)).step(job.id, "en_route");
+  await (
+    await signIn(server.url, driver)
+  ).step(job.id, "en_route", { at: new Date().toISOString(), timeUncertain: true });
   await expect(phone.dialog).toBeHidden();
   await expect(phone.button("Advance to On scene")).toBeVisible();
+  await phone.tap("Times of the steps");
+  await expect(phone.text("This time may be wrong")).toHaveCount(1);
 });
 
 test("a job cancelled while offline is told once, with the reason, through a restart", async ({
@@ -144,21 +148,27 @@ test("a Wi-Fi sign-in page counts as offline, though the radio is on", async ({
   await expect.poll(fetchJob, { timeout: 30_000 }).toMatchObject({ status: "en_route" });
 });
 
-test("the app comes back by itself after the server restarts", async ({
+test("the app comes back by itself after a restart, and gives a restored server its steps again", async ({
   phone,
   dispatch,
   server,
 }) => {
   const { job, fetchJob } = await phone.startJob(dispatch);
+  const restore = await server.backUp();
   await server.stop();
   await expect(phone.text("Offline")).toBeVisible();
   await phone.advance("En route");
   await server.resume();
   await expect(phone.text("Dispatch has it")).toBeVisible({ timeout: 30_000 });
+  const { events } = await fetchJob();
+
+  await restore();
   await renameDropoff(dispatch, job, "The police pound");
   await expect(phone.text(/changed the drop-off of job .*: The police pound$/)).toBeVisible();
   await expect(phone.text("The police pound")).toBeVisible();
-  expect((await fetchJob()).status).toBe("en_route");
+  await expectAtDispatch(fetchJob, {
+    events: events.map(({ toStatus, at }) => ({ toStatus, at })),
+  });
 });
 
 test("forgotten steps are asked for one at a time, with no signal, and only a confirmation takes them", async ({

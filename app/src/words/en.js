@@ -301,6 +301,7 @@ export default {
     waiting: "Waiting to send",
     reached: "Dispatch has it",
     byDispatch: "Recorded by dispatch",
+    timeUncertain: "This time may be wrong",
     stepTimes: "Times of the steps",
     navigate: "Navigate",
     callCustomer: "Call customer",

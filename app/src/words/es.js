@@ -303,6 +303,7 @@ export default {
     waiting: "Por enviar",
     reached: "Cabina ya lo tiene",
     byDispatch: "Lo registró cabina",
+    timeUncertain: "Esta hora puede estar mal",
     stepTimes: "Horas de los pasos",
     navigate: "Navegar",
     callCustomer: "Llamar al cliente",

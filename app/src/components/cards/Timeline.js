@@ -9,7 +9,7 @@ const Timeline = ({ steps, ending }) => {
   const words = useWords();
   return [...steps, ...(ending ? [ending] : [])]
     .filter(({ at }) => at)
-    .map(({ status, name = words.status[status], at, state, isByDispatch }) => (
+    .map(({ status, name = words.status[status], at, state, isByDispatch, isUncertain }) => (
       <View key={name}>
         <Row isSpread>
           <AppText type="bold">{name}</AppText>
@@ -19,6 +19,7 @@ const Timeline = ({ steps, ending }) => {
         </Row>
         {state === "waiting" && <StatusText icon="schedule" text={words.job.waiting} />}
         {isByDispatch && <StatusText icon="headset-mic" text={words.job.byDispatch} />}
+        {isUncertain && <StatusText icon="help-outline" text={words.job.timeUncertain} />}
       </View>
     ));
 };

@@ -10,5 +10,5 @@ export const progressOf = (job) =>
     const isByDispatch = event?.recordedBy === "dispatch";
     // The driver's own tap can arrive after dispatch has recorded the step, and be the earlier.
     const at = event?.tappedAt < event?.at ? event.tappedAt : event?.at;
-    return { status, at, state: "reached", isByDispatch };
+    return { status, at, state: "reached", isByDispatch, isUncertain: event?.timeUncertain };
   });
