@@ -40,6 +40,7 @@ catches("an app that sends receipts for what it has not stored", /receipt is fal
 });
 catches("an app that drops what arrives while it is locked", /never shown/, {
   createApp: broken.dismissesNoticesWhileLocked,
+  spell: "crossedMessages",
 });
 catches("an app that offers to erase work that is still being sent", /could be erased/, {
   createApp: broken.takesSlowLinkForRefusal,
@@ -50,8 +51,13 @@ catches("an app that takes a job that came back for the same turn", /Step \w+ wa
   spell: "outOfReach",
   cast: "alone",
 });
+catches("an app whose sign-out says neither when nor where", /late sign-out changed a newer/, {
+  createApp: broken.endsDutyAnywhereAndNow,
+  cast: "twoPhones",
+});
 catches("an app that never records one fix in ten", /point was lost/, {
   createApp: broken.skipsSomeFixes,
+  spell: "backlog",
 });
 catches("an app that loses points long after a write failed", /point was lost/, {
   createApp: broken.losesPointsLongAfterFailedWrite,
@@ -101,15 +107,10 @@ for (const [table, [column, wrong]] of Object.entries(FORGETFUL)) {
     update ${table} set ${column} = hex(randomblob(8)) where ${column} = new.${column}; end`;
   catches(`a server that has no duplicate check for ${table}`, wrong, {
     ...withTrigger(forget),
+    spell: "outOfReach",
     faults: ["patchyLink"],
   });
 }
-
-catches("a server that forgets when a shift was begun", /late sign-out changed a newer shift/, {
-  ...withTrigger(`after update of shiftChosenAt on drivers begin
-    update drivers set shiftChosenAt = null where id = new.id; end`),
-  cast: "twoPhones",
-});
 
 catches("a server that drops the tap for a step that dispatch recorded", /tap for recorded step/, {
   ...withTrigger(`after update of tappedAt on events begin
@@ -150,4 +151,5 @@ catches("a server that tells every driver of a job's changes", /learned what fol
       return answer;
     };
   },
+  spell: "crossedMessages",
 });

@@ -165,3 +165,8 @@ export const remindsOnlyInFront = (phone) => {
 
 export const dropsWhoReceived = (phone) =>
   withBodies(phone, (body) => body.replace(/,"receivedBy":"[^"]*"/, ""));
+
+export const endsDutyAnywhereAndNow = (phone) =>
+  withBodies(phone, (body) =>
+    body.includes('"onDuty":false') ? JSON.stringify({ onDuty: false, onlyHere: false }) : body,
+  );

@@ -96,21 +96,26 @@ function* checkPhone(shift, jobs) {
 }
 
 /** Everything that broke the promise in one shift, in words. */
-export const checkShift = (shift, { jobs, track, shifts }) => [
-  ...new Set([
-    ...shift.ledger.wrongs,
-    ...checkErasing(shift),
-    ...jobs.flatMap((job) => [
-      ...checkSteps(job, shift),
-      ...checkComments(job, shift),
-      ...checkMissedChanges(job, shift),
-      ...checkMessages(job, shift),
-      ...checkUnread(job, shift),
-      ...checkRequests(job, shift),
+export const checkShift = (shift, { jobs, track, shifts }) => {
+  for (const handset of shift.handsets) {
+    handset.roundTrips = handset.phone.link.requests.filter(({ tripMs }) => tripMs >= 0);
+  }
+  return [
+    ...new Set([
+      ...shift.ledger.wrongs,
+      ...checkErasing(shift),
+      ...jobs.flatMap((job) => [
+        ...checkSteps(job, shift),
+        ...checkComments(job, shift),
+        ...checkMissedChanges(job, shift),
+        ...checkMessages(job, shift),
+        ...checkUnread(job, shift),
+        ...checkRequests(job, shift),
+      ]),
+      ...checkPoints(track, shift),
+      ...checkQueue(shift, jobs),
+      ...checkShifts(shift, shifts),
+      ...checkPhone(shift, jobs),
     ]),
-    ...checkPoints(track, shift),
-    ...checkQueue(shift, jobs),
-    ...checkShifts(shift, shifts),
-    ...checkPhone(shift, jobs),
-  ]),
-];
+  ];
+};

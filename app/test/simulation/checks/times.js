@@ -3,7 +3,6 @@ import { LONGEST_DELAY_MS } from "../weather.js";
 // With the 40 ms round trips on which every shift begins, this makes 0.3 s.
 const JITTER_MS = 260;
 
-const roundTripsOf = ({ phone }) => phone.link.requests.filter(({ tripMs }) => tripMs >= 0);
 const endOf = (trip) => trip.at + trip.tripMs;
 
 /**
@@ -12,7 +11,7 @@ const endOf = (trip) => trip.at + trip.tripMs;
  */
 const clockChangesNear = ({ at, deliveredAt = at, handset }) => {
   if (!handset?.clockChanges.length) return [];
-  const trips = roundTripsOf(handset);
+  const trips = handset.roundTrips;
   const from = trips.findLast((trip) => endOf(trip) < at)?.at ?? 0;
   const next = trips.find((trip) => trip.at >= deliveredAt);
   return handset.clockChanges.filter((it) => from <= it.to && (!next || it.from <= endOf(next)));
@@ -26,7 +25,7 @@ export const allowedErrorMs = (entry) => {
   if (!handset) return 0;
   if (isNearClockChange(entry)) return LONGEST_DELAY_MS;
   const since = handset.clockChanges.findLast(({ to }) => to <= at)?.to ?? 0;
-  const trips = roundTripsOf(handset).filter((trip) => trip.at >= since && endOf(trip) <= at);
+  const trips = handset.roundTrips.filter((trip) => trip.at >= since && endOf(trip) <= at);
   return JITTER_MS + Math.min(LONGEST_DELAY_MS, ...trips.map(({ tripMs }) => tripMs));
 };
 

@@ -10,7 +10,7 @@ import { changeShift } from "./shiftChange.js";
 const drive = ({ dice, handset }) => handset.phone.gps.drive(dice.pick([0, 50, 90]));
 
 const confirmAndDie = async (shift, job) => {
-  await confirmStep(shift, job);
+  await shift.dice.pick([confirmStep, writeComment])(shift, job);
   shift.handset.phone.kill();
 };
 

@@ -53,7 +53,8 @@ export const changedUnseen = async (shift) => {
 export const crossedMessages = async (shift) => {
   const { world, dice } = shift;
   shift.count("crossedSpells");
-  for (const moves of [[reassign], [comment], [reply], [reassign, reply], [reply]]) {
+  if (dice.chance(0.5)) shift.handset.phone.lock();
+  for (const moves of [[reassign], [comment], [edit], [reply], [reassign, reply], [reply]]) {
     await dispatchOneOf(shift, moves);
     await world.pass(dice.pick([10, 2000]));
   }
