@@ -21,6 +21,7 @@ import { invalid } from "./http/refusal.js";
 import { registerPublic } from "./http/route.js";
 import { createStamp } from "./http/stamp.js";
 import { MINUTE_MS } from "./http/times.js";
+import { paceStreams } from "./http/turns.js";
 import { describeFault } from "./http/validation.js";
 import { createJobListeners } from "./jobs/listeners.js";
 import jobRoutes from "./jobs/routes.js";
@@ -129,6 +130,7 @@ export const buildApp = async ({
 
   await applyConventions(app, stamp);
   guardRoutes(app, services);
+  paceStreams(app, services);
   await registerReference(app);
   registerHealth(app, services);
   registerPages(app);

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import pLimit from "p-limit";
 
-/** Returns `inQueue(name, work)`. Each name's queue runs `work(hasWaited)`, `width` at a time. */
+/** Returns `inQueue(name, work)`. Each name's queue runs `work(othersAhead)`, `width` at a time. */
 export const createQueues = (width) => {
   const queues = new Map();
   return async (name, work) => {
@@ -9,7 +9,7 @@ export const createQueues = (width) => {
     const queue = queues.get(name);
     queue.size += 1;
     try {
-      return await queue.run(work, queue.size > width);
+      return await queue.run(work, queue.size - 1);
     } finally {
       queue.size -= 1;
       if (queue.size === 0) queues.delete(name);
@@ -23,7 +23,7 @@ export const createQueues = (width) => {
  */
 export const createTurns = () => {
   const inQueue = createQueues(1);
-  return (name, work = async () => {}) =>
+  return (name, work) =>
     new Promise((resolve, reject) => {
       inQueue(name, () => work().then(resolve, reject).then(nextTurn));
     });

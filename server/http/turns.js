@@ -1,4 +1,4 @@
-import { finished } from "node:stream";
+import { Readable, Transform, finished, pipeline } from "node:stream";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createQueues, createTurns } from "../db/turns.js";
 
@@ -18,21 +18,39 @@ const untilSent = ({ raw, request }) =>
 
 /**
  * Returns `awaitTurn(token, reply)`, which keeps a caller's burst on one route from holding up any
- * other call. Writes begin one in each turn of the event loop. Reads, which may be long lists, are
- * answered one at a time, with the changes that are under way in between.
+ * other call. All but the first give way to the changes that are under way. Writes then begin one in
+ * each turn of the event loop, and reads, which may be long lists, are answered one at a time.
  */
 export const createCallerTurns = ({ giveWay }) => {
-  const [inTurn, inQueue] = [createTurns(), createQueues(1)];
+  const inTurn = createTurns();
+  const reads = {
+    inQueue: createQueues(1),
+    wait: (_name, isBurst) => isBurst && sleep(REST_MS).then(giveWay),
+  };
+  const writes = {
+    inQueue: createQueues(Infinity),
+    wait: (name, isBurst) => inTurn(name, async () => isBurst && giveWay()),
+  };
   return (token, reply) => {
     const { method, routeOptions } = reply.request;
+    const { inQueue, wait } = method === "GET" || method === "HEAD" ? reads : writes;
     const name = `${token} ${routeOptions.url}`;
-    if (method !== "GET" && method !== "HEAD") return inTurn(name);
     return new Promise((begin) => {
-      inQueue(name, async (hasWaited) => {
-        if (hasWaited) await sleep(REST_MS).then(giveWay);
+      inQueue(name, async (othersAhead) => {
+        await wait(name, othersAhead > 0);
         begin();
         await untilSent(reply);
       });
     });
   };
+};
+
+/** Has a long answer to a caller give way between its pieces. */
+export const paceStreams = (app, { giveWay }) => {
+  const transform = (piece, _encoding, done) => giveWay().then(() => done(null, piece));
+  app.addHook("onSend", ({ caller }, _reply, payload, done) => {
+    const isLong = caller && payload instanceof Readable;
+    // A failure reaches Fastify through the stream that it is given.
+    done(null, isLong ? pipeline(payload, new Transform({ transform }), () => {}) : payload);
+  });
 };
