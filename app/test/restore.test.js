@@ -271,3 +271,38 @@ test("a driver who has signed out with no signal still completes a job again", a
   await world.regainSignal(phone);
   assert.deepEqual([(await server.job(job)).status, phone.tokenStore.text], ["completed", null]);
 });
+
+const ENDINGS = {
+  cancelled: (job) => server.cancel(job, "Truck broke down"),
+  "handed back": server.reassign,
+};
+for (const [name, end] of Object.entries(ENDINGS)) {
+  test(`steps from before and after a job was ${name} count once a restore has undone that`, async () => {
+    const { driver, phone, job } = await world.onJob();
+    const backup = server.backUp();
+    await world.advanceTo(phone, job, "en_route");
+    loseSignal(phone);
+    await world.advanceTo(phone, job, "on_scene");
+    await end(job, driver);
+    await world.regainSignal(phone);
+    await restore(backup);
+    assert.deepEqual(
+      [await world.statusesOf(job), codesOn(phone)],
+      [["en_route", "on_scene"], ["jobBack"]],
+    );
+  });
+
+  test(`a job that is ${name} before the phone hears of the restore is told, and so are its steps`, async () => {
+    const { driver, phone, job } = await world.onJob();
+    const backup = server.backUp();
+    await world.advanceTo(phone, job, "loaded");
+    await server.cancel(job);
+    await world.moment();
+    loseSignal(phone);
+    await server.restore(backup);
+    await end(job, driver);
+    await world.regainSignal(phone);
+    assert.equal((await server.comments(job))[0].system.toStatus, "loaded");
+    assert.match(noticesOn(phone).join("\n"), /^[^\n]*Truck broke down$/);
+  });
+}

@@ -10,7 +10,7 @@ import { serialQueue } from "../concurrency.js";
 
 // Written in this order and before the outbox, so that an item never leaves storage before the
 // record of what became of it has arrived there, nor arrives before what is known of its time.
-const RESULTS = ["clock", "notices", "lost", "shift", "jobs", "threads"];
+const RESULTS = ["clock", "notices", "lost", "pastSteps", "shift", "jobs", "threads"];
 // These can be fetched or worked out again, so failing to write one holds up nothing.
 const CACHES = Object.keys(NOTHING_PERSISTED).filter(
   (name) => ![...RESULTS, "outbox"].includes(name),

@@ -7,7 +7,7 @@ const about = (job) => ({ jobId: job.id, reference: job.reference, at: Date.pars
 export const jobNotice = (job, code) => ({ ...about(job), id: `${code} ${job.id}`, code });
 
 /** The same for a cancellation and a hand-over, since each assignment ends only once. */
-const endingId = ({ id, assignmentSeq }) =>
+export const endingId = ({ id, assignmentSeq }) =>
   assignmentSeq > 1 ? `cancelled ${id} ${assignmentSeq}` : `cancelled ${id}`;
 
 export const cancellationNotice = (job) => ({
@@ -15,6 +15,7 @@ export const cancellationNotice = (job) => ({
   id: endingId(job),
   code: job.handedOver ? "handedOver" : "cancelled",
   reason: job.cancelReason,
+  endedAt: job.endedAt,
 });
 
 /** For a job that came back to this driver before the phone had heard that it was taken away. */

@@ -1,7 +1,7 @@
 // After a restore the phones are the backup. Each of these returns a change to commit.
-import { STEPS, hasEnded, isActive } from "@tow/rules";
+import { STEPS, isActive } from "@tow/rules";
 import { jobReceived, jobRemoved } from "../../store/persisted/jobs.js";
-import { lossFound, lostJobDropped } from "../../store/persisted/lost.js";
+import { lossFound, lostJobDropped, stepSetAside } from "../../store/persisted/lost.js";
 import { jobNoticesEnded, noticeRaised, noticesUndone } from "../../store/persisted/notices.js";
 import { threadChecked } from "../../store/persisted/threads.js";
 import {
@@ -11,7 +11,7 @@ import {
   selectSteps,
   selectWaitingComments,
 } from "../../store/selectors/index.js";
-import { cancellationNotice, goesOnId, jobNotice } from "./jobNotices.js";
+import { endingId, goesOnId, jobNotice } from "./jobNotices.js";
 
 const notIn = (records) => (item) => !records.some(({ id }) => id === item.id);
 
@@ -32,15 +32,26 @@ const asStep = (job, event) => ({
   ...(event.toStatus === "delivered" && job.receivedBy && { receivedBy: job.receivedBy }),
 });
 
-/** Queues again the steps of `shown`, the phone's job, that the server's `job` lacks. */
+const rankOf = ({ toStatus }) => STEPS.indexOf(toStatus);
+
+const stepsIn = (job, isWanted) =>
+  job.events.filter((it) => rankOf(it) > 0 && isWanted(it)).map((it) => asStep(job, it));
+
+/** For a job that its next assignment is about to replace. */
+export const setStepsAside = (job) => stepsIn(job, wasTapped).map(stepSetAside);
+
+/** Queues again the steps of `shown`, the phone's job, that the server's `job` does not show. */
 const resendSteps = (shown, job) => (state) => {
-  const isLacking = (event) =>
-    !job.events.some(
-      (it) => it.toStatus === event.toStatus && (wasTapped(it) || !wasTapped(event)),
-    );
-  const taken = shown.events.filter(({ toStatus }) => STEPS.indexOf(toStatus) > 0);
-  const steps = [...taken.filter(isLacking).map((it) => asStep(shown, it)), ...shown.waiting];
-  return lossFound({ kind: "steps", items: steps.filter(notIn(selectSteps(state))) });
+  const events = job.assignmentSeq > shown.assignmentSeq ? [] : job.events;
+  const isLacking = (step) =>
+    !events.some((it) => it.toStatus === step.toStatus && (wasTapped(it) || !wasTapped(step)));
+  const taken = stepsIn(shown, (it) => isLacking(it) && (wasTapped(it) || events.length > 0));
+  const past = (state.persisted.pastSteps[job.id] ?? []).filter(isLacking).filter(notIn(taken));
+  const items = [...taken, ...past, ...shown.waiting]
+    .filter((step) => step.assignmentSeq === Math.min(shown.assignmentSeq, job.assignmentSeq))
+    .filter(notIn(selectSteps(state)))
+    .sort((a, b) => rankOf(a) - rankOf(b));
+  return lossFound({ kind: "steps", items });
 };
 
 /** Queues again the driver's own comments that `listed`, the server's whole thread, lacks. */
@@ -67,10 +78,9 @@ export const resendComments = (jobId, listed) => (state) => {
 };
 
 /** For a job whose cancellation or hand-over the server has forgotten. */
-const bringBack = (known, job) => {
+const bringBack = (known) => {
   const notice = { ...jobNotice(known, "jobBack"), endsWithJob: true };
-  const ids = [notice, cancellationNotice(known), cancellationNotice(job)].map(({ id }) => id);
-  return [noticesUndone(ids), isActive(job.status) && noticeRaised(notice)];
+  return [noticesUndone([notice.id, endingId(known)]), noticeRaised(notice)];
 };
 
 /** For a job that the server no longer gives to this driver. */
@@ -96,12 +106,8 @@ export const dropLostJob = (job) => [
 
 /** Compares a job with `shown`, the phone's copy from an earlier epoch. */
 export const checkJob = (shown, job) => {
-  if (shown.status === "offered" || job.assignmentSeq > shown.assignmentSeq) return null;
+  if (job.assignmentSeq > shown.assignmentSeq) return resendSteps(shown, job);
+  if (job.status === "offered") return loseJob(job.id);
   const hadLeft = shown.status === "cancelled" || !isSameAssignment(shown, job);
-  return [
-    job.status === "offered"
-      ? loseJob(job.id)
-      : isSameAssignment(shown, job) && resendSteps(shown, job),
-    hadLeft && !hasEnded(job.status) && bringBack(shown, job),
-  ];
+  return [resendSteps(shown, job), hadLeft && isActive(job.status) && bringBack(shown)];
 };

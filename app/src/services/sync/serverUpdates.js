@@ -3,7 +3,7 @@ import { asWorked, fieldsWhere, hasEnded, isActive, isCancelRequest } from "@tow
 import { estimateDropped } from "../../store/persisted/estimates.js";
 import { jobArchived } from "../../store/persisted/history.js";
 import { isOldNews, jobReceived, withoutContact } from "../../store/persisted/jobs.js";
-import { jobNoticesEnded, noticeRaised } from "../../store/persisted/notices.js";
+import { jobNoticesEnded, noticeRaised, noticesUndone } from "../../store/persisted/notices.js";
 import { receiptSent, revisionStored } from "../../store/persisted/receipts.js";
 import { commentsReceived } from "../../store/persisted/threads.js";
 import { waybillsReceived } from "../../store/persisted/waybills.js";
@@ -16,12 +16,13 @@ import {
 import {
   cancellationNotice,
   changeNotices,
+  endingId,
   goesOnNotice,
   jobNotice,
   missedChangeNotices,
   missedHandOverNotice,
 } from "./jobNotices.js";
-import { checkJob, dropLostJob } from "./restores.js";
+import { checkJob, dropLostJob, setStepsAside } from "./restores.js";
 
 const ORDERS = fieldsWhere(({ notice, driverSees }) => notice && driverSees === "always");
 
@@ -33,6 +34,7 @@ export const archive = (job) => (state) =>
 const beginAssignment = (known, job) => [
   isActive(known.status) && noticeRaised(missedHandOverNotice(known, job)),
   hasEnded(known.status) && archive(known),
+  setStepsAside(known),
   jobNoticesEnded(job.id),
   estimateDropped(job.id),
   // The server has forgotten that the waybills were saved.
@@ -43,7 +45,7 @@ const beginAssignment = (known, job) => [
 /** Dispatch may have settled a request that the phone never saw waiting. */
 const followCancelRequest = (known, job) => (state) => {
   const request = state.persisted.threads[job.id]?.comments.findLast(isCancelRequest);
-  if (!request) return null;
+  if (!request || request.assignmentSeq < job.assignmentSeq) return null;
   const isIncluded = request.receivedAt <= job.updatedAt;
   const wasWaiting = known.cancelRequestId
     ? isIncluded || !known.isUnchecked
@@ -99,6 +101,8 @@ export const applyJob = (job) => (state) => {
   ];
   if (isOldNews(job, known)) return always;
   return [
+    // A restore may have undone the ending that was told.
+    !hasEnded(job.status) && noticesUndone([endingId(job)]),
     always,
     (known?.isUnchecked || known?.revision === 0) && checkJob(selectJob(state, job.id), job),
     lost && job.status !== "offered" && [checkJob(lost, job), dropLostJob(lost)],

@@ -15,7 +15,7 @@ import {
   truckWatch,
   trucks,
 } from "./latest.js";
-import { lost } from "./lost.js";
+import { lost, pastSteps } from "./lost.js";
 import { notices } from "./notices.js";
 import { outbox } from "./outbox.js";
 import { receipts } from "./receipts.js";
@@ -29,6 +29,7 @@ export const persistedReducer = combineSlices(
   clock,
   notices,
   lost,
+  pastSteps,
   shift,
   jobs,
   threads,

@@ -1,4 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { createPerJobSlice } from "./jobs.js";
 import { settled } from "./outbox.js";
 
 const remove = (list = [], id) => {
@@ -26,3 +27,16 @@ export const lost = createSlice({
 });
 
 export const { lossFound, lostJobDropped } = lost.actions;
+
+/**
+ * By job, the confirmed steps that it no longer shows: those that came after its cancellation or
+ * hand-over, and those of an earlier assignment. A restore may undo either.
+ */
+export const pastSteps = createPerJobSlice("pastSteps", {
+  stepSetAside: (state, { payload: step }) => {
+    const steps = (state[step.jobId] ??= []);
+    if (!steps.some(({ id }) => id === step.id)) steps.push(step);
+  },
+});
+
+export const { stepSetAside } = pastSteps.actions;

@@ -27,12 +27,18 @@ export const notices = createSlice({
     noticeRaised: (state, { payload: notice }) => {
       const known = state.find(({ id }) => id === notice.id);
       if (!known) return [...remove(state, (it) => isSameTopic(it, notice)), notice];
+      // After a restore, an assignment can end a second time.
+      if (known.endedAt && notice.endedAt && known.endedAt !== notice.endedAt) {
+        return [...state.filter((it) => it !== known), notice];
+      }
       // A hand-over can be noticed before its reason arrives.
-      if (known.reason === null) known.reason = notice.reason;
+      if (known.reason === null) Object.assign(known, notice);
     },
     noticeDismissed: (state, { payload: id }) => {
       if (!state.some((notice) => notice.id === id && !notice.isDismissed)) return state;
-      const marked = state.map((notice) => (notice.id === id ? { id, isDismissed: true } : notice));
+      const marked = state.map((notice) =>
+        notice.id === id ? { id, endedAt: notice.endedAt, isDismissed: true } : notice,
+      );
       const forgotten = marked.filter((notice) => notice.isDismissed).slice(0, -DISMISSED_KEPT);
       return marked.filter((notice) => !forgotten.includes(notice));
     },

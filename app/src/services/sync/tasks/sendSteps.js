@@ -1,4 +1,5 @@
 import { hasReached } from "@tow/rules";
+import { stepSetAside } from "../../../store/persisted/lost.js";
 import { noticeRaised } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
 import { isSameAssignment, selectLostJob, selectSteps } from "../../../store/selectors/index.js";
@@ -37,7 +38,11 @@ export const sendSteps = ({ api, store, clock }) => ({
       // A restored server has first to be sent the steps before it.
       if (selectSteps(state)[0].id !== id) return null;
       const job = selectLostJob(state, jobId) ?? state.persisted.jobs[jobId];
-      return [noticeOfRefusal(step, outcome.code, job, clock.now()), removal];
+      return [
+        noticeOfRefusal(step, outcome.code, job, clock.now()),
+        job && outcome.code === "job_cancelled" && stepSetAside(step),
+        removal,
+      ];
     });
     return true;
   },
