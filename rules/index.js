@@ -1,4 +1,5 @@
 export * from "./coordinates.js";
+export * from "./details.js";
 export * from "./estimates.js";
 export * from "./fixes.js";
 export * from "./geo.js";
@@ -8,7 +9,9 @@ export * from "./offers.js";
 export * from "./palette.js";
 export * from "./passwords.js";
 export * from "./positions.js";
+export * from "./reminders.js";
 export * from "./revisions.js";
+export * from "./stands.js";
 export * from "./status.js";
 export * from "./stops.js";
 export * from "./text.js";

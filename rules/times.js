@@ -1,8 +1,5 @@
 import { SHARED_WORDS } from "./words/index.js";
 
-export * from "./reminders.js";
-export * from "./stands.js";
-
 const deviceUses12Hours = () =>
   ["h11", "h12"].includes(
     new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hourCycle,

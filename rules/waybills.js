@@ -1,5 +1,3 @@
-export * from "./details.js";
-
 /** The types that a waybill may have, each with its file extension. */
 export const WAYBILL_EXTENSIONS = {
   "application/pdf": "pdf",
