@@ -1,5 +1,5 @@
 // A driver with no signal works to the job as their phone last had it.
-import { DETAILS, fieldsWhere, stopOfStep } from "@tow/rules";
+import { DETAILS, fieldsWhere, hasReached, stopOfStep } from "@tow/rules";
 import { editsOf } from "../log.js";
 import { asStored, differingFields } from "../orders/details.js";
 import { firstUndelivered } from "../undelivered.js";
@@ -21,11 +21,15 @@ const unseenEdits = async (ctx, job, { revision, epoch = ctx.actor.epoch, seenAt
  */
 export const missedBy = async (ctx, job, tap) => {
   const stops = [job.status, tap.toStatus].flatMap((status) => stopOfStep(job, status)?.kind ?? []);
+  // Only a tow is loaded, so this driver knew that a roadside job had become one.
+  const knewOfTow = tap.toStatus === "loaded" || hasReached(job.status, "loaded");
   const shown = {};
   for (const { at, details } of (await unseenEdits(ctx, job, tap)).reverse()) {
     for (const { field, stop, notice } of DETAILS) {
       const counts = at <= tap.at || tap.toStatus === "completed" || stops.includes(stop);
-      if (counts && notice && field in details.changes) shown[field] = details.changes[field].old;
+      const change = details.changes[field];
+      const isKnown = knewOfTow && stop === "dropoff" && change?.old === null;
+      if (counts && notice && change && !isKnown) shown[field] = change.old;
     }
   }
   const had = asStored(job, shown);

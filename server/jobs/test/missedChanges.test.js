@@ -132,7 +132,8 @@ test("a whole drop-off makes a roadside job a tow, and nothing turns it back", a
   for (const revision of [tow.revision, undefined]) {
     await assert.rejects(tap("completed", { revision }), /wrong_step/);
   }
-  assert.equal((await advance(driver, tow, "completed")).events.length, 7);
+  const { events, workedTo } = await advance(driver, tow, "completed");
+  assert.deepEqual([events.length, workedTo], [7, { notes: "" }]);
 });
 
 test("a roadside job that was completed with no signal ends as one, though it had become a tow", async () => {
