@@ -1,6 +1,6 @@
 import { hash, verify } from "@node-rs/argon2";
 import pLimit from "p-limit";
-import { passwordFault } from "@tow/rules";
+import { foldText, passwordFault } from "@tow/rules";
 import { nameKey } from "../fleet/names.js";
 import { Refusal, invalid } from "../http/refusal.js";
 import { newSecret } from "./secrets.js";
@@ -24,10 +24,16 @@ const COMPLAINTS = {
   too_common: "is one of the commonest, which guessers try first",
 };
 
+// The library's list leaves out runs and repeats, such as 87654321 and 00000000.
+const RUNS = "01234567890 09876543210 abcdefghijklmnopqrstuvwxyz";
+const SHORT_REPEAT = /^(?=.{1,12}$)(.+)\1+$/;
+
 const guessableAs = async (password, username) => {
   if (nameKey(password) === nameKey(username)) return "same_as_username";
   const { dictionary } = await import("@zxcvbn-ts/language-common");
-  return dictionary["passwords-common"].includes(nameKey(password)) ? "too_common" : null;
+  const plain = foldText(password);
+  const isPattern = RUNS.includes(plain) || SHORT_REPEAT.test(plain);
+  return isPattern || dictionary["passwords-common"].includes(plain) ? "too_common" : null;
 };
 
 /** For a password that is being issued, and whose length its schema has checked. */

@@ -52,6 +52,10 @@ test("a new password has 8 to 128 characters and no outer spaces, is not easily 
     password: "too_common",
     12345678: "too_common",
     Qwerty123: "too_common",
+    Contraseña: "too_common",
+    87654321: "too_common",
+    "00000000": "too_common",
+    123123123: "too_common",
     [username.toUpperCase()]: "same_as_username",
   };
   for (const [password, reason] of [...Object.entries(reasons), ["a".repeat(129), "too_long"]]) {
