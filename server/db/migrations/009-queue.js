@@ -55,6 +55,11 @@ const createIndexes = async (db) => {
     whereSet("jobs_by_review", "jobs", "reviewAt"),
     whereSet("jobs_watched", "jobs", "watchedPointId"),
     whereSet("jobs_queued", "jobs", "autoOfferSeconds").where(sql.ref("status"), "=", "offered"),
+    whereSet("jobs_with_tracks", "jobs", "companyId", "trackErased", "endedAt").where(
+      sql.ref("trackErased"),
+      "=",
+      0,
+    ),
     db.schema.createIndex("flags_by_kind").on("flags").column("kind"),
   ];
   for (const statement of indexes) await statement.execute();

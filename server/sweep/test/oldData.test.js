@@ -65,3 +65,13 @@ test("a job that is still open keeps its points", async () => {
   assert.equal(await pointsLeft(), 0);
   assert.ok((await read("report")).metresToPickup > 1900);
 });
+
+test("the places of a job's taps go too when it has no points", async () => {
+  const { dispatch, swept } = await newScene(server);
+  const { driver, job } = await dispatch.driverOnJob();
+  await advance(driver, await driver.step(job.id, "en_route", kmFromPickup(1)), "completed");
+  await dispatch.patch("/dispatch/company", { keepPositionsDays: 1 });
+  expectFields((await swept(job)).events[1], kmFromPickup(1));
+  server.travel(2 * DAY_MS);
+  expectFields((await swept(job)).events[1], { lat: null, lng: null });
+});
