@@ -66,7 +66,7 @@ const SUBJECTS = [
 const createServices = async (app, { databaseUrl, ...settings }) => {
   const { dataDir, now } = settings;
   const { log } = app;
-  const { db, lock, freeBytes } = await openDatabase({ dataDir, databaseUrl, log });
+  const { db, lock, ...disk } = await openDatabase({ dataDir, databaseUrl, log, isServer: true });
   app.addHook("onClose", () => db.destroy());
   await beginEpoch(db);
   const io = createSocketServer(app);
@@ -77,8 +77,8 @@ const createServices = async (app, { databaseUrl, ...settings }) => {
   const services = {
     accessSeconds: ACCESS_SECONDS,
     ...settings,
+    ...disk,
     db,
-    freeBytes,
     giveWay,
     hooks,
     io,
@@ -88,7 +88,7 @@ const createServices = async (app, { databaseUrl, ...settings }) => {
     idempotent: createIdempotent(inCompanyTx),
     /** The context for queries that only read, and so need no transaction. */
     readCtx: ({ companyId }) => ({ tx: db, companyId, now: now() }),
-    waybillFiles: createWaybillFiles({ db, now, freeBytes, giveWay }),
+    waybillFiles: createWaybillFiles({ ...disk, db, now, giveWay }),
     roads: await openRoads({ dataDir, log }),
     jobs: createJobListeners(log),
   };

@@ -7,7 +7,7 @@ const FIRST_ANSWER_MS = 7 * DAY_MS;
 const UPLOAD_MS = DAY_MS;
 
 /** Removes what has run out. Every server process may run it at any time. */
-export const sweepExpired = async ({ db, inCompanyTx, waybillFiles }, now) => {
+export const sweepExpired = async ({ db, inCompanyTx, waybillFiles, clearLog }, now) => {
   await db.deleteFrom("accessTokens").where("expiresAt", "<=", now).execute();
   await db.deleteFrom("loginAttempts").where("endsAt", "<=", now).execute();
   await db
@@ -21,4 +21,5 @@ export const sweepExpired = async ({ db, inCompanyTx, waybillFiles }, now) => {
   for (const { id, companyId } of idle) {
     await inCompanyTx({ companyId }, (ctx) => endSessions(ctx, { id }));
   }
+  await clearLog();
 };

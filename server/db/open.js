@@ -23,16 +23,30 @@ const migrate = async (db) => {
   if (error) throw error;
 };
 
-/** Opens and migrates the database. `lock(tx, key)` holds `key` until that transaction ends. */
-export const openDatabase = async ({ dataDir, databaseUrl, log }) => {
+/**
+ * Opens and migrates the database. `lock(tx, key)` holds `key` until that transaction ends, and
+ * `clearLog()` takes what has been erased off the disk.
+ */
+export const openDatabase = async ({ dataDir, databaseUrl, log, isServer }) => {
   const engine = databaseUrl ? postgresEngine(databaseUrl, log) : sqliteEngine(dataDir);
   const db = new Kysely({ dialect: engine.dialect });
   try {
     await migrate(db);
+    // A command would hold up the server beside it.
+    if (isServer) {
+      await engine.clearOldPages?.(db).catch((error) => {
+        log.warn(`The next start will try again to rewrite the database: ${reasonFor(error)}`);
+      });
+    }
     await engine.afterMigrating?.(db);
   } catch (cause) {
     await db.destroy();
     throw new Error(`Cannot use the database ${engine.place}: ${reasonFor(cause)}`, { cause });
   }
-  return { db, lock: engine.lock, freeBytes: engine.freeBytes };
+  return {
+    db,
+    lock: engine.lock,
+    freeBytes: engine.freeBytes,
+    clearLog: async () => engine.clearLog?.(db),
+  };
 };

@@ -5,6 +5,8 @@ import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from "kysely";
 import { LRUCache } from "lru-cache";
 
+const BUSY_MS = 5000;
+
 export const sqliteFile = (dataDir) => path.join(dataDir, "towing.sqlite");
 
 export const requireSqliteFile = (dataDir) => {
@@ -39,7 +41,7 @@ const turnOnWal = async (database, triesLeft = 5) => {
 
 const connect = async (dataDir) => {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Database(sqliteFile(dataDir), { timeout: 5000 });
+  const database = new Database(sqliteFile(dataDir), { timeout: BUSY_MS });
   await turnOnWal(database);
   // In WAL mode the default does not sync, and an acknowledged step must survive a power cut.
   database.pragma("synchronous = FULL");
@@ -59,6 +61,22 @@ const connect = async (dataDir) => {
   };
 };
 
+/** Old copies of pages last until the log is emptied. It waits for no backup: a later call does the rest. */
+const clearLog = (db) =>
+  db.connection().execute(async (connection) => {
+    const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
+    await pragma("busy_timeout = 0");
+    await pragma("wal_checkpoint(truncate)").finally(() => pragma(`busy_timeout = ${BUSY_MS}`));
+  });
+
+/** Releases before 3.0.0 left what they overwrote readable, so their file is rewritten once. */
+const clearOldPages = async (db) => {
+  const { rows } = await sql`pragma user_version`.execute(db);
+  if (rows[0].user_version > 0) return;
+  await sql`vacuum`.execute(db);
+  await sql`pragma user_version = 1`.execute(db);
+};
+
 export const sqliteEngine = (dataDir) => {
   const config = { database: () => connect(dataDir) };
   const dialect = new SqliteDialect(config);
@@ -76,5 +94,7 @@ export const sqliteEngine = (dataDir) => {
     // SQLite has one writer at a time, so there is nothing more to lock.
     lock: async () => {},
     freeBytes,
+    clearLog,
+    clearOldPages,
   };
 };

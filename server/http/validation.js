@@ -59,9 +59,11 @@ const REASONS = {
 
 const COMPLAINTS = {
   required: () => "is required",
-  enum: ({ allowedValues }) => `must be one of ${allowedValues.join(", ")}`,
+  enum: ({ allowedValues }) => `must be one of ${allowedValues.filter(Boolean).join(", ")}`,
   format: ({ format }) =>
-    format === "text" ? "holds a character that is not text" : "must be an ISO 8601 time",
+    format === "text"
+      ? "holds a character that is not text"
+      : "must be an ISO 8601 time with its seconds and zone, such as 2027-01-31T18:00:00Z",
 };
 
 export const describeFault = ([{ instancePath, keyword, params, message }], part) => {
@@ -95,10 +97,9 @@ export const parserFor = (schema) => {
 };
 
 /** A PATCH with only misspelt fields would otherwise succeed and change nothing. */
-export const changesIn = ({ body, routeOptions }) => {
+export const changesIn = ({ body, routeOptions }, fields = routeOptions.schema.body.properties) => {
   if (Object.keys(body).length > 0) return body;
-  const fields = Object.keys(routeOptions.schema.body.properties);
-  throw invalid(`body must have at least one of ${fields.join(", ")}`, {
+  throw invalid(`body must have at least one of ${Object.keys(fields).join(", ")}`, {
     field: "body",
     reason: "empty",
   });

@@ -62,7 +62,7 @@ const findExpired = ({ tx, companyId, now }, days) =>
     .execute();
 
 /** The sweep's step. It revises no job, or setting the period would send every desk a year of them. */
-export const eraseOldContacts = async ({ db, inCompanyTx, readCtx }) => {
+export const eraseOldContacts = async ({ db, inCompanyTx, readCtx, clearLog }) => {
   const companies = await db
     .selectFrom("companies")
     .select(["id as companyId", "keepContactsDays as days"])
@@ -72,6 +72,7 @@ export const eraseOldContacts = async ({ db, inCompanyTx, readCtx }) => {
     for (let commits = 0; commits < COMMITS_A_SWEEP; commits++, await nextTurn()) {
       if ((await findExpired(readCtx(company), days)).length === 0) break;
       await inCompanyTx(company, async (ctx) => erase(ctx, await findExpired(ctx, days)));
+      await clearLog();
     }
   }
 };

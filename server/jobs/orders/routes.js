@@ -28,7 +28,7 @@ const Order = record(
 
 const Edit = record({}, { ...details, ifReferenceFree, expected: Expected });
 
-export default async (app, { inCompanyTx, idempotent }) => {
+export default async (app, { inCompanyTx, idempotent, clearLog }) => {
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
 
   dispatchRoute(
@@ -55,8 +55,8 @@ export default async (app, { inCompanyTx, idempotent }) => {
       answer: DispatchJob,
       refusals: { 409: "job_ended, job_changed, reference_open, external_id_taken" },
     },
-    ({ caller, params, routeOptions, body: { expected, ifReferenceFree, ...body } }) => {
-      const changes = changesIn({ body, routeOptions });
+    ({ caller, params, body: { expected, ifReferenceFree, ...body } }) => {
+      const changes = changesIn({ body }, details);
       const conditions = { expected, ifReferenceFree };
       return inCompanyTx(caller, (ctx) => editJob(ctx, params.id, changes, conditions));
     },
@@ -84,7 +84,7 @@ export default async (app, { inCompanyTx, idempotent }) => {
     },
     (request) => {
       const { reason, ...body } = request.body;
-      const changes = changesIn({ body, routeOptions: request.routeOptions });
+      const changes = changesIn({ body }, correctable);
       return idempotent(request, (ctx) => correctJob(ctx, request.params.id, changes, reason));
     },
   );
@@ -97,6 +97,9 @@ export default async (app, { inCompanyTx, idempotent }) => {
         description: "What people typed elsewhere, as in notes and comments, is left alone",
       },
     },
-    ({ caller, params }) => inCompanyTx(caller, (ctx) => eraseContact(ctx, params.id)),
+    async ({ caller, params }) => {
+      await inCompanyTx(caller, (ctx) => eraseContact(ctx, params.id));
+      await clearLog();
+    },
   );
 };

@@ -1,7 +1,13 @@
 import assert from "node:assert/strict";
+import { spawnSync } from "node:child_process";
 import { test } from "node:test";
+import Database from "better-sqlite3";
 import { TRIP } from "../../../testing/client.js";
+import { storeAsReleased } from "../../../testing/released.js";
+import { startTestServer } from "../../../testing/server.js";
 import { listen } from "../../../testing/socket.js";
+import { scratchStore } from "../../../testing/stores.js";
+import { sqliteFile } from "../../db/sqlite.js";
 import { DAY_MS } from "../../http/times.js";
 import { expectFields, expectOutcome, pluck, sharedServer } from "../../test/checks.js";
 import { eraseOldContacts } from "../orders/contacts.js";
@@ -19,7 +25,11 @@ const tablesWith = async (pattern) => {
   return names.sort();
 };
 
-test("an erased contact is in no table, whatever the job has been through", async () => {
+// By another process, since closing a file here would drop SQLite's locks on it.
+const filesWith = ({ source }, { dataDir } = server) =>
+  spawnSync("grep", ["-rliE", source, dataDir], { encoding: "utf8" }).stdout;
+
+test("an erased contact is in no table or file, whatever the job has been through", async () => {
   const { dispatch, url } = server;
   const [first, second] = [await dispatch.driverOnDuty(), await dispatch.driverOnDuty()];
   const contact = { contactName: "Quetzalli", contactPhone: "5587650199001" };
@@ -39,7 +49,7 @@ test("an erased contact is in no table, whatever the job has been through", asyn
   for (let sent = 0; sent < 2; sent++) {
     await expectOutcome(dispatch.send("DELETE", `${path}/contact`), "204");
   }
-  assert.deepEqual(await tablesWith(traces), []);
+  assert.deepEqual([await tablesWith(traces), filesWith(traces)], [[], ""]);
   for (const socket of [desk, phone]) expectFields(await socket.next("job:updated"), NONE);
   expectFields(await dispatch.post("/dispatch/jobs", order, key), { id, ...NONE });
   const log = await dispatch.get(`${path}/log`);
@@ -63,8 +73,34 @@ test("with a period set, a contact goes that long after its job ended, also one 
   server.travel(9 * DAY_MS);
 
   await eraseOldContacts(services);
-  assert.deepEqual(await tablesWith(/citlali/i), []);
+  assert.deepEqual([await tablesWith(/citlali/i), filesWith(/citlali/)], [[], ""]);
   const names = async (company) => pluck(await company.get("/dispatch/jobs"), "contactName");
   assert.deepEqual((await names(dispatch)).filter(Boolean), ["Open", "Recent"]);
   assert.deepEqual(await names(other), ["For ever"]);
+});
+
+const ON_SQLITE = { skip: Boolean(server.store.databaseUrl) };
+
+test("what an earlier release overwrote is gone from its file", ON_SQLITE, async (t) => {
+  const store = await scratchStore();
+  await storeAsReleased(store, {});
+  const name = "Yaretzi ".repeat(100_000);
+  new Database(sqliteFile(store.dataDir))
+    .exec(`create table old as select '${name}' as name; drop table old`)
+    .close();
+  assert.notEqual(filesWith(/yaretzi/, store), "");
+  const upgraded = await startTestServer({ store });
+  t.after(upgraded.close);
+  await upgraded.app.services.sweep.run();
+  assert.equal(filesWith(/yaretzi/, store), "");
+});
+
+test("an erasure during a backup is finished by the sweep", ON_SQLITE, async () => {
+  const { id } = await server.dispatch.offer([], { contactName: "Itzayana" });
+  const backup = new Database(sqliteFile(server.dataDir)).exec("begin; select * from jobs");
+  await server.dispatch.delete(`/dispatch/jobs/${id}/contact`);
+  assert.notEqual(filesWith(/itzayana/), "");
+  backup.close();
+  await services.sweep.run();
+  assert.equal(filesWith(/itzayana/), "");
 });
