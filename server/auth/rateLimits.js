@@ -3,8 +3,8 @@ import { Refusal } from "../http/refusal.js";
 
 // A phone's fullest backlog is 100 calls, and a desk's reconnect about 15.
 export const SESSION_CALLS = { most: 500, seconds: 10 };
-export const KEY_CALLS = { most: 2000, seconds: 10 };
-export const KEY_UPLOAD_BYTES = { most: 600 * 1024 * 1024, seconds: 600 };
+const KEY_CALLS = { most: 2000, seconds: 10 };
+const KEY_UPLOAD_BYTES = { most: 600 * 1024 * 1024, seconds: 600 };
 
 const tooManyRequests = (retryAfterSeconds) =>
   new Refusal(429, "too_many_requests", "Too many requests, try again later", {

@@ -6,7 +6,7 @@ import { tellDrivers } from "../live/tellDrivers.js";
 import { freeExternalId } from "./externalIds.js";
 import { nameKey, sortedBy } from "./names.js";
 
-export const presentTruck = (truck) => ({
+const presentTruck = (truck) => ({
   id: truck.id,
   companyId: truck.companyId,
   unitNumber: truck.unitNumber,

@@ -25,7 +25,8 @@ const DESCRIPTIONS = {
   holdUntil: "For a job booked ahead: until then it is neither flagged nor offered automatically",
   truckType: "The type of truck that an automatic offer looks for",
   externalId: "Your own id, which no other job of the company may have",
-  receivedBy: "Who received the car",
+  receivedBy: "Who received the car, as given with Delivered",
+  cancelCode: "Why it was cancelled. `gone_on_arrival`: the truck came, and the car had left",
 };
 
 const schemaOf = (row) => {

@@ -55,11 +55,3 @@ export const isTrackLongerThan = async (tx, scope, span, count) =>
   Boolean(
     await pointsOf(tx, scope, span).select("recordedAt").limit(1).offset(count).executeTakeFirst(),
   );
-
-export const driverTrack = async (tx, driverId, from, to, limit) => {
-  const points = [];
-  for await (const page of trackPages(tx, { driverId }, { from, to })) {
-    if (points.push(...page) >= limit) break;
-  }
-  return points.slice(0, limit);
-};

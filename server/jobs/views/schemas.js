@@ -51,7 +51,10 @@ const jobFields = {
   companyId: string,
   revision: described(integer, "Grows with each change. Never replace a job with an older one"),
   status,
-  service: oneOf(SERVICES),
+  service: described(
+    oneOf(SERVICES),
+    "A roadside job has no drop-off, and goes from `on_scene` to `completed`",
+  ),
   ...detailFields(({ driverSees }) => driverSees !== "never"),
   workedTo: described(
     orNull(

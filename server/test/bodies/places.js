@@ -1,1 +1,0 @@
-export default () => ({ "GET /dispatch/places": { q: "Mill Road 400" } });
