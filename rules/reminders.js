@@ -55,8 +55,10 @@ const evidenceOf = (watch, job, now) => {
   const stops = stopsOf(job);
   // A short stand that the truck has driven on from was a red light.
   const lasting = stands.filter((stand) => isStay(stand) || isNearStop(spot, stand));
-  const onSceneAt = hasReached(job.status, "on_scene") ? (start?.recordedAt ?? spot.to) : null;
-  const stood = standsAtStops(lasting, stops, { onSceneAt });
+  const takenBy = (step) =>
+    hasReached(job.status, step) ? (start?.recordedAt ?? spot.to) : Infinity;
+  const steps = { onSceneAt: takenBy("on_scene"), loadedAt: takenBy("in_transit") };
+  const stood = standsAtStops(lasting, stops, steps);
 
   // With a wrong pin or a quick call, the stop is where the driver said that they were at it.
   const hasLeftStart = (pin) =>

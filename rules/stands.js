@@ -4,7 +4,8 @@ import { distanceM, placeBetween } from "./geo.js";
 
 // The one rule for where a truck stood. A spot is a run of fixes in one place, `{lat, lng, from, to}`
 // with its centre, and a stand is a spot that lasted longer than most red lights. One that the truck
-// was not seen to leave has `unseenFrom`, the time of its last fix.
+// was not seen to leave has `unseenFrom`, the time of its last fix. Stands have the same `round`
+// unless the truck drove well away between them.
 
 const STAND_MS = 80_000;
 const STAY_MS = 150_000;
@@ -19,6 +20,7 @@ const SILENCE_MS = 45_000;
 const WAKING_M = 500;
 const NEAR_M = 200;
 const WRONG_PIN_M = 300;
+const AWAY_M = 2 * NEAR_M;
 
 const isStand = ({ from, to }) => to - from >= STAND_MS;
 
@@ -27,9 +29,10 @@ export const isStay = ({ from, to }) => to - from >= STAY_MS;
 
 export const isNearStop = (place, stop) => distanceM(place, stop) <= NEAR_M;
 
-const spotAt = ({ lat, lng, speed, recordedAt }) => ({
+const spotAt = ({ lat, lng, speed, recordedAt }, round = 0) => ({
   lat,
   lng,
+  round,
   from: recordedAt,
   to: recordedAt,
   fixes: 1,
@@ -45,7 +48,7 @@ const isAt = (spot, point) =>
     );
 
 const absorb = (spot, point) => ({
-  from: spot.from,
+  ...spot,
   to: point.recordedAt,
   fixes: spot.fixes + 1,
   isAtRest: true,
@@ -69,7 +72,9 @@ export const extendTrail = ({ stands: earlier = [], spot = null, stray = null } 
   const moveTo = (point) => {
     const ended = spot && endBefore(spot, point);
     if (ended && isStand(ended)) stands.push(ended);
-    [spot, stray] = [spotAt(point), null];
+    const last = stands.at(-1);
+    const isAway = last && [spot, point].every((place) => distanceM(last, place) > AWAY_M);
+    [spot, stray] = [spotAt(point, isAway ? last.to : spot?.round), null];
   };
   for (const point of points) {
     if (stray && !isAt(spot, point)) moveTo(stray);
@@ -105,17 +110,40 @@ export const standsAt = (stands, stop) => {
   return stands.filter((stand) => isNearStop(stand, stop) || mayBeIt(stand));
 };
 
+const longestOf = (stands) => [...stands].sort((a, b) => b.to - b.from - (a.to - a.from))[0];
+
 /**
- * A job's stands by stop, `{pickup, dropoff}`. The two may be next to each other, and the truck may
- * have set out from the drop-off, so that one counts only after the pickup, or else `onSceneAt`.
+ * A truck may also queue by a stop, on its way round to it or away. The stands that count are those
+ * of the longest one's round, or of a stay between the steps that were tapped there, `{from, to}`.
  */
-export const standsAtStops = (stands, [pickup, dropoff], { onSceneAt, deliveredAt = Infinity }) => {
-  const near = standsAt(stands, pickup).filter(({ from }) => from < deliveredAt);
+const callAmong = (stands, { from = Infinity, to = Infinity } = {}) => {
+  const begun = stands.filter((stand) => isStay(stand) && stand.from <= to);
+  const worked = begun.filter((stand) => stand.to >= from);
+  const rounds = [longestOf(begun) ?? longestOf(stands), worked[0], longestOf(worked)].map(
+    (stand) => stand?.round,
+  );
+  return stands.filter(({ round }) => rounds.includes(round));
+};
+
+/**
+ * A job's stands by stop, `{pickup, dropoff}`, given when its steps were taken. The two may be next to
+ * each other, and the truck may have set out from the drop-off, so that one counts only after the
+ * pickup, or else On scene.
+ */
+export const standsAtStops = (stands, [pickup, dropoff], steps) => {
+  const { onSceneAt = Infinity, loadedAt, deliveredAt = Infinity } = steps;
+  const near = callAmong(
+    standsAt(stands, pickup).filter(({ from }) => from < deliveredAt),
+    { from: onSceneAt, to: loadedAt },
+  );
   if (!dropoff) return { pickup: near, dropoff: [] };
   const nearer = near.filter((stand) => distanceM(stand, pickup) <= distanceM(stand, dropoff));
   const atPickup = nearer.length > 0 ? nearer : near.slice(0, 1);
-  const atDropoff = standsAt(stands, dropoff).filter(
-    (stand) => stand.to >= (atPickup[0]?.to ?? onSceneAt ?? Infinity) && !atPickup.includes(stand),
+  const atDropoff = callAmong(
+    standsAt(stands, dropoff).filter(
+      (stand) => stand.to >= (atPickup[0]?.to ?? onSceneAt) && !atPickup.includes(stand),
+    ),
+    { from: deliveredAt },
   );
   return {
     pickup: atPickup.filter(({ from }) => from < (atDropoff[0]?.from ?? Infinity)),
@@ -129,10 +157,9 @@ export const standsAtStops = (stands, [pickup, dropoff], { onSceneAt, deliveredA
  */
 export const visitOf = (stands) => {
   if (stands.length === 0) return null;
-  const longest = stands.reduce((a, b) => (b.to - b.from > a.to - a.from ? b : a));
-  const visit = isStay(longest) ? stands.filter(isStay) : [longest];
+  const visit = stands.some(isStay) ? stands.filter(isStay) : [longestOf(stands)];
   const last = visit.at(-1);
   return { reachedAt: visit[0].from, lastAt: last.to, leftAt: last.unseenFrom ? null : last.to };
 };
 
-export const visitTo = (stands, stop) => visitOf(standsAt(stands, stop));
+export const visitTo = (stands, stop) => visitOf(callAmong(standsAt(stands, stop)));

@@ -123,6 +123,12 @@ test("standing at the pickup is not arriving at a drop-off next to it", () => {
   }
 });
 
+test("a car that is brought back to where it was loaded has reached its drop-off", () => {
+  const { stand, driveTo, tap } = phoneOn(dropoffAt(40));
+  assertAsks([driveTo(0), tap(), stand(300), tap(), tap(), driveTo(1500)], "- - - - - -");
+  assertAsks([driveTo(0), stand(90), stand(600)], "- delivered delivered");
+});
+
 test("setting out from the yard is not a delivery to it", () => {
   const { stand, driveTo, tap } = phoneOn({ status: "accepted", ...dropoffAt(-2000) });
   assertAsks([stand(600), tap(), driveTo(0), tap(), tap(), tap(), driveTo(-2000)], "- - - - - - -");

@@ -76,10 +76,12 @@ test("silence after stopping is a stand, and silence while moving is not", () =>
   );
 });
 
-test("one fix that leaps away does not end a stand", () => {
+test("one fix that leaps away ends neither a stand nor a visit", () => {
   const points = truckAt(0).stand(600);
   Object.assign(points[20], north(180));
   assert.equal(standingSince(points, 600_000), 15_000);
+  Object.assign(points[12], north(900));
+  assert.equal(visitTo(standsOf(points), north(0)).reachedAt, 15_000);
   assert.equal(standingSince(truckAt(0).driveTo(900), 600_000), null);
 });
 

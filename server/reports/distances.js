@@ -1,16 +1,40 @@
-import { distanceM, isNearStop, isRealPlace, LIMITS } from "@tow/rules";
-import { isGap, measureWay, placeAt } from "./odometer.js";
+import { distanceM, isNearStop, isRealPlace, isStay, LIMITS, nextStep } from "@tow/rules";
+import { gapsOf, isGap, measureWay, placeAt } from "./odometer.js";
 
 // A leg runs between two bounds, each `{at, place}`. The place is one on the truck's way if it was
 // seen there, and otherwise the best guess: a tap's position or the stop's pin.
 
 const FASTEST_METRES_PER_SECOND = 45;
+// As the crow flies, over a whole drive.
+const QUICKEST_METRES_PER_SECOND = 25;
 
 const guessAt = ({ lat, lng }) => ({ lat, lng, isGuess: true });
 
+const isBy = (place, stop) =>
+  isRealPlace(place ?? {}) && distanceM(place, stop) <= LIMITS.wrongPlaceM;
+
+/**
+ * A phone may die before a stop and wake beyond it, where the steps are then caught up on. This is
+ * the end of the nearest gap, between `since` and the step, that left the truck time to call there.
+ */
+const unseenCallAt = ({ job, steps, points }, step, stop, since) => {
+  const next = steps[nextStep({ ...job, status: step.toStatus })];
+  // A driver who tapped and then got to work was at the car, wherever the pin is.
+  if (step.recordedBy === "driver" && isStay({ from: step.at, to: next?.at })) return null;
+  const driveMs = (place) => (1000 * distanceM(place, stop)) / QUICKEST_METRES_PER_SECOND;
+  const nearnessOf = (gap) => Math.min(...gap.map(driveMs));
+  const [gap] = gapsOf(points)
+    .filter(([died, woke]) => woke.from > since && died.to < step.at)
+    .filter(([died, woke]) =>
+      isStay({ from: died.to + driveMs(died), to: woke.from - driveMs(woke) }),
+    )
+    .sort((a, b) => nearnessOf(a) - nearnessOf(b));
+  return gap && gap[1].from - 1;
+};
+
 /** A step that is taken at a stop. Tapped early or late, it still counts from when the truck was there. */
-const boundAtStop = ({ way }, step, stop) => {
-  const { visit } = stop;
+const boundAtStop = (work, step, stop, since = 0) => {
+  const [{ way }, { visit }] = [work, stop];
   if (visit) {
     const at = Math.min(Math.max(step.at, visit.reachedAt), visit.lastAt);
     return { at, place: way.findLast(({ from }) => from <= at) };
@@ -18,16 +42,17 @@ const boundAtStop = ({ way }, step, stop) => {
   const { at } = step;
   const seen = placeAt(way, at);
   const bound = { at, isUncertain: step.timeUncertain === 1 };
-  const isTappedThere = isRealPlace(step) && distanceM(step, stop) <= LIMITS.wrongPlaceM;
-  if (isTappedThere && (!seen || isGap(seen, step))) return { ...bound, place: guessAt(step) };
+  if (isBy(step, stop) && (!seen || isGap(seen, step))) return { ...bound, place: guessAt(step) };
+  const calledAt = !isBy(step, stop) && !isBy(seen, stop) && unseenCallAt(work, step, stop, since);
+  if (calledAt) return { at: calledAt, place: guessAt(stop) };
   // Dispatch often records a step because the phone has just died.
   const isTracked = seen && (step.recordedBy === "driver" || way.at(-1).from > at);
   return { ...bound, place: isTracked ? seen : guessAt(stop) };
 };
 
 /** A leg that never reached its stop ends with the driver's work, wherever the truck then was. */
-const endOfLeg = (work, step, stop, lastPlace) => {
-  if (step || (work.end && stop.visit)) return boundAtStop(work, step ?? work.end, stop);
+const endOfLeg = (work, step, stop, { since, lastPlace } = {}) => {
+  if (step || (work.end && stop.visit)) return boundAtStop(work, step ?? work.end, stop, since);
   return work.end && { at: work.end.at, place: placeAt(work.way, work.end.at) ?? lastPlace };
 };
 
@@ -80,25 +105,26 @@ const totalOf = async (roads, legs) => {
   );
 };
 
-const loadedLegs = (work, next) => {
+const loadedLegs = ({ work, end: arrival }, next) => {
   const { steps, stops } = work;
   const loading = steps.loaded ?? (work.hasLoaded && stops.pickup.visit && work.end);
   if (!loading || !stops.dropoff) return [];
   // A hand-over moves the pickup to where this truck left the car.
   const lastPlace =
     next && !isNearStop(next.stops.pickup, stops.pickup) && guessAt(next.stops.pickup);
-  const end = endOfLeg(work, steps.delivered, stops.dropoff, lastPlace);
-  return [{ work, start: boundAtStop(work, loading, stops.pickup), end }];
+  const start = boundAtStop(work, loading, stops.pickup, arrival.at);
+  const end = endOfLeg(work, steps.delivered, stops.dropoff, { since: start.at, lastPlace });
+  return [{ work, start, end }];
 };
 
 /** A job's distances, from the work of all its drivers. */
 export const measureDistances = async (ctx, roads, allWork) => {
-  const loaded = allWork.flatMap((work, index) => loadedLegs(work, allWork[index + 1]));
   const toPickup = [];
   for (const work of allWork) {
     const end = endOfLeg(work, work.steps.on_scene, work.stops.pickup);
     toPickup.push({ work, start: { at: 0, place: await originOf(ctx, work) }, end });
   }
+  const loaded = toPickup.flatMap((leg, index) => loadedLegs(leg, allWork[index + 1]));
   const [metresToPickup, estimatedMetresToPickup] = await totalOf(roads, toPickup);
   const [metresLoaded, estimatedMetresLoaded] = await totalOf(roads, loaded);
   const distanceUncertain = [...toPickup, ...loaded].some(

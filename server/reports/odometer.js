@@ -57,6 +57,9 @@ export const isGap = (from, to) => {
   return distanceM(from, to) > (isFollowed ? GAP.alwaysM : GAP.leastM);
 };
 
+/** The gaps in a track, as pairs of places. They include silences that a way takes for a stand. */
+export const gapsOf = (points) => measureWay(placesOf(points, [])).gaps;
+
 /** The `metres` along a way that its points cover, and the `gaps` that they leave, as pairs of places. */
 export const measureWay = (way) => {
   const hops = way.slice(1).map((place, index) => [way[index], place]);

@@ -6,6 +6,7 @@ import { endFlagOfEvent } from "../jobs/attention/flags.js";
 import { findJob } from "../jobs/queries.js";
 import { reviseForDispatch } from "../jobs/revise.js";
 import { noteLatePoints } from "../locations/storePoints.js";
+import { placeAt } from "./odometer.js";
 import { measureJob } from "./report.js";
 import { loadTimelines, loadWork } from "./work.js";
 
@@ -13,12 +14,13 @@ const JOBS_A_TURN = 20;
 // By then a phone with signal has sent the job's last points.
 const LAST_POINTS_MS = MINUTE_MS;
 
-const lateTapsOf = ({ job, steps, stops }) =>
+const lateTapsOf = ({ job, steps, stops, way }) =>
   stepsOf(job).flatMap(({ status, arrivesAt }) => {
     const [step, stop] = [steps[status], stops[arrivesAt]];
-    const isLate =
+    const isAway =
       step && stop?.visit && isRealPlace(step) && distanceM(step, stop) > LIMITS.wrongPlaceM;
-    return isLate ? step : [];
+    // A tap before the truck got there shortens the time to contact, unless its position was old.
+    return isAway && (step.at >= stop.visit.reachedAt || !placeAt(way, step.at)) ? step : [];
   });
 
 /** Finds none after another upload, when the job is settled again, or if another server was first. */

@@ -59,6 +59,7 @@ const workOf = async ({ tx, now }, current, events, assignment) => {
   const stands = standsOf(points, end?.at ?? now);
   const stood = standsAtStops(stands, stopsOf(job), {
     onSceneAt: steps.on_scene?.at,
+    loadedAt: steps.loaded?.at,
     deliveredAt: steps.delivered?.at,
   });
   const stops = Object.fromEntries(

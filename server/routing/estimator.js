@@ -1,4 +1,5 @@
 import { noteArrival } from "../jobs/estimates/given.js";
+import { editsOf } from "../jobs/log.js";
 import { Refusal } from "../http/refusal.js";
 import { finishedLegs } from "./learning/finishedLegs.js";
 import { expectedSeconds, hasLearned } from "./learning/learn.js";
@@ -65,7 +66,7 @@ export const createEstimator = ({ db, inCompanyTx, roads, now }) => {
     /** Learns the leg that the step `eventId` has just ended, and again any that has gained points. */
     learnFromWork: async (work, eventId) => {
       if (ignored.some((matches) => matches(work.job))) return;
-      for (const leg of finishedLegs(work)) {
+      for (const leg of finishedLegs(work, await editsOf({ tx: db }, work.job))) {
         const known = await pointsObserved(db, leg);
         if (known === undefined && leg.endedBy === eventId) await store(leg, addObservation);
         if (known < leg.points) await store(leg, amendObservation);

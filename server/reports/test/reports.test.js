@@ -153,6 +153,64 @@ test("a truck that passes the pickup and comes round reached it when it stopped"
   expectFields(await report(), { reachedPickupAt, metresToPickup: 3600 });
 });
 
+test("a queue opposite the pickup, on the way round to it or away, is no part of the visit", async () => {
+  const { phone, report } = await onJob();
+  const goRound = () => phone.driveTo(north(800)).then(() => phone.driveTo(north(0)));
+  await phone.driveTo(north(0));
+  await phone.stand(4);
+  const reachedPickupAt = await goRound();
+  await phone.tap("on_scene");
+  const leftPickupAt = await phone.stand(10);
+  await goRound();
+  await phone.stand(4);
+  await phone.driveTo(north(3000));
+  await phone.tap("loaded", "in_transit", "delivered");
+  expectFields(await report(), {
+    reachedPickupAt,
+    leftPickupAt,
+    metresToPickup: 3600,
+    metresLoaded: 4600,
+  });
+});
+
+test("a car that is towed away and back was still towed, and its two stops are told apart", async () => {
+  const { phone, report } = await onJob(stopsAt(north(0), north(100)));
+  const reachedPickupAt = await phone.driveTo(north(100));
+  await phone.tap("on_scene");
+  const leftPickupAt = await phone.stand(5);
+  await phone.tap("loaded", "in_transit");
+  await phone.driveTo(north(1000));
+  const reachedDropoffAt = await phone.driveTo(north(0));
+  await phone.stand(10);
+  await phone.tap("delivered");
+  expectFields(await report(), {
+    reachedPickupAt,
+    leftPickupAt,
+    reachedDropoffAt,
+    metresLoaded: 1900,
+  });
+});
+
+test("a phone that dies before each stop and wakes beyond it adds only the way to the stop", async () => {
+  const { phone, report, phoneIn } = await onJob();
+  await phone.driveTo(north(-1500));
+  now += HOUR_MS;
+  await phone.reappearAt(north(800));
+  await phone.tap("on_scene", "loaded", "in_transit");
+  await phone.driveTo(north(1200));
+  now += HOUR_MS;
+  await phone.reappearAt(north(-2000));
+  await phoneIn("delivered");
+  await phone.stand(3);
+  await phone.driveTo(north(-2500));
+  expectFields(await report(), {
+    ...ALL_MEASURED,
+    estimatedMetresToPickup: 1500,
+    estimatedMetresLoaded: 2600,
+    reachedPickupAt: null,
+  });
+});
+
 test("the rest of a tow whose phone died is estimated, and no arrival is claimed", async () => {
   const { phone, report, phoneIn } = await onJob();
   await phone.driveTo(north(0));
@@ -213,6 +271,16 @@ test("points that come after a job was settled mend its report, and clear a tap 
   await sweep();
   expectFields(await report(), { ...ALL_MEASURED, reachedPickupAt });
   assert.deepEqual(await flags(), []);
+});
+
+test("a tap long before the truck got there stays in the wrong place", async () => {
+  const { phone, flags } = await onJob();
+  await phone.driveTo(north(-1200));
+  await phone.tap("on_scene");
+  await phone.driveTo(north(0));
+  await phone.stand(5);
+  await sweep();
+  assert.deepEqual(await flags(), ["wrong_place"]);
 });
 
 test("a job handed over loaded keeps its real pickup, and adds up both trucks while each had it", async () => {

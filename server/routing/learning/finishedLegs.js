@@ -1,4 +1,13 @@
-import { distanceM, hasReached, isRealPlace, LIMITS, standingSince, stepsOf } from "@tow/rules";
+import {
+  distanceM,
+  hasReached,
+  isNearStop,
+  isRealPlace,
+  LIMITS,
+  standingSince,
+  stepsOf,
+  STOP_FIELDS,
+} from "@tow/rules";
 import { legKey } from "../../jobs/estimates/given.js";
 import { placeAt } from "../../reports/odometer.js";
 
@@ -13,12 +22,22 @@ const tappedArrival = (step, stop, track) => {
   return standingSince([...track, { ...step, recordedAt: step.at }], step.at) ?? step.at;
 };
 
+const wasMovedAfter = (edits, stop, time) => {
+  const { lat, lng } = STOP_FIELDS[stop.target];
+  return edits.some(
+    ({ at, details: { changes } }) =>
+      at > time &&
+      changes[lat] &&
+      !isNearStop({ lat: changes[lat].old, lng: changes[lng].old }, stop),
+  );
+};
+
 /**
- * The legs that a driver's steps have ended, from their `work`. `endedAt` is when the truck was seen
- * to stop, or else the tap. It is null when nobody knows just when the leg began or ended, and `from`
- * is null when nobody knows where.
+ * The legs that a driver's steps have ended, from their `work` and the job's `edits`. `endedAt` is when
+ * the truck was seen to stop, or else the tap. It is null when nobody knows just when the leg began or
+ * ended. `from` is null when nobody knows where it began, or the truck set out for another place.
  */
-export const finishedLegs = ({ job, assignment, steps, points, way, stops }) =>
+export const finishedLegs = ({ job, assignment, steps, points, way, stops }, edits) =>
   stepsOf(job).flatMap(({ status, arrivesAt }, index, all) => {
     if (!arrivesAt || !steps[status]) return [];
     const start = steps[all[index - 1].status];
@@ -38,7 +57,7 @@ export const finishedLegs = ({ job, assignment, steps, points, way, stops }) =>
       points: points.length,
       companyId: job.companyId,
       truck: { type: assignment.truckType, isLoaded: hasReached(start.toStatus, "loaded") },
-      from: from && { lat: from.lat, lng: from.lng },
+      from: from && !wasMovedAfter(edits, to, start.at) ? { lat: from.lat, lng: from.lng } : null,
       to,
       startedAt: start.at,
       endedAt: isSure ? arrivedAt : null,

@@ -164,7 +164,7 @@ describe("estimates that learn from finished jobs", NEEDS_ENGINE, () => {
     assertNear((await msLearned(shift.company))[0], 10 * MINUTE_MS, 0.01);
   });
 
-  it("learns nothing from steps tapped at once, far from the stop or from nowhere", async () => {
+  it("learns nothing from steps tapped at once, far from the stop, from nowhere or after a detour", async () => {
     const shift = await newShift();
     const tapTwice = (first, minutes, second) =>
       shift.work(async ({ tap }) => {
@@ -178,6 +178,14 @@ describe("estimates that learn from finished jobs", NEEDS_ENGINE, () => {
     await tapTwice(YARD, 40, GARAGE);
     await tapTwice(null, 10, PICKUP);
     await tapTwice({ lat: 0, lng: 0 }, 10, PICKUP);
+    await shift.work(async ({ id, tap }) => {
+      await tap("en_route", YARD);
+      server.travel(10 * MINUTE_MS);
+      const moved = { pickupLat: CAFE.lat, pickupLng: CAFE.lng, pickupAddress: "The café" };
+      const { revision } = await shift.company.patch(`/dispatch/jobs/${id}`, moved);
+      server.travel(10 * MINUTE_MS);
+      return tap("on_scene", CAFE, { revision });
+    });
     await shift.drive(2);
     await server.stop();
     await server.resume();
