@@ -37,11 +37,13 @@ const createBench = (firstErrorMs) => {
       store();
       return tap;
     },
+    fix: () => ({ stamp: { at: clock.now(), doubt: clock.doubtAt(clock.now()) }, at: time.true }),
     hear: () => {
       const finish = clock.startRoundTrip();
       wait(TRIP_MS);
       finish(time.true - TRIP_MS / 2);
       store();
+      return time.true;
     },
     resolve: (stamp) => clock.resolve(stamp),
   };
@@ -58,13 +60,14 @@ const play = (firstErrorMs, happenings) => {
   const bench = createBench(firstErrorMs);
   bench.hear();
   const taps = happenings.map(([name, ms]) => bench[name](ms)).filter((result) => result?.stamp);
-  bench.hear();
+  const heardAt = bench.hear();
   return taps.map(({ stamp, at }) => {
     const { at: resolved, earliestAt, isUncertain } = bench.resolve(stamp);
     return {
       errorMs: Date.parse(resolved) - at,
       isUncertain,
       isEarly: Date.parse(earliestAt) <= at,
+      isInFuture: Date.parse(resolved) > heardAt,
     };
   });
 };
@@ -107,3 +110,20 @@ test("after one change among any sleeps and restarts, each tap is true or marked
     fc.tuple(anything, change, anything).map(([before, set, after]) => [...before, set, ...after]),
     (tap) => isTrue(tap) || (tap.isUncertain && tap.isEarly),
   ));
+
+const lockedRuns = (count, sleepMs) =>
+  Array.from({ length: count }, () => [["sleep", sleepMs], ["fix"]]).flat();
+
+test("after two changes on a locked drive, no point is dated in the future, to be refused", () => {
+  const drive = lockedRuns(40, 16_000);
+  const points = play(0, [["set", 60 * MINUTE], ...drive, ["set", 50 * MINUTE], ["fix"]]);
+  const later = play(0, [["set", 4 * MINUTE], ["look"], ["set", 5 * MINUTE], ["look"], ...drive]);
+  for (const point of [...points, ...later]) {
+    assert.ok(!point.isInFuture && (isTrue(point) || point.isUncertain), JSON.stringify(point));
+  }
+});
+
+test("a change before hundreds of long sleeps leaves no wrong time unmarked", () => {
+  const points = play(0, [["set", 60 * MINUTE], ...lockedRuns(300, MINUTE)]);
+  assert.equal(points.filter((point) => isTrue(point) || point.isUncertain).length, 300);
+});

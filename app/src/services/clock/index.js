@@ -1,11 +1,8 @@
-import { correctSpans, offsetWithin } from "./corrections.js";
+import { SHORT_SLEEP_MS, correctSpans, offsetWithin, trimCorrections } from "./corrections.js";
 
 const JUMP_MS = 2000;
-// Twice as long as a phone sleeps between two runs of the location task.
-const SHORT_SLEEP_MS = 30_000;
 // No answer and no fresh fix takes this long to come.
 const LONGEST_LAG_MS = 90_000;
-const CORRECTIONS_KEPT = 200;
 
 const UNSET = {
   version: 0,
@@ -74,7 +71,7 @@ export const createClock = ({ now, uptime }) => {
       {
         offsetMs,
         spans: [],
-        corrections: [...corrections, ...correctSpans(spans, errorMs)].slice(-CORRECTIONS_KEPT),
+        corrections: trimCorrections([...corrections, ...correctSpans(spans, errorMs)]),
         fixes:
           Math.abs(errorMs) < JUMP_MS && spans.every(({ jumpMs }) => jumpMs >= 0)
             ? fixes
