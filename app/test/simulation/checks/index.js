@@ -10,6 +10,7 @@ import { checkComments } from "./comments.js";
 import { checkMessages, checkRequests, checkUnread } from "./messages.js";
 import { checkPoints } from "./points.js";
 import { checkSteps } from "./steps.js";
+import { noteDoubts } from "./times.js";
 
 // A truthful server gives a driver with one phone nothing else to be told.
 const EXPECTED_NOTICES = [
@@ -71,6 +72,12 @@ function* checkQueue({ driver }, jobs) {
   if (jobs.some(isWaiting) && !jobs.some(isBusyWith)) yield "A call waits while the driver is free";
 }
 
+/** Work may be refused if a restore has lost its turn, or it ends a roadside job that is being towed. */
+const isFairRefusal = ({ code, jobId, toStatus, body }, ledger) =>
+  ({ stepRefused: ledger.steps, commentRefused: ledger.comments })[code]
+    ?.filter((it) => it.jobId === jobId && it.toStatus === toStatus && it.body === body)
+    .some((it) => it.mayBeLost || ledger.wasTowedMeanwhile(it));
+
 function* checkPhone(shift, jobs) {
   const { ledger, handsets, handset, cast } = shift;
   const expected = [...EXPECTED_NOTICES, ...ledger.mayBeTold];
@@ -81,8 +88,9 @@ function* checkPhone(shift, jobs) {
   }
   // The first phone's detach may arrive just before the second goes on duty.
   if (cast === "twoPhones" && ledger.signOut?.detach) expected.push("dutyRefused");
-  for (const { code } of ledger.notices.values()) {
-    if (!expected.includes(code)) yield `The driver was told: ${code}`;
+  for (const notice of ledger.notices.values()) {
+    if (expected.includes(notice.code) || isFairRefusal(notice, ledger)) continue;
+    yield `The driver was told: ${notice.code}`;
   }
   if (handsets.some(({ phone }) => unsent(phone).total > 0)) yield "The queue is not empty";
   if (handsets.some(({ phone }) => phone.quota.isSpent())) yield "Android's job quota was spent";
@@ -97,9 +105,7 @@ function* checkPhone(shift, jobs) {
 
 /** Everything that broke the promise in one shift, in words. */
 export const checkShift = (shift, { jobs, track, shifts }) => {
-  for (const handset of shift.handsets) {
-    handset.roundTrips = handset.phone.link.requests.filter(({ tripMs }) => tripMs >= 0);
-  }
+  shift.handsets.forEach(noteDoubts);
   return [
     ...new Set([
       ...shift.ledger.wrongs,

@@ -1,5 +1,5 @@
 import { STEPS, hasReached, stepsOf } from "@tow/rules";
-import { isNearClockChange, isTimeOf, timeOfDay } from "./times.js";
+import { isTimeOf, mayBeMarked, timeOfDay } from "./times.js";
 
 const takenAt = ({ at, tappedAt }) => (tappedAt && tappedAt < at ? tappedAt : at);
 
@@ -35,7 +35,7 @@ function* checkEvent(event, previous, allTaps, { ledger }) {
     if (shown.length > 0) yield `The tap for recorded step ${toStatus} was lost`;
   } else if (taps.length === 0) yield `Step ${toStatus} came from nowhere`;
   else if (timeUncertain) {
-    if (!taps.some((tap) => isNearClockChange(tap) || isHeldBack(time, tap, previous, allTaps)))
+    if (!taps.some((tap) => mayBeMarked(event, tap) || isHeldBack(time, tap, previous, allTaps)))
       yield `Step ${toStatus} is uncertain for no reason`;
   } else if (!taps.some((tap) => isTimeOf(time, tap) || isHeldBack(time, tap, previous, allTaps))) {
     yield `Step ${toStatus} does not have the time of its tap, ${timeOfDay(taps[0])}, but ${time}`;
@@ -45,7 +45,7 @@ function* checkEvent(event, previous, allTaps, { ledger }) {
 /** A step that came too late must be told to both sides. */
 function* checkLateStep(tap, job, { handedOverAt, driverId }, shift) {
   const { toStatus } = tap;
-  if (shift.ledger.wasTowedMeanwhile(tap)) return shift.ledger.mayBeTold.add("stepRefused");
+  if (shift.ledger.wasTowedMeanwhile(tap)) return;
   if (!handedOverAt && job.status !== "cancelled") return yield `Step ${toStatus} was lost`;
   const isReported = job.comments.some(
     ({ system, authorId }) =>

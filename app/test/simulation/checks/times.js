@@ -5,19 +5,21 @@ const JITTER_MS = 260;
 
 const endOf = (trip) => trip.at + trip.tripMs;
 
-/**
- * The changes of a clock between the server's last answer before this entry, and its first
- * one after. A fix is not dated until it is handed over, so its moment lasts until then.
- */
-const clockChangesNear = ({ at, deliveredAt = at, handset }) => {
-  if (!handset?.clockChanges.length) return [];
-  const trips = handset.roundTrips;
-  const from = trips.findLast((trip) => endOf(trip) < at)?.at ?? 0;
-  const next = trips.find((trip) => trip.at >= deliveredAt);
-  return handset.clockChanges.filter((it) => from <= it.to && (!next || it.from <= endOf(next)));
+/** A change of a clock leaves a phone in doubt from its last round trip before to its first after. */
+export const noteDoubts = (handset) => {
+  const trips = handset.phone.link.requests.filter(({ tripMs }) => tripMs >= 0);
+  handset.roundTrips = trips;
+  for (const change of handset.clockChanges) {
+    change.doubtFrom = trips.findLast((trip) => endOf(trip) < change.from)?.at ?? 0;
+    change.doubtTo = Math.min(...trips.filter(({ at }) => at > change.to).map(endOf));
+  }
 };
 
-export const isNearClockChange = (entry) => clockChangesNear(entry).length > 0;
+/** A fix is not dated until it is handed over, so its moment lasts until then. */
+const clockChangesNear = ({ at, deliveredAt = at, handset }) =>
+  handset?.clockChanges.filter((it) => it.doubtFrom < deliveredAt && at <= it.doubtTo) ?? [];
+
+const isNearClockChange = (entry) => clockChangesNear(entry).length > 0;
 
 /** A phone knows the time as well as its quickest round trip has told it, since its clock was set. */
 export const allowedErrorMs = (entry) => {
@@ -38,8 +40,11 @@ export const isTimeOf = (time, entry) => {
   return isOn({}) || clockChangesNear(entry).some(isOn);
 };
 
-/** A time may be marked as a guess, but only where the phone had cause to doubt it. */
+/** A time may be marked only if the phone had cause to doubt it, or it met a server that was behind. */
+export const mayBeMarked = ({ receivedAt }, entry) =>
+  isNearClockChange(entry) || Date.parse(receivedAt) < entry.at;
+
 export const isTrueOrMarked = (row, field, entry) =>
-  row.timeUncertain ? isNearClockChange(entry) : isTimeOf(row[field], entry);
+  row.timeUncertain ? mayBeMarked(row, entry) : isTimeOf(row[field], entry);
 
 export const timeOfDay = ({ at }) => new Date(at).toISOString().slice(11, 23);

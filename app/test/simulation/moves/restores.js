@@ -26,7 +26,7 @@ const forget = (shift, then, track) => {
   shift.hired.length = then.hired;
   rivals.clear();
   for (const [jobId, rival] of then.rivals) rivals.set(jobId, rival);
-  for (const code of ["jobLost", "jobBack", "commentRefused"]) ledger.mayBeTold.add(code);
+  for (const code of ["jobLost", "jobBack"]) ledger.mayBeTold.add(code);
   shift.turns += 1;
 };
 
