@@ -14,6 +14,9 @@ const wordsOf = (text) =>
     .split(/[\s,]+/)
     .map(searchKey)
     .filter(Boolean);
+// A caller's display has the country's code, which a dispatcher seldom typed.
+const COUNTRY_CODE = /^\+(?:\W*\d){3}(?=(?:\W*\d){7,}$)/;
+
 const shortNumbersIn = (text) => text.match(/(?<!\d)\d\d?(?!\d)/g) ?? [];
 
 /**
@@ -66,7 +69,7 @@ const wasHeldBy = (drivers) => {
  * its drivers starts with it. Drivers are looked up now, so that a renamed one is still found.
  */
 export const wordConditions = async ({ tx, companyId }, text = "") => {
-  const words = wordsOf(text);
+  const words = wordsOf(text.trim().replace(COUNTRY_CODE, ""));
   if (words.length === 0) return [];
   const rows = await tx
     .selectFrom("drivers")

@@ -72,6 +72,10 @@ test("a job is found by its contact, its client, and every driver and truck that
     "kz9090 felix",
   ];
   for (const q of queries) assert.deepEqual(await find({ q }), ["wanted"], q);
+  await add("local", { contactPhone: "33 1234-5678" });
+  for (const q of ["+523312345678", "+52 1 (33) 1234 5678", "+52 33 1234 5678"]) {
+    assert.deepEqual(await find({ q }), ["local"], q);
+  }
   for (const q of ["ortiz", "felix other"]) assert.deepEqual(await find({ q }), [], q);
 });
 
