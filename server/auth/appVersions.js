@@ -6,7 +6,11 @@ export const appVersionOf = ({ headers }) =>
 
 /** A session keeps its phone's version, and the driver the last that any of their phones gave. */
 export const noteAppVersion = async (ctx, { driverId, sessionId }, appVersion) => {
-  await ctx.tx.updateTable("sessions").set({ appVersion }).where("id", "=", sessionId).execute();
+  await ctx.tx
+    .updateTable("sessions")
+    .set({ appVersion, isOldApp: 0 })
+    .where("id", "=", sessionId)
+    .execute();
   await updateDriver(ctx, driverId, { appVersion });
   await announceDriver(ctx, driverId);
 };
@@ -19,4 +23,19 @@ export const followAppVersion = async ({ inCompanyTx }, request) => {
   await inCompanyTx(caller, (ctx) => noteAppVersion(ctx, caller, appVersion)).catch((error) =>
     log.error({ err: error }, "A phone's app version could not be stored"),
   );
+};
+
+/**
+ * For a socket at the app's own path. Before 3.0.0 the app gave a device key and no version, and it
+ * cannot complete a roadside job. Other programs need give neither.
+ */
+export const noteIfOldApp = async (db, { driverId, sessionId, appVersion }) => {
+  if (!driverId || appVersion) return;
+  const devices = db.selectFrom("knownDevices").select("keyHash").where("driverId", "=", driverId);
+  await db
+    .updateTable("sessions")
+    .set({ isOldApp: 1 })
+    .where((eb) => eb.and({ id: sessionId, appVersion: null, isOldApp: 0 }))
+    .where((eb) => eb.exists(devices))
+    .execute();
 };

@@ -1,5 +1,7 @@
+import { noteIfOldApp } from "../auth/appVersions.js";
 import { Refusal } from "../http/refusal.js";
 import { dispatchRoom, driverRoom, keyRoom, sessionRoom } from "../live/rooms.js";
+import { PHONE_HEARTBEAT } from "../live/socketServer.js";
 import { explain, identify } from "./callers.js";
 import { createCommentTaker } from "./comments.js";
 import { makeRoomFor } from "./limits.js";
@@ -11,7 +13,7 @@ const KEY_CHECK_MS = 1000;
  * Returns `catchUp`, for when events or revocations may not have reached this process.
  */
 export const serveSockets = (app, services) => {
-  const { io, limits, log } = services;
+  const { db, io, limits, log } = services;
   const takeComments = createCommentTaker(services);
   const desks = new Set();
 
@@ -24,6 +26,7 @@ export const serveSockets = (app, services) => {
   const admit = async (socket) => {
     socket.data = await identify(services, socket);
     await limits.spendCall(socket.data);
+    if (socket.handshake.url.startsWith(PHONE_HEARTBEAT.path)) await noteIfOldApp(db, socket.data);
     makeRoomFor(io, socket.data);
   };
 

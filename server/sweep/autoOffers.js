@@ -1,7 +1,7 @@
 // Routes take too long to hold a company's lock for. So the queue is read and ranked outside it,
 // and each move is made only if its job and its driver are still as they were seen.
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { distanceM, pickupOf } from "@tow/rules";
+import { distanceM, pickupOf, serviceOf } from "@tow/rules";
 import { companyPositions } from "../fleet/positions.js";
 import { closeOffers, startRound } from "../jobs/offers/offering.js";
 import { findJob } from "../jobs/queries.js";
@@ -13,7 +13,8 @@ import { freeDrivers, queuedJobs, waitingJobs, whoWasAsked } from "./surveyQueue
 // Then the queue is read again, so that a decline does not wait behind a long run of offers.
 const MOVES_A_TURN = 8;
 
-const fits = (job, { type }) => job.truckType === null || job.truckType === type;
+const fits = (job, { type, isOldApp }) =>
+  (job.truckType ?? type) === type && !(isOldApp && serviceOf(job) === "roadside");
 
 /** Whether the job's open offer should stand. One from before the clock went back would outlast its time. */
 const isWorthWaitingFor = (job, driver, now) =>

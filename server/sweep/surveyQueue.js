@@ -14,11 +14,11 @@ export const queuedJobs = ({ tx, now }) =>
       eb("holdUntil", "is", null).or("holdUntil", "<=", now).or("offerExpiresAt", ">", now),
     );
 
-/** The drivers who are on duty with no job, or one of them: `{driverId, type, decidingOn}`. */
+/** The drivers who are on duty with no job, or one of them: `{driverId, type, isOldApp, decidingOn}`. */
 export const freeDrivers = ({ tx, companyId, now }, driverId) =>
   driversAtWork(tx)
     .clearSelect()
-    .select(["drivers.id as driverId", "trucks.type"])
+    .select(["drivers.id as driverId", "trucks.type", "isOldApp"])
     .select((eb) =>
       eb
         .selectFrom("offers")
@@ -40,7 +40,7 @@ export const freeDrivers = ({ tx, companyId, now }, driverId) =>
 /** The queue, longest wait first. `offeredTo` is the driver whose offer of that job is open, or null. */
 export const waitingJobs = async (ctx) => {
   const jobs = await queuedJobs(ctx)
-    .select(["id", "seq", "revision", "pickupLat", "pickupLng", "truckType"])
+    .select(["id", "seq", "revision", "pickupLat", "pickupLng", "dropAddress", "truckType"])
     .select(["requestedAt", "holdUntil", "offeredAt", "foundNobody"])
     .select((eb) =>
       eb

@@ -63,6 +63,7 @@ const describePhones = async (db) => {
   await addText(db, "drivers", "appVersion");
   await addText(db, "sessions", "appVersion");
   await addText(db, "sessions", "deviceHash");
+  await db.schema.alterTable("sessions").addColumn("isOldApp", "integer", fromZero).execute();
   // Which phone a session is on was not kept, but is plain where a driver has one of each.
   await sql`update sessions set "deviceHash" =
       (select "keyHash" from "knownDevices" where "driverId" = sessions."driverId")

@@ -2,11 +2,13 @@ import { LIMITS } from "@tow/rules";
 import { routesFor } from "../../http/route.js";
 import { boolean, orNull, record, text } from "../../http/schemas.js";
 import { answerDriver } from "../../live/tellDrivers.js";
+import { reviewOffersTo } from "../attention/review.js";
+import { noteDutyOnJob } from "../attention/tracking.js";
+import { tellOpenOffers } from "../lists/driverLists.js";
 import { Expected } from "../schemas.js";
 import { DispatchJob, Job } from "../views/schemas.js";
 import { acceptOffer, declineOffer } from "./answering.js";
-import { followDrivers } from "./followDrivers.js";
-import { offerAgain } from "./offering.js";
+import { offerAgain, wakeSweep } from "./offering.js";
 import { offerFields } from "./schemas.js";
 
 const expected = { ...Expected, properties: { ...Expected.properties, autoOffer: boolean } };
@@ -18,6 +20,17 @@ const Decline = record(
     ifOpen: { ...boolean, description: "Refuse, saying why, if the offer had closed" },
   },
 );
+
+/** The hooks by which jobs and offers follow the fleet. Each is part of the fleet's transaction. */
+const followDrivers = {
+  dutyChanged: (ctx, driver) =>
+    driver.activeJobId ? noteDutyOnJob(ctx, driver) : tellOpenOffers(ctx, driver.id),
+
+  driverChanged: async (ctx, driverId) => {
+    await reviewOffersTo(ctx, driverId);
+    wakeSweep(ctx);
+  },
+};
 
 export default async (app, { inCompanyTx, idempotent, hooks }) => {
   Object.assign(hooks, followDrivers);

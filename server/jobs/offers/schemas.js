@@ -6,7 +6,7 @@ export const offerFields = {
   autoOffer: {
     ...boolean,
     description:
-      "In place of `offerTo`: from `holdUntil` on, the server asks one free driver at a time, the soonest of `truckType` first, and each only once",
+      "In place of `offerTo`: from `holdUntil` on, the server asks one free driver at a time, the soonest of `truckType` first, and each only once. A roadside job passes over an app older than 3.0.0, which cannot complete it",
   },
   offerSeconds: { type: "number", minimum: 0.5, maximum: 86_400, default: LIMITS.offerSeconds },
 };

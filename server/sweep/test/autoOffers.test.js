@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { offerObstacle } from "@tow/rules";
+import { clientFor } from "../../../testing/client.js";
 import { NEEDS_ENGINE } from "../../../testing/routing.js";
 import { startTestServer } from "../../../testing/server.js";
 import { corner, importWays } from "../../../testing/smallMap.js";
-import { listen } from "../../../testing/socket.js";
+import { PHONE_PATH, listen, openSocket } from "../../../testing/socket.js";
 import { HOUR_MS, MINUTE_MS } from "../../http/times.js";
 import {
   advance,
@@ -193,3 +194,24 @@ test(
     expectFields(await second.next("job:offered"), { id: job.id });
   },
 );
+
+test("a roadside job passes over an app that cannot complete it, until that is updated", async () => {
+  const { dispatch, truckAt, call, asked } = await newScene(server);
+  const { id, username, password } = await truckAt(1);
+  const session = await server.anyone.post("/auth/login", { username, password, deviceKey: "a" });
+  const oldApp = clientFor(server.url, session.accessToken);
+  await oldApp.put("/me/duty", { onDuty: true });
+  const program = await truckAt(5);
+  for (const { dataToken } of [session, program])
+    await openSocket(server.url, dataToken, PHONE_PATH);
+
+  const roadside = { service: "roadside", dropLat: null, dropLng: null, dropAddress: null };
+  const [first, second, tow] = [await call(roadside), await call(roadside), await call()];
+  assert.deepEqual(
+    [await asked(first), await asked(second), await asked(tow)],
+    [[program.id], [], [id]],
+  );
+  await dispatch.post(`/dispatch/jobs/${tow.id}/cancel`, { reason: "Car started" });
+  await oldApp.get("/me", undefined, { "towing-app-version": "3.0.0" });
+  assert.deepEqual(await asked(second), [id]);
+});
