@@ -10,7 +10,18 @@ export const CLOCK_STEP_MS = 10_000;
 const noteSetBack = (db, from, now) =>
   db.transaction().execute(async (tx) => {
     await tx.updateTable("clock").set({ seenAt: now, setBackFrom: from }).execute();
-    await tx.updateTable("jobs").set({ clockSetBack: 1 }).where("endedAt", "is", null).execute();
+    await tx
+      .updateTable("jobs")
+      .set({ clockSetBack: 1 })
+      .where("endedAt", "is", null)
+      // A job that is booked ahead, and that nobody has begun, will be worked on one clock.
+      .where((eb) =>
+        eb("holdUntil", "is", null)
+          .or("holdUntil", "<=", from)
+          .or("status", "!=", "offered")
+          .or("assignmentSeq", ">", 1),
+      )
+      .execute();
     await forgetLapsesEndingAfter(tx, now);
   });
 

@@ -58,14 +58,16 @@ const appendComment = async (ctx, job, fields) => {
     .orderBy("seq", "desc")
     .limit(1)
     .executeTakeFirst();
+  // So that this too gives the order of arrival, when the server's clock has been set back.
+  const receivedAt = Math.max(ctx.now, last?.receivedAt ?? 0);
   const row = {
     ...fields,
     jobId: job.id,
     seq: (last?.seq ?? 0) + 1,
     assignmentSeq: job.assignmentSeq,
     system: fields.system && JSON.stringify(fields.system),
-    // So that this too gives the order of arrival, when the server's clock has been set back.
-    receivedAt: Math.max(ctx.now, last?.receivedAt ?? 0),
+    receivedAt,
+    timeUncertain: Number(fields.timeUncertain || isMovedFar(ctx.now, receivedAt)),
   };
   await ctx.tx
     .insertInto("comments")
@@ -101,9 +103,7 @@ export const commentAsDriver = async (ctx, caller, comment) => {
   await requireRoom(ctx, job, "driver");
   const system = comment.system ? { cause: null, ...comment.system } : null;
   const sentAt = reportedTime(comment.sentAt, ctx.now);
-  const timeUncertain = Number(
-    comment.timeUncertain || isMovedFar(Date.parse(comment.sentAt), sentAt),
-  );
+  const timeUncertain = comment.timeUncertain || isMovedFar(Date.parse(comment.sentAt), sentAt);
   return putComment(ctx, job, {
     ...key,
     authorType: "driver",

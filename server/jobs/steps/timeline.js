@@ -7,6 +7,7 @@ import { loadSearchText } from "../lists/searchText.js";
 import { actingKey, endOfLog, isMovedFar } from "../log.js";
 import { reviseJob } from "../revise.js";
 import { loadEvents } from "../views/related.js";
+import { newStopAt } from "../views/worked.js";
 import { placeStep } from "./place.js";
 
 export const eventsOf = async ({ tx }, job) => (await loadEvents(tx, [job])).get(job.id);
@@ -16,19 +17,22 @@ export const takenAt = (event) => Math.min(event.at, event.tappedAt ?? Infinity)
 
 /** When a step counts as taken: as it says, but not before `earliest`, and otherwise not after now. */
 const timeStep = ({ now }, { givenAt = now, timeUncertain }, earliest) => {
-  const at = Math.max(Math.min(givenAt, now), earliest);
-  return { at, timeUncertain: Number(timeUncertain || isMovedFar(givenAt, at)) };
+  const possible = Math.min(givenAt, now);
+  const at = Math.max(possible, earliest);
+  const isMoved = isMovedFar(givenAt, possible) || isMovedFar(givenAt, at);
+  return { at, timeUncertain: Number(timeUncertain || isMoved) };
 };
 
 /** Flags the changes that a step missed, unless the step before had missed them too. */
-const noteMissed = async (ctx, job, eventId, { missed = {} }, previous) => {
+const noteMissed = async (ctx, job, eventId, tap, previous) => {
+  const { missed = {} } = tap;
   const fields = Object.keys(missed);
   if (fields.length === 0) return null;
   const before = JSON.parse(previous.missed) ?? {};
   if (fields.some((field) => before[field] !== missed[field])) {
     await raiseFlag(ctx, job.id, "missed_change", { eventId, assignmentSeq: job.assignmentSeq });
   }
-  return JSON.stringify(missed);
+  return JSON.stringify({ ...missed, wentTo: newStopAt(job, tap) });
 };
 
 /** Adds an event, as part of the job's next revision. Resolves to its time. */

@@ -230,4 +230,13 @@ test("when the server's clock goes back, all stays in order, and each moved time
   );
   const [first, second] = await driver.get(`/jobs/${job.id}/comments`);
   expectFields(second, { body: "No, yard B", seq: first.seq + 1, receivedAt: first.receivedAt });
+  assert.deepEqual([first.timeUncertain, second.timeUncertain], [false, true]);
+});
+
+test("a tap that the old clock dated is marked, also when it is close to the step before", async () => {
+  const { report, path } = await onJob();
+  const at = toIso(server.now() + 3000);
+  server.travel(-60 * MINUTE_MS);
+  await report("en_route", { at });
+  expectFields((await dispatch.get(path)).events[1], { timeUncertain: true });
 });

@@ -22,7 +22,7 @@ export const presentEvent = (event) => ({
   lat: event.lat,
   lng: event.lng,
   distanceToStopM: event.distanceToStopM,
-  missed: Object.keys(JSON.parse(event.missed) ?? {}),
+  missed: Object.keys(JSON.parse(event.missed) ?? {}).filter((field) => field !== "wentTo"),
 });
 
 const TIMES = fieldsWhere(({ type }) => type === "time");

@@ -1,5 +1,5 @@
 // Where the tow that took place differs from the job as dispatch last wrote it.
-import { LIMITS, STOP_FIELDS, distanceM, fieldsWhere, stopsOf } from "@tow/rules";
+import { LIMITS, STOP_FIELDS, distanceM, fieldsWhere, isRealPlace, stopsOf } from "@tow/rules";
 import { asAssigned } from "../queries.js";
 
 const ALWAYS_SEEN = fieldsWhere(({ driverSees }) => driverSees === "always");
@@ -8,12 +8,19 @@ const LAST_STEPS = { pickup: "loaded", dropoff: "delivered" };
 
 const stopOf = (job, wanted) => stopsOf(job).find(({ kind }) => kind === wanted);
 
-/** A driver with no data may have been told by voice. Where they tapped then shows it. */
-const wasAtNewStop = (event, stop, oldStop) =>
-  stop &&
-  oldStop &&
-  event.lat !== null &&
-  distanceM(event, stop) < Math.min(LIMITS.wrongPlaceM, distanceM(event, oldStop));
+/**
+ * A driver with no data may have been told by voice, and where they tapped then shows it. Returns
+ * that stop's fields, which are kept with the step because its position may one day be erased.
+ */
+export const newStopAt = (job, tap) => {
+  const isThere = (stop) => {
+    const old = stopOf({ ...job, ...tap.missed }, stop.kind);
+    return old && distanceM(tap, stop) < Math.min(LIMITS.wrongPlaceM, distanceM(tap, old));
+  };
+  const stops = isRealPlace(tap) ? stopsOf(job).filter(isThere) : [];
+  const fields = stops.flatMap(({ kind }) => Object.values(STOP_FIELDS[kind]));
+  return Object.fromEntries(fields.map((field) => [field, job[field]]));
+};
 
 /** The values that the driver had, for details whose change reached them too late; or null. */
 export const workedTo = (job, events) => {
@@ -26,9 +33,9 @@ export const workedTo = (job, events) => {
   for (const [kind, status] of Object.entries(LAST_STEPS)) {
     const event = eventOf(status) ?? eventOf("completed");
     if (!event) continue;
-    const known = { ...job, ...had, ...missedAt(event) };
-    const source = wasAtNewStop(event, stopOf(job, kind), stopOf(known, kind)) ? job : known;
-    for (const field of Object.values(STOP_FIELDS[kind])) had[field] = source[field];
+    const { wentTo, ...missed } = missedAt(event);
+    const known = { ...job, ...had, ...missed, ...wentTo };
+    for (const field of Object.values(STOP_FIELDS[kind])) had[field] = known[field];
   }
   const fields = ALWAYS_SEEN.filter((field) => field in had && had[field] !== job[field]);
   return fields.length > 0 ? Object.fromEntries(fields.map((field) => [field, had[field]])) : null;

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pointAt } from "../../../testing/client.js";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../http/times.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from "../../http/times.js";
 import { advance, expectFields, pluck, sharedServer } from "../../test/checks.js";
 
 const server = await sharedServer({ accessSeconds: 30 * 86_400 });
@@ -34,3 +34,17 @@ for (const [when, follow] of Object.entries({ running: () => {}, stopped: restar
     assert.equal((await dispatch.get(`/dispatch/jobs/${job.id}/track`)).length, 4);
   });
 }
+
+test("a clock that goes back casts no doubt on a job that is booked for later", async () => {
+  server.travel(2 * DAY_MS);
+  const booked = { holdUntil: toIso(server.now() + DAY_MS) };
+  const { job: begun } = await dispatch.driverOnJob(booked);
+  const jobs = [await dispatch.offer([], booked), await dispatch.offer([]), begun];
+  await server.app.services.sweep.run();
+  server.travel(-HOUR_MS);
+  await server.app.services.sweep.run();
+  const reports = await Promise.all(
+    jobs.map(({ id }) => dispatch.get(`/dispatch/jobs/${id}/report`)),
+  );
+  assert.deepEqual(pluck(reports, "timeUncertain"), [false, true, true]);
+});

@@ -66,12 +66,16 @@ test("a job that is still open keeps its points", async () => {
   assert.ok((await read("report")).metresToPickup > 1900);
 });
 
-test("the places of a job's taps go too when it has no points", async () => {
-  const { dispatch, swept } = await newScene(server);
+test("the places of a job's taps go too when it has no points, and its stops stay as worked", async () => {
+  const { dispatch, pathOf, swept } = await newScene(server);
   const { driver, job } = await dispatch.driverOnJob();
-  await advance(driver, await driver.step(job.id, "en_route", kmFromPickup(1)), "completed");
+  await advance(driver, job, "in_transit");
+  const toldByVoice = kmFromPickup(1);
+  await dispatch.patch(pathOf(job), { dropLat: toldByVoice.lat, dropLng: toldByVoice.lng });
+  await advance(driver, await driver.step(job.id, "delivered", toldByVoice), "completed");
   await dispatch.patch("/dispatch/company", { keepPositionsDays: 1 });
-  expectFields((await swept(job)).events[1], kmFromPickup(1));
+  expectFields((await swept(job)).events[5], toldByVoice);
   server.travel(2 * DAY_MS);
-  expectFields((await swept(job)).events[1], { lat: null, lng: null });
+  const { events, workedTo } = await swept(job);
+  assert.deepEqual([events[5].lat, events[5].lng, workedTo], [null, null, null]);
 });
