@@ -159,3 +159,11 @@ test("a second phone whose socket is dead learns of the first one's step", async
   await world.pass(20_000);
   assert.equal(shownStatus(second, job), "en_route");
 });
+
+test("the end of a duty is shown above a comment that came just before it", async () => {
+  const { driver, phone, job } = await world.onJob();
+  await world.write(job, "Are you still there?");
+  await server.dispatch(`POST /dispatch/drivers/${driver.id}/end-duty`);
+  await world.moment();
+  assert.deepEqual(codesOn(phone), ["dutyEnded", "comment"]);
+});

@@ -1,5 +1,6 @@
 import { noticeRaised } from "../../store/persisted/notices.js";
 import { dutyLost, shiftReceived } from "../../store/persisted/shift.js";
+import { selectNotices } from "../../store/selectors/index.js";
 
 export const NO_TRUCK = { truck: null, onDuty: false, isDutyHere: false };
 
@@ -20,24 +21,29 @@ const endOfDuty = (shift, me) => {
   return shift.isUnchecked ? "shiftLost" : "dutyEndedElsewhere";
 };
 
+/** The server does not date the end of a duty, and it must not go under an older notice. */
+const selectLatestTime = (state) => {
+  const [newest] = selectNotices(state);
+  return Math.max(state.persisted.clock.syncedAt, state.live.reachableSince, (newest?.at ?? 0) + 1);
+};
+
 /** Tells the driver of a change to their shift that they did not make on this phone. */
-const tellDriver =
-  (me) =>
-  ({ persisted: { shift, clock } }) => {
-    if (shift.truck && me.truck === null && me.truckReleasedAt) {
-      const [at, { unitNumber }] = [Date.parse(me.truckReleasedAt), shift.truck];
-      return noticeRaised({
-        id: `truckReleased ${me.truckReleasedAt}`,
-        code: "truckReleased",
-        at,
-        unitNumber,
-      });
-    }
-    const isEnded = shift.trackingSince !== null && me.isDutyHere === false && !shift.dutyWanted;
-    if (!isEnded || (shift.isDetaching && !me.truck)) return null;
-    const id = `duty ${shift.trackingSince}`;
-    return noticeRaised({ id, code: endOfDuty(shift, me), at: clock.syncedAt });
-  };
+const tellDriver = (me) => (state) => {
+  const { shift } = state.persisted;
+  if (shift.truck && me.truck === null && me.truckReleasedAt) {
+    const [at, { unitNumber }] = [Date.parse(me.truckReleasedAt), shift.truck];
+    return noticeRaised({
+      id: `truckReleased ${me.truckReleasedAt}`,
+      code: "truckReleased",
+      at,
+      unitNumber,
+    });
+  }
+  const isEnded = shift.trackingSince !== null && me.isDutyHere === false && !shift.dutyWanted;
+  if (!isEnded || (shift.isDetaching && !me.truck)) return null;
+  const id = `duty ${shift.trackingSince}`;
+  return noticeRaised({ id, code: endOfDuty(shift, me), at: selectLatestTime(state) });
+};
 
 /** `me` is all or part of `GET /me`, as of that number. */
 export const applyMe =
