@@ -8,12 +8,13 @@ import { openWorld } from "./support/world.js";
 
 const MOST_SHIFTS = 40;
 
-const catches = (what, wrong, { breakServer, ...options }) =>
+/** `firstSeed` only saves time, by skipping shifts that do not provoke the fault. */
+const catches = (what, wrong, { breakServer, firstSeed = 1, ...options }) =>
   test(`the simulation catches ${what}`, async (t) => {
     const world = await openWorld();
     t.after(world.server.close);
     await breakServer?.(world.server);
-    for (let seed = 1; seed <= MOST_SHIFTS; seed += 1) {
+    for (let seed = firstSeed; seed < firstSeed + MOST_SHIFTS; seed += 1) {
       const wrongs = await simulateShift(world, seed, options);
       if (wrongs.some((text) => wrong.test(text))) return t.diagnostic(`seed ${seed}`);
     }
@@ -22,6 +23,7 @@ const catches = (what, wrong, { breakServer, ...options }) =>
 
 catches("an app that shows a step before it is stored", /screen went back|was lost/, {
   createApp: broken.showsStepBeforeStoring,
+  firstSeed: 9,
 });
 catches("an app that starts over at each network event", /sockets were opened/, {
   createApp: broken.startsOverAtEachNetworkEvent,
@@ -48,7 +50,7 @@ catches("an app that offers to erase work that is still being sent", /could be e
 });
 catches("an app that takes a job that came back for the same turn", /Step \w+ was lost/, {
   createApp: broken.takesJobThatCameBackForTheSameTurn,
-  spell: "outOfReach",
+  spell: "crossedMessages",
   cast: "alone",
 });
 catches("an app whose sign-out says neither when nor where", /late sign-out changed a newer/, {
@@ -107,7 +109,7 @@ for (const [table, [column, wrong]] of Object.entries(FORGETFUL)) {
     update ${table} set ${column} = hex(randomblob(8)) where ${column} = new.${column}; end`;
   catches(`a server that has no duplicate check for ${table}`, wrong, {
     ...withTrigger(forget),
-    spell: "outOfReach",
+    spell: table === "points" ? "backlog" : "outOfReach",
     faults: ["patchyLink"],
   });
 }

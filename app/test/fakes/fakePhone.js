@@ -51,7 +51,7 @@ export const createFakePhone = ({
   const { location, battery } = devices;
 
   const onKill = () => {
-    phone.kills += 1;
+    phone.kills.push(timeline.now());
     [devices.ringer.isRinging, devices.display.isKeptAwake] = [false, false];
     gps.forgetBatch();
   };
@@ -138,7 +138,8 @@ export const createFakePhone = ({
     locale: { tags: ["en-US"], hour12: false },
     app: null,
     reports: [],
-    kills: 0,
+    /** When each process ended. */
+    kills: [],
     onStart: () => {},
     /** Given the fixes of each run, and its promise, which never settles if the app is killed. */
     onRun: () => {},

@@ -24,7 +24,8 @@ export const addHandset = (shift) => {
     driver: shift.driver,
     isSluggish: dice.chance(0.5),
     starts: 0,
-    failedWrites: 0,
+    /** When each write failed. */
+    failedWrites: [],
     /** When its clock was set, or the server's was wrong, each `{from, to, serverErrorMs?}`. */
     clockChanges: [],
     /** Since when the driver knows this phone to be the truck, or null. */

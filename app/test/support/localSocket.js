@@ -68,7 +68,7 @@ export const openLocalSocket = ({ timeline, server, link, fateOf, token, timers 
     id: randomUUID(),
     protocol: 4,
     readyState: "open",
-    request: { headers: {}, connection: {}, socket: {} },
+    request: { url: PHONE_HEARTBEAT.path, headers: {}, connection: {}, socket: {} },
     transport: { writable: true },
     write: (packet) => carry("down", Buffer.byteLength(packet), () => receive(packet)),
     close: () => {

@@ -5,13 +5,21 @@ const JITTER_MS = 260;
 
 const endOf = (trip) => trip.at + trip.tripMs;
 
+export const STORED_WITHIN_MS = 1000;
+
+/** Whether the app lived, with no failed write, to store what began `at` and took `tookMs`. */
+export const couldStore = ({ phone, failedWrites }, at, tookMs = 0) =>
+  ![...phone.kills, ...failedWrites].some((it) => at < it && it <= at + tookMs + STORED_WITHIN_MS);
+
 /** A change of a clock leaves a phone in doubt from its last round trip before to its first after. */
 export const noteDoubts = (handset) => {
   const trips = handset.phone.link.requests.filter(({ tripMs }) => tripMs >= 0);
+  const isKept = ({ at, tripMs }) => couldStore(handset, at, tripMs);
   handset.roundTrips = trips;
   for (const change of handset.clockChanges) {
-    change.doubtFrom = trips.findLast((trip) => endOf(trip) < change.from)?.at ?? 0;
-    change.doubtTo = Math.min(...trips.filter(({ at }) => at > change.to).map(endOf));
+    const next = trips.find((trip) => trip.at > change.to && isKept(trip));
+    change.doubtFrom = trips.findLast((trip) => endOf(trip) < change.from && isKept(trip))?.at ?? 0;
+    change.doubtTo = next ? endOf(next) : Infinity;
   }
 };
 
@@ -19,7 +27,7 @@ export const noteDoubts = (handset) => {
 const clockChangesNear = ({ at, deliveredAt = at, handset }) =>
   handset?.clockChanges.filter((it) => it.doubtFrom < deliveredAt && at <= it.doubtTo) ?? [];
 
-const isNearClockChange = (entry) => clockChangesNear(entry).length > 0;
+export const isNearClockChange = (entry) => clockChangesNear(entry).length > 0;
 
 /** A phone knows the time as well as its quickest round trip has told it, since its clock was set. */
 export const allowedErrorMs = (entry) => {
@@ -40,11 +48,15 @@ export const isTimeOf = (time, entry) => {
   return isOn({}) || clockChangesNear(entry).some(isOn);
 };
 
-/** A time may be marked only if the phone had cause to doubt it, or it met a server that was behind. */
-export const mayBeMarked = ({ receivedAt }, entry) =>
-  isNearClockChange(entry) || Date.parse(receivedAt) < entry.at;
-
+/** A time may be marked as a guess, but only where the phone had cause to doubt it. */
 export const isTrueOrMarked = (row, field, entry) =>
-  row.timeUncertain ? mayBeMarked(row, entry) : isTimeOf(row[field], entry);
+  row.timeUncertain ? isNearClockChange(entry) : isTimeOf(row[field], entry);
+
+/** Whether the server wrote `time` while its clock was behind, and so had cause to doubt a true one. */
+export const isFromSlowClock = (time, { handsets }) =>
+  handsets[0].clockChanges.some(({ from, to, serverErrorMs }) => {
+    const trueTime = Date.parse(time) - serverErrorMs;
+    return from <= trueTime && trueTime <= to;
+  });
 
 export const timeOfDay = ({ at }) => new Date(at).toISOString().slice(11, 23);

@@ -46,13 +46,13 @@ const stopFixes = ({ count }, { phone }) => {
   phone.gps.idle();
 };
 
-const failWrites = ({ count, dice }, handset) => {
+const failWrites = ({ count, dice, world }, handset) => {
   let writesLeft = 1 + dice.below(6);
   handset.phone.storage.writeFault = () => {
     if (writesLeft === 0 || dice.chance(0.3)) return null;
     writesLeft -= 1;
     count("failedWrites");
-    handset.failedWrites += 1;
+    handset.failedWrites = [...handset.failedWrites, world.now()];
     return dice.pick(["refused", "unconfirmed"]);
   };
 };

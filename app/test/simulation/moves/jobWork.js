@@ -26,8 +26,8 @@ export const confirmStep = (shift, job) => {
   );
 };
 
-export const writeComment = (shift, job) => {
-  const body = `${shift.dice.chance(0.3) ? CANCEL_REQUEST_PREFIX : "Comment"} ${shift.ledger.comments.length}`;
+export const writeComment = (shift, job, isRequest = shift.dice.chance(0.3)) => {
+  const body = `${isRequest ? CANCEL_REQUEST_PREFIX : "Comment"} ${shift.ledger.comments.length}`;
   const sent = shift.handset.phone.app.sendComment(job.id, body).then(() => true);
   return attempt(shift, "comments", job, { body }, sent);
 };

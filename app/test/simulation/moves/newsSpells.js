@@ -3,8 +3,8 @@ import { LONGEST_DELAY_MS } from "../weather.js";
 import { calmDown } from "./calm.js";
 import { dispatchOneOf, reassign } from "./dispatcher.js";
 import { takePhoneOut } from "./driver.js";
-import { confirmStep } from "./jobWork.js";
-import { comment, edit, reply } from "./messages.js";
+import { confirmStep, writeComment } from "./jobWork.js";
+import { comment, edit, handleRequest, reply } from "./messages.js";
 
 const NEWS = 4;
 
@@ -49,11 +49,14 @@ export const changedUnseen = async (shift) => {
   dice.pick([weather.patchy, weather.oneKindOfBad, weather.fair])();
 };
 
-/** The job changes hands, perhaps twice, and dispatch writes to each who has had it. */
+/** The driver asks to cancel. The job goes on, changes hands, and dispatch writes to each holder. */
 export const crossedMessages = async (shift) => {
-  const { world, dice } = shift;
+  const { world, dice, handset } = shift;
   shift.count("crossedSpells");
-  if (dice.chance(0.5)) shift.handset.phone.lock();
+  const job = (await takePhoneOut(handset)) && selectActiveJob(handset.phone.state());
+  if (job) await writeComment(shift, job, true).then(world.moment);
+  if (dice.chance(0.5)) handset.phone.lock();
+  await dispatchOneOf(shift, [handleRequest]).then(world.moment);
   for (const moves of [[reassign], [comment], [edit], [reply], [reassign, reply], [reply]]) {
     await dispatchOneOf(shift, moves);
     await world.pass(dice.pick([10, 2000]));

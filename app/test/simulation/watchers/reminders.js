@@ -1,7 +1,6 @@
 import { nextStep } from "@tow/rules";
 import { selectActiveJob } from "../../../src/store/selectors/index.js";
-
-const NOTED_WITHIN_MS = 1000;
+import { STORED_WITHIN_MS, couldStore } from "../checks/times.js";
 
 const nextStepOn = (phone) => {
   const job = selectActiveJob(phone.state());
@@ -15,12 +14,12 @@ export const watchReminders = ({ world, ledger, count }, handset) => {
 
   const hear = ({ kind }) => {
     if (kind !== "reminder") return;
-    const [step, { failedWrites }, { kills }] = [nextStepOn(phone), handset, phone];
+    const [step, at] = [nextStepOn(phone), world.now()];
     count("reminders");
     if (noted.has(step)) ledger.wrongs.push(`A reminder sounded twice for ${step}`);
     reminded.add(step);
-    world.after(NOTED_WITHIN_MS, () => {
-      if (step && failedWrites === handset.failedWrites && kills === phone.kills) noted.add(step);
+    world.after(STORED_WITHIN_MS, () => {
+      if (step && couldStore(handset, at)) noted.add(step);
     });
   };
   phone.alerts.onSound = hear;
