@@ -38,7 +38,8 @@ export const findFlag = ({ tx }, jobId, id) =>
 // Each resolves to whether any flag ended.
 export const settleFlags = async (ctx, jobId, ids) =>
   ids.length > 0 && endFlagsWhere(ctx, jobId, "id", "in", ids);
-export const endFlagsOfKind = (ctx, jobId, kinds) => endFlagsWhere(ctx, jobId, "kind", "in", kinds);
+export const endFlagsOfKind = (ctx, jobId, kinds, assignmentSeq) =>
+  endFlagsWhere(ctx, jobId, (eb) => eb.and({ assignmentSeq }).and("kind", "in", kinds));
 export const endFlagOfComment = (ctx, { jobId, seq }) =>
   endFlagsWhere(ctx, jobId, "commentSeq", "=", seq);
 export const endFlagOfEvent = (ctx, jobId, eventId) =>

@@ -9,7 +9,8 @@ import { commentAsDispatch, commentAsDriver } from "./thread.js";
 const settles = {
   ...listOf(id),
   maxItems: 1000,
-  description: "The flags that this answers. Left out, only those of kind `comment`",
+  description:
+    "The flags that this answers. Left out, only those of kind `comment`, and with `assignmentSeq` only that driver's",
 };
 
 const addressee = {

@@ -153,7 +153,7 @@ export const commentAsDispatch = async (ctx, jobId, { body, settles, assignmentS
     sentAt: ctx.now,
   });
   await awaitReceipt(ctx, { ...addressed, revision: job.revision }, comment.id);
-  if (!settles) await endFlagsOfKind(ctx, jobId, ["comment"]);
+  if (!settles) await endFlagsOfKind(ctx, jobId, ["comment"], assignmentSeq);
   const endsRequest = await settleNamed(ctx, job, settles ?? []);
   await (endsRequest ? reviseJob : reviseForDispatch)(ctx, job);
   return comment;

@@ -226,3 +226,12 @@ test("a job changes hands at most 20 times", async () => {
   for (let count = 0; count < 20; count++) await handTo(first);
   expectFields((await reassign([first])).body, { code: "too_many_handovers", limit: 20 });
 });
+
+test("a message to one driver does not answer what the other wrote", async () => {
+  const { first, second, own, path, handTo } = await scene();
+  await handTo(second);
+  for (const driver of [first, second])
+    await driver.post(`${own}/comments`, { id: "c", body: "Hello?" });
+  await dispatch.post(`${path}/comments`, { body: "Go home", assignmentSeq: 1 });
+  assert.deepEqual(pluck((await dispatch.get(path)).attention, "assignmentSeq"), [2]);
+});
