@@ -13,6 +13,10 @@ const styleOf = (value) => {
   return typeof value === "string" ? AS_TEXT : AS_IT_IS;
 };
 
+// The library drops control characters, but not these two, of which one makes the whole file unreadable.
+const cellOf = (value) =>
+  typeof value === "string" ? value.replace(/[\ufffe\uffff]/g, "") : (value ?? undefined);
+
 const writeWorkbook = async (stream, wanted) => {
   // Loading holds up every request, so it waits until needed, and takes only the streaming writer.
   const { default: WorkbookWriter } = await import("exceljs/lib/stream/xlsx/workbook-writer.js");
@@ -25,7 +29,7 @@ const writeWorkbook = async (stream, wanted) => {
 
   for await (const rows of rowPages(wanted, (ms) => new Date(ms))) {
     for (const values of rows) {
-      const row = sheet.addRow(values.map((value) => value ?? undefined));
+      const row = sheet.addRow(values.map(cellOf));
       row.eachCell((cell) => (cell.style = styleOf(cell.value)));
       row.commit();
       // The library buffers without limit, so the rows wait for the zip and for the reader.

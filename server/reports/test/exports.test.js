@@ -75,7 +75,7 @@ test("the workbook has the CSV's rows, with text as it was typed, and numbers an
   const company = await server.newCompany();
   now = Date.parse("2027-03-10T02:00:00Z");
   const references = ["000123", "12E3", "123456789012345678", "=1+1", "<Ñ & 🚗>"];
-  for (const reference of references) await company.offer([], { reference });
+  for (const reference of references) await company.offer([], { reference, notes: "\ufffeGate 2" });
 
   const query = "?timeZone=America/Mexico_City";
   const workbook = await new ExcelJS.Workbook().xlsx.load(
@@ -89,6 +89,7 @@ test("the workbook has the CSV's rows, with text as it was typed, and numbers an
   assert.deepEqual(header, Object.keys(rowsOf(await company.get(`/dispatch/jobs.csv${query}`))[0]));
   assert.deepEqual(pluck(rows, "reference"), references);
   expectFields(rows[0], {
+    notes: "Gate 2",
     pickupLng: -99.1332,
     createdAt: new Date("2027-03-09T20:00:00Z"),
     endedAt: undefined,
