@@ -12,7 +12,6 @@ const DEFAULTS = JSON.parse(readFileSync(new URL("valhalla.json", import.meta.ur
 
 // Once an Actor is garbage-collected, the next one can answer from its graph.
 const everyActor = [];
-let doesBuilderRun;
 
 export const engineConfig = (paths) => ({
   ...DEFAULTS,
@@ -23,8 +22,7 @@ export const engineConfig = (paths) => ({
 export const findBuilder = () => {
   const folder = path.dirname(createRequire(import.meta.url).resolve(PACKAGE));
   const builder = path.join(folder, process.platform, process.arch, "valhalla_build_tiles");
-  doesBuilderRun ??= spawnSync(builder, ["--version"]).status === 0;
-  return doesBuilderRun ? builder : null;
+  return spawnSync(builder, ["--version"]).status === 0 ? builder : null;
 };
 
 /** Some point on a road that trucks may use, looked for from the corners of the graph's tiles. */
