@@ -20,6 +20,10 @@ const SharedState = record({
     description: "The numbers in its `phone`, to dial",
   },
   pickup: { ...orNull(record({ lat: number, lng: number })), description: "Until On scene" },
+  isBooked: {
+    ...boolean,
+    description: "It has no driver yet, and its `holdUntil` is still to come",
+  },
   isReplacingTruck: { ...boolean, description: "From a hand-over until the next truck arrives" },
   ...estimateFields,
   position: orNull(record({ lat: number, lng: number, recordedAt: time })),

@@ -43,6 +43,7 @@ export const sharedState = async ({ db, readCtx, now }, token) => {
     // Read here, since the rules for numbers weigh more than all the rest of the page.
     calls: phoneNumbersIn(phone ?? "", country),
     pickup: isTruckAwaited ? pickupOf(job) : null,
+    isBooked: job.status === "offered" && job.holdUntil > ctx.now,
     isReplacingTruck: isTruckAwaited && job.assignmentSeq > 1,
     truck: await truckOf(ctx, job),
     ...(await progressOf(ctx, job)),

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MINUTE_MS } from "../../http/times.js";
+import { MINUTE_MS, toIso } from "../../http/times.js";
 import { advance, expectFields, expectOutcome, sharedServer } from "../../test/checks.js";
 import { pointAt } from "../../../testing/client.js";
 import { listen } from "../../../testing/socket.js";
@@ -29,6 +29,7 @@ test("a link shows the truck, its estimate and its position, and nothing else", 
     company: { name: "Harbour Towing", phone: null, country: null },
     calls: [],
     pickup: { lat: job.pickupLat, lng: job.pickupLng },
+    isBooked: false,
     isReplacingTruck: false,
     etaSeconds: 300,
     etaLowSeconds: null,
@@ -38,6 +39,14 @@ test("a link shows the truck, its estimate and its position, and nothing else", 
     position,
     truck: { unitNumber: driver.truck.unitNumber, plate: driver.truck.plate },
   });
+});
+
+test("a job is booked until its time comes", async () => {
+  const holdUntil = toIso(server.now() + MINUTE_MS);
+  const link = await share(await dispatch.offer([], { holdUntil }));
+  expectFields(await stateOf(link), { status: "offered", isBooked: true });
+  server.travel(MINUTE_MS);
+  expectFields(await stateOf(link), { status: "offered", isBooked: false });
 });
 
 test("a position is shown only from this job, while it is active and the driver is on duty", async () => {
