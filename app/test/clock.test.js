@@ -116,9 +116,13 @@ const lockedRuns = (count, sleepMs) =>
 
 test("after two changes on a locked drive, no point is dated in the future, to be refused", () => {
   const drive = lockedRuns(40, 16_000);
-  const points = play(0, [["set", 60 * MINUTE], ...drive, ["set", 50 * MINUTE], ["fix"]]);
-  const later = play(0, [["set", 4 * MINUTE], ["look"], ["set", 5 * MINUTE], ["look"], ...drive]);
-  for (const point of [...points, ...later]) {
+  const set = (minutes) => [["set", minutes * MINUTE], ["fix"]];
+  const stories = [
+    [set(60), drive, set(50)],
+    [set(4), set(5), drive],
+    [set(40), set(50), drive, [["restart"]]],
+  ];
+  for (const point of stories.flatMap((story) => play(0, story.flat()))) {
     assert.ok(!point.isInFuture && (isTrue(point) || point.isUncertain), JSON.stringify(point));
   }
 });

@@ -67,11 +67,13 @@ export const createClock = ({ now, uptime }) => {
     const offsetMs = offsetWithin(least, most, assumed, spans);
     const errorMs = offsetMs - assumed;
     if (errorMs === 0 && spans.length === 0) return;
+    const madeAt = now() + offsetMs;
+    const made = correctSpans(spans, errorMs).map((correction) => ({ ...correction, madeAt }));
     change(
       {
         offsetMs,
         spans: [],
-        corrections: trimCorrections([...corrections, ...correctSpans(spans, errorMs)]),
+        corrections: trimCorrections([...corrections, ...made]),
         fixes:
           Math.abs(errorMs) < JUMP_MS && spans.every(({ jumpMs }) => jumpMs >= 0)
             ? fixes
@@ -119,7 +121,9 @@ export const createClock = ({ now, uptime }) => {
       const time = new Date(at).getTime();
       const correction = state.corrections.find(({ from, to }) => from <= doubt && doubt <= to);
       const { errorMs = 0, leastErrorMs = errorMs, isUncertain = false } = correction ?? {};
-      return { at: toIso(time + errorMs), earliestAt: toIso(time + leastErrorMs), isUncertain };
+      // The server refuses a point that is guessed into the future.
+      const likeliest = Math.min(time + errorMs, correction?.madeAt ?? Infinity);
+      return { at: toIso(likeliest), earliestAt: toIso(time + leastErrorMs), isUncertain };
     },
 
     /** How far fixes' dates run ahead of the phone's clock, and whether it may since have changed. */
