@@ -132,6 +132,7 @@ catches("a server that gives a reply to the job's latest driver", /not its addre
     server.dispatch = (line, body, ...rest) =>
       dispatch(line, body?.body ? { body: body.body } : body, ...rest);
   },
+  firstSeed: 19,
   spell: "crossedMessages",
 });
 

@@ -79,8 +79,11 @@ const withBodies = (phone, change) => {
   return createDriverApp({ ...phone, adapter });
 };
 
+const withSteps = (phone, pattern, text) =>
+  withBodies(phone, (body) => (body.includes("toStatus") ? body.replace(pattern, text) : body));
+
 export const takesJobThatCameBackForTheSameTurn = (phone) =>
-  withBodies(phone, (body) => body.replace(/"assignmentSeq":\d+/, '"assignmentSeq":1'));
+  withSteps(phone, /"assignmentSeq":\d+/, '"assignmentSeq":1');
 
 export const skipsSomeFixes = (phone) => {
   const app = createDriverApp(phone);
@@ -127,9 +130,7 @@ export const sendsBacklogOutOfOrder = (phone) => {
 };
 
 export const claimsToHaveSeenEveryChange = (phone) =>
-  withBodies(phone, (body) =>
-    body.includes("toStatus") ? body.replace(/"revision":\d+/, '"revision":999') : body,
-  );
+  withSteps(phone, /"revision":\d+/, '"revision":999');
 
 export const readsWhatItStores = (phone) =>
   withBodies(phone, (body) => body.replace("storedCommentIds", "readCommentIds"));
@@ -163,8 +164,7 @@ export const remindsOnlyInFront = (phone) => {
   return createDriverApp({ ...phone, alerts: { ...phone.alerts, show } });
 };
 
-export const dropsWhoReceived = (phone) =>
-  withBodies(phone, (body) => body.replace(/,"receivedBy":"[^"]*"/, ""));
+export const dropsWhoReceived = (phone) => withSteps(phone, /,"receivedBy":"[^"]*"/, "");
 
 export const endsDutyAnywhereAndNow = (phone) =>
   withBodies(phone, (body) =>
