@@ -37,7 +37,10 @@ const createBench = (firstErrorMs) => {
       store();
       return tap;
     },
-    fix: () => ({ stamp: { at: clock.now(), doubt: clock.doubtAt(clock.now()) }, at: time.true }),
+    fix: () => {
+      store();
+      return { stamp: { at: clock.now(), doubt: clock.doubtAt(clock.now()) }, at: time.true };
+    },
     hear: () => {
       const finish = clock.startRoundTrip();
       wait(TRIP_MS);
