@@ -2,7 +2,7 @@ import { distanceM, LIMITS, stopsOf } from "@tow/rules";
 import { PDFDocument } from "pdf-lib";
 import { pointAt } from "../testing/client.js";
 import { expect, expectAccessible, townTest as test } from "./deskFixtures.js";
-import { YARD } from "./town.js";
+import { ROADSIDE, YARD } from "./town.js";
 
 const POINT_EVERY_MS = 15_000;
 const standingAt = ({ lat, lng }) => Array(16).fill({ lat, lng, speed: 0 });
@@ -108,7 +108,7 @@ test("a tow that changed trucks is corrected, and its sheet is one true page in 
     /Driven loaded[\d.]+ km, of which .* estimated/,
   );
   await expect(desk.region("Trucks and drivers")).toContainText(
-    /Ana López · T-11.*Hand-over.*Bo Chen · T-22.*Delivered.*By dispatch/,
+    /Ana López T-11.*Hand-over.*Bo Chen T-22.*By dispatch/,
   );
   await expect(desk.region("Corrections")).toContainText(/Atlas → Seguros Atlas.*garage's receipt/);
 
@@ -121,6 +121,13 @@ test("a tow that changed trucks is corrected, and its sheet is one true page in 
   await desk.button("Español").click();
   await expect(desk.job).toContainText(/Hoja de servicio.*Recibió/);
   await expectOnePage("Letter");
+
+  for (let count = 1; count <= 6; count++) {
+    const vehicleDesc = `Nissan Versa 2022 gris Oxford, placas JMX-12-3${count}`;
+    await dispatch.post(`${path}/corrections`, { vehicleDesc, reason: "Placas mal capturadas" });
+  }
+  await expect(desk.region("Correcciones")).toContainText("JMX-12-36");
+  await expectOnePage("Letter");
 });
 
 test("a roadside job has four steps to record, and no drop-off or load on its sheet", async ({
@@ -128,8 +135,7 @@ test("a roadside job has four steps to record, and no drop-off or load on its sh
   dispatch,
 }) => {
   const driver = await dispatch.driverOnDuty();
-  const noDropoff = { dropAddress: undefined, dropLat: undefined, dropLng: undefined };
-  const job = await dispatch.offer(driver, { service: "roadside", ...noDropoff });
+  const job = await dispatch.offer(driver, ROADSIDE);
   await driver.post(`/jobs/${job.id}/accept`);
   for (const step of ["en_route", "on_scene"]) await driver.step(job.id, step);
   await desk.open(job);

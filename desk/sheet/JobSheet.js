@@ -1,4 +1,5 @@
-import { asWorked, PALETTE, stopsOf } from "@tow/rules";
+import { asWorked, PALETTE, STEPS, stopsOf } from "@tow/rules";
+import { useLayoutEffect, useRef } from "react";
 import { describeChanges, factOf } from "../jobs/details.js";
 import { localTimeZone } from "../days.js";
 import Report, { StepTime } from "../jobs/page/Report.js";
@@ -20,6 +21,7 @@ const PRINTED = [
 const INKS = Object.fromEntries(
   Object.entries(PALETTE.day).map(([name, ink]) => [`--${name}`, ink]),
 );
+const TYPE_SIZES_PX = [13, 12, 11, 10];
 const ON_PAPER = { dark: false, zoomButtons: false, blankNote: null, padding: undefined };
 
 /** Where the vehicle really went: from its first pickup, by way of a hand-over, to where it was left. */
@@ -29,26 +31,49 @@ const stopsWorked = (job, words) => {
   return [{ ...pickup, ...job.firstPickup }, { ...pickup, label: words.sheet.handover }, ...rest];
 };
 
-const Assignment = ({ job, held, log }) => {
+/** A row for each truck that had the job, and a column for each step that any of them took. */
+const Trucks = ({ job, log }) => {
   const words = useWords();
-  const steps = log.filter(
-    ({ kind, assignmentSeq }) => kind === "step" && assignmentSeq === held.seq,
+  const steps = log.filter(({ kind }) => kind === "step");
+  const columns = STEPS.filter((status) => steps.some(({ toStatus }) => toStatus === status));
+  const rowOf = ({ seq, driverName, unitNumber, plate, handedOverAt }) => (
+    <tr key={seq}>
+      <th scope="row">
+        {driverName}{" "}
+        <small className="note">
+          {unitNumber}, {plate}
+          {handedOverAt &&
+            ` · ${words.sheet.handover}: ${words.time(handedOverAt, job.requestedAt)}`}
+        </small>
+      </th>
+      {columns.map((status) => {
+        const step = steps.find((it) => it.assignmentSeq === seq && it.toStatus === status);
+        return <td key={status}>{step && <StepTime job={job} step={step} />}</td>;
+      })}
+    </tr>
   );
-  const facts = [
-    ...steps.map((step) => [
-      words.status[step.toStatus],
-      <StepTime key={step.id} job={job} step={step} />,
-    ]),
-    [words.sheet.handover, held.handedOverAt && words.time(held.handedOverAt, job.requestedAt)],
-  ];
   return (
-    <div>
-      <p>
-        <strong>{held.driverName}</strong> · {held.unitNumber}, {held.plate}
-      </p>
-      <Facts className="sheet-steps" facts={facts} />
-    </div>
+    <table className="timeline">
+      <thead>
+        <tr>
+          <td />
+          {columns.map((status) => (
+            <th key={status}>{words.status[status]}</th>
+          ))}
+        </tr>
+      </thead>
+      <tbody>{job.assignments.map(rowOf)}</tbody>
+    </table>
   );
+};
+
+/** A long job is set in smaller type, down to the least that prints well, to stay on one page. */
+const fitToPage = (sheet) => {
+  const style = getComputedStyle(sheet);
+  for (const size of TYPE_SIZES_PX) {
+    sheet.style.fontSize = `${size}px`;
+    if (parseFloat(style.height) < parseFloat(style.minHeight) + 1) return;
+  }
 };
 
 // The notes are the company's own, so the sheet says only that they were corrected.
@@ -72,34 +97,39 @@ const JobSheet = ({ job, log, track }) => {
   const { data: company } = api.useCompanyQuery();
   const stops = stopsWorked(asWorked(job), words);
   const corrections = log.filter(({ kind }) => kind === "corrected");
+  const sheet = useRef(null);
+  useLayoutEffect(() => fitToPage(sheet.current));
 
   return (
-    <article className="sheet stack" style={INKS} aria-labelledby="job-title">
-      <header className="line">
-        <div>
+    <article ref={sheet} className="sheet stack" style={INKS} aria-labelledby="job-title">
+      <header>
+        <div className="line">
           <h2 id="job-title">{job.reference}</h2>
+          <p className="figure">
+            <b>{company.name}</b>
+          </p>
+        </div>
+        <div className="line">
           {words.sheet.title} · {words.date(job.requestedAt)} · {words.service[job.service]} ·{" "}
           {words.status[job.status]}
+          <p className="figure">{company.phone}</p>
         </div>
-        <p className="figure">
-          <b>{company.name}</b> <small>{company.phone}</small>
-        </p>
       </header>
-      <Facts
-        className="sheet-facts"
-        facts={[
-          ...stops.map(({ kind, label, address }) => [label ?? words.stop[kind], address]),
-          ...PRINTED.map((field) => factOf(job, field, words)),
-          [words.job.cancelledBecause, job.cancelReason],
-        ]}
-      />
-      <DeskMap {...ON_PAPER} label={words.job.route} stops={stops} track={track} />
+      <div className="sheet-trip">
+        <Facts
+          facts={[
+            ...stops.map(({ kind, label, address }) => [label ?? words.stop[kind], address]),
+            ...PRINTED.map((field) => factOf(job, field, words)),
+            [words.status.cancelled, job.cancelReason && words.dayAndTime(job.endedAt)],
+            [words.job.cancelledBecause, job.cancelReason],
+          ]}
+        />
+        <DeskMap {...ON_PAPER} label={words.job.route} stops={stops} track={track} />
+      </div>
       <Report job={job} />
       {job.assignments.length > 0 && (
         <Section title={words.sheet.trucks}>
-          {job.assignments.map((held) => (
-            <Assignment key={held.seq} job={job} held={held} log={log} />
-          ))}
+          <Trucks job={job} log={log} />
         </Section>
       )}
       {corrections.length > 0 && (

@@ -12,12 +12,11 @@
   border: 1px solid var(--rule);
   background: var(--page);
   color: var(--text);
-  font-size: 13px;
+  gap: 0.9em;
   print-color-adjust: exact;
 }
 
 .sheet header {
-  align-items: start;
   padding-bottom: 8px;
   border-bottom: 3px solid var(--brand);
 }
@@ -27,11 +26,11 @@
 }
 
 .sheet :is(small, dt, thead) {
-  font-size: 11px;
+  font-size: 0.85em;
 }
 
 .sheet section {
-  gap: 5px;
+  gap: 0.3em;
   break-inside: avoid;
 }
 
@@ -39,26 +38,30 @@
   padding-block: 2px;
 }
 
+.sheet .timeline td {
+  width: auto;
+  white-space: normal;
+}
+
 /* The map takes the room that the rest leaves. */
+.sheet-trip {
+  display: grid;
+  flex: 1;
+  grid-template-columns: 2fr 3fr;
+  gap: 15px;
+}
+
+.sheet-trip dl {
+  gap: 0.45em;
+}
+
 .sheet .map {
-  flex: 1 0 50mm;
   height: auto;
+  min-height: 70mm;
 }
 
 .sheet .map > * {
   position: absolute;
-}
-
-.sheet-facts {
-  display: grid;
-  grid-template-columns: repeat(3, 1fr);
-  gap: 6px 15px;
-}
-
-.sheet-steps {
-  display: grid;
-  grid-template-columns: repeat(7, 1fr);
-  gap: 5px;
 }
 
 @media screen and (width < 840px) {
