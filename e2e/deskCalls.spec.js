@@ -3,7 +3,7 @@ import { minuteOf } from "../desk/days.js";
 import { placesFileIn } from "../server/places/placesFile.js";
 import { mapFolder } from "../server/streets/mapFolder.js";
 import { expect, NEW_JOB, test, townTest } from "./deskFixtures.js";
-import { importTown, PICKUP, YARD } from "./town.js";
+import { importTown, PICKUP, ROADSIDE, YARD } from "./town.js";
 
 // Version 1.0.0 listed no places when it imported a map.
 const importWithoutPlaces = async (dataDir) => {
@@ -96,6 +96,28 @@ townTest(
   },
 );
 
+townTest(
+  "a click on the map gives a roadside job its drop-off, and leaves its pickup",
+  async ({ page, desk, dispatch }) => {
+    const job = await dispatch.offer([], ROADSIDE);
+    await desk.open(job);
+    await desk.button("Edit").click();
+    await page.getByLabel("Service").selectOption("Tow");
+    await expect(page.getByRole("radio", { name: "Drop-off" })).toBeChecked();
+    await desk.button("Close").click();
+    await desk.answer("Yes");
+
+    await desk.button("Turn into a tow").click();
+    await desk.dialog.locator(".is-picking").click({ position: { x: 30, y: 190 } });
+    await desk.fill({ "Drop-off address": "The owner's garage" });
+    await desk.submit("Save");
+    expect(await dispatch.get(`/dispatch/jobs/${job.id}`)).toMatchObject({
+      service: "tow",
+      pickupLat: job.pickupLat,
+    });
+  },
+);
+
 oldMapTest(
   "a map shows without a reload, says if it has no places, and its ranking follows the trucks",
   async ({ page, desk, dispatch, phone, server }) => {
@@ -141,9 +163,14 @@ test("with no map, a job is saved from pasted places, offered later and cancelle
   await expect(desk.dialog).toContainText("No map has been imported");
   await page.getByLabel("Pick a stop").click({ position: { x: 10, y: 10 } });
   await expect(page.getByLabel("Pickup coordinates")).toBeEmpty();
-  await desk.fill({ ...NEW_JOB, "Drop-off coordinates": "near the garage" });
-  await desk.button("Save without offer").click();
-  await expect(desk.dialog.getByRole("alert")).toContainText("Drop-off coordinates cannot be read");
+  await desk.fill({ ...NEW_JOB, "Drop-off coordinates": "" });
+  await desk.fill({ "Drop-off address": "Southgate Garage" });
+  await expect(desk.dialog).not.toContainText("The pin is still");
+  await desk.expectRefusal("Save without offer", "Set the pin");
+  for (const unreadable of ["near the garage", "9G8F+6X"]) {
+    await desk.fill({ "Drop-off coordinates": unreadable });
+    await desk.expectRefusal("Save without offer", "Drop-off coordinates cannot be read");
+  }
 
   await page.keyboard.press("Escape");
   await desk.answer("No");
@@ -151,7 +178,7 @@ test("with no map, a job is saved from pasted places, offered later and cancelle
   await expect(page.getByRole("alertdialog")).toContainText("Discard");
   await page.keyboard.press("Escape");
   await expect(page).toHaveURL(/view=jobs/);
-  await desk.fill({ "Drop-off coordinates": NEW_JOB["Drop-off coordinates"] });
+  await desk.fill({ "Drop-off coordinates": "75grmmg3+h6" });
   await desk.submit("Save without offer");
   await expect(desk.job).toContainText(/No driver yet.*Not offered/);
   expect(await driver.get("/jobs")).toEqual([]);
@@ -160,7 +187,7 @@ test("with no map, a job is saved from pasted places, offered later and cancelle
   await page.getByLabel("By hand").check();
   await desk.submit("Send offer");
   const [job] = await driver.get("/jobs");
-  expect(job).toMatchObject({ reference: "TOW-77", pickupLat: 19.4326, dropLng: -99.11 });
+  expect(job).toMatchObject({ reference: "TOW-77", pickupLat: 19.4326, dropLng: -103.346937 });
 
   await desk.button("Cancel job").click();
   await desk.fill({ Reason: "Customer left" });
@@ -194,10 +221,16 @@ test("a roadside job is booked ahead from a link and a Plus Code, and turned int
     Vehicle: "Grey Versa",
     "Contact phone (optional)": "3312345678 - 3387654321",
     "Payer (optional)": "Seguros Atlas",
-    "Time of the call (optional)": requestedAt,
     "Hold until (optional)": holdUntil,
-    "Due at the pickup (optional)": dueAt,
+    "Due at the pickup (optional)": inHours(12),
   });
+  await desk.expectRefusal("Send offer", "before the hold ends");
+  await desk.fill({
+    "Due at the pickup (optional)": dueAt,
+    "Time of the call (optional)": inHours(11),
+  });
+  await desk.expectRefusal("Send offer", "The call cannot have come that late");
+  await desk.fill({ "Time of the call (optional)": requestedAt });
   await desk.submit("Send offer");
   await expect(desk.job).toContainText(/Booked.*Held until.*Roadside.*Seguros Atlas/);
   await expect(desk.job.getByRole("link", { name: /Call.*8765/ })).toHaveAttribute(
@@ -223,6 +256,7 @@ test("a roadside job is booked ahead from a link and a Plus Code, and turned int
   await expect(desk.job).not.toContainText("Automatic offer");
 
   await desk.button("Turn into a tow").click();
+  await expect(page.getByLabel("Drop-off address")).toBeFocused();
   await desk.fill({ "Drop-off address": "75GRMMG3+H6" });
   await page.getByRole("listbox").getByRole("option", { name: "Pin" }).click();
   await desk.submit("Save");

@@ -41,6 +41,25 @@ test("a call is offered automatically unless told otherwise, and the desk sees w
   await expect(desk.region("Timeline")).toContainText(/Ana: Too heavy.*Accepted Bo/);
 });
 
+test("a job that was offered automatically is handed over automatically too", async ({
+  desk,
+  dispatch,
+  phone,
+}) => {
+  const [ana] = await lineUp({ dispatch, phone }, ["Ana", "Bo"]);
+  const job = await dispatch.offer([], { autoOffer: true });
+  await desk.open(job);
+  await expect(desk.job).toContainText("Ana (waiting)");
+  await ana.post(`/jobs/${job.id}/accept`);
+  await dispatch.offer([]);
+  await dispatch.offer([], { holdUntil: phone.stamp(-60 * MINUTE_MS) });
+  await desk.button("Reassign").click();
+  await expect(desk.dialog).toContainText("These times leave out 1 other waiting call");
+  await desk.fill({ Reason: "Clutch" });
+  await desk.submit("Reassign");
+  await expect(desk.job).toContainText(/Offered to Bo \(waiting\).*· Automatic offer/);
+});
+
 test("by hand, only a driver who can take the job is ticked, and one about to finish is ranked", async ({
   page,
   desk,
@@ -103,4 +122,6 @@ test("waiting calls come most urgent first, with their wait and time due, and ar
   await expect(desk.region("Waiting for a truck")).toContainText(/Tomorrow.*Booked.*Held until/);
   const pins = page.getByLabel("Drivers on duty").locator(".street-map-stop");
   await expect(pins).toHaveText(["Promised", "Old", "Fresh"]);
+  // They are at one place, where only the most urgent can be named.
+  await expect(pins.getByText(/./).filter({ visible: true })).toHaveText(["Promised"]);
 });

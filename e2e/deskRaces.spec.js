@@ -33,6 +33,31 @@ test("a job sent again after a lost answer is one job, as the form now has it", 
   expect(await dispatch.get("/dispatch/jobs?q=TOW-77")).toHaveLength(2);
 });
 
+test("a tow whose answer was lost gives way to the roadside job that the form now has, if asked to", async ({
+  page,
+  desk,
+  dispatch,
+}) => {
+  await desk.open();
+  await desk.button("New job").click();
+  await desk.fill(NEW_JOB);
+  await desk.loseAnswer("Send offer", "**/dispatch/jobs");
+  await page.getByLabel("Service").selectOption("Roadside");
+  await desk.button("Send offer").click();
+  expect(await desk.answer("No")).toContain("did make this job, as a tow");
+  expect(await dispatch.get("/dispatch/jobs")).toMatchObject([{ status: "offered" }]);
+
+  await page.route("**/cancel", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await desk.button("Send offer").click();
+  await desk.answer("Yes");
+  await expect(desk.dialog.getByRole("alert")).toContainText("No answer");
+  await desk.submit("Send offer");
+  expect(await dispatch.get("/dispatch/jobs")).toMatchObject([
+    { service: "roadside", status: "offered", autoOffer: true },
+    { service: "tow", cancelCode: "duplicate" },
+  ]);
+});
+
 test("an offer sent again after a lost answer reaches a driver who was ticked in between", async ({
   desk,
   dispatch,
@@ -169,4 +194,7 @@ test("a driver, a truck and a key sent again after a lost answer are one each, a
 
   const keys = await addTwice("Company", "key", "Make key", { Name: "Mrta" }, { Name: "Marta" });
   expect(keys.map(({ name }) => name).sort()).toEqual(["Harbour Towing", "Marta"]);
+  await desk.button("Revoke", desk.row("Marta")).click();
+  await desk.loseAnswer("Revoke", "**/dispatch/keys/*");
+  await desk.submit("Revoke");
 });

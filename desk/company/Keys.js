@@ -20,9 +20,7 @@ const NewKeyDialog = ({ onMade, onClose }) => {
   const add = (body, idempotencyKey) =>
     addKey({ body, idempotencyKey }).catch(
       ifMadeBefore(async (id) => {
-        await revokeKey({ id }).catch((refused) => {
-          if (refused.code !== "not_found") throw refused;
-        });
+        await revokeKey({ id });
         return add(body, id);
       }),
     );

@@ -53,7 +53,8 @@ export const createDescriber = (language, times) => {
     };
   };
 
-  const headlineOf = ({ status, service, isReplacingTruck }) => {
+  const headlineOf = ({ status, service, isReplacingTruck, isBooked }) => {
+    if (isBooked) return words.booked;
     if (isReplacingTruck && !hasEnded(status))
       return isActive(status) ? words.replacing : words.findingAnother;
     return (service === "roadside" && words.roadside[status]) || words.headline[status];

@@ -9,7 +9,7 @@ const [toJob, toDriver, toTruck] = ["jobs", "drivers", "trucks"].map((brings) =>
 const CHANGES = {
   changeCompany: ["PATCH", "company", { refreshes: "Company" }],
   addKey: ["POST", "keys", { refreshes: "Keys" }],
-  revokeKey: ["DELETE", "keys/:id", { refreshes: "Keys" }],
+  revokeKey: ["DELETE", "keys/:id", { refreshes: "Keys", doneIf: "not_found" }],
   addDriver: ["POST", "drivers", toDriver],
   changeDriver: ["PATCH", "drivers/:id", toDriver],
   endDuty: ["POST", "drivers/:id/end-duty", toDriver],
@@ -38,14 +38,19 @@ const CHANGES = {
 
 /**
  * The named change, as a function that resolves with the answer or throws the refusal. It takes
- * `{id, body, query, idempotencyKey}`, and puts its ids in the path.
+ * `{id, body, query, idempotencyKey}`, and puts its ids in the path. `doneIf` is the refusal that
+ * only says that an earlier try, or a colleague, has done it.
  */
 export const useChange = (name) => {
   const dispatch = useDispatch();
-  const [method, pattern, { refreshes, ...options } = {}] = CHANGES[name];
+  const [method, pattern, { refreshes, doneIf, ...options } = {}] = CHANGES[name];
   return (call) => {
     const path = pattern.replace(/:(\w+)/g, (_, id) => call[id]);
     const refresh = () => refreshes && dispatch(api.util.invalidateTags([refreshes]));
-    return dispatch(request({ ...call, ...options, method, path })).finally(refresh);
+    return dispatch(request({ ...call, ...options, method, path }))
+      .catch((refused) => {
+        if (!doneIf || refused.code !== doneIf) throw refused;
+      })
+      .finally(refresh);
   };
 };

@@ -58,6 +58,10 @@
   font-size: 0.875rem;
 }
 
+.job-card .row:has(.flag) {
+  gap: 3px;
+}
+
 .figure {
   flex: none;
   max-width: 60%;
@@ -97,7 +101,7 @@
 }
 
 .overview .map {
-  height: 48vh;
+  height: 58vh;
 }
 
 :is(.job, dialog) .notice {
@@ -249,6 +253,10 @@ dialog .map > * {
 
   .jobs.has-job {
     grid-template-rows: 100%;
+  }
+
+  .overview .map {
+    height: 30vh;
   }
 
   .has-job .side {

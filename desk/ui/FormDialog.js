@@ -4,14 +4,20 @@ import { useWords } from "../words/useWords.js";
 import Form from "./Form.js";
 import { Ask } from "./Question.js";
 
-/** A form in a modal dialog, which closes once `onSubmit` succeeds and asks before losing text. */
-const FormDialog = ({ title, wide, buttons, onSubmit, onClose, ...form }) => {
+/**
+ * A form in a modal dialog, which closes once `onSubmit` succeeds and asks before losing text.
+ * Typing `startsAt` the field of that name, or else the first.
+ */
+const FormDialog = ({ title, wide, startsAt, buttons, onSubmit, onClose, ...form }) => {
   const words = useWords();
   const ask = useContext(Ask);
   const dialog = useRef(null);
   const isTouched = useRef(false);
   const titleId = useId();
-  useLayoutEffect(() => dialog.current.showModal(), []);
+  useLayoutEffect(() => {
+    dialog.current.showModal();
+    if (startsAt) dialog.current.querySelector(`[name=${startsAt}]`).focus();
+  }, [startsAt]);
 
   const leave = async () => {
     if (isTouched.current && !(await ask(words.form.discard))) return false;

@@ -120,8 +120,10 @@ export default {
     unanswered: () => "The offer ran out.",
     reached_nobody: () => "No driver who can still answer is free.",
     truck_silent: ({ span }) => `No position for ${span}.`,
-    not_moving: ({ span }) => `The truck has stood for ${span}, away from its stop.`,
-    late: ({ time }) => `The truck is not at the pickup yet (due ${time}).`,
+    not_moving: ({ span }) =>
+      `The truck is away from its stop, and has not been seen to move for ${span}.`,
+    late: ({ time, isAhead }) =>
+      `${isAhead ? "The truck is not expected in time" : "No truck is at the pickup yet"} (due ${time}).`,
   },
 
   fields: {
@@ -224,6 +226,7 @@ export default {
     timeUncertain: "A clock was wrong during this job, so its times may be.",
     distanceUncertain: "A clock was wrong during this job, so its distances may be.",
     unknown: "Not known",
+    notTapped: "Not tapped",
   },
   sheet: {
     title: "Job sheet",
@@ -264,6 +267,9 @@ export default {
   newJob: {
     title: "New job",
     withoutOffer: "Save without offer",
+    replaceTow:
+      "Your earlier try did make this job, as a tow. Cancel that one, and make the roadside job in its place?",
+    replacedTow: "It is a roadside job, not a tow.",
   },
   stops: {
     address: { pickup: "Pickup address", dropoff: "Drop-off address" },
@@ -313,6 +319,8 @@ export default {
       noneNear: "No free truck has a recent position.",
       ranked: "Soonest to the pickup first.",
     },
+    otherCalls: (count) =>
+      `These times leave out ${count === 1 ? "1 other waiting call" : `${count} other waiting calls`}.`,
     map: "The nearest free trucks",
     seconds: "Seconds to answer",
     allFree: "Choose all free",
@@ -352,7 +360,7 @@ export default {
   cancel: {
     title: (reference) => `Cancel ${reference}`,
     submit: "Cancel job",
-    effect: "This cannot be undone. The driver sees the reason.",
+    effect: "This cannot be undone. The driver sees the reason, and it is on the job sheet.",
   },
   correction: {
     label: "Correct",
@@ -494,13 +502,17 @@ export default {
       "Your earlier try did arrive, without these changes. Check it before you send this as well.",
     too_many_keys: "The company has too many keys. Revoke one first.",
     last_owner_key: "This is the last owner's key. Make another first.",
-    not_found: "That does not exist, or belongs to another company.",
+    not_found:
+      "The server does not have that. It may be another company's, or newer than a backup that was restored.",
     invalid: {
       required: "Fill this in.",
       empty: "Fill this in.",
       too_short: ({ limit }) => `Use at least ${limit} characters.`,
       too_long: ({ limit }) => `Too long. The limit is ${limit}.`,
-      out_of_range: "That value is out of range.",
+      out_of_range: ({ field }) =>
+        field === "requestedAt"
+          ? "The call cannot have come that late. Check the day and the hour."
+          : "That value is out of range.",
       not_allowed: "That choice is not allowed.",
       bad_format: "That cannot be read. Check what you typed.",
       outer_spaces: "Remove the spaces at the start and at the end.",
@@ -509,6 +521,8 @@ export default {
     },
     bad_coordinates: ({ kind }) =>
       `${kind === "pickup" ? "Pickup" : "Drop-off"} coordinates cannot be read. Give latitude, then longitude, like 19.4326, -99.1332, or a link with a pin.`,
+    no_pin: "Set the pin: choose a suggestion for the address, or paste coordinates or a link.",
+    due_too_early: "That is before the call, or before the hold ends. Check the day and the hour.",
     days_reversed: "The last day is before the first.",
     impossible_time: "Give a time between the previous step and now.",
     no_driver: "Choose at least one driver to offer the job to.",
@@ -528,8 +542,6 @@ export default {
       `This job has changed since you opened the form:\n${lines.join("\n")}\nNothing was done. Press the button again to go ahead anyway.`,
     cancelled_meanwhile: ({ cancelReason }) =>
       `This job has already been cancelled: ${cancelReason}`,
-    made_as_tow:
-      "Your earlier try did make this job, as a tow. Keep it so, or cancel it and take the call again.",
     nothing_changed: "Change at least one detail.",
     roadside_job: "A roadside job has no waybill. Turn it into a tow first.",
     job_open: "This job has not ended. Close this and use Edit.",

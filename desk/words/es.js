@@ -120,8 +120,10 @@ export default {
     unanswered: () => "La oferta venció.",
     reached_nobody: () => "Ningún operador que aún pueda responder está libre.",
     truck_silent: ({ span }) => `Sin ubicación desde hace ${span}.`,
-    not_moving: ({ span }) => `La grúa lleva ${span} detenida, lejos de su parada.`,
-    late: ({ time }) => `La grúa aún no llega al origen (cita: ${time}).`,
+    not_moving: ({ span }) =>
+      `La grúa está lejos de su parada y no se le ha visto avanzar en ${span}.`,
+    late: ({ time, isAhead }) =>
+      `${isAhead ? "Se estima que la grúa no llegará a tiempo" : "Aún no llega ninguna grúa al origen"} (cita: ${time}).`,
   },
 
   fields: {
@@ -226,6 +228,7 @@ export default {
     distanceUncertain:
       "Un reloj falló durante este servicio, así que sus distancias pueden estar mal.",
     unknown: "Sin dato",
+    notTapped: "Sin confirmar",
   },
   sheet: {
     title: "Hoja de servicio",
@@ -267,6 +270,9 @@ export default {
   newJob: {
     title: "Nuevo servicio",
     withoutOffer: "Guardar sin ofrecer",
+    replaceTow:
+      "Tu intento anterior sí creó este servicio, como arrastre. ¿Cancelarlo y crear el auxilio vial en su lugar?",
+    replacedTow: "Es un auxilio vial, no un arrastre.",
   },
   stops: {
     address: { pickup: "Dirección de origen", dropoff: "Dirección de destino" },
@@ -316,6 +322,8 @@ export default {
       noneNear: "Ninguna grúa libre tiene una ubicación reciente.",
       ranked: "Primero las que llegan antes al origen.",
     },
+    otherCalls: (count) =>
+      `Estos tiempos no cuentan ${count === 1 ? "otro servicio" : `otros ${count} servicios`} en espera.`,
     map: "Las grúas libres más cercanas",
     seconds: "Segundos para responder",
     allFree: "Elegir a todos los libres",
@@ -355,7 +363,7 @@ export default {
   cancel: {
     title: (reference) => `Cancelar ${reference}`,
     submit: "Cancelar servicio",
-    effect: "No se puede deshacer. El operador verá el motivo.",
+    effect: "No se puede deshacer. El operador verá el motivo, y sale en la hoja de servicio.",
   },
   correction: {
     label: "Corregir",
@@ -499,13 +507,17 @@ export default {
       "Tu intento anterior sí llegó, sin estos cambios. Revísalo antes de enviar también este.",
     too_many_keys: "La empresa tiene demasiadas claves. Anula una primero.",
     last_owner_key: "Es la última clave de propietario. Crea otra primero.",
-    not_found: "Eso no existe o es de otra empresa.",
+    not_found:
+      "El servidor no tiene eso. Puede ser de otra empresa, o posterior a un respaldo que se restauró.",
     invalid: {
       required: "Falta este dato.",
       empty: "Falta este dato.",
       too_short: ({ limit }) => `Usa al menos ${limit} caracteres.`,
       too_long: ({ limit }) => `Es demasiado largo. El límite es ${limit}.`,
-      out_of_range: "Ese valor está fuera de rango.",
+      out_of_range: ({ field }) =>
+        field === "requestedAt"
+          ? "La llamada no pudo ser tan tarde. Revisa el día y la hora."
+          : "Ese valor está fuera de rango.",
       not_allowed: "Esa opción no está permitida.",
       bad_format: "No se puede leer. Revisa lo que escribiste.",
       outer_spaces: "Quita los espacios del principio y del final.",
@@ -514,6 +526,8 @@ export default {
     },
     bad_coordinates: ({ kind }) =>
       `No se pueden leer las coordenadas de ${kind === "pickup" ? "origen" : "destino"}. Pon la latitud y luego la longitud, como 19.4326, -99.1332, o un enlace con un pin.`,
+    no_pin: "Falta el pin: elige una sugerencia para la dirección, o pega coordenadas o un enlace.",
+    due_too_early: "Es antes de la llamada o de que termine la pausa. Revisa el día y la hora.",
     days_reversed: "El último día es anterior al primero.",
     impossible_time: "Pon una hora entre el paso anterior y ahora.",
     no_driver: "Elige al menos un operador al que ofrecer el servicio.",
@@ -532,8 +546,6 @@ export default {
     changed_meanwhile: ({ lines }) =>
       `Este servicio cambió desde que abriste el formulario:\n${lines.join("\n")}\nNo se hizo nada. Pulsa el botón otra vez para seguir de todos modos.`,
     cancelled_meanwhile: ({ cancelReason }) => `Este servicio ya se canceló: ${cancelReason}`,
-    made_as_tow:
-      "Tu intento anterior sí creó este servicio, como arrastre. Déjalo así, o cancélalo y captúralo de nuevo.",
     nothing_changed: "Cambia al menos un dato.",
     roadside_job: "Un auxilio vial no lleva carta porte. Primero conviértelo en arrastre.",
     job_open: "Este servicio no se ha cerrado. Cierra esto y usa Editar.",

@@ -1,4 +1,5 @@
 import { SHARED_WORDS } from "@tow/rules";
+import L from "leaflet";
 import { createCluster } from "./cluster.js";
 import { clusterTrucks } from "./clusterTrucks.js";
 import { addMarker, pillOf, setPill } from "./pill.js";
@@ -10,6 +11,11 @@ const BEYOND_VIEW = 0.25;
 
 /** In a short map, markers at full size would hide the route between them. */
 export const markerScale = (map) => (map.getSize().y < SHORT_MAP_PX ? 0.8 : 1);
+
+const boxOf = (element) => {
+  const { left, top, right, bottom } = element.getBoundingClientRect();
+  return L.bounds([left, top], [right, bottom]);
+};
 
 const createStop = (map, stop) => {
   const marker = addMarker(map, stop, `street-map-stop is-${stop.kind}`);
@@ -71,10 +77,21 @@ export const createMarkers = (map, onTruckGlide) => {
     return Math.max(-half, Math.min(inView - x, half));
   };
 
+  /** Among many stops, a name that would cover an earlier one waits for a closer zoom. */
+  const thinOut = (pills) => {
+    const kept = [];
+    pills.map(boxOf).forEach((box, at) => {
+      const isCovering = pills.length > 2 && kept.some((other) => other.overlaps(box));
+      if (!isCovering) kept.push(box);
+      pills[at].style.visibility = isCovering ? "hidden" : "";
+    });
+  };
+
   const arrange = () => {
     map.getContainer().style.setProperty("--scale", markerScale(map));
     const all = [...namedStops(), ...trucks.markers(), ...clusters.markers()];
     all.map(shiftOf).forEach((px, at) => pillOf(all[at]).style.setProperty("--shift", `${px}px`));
+    thinOut(namedStops().map(pillOf));
   };
 
   return {

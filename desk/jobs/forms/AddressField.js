@@ -1,9 +1,9 @@
-import { parseCoordinates } from "@tow/rules";
 import { useId, useState } from "react";
 import { api } from "../../store/api.js";
 import Field from "../../ui/Field.js";
 import { useSettled } from "../../ui/useSettled.js";
 import { useWords } from "../../words/useWords.js";
+import { readPin } from "./stops.js";
 
 const SHORTEST_QUERY = 2;
 const LONGEST_QUERY = 2000;
@@ -33,7 +33,7 @@ const AddressField = ({ value, onChange, onChoose, ...field }) => {
   };
   // Coordinates, a link or a Plus Code name one place, so there is nothing to choose among.
   const leave = () => {
-    const pin = isCurrent ? places.find(({ kind }) => kind === "pin") : parseCoordinates(typed);
+    const pin = isCurrent ? places.find(({ kind }) => kind === "pin") : readPin(typed);
     if (isOpen && pin) onChoose({ address: value, ...pin });
     setOpen(false);
   };

@@ -1,3 +1,6 @@
+import { waitingSince } from "@tow/rules";
+import { serverNow } from "../../clock.js";
+import { refusal } from "../../refusal.js";
 import Field from "../../ui/Field.js";
 import SelectField from "../../ui/SelectField.js";
 import { useWords } from "../../words/useWords.js";
@@ -17,6 +20,17 @@ const typedOf = (job, name) => {
   return value && PLAIN_DETAILS[name].type === "time" ? minuteOf(value) : value;
 };
 
+// The fields hold whole minutes.
+const isTooEarly = (times) => Date.parse(times.dueAt) + 60_000 <= waitingSince(times);
+
+// Most often it is the wrong half of the day, or the wrong day. Times left alone are not judged.
+const checkDue = (details, job = { requestedAt: serverNow() }) => {
+  if (details.dueAt && isTooEarly({ ...job, ...details }) && !isTooEarly(job)) {
+    throw refusal("due_too_early", { field: "dueAt" });
+  }
+  return details;
+};
+
 /** The plain details among a form's values. A time of `job` that was left alone keeps its seconds. */
 export const readDetails = (values, job) => {
   const read = (name) => {
@@ -29,7 +43,7 @@ export const readDetails = (values, job) => {
   const names = Object.keys(values).filter(
     (name) => name in PLAIN_DETAILS && (values[name] || name !== ALWAYS_SET),
   );
-  return Object.fromEntries(names.map((name) => [name, read(name)]));
+  return checkDue(Object.fromEntries(names.map((name) => [name, read(name)])), job);
 };
 
 /** The control for a plain detail, as its row of the table describes it. `none` names no choice. */

@@ -1,4 +1,4 @@
-import { stopsOf } from "@tow/rules";
+import { STOP_FIELDS, stopsOf } from "@tow/rules";
 import { useChange } from "../../store/changes.js";
 import FormDialog from "../../ui/FormDialog.js";
 import { isEmpty } from "../../ui/formValues.js";
@@ -33,6 +33,7 @@ const EditJobDialog = ({ job, asTow, onClose }) => {
     <FormDialog
       wide
       title={words.form.editOf(job.reference)}
+      startsAt={asTow && STOP_FIELDS.dropoff.address}
       submitLabel={words.form.save}
       onSubmit={save}
       onClose={onClose}

@@ -1,9 +1,10 @@
 import { stopsOf } from "@tow/rules";
 import { useState } from "react";
 import { openJob } from "../../hashRoute.js";
-import { refusal } from "../../refusal.js";
+import { ifMadeBefore } from "../../refusal.js";
 import { useChange } from "../../store/changes.js";
 import FormDialog from "../../ui/FormDialog.js";
+import { useAskFirst } from "../../ui/Question.js";
 import { useWords } from "../../words/useWords.js";
 import OfferFields, { WithoutOffer } from "./OfferFields.js";
 import StopPicker from "./StopPicker.js";
@@ -17,6 +18,8 @@ import { useStops } from "./useStops.js";
 const NewJobDialog = ({ onClose }) => {
   const words = useWords();
   const addJob = useChange("addJob");
+  const [fetchJob, cancelJob] = [useChange("fetchJob"), useChange("cancelJob")];
+  const askFirst = useAskFirst();
   const catchUp = useCatchUp();
   const askIfReferenceOpen = useReferenceCheck();
   const editor = useStops(stopsOf({}));
@@ -24,15 +27,26 @@ const NewJobDialog = ({ onClose }) => {
   const [truckType, setTruckType] = useState(null);
   const offer = useOffer({ pickup: editor.stops[0].place, truckType });
 
+  // A tow never turns back, so one that an earlier try made has to give way to the roadside job.
+  const withdrawIfTow = ifMadeBefore(async (id) => {
+    const { service, cancelReason } = await fetchJob({ id });
+    if (cancelReason === words.newJob.replacedTow) return true;
+    if (editor.isTow || service !== "tow") return false;
+    await askFirst(words.newJob.replaceTow);
+    return cancelJob({ id, body: { reason: words.newJob.replacedTow, code: "duplicate" } });
+  });
+
   const create = async (values, { idempotencyKey }) => {
     const trip = readTrip(values);
     const [details, offered] = [Object.assign({}, ...trip), offer.read(values)];
     await askAboutStops(details);
     const order = { service: values.service, ...details, ...offered };
-    const add = (body) => addJob({ body, idempotencyKey });
-    const job = await askIfReferenceOpen(order, add).catch(catchUp(trip, offered));
-    if (job.service === "tow" && !editor.isTow) throw refusal("made_as_tow", { field: "service" });
-    openJob(job);
+    const add = (key) =>
+      askIfReferenceOpen(order, (body) => addJob({ body, idempotencyKey: key })).catch(
+        async (refused) =>
+          (await withdrawIfTow(refused)) ? add(refused.id) : catchUp(trip, offered)(refused),
+      );
+    openJob(await add(idempotencyKey));
   };
 
   return (

@@ -1,7 +1,10 @@
 import { LIMITS } from "@tow/rules";
+import { useSelector } from "react-redux";
+import { selectFleet, selectWaitingJobs } from "../../store/selectors.js";
 import Field, { useFieldRefusal } from "../../ui/Field.js";
 import WindowedList from "../../ui/WindowedList.js";
 import { useWords } from "../../words/useWords.js";
+import { isBooked } from "../waiting.js";
 import DriverChoice from "./DriverChoice.js";
 
 const ROW_PX = 48;
@@ -14,11 +17,18 @@ const rankingNoteOf = ({ ids, hasPickup, ranking }) => {
   return ranking.currentData.length > 0 ? "ranked" : "noneNear";
 };
 
+// The ranking takes no account of these, so alone it would have a caller promised too much.
+const countOtherCalls = (state, job) =>
+  selectWaitingJobs(state).filter(
+    (other) => other.id !== job?.id && !isBooked(other, selectFleet(state).now),
+  ).length;
+
 /** The drivers of `offer`, which comes from `useOffer`, and their time to answer. */
 const OfferFields = ({ offer }) => {
   const { offer: words } = useWords();
   const { ids, ranked, free, chosen, setChosen, isAutomatic, setAutomatic } = offer;
   const refused = useFieldRefusal("offerTo", chosen.join());
+  const otherCalls = useSelector((state) => countOtherCalls(state, offer.job));
   const toggle = (id) =>
     setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
 
@@ -47,6 +57,9 @@ const OfferFields = ({ offer }) => {
           <small className="muted">
             {isAutomatic && words.automaticHint} {words.ranking[rankingNoteOf(offer)]}
           </small>
+        )}
+        {ranked.length > 0 && otherCalls > 0 && (
+          <small className="flag">{words.otherCalls(otherCalls)}</small>
         )}
         <div className="choices scrolls">
           <WindowedList ids={ids} rowPx={ROW_PX}>

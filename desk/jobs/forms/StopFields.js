@@ -26,6 +26,8 @@ const StopFields = ({ editor }) => {
         label={words.coordinates[kind]}
         name={STOP_FIELDS[kind].lat}
         placeholder={words.paste}
+        required={false}
+        aria-required
         value={coordinates}
         hint={hintOf(kind, doubts)}
         error={coordinates && !place && refusal({ code: "bad_coordinates", kind })}

@@ -1,18 +1,26 @@
 import { distanceM, parseCoordinates, STOP_FIELDS } from "@tow/rules";
+import plusCodes from "pluscodes";
 import { refusal } from "../../refusal.js";
 import { api } from "../../store/api.js";
 import { useAskFirst } from "../../ui/Question.js";
 import { useWords } from "../../words/useWords.js";
 
 const FAR_OFF_MAP_M = 20_000;
+const WHOLE_PLUS_CODE = /^\w{8}\+\w{2,3}$/;
+
+/** The place that coordinates, a map link or a whole Plus Code name, or null. */
+export const readPin = (text) => {
+  const area = WHOLE_PLUS_CODE.test(text.trim()) && plusCodes.decode(text.trim().toUpperCase());
+  return parseCoordinates(area ? `${area.latitude}, ${area.longitude}` : text);
+};
 
 /** Each stop's fields for the API, from the values of a form that holds `StopFields`. */
 export const readStops = (values) =>
   Object.entries(STOP_FIELDS)
     .filter(([, { address }]) => address in values)
     .map(([kind, { address, lat, lng }]) => {
-      const place = parseCoordinates(values[lat]);
-      if (!place) throw refusal("bad_coordinates", { field: lat, kind });
+      const place = readPin(values[lat]);
+      if (!place) throw refusal(values[lat] ? "bad_coordinates" : "no_pin", { field: lat, kind });
       return { [address]: values[address], [lat]: place.lat, [lng]: place.lng };
     });
 

@@ -52,8 +52,8 @@ export const useOffer = ({ pickup, job, truckType = job?.truckType }) => {
     !selectObstacle(state, id, job);
   const candidates = free.length === 1 ? free : rankedIds.filter((id) => free.includes(id));
   const proposed = useSelector((state) => candidates.find((id) => isSuitable(state, id)));
-  // Whoever offers a job that is automatic already means to do it by hand.
-  const [isAutomatic, setAutomatic] = useState(!job?.autoOffer);
+  // Whoever offers a job that is being offered automatically means to do it by hand.
+  const [isAutomatic, setAutomatic] = useState(!(job?.autoOffer && job.status === "offered"));
   const [ticked, setTicked] = useState(null);
   const listed = new Set(onDuty);
   const chosen = isAutomatic ? NONE : (ticked ?? [proposed]).filter((id) => listed.has(id));

@@ -1,5 +1,6 @@
-import { formatCoordinates, parseCoordinates } from "@tow/rules";
+import { formatCoordinates } from "@tow/rules";
 import { useState } from "react";
+import { readPin } from "./stops.js";
 
 // In full, so that a stop that was not touched reads back as it was.
 const draftOf = ({ kind, address = "", lat, lng }) => ({
@@ -12,8 +13,9 @@ const draftOf = ({ kind, address = "", lat, lng }) => ({
 // What is added after a comma, such as a flat or a gate, is still at the same place.
 const stopOf = (draft) => {
   const [address, pinnedFor] = [draft.address.trim(), draft.pinnedFor.trim()];
-  const isPinLeft = Boolean(pinnedFor) && !`${address},`.startsWith(`${pinnedFor},`);
-  return { ...draft, place: parseCoordinates(draft.coordinates), isPinLeft };
+  const place = readPin(draft.coordinates);
+  const isPinLeft = Boolean(place && pinnedFor) && !`${address},`.startsWith(`${pinnedFor},`);
+  return { ...draft, place, isPinLeft };
 };
 
 /** The stops of a form, as they are typed, chosen from suggestions or picked on the map. */
@@ -36,13 +38,16 @@ export const useStops = ([pickup, dropoff], startsAsTow = Boolean(dropoff)) => {
     pins: stops.flatMap(({ kind, place }) => (place ? { kind, ...place } : [])),
     fitKey,
     isTow,
-    setTow,
+    setTow: (becomesTow) => {
+      setTow(becomesTow);
+      if (stops[0].place && !stops[0].isGuess) setPicking("dropoff");
+    },
     picking,
     setPicking,
     setAddress: (kind, address) => change(kind, () => ({ address })),
     setCoordinates: (kind, coordinates) => {
       setPin(kind, coordinates);
-      if (parseCoordinates(coordinates)) setFitKey(fitKey + 1);
+      if (readPin(coordinates)) setFitKey(fitKey + 1);
     },
     choose: (kind, { address, ...place }) => {
       const isGuess = place.guess || place.kind === "street";

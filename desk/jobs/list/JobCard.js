@@ -49,12 +49,14 @@ const JobCard = ({ id, isCurrent }) => {
         <span className="figure">{figure}</span>
       </span>
       {job.status === "offered" && <Wait job={job} />}
-      {kinds.map((kind) => (
-        <span key={kind} className="flag">
-          <Icon name="alert" />
-          {words.flags[kind]}
-        </span>
-      ))}
+      <span className="row">
+        {kinds.map((kind) => (
+          <span key={kind} className="flag">
+            <Icon name="alert" />
+            {words.flags[kind]}
+          </span>
+        ))}
+      </span>
       {uninformedOf(job).length > 0 && <State of="undelivered" />}
     </a>
   );

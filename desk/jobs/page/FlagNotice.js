@@ -12,6 +12,7 @@ const detailOf = (job, { kind, since, comment, eventId }, now, words) => {
   const step = job.events.find(({ id }) => id === eventId);
   return words.flagDetails[kind]({
     isAutomatic: job.autoOffer,
+    isAhead: Date.parse(since) > now,
     span: words.span(Math.max(0, now - Date.parse(since)) / 1000),
     time: words.time(since, now),
     step: step && words.status[step.toStatus],

@@ -34,7 +34,7 @@ const Times = ({ job, report, log }) => {
     return (
       <tr key={name}>
         <th scope="row">{words[name]}</th>
-        <td>{step ? <StepTime job={job} step={step} /> : words.unknown}</td>
+        <td>{step ? <StepTime job={job} step={step} /> : words.notTapped}</td>
         <td>{report[name] ? time(report[name], job.requestedAt) : words.unknown}</td>
       </tr>
     );

@@ -98,3 +98,7 @@ test("the company can be called on its numbers, even once the link is gone", () 
   assert.deepEqual(callsWith({ label: "555" }, { label: "556" }), ["Call Acme", "Or call 556"]);
   assert.deepEqual(callsWith(), [undefined, undefined]);
 });
+
+test("a job booked ahead does not say that a driver is being looked for", () => {
+  assert.equal(pageAt(0, { status: "offered", isBooked: true }).headline, "Your service is booked");
+});

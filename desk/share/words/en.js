@@ -17,6 +17,7 @@ export default {
     cancelled: "This tow was cancelled",
   },
   roadside: { completed: "This service is complete", cancelled: "This service was cancelled" },
+  booked: "Your service is booked",
   findingAnother: "We are finding you another driver",
   replacing: "Another truck is coming",
   detail: {

@@ -17,6 +17,7 @@ export default {
     cancelled: "Este servicio se canceló",
   },
   roadside: { completed: "Este auxilio vial terminó", cancelled: "Este auxilio vial se canceló" },
+  booked: "Tu servicio está programado",
   findingAnother: "Estamos buscando otro operador para ti",
   replacing: "Viene otra grúa",
   detail: {
