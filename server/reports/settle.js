@@ -1,6 +1,7 @@
 // A job is settled when its points have been read: its measures are stored if it has ended, its legs
 // are learned from, and a tap that only came late is no longer in the wrong place.
 import { distanceM, isRealPlace, LIMITS, stepsOf, stopOfStep } from "@tow/rules";
+import { createQueues } from "../db/turns.js";
 import { MINUTE_MS } from "../http/times.js";
 import { endFlagOfEvent } from "../jobs/attention/flags.js";
 import { findJob } from "../jobs/queries.js";
@@ -95,6 +96,8 @@ export const settleReports = async (services) => {
 /** Learns from each leg as a step ends it, after the step has been answered. */
 export const followSteps = (app, { db, jobs, readCtx, estimator, now }) => {
   const following = new Set();
+  // A leg with no points is routed sooner, and the order of legs changes what they teach.
+  const inOrder = createQueues(1);
 
   const follow = async ({ id, companyId, events }) => {
     const ctx = readCtx({ companyId });
@@ -110,7 +113,7 @@ export const followSteps = (app, { db, jobs, readCtx, estimator, now }) => {
   };
 
   jobs.onStep((job) => {
-    const work = follow(job).finally(() => following.delete(work));
+    const work = inOrder(job.companyId, () => follow(job)).finally(() => following.delete(work));
     following.add(work);
     return work;
   });

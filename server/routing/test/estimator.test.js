@@ -31,6 +31,7 @@ describe("estimates that learn from finished jobs", NEEDS_ENGINE, () => {
       .selectFrom("observations")
       .select("body")
       .where("companyId", "=", id)
+      .orderBy("seq")
       .execute();
 
   const msLearned = async (company) =>
@@ -250,6 +251,22 @@ describe("estimates that learn from finished jobs", NEEDS_ENGINE, () => {
     await relief.step(id, "on_scene", PICKUP);
     await stored(1);
     assertNear((await msLearned(company))[0], 2 * (await engineMs(GARAGE, PICKUP)), 0.01);
+  });
+
+  it("learns a burst of legs in the order of their steps, however long each takes to route", async (t) => {
+    const shift = await newShift();
+    const { roads } = server.app.services;
+    const { routeInBackground } = roads;
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    t.mock.method(roads, "routeInBackground", (trip) => held.then(() => routeInBackground(trip)), {
+      times: 1,
+    });
+    for (const factor of [1, 2, 3]) await shift.drive(factor);
+    release();
+    await shift.stored(3);
+    const ends = (await observationsOf(shift.company)).map(({ body }) => JSON.parse(body).endedAt);
+    assert.deepEqual(ends, ends.toSorted());
   });
 
   it("keeps simulated jobs out", async () => {
