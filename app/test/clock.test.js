@@ -27,6 +27,7 @@ const createBench = (firstErrorMs) => {
     sleep: (ms) => void (time.true += ms),
     set: (ms) => void (time.errorMs += ms),
     look: store,
+    setServer: (ms) => Object.assign(time, { true: time.true + ms, errorMs: time.errorMs - ms }),
     restart,
     reboot: (ms) => {
       Object.assign(time, { true: time.true + ms, uptime: 0 });
@@ -133,4 +134,9 @@ test("after two changes on a locked drive, no point is dated in the future, to b
 test("a change before hundreds of long sleeps leaves no wrong time unmarked", () => {
   const points = play(0, [["set", 60 * MINUTE], ...lockedRuns(300, MINUTE)]);
   assert.equal(points.filter((point) => isTrue(point) || point.isUncertain).length, 300);
+});
+
+test("a tap that waits while the server's clock goes back is not moved with it unmarked", () => {
+  const [tap] = play(0, [["restart"], ["tap"], ["setServer", -60 * MINUTE]]);
+  assert.equal(tap.isUncertain, true);
 });

@@ -51,7 +51,7 @@ export const createFakePhone = ({
   const { location, battery } = devices;
 
   const onKill = () => {
-    phone.kills.push(timeline.now());
+    if (system.process) phone.kills.push(timeline.now());
     [devices.ringer.isRinging, devices.display.isKeptAwake] = [false, false];
     gps.forgetBatch();
   };

@@ -31,9 +31,9 @@ export const createFakeSystem = ({ timeline, isAndroid, clock, location, battery
 
   const kill = () => {
     system.process?.kill();
+    onKill();
     Object.assign(system, { process: null, hasScreens: false });
     awaitsLeft = Infinity;
-    onKill();
     runs.endAll();
   };
 

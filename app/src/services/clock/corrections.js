@@ -31,9 +31,12 @@ export const correctSpans = (spans, errorMs) => {
   const canBeCause = ({ jumpMs }) => (errorMs > 0 ? jumpMs < 0 : jumpMs + errorMs > -TOLERANCE_MS);
   const cause = bySize.find(canBeCause) ?? spans.at(-1);
   const roomMs = errorMs + sumForwards(spans);
+  // More than every jump together: it is the server's clock that has gone back.
+  const isUnexplained = roomMs < -HARMLESS_MS;
 
   return spans.map(({ id }, index) => {
-    if (index === spans.length - 1) return { from: id, to: id, errorMs };
+    if (index === spans.length - 1)
+      return { from: id, to: id, errorMs, isUncertain: isUnexplained };
     const leastErrorMs = -sumForwards(spans.slice(0, index + 1));
     const mostErrorMs = errorMs + sumForwards(suspects.filter((span) => span.id > id));
     const guess = Math.max(leastErrorMs, Math.min(mostErrorMs, id < cause.id ? 0 : errorMs));

@@ -9,7 +9,7 @@ export const STORED_WITHIN_MS = 1000;
 
 /** Whether the app lived, with no failed write, to store what began `at` and took `tookMs`. */
 export const couldStore = ({ phone, failedWrites }, at, tookMs = 0) =>
-  ![...phone.kills, ...failedWrites].some((it) => at < it && it <= at + tookMs + STORED_WITHIN_MS);
+  ![...phone.kills, ...failedWrites].some((it) => at <= it && it <= at + tookMs + STORED_WITHIN_MS);
 
 /** A change of a clock leaves a phone in doubt from its last round trip before to its first after. */
 export const noteDoubts = (handset) => {
