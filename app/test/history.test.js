@@ -32,11 +32,12 @@ test("a job completed with no signal is in History, whole, with its thread, from
   await world.pass(15_000);
   assertListed();
 
-  loseSignal(phone);
   phone.kill();
   await world.pass(5 * 24 * 60 * MINUTE);
   await phone.launch();
   await world.moment();
+  loseSignal(phone);
+  await phone.launch();
   assert.deepEqual(phone.state().persisted.jobs, {});
   assertListed();
 });

@@ -73,6 +73,19 @@ test("a finished job is completed again, and never comes back on screen", async 
   }
 });
 
+test("a phone whose clock is set a day ahead keeps a finished job, to complete it again", async () => {
+  const { phone, job } = await world.onJob({ status: "delivered" });
+  const backup = server.backUp();
+  await world.advanceTo(phone, job, "completed");
+  phone.link.weather = slow(1000);
+  phone.app.loadTrucks();
+  await world.moment();
+  phone.setClockError(24 * 60 * MINUTE);
+  await world.pass(MINUTE);
+  await restore(backup);
+  assert.equal((await server.job(job)).status, "completed");
+});
+
 test("killed at any await of it, a step that waited follows those that were lost", () =>
   world.atEveryAwait(async (interrupt) => {
     const { phone, job } = await world.onJob();

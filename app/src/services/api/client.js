@@ -14,7 +14,7 @@ export const createApiClient = ({ request, store, clock, stream, onLinkBack }) =
     const number = (calls.made += 1);
     const epochAsked = stream.epoch();
     const outcome = await request(line, options);
-    if (outcome.kind !== "later") syncedAt = clock.now();
+    if (outcome.kind !== "later") syncedAt = outcome.serverTime ?? syncedAt;
     if (outcome.isAnswered) {
       calls.lastAnswered = Math.max(calls.lastAnswered, number);
       store.dispatch(serverAnswered(clock.now()));

@@ -43,6 +43,7 @@ export const createHttp = ({ serverUrl, adapter, appVersion, log }, clock) => {
       ...outcomeOf(response.status, response.data, response.headers["retry-after"]),
       epoch,
       syncVersion,
+      serverTime: isCacheable ? null : serverTime,
     };
   };
 };

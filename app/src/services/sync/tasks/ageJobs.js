@@ -15,12 +15,13 @@ const ENDED_KEPT_MS = 12 * 3_600_000;
 // Its screen goes on saying why it closed.
 const OFFER_KEPT_MS = 2 * 60_000;
 
-const isOld = (job, thread, now) => {
+const isOld = (job, { threads, clock }, now) => {
   if (job.status === "offered") return Date.parse(job.offerExpiresAt) + OFFER_KEPT_MS <= now;
   // From when the server heard of the end, or a late answer could bring the job back; or from when
   // the driver last read about it, since they may want to answer.
-  const touchedAt = Math.max(Date.parse(job.updatedAt), thread?.readAt ?? 0);
-  return hasEnded(job.status) && touchedAt + ENDED_KEPT_MS <= now;
+  const touchedAt = Math.max(Date.parse(job.updatedAt), threads[job.id]?.readAt ?? 0);
+  // By the server's last answer, since what looks like a day's sleep may be the clock being set.
+  return hasEnded(job.status) && touchedAt + ENDED_KEPT_MS <= clock.syncedAt;
 };
 
 const isSettled = (state, { id, status, isUnchecked }) =>
@@ -33,7 +34,7 @@ const isSettled = (state, { id, status, isUnchecked }) =>
 
 const selectSpentJobs = (state, now) =>
   Object.values(state.persisted.jobs).filter(
-    (job) => isOld(job, state.persisted.threads[job.id], now) && isSettled(state, job),
+    (job) => isOld(job, state.persisted, now) && isSettled(state, job),
   );
 
 /** Forgets old offers, and moves jobs that ended a while ago to the history, with their threads. */
