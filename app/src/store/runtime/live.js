@@ -12,8 +12,8 @@ export const live = createSlice({
     /** Whether an answer to an offer is on its way. */
     isAnswering: false,
     fix: null,
-    /** When a comment last failed to go. */
-    commentFailedAt: 0,
+    /** When a comment last failed to go, and when the link first came back after that. */
+    commentFailure: { at: 0, backAt: 0 },
     /** Comment id to "socket" or "http". A waiting comment that is not here has failed. */
     sending: {},
     /** Waybill id to `{state, share}`, where `state` is "running" or "failed". */
@@ -24,7 +24,9 @@ export const live = createSlice({
   reducers: {
     liveReset: () => live.getInitialState(),
     serverAnswered: (state, { payload: now }) => {
-      if (!state.isReachable) Object.assign(state, { isReachable: true, reachableSince: now });
+      if (state.isReachable) return;
+      Object.assign(state, { isReachable: true, reachableSince: now });
+      state.commentFailure.backAt ||= now;
     },
     serverSilent: (state) => {
       state.isReachable = false;
@@ -55,7 +57,7 @@ export const live = createSlice({
     },
     commentsFailed: (state, { payload: { ids, now } }) => {
       for (const id of ids) delete state.sending[id];
-      state.commentFailedAt = now;
+      state.commentFailure = { at: now, backAt: 0 };
     },
     downloadChanged: (state, { payload: { id, progress } }) => {
       if (progress) state.downloads[id] = progress;

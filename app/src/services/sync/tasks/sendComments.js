@@ -18,8 +18,8 @@ export const sendComments = ({ api, store, clock, stream, socket, leaving }) => 
     if (!id) return false;
     const isUnwatched = leaving() || !device.isInFront || persisted.lost.comments.length > 0;
     if (id in live.sending || isUnwatched) return true;
-    const waitedMs = Math.abs(clock.now() - Math.max(live.commentFailedAt, live.reachableSince));
-    return live.isReachable && waitedMs >= REPLAY_AFTER_MS;
+    const { at, backAt } = live.commentFailure;
+    return live.isReachable && Math.abs(clock.now() - Math.max(at, backAt)) >= REPLAY_AFTER_MS;
   };
 
   const deliver = async ({ doubt, ...stored }) => {
