@@ -7,6 +7,14 @@ const EVERY_MS = 15_000;
 const EVERY_M = 50;
 const CAP = 5000;
 
+const wasClockSet = ({ deliveredAt, handset }, since) =>
+  handset.clockChanges.some(
+    ({ from, serverErrorMs }) => !serverErrorMs && since <= from && from <= deliveredAt,
+  );
+
+/** A fix that was dated on one clock, and handed over on another, cannot be placed in time. */
+const spansClockChange = (fix) => wasClockSet(fix, fix.at);
+
 /** The uploads that the server took from a phone, each with its `fixes`. */
 const uploadsOf = ({ phone }, ledger) =>
   phone.link
@@ -39,8 +47,10 @@ const isInLapse = ({ at, handset }, byMs = 0) =>
 /** The fixes that became points, and those that should have: 15 s or 50 m on from the last. */
 const dueOf = (fixes, stored) => {
   const due = [];
+  let last;
   for (const fix of fixes) {
-    const last = due.at(-1);
+    // A clock that is set back in a sleep hides how long that was, so the wait starts again.
+    if (wasClockSet(fix, fix.ranAt)) last = fix;
     const isFarOn = !last || fix.at - last.at >= EVERY_MS || distanceM(last, fix) >= EVERY_M;
     // The phone measures the wait on its own idea of the time.
     const isPlainlyDue = () => {
@@ -49,16 +59,10 @@ const dueOf = (fixes, stored) => {
     };
     const isOwed = () => fix.wasTaken && !fix.mayBeLost && isFarOn && (!last || isPlainlyDue());
     // A phone that was not the truck went on recording, and counts from there.
-    if (stored.has(fix) || isInLapse(fix) || isOwed()) due.push(fix);
+    if (stored.has(fix) || isInLapse(fix) || isOwed()) due.push((last = fix));
   }
   return due;
 };
-
-/** A fix that was dated on one clock, and handed over on another, cannot be placed in time. */
-const spansClockChange = ({ at, deliveredAt, handset }) =>
-  handset.clockChanges.some(
-    ({ from, serverErrorMs }) => !serverErrorMs && at <= from && from <= deliveredAt,
-  );
 
 function* checkPhone(handset, stored, { ledger }) {
   const uploads = uploadsOf(handset, ledger);

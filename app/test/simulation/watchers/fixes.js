@@ -13,6 +13,7 @@ const SCATTER_DEGREES = 4e-5;
 export const watchFixes = ({ world, dice, ledger }, handset) => {
   const { phone } = handset;
   let unwritten = [];
+  let ranAt = world.now();
 
   const scatter = (degrees) =>
     Math.round((degrees + (dice.random() - 0.5) * SCATTER_DEGREES) * 1e6) / 1e6;
@@ -31,7 +32,8 @@ export const watchFixes = ({ world, dice, ledger }, handset) => {
   phone.onRun = async (given, run) => {
     const { starts, failedWrites } = handset;
     const fixes = given.map((fix) => ledger.fixes.get(nameOf(fix)));
-    for (const fix of fixes) Object.assign(fix, { deliveredAt: world.now(), starts });
+    for (const fix of fixes) Object.assign(fix, { ranAt, deliveredAt: world.now(), starts });
+    ranAt = world.now();
     await run;
     const isOnDuty = ({ at }) => handset.truckSince !== null && at >= handset.truckSince;
     unwritten = [...unwritten, ...fixes].filter((fix) => fix.starts === starts && isOnDuty(fix));
