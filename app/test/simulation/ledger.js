@@ -3,6 +3,9 @@ const TOKEN = /~\d+~/g;
 /** No two fixes of a shift share these, so they say which fix a point was made from. */
 export const nameOf = ({ lat, lng, accuracyM }) => `${lat} ${lng} ${accuracyM}`;
 
+const endsAtRoadside = ({ toStatus, shown }) =>
+  toStatus === "completed" && shown?.service === "roadside";
+
 /** What everyone did and saw, kept apart from the app: the truth that a shift is checked against. */
 export const createLedger = () => {
   const ledger = {
@@ -33,11 +36,10 @@ export const createLedger = () => {
         Object.entries({ code, ...fields }).every(([name, value]) => notice[name] === value),
       ),
     /** Whether this tap completes a roadside job for which someone else has since loaded the car. */
-    wasTowedMeanwhile: ({ jobId, toStatus, shown }) =>
-      toStatus === "completed" &&
-      shown.service === "roadside" &&
+    wasTowedMeanwhile: (tap) =>
+      endsAtRoadside(tap) &&
       [...ledger.steps, ...ledger.recordedSteps].some(
-        (it) => it.jobId === jobId && it.toStatus === "loaded",
+        (it) => it.jobId === tap.jobId && it.toStatus === "loaded",
       ),
     isTurnLost: (jobId, assignmentSeq) =>
       ledger.restoredTurns?.includes(`${jobId} ${assignmentSeq}`) === false,
@@ -48,10 +50,12 @@ export const createLedger = () => {
       ledger.messages.push({ ...message, token: `~${ledger.messages.length}~` });
       return ledger.messages.at(-1);
     },
-    /** Whether a later edit or waybill has replaced it, or its job has since been handed over. */
+    /** Whether a later one has replaced it, or a hand-over, a restore or a roadside ending undid it. */
     isOutdated: (message) =>
       message.wasHandedOver ||
       message.isForgotten ||
+      (message.field === "dropAddress" &&
+        ledger.steps.some((tap) => tap.jobId === message.jobId && endsAtRoadside(tap))) ||
       ledger.messages
         .slice(ledger.messages.indexOf(message) + 1)
         .some((later) => ["jobId", "kind", "field"].every((key) => later[key] === message[key])),

@@ -1,4 +1,4 @@
-import { isActive } from "@tow/rules";
+import { hasEnded, isActive } from "@tow/rules";
 import { selectJobs, selectLostJob } from "../../../src/store/selectors/index.js";
 import { MINUTE } from "../../support/world.js";
 import { nameOf } from "../ledger.js";
@@ -8,7 +8,9 @@ import { calmDown } from "./calm.js";
 /** Strikes from the ledger what no phone can give back: all but steps and comments on known turns. */
 const forget = (shift, then, track) => {
   const { ledger, rivals } = shift;
-  for (const job of ledger.jobs) ledger.restoredJobIds.add(job.id);
+  for (const [index, { id }] of ledger.jobs.entries()) {
+    if (!hasEnded(then.jobs[index]?.status)) ledger.restoredJobIds.add(id);
+  }
   ledger.jobs.length = then.jobs.length;
   for (const lane of ["messages", "recordedSteps", "handled"]) {
     for (const entry of ledger[lane].slice(then.ledger[lane])) entry.isForgotten = true;
