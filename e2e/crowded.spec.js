@@ -23,7 +23,7 @@ test("on the smallest phone, notices never push what matters out of view", async
     await dispatch.post(`${path}/comments`, { body: "Entra por la puerta norte" });
     await expect(text(/Entra por la puerta norte/)).toBeInViewport();
     await look("pin-moved");
-    await expectInSight(text(/ 1 km /));
+    await expectInSight(text(/ 1 km /), text(job.dropAddress));
   });
 
   await test.step("the thread keeps its room under notices", async () => {
@@ -76,5 +76,12 @@ test("on the smallest phone, notices never push what matters out of view", async
     await expectInSight(page.getByRole("timer"), text(next.pickupAddress), text(/ya no lo cubre/));
     await tap(words.settings.title);
     await expectInSight(text(words.alerts.offer(next)), text(/ya no lo cubre/));
+  });
+
+  await test.step("an empty Home gives up its picture, and not its words", async () => {
+    await phone.regainSignal();
+    await tap(words.back);
+    await phone.duty.click();
+    await expectInSight(text(words.home.empty), text(/ya no lo cubre/));
   });
 });

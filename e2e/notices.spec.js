@@ -25,10 +25,11 @@ test("what dispatch says shows on any screen, folds, and on another job is one l
   await phone.tap("Back");
   await phone.tap("Back");
   await phone.tap("Settings");
+  await dispatch.patch(path, { notes: "Low roof" });
   await sendWaybill(dispatch, job);
-  await expect(phone.text("Dispatch sent the waybill of job M1.")).toBeInViewport();
+  await expectInSight(phone.text("Dispatch sent the waybill of job M1."), phone.text(/: Yard 8$/));
   await phone.tap("1 more notice");
-  await expect(phone.text(/Yard 8/).first()).toBeVisible();
+  await expect(phone.text(/: Low roof$/)).toBeVisible();
 
   await phone.tap("Detach truck");
   await phone.loseSignal();
@@ -184,6 +185,7 @@ test("a driver whose job is handed over is told, finds it in History, and can ge
   await expect(phone.text("Dispatch took you off job M1: Flat tyre")).toBeVisible();
   await other.post(`/jobs/${job.id}/accept`);
   await other.post(`/jobs/${job.id}/comments`, { id: crypto.randomUUID(), body: "Mine now" });
+  await dispatch.post(`${path}/comments`, { body: "Go home after this one" });
 
   await phone.tap("History");
   await expect(phone.button(/^.?M1/)).toContainText("Handed over");
@@ -198,6 +200,10 @@ test("a driver whose job is handed over is told, finds it in History, and can ge
   await dispatch.post(`${path}/reassign`, { reason: "Tyre mended", offerTo: [driver.id] });
   await phone.acceptOffer(job);
   await expect(phone.text(/took you off/)).toBeHidden();
+  await dispatch.post(`${path}/comments`, { body: "Welcome back" });
+  await phone.tap("Comments");
+  await expect(phone.text("Welcome back")).toBeVisible();
+  await expect(phone.text("To another driver").locator("..")).toContainText("Go home after");
 });
 
 test("what is unread follows the driver through a shift change, and an old cancellation does not", async ({

@@ -178,13 +178,16 @@ for (const minutes of [10, -10]) {
   });
 }
 
-test("an offer is announced on another screen, and off the map is measured in a straight line", async ({
+test("an offer is announced in a dialog and on another screen, and off the map is measured in a straight line", async ({
   phone,
   dispatch,
 }) => {
   const driver = await phone.startShift(dispatch);
-  await phone.tap("History");
+  await phone.tap("Settings");
+  await phone.tap("Sign out");
   const job = await dispatch.offer(driver, { pickupLat: YARD.lat + 1, pickupLng: YARD.lng });
+  await expect(phone.dialog).toContainText(`New offer ${job.reference}`);
+  await phone.choose("Stay signed in");
   await expect(phone.text(`New offer ${job.reference}`)).toBeVisible();
   await phone.tap("Open");
   await expect(phone.button("Accept")).toBeVisible();

@@ -94,10 +94,13 @@ const thePapers = async ({ phone, dispatch, job, story, see }) => {
   await tap(words.back);
 
   await renameDropoff(dispatch, job, story.dropAddress);
+  await dispatch.patch(path, { client: "Seguros Atlas" });
   await dispatch.post(`${path}/comments`, { body: story.comment });
   await see("job-notices", button(words.warnings.more(1)));
   await tap(words.comments.title);
   await see("comments-notice", button(words.comments.replies[0]));
+  await button(words.dismiss).first().click();
+  await expect(button(words.dismiss)).toHaveCount(1);
   await tap(words.dismiss);
   await tap(words.comments.replies[0]);
   await expect(text(words.comments.states.sent)).toBeVisible();

@@ -13,6 +13,7 @@ import { useWords } from "../components/common/useWords.js";
 import AdvanceDialog from "../components/modals/Question/AdvanceDialog.js";
 import ReasonDialog from "../components/modals/Reason/ReasonDialog.js";
 import Button from "../components/ui/Button.js";
+import Banners from "../components/views/Banners.js";
 import Frame from "../components/views/Frame.js";
 import JobDetails from "../components/views/JobDetails.js";
 import JobPanel from "../components/views/JobPanel.js";
@@ -30,6 +31,7 @@ const ActiveJobScreen = ({ job }) => {
       <Estimate eta={state.eta} />
       <NextStop stop={stops.current} onNavigate={actions.navigate} />
       {stops.upcoming && <Stop stop={stops.upcoming} />}
+      <Banners banners={state.lastBanners} />
       <Vehicle job={job} />
       <JobTerms job={job} now={state.now} />
       <FoldedNotes notes={job.notes} />

@@ -22,7 +22,9 @@ const HomeScreen = ({ driver }) => {
   const { home: words, status } = useWords();
   const { state, actions } = useHome();
   const { truck, job, offers, duty } = state;
-  const isCrowded = useIsSmallPhone() && offers.length > 0 && state.notices.length > 0;
+  const isSmallPhone = useIsSmallPhone();
+  const isCrowded = isSmallPhone && offers.length > 0 && offers.length + state.notices.length > 1;
+  const hasNews = [state.notices, state.banners, state.lastBanners].flat().length > 0;
 
   const head = truck && (
     <>
@@ -66,7 +68,7 @@ const HomeScreen = ({ driver }) => {
       ))}
       <LostJobCards jobs={state.lostJobs} onOpen={actions.open} />
       <Banners banners={state.lastBanners} />
-      {state.idle && <Placeholder {...state.idle} />}
+      {state.idle && <Placeholder {...state.idle} isPlain={isSmallPhone && hasNews} />}
       {duty.isLeaving && (
         <QuestionDialog
           title={words.leaveTitle}

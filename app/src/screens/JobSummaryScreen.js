@@ -13,13 +13,14 @@ import Header from "../components/views/Header.js";
 import LinkTiles from "../components/views/LinkTiles.js";
 import Page from "../components/views/Page.js";
 import Thread from "../components/views/Thread.js";
-import { ICON, RADIUS, SPACE, TARGET, themed } from "../theme.js";
+import { ICON, RADIUS, SPACE, TARGET, themed, useIsSmallPhone } from "../theme.js";
 
 const JobSummaryScreen = ({ job }) => {
   const styles = useStyles();
   const words = useWords();
   const { state, actions } = useJobSummary(job);
   const { thread, links, hasThreadFailed } = state;
+  const isSmallPhone = useIsSmallPhone();
   const ending = words.history.endings[endingOf(job)];
   return (
     <Page
@@ -33,7 +34,7 @@ const JobSummaryScreen = ({ job }) => {
       }
       contentStyle={styles.content}
     >
-      <View style={styles.top}>
+      <View style={[styles.top, isSmallPhone && styles.low]}>
         <AppText type="figure" color="onAction" center>
           {job.reference}
         </AppText>
@@ -86,6 +87,7 @@ const useStyles = themed((colors) => ({
     borderBottomRightRadius: TARGET.least,
     backgroundColor: colors.action,
   },
+  low: { paddingTop: SPACE.s, paddingBottom: TARGET.row + SPACE.s },
   card: {
     gap: SPACE.s,
     marginTop: -TARGET.row,

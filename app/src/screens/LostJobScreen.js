@@ -11,6 +11,7 @@ import Button from "../components/ui/Button.js";
 import Header from "../components/views/Header.js";
 import { contactOf } from "../components/views/JobDetails.js";
 import LinkTiles from "../components/views/LinkTiles.js";
+import { offersIn } from "../components/views/Notices.js";
 import Page from "../components/views/Page.js";
 import Thread from "../components/views/Thread.js";
 
@@ -58,6 +59,7 @@ const LostJobScreen = ({ job }) => {
         <QuestionDialog
           title={lostJob.removeTitle}
           text={lostJob.removeText}
+          warnings={offersIn(state.notices)}
           choices={[{ label: lostJob.confirm, look: "danger", onPress: actions.remove }]}
           closeLabel={lostJob.keep}
           onClose={actions.keep}

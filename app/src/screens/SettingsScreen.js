@@ -8,6 +8,7 @@ import AppText from "../components/ui/AppText.js";
 import Button from "../components/ui/Button.js";
 import TileRow from "../components/ui/TileRow.js";
 import Header from "../components/views/Header.js";
+import { offersIn } from "../components/views/Notices.js";
 import Page from "../components/views/Page.js";
 import PhoneLinks from "../components/views/PhoneLinks.js";
 import { BORDER, ICON, RADIUS, themed, useIsSmallPhone } from "../theme.js";
@@ -85,6 +86,7 @@ const SettingsScreen = ({ driver }) => {
           hasJob={state.hasJob}
           isDutyElsewhere={state.isDutyElsewhere}
           unsent={state.unsent}
+          offers={offersIn(state.notices)}
           error={dialog.error}
           onSignOut={actions.signOut}
           onClose={actions.closeDialog}

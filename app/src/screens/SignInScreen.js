@@ -12,7 +12,7 @@ import IconButton from "../components/ui/IconButton.js";
 import StatusText from "../components/ui/StatusText.js";
 import Page from "../components/views/Page.js";
 import PhoneLinks from "../components/views/PhoneLinks.js";
-import { BORDER, ICON, SPACE, themed } from "../theme.js";
+import { BORDER, ICON, SPACE, themed, useIsSmallPhone } from "../theme.js";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false, spellCheck: false };
 
@@ -44,6 +44,7 @@ const SignInScreen = () => {
   const { signIn: words } = useWords();
   const { state, actions } = useSignIn();
   const { unsent, strandedFor } = state;
+  const isCrowded = useIsSmallPhone() && unsent.total > 0;
   const passwordField = useRef(null);
 
   const foot = (
@@ -60,11 +61,8 @@ const SignInScreen = () => {
 
   return (
     <Page head={<PhoneLinks {...actions.links} />} foot={foot} contentStyle={styles.content}>
-      {strandedFor ? (
-        <Banner text={`${words.kept(unsent)} ${words.stranded(strandedFor)}`} />
-      ) : (
-        <Welcome />
-      )}
+      {strandedFor && <Banner text={`${words.kept(unsent)} ${words.stranded(strandedFor)}`} />}
+      {!strandedFor && !isCrowded && <Welcome />}
       <Field
         {...AS_TYPED}
         label={words.username}

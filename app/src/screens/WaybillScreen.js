@@ -15,6 +15,7 @@ const WaybillScreen = ({ job, route }) => {
     <Frame
       head={<Header title={words.version(waybill)} onBack={actions.back} />}
       notices={state.notices}
+      isCrowded
     >
       <Notices notices={state.warnings} />
       <View style={styles.sheet}>

@@ -9,6 +9,7 @@ import {
   selectUnread,
   selectWaybills,
 } from "../../store/selectors/index.js";
+import { useIsSmallPhone } from "../../theme.js";
 import { useNotices } from "../banners/useNotices.js";
 import { useOfflineBanner } from "../banners/useOfflineBanner.js";
 import { useTrackingBanner } from "../banners/useTrackingBanner.js";
@@ -40,6 +41,13 @@ export const useActiveJob = (job) => {
   const { navigateTo } = useSystemApps();
   const [customer, dispatch] = [useCalls(job.contactPhone), useDispatchCalls()];
   const stops = stopsAround(job);
+  const warnings = [useTrackingBanner(now), cancelRequest.banner].filter(Boolean);
+  const facts = [
+    useOfflineBanner(now),
+    lacksWaybill && { id: "waybill", text: words.job.noWaybill },
+  ].filter(Boolean);
+  // These can last a whole drive, and on a small phone would push the next stop out of view.
+  const factsComeLast = useIsSmallPhone();
   useFocusEffect(watchJob);
 
   return {
@@ -52,13 +60,9 @@ export const useActiveJob = (job) => {
       reminder: useSelector(selectReminder),
       unread,
       lacksWaybill,
-      notices: useNotices({ jobId: job.id }),
-      banners: [
-        useTrackingBanner(now),
-        cancelRequest.banner,
-        useOfflineBanner(now),
-        lacksWaybill && { id: "waybill", text: words.job.noWaybill },
-      ].filter(Boolean),
+      notices: useNotices({ jobId: job.id, except: ["reminder"] }),
+      banners: factsComeLast ? warnings : [...warnings, ...facts],
+      lastBanners: factsComeLast ? facts : [],
       advance: useAdvance(job, now),
       cancelRequest: cancelRequest.form,
     },

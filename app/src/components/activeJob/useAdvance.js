@@ -1,19 +1,33 @@
-import { LIMITS, isBlank, nextStep, stopOfStep } from "@tow/rules";
+import { LIMITS, isBlank, nextStep, readTrail, stopOfStep, stopsOf, visitTo } from "@tow/rules";
 import { useState } from "react";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
 import { selectDistanceToStop } from "../../store/selectors/index.js";
 import { showToast } from "../common/toasts.js";
 import { useWords } from "../common/useWords.js";
 
-/** The confirmation is for one named step, so it closes if the job moves on, and cannot skip one. */
+/** A late tap is not in the wrong place if the truck was seen to stop at the right one. */
+const selectWrongPlace = (state, job, toStatus, now) => {
+  const metres = selectDistanceToStop(state, job, toStatus, now);
+  if (!(metres > LIMITS.wrongPlaceM)) return null;
+  const [stop, watch] = [stopOfStep(job, toStatus), state.persisted.truckWatch];
+  const wasThere = watch && visitTo(readTrail(watch.trail, now).stands, stop);
+  return wasThere ? null : { kind: stop.kind, metres };
+};
+
+/**
+ * The confirmation is for one named step, so it closes if the job moves on, and cannot skip one.
+ * It closes for a changed stop too, whose notice it would hide.
+ */
 export const useAdvance = (job, now) => {
   const words = useWords();
   const next = nextStep(job);
   const [asked, setAsked] = useState(null);
   const [receivedBy, setReceivedBy] = useState("");
   const isDelivery = next === "delivered";
-  const metres = useSelector((state) => selectDistanceToStop(state, job, next, now));
+  const wrongPlace = useSelector((state) => selectWrongPlace(state, job, next, now), shallowEqual);
+  const stops = JSON.stringify(stopsOf(job));
+  if (asked && asked.stops !== stops) setAsked(null);
 
   const confirm = async () => {
     const extras = {
@@ -32,7 +46,7 @@ export const useAdvance = (job, now) => {
   return {
     next,
     isAsking: asked?.status === next,
-    wrongPlace: metres > LIMITS.wrongPlaceM && { kind: stopOfStep(job, next).kind, metres },
+    wrongPlace,
     error: asked?.error,
     isDelivery,
     receivedBy,
@@ -40,7 +54,7 @@ export const useAdvance = (job, now) => {
     // It outlasts the field's focus, or Confirm would move from under the finger that took it.
     isTyping: asked?.isTyping,
     startTyping: () => setAsked({ ...asked, isTyping: true }),
-    ask: () => setAsked({ status: next, revision: job.revision }),
+    ask: () => setAsked({ status: next, stops, revision: job.revision }),
     close: () => setAsked(null),
     confirm,
   };

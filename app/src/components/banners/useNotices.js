@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { hasReached } from "@tow/rules";
+import { STOP_FIELDS } from "@tow/rules";
 import { useSelector } from "react-redux";
 import { driverApp } from "../../services/phone/index.js";
 import {
@@ -8,6 +8,7 @@ import {
   selectJobs,
   selectNotices,
   selectOffers,
+  selectReminder,
 } from "../../store/selectors/index.js";
 import { useWords } from "../common/useWords.js";
 
@@ -20,14 +21,12 @@ const SCREENS = {
   missedChange: "JobSummary",
 };
 
-const changesNextStop = ({ code, jobId, detail, isAdded }, job) =>
-  code === "changed" &&
-  jobId === job?.id &&
-  (isAdded || detail === (hasReached(job.status, "on_scene") ? "dropoff" : "pickup"));
+const staysInView = ({ code, detail }) =>
+  code === "missedChange" || (code === "changed" && detail in STOP_FIELDS);
 
 /**
- * Ringing offers and what dispatch has said, newest first, as props for `Notices`. A job's screen
- * passes its `jobId`, and gets at most a line about any job but that and the active one.
+ * Ringing offers, a reminder and what dispatch has said, newest first, as props for `Notices`. A
+ * job's screen passes its `jobId`, and gets at most a line about any job but that and the active one.
  * `except` lists the codes that the screen shows in its own way.
  */
 export const useNotices = ({ jobId, except = [] } = {}) => {
@@ -36,6 +35,7 @@ export const useNotices = ({ jobId, except = [] } = {}) => {
   const isFocused = useIsFocused();
   const notices = useSelector(selectNotices);
   const offers = useSelector(selectOffers);
+  const reminder = useSelector(selectReminder);
   const jobs = useSelector(selectJobs);
   const activeJob = useSelector(selectActiveJob);
   const hour12 = useSelector(selectHour12);
@@ -56,6 +56,17 @@ export const useNotices = ({ jobId, except = [] } = {}) => {
     action: opener("JobOffer", { offer }),
   });
 
+  const ofReminder = () => ({
+    id: reminder.key,
+    code: "reminder",
+    jobId: activeJob.id,
+    staysInView: true,
+    icon: "notifications-active",
+    title: words.job.reminder(reminder),
+    text: jobId !== activeJob.id && words.jobNamed(activeJob),
+    action: opener("ActiveJob"),
+  });
+
   const actionOf = ({ code, jobId: id }) => {
     if (code === "jobLost") return opener("LostJob", { jobId: id });
     const [screen, job] = [SCREENS[code], jobs.find((it) => it.id === id)];
@@ -67,7 +78,7 @@ export const useNotices = ({ jobId, except = [] } = {}) => {
     id: notice.id,
     code: notice.code,
     jobId: notice.jobId,
-    staysInView: notice.code === "missedChange" || changesNextStop(notice, activeJob),
+    staysInView: staysInView(notice),
     icon: ICONS[notice.code] ?? "campaign",
     text: words.notice(notice, hour12),
     action: actionOf(notice),
@@ -92,6 +103,7 @@ export const useNotices = ({ jobId, except = [] } = {}) => {
     notice === notices.find((it) => it.code === notice.code && it.jobId === notice.jobId);
   return [
     ...offers.map(ofOffer).reverse(),
+    ...(reminder ? [ofReminder()] : []),
     ...notices
       .filter((it) => belongsHere(it) || hasLine(it))
       .map((it) => (belongsHere(it) ? ofNotice(it) : ofOtherJob(it))),

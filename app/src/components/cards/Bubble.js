@@ -15,7 +15,7 @@ const textOf = (comment, words) =>
     ? words.comments.cancelRequest(comment.body.slice(CANCEL_REQUEST_PREFIX.length).trim())
     : comment.body;
 
-const Bubble = ({ ref, comment, isOwn, onRetry }) => {
+const Bubble = ({ ref, comment, isOwn, isToAnother, onRetry }) => {
   const styles = useStyles();
   const words = useWords();
   const isLargeText = useIsLargeText();
@@ -29,6 +29,7 @@ const Bubble = ({ ref, comment, isOwn, onRetry }) => {
         ref={ref}
         style={[styles.bubble, isLargeText && styles.wide, isOwn && styles.ownBubble]}
       >
+        {isToAnother && <AppText type="tag">{words.comments.toAnother}</AppText>}
         <AppText selectable color={isOwn ? "onAction" : "text"}>
           {textOf(comment, words)}
         </AppText>

@@ -35,7 +35,7 @@ const JobTerms = ({ job, now }) => {
 };
 
 const styles = StyleSheet.create({
-  terms: { rowGap: BORDER.tile },
+  terms: { rowGap: BORDER.tile, columnGap: SPACE.l },
   term: { flexDirection: "row", alignItems: "center", gap: SPACE.s, flexShrink: 1 },
 });
 

@@ -1,11 +1,16 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { SPACE } from "../../theme.js";
+import { SPACE, useIsSmallPhone } from "../../theme.js";
 import { useWords } from "../common/useWords.js";
 import Button from "../ui/Button.js";
 import Banners from "./Banners.js";
 
-const RULINGS = ["cancelled", "handedOver", "jobGoesOn"];
+const RULINGS = ["cancelled", "handedOver", "jobGoesOn", "missedChange"];
+const QUESTIONS = ["offer", "reminder"];
+
+/** For the warnings of a dialog, which would hide them. */
+export const offersIn = (notices) =>
+  notices.filter(({ code }) => code === "offer").map(({ title }) => title);
 
 const isRulingAndComment = (a, b) => RULINGS.includes(a.code) && b.code === "comment";
 
@@ -19,9 +24,10 @@ const goTogether = (a, b) =>
  */
 const Notices = ({ notices, isCrowded }) => {
   const { warnings } = useWords();
+  const isSmallPhone = useIsSmallPhone();
   const [unfoldedUnder, setUnfoldedUnder] = useState(null);
   // The next offer can come a second after a cancellation, and must not fold it away.
-  const newest = notices.find(({ code }) => code !== "offer") ?? notices[0];
+  const newest = notices.find(({ code }) => !QUESTIONS.includes(code)) ?? notices[0];
   if (!newest) return null;
   const partner = notices.filter((notice) => goTogether(newest, notice)).slice(0, 1);
   const inFull = [...new Set([...notices.filter((it) => it.staysInView), newest, ...partner])];
@@ -34,7 +40,7 @@ const Notices = ({ notices, isCrowded }) => {
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={[styles.strip, isCrowded && styles.low]}
-      contentContainerStyle={styles.stack}
+      contentContainerStyle={[styles.stack, isSmallPhone && styles.wide]}
     >
       <Banners banners={isUnfolded ? [...inFull, ...folded] : inFull} />
       {folded.length > 0 && (
@@ -54,7 +60,8 @@ const Notices = ({ notices, isCrowded }) => {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, maxHeight: "38%" },
   low: { maxHeight: "27%" },
-  stack: { gap: SPACE.xs, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
+  stack: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  wide: { paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
 });
 
 export default Notices;

@@ -6,8 +6,8 @@ import AppText from "../ui/AppText.js";
 import Button from "../ui/Button.js";
 import Icon from "../ui/Icon.js";
 
-/** A screen's empty or failed state; with no `text`, its loading state. */
-const Placeholder = ({ icon, text, hint, action }) => {
+/** A screen's empty or failed state; with no `text`, its loading state. `isPlain` has no picture. */
+const Placeholder = ({ icon, text, hint, action, isPlain }) => {
   const { brand } = useColors();
   const words = useWords();
   const picture = icon ? (
@@ -17,7 +17,8 @@ const Placeholder = ({ icon, text, hint, action }) => {
   );
   return (
     <View style={styles.middle}>
-      {text ? picture : <ActivityIndicator aria-label={words.loading} size="large" color={brand} />}
+      {!text && <ActivityIndicator aria-label={words.loading} size="large" color={brand} />}
+      {text && !isPlain && picture}
       {text && (
         <AppText type="strong" center>
           {text}

@@ -18,7 +18,7 @@ const SystemComment = ({ comment: { system, body, sentAt } }) => {
   );
 };
 
-/** After a hand-over, a thread holds another driver's comments too. */
+/** After a hand-over, a thread holds comments from and to another driver too. */
 const Thread = ({ thread, driverId, refOf, onRetry }) =>
   thread.map((comment) =>
     comment.system ? (
@@ -29,6 +29,7 @@ const Thread = ({ thread, driverId, refOf, onRetry }) =>
         comment={comment}
         ref={refOf(comment.id)}
         isOwn={comment.state !== "sent" || comment.authorId === driverId}
+        isToAnother={(comment.addresseeId ?? driverId) !== driverId}
         onRetry={onRetry}
       />
     ),

@@ -6,6 +6,7 @@ const SignOutDialog = ({
   hasJob,
   isDutyElsewhere,
   unsent,
+  offers,
   error,
   onSignOut,
   onClose,
@@ -31,7 +32,7 @@ const SignOutDialog = ({
     <QuestionDialog
       title={words.signOutTitle}
       {...question()}
-      warnings={[unsent.total > 0 && words.signOutUnsent(unsent)]}
+      warnings={[...offers, unsent.total > 0 && words.signOutUnsent(unsent)]}
       error={error}
       closeLabel={words.stay}
       onClose={onClose}
