@@ -98,6 +98,19 @@ export const townTest = test.extend({
   dispatch: ({ dispatch }, provide) => provide(inTown(dispatch)),
 });
 
+/** Opens the customer's page. */
+export const openLink = async (page, dispatch, job, ending = "") => {
+  await page.clock.install();
+  await page.goto((await dispatch.post(`/dispatch/jobs/${job.id}/share`)).path + ending);
+};
+
+/** Skips the waits between polls until the customer's page says `text`. */
+export const expectWords = (page, text) =>
+  expect(async () => {
+    await page.clock.fastForward(5000);
+    await expect(page.getByRole("main")).toContainText(text, { timeout: 700 });
+  }).toPass({ timeout: 15_000 });
+
 /** No accessibility fault by day or night, and nothing wider than the screen. */
 export const expectAccessible = async (page) => {
   for (const colorScheme of ["light", "dark"]) {

@@ -1,5 +1,5 @@
 import { STEPS } from "@tow/rules";
-import { expect, townTest } from "./deskFixtures.js";
+import { expect, expectWords, openLink, townTest } from "./deskFixtures.js";
 import { PHONE, phoneOn } from "./phone.js";
 import { PICKUP } from "./town.js";
 
@@ -21,8 +21,8 @@ const test = townTest.extend({
   customerOn: ({ openPage, dispatch }, provide) =>
     provide(async (job) => {
       const page = await openPage();
-      await page.goto((await dispatch.post(`/dispatch/jobs/${job.id}/share`)).path);
-      return page.locator("body");
+      await openLink(page, dispatch, job);
+      return (text) => expectWords(page, text);
     }),
 });
 
@@ -35,8 +35,8 @@ test("a tow whose phone dies is finished from the desk, and the phone's return d
   const { job, fetchJob } = await app.startJob(dispatch);
   await app.advance("En route");
   await desk.open(job);
-  const customer = await customerOn(job);
-  await expect(customer).toContainText("Your tow truck is on its way");
+  const expectCustomer = await customerOn(job);
+  await expectCustomer("Your tow truck is on its way");
 
   await app.loseSignal();
   await app.advance("On scene", "Loaded");
@@ -49,9 +49,9 @@ test("a tow whose phone dies is finished from the desk, and the phone's return d
     await desk.submit("Record step");
   };
   for (const step of ["On scene", "Loaded", "In transit"]) await record(step);
-  await expect(customer).toContainText("Your vehicle is on its way");
+  await expectCustomer("Your vehicle is on its way");
   for (const step of ["Delivered", "Completed"]) await record(step);
-  await expect(customer).toContainText("This tow is complete");
+  await expectCustomer("This tow is complete");
 
   await app.regainSignal();
   await expect(desk.job.getByRole("row", { name: "Loaded" })).toContainText(
@@ -85,8 +85,8 @@ test("a loaded car whose truck breaks down goes on with the nearest truck", asyn
   const relief = await dispatch.driverOnDuty({ displayName: "Bo Chen" }, { unitNumber: "T-22" });
   await phone.locate(relief, null, 0, PICKUP);
   await desk.open(job);
-  const customer = await customerOn(job);
-  await expect(customer).toContainText("Your vehicle is on its way");
+  const expectCustomer = await customerOn(job);
+  await expectCustomer("Your vehicle is on its way");
 
   await desk.button("Reassign").click();
   await expect(desk.dialog.getByLabel("Pickup coordinates")).toHaveValue(
@@ -98,14 +98,14 @@ test("a loaded car whose truck breaks down goes on with the nearest truck", asyn
   await expect(desk.dialog.getByRole("listitem").first()).toContainText(/Bo Chen T-22.*\d+ min/);
   await desk.fill({ Reason: "Clutch gone" });
   await desk.submit("Reassign");
-  await expect(customer).toContainText("We are finding you another driver");
+  await expectCustomer("We are finding you another driver");
   await expect(app.text(/took you off job .*: Clutch gone/).first()).toBeVisible();
   await expect(desk.job).toContainText("Offered to Bo Chen (waiting)");
 
   await relief.post(`/jobs/${job.id}/accept`);
-  await expect(customer).toContainText("Truck T-22");
+  await expectCustomer("Truck T-22");
   for (const status of STEPS.slice(1)) await relief.step(job.id, status);
-  await expect(customer).toContainText("This tow is complete");
+  await expectCustomer("This tow is complete");
   await expect(desk.region("Timeline")).toContainText(
     /Accepted Ana López.*Reassigned From Ana López.*Clutch gone.*Accepted Bo Chen.*Completed/,
   );

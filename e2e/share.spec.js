@@ -1,31 +1,22 @@
-import { expect, expectAccessible, test } from "./deskFixtures.js";
+import { expect, expectAccessible, expectWords, openLink, test } from "./deskFixtures.js";
 import { loseSignal, regainSignal } from "./signal.js";
 
 test.use({ viewport: { width: 360, height: 640 } });
-
-const openLink = async (page, dispatch, job, ending = "") => {
-  await page.clock.install();
-  await page.goto((await dispatch.post(`/dispatch/jobs/${job.id}/share`)).path + ending);
-};
-
-/** Skips the waits between polls until the page says `text`. */
-const expectWords = (page, text) =>
-  expect(async () => {
-    await page.clock.fastForward(5000);
-    await expect(page.getByRole("main")).toContainText(text, { timeout: 700 });
-  }).toPass({ timeout: 15_000 });
 
 const mapOn = (page) => page.getByLabel("Where the truck is");
 
 test("the customer follows the truck until the job ends", async ({ page, dispatch, phone }) => {
   const driver = await dispatch.driverOnDuty({}, { unitNumber: "<b>7</b>", plate: "<img src=x>" });
-  const job = await dispatch.offer(driver);
+  const job = await dispatch.offer([], { holdUntil: phone.stamp(-3_600_000) });
   await dispatch.patch("/dispatch/company", {
     name: "Grúas <i>Sol</i>",
     phone: "044 33 1234 5678 / 33 8765 4321 (24 hrs)",
     country: "MX",
   });
   await openLink(page, dispatch, job, "/");
+  await expectWords(page, "Your service is booked");
+  await dispatch.patch(`/dispatch/jobs/${job.id}`, { holdUntil: null });
+  await dispatch.post(`/dispatch/jobs/${job.id}/offer`, { offerTo: [driver.id] });
   await expectWords(page, "We are finding you a driver");
   const call = page.getByRole("link", { name: "Call Grúas <i>Sol</i>" });
   await expect(call).toHaveAttribute("href", "tel:+523312345678");
