@@ -41,6 +41,12 @@ test("each flag stands until it is settled, whatever else is written", async ({
   await expect(card).toContainText(/Cancel request.*Tracking lost/);
   await expect(page.getByRole("log")).toContainText(/Location was switched off.*System,/);
   await expect(page).toHaveTitle("(1) Dispatch desk");
+  const newer = await dispatch.driverOnJob();
+  await phone.say(newer.driver, newer.job, "Heavy rain");
+  await expect(desk.region(ATTENTION).getByRole("link")).toHaveText([
+    /Cancel request/,
+    /New comment/,
+  ]);
 
   await page.getByLabel("Message").click();
   await send("Mind the low bridge");

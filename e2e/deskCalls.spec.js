@@ -64,7 +64,7 @@ townTest(
 );
 
 townTest(
-  "a guess is labelled, a click moves the pin that the hint names, and a pin left behind is asked about",
+  "a guess is labelled, a click moves the pin that the hint names, a pin left behind is asked about, and a slow search erases no words",
   async ({ page, desk }) => {
     const [pickup, dropoff] = ["Pickup", "Drop-off"].map((stop) =>
       page.getByLabel(`${stop} coordinates`),
@@ -92,7 +92,19 @@ townTest(
     expect(await desk.answer("No")).toMatch(/Drop-off has a new address.*Market Hall/);
     await page.getByLabel("Pick a stop").click({ position: { x: 60, y: 190 } });
     await expect(dropoff).not.toHaveValue(hall);
-    await desk.submit("Save without offer");
+
+    const answered = page.waitForResponse("**/places?q=market+hall");
+    await desk.fill({ "Drop-off address": "market hall" });
+    await (await answered).finished();
+    await expect(suggestion("Market Hall")).toBeVisible();
+    await page.route("**/places?*", () => {});
+    await page.keyboard.type(" stall 4");
+    await suggestion("Market Hall").click();
+    await expect(page.getByLabel("Drop-off address")).toHaveValue("market hall stall 4");
+    await expect(dropoff).toHaveValue(hall);
+    await desk.button("Save without offer").click();
+    expect(await desk.answer("Yes")).toContain("Keep that pin?");
+    await expect(desk.job).toContainText("market hall stall 4");
   },
 );
 

@@ -21,7 +21,7 @@ const markersOf = (state) => {
   );
 };
 
-// More names than these would hide the trucks.
+// More names than these would hide the streets.
 const MOST_NAMED = 12;
 
 const pickupsOf = (state, now) =>

@@ -44,6 +44,11 @@ const mostUrgent = (job) =>
   job.dueAt ? Date.parse(job.dueAt) : waitingSince(job) + USUAL_PROMISE_MS;
 const newest = (field) => (job) => -Date.parse(job[field]);
 
+const cancelRequestsFirst = (job) =>
+  job.attention.some(({ kind }) => kind === "cancel_request")
+    ? -Number.MAX_VALUE
+    : newest("createdAt")(job);
+
 const idsInOrder = (jobs, rankOf) =>
   jobs
     .map((job) => ({ id: job.id, rank: rankOf(job) }))
@@ -70,7 +75,7 @@ export const selectJobLists = createSelector([selectJobs, selectWaitingJobs], (j
     calls.filter((job) => job.attention.length > 0 === areFlagged).map(({ id }) => id);
   return {
     // A driver in trouble is not buried under a rainy evening's calls.
-    flagged: [...idsInOrder(flagged, newest("createdAt")), ...callIds(true)],
+    flagged: [...idsInOrder(flagged, cancelRequestsFirst), ...callIds(true)],
     waiting: callIds(false),
     open: idsInOrder(open, newest("createdAt")),
     ended: idsInOrder(ended, newest("endedAt")),

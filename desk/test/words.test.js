@@ -15,6 +15,7 @@ test("a refusal is worded from its code, and an unknown one never shows the API'
   const { refusal, refusals } = wordsFor("es");
   const tooShort = { code: "invalid", reason: "too_short", limit: 8, message: "English" };
   assert.equal(refusal(tooShort), "Usa al menos 8 caracteres.");
+  assert.match(refusal({ code: "too_many_requests", retryAfterSeconds: 480 }), /en 8 min\.$/);
   for (const unknown of [{ code: "new_code" }, { code: "invalid", reason: "new_reason" }]) {
     assert.equal(refusal({ ...unknown, message: "English" }), refusals.internal);
   }

@@ -497,7 +497,8 @@ export default {
     database_unavailable: "The server's database does not answer. Try again in a moment.",
     disk_full: "The server's disk is full. Tell whoever runs it.",
     forbidden: "Your key does not allow that. Ask the company's owner.",
-    too_many_requests: "This key has sent too much at once. Wait a moment and try again.",
+    too_many_requests: ({ retryAfterSeconds, span }) =>
+      `This key has sent too much at once. Try again in ${span(retryAfterSeconds)}.`,
     idempotency_mismatch:
       "Your earlier try did arrive, without these changes. Check it before you send this as well.",
     too_many_keys: "The company has too many keys. Revoke one first.",

@@ -501,8 +501,8 @@ export default {
     database_unavailable: "La base de datos del servidor no responde. Inténtalo en un momento.",
     disk_full: "El disco del servidor está lleno. Avisa a quien lo administra.",
     forbidden: "Tu clave no permite eso. Pídeselo al propietario de la empresa.",
-    too_many_requests:
-      "Esta clave envió demasiado a la vez. Espera un momento e inténtalo de nuevo.",
+    too_many_requests: ({ retryAfterSeconds, span }) =>
+      `Esta clave envió demasiado a la vez. Inténtalo de nuevo en ${span(retryAfterSeconds)}.`,
     idempotency_mismatch:
       "Tu intento anterior sí llegó, sin estos cambios. Revísalo antes de enviar también este.",
     too_many_keys: "La empresa tiene demasiadas claves. Anula una primero.",

@@ -48,7 +48,7 @@ export const wordsFor = (language) => {
     refusal: (refused) => {
       const entry = words.refusals[refused.code];
       const exact = typeof entry === "object" ? entry[refused.reason] : entry;
-      return say(exact, refused) ?? words.refusals.internal;
+      return say(exact, { ...refused, span }) ?? words.refusals.internal;
     },
   };
 };

@@ -77,11 +77,13 @@ export const createMarkers = (map, onTruckGlide) => {
     return Math.max(-half, Math.min(inView - x, half));
   };
 
-  /** Among many stops, a name that would cover an earlier one waits for a closer zoom. */
+  /** Among many stops, a name that would cover an earlier one, or a truck's, waits for a closer zoom. */
   const thinOut = (pills) => {
-    const kept = [];
+    const isCrowded = pills.length > 2;
+    const fleet = isCrowded ? [...trucks.markers(), ...clusters.markers()] : [];
+    const kept = fleet.map(pillOf).map(boxOf);
     pills.map(boxOf).forEach((box, at) => {
-      const isCovering = pills.length > 2 && kept.some((other) => other.overlaps(box));
+      const isCovering = isCrowded && kept.some((other) => other.overlaps(box));
       if (!isCovering) kept.push(box);
       pills[at].style.visibility = isCovering ? "hidden" : "";
     });

@@ -29,6 +29,8 @@ const AddressField = ({ value, onChange, onChoose, ...field }) => {
   };
   const choose = (place) => {
     onChoose(place);
+    // On a slow link it may answer what was typed a moment ago, and lack the words added since.
+    if (!isCurrent && !place.address.toLowerCase().includes(typed.toLowerCase())) onChange(value);
     setOpen(false);
   };
   // Coordinates, a link or a Plus Code name one place, so there is nothing to choose among.
@@ -70,9 +72,9 @@ const AddressField = ({ value, onChange, onChoose, ...field }) => {
     </ul>
   );
   const whyNone = search.isError ? words.refusal(search.error) : words.stops.noneFound;
-  const nothing = isCurrent && (
+  const nothing = isAsking && (
     <p role="status" className="suggestions muted">
-      {whyNone}
+      {isCurrent ? whyNone : words.desk.loading}
     </p>
   );
 

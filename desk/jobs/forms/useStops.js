@@ -29,7 +29,7 @@ export const useStops = ([pickup, dropoff], startsAsTow = Boolean(dropoff)) => {
   const picking = isTow ? aimedAt : pickup.kind;
 
   const change = (kind, changesOf) =>
-    setDrafts(drafts.map((it) => (it.kind === kind ? { ...it, ...changesOf(it) } : it)));
+    setDrafts((all) => all.map((it) => (it.kind === kind ? { ...it, ...changesOf(it) } : it)));
   const setPin = (kind, coordinates) =>
     change(kind, ({ address }) => ({ coordinates, pinnedFor: address, isGuess: false }));
 
