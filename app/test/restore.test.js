@@ -164,6 +164,23 @@ test("a job whose accept was lost carries on where it was, once the driver accep
   assert.deepEqual([selectLostJobs(phone.state()), (await server.comments(job)).length], [[], 1]);
 });
 
+test("so do its comments, though its thread was refused before it was known to be lost", async () => {
+  const { driver, phone } = await world.onDuty();
+  const job = await server.offer(driver);
+  const backup = server.backUp();
+  await phone.finish(phone.app.accept(job.id));
+  await phone.app.sendComment(job.id, cancelRequestBody("Unsafe scene"));
+  await world.moment();
+  const { comments } = await recordOf(job);
+  phone.link.when(/GET \/(me|jobs(\/[^/]*)?)$/, slow(1000));
+  await server.restore(backup);
+  await phone.finish(phone.app.loadThread(job.id));
+  await world.pass(20_000);
+  await phone.finish(phone.app.accept(job.id));
+  await world.pass(20_000);
+  assert.deepEqual([(await recordOf(job)).comments, codesOn(phone)], [comments, []]);
+});
+
 test("a job whose cancellation was lost is back, and a second cancellation is told", async () => {
   const { phone, job } = await world.onJob();
   const backup = server.backUp();

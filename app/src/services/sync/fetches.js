@@ -17,10 +17,12 @@ export const fetchThread = async ({ api, store }, jobId) => {
     applyComments(jobId, comments),
     oldThreadFetched({ jobId, comments }),
   ]);
-  if (outcome.kind === "refused")
-    await store.commitBestEffort(
-      (state) => !selectLostJob(state, jobId) && threadChecked({ jobId, lostIds: [] }),
-    );
+  if (outcome.kind !== "refused") return outcome;
+  await store.commitBestEffort((state) => {
+    // A job that is lost, or may prove so, has its comments sent again if it comes back.
+    const mayBeLost = selectLostJob(state, jobId) || state.persisted.jobs[jobId]?.isUnchecked;
+    return !mayBeLost && threadChecked({ jobId, lostIds: [] });
+  });
   return outcome;
 };
 
