@@ -71,7 +71,8 @@ export const sendLocalRequest = ({ timeline, server, link, fateOf }, config) =>
         arrive(() => {
           timeline.cancel(deadline);
           const data = bodyOf(answer, config);
-          if (answer.headers["towing-time"]) record.tripMs = timeline.now() - record.at;
+          const tellsTime = answer.headers["towing-time"] && !fate.alter;
+          if (tellsTime) record.tripMs = timeline.now() - record.at;
           link.onReceive(data);
           resolve({ ...answer, data: fate.alter?.(data) ?? data, config });
         });

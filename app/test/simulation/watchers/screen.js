@@ -34,7 +34,9 @@ export const watchScreen = ({ ledger }, handset) => {
       if (!job && hasEnded(before.status)) continue;
       furthest.delete(before.id);
       if (!isBehind(job, before)) continue;
-      if (ledger.restoredTurns && !wasConfirmed(before, status)) continue;
+      const isOverruled = (tap) => tap.jobId === before.id && ledger.wasTowedMeanwhile(tap);
+      const isTowed = before.waiting.length > 0 && ledger.steps.some(isOverruled);
+      if ((ledger.restoredTurns || isTowed) && !wasConfirmed(before, status)) continue;
       // What the phone heard since its last whole write goes with the process. A step may not.
       const mayForget = !isBehind(job, written.get(before.id)) && !wasConfirmed(before, status);
       if (isFirstLook && mayForget) continue;
