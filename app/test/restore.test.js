@@ -86,6 +86,20 @@ test("a phone whose clock is set a day ahead keeps a finished job, to complete i
   assert.equal((await server.job(job)).status, "completed");
 });
 
+test("a roadside job that was completed before its drop-off was heard of ends so again", async () => {
+  const none = { dropAddress: undefined, dropLat: undefined, dropLng: undefined };
+  const { phone, job } = await world.onJob({ fields: { service: "roadside", ...none } });
+  loseSignal(phone);
+  await edit(job, { dropAddress: "Yard B", dropLat: 19.45, dropLng: -99.11 });
+  const backup = server.backUp();
+  await world.advanceTo(phone, job, "completed");
+  await world.regainSignal(phone);
+  await restore(backup);
+  const { status, service } = await server.job(job);
+  assert.deepEqual([status, service], ["completed", "roadside"]);
+  assert.ok((await world.flagsOf(job)).includes("missed_change"));
+});
+
 test("killed at any await of it, a step that waited follows those that were lost", () =>
   world.atEveryAwait(async (interrupt) => {
     const { phone, job } = await world.onJob();

@@ -46,8 +46,13 @@ const resendSteps = (shown, job) => (state) => {
   const isLacking = (step) =>
     !events.some((it) => it.toStatus === step.toStatus && (wasTapped(it) || !wasTapped(step)));
   const taken = stepsIn(shown, (it) => isLacking(it) && (wasTapped(it) || events.length > 0));
-  const past = (state.persisted.pastSteps[job.id] ?? []).filter(isLacking).filter(notIn(taken));
-  const items = [...taken, ...past, ...shown.waiting]
+  const past = (state.persisted.pastSteps[job.id] ?? []).filter(isLacking);
+  // The server judges a missed change by the copy of the job that the step was confirmed on.
+  const asSeen = (step) => ({
+    ...step,
+    seenAt: (past.find(({ id }) => id === step.id) ?? step).seenAt,
+  });
+  const items = [...taken.map(asSeen), ...past.filter(notIn(taken)), ...shown.waiting]
     .filter((step) => step.assignmentSeq === Math.min(shown.assignmentSeq, job.assignmentSeq))
     .filter(notIn(selectSteps(state)))
     .sort((a, b) => rankOf(a) - rankOf(b));

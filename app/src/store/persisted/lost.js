@@ -29,8 +29,8 @@ export const lost = createSlice({
 export const { lossFound, lostJobDropped } = lost.actions;
 
 /**
- * By job, the confirmed steps that it no longer shows: those that came after its cancellation or
- * hand-over, and those of an earlier assignment. A restore may undo either.
+ * By job, the steps that have been sent, as they were confirmed. A restore may want any of them again,
+ * even one from after a cancellation or from an earlier assignment, which the job does not show.
  */
 export const pastSteps = createPerJobSlice("pastSteps", {
   stepSetAside: (state, { payload: step }) => {

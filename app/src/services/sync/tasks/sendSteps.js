@@ -29,7 +29,7 @@ export const sendSteps = ({ api, store, clock }) => ({
     if (!(await api.checkTimeOf(step))) return false;
     const { id, jobId } = step;
     const removal = settled({ lane: "steps", id });
-    const apply = (job) => [applyJob(job), removal];
+    const apply = (job) => [applyJob(job), stepSetAside(step), removal];
     const outcome = await api.callInto(`POST /jobs/${jobId}/status`, apply, bodyOf(step, clock));
     if (outcome.kind !== "refused") return isSuccess(outcome);
     // The job is fetched first, so that the screen never falls back to a status from before.
