@@ -350,3 +350,15 @@ for (const [name, end] of Object.entries(ENDINGS)) {
     assert.match(noticesOn(phone).join("\n"), /^[^\n]*Truck broke down$/);
   });
 }
+
+test("dispatch hears again of steps that came after a hand-over, though the job is on offer anew", async () => {
+  const { driver, phone, job } = await world.onJob();
+  loseSignal(phone);
+  await server.reassign(job, driver);
+  const backup = server.backUp();
+  await world.advanceTo(phone, job, "loaded");
+  await world.regainSignal(phone);
+  await restore(backup);
+  const reports = (await server.comments(job)).map(({ system }) => system.toStatus);
+  assert.deepEqual([reports, codesOn(phone)], [["loaded"], ["handedOver"]]);
+});

@@ -59,6 +59,14 @@ const resendSteps = (shown, job) => (state) => {
   return lossFound({ kind: "steps", items });
 };
 
+/** Nothing shows whether dispatch still knows how far the driver got after a hand-over. */
+const resendLateSteps = (job) => (state) => {
+  const items = (state.persisted.pastSteps[job.id] ?? [])
+    .filter(({ wasLate, assignmentSeq }) => wasLate && assignmentSeq < job.assignmentSeq)
+    .filter(notIn(selectSteps(state)));
+  return lossFound({ kind: "steps", items });
+};
+
 /** Queues again the driver's own comments that `listed`, the server's whole thread, lacks. */
 export const resendComments = (jobId, listed) => (state) => {
   const thread = state.persisted.threads[jobId];
@@ -112,7 +120,11 @@ export const dropLostJob = (job) => [
 /** Compares a job with `shown`, the phone's copy from an earlier epoch. */
 export const checkJob = (shown, job) => {
   if (job.assignmentSeq > shown.assignmentSeq) return resendSteps(shown, job);
-  if (job.status === "offered") return loseJob(job.id);
+  if (job.status === "offered") return [resendLateSteps(job), loseJob(job.id)];
   const hadLeft = shown.status === "cancelled" || !isSameAssignment(shown, job);
-  return [resendSteps(shown, job), hadLeft && isActive(job.status) && bringBack(shown)];
+  return [
+    resendLateSteps(job),
+    resendSteps(shown, job),
+    hadLeft && isActive(job.status) && bringBack(shown),
+  ];
 };

@@ -35,7 +35,7 @@ export const allowedErrorMs = (entry) => {
   if (!handset) return 0;
   if (isNearClockChange(entry)) return LONGEST_DELAY_MS;
   const since = handset.clockChanges.findLast(({ to }) => to <= at)?.to ?? 0;
-  const trips = handset.roundTrips.filter((trip) => trip.at >= since && endOf(trip) <= at);
+  const trips = handset.roundTrips.filter((trip) => trip.at >= since && endOf(trip) < at);
   return JITTER_MS + Math.min(LONGEST_DELAY_MS, ...trips.map(({ tripMs }) => tripMs));
 };
 

@@ -16,7 +16,10 @@ const noticeOfRefusal = (step, cause, job, at) => {
   return noticeRaised({ id, code, at, jobId, reference, toStatus, cause });
 };
 
-const bodyOf = ({ id, jobId: _jobId, reference: _reference, doubt, ...step }, clock) => {
+const bodyOf = (
+  { id, jobId: _jobId, reference: _reference, wasLate: _wasLate, doubt, ...step },
+  clock,
+) => {
   const { at, isUncertain } = clock.resolve({ at: step.at, doubt });
   return { ...step, clientEventId: id, at, timeUncertain: step.timeUncertain || isUncertain };
 };
@@ -40,7 +43,7 @@ export const sendSteps = ({ api, store, clock }) => ({
       const job = selectLostJob(state, jobId) ?? state.persisted.jobs[jobId];
       return [
         noticeOfRefusal(step, outcome.code, job, clock.now()),
-        job && outcome.code === "job_cancelled" && stepSetAside(step),
+        job && outcome.code === "job_cancelled" && stepSetAside({ ...step, wasLate: true }),
         removal,
       ];
     });
