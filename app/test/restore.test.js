@@ -9,7 +9,7 @@ import {
   selectThread,
   selectWaybills,
 } from "../src/store/selectors/index.js";
-import { slow } from "./support/link.js";
+import { NO_SIGNAL, slow } from "./support/link.js";
 import { codesOn, noticesOn, sharedWorld } from "./support/stories.js";
 import { MINUTE, loseSignal, shownStatus, switchNetwork, unsent } from "./support/world.js";
 
@@ -129,6 +129,22 @@ test("a step that dispatch had recorded goes back too, with its time marked", as
     (await world.stepsOf(job)).map(({ timeUncertain }) => timeUncertain),
     [true, false],
   );
+});
+
+test("a tap that waits goes in place of the step that dispatch had recorded", async () => {
+  const { phone, job } = await world.onJob();
+  const backup = server.backUp();
+  phone.link.when(/status/, NO_SIGNAL);
+  await world.advanceTo(phone, job, "en_route");
+  await server.dispatch(`POST /dispatch/jobs/${job.id}/steps`, {
+    toStatus: "en_route",
+    reason: "Phoned",
+  });
+  await world.moment();
+  await restore(backup);
+  await world.regainSignal(phone);
+  const [{ toStatus, timeUncertain }] = await world.stepsOf(job);
+  assert.deepEqual([toStatus, timeUncertain, codesOn(phone)], ["en_route", false, []]);
 });
 
 test("a job that the server has lost stays to be read, and the truck's points still arrive", async () => {
@@ -351,14 +367,16 @@ for (const [name, end] of Object.entries(ENDINGS)) {
   });
 }
 
-test("dispatch hears again of steps that came after a hand-over, though the job is on offer anew", async () => {
+test("dispatch hears again of work that came after a hand-over, though the job is on offer anew", async () => {
   const { driver, phone, job } = await world.onJob();
   loseSignal(phone);
   await server.reassign(job, driver);
   const backup = server.backUp();
   await world.advanceTo(phone, job, "loaded");
+  await phone.app.sendComment(job.id, "I have the car");
   await world.regainSignal(phone);
+  await world.until(() => unsent(phone).total === 0);
   await restore(backup);
-  const reports = (await server.comments(job)).map(({ system }) => system.toStatus);
-  assert.deepEqual([reports, codesOn(phone)], [["loaded"], ["handedOver"]]);
+  const reports = (await server.comments(job)).map(({ system, body }) => system?.toStatus ?? body);
+  assert.deepEqual([reports, codesOn(phone)], [["loaded", "I have the car"], ["handedOver"]]);
 });

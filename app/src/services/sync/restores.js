@@ -45,7 +45,10 @@ const resendSteps = (shown, job) => (state) => {
   const events = job.assignmentSeq > shown.assignmentSeq ? [] : job.events;
   const isLacking = (step) =>
     !events.some((it) => it.toStatus === step.toStatus && (wasTapped(it) || !wasTapped(step)));
-  const taken = stepsIn(shown, (it) => isLacking(it) && (wasTapped(it) || events.length > 0));
+  const next = selectSteps(state).find((it) => it.jobId === job.id && isSameAssignment(it, shown));
+  // What dispatch had recorded goes back only up to the driver's own tap for it.
+  const isNeeded = (it) => events.length > 0 && (!next || rankOf(it) < rankOf(next));
+  const taken = stepsIn(shown, (it) => isLacking(it) && (wasTapped(it) || isNeeded(it)));
   const past = (state.persisted.pastSteps[job.id] ?? []).filter(isLacking);
   // The server judges a missed change by the copy of the job that the step was confirmed on.
   const asSeen = (step) => ({

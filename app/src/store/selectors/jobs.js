@@ -44,10 +44,15 @@ export const selectReminder = (state) => {
 };
 
 /** A job with steps or comments that the server, in its new epoch, may turn out to lack. */
-export const selectUncheckedJob = ({ persisted: { jobs, threads } }) =>
-  Object.values(jobs).find(
-    (job) => job.status !== "offered" && (job.isUnchecked || threads[job.id]?.isUnchecked),
+export const selectUncheckedJob = (state) => {
+  const { jobs, threads } = state.persisted;
+  // An offer has a thread if this driver had the job before.
+  const wasHeld = ({ id, status }) =>
+    status !== "offered" || (threads[id] && !selectLostJob(state, id));
+  return Object.values(jobs).find(
+    (job) => (job.isUnchecked || threads[job.id]?.isUnchecked) && wasHeld(job),
   );
+};
 
 export const isOpenOffer = (job) => job.status === "offered" && !job.closedAs;
 
