@@ -367,16 +367,22 @@ for (const [name, end] of Object.entries(ENDINGS)) {
   });
 }
 
-test("dispatch hears again of work that came after a hand-over, though the job is on offer anew", async () => {
-  const { driver, phone, job } = await world.onJob();
-  loseSignal(phone);
-  await server.reassign(job, driver);
-  const backup = server.backUp();
-  await world.advanceTo(phone, job, "loaded");
-  await phone.app.sendComment(job.id, "I have the car");
-  await world.regainSignal(phone);
-  await world.until(() => unsent(phone).total === 0);
-  await restore(backup);
-  const reports = (await server.comments(job)).map(({ system, body }) => system?.toStatus ?? body);
-  assert.deepEqual([reports, codesOn(phone)], [["loaded", "I have the car"], ["handedOver"]]);
-});
+for (const [name, told] of Object.entries({ offered: [], accepted: ["jobLost"] })) {
+  test(`dispatch hears again of work that came after a hand-over, with the job ${name} anew`, async () => {
+    const { driver, phone, job } = await world.onJob();
+    loseSignal(phone);
+    await server.reassign(job, driver);
+    const backup = server.backUp();
+    await world.advanceTo(phone, job, "loaded");
+    await phone.app.sendComment(job.id, "I have the car");
+    await world.regainSignal(phone);
+    await world.until(() => unsent(phone).total === 0);
+    if (name === "accepted") await phone.finish(phone.app.accept(job.id));
+    await restore(backup);
+    const reports = (await server.comments(job)).map(
+      ({ system, body }) => system?.toStatus ?? body,
+    );
+    assert.deepEqual(reports.sort(), ["I have the car", "loaded"]);
+    assert.deepEqual(codesOn(phone), [...told, "handedOver"]);
+  });
+}

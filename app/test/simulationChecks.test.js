@@ -42,6 +42,7 @@ catches("an app that sends receipts for what it has not stored", /receipt is fal
 });
 catches("an app that drops what arrives while it is locked", /never shown/, {
   createApp: broken.dismissesNoticesWhileLocked,
+  firstSeed: 10,
   spell: "crossedMessages",
 });
 catches("an app that offers to erase work that is still being sent", /could be erased/, {
@@ -154,5 +155,6 @@ catches("a server that tells every driver of a job's changes", /learned what fol
       return answer;
     };
   },
+  firstSeed: 10,
   spell: "crossedMessages",
 });

@@ -26,6 +26,8 @@ export const createLedger = () => {
     /** The notices that this shift has given cause for, beyond those that any may. */
     mayBeTold: new Set(),
     restoredJobIds: new Set(),
+    /** The epoch that a restore ended, whose revisions now mean nothing. */
+    lostEpoch: null,
     /** From a restore until the phone has caught up with it: the turns that it can give back. */
     restoredTurns: null,
     signOut: null,

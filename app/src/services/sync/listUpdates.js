@@ -2,7 +2,6 @@
 import { hasOfferExpired } from "@tow/rules";
 import { offerMarked } from "../../store/persisted/jobs.js";
 import { isOpenOffer } from "../../store/selectors/index.js";
-import { resendComments } from "./restores.js";
 import { applyComments, applyJob } from "./serverUpdates.js";
 
 /** `before` is the phone's jobs when it asked. One that has changed since is newer than the list. */
@@ -24,8 +23,4 @@ export const applyJobList = (listed, before, now) => (state) => {
 
 /** In one change, or a job that ended long ago would be forgotten before its thread had come. */
 export const applyUnseen = (job, comments, epoch) => (state) =>
-  epoch === state.persisted.stream.epoch && [
-    applyJob(job),
-    resendComments(job.id, comments),
-    applyComments(job.id, comments),
-  ];
+  epoch === state.persisted.stream.epoch && [applyJob(job), applyComments(job.id, comments)];

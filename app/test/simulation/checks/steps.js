@@ -11,7 +11,14 @@ const isHeldBack = (time, tap, previous, allTaps) =>
     (other) => other.handset !== tap.handset && !hasReached(other.toStatus, tap.toStatus),
   );
 
-function* checkEvent(event, previous, allTaps, shift) {
+/** A tap can reach a restored server before the phone knows to send those before it again. */
+const isHeldByRecord = (event, events, { ledger }) =>
+  ledger.wasRestored({ id: event.jobId }) &&
+  event.recordedBy === "driver" &&
+  events.some(({ recordedBy, at }) => recordedBy === "dispatch" && at === event.at);
+
+function* checkEvent(event, earlier, allTaps, shift) {
+  const previous = earlier.at(-1);
   const { ledger } = shift;
   const { jobId, assignmentSeq, toStatus, recordedBy, timeUncertain } = event;
   const taps = allTaps.filter((tap) => tap.toStatus === toStatus);
@@ -35,6 +42,7 @@ function* checkEvent(event, previous, allTaps, shift) {
   if (wasRecorded && !time) {
     if (shown.length > 0) yield `The tap for recorded step ${toStatus} was lost`;
   } else if (taps.length === 0) yield `Step ${toStatus} came from nowhere`;
+  else if (isHeldByRecord(event, earlier, shift)) return;
   else if (timeUncertain) {
     if (isFromSlowClock(event.receivedAt, shift)) return;
     if (!taps.some((tap) => isNearClockChange(tap) || isHeldBack(time, tap, previous, allTaps)))
@@ -72,7 +80,7 @@ function* checkAssignment(job, assignment, shift) {
     const { toStatus } = event;
     if (toStatus !== steps[index]?.status) yield `Step ${toStatus} is out of order or doubled`;
     if (event.driverId !== assignment.driverId) yield `Step ${toStatus} is under another's name`;
-    if (index > 0) yield* checkEvent(event, events[index - 1], taps, shift);
+    if (index > 0) yield* checkEvent(event, events.slice(0, index), taps, shift);
   }
   for (const tap of taps) {
     if (tap.mayBeLost) continue;

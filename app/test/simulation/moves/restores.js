@@ -49,6 +49,7 @@ export const backUp = async (shift) => {
     const { state } = handset.phone;
     shift.count("restores");
     forget(shift, then, await server.track(shift.driver));
+    ledger.lostEpoch = state().persisted.stream.epoch;
     await server.restore(backup, someDelay(dice));
     const unknown = selectJobs(state()).filter(
       (job) => isActive(job.status) && ledger.isTurnLost(job.id, job.assignmentSeq),

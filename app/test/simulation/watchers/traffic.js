@@ -19,6 +19,7 @@ export const watchTraffic = ({ ledger }, { phone }) => {
         message.jobId === jobId &&
         ["edit", "cancellation"].includes(message.kind) &&
         message.revision <= revision &&
+        receipt.epoch !== ledger.lostEpoch &&
         !ledger.isOutdated(message),
     );
     const named = [...storedCommentIds, ...readCommentIds, ...savedWaybillIds].map(find);

@@ -5,6 +5,7 @@ import { refetchStarted, refetchWanted } from "../../../store/runtime/live.js";
 import {
   assignmentKeyOf,
   selectActiveJob,
+  selectLostJobs,
   selectUncheckedJob,
 } from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
@@ -61,6 +62,8 @@ export const refetch = ({ api, store, clock, stream, socket }) => {
       }),
       ...missing.filter(mayBeOnTruck).map(({ id }) => fetchWaybills({ api }, id)),
       ...list.data.filter(isHeld).map(({ id }) => fetchPapers({ api, store }, id)),
+      // The server may still have an earlier assignment of a lost job, and lack its comments.
+      ...selectLostJobs(store.getState()).map(({ id }) => fetchThread({ api, store }, id)),
       fetchUnseen({ api }),
     ]);
     return isWhole && stream.takeAnswer(me, refetchFinished(version));
