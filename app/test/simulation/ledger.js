@@ -30,6 +30,8 @@ export const createLedger = () => {
     lostEpoch: null,
     /** From a restore until the phone has caught up with it: the turns that it can give back. */
     restoredTurns: null,
+    /** By driver, when nothing last waited on their phone. */
+    allSentAt: new Map(),
     signOut: null,
     wrongs: [],
 

@@ -10,7 +10,7 @@ import { checkComments } from "./comments.js";
 import { checkMessages, checkRequests, checkUnread } from "./messages.js";
 import { checkPoints } from "./points.js";
 import { checkSteps } from "./steps.js";
-import { noteDoubts } from "./times.js";
+import { STORED_WITHIN_MS, noteDoubts } from "./times.js";
 
 // A truthful server gives a driver with one phone nothing else to be told.
 const EXPECTED_NOTICES = [
@@ -31,7 +31,7 @@ const agreesWithServer = ({ handset, driver }, jobs) => {
 };
 
 /**
- * Work may be lost only to Erase, after dispatch has ended its driver's session. The server here never
+ * Unsent work may be lost only to Erase, after dispatch has ended its driver's session. The server here never
  * refuses one driver alone, and a session that the app ended by itself excuses nothing.
  */
 function* checkErasing({ ledger }) {
@@ -40,8 +40,9 @@ function* checkErasing({ ledger }) {
     yield "Work could be erased while it could still be sent";
   }
   if (!signOut?.erasedFor || !signOut.wasSessionEnded) return;
+  const since = ledger.allSentAt.get(signOut.driver.id) - STORED_WITHIN_MS;
   for (const entry of [...steps, ...comments, ...fixes.values()]) {
-    entry.mayBeLost ||= entry.driver === signOut.driver;
+    entry.mayBeLost ||= entry.driver === signOut.driver && (entry.deliveredAt ?? entry.at) >= since;
   }
 }
 

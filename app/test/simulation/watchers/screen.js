@@ -1,5 +1,5 @@
 import { STATUSES, hasEnded } from "@tow/rules";
-import { selectJobs, selectNotices } from "../../../src/store/selectors/index.js";
+import { selectJobs, selectNotices, selectUnsent } from "../../../src/store/selectors/index.js";
 
 const rankOf = (status) => STATUSES.indexOf(status);
 
@@ -8,7 +8,7 @@ const isBehind = (job, before) =>
   rankOf(job?.status ?? "offered") < rankOf(before?.status);
 
 /** Notes in the ledger what each state of the app shows, and when a job's status goes back. */
-export const watchScreen = ({ ledger }, handset) => {
+export const watchScreen = ({ ledger, world }, handset) => {
   /** Each job as it was last shown, and as it was when no write had failed. */
   const furthest = new Map();
   let written = new Map();
@@ -73,6 +73,7 @@ export const watchScreen = ({ ledger }, handset) => {
       if (state.session.phase !== "signedIn") return;
       if (driverId !== state.session.driver.id) furthest.clear();
       driverId = state.session.driver.id;
+      if (selectUnsent(state).total === 0) ledger.allSentAt.set(driverId, world.now());
       const [jobs, notices] = [selectJobs(state), selectNotices(state)];
       const { isInFront } = state.device;
       if (jobs !== seen.jobs) {
