@@ -78,10 +78,14 @@ test("on the smallest phone, notices never push what matters out of view", async
     await expectInSight(text(words.alerts.offer(next)), text(/ya no lo cubre/));
   });
 
-  await test.step("an empty Home gives up its picture, and not its words", async () => {
+  await test.step("Home and Sign-in give up their pictures, and not their words", async () => {
     await phone.regainSignal();
     await tap(words.back);
     await phone.duty.click();
     await expectInSight(text(words.home.empty), text(/ya no lo cubre/));
+    await phone.loseSignal();
+    await phone.signOut(words.settings.signOutAndDetach);
+    await expectInSight(text(words.phone.appName), text(/^Guardado en este teléfono/));
+    await look("signed-out");
   });
 });

@@ -16,17 +16,21 @@ import { BORDER, ICON, SPACE, themed, useIsSmallPhone } from "../theme.js";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false, spellCheck: false };
 
-const Welcome = () => {
+const Welcome = ({ isCrowded }) => {
   const styles = useStyles();
   const { signIn: words, phone } = useWords();
   const { height } = useWindowDimensions();
+  const name = (
+    <AppText role="heading" type="headline" color="action" center>
+      {phone.appName}
+    </AppText>
+  );
+  if (isCrowded) return name;
   return (
     <>
       <View style={styles.brand}>
         <TruckArt kind="front" size={Math.min(ICON.hero, height / 8)} />
-        <AppText role="heading" type="headline" color="action" center>
-          {phone.appName}
-        </AppText>
+        {name}
       </View>
       <View style={styles.caption}>
         <View style={styles.rule} />
@@ -61,8 +65,11 @@ const SignInScreen = () => {
 
   return (
     <Page head={<PhoneLinks {...actions.links} />} foot={foot} contentStyle={styles.content}>
-      {strandedFor && <Banner text={`${words.kept(unsent)} ${words.stranded(strandedFor)}`} />}
-      {!strandedFor && !isCrowded && <Welcome />}
+      {strandedFor ? (
+        <Banner text={`${words.kept(unsent)} ${words.stranded(strandedFor)}`} />
+      ) : (
+        <Welcome isCrowded={isCrowded} />
+      )}
       <Field
         {...AS_TYPED}
         label={words.username}
