@@ -130,6 +130,11 @@ test("a newcomer follows the demo page through a whole job, part of it with no s
   await guideSays("AT-1001 is done");
   const { events } = await demo.dispatch.get(`/dispatch/jobs/${atYard.id}`);
   expect(events.map(({ toStatus }) => toStatus)).toEqual(STEPS);
+
+  await desk.getByText("Job sheet").click();
+  await expect(desk.getByRole("button", { name: "Print" })).toBeVisible();
+  await page.getByRole("button", { name: "Send a sample job" }).click();
+  await expect(desk.getByRole("button", { name: "Turn into a tow" })).toBeVisible();
   expect([...origins]).toEqual([demo.url]);
 });
 

@@ -75,7 +75,7 @@ const sendSampleJob = async () => {
   memory.change({ jobsSent: turn + 1 });
   const trip = sampleJob({ places: setup.places, position, turn, language });
   const { id } = await call("/dispatch/jobs", { ...trip, autoOffer: true });
-  steerDesk({ job: id });
+  steerDesk({ job: id, view: "jobs" });
   await refresh();
 };
 
