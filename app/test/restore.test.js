@@ -16,6 +16,14 @@ import { MINUTE, loseSignal, shownStatus, switchNetwork, unsent } from "./suppor
 const world = await sharedWorld();
 const { server, edit } = world;
 
+const YARD_B = { dropAddress: "Yard B", dropLat: 19.45, dropLng: -99.11 };
+const ROADSIDE = {
+  service: "roadside",
+  dropAddress: undefined,
+  dropLat: undefined,
+  dropLng: undefined,
+};
+
 const recordOf = async (job) => ({
   steps: (await world.stepsOf(job)).map(({ toStatus, at, lat, timeUncertain }) => [
     toStatus,
@@ -87,10 +95,9 @@ test("a phone whose clock is set a day ahead keeps a finished job, to complete i
 });
 
 test("a roadside job that was completed before its drop-off was heard of ends so again", async () => {
-  const none = { dropAddress: undefined, dropLat: undefined, dropLng: undefined };
-  const { phone, job } = await world.onJob({ fields: { service: "roadside", ...none } });
+  const { phone, job } = await world.onJob({ fields: ROADSIDE });
   loseSignal(phone);
-  await edit(job, { dropAddress: "Yard B", dropLat: 19.45, dropLng: -99.11 });
+  await edit(job, YARD_B);
   const backup = server.backUp();
   await world.advanceTo(phone, job, "completed");
   await world.regainSignal(phone);
@@ -98,6 +105,22 @@ test("a roadside job that was completed before its drop-off was heard of ends so
   const { status, service } = await server.job(job);
   assert.deepEqual([status, service], ["completed", "roadside"]);
   assert.ok((await world.flagsOf(job)).includes("missed_change"));
+});
+
+test("a tow that is a roadside job again has its steps back once it has its drop-off", async () => {
+  const { phone, job } = await world.onJob({ status: "on_scene", fields: ROADSIDE });
+  const backup = server.backUp();
+  await edit(job, YARD_B);
+  await world.moment();
+  await world.advanceTo(phone, job, "in_transit");
+  const record = await recordOf(job);
+  await restore(backup);
+  assert.deepEqual(codesOn(phone), ["stepRefused", "stepRefused", "changed"]);
+  assert.equal(shownStatus(phone, job), "on_scene");
+  await edit(job, YARD_B);
+  await world.moment();
+  assert.deepEqual(codesOn(phone), ["changed"]);
+  assert.deepEqual([shownStatus(phone, job), await recordOf(job)], ["in_transit", record]);
 });
 
 test("killed at any await of it, a step that waited follows those that were lost", () =>

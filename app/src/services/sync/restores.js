@@ -41,7 +41,7 @@ const stepsIn = (job, isWanted) =>
 export const setStepsAside = (job) => stepsIn(job, wasTapped).map(stepSetAside);
 
 /** Queues again the steps of `shown`, the phone's job, that the server's `job` does not show. */
-const resendSteps = (shown, job) => (state) => {
+export const resendSteps = (shown, job) => (state) => {
   const events = job.assignmentSeq > shown.assignmentSeq ? [] : job.events;
   const isLacking = (step) =>
     !events.some((it) => it.toStatus === step.toStatus && (wasTapped(it) || !wasTapped(step)));

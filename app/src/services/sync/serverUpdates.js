@@ -22,7 +22,7 @@ import {
   missedChangeNotices,
   missedHandOverNotice,
 } from "./jobNotices.js";
-import { checkJob, dropLostJob, setStepsAside } from "./restores.js";
+import { checkJob, dropLostJob, resendSteps, setStepsAside } from "./restores.js";
 
 const ORDERS = fieldsWhere(({ notice, driverSees }) => notice && driverSees === "always");
 
@@ -58,6 +58,10 @@ const followOpenJob = (known, job) => (state) => [
     ? jobNoticesEnded(job.id)
     : changeNotices(known, job, state.persisted.notices).map(raise),
   followCancelRequest(known, job),
+  // Dispatch may have given back a drop-off that a restore had lost.
+  known.service === "roadside" &&
+    job.service === "tow" &&
+    resendSteps(selectJob(state, job.id), job),
   job.status === "completed" &&
     isActive(known.status) &&
     job.events.at(-1).recordedBy === "dispatch" &&

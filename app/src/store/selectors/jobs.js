@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { asWorked, hasEnded, hasReached, isActive, nextStep } from "@tow/rules";
+import { asWorked, hasEnded, hasReached, isActive, nextStep, stepsOf } from "@tow/rules";
 import { newestFirst } from "../persisted/history.js";
 import { selectSteps } from "./outbox.js";
 import { selectOnDuty } from "./shift.js";
@@ -11,9 +11,15 @@ export const isSameAssignment = (a, b) => a.assignmentSeq === b.assignmentSeq;
 
 export const assignmentKeyOf = (job) => job && `${job.id} ${job.assignmentSeq}`;
 
+/** A restore can make a tow a roadside job again, which has no place for the tow's steps. */
+export const isStepOf = (job, step) => stepsOf(job).some(({ status }) => status === step.toStatus);
+
 const withSteps = (job, steps) => {
   const isAhead = (step) =>
-    step.jobId === job.id && isSameAssignment(step, job) && !hasReached(job.status, step.toStatus);
+    step.jobId === job.id &&
+    isSameAssignment(step, job) &&
+    isStepOf(job, step) &&
+    !hasReached(job.status, step.toStatus);
   const waiting = isActive(job.status) ? steps.filter(isAhead) : NONE;
   const last = waiting.at(-1);
   const endedAt = last?.toStatus === "completed" ? last.at : job.endedAt;

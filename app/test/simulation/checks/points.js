@@ -50,7 +50,8 @@ const dueOf = (fixes, stored) => {
   let last;
   for (const fix of fixes) {
     // A clock that is set back in a sleep hides how long that was, so the wait starts again.
-    if (wasClockSet(fix, fix.ranAt)) last = fix;
+    if (wasClockSet(fix, fix.ranAt))
+      last = { ...fix, ...last, at: fix.at, deliveredAt: fix.deliveredAt };
     const isFarOn = !last || fix.at - last.at >= EVERY_MS || distanceM(last, fix) >= EVERY_M;
     // The phone measures the wait on its own idea of the time.
     const isPlainlyDue = () => {

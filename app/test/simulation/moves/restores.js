@@ -17,8 +17,11 @@ const forget = (shift, then, track) => {
   }
   // A phone keeps one turn of a job, so an offer of the next has taken the place of the last.
   const returned = ledger.returnedJobIds.slice(then.ledger.returnedJobIds);
+  const lostItsDropoff = ({ id, service }) =>
+    service === "roadside" &&
+    ledger.messages.some((it) => it.jobId === id && it.field === "dropAddress" && it.isForgotten);
   ledger.restoredTurns = then.jobs
-    .filter(({ id }) => !returned.includes(id))
+    .filter((job) => !returned.includes(job.id) && !lostItsDropoff(job))
     .flatMap(({ id, assignments }) => assignments.map(({ seq }) => `${id} ${seq}`));
   for (const entry of [...ledger.steps, ...ledger.comments]) {
     entry.mayBeLost ||= ledger.isTurnLost(entry.jobId, entry.assignmentSeq);

@@ -1,14 +1,20 @@
 import { hasReached } from "@tow/rules";
 import { stepSetAside } from "../../../store/persisted/lost.js";
-import { noticeRaised } from "../../../store/persisted/notices.js";
+import { noticeRaised, noticesUndone } from "../../../store/persisted/notices.js";
 import { settled } from "../../../store/persisted/outbox.js";
-import { isSameAssignment, selectLostJob, selectSteps } from "../../../store/selectors/index.js";
+import {
+  isSameAssignment,
+  isStepOf,
+  selectLostJob,
+  selectSteps,
+} from "../../../store/selectors/index.js";
 import { isFinal, isSuccess } from "../../api/outcomes.js";
 import { fetchJob } from "../fetches.js";
 import { applyJob } from "../serverUpdates.js";
 
 const noticeOfRefusal = (step, cause, job, at) => {
   // A job that was cancelled, handed over or lost has its own notice.
+  if (step.wasLate) return null;
   if (job && (job.status === "cancelled" || job.isLost || !isSameAssignment(job, step)))
     return null;
   const { id, jobId, reference, toStatus } = step;
@@ -32,7 +38,7 @@ export const sendSteps = ({ api, store, clock }) => ({
     if (!(await api.checkTimeOf(step))) return false;
     const { id, jobId } = step;
     const removal = settled({ lane: "steps", id });
-    const apply = (job) => [applyJob(job), stepSetAside(step), removal];
+    const apply = (job) => [applyJob(job), stepSetAside(step), noticesUndone([id]), removal];
     const outcome = await api.callInto(`POST /jobs/${jobId}/status`, apply, bodyOf(step, clock));
     if (outcome.kind !== "refused") return isSuccess(outcome);
     // The job is fetched first, so that the screen never falls back to a status from before.
@@ -44,6 +50,7 @@ export const sendSteps = ({ api, store, clock }) => ({
       return [
         noticeOfRefusal(step, outcome.code, job, clock.now()),
         job && outcome.code === "job_cancelled" && stepSetAside({ ...step, wasLate: true }),
+        job && !isStepOf(job, step) && stepSetAside(step),
         removal,
       ];
     });
