@@ -38,12 +38,14 @@ export const useReading = (jobId) => {
     const left = edges.filter(({ key }) => !seenEdges.current.has(key));
     const read = unread.map(({ id }) => id).filter((id) => !left.some((it) => it.id === id));
     if (read.length > 0) driverApp.markRead(jobId, read);
-    setUnseen(left[0] && (left[0].y < frame.top ? "above" : "below"));
+    return left[0] && (left[0].y < frame.top ? "above" : "below");
   });
 
   useEffect(() => {
     if (!isLooking) return undefined;
-    const timer = setInterval(() => look(), LOOK_EVERY_MS);
+    // The first look points to nothing, since the thread has yet to scroll to what is unread.
+    look();
+    const timer = setInterval(() => look().then(setUnseen), LOOK_EVERY_MS);
     return () => clearInterval(timer);
   }, [isLooking]);
 
