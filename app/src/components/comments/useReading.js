@@ -26,7 +26,8 @@ export const useReading = (jobId) => {
   const seenEdges = useRef(new Set());
   const [unseen, setUnseen] = useState(null);
 
-  const look = useEffectEvent(async () => {
+  const look = async () => {
+    if (!isLooking) return null;
     const views = [scroller.current, ...unread.map(({ id }) => bubbles.current.get(id))];
     const [frame, ...boxes] = await Promise.all(views.map(edgesOf));
     const edges = unread.flatMap(({ id }, index) =>
@@ -39,18 +40,18 @@ export const useReading = (jobId) => {
     const read = unread.map(({ id }) => id).filter((id) => !left.some((it) => it.id === id));
     if (read.length > 0) driverApp.markRead(jobId, read);
     return left[0] && (left[0].y < frame.top ? "above" : "below");
-  });
+  };
+  const onBeat = useEffectEvent(() => look().then(setUnseen));
 
   useEffect(() => {
     if (!isLooking) return undefined;
-    // The first look points to nothing, since the thread has yet to scroll to what is unread.
-    look();
-    const timer = setInterval(() => look().then(setUnseen), LOOK_EVERY_MS);
+    const timer = setInterval(() => onBeat(), LOOK_EVERY_MS);
     return () => clearInterval(timer);
   }, [isLooking]);
 
   return {
     scroller,
+    look,
     refOf: (id) => (view) => void bubbles.current.set(id, view),
     firstUnread: () => bubbles.current.get(unread[0]?.id),
     unseenAt: isLooking && unseen,

@@ -8,7 +8,7 @@ const NEAR_END_PX = 80;
  * Keeps a thread at its end as it grows, unless the reader has scrolled back. It never scrolls past
  * an unread comment, so it also opens at the first of those.
  */
-export const useThreadScroll = ({ scroller, firstUnread }) => {
+export const useThreadScroll = ({ scroller, firstUnread, look }) => {
   const view = useRef({ top: 0, isAtEnd: true });
 
   const showEnd = () => scroller.current?.scrollToEnd({ animated: false });
@@ -26,6 +26,7 @@ export const useThreadScroll = ({ scroller, firstUnread }) => {
     const top = isSkipped ? end : Math.min(from - content.top, end);
     view.current = { top, isAtEnd: top === end };
     scroller.current?.scrollTo({ y: top, animated: false });
+    look();
   };
 
   const follow = () => {
