@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { selectOffers, selectThread } from "../src/store/selectors/index.js";
 import { slow } from "./support/link.js";
 import { assertTime, noticesOn, sharedWorld } from "./support/stories.js";
-import { MINUTE, loseSignal, unsent } from "./support/world.js";
+import { MINUTE, fixAt, loseSignal, unsent } from "./support/world.js";
 
 const world = await sharedWorld();
 const { server } = world;
@@ -259,4 +259,16 @@ test("when the server's clock goes back an hour, the thread keeps its order and 
     ["Go to yard A", "No, yard B"],
   );
   assert.match(noticesOn(phone).join("\n"), /^.*yard B\n.*yard A$/);
+});
+
+test("a fix from just before the clock was set, handed over once that is known, is marked", async () => {
+  const { driver, phone } = await world.onDuty();
+  await phone.sleep(20 * MINUTE);
+  const before = fixAt(phone);
+  phone.setClockError(10 * MINUTE);
+  await world.pass(16_000);
+  await phone.finish(phone.deliver([before, fixAt(phone, 100)]));
+  await world.pass(16_000);
+  const marks = (await world.server.track(driver)).map((point) => Boolean(point.timeUncertain));
+  assert.deepEqual(marks, [true, false]);
 });

@@ -114,6 +114,11 @@ export const createClock = ({ now, uptime }) => {
     },
     /** The doubt of a fix. A short sleep gives it none, or every upload would wait on the server. */
     doubtAt: (time) => current().spans.findLast((it) => !it.isShort && it.startsAt < time)?.id,
+    /** Whether a fix that only comes now may have been dated on a clock that has since been set. */
+    wasSetSince: (time) =>
+      state.corrections.some(
+        (it) => Math.min(Math.abs(it.errorMs), it.madeAt - time) > SHORT_SLEEP_MS,
+      ),
     isInDoubt: (doubt) => state.spans.some(({ id }) => id === doubt),
 
     /** A stamp's true time. When that cannot be known, the likeliest and the earliest. */

@@ -28,6 +28,7 @@ const toPoint = ({ clock, newId }, fix, job) => ({
   accuracyM: rounded(fix.accuracyM, 1),
   recordedAt: fix.recordedAt,
   doubt: clock.doubtAt(fix.recordedAt),
+  ...(clock.wasSetSince(fix.recordedAt) && { timeUncertain: true }),
 });
 
 const queuePoints = (points, now) => (state) => {
