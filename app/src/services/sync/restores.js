@@ -6,6 +6,7 @@ import { jobNoticesEnded, noticeRaised, noticesUndone } from "../../store/persis
 import { threadChecked } from "../../store/persisted/threads.js";
 import {
   isSameAssignment,
+  isStepOf,
   selectDriverId,
   selectJob,
   selectSteps,
@@ -59,7 +60,12 @@ export const resendSteps = (shown, job) => (state) => {
     .filter((step) => step.assignmentSeq === Math.min(shown.assignmentSeq, job.assignmentSeq))
     .filter(notIn(selectSteps(state)))
     .sort((a, b) => rankOf(a) - rankOf(b));
-  return lossFound({ kind: "steps", items });
+  // A tow that has lost its drop-off must not end as a roadside job.
+  const isWhole = items.every((step) => isStepOf(job, step));
+  return lossFound({
+    kind: "steps",
+    items: items.filter((it) => isWhole || it.toStatus !== "completed"),
+  });
 };
 
 /** Nothing shows whether dispatch still knows how far the driver got after a hand-over. */

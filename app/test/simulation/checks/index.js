@@ -75,9 +75,11 @@ function* checkQueue({ driver }, jobs) {
 
 /** Work may be refused if a restore has lost its turn, or it ends a roadside job that is being towed. */
 const isFairRefusal = ({ code, jobId, toStatus, body }, ledger) =>
-  ({ stepRefused: ledger.steps, commentRefused: ledger.comments })[code]
+  ({ stepRefused: [...ledger.steps, ...ledger.recordedSteps], commentRefused: ledger.comments })[
+    code
+  ]
     ?.filter((it) => it.jobId === jobId && it.toStatus === toStatus && it.body === body)
-    .some((it) => it.mayBeLost || ledger.wasTowedMeanwhile(it));
+    .some((it) => it.mayBeLost || it.isForgotten || ledger.wasTowedMeanwhile(it));
 
 function* checkPhone(shift, jobs) {
   const { ledger, handsets, handset, cast } = shift;
