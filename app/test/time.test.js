@@ -272,3 +272,15 @@ test("a fix from just before the clock was set, handed over once that is known, 
   const marks = (await world.server.track(driver)).map((point) => Boolean(point.timeUncertain));
   assert.deepEqual(marks, [true, false]);
 });
+
+test("a point that was timed ahead does not hold up the next, once the clock is put right", async () => {
+  const { driver, phone } = await world.onDuty();
+  loseSignal(phone);
+  phone.setClockError(3 * MINUTE);
+  await world.locate(phone);
+  await world.pass(3 * MINUTE);
+  await world.regainSignal(phone);
+  await world.locate(phone);
+  await world.pass(16_000);
+  assert.equal((await world.server.track(driver)).length, 2);
+});

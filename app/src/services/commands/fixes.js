@@ -31,6 +31,13 @@ const toPoint = ({ clock, newId }, fix, job) => ({
   ...(clock.wasSetSince(fix.recordedAt) && { timeUncertain: true }),
 });
 
+/** A point that was timed ahead, on a clock since found wrong, must not hold up the next. */
+const putRight = (clock, point) => {
+  if (!point?.doubt) return point;
+  const { earliestAt } = clock.resolve({ at: point.recordedAt, doubt: point.doubt });
+  return { ...point, recordedAt: Date.parse(earliestAt) };
+};
+
 const queuePoints = (points, now) => (state) => {
   const { shift, truckWatch, lastSentPoint } = state.persisted;
   const job = selectActiveJob(state);
@@ -62,7 +69,7 @@ export const recordFixes = ({ store, clock, newId }, fixes) =>
     const isRedated = shift.trackingSince > now + LIMITS.pointFutureMs;
     const since = isRedated ? now - LIMITS.pointFutureMs : shift.trackingSince;
     const { kept, newest, suspects } = filterFixes(dated, {
-      lastKept: selectLastPoint(state),
+      lastKept: putRight(clock, selectLastPoint(state)),
       lastFix,
       suspects: heldFixes.suspects,
       since,
