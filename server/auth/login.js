@@ -1,3 +1,4 @@
+import { createQueues } from "../db/turns.js";
 import { nameKey } from "../fleet/names.js";
 import { findDriver, presentDriver } from "../fleet/roster.js";
 import { Refusal } from "../http/refusal.js";
@@ -9,6 +10,9 @@ import { openSession } from "./sessions.js";
 import { attemptsFor } from "./throttle.js";
 
 const MOST_DEVICES = 50;
+
+// A company's offer then waits behind one sign-in, and not behind a whole shift change.
+const oneAtATime = createQueues(1);
 
 const wrongCredentials = () =>
   new Refusal(401, "invalid_credentials", "Invalid username or password");
@@ -68,7 +72,7 @@ export const logIn = async (
     await attempts.forgive();
   });
 
-  return inCompanyTx({ companyId }, async (ctx) => {
+  const admit = async (ctx) => {
     // Dispatch may have changed the account while the password was being checked.
     const driver = await findDriver(ctx, id);
     if (driver.passwordHash !== passwordHash) throw wrongCredentials();
@@ -78,5 +82,6 @@ export const logIn = async (
     if (appVersion || driver.appVersion)
       await noteAppVersion(ctx, { driverId: id, sessionId }, appVersion);
     return { ...tokens, driver: presentDriver(driver) };
-  });
+  };
+  return oneAtATime(companyId, () => inCompanyTx({ companyId }, admit));
 };
