@@ -131,6 +131,7 @@ test("a newcomer follows the demo page through a whole job, part of it with no s
   const { events } = await demo.dispatch.get(`/dispatch/jobs/${atYard.id}`);
   expect(events.map(({ toStatus }) => toStatus)).toEqual(STEPS);
 
+  await desk.getByText("AT-1001").first().click();
   await desk.getByText("Job sheet").click();
   await expect(desk.getByRole("button", { name: "Print" })).toBeVisible();
   await page.getByRole("button", { name: "Send a sample job" }).click();
