@@ -1,6 +1,6 @@
 /** Lets the subjects above this one follow jobs. */
 export const createJobListeners = (log) => {
-  const [onSteps, onHandOvers] = [[], []];
+  const onSteps = [];
   return {
     /** `listener(job)` gets the driver's Job after each step. It can neither delay nor fail it. */
     onStep: (listener) => onSteps.push(listener),
@@ -10,12 +10,6 @@ export const createJobListeners = (log) => {
           .then(listener)
           .catch((error) => log.error({ err: error }, "Following a step failed"));
       }
-    },
-
-    /** `listener(ctx, jobId)` is part of the hand-over's transaction. */
-    onHandOver: (listener) => onHandOvers.push(listener),
-    handingOver: async (ctx, jobId) => {
-      for (const listener of onHandOvers) await listener(ctx, jobId);
     },
   };
 };

@@ -25,7 +25,7 @@ export default async (app, services) => {
   const { readCtx } = services;
   const driverRoute = routesFor(app, "driver", "Driver: jobs");
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
-  services.jobs.onHandOver(markWaybillsUnsaved);
+  services.hooks.handingOver = markWaybillsUnsaved;
   // The upload reads the request itself, as it comes.
   app.addContentTypeParser(MIME_TYPES, (_request, _body, done) => done(null));
 

@@ -5,7 +5,7 @@ import { pickupFields, seenAssignmentSeq } from "../schemas.js";
 import { DispatchJob } from "../views/schemas.js";
 import { reassignJob } from "./reassign.js";
 
-export default async (app, { idempotent, jobs }) => {
+export default async (app, { idempotent }) => {
   const dispatchRoute = routesFor(app, "dispatch", "Dispatch: jobs");
 
   dispatchRoute(
@@ -30,7 +30,7 @@ export default async (app, { idempotent, jobs }) => {
     (request) =>
       idempotent(request, async (ctx) => {
         const job = await reassignJob(ctx, request.params.id, request.body);
-        await jobs.handingOver(ctx, job.id);
+        await ctx.hooks.handingOver(ctx, job.id);
         return job;
       }),
   );
